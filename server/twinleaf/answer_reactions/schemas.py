@@ -1,0 +1,20 @@
+from uuid import UUID
+
+from twinleaf.answer_reactions.models import ReactionKind
+from twinleaf.records.schemas import RecordCreate, RecordRead
+from twinleaf.schemas import RequestModel
+
+
+class AnswerReactionCreate(RecordCreate):
+    answer_id: UUID
+    kind: ReactionKind
+
+
+class AnswerReactionUpdate(RequestModel):
+    kind: ReactionKind
+
+
+class AnswerReactionRead(RecordRead):
+    author_id: UUID
+    answer_id: UUID
+    kind: ReactionKind

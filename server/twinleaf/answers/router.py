@@ -1,0 +1,48 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from twinleaf.answers.models import Answer
+from twinleaf.answers.schemas import AnswerCreate, AnswerUpdate
+from twinleaf.answers.service import (
+    get_revealed_answer,
+    get_unlocked_answer,
+    remind_partner_once,
+    submit_answer,
+)
+from twinleaf.records.schemas import RecordCreated
+from twinleaf.records.service import delete_record, get_own_record, update_record
+from twinleaf.records.writes import CoupleWriteDep
+
+router = APIRouter(prefix="/couples/{coupleId}/answers", tags=["answers"])
+
+
+@router.post("", status_code=201)
+async def create_answer(body: AnswerCreate, write: CoupleWriteDep) -> RecordCreated:
+    return await submit_answer(write, body)
+
+
+@router.patch("/{id}", status_code=204)
+async def update_answer(id: UUID, body: AnswerUpdate, write: CoupleWriteDep) -> None:
+    update_record(write, await get_unlocked_answer(write, id), body)
+
+
+@router.delete("/{id}", status_code=204)
+async def delete_answer(id: UUID, write: CoupleWriteDep) -> None:
+    await delete_record(write, await get_unlocked_answer(write, id))
+
+
+@router.post("/{id}/reminder", status_code=204)
+async def send_reminder(id: UUID, write: CoupleWriteDep) -> None:
+    """Does nothing if the question's reminder was already sent or the partner has answered."""
+    remind_partner_once(write, await get_own_record(write, Answer, id))
+
+
+@router.post("/{id}/seen", status_code=204)
+async def mark_reveal_seen(id: UUID, write: CoupleWriteDep) -> None:
+    await get_own_record(write, Answer, id)
+    answer = await get_revealed_answer(write, id)
+    write.is_private = True
+    if answer.reveal_seen_at is None:
+        answer.reveal_seen_at = write.now
+        answer.version = write.version

@@ -1,0 +1,81 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from twinleaf.clock import Clock
+from twinleaf.context import AppContext
+from twinleaf.database import Database
+from twinleaf.error_handlers import register_error_handlers
+from twinleaf.errors import ErrorBody
+from twinleaf.events.listener import listen_for_events
+from twinleaf.events.subscriptions import SubscriptionRegistry
+from twinleaf.gateways.mail import Mailer
+from twinleaf.gateways.push import PushGateway
+from twinleaf.jobs import create_scheduler
+from twinleaf.middleware import BodySizeMiddleware, RequestLogMiddleware
+from twinleaf.questions.bank import append_new_questions, read_bank_file
+from twinleaf.records.idempotency import ReplayedRequest, handle_replayed_request
+from twinleaf.routers import ROUTERS
+from twinleaf.settings import Settings
+
+ERROR_RESPONSE = {
+    "description": "Error",
+    "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorBody"}}},
+    "model": ErrorBody,
+}
+
+
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    context: AppContext = app.state.context
+    context.settings.MEDIA_DIRECTORY.mkdir(parents=True, exist_ok=True)
+    async with context.database.sessions.begin() as session:
+        await append_new_questions(session, read_bank_file(), context.clock.get_now().date())
+    async with asyncio.TaskGroup() as task_group:
+        is_listening = asyncio.Event()
+        listener = task_group.create_task(listen_for_events(context, is_listening))
+        await is_listening.wait()
+        app.state.scheduler = create_scheduler(context)
+        app.state.scheduler.start()
+        yield
+        app.state.scheduler.shutdown()
+        listener.cancel()
+    await context.database.close_pools()
+
+
+def create_api() -> FastAPI:
+    """Return the routes without collaborators, which is enough to export the OpenAPI file."""
+    app = FastAPI(
+        title="Twinleaf",
+        version="0.1.0",
+        lifespan=lifespan,
+        # The interactive pages load scripts from a CDN.
+        docs_url=None,
+        redoc_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": ERROR_RESPONSE, "5XX": ERROR_RESPONSE},
+        exception_handlers={ReplayedRequest: handle_replayed_request},
+    )
+    register_error_handlers(app)
+    app.add_middleware(BodySizeMiddleware)
+    app.add_middleware(RequestLogMiddleware)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(
+    settings: Settings, mailer: Mailer, push_gateway: PushGateway, clock: Clock
+) -> FastAPI:
+    app = create_api()
+    app.state.context = AppContext(
+        settings=settings,
+        database=Database(settings.DATABASE_URL),
+        mailer=mailer,
+        push_gateway=push_gateway,
+        clock=clock,
+        subscriptions=SubscriptionRegistry(),
+    )
+    return app

@@ -1,0 +1,28 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from twinleaf.database import Base
+
+
+class EmailCode(Base):
+    """The latest one-time code of an address."""
+
+    __tablename__ = "email_codes"
+
+    email_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    code_hash: Mapped[bytes]
+    failed_attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]
+
+
+class UserSession(Base):
+    __tablename__ = "user_sessions"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    device_name: Mapped[str | None]
+    created_at: Mapped[datetime]
+    last_used_at: Mapped[datetime]

@@ -1,0 +1,114 @@
+"""Session rows and the tokens that name them."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import ColumnElement, bindparam, delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from twinleaf.auth.models import UserSession
+from twinleaf.context import AppContext
+from twinleaf.couples.models import Couple
+from twinleaf.errors import ApiError
+from twinleaf.events.publisher import publish_event
+from twinleaf.logs import user_id_var
+from twinleaf.settings import Settings
+from twinleaf.sync.cursor import SyncCursor
+from twinleaf.users.models import User
+
+TOKEN_ALGORITHM = "HS256"
+SESSION_IDLE_TIMEOUT = timedelta(days=90)
+# last_used_at is written at most this often, which keeps most requests read-only.
+LAST_USED_RESOLUTION = timedelta(hours=1)
+
+SELECT_PRINCIPAL = (
+    select(
+        UserSession.user_id,
+        UserSession.last_used_at,
+        User.display_name,
+        User.time_zone,
+        User.couple_id,
+        Couple.creator_id,
+        Couple.invitee_id,
+        Couple.sync_epoch,
+        Couple.version,
+    )
+    .join(User, User.id == UserSession.user_id)
+    .outerjoin(Couple, Couple.id == User.couple_id)
+    .where(UserSession.id == bindparam("session_id"))
+)
+
+
+@dataclass(frozen=True)
+class Principal:
+    """The authenticated caller, as of the start of the request."""
+
+    session_id: UUID
+    user_id: UUID
+    display_name: str | None
+    time_zone: str
+
+
+@dataclass(frozen=True)
+class Member(Principal):
+    """A principal with an active couple."""
+
+    couple_id: UUID
+    partner_id: UUID
+    latest_cursor: SyncCursor
+
+
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.JWT_SECRET.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def encode_token(settings: Settings, session_id: UUID) -> str:
+    return jwt.encode({"sid": str(session_id)}, load_signing_key(settings), TOKEN_ALGORITHM)
+
+
+def decode_token(settings: Settings, token: str) -> UUID:
+    try:
+        claims = jwt.decode(token, load_signing_key(settings), [TOKEN_ALGORITHM])
+    except jwt.InvalidTokenError as error:
+        raise ApiError(401, "invalid_session", "Bearer token is missing or invalid") from error
+    return UUID(claims["sid"])
+
+
+async def authenticate_token(context: AppContext, token: str) -> Principal:
+    session_id = decode_token(context.settings, token)
+    now = context.clock.get_now()
+    async with context.database.autocommit_engine.connect() as connection:
+        row = (await connection.execute(SELECT_PRINCIPAL, {"session_id": session_id})).first()
+        if row is None or now - row.last_used_at >= SESSION_IDLE_TIMEOUT:
+            raise ApiError(401, "invalid_session", "Session is revoked or expired")
+        if now - row.last_used_at >= LAST_USED_RESOLUTION:
+            await connection.execute(
+                update(UserSession).where(UserSession.id == session_id).values(last_used_at=now)
+            )
+    user_id_var.set(str(row.user_id))
+    if row.couple_id is None:
+        return Principal(session_id, row.user_id, row.display_name, row.time_zone)
+    return Member(
+        session_id=session_id,
+        user_id=row.user_id,
+        display_name=row.display_name,
+        time_zone=row.time_zone,
+        couple_id=row.couple_id,
+        partner_id=row.invitee_id if row.user_id == row.creator_id else row.creator_id,
+        latest_cursor=SyncCursor(row.sync_epoch, row.version),
+    )
+
+
+async def revoke_sessions(
+    session: AsyncSession, user_id: UUID, *conditions: ColumnElement[bool]
+) -> int:
+    """Delete the matching sessions of `user_id`, close their sockets and return their count."""
+    revoked_ids = await session.scalars(
+        delete(UserSession)
+        .where(UserSession.user_id == user_id, *conditions)
+        .returning(UserSession.id)
+    )
+    await publish_event(session, "sessions_revoked", [user_id])
+    return len(revoked_ids.all())

@@ -1,0 +1,44 @@
+"""The collaborators of one application instance, and the dependencies that provide them."""
+
+from collections.abc import AsyncIterator
+from dataclasses import dataclass
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from twinleaf.clock import Clock
+from twinleaf.database import Database
+from twinleaf.events.subscriptions import SubscriptionRegistry
+from twinleaf.gateways.mail import Mailer
+from twinleaf.gateways.push import PushGateway
+from twinleaf.settings import Settings
+
+
+@dataclass(frozen=True)
+class AppContext:
+    settings: Settings
+    database: Database
+    mailer: Mailer
+    push_gateway: PushGateway
+    clock: Clock
+    subscriptions: SubscriptionRegistry
+
+
+async def get_context(connection: HTTPConnection) -> AppContext:
+    context: AppContext = connection.app.state.context
+    return context
+
+
+ContextDep = Annotated[AppContext, Depends(get_context)]
+
+
+async def open_session(context: ContextDep) -> AsyncIterator[AsyncSession]:
+    async with context.database.sessions() as session:
+        yield session
+        await session.commit()
+
+
+# scope="function" commits before the response starts, so a failed commit is never a 2xx.
+SessionDep = Annotated[AsyncSession, Depends(open_session, scope="function")]

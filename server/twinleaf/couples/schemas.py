@@ -1,0 +1,20 @@
+from datetime import date, datetime
+from uuid import UUID
+
+from pydantic import Field
+
+from twinleaf.couples.models import CoupleStatus
+from twinleaf.schemas import CalendarDate, RequestModel, ResponseModel
+
+
+class CoupleRead(ResponseModel):
+    id: UUID
+    member_ids: list[UUID] = Field(description="The creating partner is first.")
+    start_date: date
+    created_at: datetime
+    created_on: date = Field(description="The date of the first daily question.")
+    status: CoupleStatus
+
+
+class CoupleUpdate(RequestModel):
+    start_date: CalendarDate

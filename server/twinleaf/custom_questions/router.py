@@ -1,0 +1,37 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from twinleaf.custom_questions.models import CustomQuestion
+from twinleaf.custom_questions.schemas import CustomQuestionCreate, CustomQuestionUpdate
+from twinleaf.custom_questions.service import get_unanswered_question, resolve_question_date
+from twinleaf.notifications.messages import build_question_notification
+from twinleaf.notifications.service import notify_partner
+from twinleaf.records.schemas import RecordCreated
+from twinleaf.records.service import create_record, delete_record, update_record
+from twinleaf.records.writes import CoupleWriteDep
+
+router = APIRouter(prefix="/couples/{coupleId}/custom-questions", tags=["questions"])
+
+
+@router.post("", status_code=201)
+async def create_custom_question(
+    body: CustomQuestionCreate, write: CoupleWriteDep
+) -> RecordCreated:
+    question_date = await resolve_question_date(write, body.question_date)
+    notify_partner(
+        write, build_question_notification("custom_question", write.member, body.id, question_date)
+    )
+    return await create_record(write, CustomQuestion, body, question_date=question_date)
+
+
+@router.patch("/{id}", status_code=204)
+async def update_custom_question(
+    id: UUID, body: CustomQuestionUpdate, write: CoupleWriteDep
+) -> None:
+    update_record(write, await get_unanswered_question(write, id), body)
+
+
+@router.delete("/{id}", status_code=204)
+async def delete_custom_question(id: UUID, write: CoupleWriteDep) -> None:
+    await delete_record(write, await get_unanswered_question(write, id))

@@ -1,0 +1,27 @@
+from datetime import date
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from twinleaf.records.schemas import RecordCreate, RecordRead
+from twinleaf.schemas import CalendarDate, RequestModel, constrain_text
+
+QuestionText = Annotated[str, constrain_text(200)]
+
+
+class CustomQuestionCreate(RecordCreate):
+    text: QuestionText
+    question_date: CalendarDate | None = Field(
+        default=None, description="Defaults to the couple's current date."
+    )
+
+
+class CustomQuestionUpdate(RequestModel):
+    text: QuestionText
+
+
+class CustomQuestionRead(RecordRead):
+    author_id: UUID
+    text: str
+    question_date: date

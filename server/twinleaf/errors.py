@@ -1,0 +1,52 @@
+"""API errors. A message is technical and never contains user content."""
+
+from typing import Literal
+
+from pydantic import BaseModel
+
+ErrorCode = Literal[
+    "already_answered",
+    "already_paired",
+    "answer_locked",
+    "body_too_large",
+    "capsule_sealed",
+    "duplicate_id",
+    "internal_error",
+    "invalid_code",
+    "invalid_open_date",
+    "invalid_password",
+    "invalid_photo_key",
+    "invalid_request",
+    "invalid_session",
+    "invalid_start_date",
+    "mail_unavailable",
+    "not_author",
+    "not_found",
+    "not_member",
+    "not_paired",
+    "not_receiver",
+    "not_revealed",
+    "photo_too_large",
+    "question_locked",
+    "question_unavailable",
+    "quota_exceeded",
+    "rate_limited",
+    "service_unavailable",
+    "storage_unavailable",
+    "unsupported_photo",
+]
+
+
+class ErrorBody(BaseModel):
+    code: ErrorCode
+    message: str
+
+
+class ApiError(Exception):
+    def __init__(
+        self, status_code: int, code: ErrorCode, message: str, headers: dict[str, str] | None = None
+    ) -> None:
+        super().__init__(message)
+        self.status_code = status_code
+        self.body = ErrorBody(code=code, message=message)
+        self.headers = headers

@@ -1,0 +1,66 @@
+import asyncio
+from contextlib import suppress
+
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
+from pydantic import ValidationError
+from sqlalchemy.exc import SQLAlchemyError
+
+from twinleaf.auth.sessions import Member, authenticate_token
+from twinleaf.context import AppContext, ContextDep
+from twinleaf.errors import ApiError
+from twinleaf.events.schemas import SubscribeMessage
+from twinleaf.sync.cursor import encode_cursor
+
+SUBSCRIBE_TIMEOUT_SECONDS = 10
+
+router = APIRouter()
+
+
+@router.websocket("/events")
+async def stream_events(websocket: WebSocket, context: ContextDep) -> None:
+    await websocket.accept()
+    try:
+        async with asyncio.timeout(SUBSCRIBE_TIMEOUT_SECONDS):
+            message = SubscribeMessage.model_validate_json(await receive_frame(websocket))
+        async with asyncio.TaskGroup() as task_group:
+            task_group.create_task(forward_events(websocket, context, message))
+            # Reading is what detects a disconnect.
+            while True:
+                await receive_frame(websocket)
+    except* WebSocketDisconnect:
+        pass
+    except* (ApiError, ValidationError, TimeoutError):
+        await close_socket(websocket, status.WS_1008_POLICY_VIOLATION)
+    except* SQLAlchemyError:
+        await close_socket(websocket, status.WS_1013_TRY_AGAIN_LATER)
+
+
+async def forward_events(
+    websocket: WebSocket, context: AppContext, message: SubscribeMessage
+) -> None:
+    user_id = (await authenticate_token(context, message.token)).user_id
+    with context.subscriptions.subscribe_user(user_id) as queue:
+        # This second read follows the subscription, so no change or revocation is missed.
+        principal = await authenticate_token(context, message.token)
+        cursor = encode_cursor(principal.latest_cursor) if isinstance(principal, Member) else ""
+        if message.cursor not in (None, cursor):
+            queue.put_nowait("records_changed")
+        while True:
+            event_type = await queue.get()
+            if event_type == "sessions_revoked":
+                await authenticate_token(context, message.token)
+            else:
+                await websocket.send_json({"type": event_type})
+
+
+async def receive_frame(websocket: WebSocket) -> str:
+    """Return the text of the next frame, or "" for a binary frame."""
+    frame = await websocket.receive()
+    if frame["type"] == "websocket.disconnect":
+        raise WebSocketDisconnect(frame["code"])
+    return frame.get("text") or ""
+
+
+async def close_socket(websocket: WebSocket, close_code: int) -> None:
+    with suppress(WebSocketDisconnect):
+        await websocket.close(close_code)

@@ -1,0 +1,19 @@
+from datetime import datetime
+
+from twinleaf.couples.schemas import CoupleRead
+from twinleaf.fund.schemas import FundRead
+from twinleaf.questions.schemas import DailyQuestionRead
+from twinleaf.sync.schemas import RecordCollections
+from twinleaf.users.schemas import MemberRead, UserRead
+
+
+class DataExport(RecordCollections):
+    """Everything that the viewer may see."""
+
+    exported_at: datetime
+    user: UserRead
+    couple: CoupleRead
+    members: list[MemberRead]
+    fund: FundRead | None
+    # The daily questions that `answers` refers to.
+    daily_questions: list[DailyQuestionRead]

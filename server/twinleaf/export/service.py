@@ -1,0 +1,76 @@
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+from zipstream import ZipStream
+
+from twinleaf.auth.sessions import Member
+from twinleaf.context import AppContext
+from twinleaf.couples.models import Couple
+from twinleaf.errors import ApiError
+from twinleaf.export.schemas import DataExport
+from twinleaf.fund.models import Fund
+from twinleaf.media.storage import get_photo_path
+from twinleaf.questions.schedule import load_calendar, load_schedule
+from twinleaf.questions.schemas import DailyQuestionRead
+from twinleaf.records.record_types import RECORD_TYPES, load_visible_rows
+from twinleaf.records.schemas import Viewer
+from twinleaf.settings import Settings
+from twinleaf.users.models import User
+
+
+async def load_export(context: AppContext, member: Member) -> DataExport:
+    viewer = Viewer(member.user_id, context.clock.get_now())
+    async with AsyncSession(context.database.snapshot_engine) as session:
+        couple = await session.get_one(Couple, member.couple_id)
+        if couple.status != "active":
+            raise ApiError(403, "not_paired", f"coupleId={couple.id} is dissolved")
+        connection = await session.connection()
+        collections = {
+            table_name: await load_visible_rows(connection, record_type, couple.id, viewer)
+            for table_name, record_type in RECORD_TYPES.items()
+        }
+        answered_dates = {answer["question_date"] for answer in collections["answers"]}
+        return DataExport.model_validate(
+            {
+                **collections,
+                "exported_at": viewer.now,
+                "user": await session.get_one(User, member.user_id),
+                "couple": couple,
+                "members": [await session.get_one(User, user_id) for user_id in couple.member_ids],
+                "fund": await session.get(Fund, couple.id),
+                "daily_questions": await load_questions(session, couple.id, answered_dates),
+            }
+        )
+
+
+async def load_questions(
+    session: AsyncSession, couple_id: UUID, dates: set[date]
+) -> list[DailyQuestionRead]:
+    if not dates:
+        return []
+    calendar = await load_calendar(session, couple_id)
+    schedule = await load_schedule(session, calendar, min(dates), max(dates))
+    return [question for question in schedule if question.question_date in dates]
+
+
+def list_photo_keys(export: DataExport) -> list[UUID]:
+    """Read the keys from the redacted records, so a sealed capsule contributes none."""
+    photo_keys = [
+        *(member.photo_key for member in export.members),
+        *(card.image_key for card in export.vision_cards),
+        *(photo_key for memory in export.memories for photo_key in memory.photo_keys),
+    ]
+    return [photo_key for photo_key in photo_keys if photo_key is not None]
+
+
+def build_archive(settings: Settings, export: DataExport) -> ZipStream:
+    """Return a ZIP of known length that reads each photo only while it is streamed."""
+    archive = ZipStream(sized=True)
+    archive.add(export.model_dump_json(indent=2), "twinleaf.json")
+    for photo_key in list_photo_keys(export):
+        photo_path = get_photo_path(settings, photo_key, "full")
+        # A photo can be deleted after the snapshot was read.
+        if photo_path.exists():
+            archive.add_path(photo_path, f"photos/{photo_key}.jpg")
+    return archive

@@ -1,0 +1,9 @@
+from sqlalchemy.orm import Mapped
+
+from twinleaf.records.models import CoupleRecord
+
+
+class Gratitude(CoupleRecord):
+    __tablename__ = "gratitudes"
+
+    text: Mapped[str]

@@ -1,0 +1,26 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from twinleaf.gratitudes.models import Gratitude
+from twinleaf.gratitudes.schemas import GratitudeCreate, GratitudeUpdate
+from twinleaf.records.schemas import RecordCreated
+from twinleaf.records.service import create_record, delete_record, get_own_record, update_record
+from twinleaf.records.writes import CoupleWriteDep
+
+router = APIRouter(prefix="/couples/{coupleId}/gratitudes", tags=["gratitudes"])
+
+
+@router.post("", status_code=201)
+async def create_gratitude(body: GratitudeCreate, write: CoupleWriteDep) -> RecordCreated:
+    return await create_record(write, Gratitude, body)
+
+
+@router.patch("/{id}", status_code=204)
+async def update_gratitude(id: UUID, body: GratitudeUpdate, write: CoupleWriteDep) -> None:
+    update_record(write, await get_own_record(write, Gratitude, id), body)
+
+
+@router.delete("/{id}", status_code=204)
+async def delete_gratitude(id: UUID, write: CoupleWriteDep) -> None:
+    await delete_record(write, await get_own_record(write, Gratitude, id))

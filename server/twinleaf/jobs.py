@@ -1,0 +1,45 @@
+"""Scheduled work. Every worker runs every job, so each job must tolerate concurrent runs."""
+
+from datetime import UTC, datetime
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlalchemy import delete
+
+from twinleaf.auth.models import EmailCode, UserSession
+from twinleaf.auth.sessions import SESSION_IDLE_TIMEOUT
+from twinleaf.context import AppContext
+from twinleaf.media.cleanup import delete_unattached_photos
+from twinleaf.memories.capsules import open_due_capsules
+from twinleaf.pairing.models import Invite
+from twinleaf.rate_limits.models import RateLimitAttempt
+from twinleaf.unpairing.purge import purge_dissolved_couples
+
+
+async def delete_expired_rows(context: AppContext) -> None:
+    now = context.clock.get_now()
+    async with context.database.autocommit_engine.connect() as connection:
+        await connection.execute(delete(EmailCode).where(EmailCode.expires_at <= now))
+        await connection.execute(delete(Invite).where(Invite.expires_at <= now))
+        await connection.execute(delete(RateLimitAttempt).where(RateLimitAttempt.expires_at <= now))
+        await connection.execute(
+            delete(UserSession).where(UserSession.last_used_at <= now - SESSION_IDLE_TIMEOUT)
+        )
+
+
+INTERVAL_SECONDS_BY_JOB = {
+    open_due_capsules: 5,
+    purge_dissolved_couples: 600,
+    delete_unattached_photos: 3600,
+    delete_expired_rows: 3600,
+}
+
+
+def create_scheduler(context: AppContext) -> AsyncIOScheduler:
+    # Without a misfire_grace_time of None, a run that starts over 1 s late is dropped.
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    for job, interval_seconds in INTERVAL_SECONDS_BY_JOB.items():
+        # The first run is immediate, to do the work that became due while the server was down.
+        scheduler.add_job(
+            job, "interval", [context], seconds=interval_seconds, next_run_time=datetime.now(UTC)
+        )
+    return scheduler

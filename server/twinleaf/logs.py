@@ -1,0 +1,37 @@
+"""Log lines carry a request id and a user id, and never a credential, address or content."""
+
+import logging
+import traceback
+from contextvars import ContextVar
+from typing import Any
+
+request_id_var: ContextVar[str] = ContextVar("request_id", default="-")
+user_id_var: ContextVar[str] = ContextVar("user_id", default="-")
+
+
+class RedactingFormatter(logging.Formatter):
+    def formatMessage(self, record: logging.LogRecord) -> str:
+        return (
+            f"{self.formatTime(record)} {record.levelname} {record.name} "
+            f"request_id={request_id_var.get()} user_id={user_id_var.get()} {record.message}"
+        )
+
+    def formatException(self, ei: Any) -> str:
+        """Return types and stack frames only: database and SMTP messages quote user data."""
+        sections = []
+        error: BaseException | None = ei[1]
+        while error is not None:
+            frames = "".join(traceback.format_tb(error.__traceback__))
+            sections.append(f"{type(error).__module__}.{type(error).__qualname__}\n{frames}")
+            error = error.__cause__
+        return "Caused by ".join(sections).rstrip()
+
+
+def configure_logging() -> None:
+    handler = logging.StreamHandler()
+    handler.setFormatter(RedactingFormatter())
+    logging.basicConfig(level=logging.WARNING, handlers=[handler])
+    logging.getLogger("twinleaf").setLevel(logging.INFO)
+    logging.getLogger("uvicorn").handlers = [handler]
+    # RequestLogMiddleware replaces this log, which holds client addresses and raw URLs.
+    logging.getLogger("uvicorn.access").handlers = []

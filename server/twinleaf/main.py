@@ -1,0 +1,12 @@
+"""The production entry point: `uvicorn twinleaf.main:app`."""
+
+from twinleaf.app import create_app
+from twinleaf.clock import SystemClock
+from twinleaf.gateways.mail import SmtpMailer
+from twinleaf.gateways.push_relay import RelayPushGateway
+from twinleaf.logs import configure_logging
+from twinleaf.settings import Settings
+
+configure_logging()
+settings = Settings()
+app = create_app(settings, SmtpMailer(settings), RelayPushGateway(settings), SystemClock())

@@ -1,0 +1,29 @@
+from datetime import datetime
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from twinleaf.database import Base
+
+ParentTable = Literal["users", "memories", "vision_cards"]
+
+
+class Photo(Base):
+    __tablename__ = "photos"
+
+    key: Mapped[UUID] = mapped_column(primary_key=True)
+    # NULL marks the photo as released: nobody can read it, and its files await deletion.
+    uploader_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    # The couple whose quota the photo uses. NULL for a profile photo.
+    couple_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("couples.id", ondelete="SET NULL"), index=True
+    )
+    # The one row whose visibility the photo takes. Both are NULL until it is attached.
+    parent_table: Mapped[ParentTable | None] = mapped_column(Text)
+    parent_id: Mapped[UUID | None] = mapped_column(index=True)
+    byte_count: Mapped[int]
+    created_at: Mapped[datetime]

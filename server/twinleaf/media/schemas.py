@@ -1,0 +1,10 @@
+from typing import Literal
+from uuid import UUID
+
+from twinleaf.schemas import ResponseModel
+
+PhotoSize = Literal["full", "thumbnail"]
+
+
+class PhotoCreated(ResponseModel):
+    key: UUID

@@ -1,0 +1,60 @@
+from datetime import datetime
+
+from sqlalchemy import and_, select, update
+
+from twinleaf.clock import get_local_date
+from twinleaf.context import AppContext
+from twinleaf.couples.models import Couple
+from twinleaf.couples.service import increment_couple_version
+from twinleaf.errors import ApiError
+from twinleaf.events.publisher import publish_event
+from twinleaf.memories.models import Memory
+from twinleaf.notifications.messages import build_capsule_notification
+from twinleaf.notifications.service import send_notification
+
+
+def validate_open_date(opens_at: datetime, created_at: datetime, time_zone: str) -> None:
+    """Compare with `created_at` instead of now, so that a capsule sealed offline can sync late."""
+    if get_local_date(opens_at, time_zone) <= get_local_date(created_at, time_zone):
+        message = f"opensAt={opens_at.isoformat()} must be on a later date than createdAt"
+        raise ApiError(422, "invalid_open_date", message)
+
+
+async def open_due_capsules(context: AppContext) -> None:
+    """Open every due capsule first, so that a slow push relay delays none of them."""
+    opened_capsules = []
+    while opened_capsule := await open_next_capsule(context):
+        opened_capsules.append(opened_capsule)
+    for couple, capsule in opened_capsules:
+        for user_id in couple.member_ids:
+            notification = build_capsule_notification(capsule.id)
+            await send_notification(context, couple.id, user_id, notification)
+
+
+async def open_next_capsule(context: AppContext) -> tuple[Couple, Memory] | None:
+    now = context.clock.get_now()
+    is_due = and_(Memory.opens_at <= now, Memory.opened_at.is_(None))
+    async with context.database.sessions.begin() as session:
+        result = await session.execute(
+            select(Couple, Memory.id)
+            .join(Memory, Memory.couple_id == Couple.id)
+            .where(Couple.status == "active", is_due)
+            .limit(1)
+            .with_for_update(of=Couple, skip_locked=True)
+        )
+        claimed_row = result.first()
+        if claimed_row is None:
+            return None
+        couple, capsule_id = claimed_row
+        version = await increment_couple_version(session, couple.id)
+        # is_due is rechecked under the lock. If it fails, another worker is running this job.
+        capsule = await session.scalar(
+            update(Memory)
+            .where(Memory.couple_id == couple.id, Memory.id == capsule_id, is_due)
+            .values(opened_at=now, version=version)
+            .returning(Memory)
+        )
+        if capsule is None:
+            return None
+        await publish_event(session, "records_changed", couple.member_ids)
+        return couple, capsule

@@ -1,0 +1,60 @@
+from datetime import date, datetime
+from typing import Annotated, Self
+from uuid import UUID
+
+from pydantic import Field, model_validator
+
+from twinleaf.records.schemas import RecordCreate, RecordRead
+from twinleaf.schemas import UNCHANGED, CalendarDate, Instant, RequestModel, constrain_text
+
+MemoryTitle = Annotated[str, constrain_text(80)]
+PhotoKeys = Annotated[list[UUID], Field(max_length=10)]
+
+
+class OptionalMemoryFields(RequestModel):
+    note: Annotated[str, constrain_text(5000, min_length=0)] | None = None
+    place_name: Annotated[str, constrain_text(120, min_length=0)] | None = None
+    lat: Annotated[float, Field(ge=-90, le=90)] | None = None
+    lng: Annotated[float, Field(ge=-180, le=180)] | None = None
+
+    @model_validator(mode="after")
+    def validate_coordinates(self) -> Self:
+        named_count = len(self.model_fields_set & {"lat", "lng"})
+        if named_count == 1 or (self.lat is None) != (self.lng is None):
+            raise ValueError("lat and lng must be set or cleared together")
+        return self
+
+
+class MemoryCreate(RecordCreate, OptionalMemoryFields):
+    title: MemoryTitle
+    happened_on: CalendarDate
+    photo_keys: PhotoKeys = Field(default_factory=list)
+    is_capsule: bool = False
+    opens_at: Instant | None = None
+
+    @model_validator(mode="after")
+    def validate_capsule_fields(self) -> Self:
+        if self.is_capsule != (self.opens_at is not None):
+            raise ValueError("opensAt must be set if and only if isCapsule is true")
+        return self
+
+
+class MemoryUpdate(OptionalMemoryFields):
+    title: MemoryTitle = UNCHANGED
+    happened_on: CalendarDate = UNCHANGED
+    photo_keys: PhotoKeys = UNCHANGED
+
+
+class MemoryRead(RecordRead):
+    author_id: UUID
+    title: str
+    note: str | None
+    happened_on: date
+    photo_keys: list[UUID]
+    lat: float | None
+    lng: float | None
+    place_name: str | None
+    is_capsule: bool
+    is_sealed: bool
+    opens_at: datetime | None
+    updated_at: datetime

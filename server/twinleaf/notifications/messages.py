@@ -1,0 +1,61 @@
+"""The text of every push. It names the sender at most, and never quotes written content."""
+
+from dataclasses import dataclass
+from datetime import date
+from typing import Literal
+from uuid import UUID
+
+from twinleaf.auth.sessions import Principal
+from twinleaf.signals.models import SignalKind
+
+QuestionNotificationKind = Literal["your_turn", "reveal", "reply", "custom_question", "reminder"]
+NotificationKind = Literal[QuestionNotificationKind, "signal", "check_in", "capsule"]
+
+QUESTION_TEXTS: dict[QuestionNotificationKind, tuple[str, str]] = {
+    "your_turn": ("Your turn", "{name} has answered. Add yours to open both."),
+    "reveal": ("Your answers are open", "{name} has answered too. Come and see."),
+    "reply": ("A new reply", "{name} said something back."),
+    "custom_question": ("A question for you", "{name} would like to ask you something."),
+    "reminder": ("Whenever you have a minute", "{name} would love to read your answer."),
+}
+SIGNAL_TEXTS: dict[SignalKind, tuple[str, str]] = {
+    "thinking": ("Thinking of you", "{name} is thinking of you."),
+    "heartbeat": ("A heartbeat for you", "{name} sent a heartbeat. Open it to feel it."),
+}
+
+
+@dataclass(frozen=True)
+class Notification:
+    kind: NotificationKind
+    title: str
+    body: str
+    # The ids with which the app opens the matching screen.
+    target: dict[str, str]
+
+
+def get_sender_name(sender: Principal) -> str:
+    return sender.display_name or "Your partner"
+
+
+def build_question_notification(
+    kind: QuestionNotificationKind, sender: Principal, question_id: UUID, question_date: date
+) -> Notification:
+    title, body = QUESTION_TEXTS[kind]
+    target = {"questionId": str(question_id), "questionDate": question_date.isoformat()}
+    return Notification(kind, title, body.format(name=get_sender_name(sender)), target)
+
+
+def build_signal_notification(kind: SignalKind, sender: Principal, signal_id: UUID) -> Notification:
+    title, body = SIGNAL_TEXTS[kind]
+    target = {"signalId": str(signal_id)}
+    return Notification("signal", title, body.format(name=get_sender_name(sender)), target)
+
+
+def build_check_in_notification(sender: Principal, check_in_id: UUID) -> Notification:
+    body = f"{get_sender_name(sender)} shared how their day is going."
+    return Notification("check_in", "A check-in", body, {"checkInId": str(check_in_id)})
+
+
+def build_capsule_notification(memory_id: UUID) -> Notification:
+    body = "The day has come. See what’s inside."
+    return Notification("capsule", "A time capsule is ready", body, {"memoryId": str(memory_id)})

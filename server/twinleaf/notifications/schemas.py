@@ -1,0 +1,22 @@
+from pydantic import Field
+
+from twinleaf.gateways.push import Platform
+from twinleaf.schemas import RequestModel, ResponseModel
+
+
+class DeviceRegistration(RequestModel):
+    push_token: str = Field(max_length=1024, pattern=r"^[!-~]+$")
+    platform: Platform
+
+
+class NotificationSettings(ResponseModel):
+    """One switch per NotificationKind."""
+
+    your_turn: bool
+    reveal: bool
+    reply: bool
+    custom_question: bool
+    reminder: bool
+    signal: bool
+    check_in: bool
+    capsule: bool

@@ -1,0 +1,14 @@
+from datetime import datetime
+
+from twinleaf.auth.schemas import TypedCode
+from twinleaf.schemas import CalendarDate, RequestModel, ResponseModel
+
+
+class InviteRead(ResponseModel):
+    code: str
+    expires_at: datetime
+
+
+class InviteAcceptance(RequestModel):
+    code: TypedCode
+    start_date: CalendarDate

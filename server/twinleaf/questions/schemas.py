@@ -1,0 +1,14 @@
+from datetime import date, datetime
+from uuid import UUID
+
+from twinleaf.questions.models import QuestionCategory
+from twinleaf.schemas import ResponseModel
+
+
+class DailyQuestionRead(ResponseModel):
+    question_id: UUID
+    question_date: date
+    text: str
+    category: QuestionCategory
+    starts_at: datetime
+    ends_at: datetime

@@ -1,0 +1,71 @@
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, Index, PrimaryKeyConstraint
+from sqlalchemy.orm import Mapped, declared_attr, mapped_column
+from sqlalchemy.schema import SchemaItem
+
+from twinleaf.database import Base
+
+
+def build_record_table_args(*constraints: SchemaItem) -> tuple[SchemaItem, ...]:
+    """Return the key and sync index of a record table, followed by its own `constraints`."""
+    # Clients choose ids, so the key includes couple_id: no id can collide across couples.
+    return (
+        PrimaryKeyConstraint("couple_id", "id"),
+        Index(None, "couple_id", "version"),
+        *constraints,
+    )
+
+
+class CoupleRecord(Base):
+    """The columns of every record that belongs to a couple and reaches phones by sync."""
+
+    __abstract__ = True
+
+    couple_id: Mapped[UUID] = mapped_column(ForeignKey("couples.id", ondelete="CASCADE"))
+    id: Mapped[UUID]
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    # The couple's version at the last change of this row.
+    version: Mapped[int] = mapped_column(BigInteger)
+    created_at: Mapped[datetime]
+
+    @declared_attr.directive
+    def __table_args__(cls) -> Any:
+        return build_record_table_args()
+
+
+class Tombstone(Base):
+    """Tells phones to drop a record. It holds no content."""
+
+    __tablename__ = "tombstones"
+    __table_args__ = (Index(None, "couple_id", "version"),)
+
+    couple_id: Mapped[UUID] = mapped_column(
+        ForeignKey("couples.id", ondelete="CASCADE"), primary_key=True
+    )
+    collection: Mapped[str] = mapped_column(primary_key=True)
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    # Each member who could see the record has a row of their own.
+    viewer_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    version: Mapped[int] = mapped_column(BigInteger)
+
+
+class IdempotencyKey(Base):
+    """A committed write. It lives as long as its couple: a phone can be offline for any time."""
+
+    __tablename__ = "idempotency_keys"
+
+    couple_id: Mapped[UUID] = mapped_column(
+        ForeignKey("couples.id", ondelete="CASCADE"), primary_key=True
+    )
+    # A digest of the user id, method, path and Idempotency-Key header.
+    request_digest: Mapped[bytes] = mapped_column(primary_key=True)
+
+
+def get_collection_name(model: type[CoupleRecord]) -> str:
+    """Return the name of `model` in routes and tombstones, such as `check-ins`."""
+    return str(model.__tablename__).replace("_", "-")

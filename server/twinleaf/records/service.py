@@ -1,0 +1,85 @@
+"""Create, read, update and delete helpers that the feature routers share."""
+
+from datetime import datetime
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+
+from twinleaf.errors import ApiError
+from twinleaf.records.models import CoupleRecord, Tombstone, get_collection_name
+from twinleaf.records.schemas import RecordCreate, RecordCreated
+from twinleaf.records.writes import CoupleWrite
+from twinleaf.schemas import RequestModel
+
+RecordT = TypeVar("RecordT", bound=CoupleRecord)
+
+
+def get_created_at(write: CoupleWrite, body: RecordCreate) -> datetime:
+    return min(body.created_at or write.now, write.now)
+
+
+async def create_record(
+    write: CoupleWrite, model: type[CoupleRecord], body: RecordCreate, **extra_values: object
+) -> RecordCreated:
+    """Insert the fields of `body`, plus the server-computed columns in `extra_values`."""
+    values = {
+        **body.model_dump(),
+        **extra_values,
+        "couple_id": write.member.couple_id,
+        "author_id": write.member.user_id,
+        "version": write.version,
+        "created_at": get_created_at(write, body),
+    }
+    connection = await write.session.connection()
+    statement = insert(model).on_conflict_do_nothing(index_elements=["couple_id", "id"])
+    if await connection.scalar(statement.returning(model.id), values) is None:
+        raise ApiError(409, "duplicate_id", f"id={body.id} exists in {get_collection_name(model)}")
+    return RecordCreated(id=body.id)
+
+
+async def get_record(write: CoupleWrite, model: type[RecordT], record_id: UUID) -> RecordT:
+    """Return a record that either partner may change."""
+    record = await write.session.get(model, {"couple_id": write.member.couple_id, "id": record_id})
+    if record is None:
+        raise build_not_found_error(model, record_id)
+    return record
+
+
+async def get_own_record(write: CoupleWrite, model: type[RecordT], record_id: UUID) -> RecordT:
+    """Return a record that only its author may change."""
+    record = await get_record(write, model, record_id)
+    if record.author_id != write.member.user_id:
+        raise ApiError(403, "not_author", f"id={record_id} was authored by the partner")
+    return record
+
+
+def update_record(write: CoupleWrite, record: CoupleRecord, body: RequestModel) -> None:
+    body.apply_changes(record)
+    record.version = write.version
+
+
+async def delete_record(write: CoupleWrite, record: CoupleRecord) -> None:
+    await create_tombstones(write, record, write.viewer_ids)
+    await write.session.delete(record)
+    await write.session.flush()
+
+
+async def create_tombstones(
+    write: CoupleWrite, record: CoupleRecord, viewer_ids: list[UUID]
+) -> None:
+    values = {
+        "couple_id": record.couple_id,
+        "collection": get_collection_name(type(record)),
+        "id": record.id,
+        "version": write.version,
+    }
+    await write.session.execute(
+        insert(Tombstone)
+        .values([{**values, "viewer_id": viewer_id} for viewer_id in viewer_ids])
+        .on_conflict_do_update(constraint="pk_tombstones", set_={"version": write.version})
+    )
+
+
+def build_not_found_error(model: type[CoupleRecord], record_id: UUID) -> ApiError:
+    return ApiError(404, "not_found", f"id={record_id} is not in {get_collection_name(model)}")

@@ -1,0 +1,55 @@
+"""Base models and field types that every feature's schemas share."""
+
+from datetime import UTC, date, datetime
+from typing import Annotated, Any
+from zoneinfo import available_timezones
+
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
+from pydantic.alias_generators import to_camel
+
+TIME_ZONES = available_timezones() - {"localtime", "Factory"}
+
+# The default of a PATCH field that may be omitted but must not be null.
+UNCHANGED: Any = Field(default_factory=lambda: None)
+
+
+class RequestModel(BaseModel):
+    model_config = ConfigDict(alias_generator=to_camel)
+
+    def apply_changes(self, row: object) -> None:
+        """Copy only the fields that the request names, so the last write wins per field."""
+        for field_name in self.model_fields_set:
+            setattr(row, field_name, getattr(self, field_name))
+
+
+class ResponseModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+def constrain_text(max_length: int, min_length: int = 1) -> StringConstraints:
+    """Count code points after trimming, and refuse U+0000, which PostgreSQL cannot store."""
+    return StringConstraints(
+        strip_whitespace=True, min_length=min_length, max_length=max_length, pattern=r"^[^\x00]*$"
+    )
+
+
+def validate_time_zone(time_zone: str) -> str:
+    if time_zone not in TIME_ZONES:
+        raise ValueError("must be an IANA time zone name")
+    return time_zone
+
+
+CalendarDate = Annotated[date, Field(ge=date(1900, 1, 1), lt=date(2200, 1, 1))]
+Instant = Annotated[
+    AwareDatetime, Field(ge=datetime(1900, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC))
+]
+TimeZoneName = Annotated[str, constrain_text(64), AfterValidator(validate_time_zone)]
+Title = Annotated[str, constrain_text(120)]
+ShortNote = Annotated[str, constrain_text(300, min_length=0)]
+LinkText = Annotated[str, constrain_text(2000, min_length=0)]

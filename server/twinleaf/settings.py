@@ -1,0 +1,31 @@
+"""Server settings, read from environment variables."""
+
+from pathlib import Path
+from typing import Literal
+
+from pydantic import Field, HttpUrl, PositiveInt, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset of the settings that migrations need."""
+
+    # hide_input_in_errors keeps secrets out of the message that stops the start.
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    DATABASE_URL: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
+
+
+class Settings(DatabaseSettings):
+    JWT_SECRET: SecretStr = Field(min_length=32)
+    SMTP_HOST: str
+    SMTP_PORT: PositiveInt | None = None
+    SMTP_USERNAME: str | None = None
+    SMTP_PASSWORD: SecretStr | None = None
+    SMTP_SECURITY: Literal["starttls", "tls", "none"] = "starttls"
+    MAIL_FROM: str
+    MEDIA_DIRECTORY: Path
+    MEDIA_QUOTA_BYTES: PositiveInt = 10 * 1024**3
+    PUSH_RELAY_URL: HttpUrl | None = None
+    PUSH_APNS_TOPIC: str = "app.twinleaf"
+    IP_RATE_LIMIT_PER_HOUR: PositiveInt = 120

@@ -1,0 +1,54 @@
+from uuid import UUID, uuid4
+
+from fastapi import APIRouter, BackgroundTasks
+
+from twinleaf.auth.dependencies import PairedUserDep
+from twinleaf.context import ContextDep
+from twinleaf.errors import ApiError
+from twinleaf.notifications.messages import build_signal_notification
+from twinleaf.notifications.service import notify_partner
+from twinleaf.records.service import get_record
+from twinleaf.records.writes import begin_couple_write
+from twinleaf.signals.models import Signal
+from twinleaf.signals.schemas import SignalCreate, SignalRead
+from twinleaf.signals.service import enforce_signal_limit
+
+router = APIRouter(prefix="/signals", tags=["signals"])
+
+
+@router.post("", status_code=201)
+async def send_signal(
+    body: SignalCreate,
+    member: PairedUserDep,
+    context: ContextDep,
+    background_tasks: BackgroundTasks,
+) -> SignalRead:
+    async with begin_couple_write(context, member, background_tasks) as write:
+        await enforce_signal_limit(write)
+        signal = Signal(
+            id=uuid4(),
+            couple_id=member.couple_id,
+            author_id=member.user_id,
+            version=write.version,
+            created_at=write.now,
+            kind=body.kind,
+            pattern=body.pattern,
+        )
+        write.session.add(signal)
+        notify_partner(write, build_signal_notification(body.kind, member, signal.id))
+    return SignalRead.model_validate(signal)
+
+
+@router.post("/{id}/seen", status_code=204)
+async def mark_signal_seen(
+    id: UUID, member: PairedUserDep, context: ContextDep, background_tasks: BackgroundTasks
+) -> None:
+    async with begin_couple_write(context, member, background_tasks) as write:
+        signal = await get_record(write, Signal, id)
+        if signal.author_id == member.user_id:
+            raise ApiError(403, "not_receiver", f"id={id} was sent by the caller")
+        # An event would tell the sender that the receiver is using the app right now.
+        write.is_private = True
+        if signal.seen_at is None:
+            signal.seen_at = write.now
+            signal.version = write.version

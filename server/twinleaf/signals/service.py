@@ -1,0 +1,22 @@
+from sqlalchemy import func, select
+
+from twinleaf.rate_limits.service import HOUR, build_rate_limit_error
+from twinleaf.records.writes import CoupleWrite
+from twinleaf.signals.models import Signal
+
+MAX_SIGNALS_PER_HOUR = 30
+
+
+async def enforce_signal_limit(write: CoupleWrite) -> None:
+    """The couple lock of `write` makes this count exact across workers."""
+    result = await write.session.execute(
+        select(func.count(), func.min(Signal.created_at)).where(
+            Signal.couple_id == write.member.couple_id,
+            Signal.author_id == write.member.user_id,
+            Signal.created_at > write.now - HOUR,
+        )
+    )
+    signal_count, first_sent_at = result.one()
+    if signal_count >= MAX_SIGNALS_PER_HOUR:
+        retry_after = first_sent_at + HOUR - write.now
+        raise build_rate_limit_error("signals", MAX_SIGNALS_PER_HOUR, retry_after)

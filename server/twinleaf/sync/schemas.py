@@ -1,0 +1,61 @@
+from uuid import UUID
+
+from pydantic import Field
+
+from twinleaf.anniversaries.schemas import AnniversaryRead
+from twinleaf.answer_comments.schemas import AnswerCommentRead
+from twinleaf.answer_reactions.schemas import AnswerReactionRead
+from twinleaf.answers.schemas import AnswerRead
+from twinleaf.check_ins.schemas import CheckInRead
+from twinleaf.couples.schemas import CoupleRead
+from twinleaf.custom_questions.schemas import CustomQuestionRead
+from twinleaf.fund.schemas import ContributionRead, FundRead
+from twinleaf.gratitudes.schemas import GratitudeRead
+from twinleaf.memories.schemas import MemoryRead
+from twinleaf.plans.schemas import PlanRead
+from twinleaf.reflections.schemas import ReflectionRead
+from twinleaf.schemas import ResponseModel
+from twinleaf.signals.schemas import SignalRead
+from twinleaf.songs.schemas import SongRead
+from twinleaf.users.schemas import MemberRead
+from twinleaf.vision_cards.schemas import VisionCardRead
+from twinleaf.wish_items.schemas import WishItemRead
+
+
+class RecordCollections(ResponseModel):
+    """One field per entry of RECORD_TYPES."""
+
+    anniversaries: list[AnniversaryRead] = Field(default_factory=list)
+    answer_comments: list[AnswerCommentRead] = Field(default_factory=list)
+    answer_reactions: list[AnswerReactionRead] = Field(default_factory=list)
+    answers: list[AnswerRead] = Field(default_factory=list)
+    check_ins: list[CheckInRead] = Field(default_factory=list)
+    contributions: list[ContributionRead] = Field(default_factory=list)
+    custom_questions: list[CustomQuestionRead] = Field(default_factory=list)
+    gratitudes: list[GratitudeRead] = Field(default_factory=list)
+    memories: list[MemoryRead] = Field(default_factory=list)
+    plans: list[PlanRead] = Field(default_factory=list)
+    reflections: list[ReflectionRead] = Field(default_factory=list)
+    signals: list[SignalRead] = Field(default_factory=list)
+    songs: list[SongRead] = Field(default_factory=list)
+    vision_cards: list[VisionCardRead] = Field(default_factory=list)
+    wish_items: list[WishItemRead] = Field(default_factory=list)
+
+
+class TombstoneRead(ResponseModel):
+    collection: str
+    id: UUID
+
+
+class SyncPage(RecordCollections):
+    """Changes after a cursor. `null` and `[]` mean unchanged. Apply tombstones before records."""
+
+    cursor: str
+    has_more: bool = False
+    is_full_sync: bool = False
+    couple_id: UUID
+    couple: CoupleRead | None = None
+    members: list[MemberRead] = Field(default_factory=list)
+    fund: FundRead | None = None
+    tombstones: list[TombstoneRead] = Field(default_factory=list)
+    progress: float = Field(default=1, description="The share of all versions up to `cursor`.")

@@ -1,0 +1,31 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import ARRAY, ForeignKey, Text, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from twinleaf.database import Base
+
+
+class User(Base):
+    __tablename__ = "users"
+    # The target of the membership constraints of Couple.
+    __table_args__ = (UniqueConstraint("id", "couple_id"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    email: Mapped[str] = mapped_column(unique=True)
+    password_hash: Mapped[str | None]
+    # NULL until profile setup.
+    display_name: Mapped[str | None]
+    photo_key: Mapped[UUID | None]
+    time_zone: Mapped[str] = mapped_column(default="UTC")
+    # The active couple only.
+    couple_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("couples.id", use_alter=True), index=True
+    )
+    muted_notification_kinds: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    created_at: Mapped[datetime]
+
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None

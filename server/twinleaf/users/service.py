@@ -1,0 +1,30 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from twinleaf.errors import ApiError
+from twinleaf.users.models import User
+
+
+async def lock_users(session: AsyncSession, *user_ids: UUID) -> dict[UUID, User]:
+    """Lock the existing rows among `user_ids`.
+
+    To avoid deadlocks, a transaction locks users in id order, and before any couple row. FOR NO
+    KEY UPDATE does not block the foreign key checks of a write that already holds a couple lock.
+    """
+    users = await session.scalars(
+        select(User)
+        .where(User.id.in_(user_ids))
+        .order_by(User.id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    return {user.id: user for user in users}
+
+
+async def lock_user(session: AsyncSession, user_id: UUID) -> User:
+    users = await lock_users(session, user_id)
+    if user_id not in users:
+        raise ApiError(401, "invalid_session", f"userId={user_id} was deleted")
+    return users[user_id]

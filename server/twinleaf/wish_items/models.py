@@ -1,0 +1,14 @@
+from decimal import Decimal
+
+from sqlalchemy.orm import Mapped
+
+from twinleaf.records.models import CoupleRecord
+
+
+class WishItem(CoupleRecord):
+    __tablename__ = "wish_items"
+
+    title: Mapped[str]
+    link_text: Mapped[str | None]
+    price: Mapped[Decimal | None]
+    got: Mapped[bool]
