@@ -1,0 +1,63 @@
+"""The application with stand-ins, plus `/dev/*` routes that inspect and control them."""
+
+from pathlib import Path
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Body, FastAPI, Query
+from fastapi.middleware.cors import CORSMiddleware
+from pydantic import AwareDatetime, SecretStr
+
+from dev.fakes import AdjustableClock, FakeMailer, FakePushGateway
+from twinleaf.app import create_app
+from twinleaf.context import ContextDep
+from twinleaf.gateways.push import PushPayload
+from twinleaf.jobs import INTERVAL_SECONDS_BY_JOB
+from twinleaf.settings import Settings
+
+
+def build_dev_settings(database_url: str, media_directory: Path) -> Settings:
+    return Settings(
+        DATABASE_URL=database_url,
+        JWT_SECRET=SecretStr("development-secret-that-protects-nothing"),
+        SMTP_HOST="localhost",
+        MAIL_FROM="Twinleaf <twinleaf@example.com>",
+        MEDIA_DIRECTORY=media_directory,
+        # All local clients share one address.
+        IP_RATE_LIMIT_PER_HOUR=100_000,
+    )
+
+
+def create_dev_app(settings: Settings, mailer: FakeMailer) -> FastAPI:
+    push_gateway = FakePushGateway()
+    clock = AdjustableClock()
+    router = APIRouter(prefix="/dev", include_in_schema=False)
+
+    @router.get("/mail")
+    async def get_latest_code(email: str) -> dict[str, str | None]:
+        return {"code": mailer.codes_by_email.get(email)}
+
+    @router.get("/pushes")
+    async def list_pushes(user_id: Annotated[UUID, Query(alias="userId")]) -> list[PushPayload]:
+        return push_gateway.list_payloads(user_id)
+
+    @router.put("/clock", status_code=204)
+    async def set_clock(now: Annotated[AwareDatetime, Body(embed=True)]) -> None:
+        clock.set_time(now)
+
+    @router.post("/jobs", status_code=204)
+    async def run_jobs(context: ContextDep) -> None:
+        for job in INTERVAL_SECONDS_BY_JOB:
+            await job(context)
+
+    app = create_app(settings, mailer, push_gateway, clock)
+    app.include_router(router)
+    # The browser preview runs on Expo's port.
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=r"http://(localhost|[\d.]+)(:\d+)?",
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["Retry-After"],
+    )
+    return app
