@@ -1,0 +1,69 @@
+import re
+import socket
+from email import message_from_bytes
+
+import pytest
+from aiosmtpd.controller import Controller
+from httpx import ASGITransport, AsyncClient
+
+from tests.support.assertions import assert_error
+from twinleaf.app import create_app
+from twinleaf.gateways.mail import SmtpMailer
+
+EMAIL = "ann@example.com"
+
+
+class RecordingHandler:
+    def __init__(self):
+        self.envelopes = []
+
+    async def handle_DATA(self, server, session, envelope):
+        self.envelopes.append(envelope)
+        return "250 OK"
+
+
+@pytest.fixture
+def smtp_settings(settings):
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        free_port = listener.getsockname()[1]
+    overrides = {"SMTP_HOST": "127.0.0.1", "SMTP_PORT": free_port, "SMTP_SECURITY": "none"}
+    return settings.model_copy(update=overrides)
+
+
+@pytest.fixture
+def envelopes(smtp_settings):
+    controller = Controller(RecordingHandler(), "127.0.0.1", smtp_settings.SMTP_PORT)
+    controller.start()
+    yield controller.handler.envelopes
+    controller.stop()
+
+
+@pytest.fixture
+async def smtp_client(smtp_settings, push_gateway, clock):
+    app = create_app(smtp_settings, SmtpMailer(smtp_settings), push_gateway, clock)
+    yield AsyncClient(transport=ASGITransport(app), base_url="http://localhost")
+    await app.state.context.database.close_pools()
+
+
+async def test_code_delivered_over_smtp_signs_in(smtp_client, envelopes):
+    await smtp_client.post("/auth/request-code", json={"email": EMAIL})
+    [envelope] = envelopes
+    code = re.search(r"\d{6}", message_from_bytes(envelope.content).get_payload())[0]
+
+    response = await smtp_client.post("/auth/verify", json={"email": EMAIL, "code": code})
+
+    assert (envelope.rcpt_tos, response.status_code) == ([EMAIL], 200)
+
+
+async def test_starttls_never_falls_back_to_plain_text(smtp_client, smtp_settings, envelopes):
+    smtp_settings.SMTP_SECURITY = "starttls"
+
+    response = await smtp_client.post("/auth/request-code", json={"email": EMAIL})
+
+    assert (response.status_code, envelopes) == (503, [])
+
+
+async def test_unreachable_smtp_server_gives_503(smtp_client):
+    response = await smtp_client.post("/auth/request-code", json={"email": EMAIL})
+
+    assert_error(response, 503, "mail_unavailable")

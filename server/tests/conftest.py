@@ -1,0 +1,145 @@
+"""Fixtures: one application on a temporary, migrated database that is emptied after each test."""
+
+import logging
+from datetime import UTC, date, datetime
+from io import StringIO
+
+import pytest
+from httpx import ASGITransport, AsyncClient
+from hypothesis import settings as hypothesis_settings
+from sqlalchemy import text
+
+from dev.api_client import pair_users, sign_in_user
+from dev.app import build_dev_settings
+from dev.databases import create_temporary_database
+from dev.fakes import AdjustableClock, FakeMailer, FakePushGateway
+from tests.support.workers import start_worker
+from twinleaf.app import create_app, lifespan
+from twinleaf.logs import RedactingFormatter
+
+hypothesis_settings.register_profile("seeded", derandomize=True, max_examples=50, deadline=None)
+hypothesis_settings.load_profile("seeded")
+
+TEST_START_TIME = datetime(2027, 1, 8, 12, tzinfo=UTC)
+DELETE_TEST_ROWS = """
+    UPDATE users SET couple_id = NULL;
+    DELETE FROM couples;
+    DELETE FROM users;
+    DELETE FROM photos;
+    DELETE FROM email_codes;
+    DELETE FROM rate_limit_attempts;
+    DELETE FROM questions WHERE available_on > '0001-01-01';
+"""
+
+
+@pytest.fixture(scope="session")
+def settings(tmp_path_factory):
+    with create_temporary_database() as database_url:
+        yield build_dev_settings(database_url, tmp_path_factory.mktemp("media"))
+
+
+@pytest.fixture(scope="session")
+async def app(settings):
+    app = create_app(settings, FakeMailer(), FakePushGateway(), AdjustableClock())
+    async with lifespan(app):
+        # Tests call the job functions themselves.
+        app.state.scheduler.pause()
+        yield app
+
+
+@pytest.fixture(scope="session")
+async def second_worker(app):
+    """Another worker on the same database and stand-ins, listening on a loopback port."""
+    async with start_worker(app.state.context) as worker:
+        yield worker
+
+
+@pytest.fixture
+async def context(app):
+    context = app.state.context
+    context.clock.set_time(TEST_START_TIME)
+    yield context
+    context.mailer.codes_by_email.clear()
+    context.push_gateway.sent_pushes.clear()
+    async with context.database.engine.begin() as connection:
+        await connection.execute(text(DELETE_TEST_ROWS))
+
+
+@pytest.fixture
+def clock(context):
+    return context.clock
+
+
+@pytest.fixture
+def mailer(context):
+    return context.mailer
+
+
+@pytest.fixture
+def push_gateway(context):
+    return context.push_gateway
+
+
+@pytest.fixture
+def log_output(caplog):
+    """The log lines as production formats them."""
+    caplog.set_level(logging.INFO, "twinleaf")
+    handler = logging.StreamHandler(StringIO())
+    handler.setFormatter(RedactingFormatter())
+    logging.root.addHandler(handler)
+    yield handler.stream
+    logging.root.removeHandler(handler)
+
+
+@pytest.fixture
+def create_client(app, context):
+    def build_client(client_address="127.0.0.1"):
+        transport = ASGITransport(app, client=(client_address, 0))
+        return AsyncClient(transport=transport, base_url="http://localhost")
+
+    return build_client
+
+
+@pytest.fixture
+def client(create_client):
+    return create_client()
+
+
+@pytest.fixture
+def create_user(client, mailer):
+    """Sign in `<name>@example.com` with a profile and a registered push token."""
+
+    async def sign_in_named_user(name, time_zone="UTC"):
+        user = await sign_in_user(client, mailer, f"{name.lower()}@example.com")
+        await user.call_api("PATCH", "/me", json={"displayName": name, "timeZone": time_zone})
+        await user.call_api("PUT", "/me/device", json={"pushToken": name, "platform": "ios"})
+        return user
+
+    return sign_in_named_user
+
+
+@pytest.fixture
+def create_paired_users(create_user):
+    async def pair_named_users(names=("Ann", "Ben"), time_zones=("UTC", "UTC")):
+        creator = await create_user(names[0], time_zones[0])
+        invitee = await create_user(names[1], time_zones[1])
+        await pair_users(creator, invitee, date(2021, 5, 7))
+        return creator, invitee
+
+    return pair_named_users
+
+
+@pytest.fixture
+async def couple(create_paired_users):
+    return await create_paired_users()
+
+
+@pytest.fixture
+def ann(couple):
+    """The creating partner."""
+    return couple[0]
+
+
+@pytest.fixture
+def ben(couple):
+    return couple[1]
