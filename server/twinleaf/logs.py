@@ -3,28 +3,28 @@
 import logging
 import traceback
 from contextvars import ContextVar
-from typing import Any
 
 request_id_var: ContextVar[str] = ContextVar("request_id", default="-")
 user_id_var: ContextVar[str] = ContextVar("user_id", default="-")
 
 
 class RedactingFormatter(logging.Formatter):
-    def formatMessage(self, record: logging.LogRecord) -> str:
-        return (
+    def format(self, record: logging.LogRecord) -> str:
+        line = (
             f"{self.formatTime(record)} {record.levelname} {record.name} "
-            f"request_id={request_id_var.get()} user_id={user_id_var.get()} {record.message}"
+            f"request_id={request_id_var.get()} user_id={user_id_var.get()} {record.getMessage()}"
         )
+        return f"{line}\n{format_stack(record.exc_info[1])}" if record.exc_info else line
 
-    def formatException(self, ei: Any) -> str:
-        """Return types and stack frames only: database and SMTP messages quote user data."""
-        sections = []
-        error: BaseException | None = ei[1]
-        while error is not None:
-            frames = "".join(traceback.format_tb(error.__traceback__))
-            sections.append(f"{type(error).__module__}.{type(error).__qualname__}\n{frames}")
-            error = error.__cause__
-        return "Caused by ".join(sections).rstrip()
+
+def format_stack(error: BaseException | None) -> str:
+    """Return types and stack frames only: database and SMTP messages quote user data."""
+    sections = []
+    while error is not None:
+        frames = "".join(traceback.format_tb(error.__traceback__))
+        sections.append(f"{type(error).__module__}.{type(error).__qualname__}\n{frames}")
+        error = error.__cause__
+    return "Caused by ".join(sections).rstrip()
 
 
 def configure_logging() -> None:

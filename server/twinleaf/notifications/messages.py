@@ -57,5 +57,5 @@ def build_check_in_notification(sender: Principal, check_in_id: UUID) -> Notific
 
 
 def build_capsule_notification(memory_id: UUID) -> Notification:
-    body = "The day has come. See what’s inside."
+    body = "The day has come. See what's inside."
     return Notification("capsule", "A time capsule is ready", body, {"memoryId": str(memory_id)})
