@@ -1,0 +1,28 @@
+/** Removes what the server cannot store (U+0000 and lone surrogates), then trims. */
+export function cleanText(text: string): string {
+  return text.replace(/[\0\uD800-\uDFFF]/gu, '').trim();
+}
+
+/** Returns the length that limits apply to: code points, not UTF-16 units. */
+export function countCharacters(text: string): number {
+  return Array.from(cleanText(text)).length;
+}
+
+/** Folds case, accents and curly apostrophes, so that search matches text as people type it. */
+export function normalizeForSearch(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
+    .toLowerCase();
+}
+
+/** Returns a predicate that tests normalized text for every word of `query`. */
+export function createSearchMatcher(query: string): (normalizedText: string) => boolean {
+  const words = normalizeForSearch(query).split(/\s+/).filter(Boolean);
+  return (normalizedText) => words.every((word) => normalizedText.includes(word));
+}
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+}
