@@ -1,0 +1,28 @@
+import type { ErrorCode, Schemas } from './types';
+
+/** A response with an error status. `code` is null if it came from a proxy instead of the API. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: ErrorCode | null,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** No complete response arrived. The server may or may not have applied the request. */
+export class NetworkError extends Error {}
+
+export function parseApiError(status: number, bodyText: string): ApiError {
+  try {
+    const body = JSON.parse(bodyText) as Partial<Schemas['ErrorBody']>;
+    return new ApiError(status, body.code ?? null, body.message ?? `status=${status}`);
+  } catch {
+    return new ApiError(status, null, `status=${status} without an error body`);
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
+  return error instanceof ApiError && error.code !== null && codes.includes(error.code);
+}
