@@ -1,0 +1,54 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import type { Couple, Member } from '@/services/api/types';
+import { getSyncStatus, type SyncStatus } from '@/services/outbox/pending-records';
+
+import { useUser } from './use-account';
+import { useCoupleSession, useOutboxEntries } from './use-couple-session';
+
+export interface Person extends Member {
+  displayName: string;
+  isViewer: boolean;
+  /** "You" for the viewer, and otherwise the display name. */
+  label: string;
+  tone: 'primary' | 'accent';
+}
+
+interface People {
+  viewer: Person;
+  partner: Person;
+  getPerson: (userId: string) => Person;
+}
+
+export function buildPerson(member: Member, isViewer: boolean): Person {
+  const displayName = member.displayName ?? (isViewer ? 'You' : 'Your partner');
+  return {
+    ...member,
+    displayName,
+    isViewer,
+    label: isViewer ? 'You' : displayName,
+    tone: isViewer ? 'primary' : 'accent',
+  };
+}
+
+/** Returns the couple with any pending edit applied. */
+export function useCouple(): Couple & { syncStatus?: SyncStatus } {
+  const couple = useStore(useCoupleSession().cache.summary, (summary) => summary.couple);
+  const entries = useOutboxEntries(({ target }) => target === 'couple');
+  if (!couple) throw new Error('useCouple requires a completed first sync');
+  return { ...couple, ...entries.at(-1)?.fields, syncStatus: getSyncStatus(entries) };
+}
+
+export function usePeople(): People {
+  const user = useUser();
+  const partnerMember = useStore(useCoupleSession().cache.summary, ({ members }) =>
+    members.find(({ id }) => id !== user.id),
+  );
+  if (!partnerMember) throw new Error('usePeople requires a completed first sync');
+  return useMemo(() => {
+    const viewer = buildPerson(user, true);
+    const partner = buildPerson(partnerMember, false);
+    return { viewer, partner, getPerson: (userId) => (userId === viewer.id ? viewer : partner) };
+  }, [user, partnerMember]);
+}

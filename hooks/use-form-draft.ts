@@ -1,0 +1,40 @@
+import { useContext, useEffect } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import { FORM_DRAFT_PREFIX } from '@/services/outbox/draft-store';
+import { parseStoredJson } from '@/services/platform/storage';
+import { pickChangedFields } from '@/utils/changed-fields';
+
+import { CoupleSessionContext } from './use-couple-session';
+
+/**
+ * Stores the changed values of `form` under `draftKey`, and restores them when the form mounts
+ * again. Returns the function that deletes the draft. Without a `draftKey` it does nothing.
+ */
+export function useFormDraft<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  draftKey: string | undefined,
+): () => Promise<void> {
+  const drafts = useContext(CoupleSessionContext)?.drafts;
+  const storageKey = draftKey && FORM_DRAFT_PREFIX + draftKey;
+  const { getValues, reset, subscribe } = form;
+
+  useEffect(() => {
+    if (!drafts || !storageKey) return;
+    const initialValues = structuredClone(getValues());
+    const draftValues = parseStoredJson<Partial<Values>>(drafts.getDraft(storageKey));
+    if (draftValues) reset({ ...initialValues, ...draftValues }, { keepDefaultValues: true });
+    return subscribe({
+      formState: { values: true },
+      callback: ({ values }) => {
+        const changedValues = pickChangedFields(initialValues, values);
+        const hasChanges = Object.keys(changedValues).length > 0;
+        void drafts.saveDraft(storageKey, hasChanges ? JSON.stringify(changedValues) : '');
+      },
+    });
+  }, [drafts, storageKey, getValues, reset, subscribe]);
+
+  return async () => {
+    if (storageKey) await drafts?.saveDraft(storageKey, '');
+  };
+}

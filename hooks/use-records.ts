@@ -1,0 +1,85 @@
+import { useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useMemo } from 'react';
+
+import { applyPendingEntries, type LocalRecord } from '@/services/outbox/pending-records';
+import type {
+  Collection,
+  CreateFields,
+  SyncedRecord,
+  UpdateFields,
+  WritableCollection,
+} from '@/services/sync/collections';
+import type { CachedItem, CacheName } from '@/services/sync/record-cache';
+import { pickChangedFields } from '@/utils/changed-fields';
+
+import { useCoupleSession, useOutboxEntries } from './use-couple-session';
+
+/** Returns a cached collection, newest first, or undefined while it is read from storage. */
+export function useCachedItems<Name extends CacheName>(name: Name): CachedItem<Name>[] | undefined {
+  const { cache } = useCoupleSession();
+  return useQuery({
+    queryKey: cache.getQueryKey(name),
+    queryFn: () => cache.listItems(name),
+    // Sync updates the data, so it never expires.
+    staleTime: Infinity,
+    gcTime: Infinity,
+    // Unchanged records already keep their identity, and a deep comparison is linear in size.
+    structuralSharing: false,
+  }).data;
+}
+
+/** Returns the synced records with the outbox applied on top, newest first. */
+export function useRecords<Name extends Collection>(
+  name: Name,
+): { records: LocalRecord<Name>[]; isLoading: boolean } {
+  const { scope } = useCoupleSession();
+  const syncedRecords = useCachedItems(name) as SyncedRecord<Name>[] | undefined;
+  const entries = useOutboxEntries(({ target }) => target === name);
+  return useMemo(
+    () => ({
+      records: syncedRecords ? applyPendingEntries<Name>(syncedRecords, entries, scope) : [],
+      isLoading: !syncedRecords,
+    }),
+    [syncedRecords, entries, scope],
+  );
+}
+
+/** Each function resolves once its write is stored in the outbox. */
+interface RecordWriter<Name extends WritableCollection> {
+  /** Resolves to the new record's id. */
+  createRecord: (fields: CreateFields<Name>) => Promise<string>;
+  /**
+   * Sends only the `values` that differ from `original`. Pass the record as it was when the editor
+   * opened, so that the partner's concurrent edit of another field is kept.
+   */
+  updateRecord: (original: SyncedRecord<Name>, values: UpdateFields<Name>) => Promise<void>;
+  deleteRecord: (recordId: string) => Promise<void>;
+}
+
+export function useRecordWriter<Name extends WritableCollection>(target: Name): RecordWriter<Name> {
+  const { outbox } = useCoupleSession();
+  return useMemo<RecordWriter<Name>>(
+    () => ({
+      async createRecord(fields) {
+        const recordId = randomUUID();
+        await outbox.enqueueMutation({ target, operation: 'create', recordId, fields });
+        return recordId;
+      },
+      async updateRecord(original, values) {
+        const fields = pickChangedFields(original, values);
+        if (Object.keys(fields).length === 0) return;
+        await outbox.enqueueMutation({
+          target,
+          operation: 'update',
+          recordId: original.id,
+          fields,
+          baseRecord: original,
+        });
+      },
+      deleteRecord: (recordId) =>
+        outbox.enqueueMutation({ target, operation: 'delete', recordId, fields: {} }),
+    }),
+    [outbox, target],
+  );
+}

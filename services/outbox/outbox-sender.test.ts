@@ -1,0 +1,143 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { buildErrorResponse } from '@/testing/fake-api';
+import { TestEnvironment } from '@/testing/test-environment';
+
+const CREATE_PLAN = 'POST /couples/couple-id/plans';
+const CREATE_CARD = 'POST /couples/couple-id/vision-cards';
+
+let environment;
+let session;
+
+async function enqueueOffline(...mutations) {
+  environment.network.setOnline(false);
+  for (const mutation of mutations) {
+    await session.outbox.enqueueMutation({
+      target: 'plans',
+      operation: 'create',
+      recordId: 'plan-id',
+      fields: {},
+      ...mutation,
+    });
+  }
+}
+
+async function attemptSending(attemptCount = 1) {
+  environment.network.setOnline(true);
+  for (let attempt = 0; attempt < attemptCount; attempt++) await session.sender.retryImmediately();
+}
+
+async function buildCardMutation() {
+  const imageKey = await session.photos.importPhoto('file:///cache/photo.jpg');
+  return { target: 'visionCards', recordId: 'card-id', fields: { imageKey } };
+}
+
+beforeEach(async () => {
+  environment = new TestEnvironment();
+  session = await environment.startCoupleSession();
+});
+
+test.each([401, 408, 429, 500, 503])(
+  'status %i is retried with the same Idempotency-Key',
+  async (status) => {
+    environment.api.setHandler(CREATE_PLAN, () => new Response('', { status }));
+    await enqueueOffline({});
+
+    await attemptSending(2);
+
+    const requests = environment.api.requests.filter(({ route }) => route === CREATE_PLAN);
+    const { id } = session.outbox.entries[0];
+    expect(requests.map(({ headers }) => headers.get('Idempotency-Key'))).toEqual([id, id]);
+  },
+);
+
+test.each([
+  [422, 'invalid_request', 1],
+  [500, 'internal_error', 5],
+])('status %i %s fails the entry after %i attempts', async (status, errorCode, attemptCount) => {
+  environment.api.setHandler(CREATE_PLAN, () => buildErrorResponse(status, errorCode));
+  await enqueueOffline({ fields: { title: 'Ramen' } });
+
+  await attemptSending(attemptCount);
+
+  expect(session.outbox.entries).toMatchObject([
+    { status: 'failed', errorCode, fields: { title: 'Ramen' } },
+  ]);
+});
+
+test('an answer waits for the entry of its custom question', async () => {
+  environment.api.setHandler('POST /couples/couple-id/custom-questions', () =>
+    buildErrorResponse(503, 'service_unavailable'),
+  );
+  await enqueueOffline(
+    { target: 'customQuestions', recordId: 'question-id' },
+    { target: 'answers', recordId: 'answer-id', fields: { questionId: 'question-id' } },
+  );
+
+  await attemptSending();
+
+  expect(environment.api.listRecords('answers')).toEqual([]);
+});
+
+test('deleting a record that the partner already deleted succeeds', async () => {
+  await enqueueOffline({ operation: 'delete' });
+
+  await attemptSending();
+
+  await waitFor(() => expect(session.outbox.entries).toEqual([]));
+});
+
+test('an acknowledged entry stays until a later sync succeeds', async () => {
+  environment.api.setHandler('GET /sync', () => buildErrorResponse(503, 'service_unavailable'));
+  await enqueueOffline({});
+
+  await attemptSending();
+  await session.sync.requestSync();
+
+  expect(session.outbox.entries).toMatchObject([{ status: 'acknowledged' }]);
+});
+
+test('a slow photo delays no other record', async () => {
+  environment.adapters.fileStore.uploadFile.mockImplementation(
+    ({ signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+  );
+  await enqueueOffline(await buildCardMutation(), {});
+
+  environment.network.setOnline(true);
+
+  await waitFor(() => expect(environment.api.listRecords('plans')).toHaveLength(1));
+});
+
+test("a record is sent with the server's key of its photo", async () => {
+  environment.adapters.fileStore.uploadFile.mockResolvedValue({
+    status: 201,
+    body: '{"key":"server-key"}',
+  });
+  await enqueueOffline(await buildCardMutation());
+
+  await attemptSending();
+
+  expect(environment.api.listRequestBodies(CREATE_CARD)).toMatchObject([
+    { imageKey: 'server-key' },
+  ]);
+});
+
+test('a photo whose upload has expired is uploaded again', async () => {
+  environment.api.setHandler(
+    CREATE_CARD,
+    jest.fn().mockReturnValueOnce(buildErrorResponse(422, 'invalid_photo_key')),
+  );
+  await enqueueOffline(await buildCardMutation());
+
+  await attemptSending(2);
+
+  expect(environment.adapters.fileStore.uploadFile).toHaveBeenCalledTimes(2);
+});
+
+test('a queued photo file is deleted once its record has synced', async () => {
+  await enqueueOffline(await buildCardMutation());
+
+  await attemptSending();
+
+  await waitFor(() => expect(environment.adapters.fileStore.paths.size).toBe(0));
+});

@@ -1,0 +1,84 @@
+import { NOW, SCOPE } from '@/testing/fixtures';
+import { MemoryStore } from '@/testing/memory-store';
+
+import { Outbox, readOutboxEntries } from './outbox';
+
+let store;
+let outbox;
+
+function enqueuePlan(operation, fields = {}) {
+  return outbox.enqueueMutation({ target: 'plans', recordId: 'plan-id', operation, fields });
+}
+
+async function listStoredWrites() {
+  return (await readOutboxEntries(store, SCOPE)).map(({ operation, fields }) => [
+    operation,
+    fields,
+  ]);
+}
+
+beforeEach(async () => {
+  store = new MemoryStore();
+  outbox = new Outbox(store, SCOPE, { getNow: () => new Date(NOW) });
+  await enqueuePlan('create', { title: 'Ramen', status: 'idea' });
+});
+
+test('an edit merges into an entry that was never sent', async () => {
+  await enqueuePlan('update', { title: 'Udon' });
+
+  expect(await listStoredWrites()).toEqual([['create', { title: 'Udon', status: 'idea' }]]);
+});
+
+test('an edit follows an entry that may have been applied', async () => {
+  await outbox.markEntrySent(outbox.entries[0]);
+
+  await enqueuePlan('update', { title: 'Udon' });
+
+  expect(await listStoredWrites()).toEqual([
+    ['create', { title: 'Ramen', status: 'idea' }],
+    ['update', { title: 'Udon' }],
+  ]);
+});
+
+test('an entry that was edited after it was read cannot be marked as sent', async () => {
+  const [outdatedEntry] = outbox.entries;
+  await enqueuePlan('update', { title: 'Udon' });
+
+  expect(await outbox.markEntrySent(outdatedEntry)).toBe(false);
+});
+
+test('an edit queues a refused entry again', async () => {
+  await outbox.updateEntry(outbox.entries[0].id, { status: 'failed' });
+
+  await enqueuePlan('update', { title: 'Udon' });
+
+  expect(outbox.entries).toMatchObject([{ status: 'queued' }]);
+});
+
+test('a delete cancels an entry that was never sent', async () => {
+  await enqueuePlan('delete');
+
+  expect(await listStoredWrites()).toEqual([]);
+});
+
+test('a delete replaces an entry that may have been applied', async () => {
+  await outbox.markEntrySent(outbox.entries[0]);
+
+  await enqueuePlan('delete');
+
+  expect(await listStoredWrites()).toEqual([['delete', {}]]);
+});
+
+test('a mutation that cannot be stored rejects and changes nothing', async () => {
+  jest.spyOn(store, 'setItem').mockRejectedValue(new Error('Disk is full'));
+
+  await expect(enqueuePlan('update', { title: 'Udon' })).rejects.toThrow('Disk is full');
+  expect(outbox.entries[0].fields.title).toBe('Ramen');
+});
+
+test.each([{ userId: 'other-id' }, { coupleId: 'other-id' }])(
+  'entries are invisible to scope %j',
+  async (difference) => {
+    expect(await readOutboxEntries(store, { ...SCOPE, ...difference })).toEqual([]);
+  },
+);

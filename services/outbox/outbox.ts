@@ -1,0 +1,154 @@
+import { Mutex } from 'async-mutex';
+import { randomUUID } from 'expo-crypto';
+import { createStore } from 'zustand';
+
+import type { Clock } from '@/services/platform/clock';
+import {
+  type KeyValueStore,
+  parseStoredJson,
+  readItemsByPrefix,
+} from '@/services/platform/storage';
+import { buildScopePrefix, type StorageScope } from '@/services/storage-keys';
+
+import type { Mutation, OutboxEntry } from './outbox-entry';
+
+export async function readOutboxEntries(
+  store: KeyValueStore,
+  scope: StorageScope,
+): Promise<OutboxEntry[]> {
+  const items = await readItemsByPrefix(store, buildScopePrefix('outbox', scope));
+  return Array.from(items.values())
+    .flatMap((json) => parseStoredJson<OutboxEntry>(json) ?? [])
+    .sort((first, second) => first.sequence - second.sequence);
+}
+
+/** The stored writes of one user in one couple. Each change is stored before it is visible. */
+export class Outbox {
+  readonly state = createStore<{ entries: OutboxEntry[] }>(() => ({ entries: [] }));
+  private readonly mutex = new Mutex();
+
+  constructor(
+    private readonly store: KeyValueStore,
+    private readonly scope: StorageScope,
+    private readonly clock: Clock,
+  ) {}
+
+  get entries(): OutboxEntry[] {
+    return this.state.getState().entries;
+  }
+
+  async loadEntries(): Promise<void> {
+    this.state.setState({ entries: await readOutboxEntries(this.store, this.scope) });
+  }
+
+  private findEntry(entryId: string): OutboxEntry | undefined {
+    return this.entries.find(({ id }) => id === entryId);
+  }
+
+  listAcknowledgedIds(): string[] {
+    return this.entries.filter(({ status }) => status === 'acknowledged').map(({ id }) => id);
+  }
+
+  /** Resolves once `mutation` is stored. */
+  enqueueMutation(mutation: Mutation): Promise<void> {
+    return this.mutex.runExclusive(() => {
+      if (mutation.operation === 'update') return this.enqueueUpdate(mutation);
+      if (mutation.operation === 'delete') return this.enqueueDelete(mutation);
+      return this.commitChanges([this.buildEntry(mutation)]);
+    });
+  }
+
+  /** Does nothing if the entry has been removed. */
+  updateEntry(entryId: string, changes: Partial<OutboxEntry>): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const entry = this.findEntry(entryId);
+      if (entry) await this.commitChanges([{ ...entry, ...changes }]);
+    });
+  }
+
+  /** Ends merging into `entry`. Resolves to false if it was edited or cancelled since it was read. */
+  markEntrySent(entry: OutboxEntry): Promise<boolean> {
+    return this.mutex.runExclusive(async () => {
+      if (this.findEntry(entry.id) !== entry) return false;
+      if (!entry.mayBeApplied) await this.commitChanges([{ ...entry, mayBeApplied: true }]);
+      return true;
+    });
+  }
+
+  async retryEntry(entryId: string): Promise<void> {
+    await this.updateEntry(entryId, { status: 'queued' });
+  }
+
+  /** Discarding a create also discards the later entries of its record, which cannot succeed. */
+  discardEntry(entry: OutboxEntry): Promise<void> {
+    const entries = entry.operation === 'create' ? this.listRecordEntries(entry) : [entry];
+    return this.removeEntries(entries.map(({ id }) => id));
+  }
+
+  async removeEntries(entryIds: string[]): Promise<void> {
+    if (entryIds.length > 0) await this.mutex.runExclusive(() => this.commitChanges([], entryIds));
+  }
+
+  /** Merges into the record's last write if the server cannot have it, so old text is never sent. */
+  private enqueueUpdate(mutation: Mutation): Promise<void> {
+    const lastWrite = this.listRecordEntries(mutation).findLast(
+      ({ operation }) => operation === 'create' || operation === 'update',
+    );
+    if (lastWrite && !lastWrite.mayBeApplied) {
+      const fields = { ...lastWrite.fields, ...mutation.fields };
+      return this.commitChanges([{ ...lastWrite, fields, status: 'queued' }]);
+    }
+    const retriedEntries: OutboxEntry[] =
+      lastWrite?.status === 'failed' ? [{ ...lastWrite, status: 'queued' }] : [];
+    return this.commitChanges([...retriedEntries, this.buildEntry(mutation)]);
+  }
+
+  /** Cancels the record's open entries, and sends the delete only if the server may have it. */
+  private enqueueDelete(mutation: Mutation): Promise<void> {
+    const openEntries = this.listRecordEntries(mutation).filter(
+      ({ status }) => status !== 'acknowledged',
+    );
+    const isLocalOnly = openEntries.some(
+      (entry) => entry.operation === 'create' && !entry.mayBeApplied,
+    );
+    return this.commitChanges(
+      isLocalOnly ? [] : [this.buildEntry(mutation)],
+      openEntries.map(({ id }) => id),
+    );
+  }
+
+  private listRecordEntries({ recordId }: Mutation): OutboxEntry[] {
+    return this.entries.filter((entry) => entry.recordId === recordId);
+  }
+
+  private buildEntry(mutation: Mutation): OutboxEntry {
+    return {
+      ...mutation,
+      formatVersion: 1,
+      id: randomUUID(),
+      sequence: (this.entries.at(-1)?.sequence ?? 0) + 1,
+      createdAt: this.clock.getNow().toISOString(),
+      status: 'queued',
+      mayBeApplied: false,
+      errorCode: null,
+      uploadedKeys: {},
+    };
+  }
+
+  private async commitChanges(
+    savedEntries: OutboxEntry[],
+    removedIds: string[] = [],
+  ): Promise<void> {
+    const keyPrefix = buildScopePrefix('outbox', this.scope);
+    const entriesById = new Map(this.entries.map((entry) => [entry.id, entry]));
+    for (const entry of savedEntries) {
+      await this.store.setItem(keyPrefix + entry.id, JSON.stringify(entry));
+      entriesById.set(entry.id, entry);
+    }
+    for (const entryId of removedIds) {
+      await this.store.removeItem(keyPrefix + entryId);
+      entriesById.delete(entryId);
+    }
+    this.state.setState({ entries: Array.from(entriesById.values()) });
+  }
+}

@@ -1,0 +1,113 @@
+/** Applies outbox entries on top of synced records, which is what screens show. */
+import type { StorageScope } from '@/services/storage-keys';
+import type { Collection, SyncedRecord } from '@/services/sync/collections';
+
+import type { Fields, OutboxEntry } from './outbox-entry';
+
+export type SyncStatus = 'pending' | 'failed';
+/** `syncStatus` is absent once the server has the record as shown. */
+export type LocalRecord<Name extends Collection> = SyncedRecord<Name> & { syncStatus?: SyncStatus };
+
+const AUTHOR_FIELD_NAMES: Partial<Record<OutboxEntry['target'], string>> = {
+  answers: 'userId',
+  contributions: 'userId',
+  songs: 'addedBy',
+  wishItems: 'ownerId',
+};
+
+const SEALED_FIELDS = {
+  isSealed: true,
+  note: null,
+  photoKeys: [],
+  lat: null,
+  lng: null,
+  placeName: null,
+};
+
+/** Returns the record of a create entry, with the fields that the server would add. */
+export function buildPendingRecord(
+  {
+    target,
+    recordId,
+    createdAt,
+    fields,
+    status,
+  }: Pick<OutboxEntry, 'target' | 'recordId' | 'createdAt' | 'fields' | 'status'>,
+  { userId, coupleId }: StorageScope,
+): Fields {
+  const record = {
+    ...fields,
+    id: recordId,
+    coupleId,
+    createdAt,
+    [AUTHOR_FIELD_NAMES[target] ?? 'authorId']: userId,
+  };
+  if (target === 'answers') {
+    return {
+      ...record,
+      answeredOn: createdAt.slice(0, 10),
+      revealedAt: null,
+      revealSeenAt: null,
+      remindedAt: null,
+    };
+  }
+  if (target === 'memories') {
+    // A capsule is sealed from the moment it is saved, unless the server refuses it.
+    const isSealed = fields.isCapsule === true && status !== 'failed';
+    return { ...record, updatedAt: createdAt, ...(isSealed ? SEALED_FIELDS : { isSealed }) };
+  }
+  return record;
+}
+
+/** Returns `record` after `entry`, or undefined if it no longer exists. */
+function applyEntry(
+  record: Fields | undefined,
+  entry: OutboxEntry,
+  scope: StorageScope,
+): Fields | undefined {
+  // The server will refuse to change a revealed answer, so its text must not change on screen.
+  const isLocked = Boolean(record?.revealedAt);
+  switch (entry.operation) {
+    case 'create':
+      return record ?? buildPendingRecord(entry, scope);
+    case 'update':
+      if (isLocked || (!record && entry.status === 'acknowledged')) return record;
+      return { ...(record ?? entry.baseRecord), ...entry.fields };
+    case 'delete':
+      return isLocked || entry.status === 'failed' ? record : undefined;
+    case 'reminder':
+      return record && { ...record, remindedAt: entry.createdAt };
+    case 'seen':
+      return record && { ...record, revealSeenAt: entry.createdAt };
+  }
+}
+
+/** Returns the status of one record from its `entries`. */
+export function getSyncStatus(entries: OutboxEntry[]): SyncStatus | undefined {
+  const statuses = entries
+    .filter(({ operation }) => operation !== 'seen')
+    .map(({ status }) => status);
+  if (statuses.includes('failed')) return 'failed';
+  return statuses.includes('queued') ? 'pending' : undefined;
+}
+
+/** `records` and the result are newest first. `entries` belong to the same collection. */
+export function applyPendingEntries<Name extends Collection>(
+  records: SyncedRecord<Name>[],
+  entries: OutboxEntry[],
+  scope: StorageScope,
+): LocalRecord<Name>[] {
+  if (entries.length === 0) return records;
+  const localRecords: Fields[] = [...records];
+  for (const recordId of new Set(entries.map((entry) => entry.recordId))) {
+    const recordEntries = entries.filter((entry) => entry.recordId === recordId);
+    const index = localRecords.findIndex(({ id }) => id === recordId);
+    let record = localRecords[index];
+    for (const entry of recordEntries) record = applyEntry(record, entry, scope);
+
+    const replacements = record ? [{ ...record, syncStatus: getSyncStatus(recordEntries) }] : [];
+    if (index === -1) localRecords.unshift(...replacements);
+    else localRecords.splice(index, 1, ...replacements);
+  }
+  return localRecords as unknown as LocalRecord<Name>[];
+}

@@ -1,0 +1,59 @@
+import { type ApiClient, unwrapResponse } from '@/services/api/client';
+import { COLLECTION_PATHS } from '@/services/sync/collections';
+
+import type { Fields, OutboxEntry } from './outbox-entry';
+
+interface WriteRequest {
+  method: 'post' | 'put' | 'patch' | 'delete';
+  /** Relative to `/couples/{coupleId}`. */
+  path: string;
+  body?: Fields;
+}
+
+type UntypedRequest = (
+  method: string,
+  path: string,
+  options: object,
+) => Promise<{ data?: unknown }>;
+
+function buildRequest({
+  target,
+  operation,
+  recordId,
+  createdAt,
+  fields,
+}: OutboxEntry): WriteRequest {
+  if (target === 'couple') return { method: 'patch', path: '', body: fields };
+  if (target === 'fund')
+    return { method: operation === 'create' ? 'put' : 'patch', path: '/fund', body: fields };
+  const collectionPath = `/${COLLECTION_PATHS[target]}`;
+  switch (operation) {
+    case 'create':
+      return { method: 'post', path: collectionPath, body: { ...fields, id: recordId, createdAt } };
+    case 'update':
+      return { method: 'patch', path: `${collectionPath}/${recordId}`, body: fields };
+    case 'delete':
+      return { method: 'delete', path: `${collectionPath}/${recordId}` };
+    case 'reminder':
+    case 'seen':
+      return { method: 'post', path: `${collectionPath}/${recordId}/${operation}` };
+  }
+}
+
+export async function sendEntry(
+  api: ApiClient,
+  coupleId: string,
+  entry: OutboxEntry,
+  signal: AbortSignal,
+): Promise<void> {
+  const { method, path, body } = buildRequest(entry);
+  // The fields were checked against the API's types when they were enqueued.
+  const sendRequest = api.request as UntypedRequest;
+  await unwrapResponse(
+    sendRequest(method, `/couples/${coupleId}${path}`, {
+      body,
+      signal,
+      headers: { 'Idempotency-Key': entry.id },
+    }),
+  );
+}

@@ -1,0 +1,5 @@
+export type HapticKind = 'light' | 'heavy' | 'success';
+
+export interface Haptics {
+  playHaptic(kind: HapticKind): void;
+}

@@ -1,0 +1,63 @@
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { Image } from 'expo-image';
+
+import type { FileStore } from '../file-store';
+
+const DOWNLOAD_DIRECTORY_NAME = 'downloads';
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+export const nativeFileStore: FileStore = {
+  async moveFile(sourceUri, path) {
+    const destination = new File(Paths.document, path);
+    destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    await new File(sourceUri).move(destination);
+  },
+
+  async getFileUri(path) {
+    const file = new File(Paths.document, path);
+    return file.exists ? file.uri : null;
+  },
+
+  async listFilePaths(directoryPath) {
+    const directory = new Directory(Paths.document, directoryPath);
+    return directory.exists ? directory.list().map(({ name }) => `${directoryPath}/${name}`) : [];
+  },
+
+  deleteFile: async (path) => deleteIfPresent(new File(Paths.document, path)),
+
+  deleteDirectory: async (path) => deleteIfPresent(new Directory(Paths.document, path)),
+
+  uploadFile: ({ fileUri, url, headers, signal, onProgress }) =>
+    new File(fileUri).upload(url, {
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      mimeType: 'image/jpeg',
+      // A background session waits for connectivity instead of failing, which hides errors.
+      sessionType: 'foreground',
+      headers,
+      signal,
+      onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
+    }),
+
+  async downloadFile({ url, fileName, headers, signal, onProgress }) {
+    const destination = new File(Paths.cache, DOWNLOAD_DIRECTORY_NAME, fileName);
+    destination.parentDirectory.create({ idempotent: true });
+    const file = await File.downloadFileAsync(url, destination, {
+      idempotent: true,
+      headers,
+      signal,
+      // totalBytes is -1 if the response has no Content-Length.
+      onProgress: ({ bytesWritten, totalBytes }) =>
+        onProgress?.(Math.max(0, bytesWritten / totalBytes)),
+    });
+    return file.uri;
+  },
+
+  async clearCaches() {
+    deleteIfPresent(new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME));
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
+};

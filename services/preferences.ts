@@ -1,0 +1,35 @@
+import { createStore } from 'zustand';
+
+import type { ColorScheme, PaletteId } from '@/constants/palettes';
+
+import { type KeyValueStore, parseStoredJson } from './platform/storage';
+
+const PREFERENCES_KEY = 'preferences';
+
+export interface Preferences {
+  colorScheme: ColorScheme | 'system';
+  paletteId: PaletteId;
+  isAppLockEnabled: boolean;
+}
+
+/** Settings of this phone, which no account owns. */
+export class PreferenceStore {
+  readonly state = createStore<Preferences>(() => ({
+    colorScheme: 'system',
+    paletteId: 'blossom',
+    isAppLockEnabled: false,
+  }));
+
+  constructor(private readonly store: KeyValueStore) {}
+
+  async loadPreferences(): Promise<void> {
+    this.state.setState(
+      parseStoredJson<Preferences>(await this.store.getItem(PREFERENCES_KEY)) ?? {},
+    );
+  }
+
+  async updatePreferences(changes: Partial<Preferences>): Promise<void> {
+    this.state.setState(changes);
+    await this.store.setItem(PREFERENCES_KEY, JSON.stringify(this.state.getState()));
+  }
+}

@@ -1,0 +1,138 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand';
+
+import { type ApiClient, createApiClient, unwrapResponse } from '@/services/api/client';
+import type { Schemas, User } from '@/services/api/types';
+import type { PlatformAdapters } from '@/services/platform/adapters';
+import { EventSocket } from '@/services/sync/event-socket';
+
+import { clearLocalData } from './clear-local-data';
+import { closeCoupleSession, type CoupleSession, openCoupleSession } from './couple-session';
+import type { Credentials, SessionStorage } from './session-storage';
+
+interface AccountSessionOptions {
+  adapters: PlatformAdapters;
+  queryClient: QueryClient;
+  storage: SessionStorage;
+  isOnline: () => boolean;
+  onInvalidSession: () => void;
+}
+
+interface AccountState {
+  user: User;
+  /** null while unpaired, and briefly while the couple changes. */
+  coupleSession: CoupleSession | null;
+}
+
+/** One signed-in user. It keeps `coupleSession` in step with the user's couple on the server. */
+export class AccountSession {
+  readonly state: StoreApi<AccountState>;
+  readonly api: ApiClient;
+  private readonly socket: EventSocket;
+  private readonly mutex = new Mutex();
+  /** Incremented by each change and reload of the user, to detect an outdated response. */
+  private userRevision = 0;
+  private isClosed = false;
+
+  constructor(
+    readonly credentials: Credentials,
+    user: User,
+    private readonly options: AccountSessionOptions,
+  ) {
+    const {
+      adapters: { network },
+      onInvalidSession,
+    } = options;
+    this.state = createStore<AccountState>(() => ({ user, coupleSession: null }));
+    this.api = createApiClient({ ...credentials, fetch: network.fetch, onInvalidSession });
+    this.socket = new EventSocket({
+      ...credentials,
+      network,
+      getCursor: () => this.state.getState().coupleSession?.cache.getCursor() ?? null,
+      onChange: () =>
+        void (this.state.getState().coupleSession?.sync.requestSync() ?? this.reloadUser()),
+    });
+  }
+
+  /** Reads local storage only. `resumeNetworking` starts the requests. */
+  async openSession(): Promise<void> {
+    await this.mutex.runExclusive(() => this.openCouple());
+  }
+
+  async closeSession(): Promise<void> {
+    this.isClosed = true;
+    this.socket.closeSocket();
+    await this.mutex.runExclusive(() => this.closeCouple());
+  }
+
+  /** Runs on launch, foreground and reconnect. */
+  resumeNetworking(): void {
+    if (this.isClosed) return;
+    this.socket.openSocket();
+    void this.reloadUser();
+    this.startCoupleRequests();
+  }
+
+  /** Never rejects: after a failure, the socket's next event or reconnect calls it again. */
+  async reloadUser(): Promise<void> {
+    const revision = ++this.userRevision;
+    const user = await unwrapResponse(this.api.GET('/me')).catch(() => null);
+    if (user && revision === this.userRevision) await this.applyUserChanges(user);
+  }
+
+  async updateProfile(body: Schemas['UserUpdate']): Promise<void> {
+    const { displayName, timeZone, photoKey } = await unwrapResponse(
+      this.api.PATCH('/me', { body }),
+    );
+    await this.applyUserChanges({ displayName, timeZone, photoKey });
+    this.startCoupleRequests();
+  }
+
+  /** Stores what the server has reported. A changed `coupleId` replaces the couple session. */
+  applyUserChanges(changes: Partial<User>): Promise<void> {
+    this.userRevision += 1;
+    return this.mutex.runExclusive(async () => {
+      if (this.isClosed) return;
+      const { adapters, queryClient, storage } = this.options;
+      const previousUser = this.state.getState().user;
+      const user = { ...previousUser, ...changes };
+      if (JSON.stringify(user) === JSON.stringify(previousUser)) return;
+      if (user.coupleId === previousUser.coupleId) {
+        await storage.writeUser(user);
+        return this.state.setState({ user });
+      }
+      await this.closeCouple();
+      this.state.setState({ coupleSession: null });
+      await clearLocalData(adapters, queryClient);
+      await storage.writeUser(user);
+      this.state.setState({ user });
+      await this.openCouple();
+      this.startCoupleRequests();
+    });
+  }
+
+  private startCoupleRequests(): void {
+    const { coupleSession } = this.state.getState();
+    void coupleSession?.sender.retryImmediately();
+    void coupleSession?.sync.requestSync();
+  }
+
+  private async openCouple(): Promise<void> {
+    const { id: userId, coupleId } = this.state.getState().user;
+    if (!coupleId) return;
+    const coupleSession = await openCoupleSession({
+      ...this.options,
+      api: this.api,
+      scope: { userId, coupleId },
+      onCoupleChanged: () =>
+        void this.applyUserChanges({ coupleId: null }).then(() => this.reloadUser()),
+    });
+    this.state.setState({ coupleSession });
+  }
+
+  private async closeCouple(): Promise<void> {
+    const { coupleSession } = this.state.getState();
+    if (coupleSession) await closeCoupleSession(coupleSession);
+  }
+}

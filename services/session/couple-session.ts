@@ -1,0 +1,68 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { ApiClient } from '@/services/api/client';
+import { DraftStore } from '@/services/outbox/draft-store';
+import { Outbox } from '@/services/outbox/outbox';
+import { OutboxSender } from '@/services/outbox/outbox-sender';
+import { listLocalPhotoKeys, PhotoQueue } from '@/services/outbox/photo-queue';
+import type { PlatformAdapters } from '@/services/platform/adapters';
+import type { StorageScope } from '@/services/storage-keys';
+import { RecordCache } from '@/services/sync/record-cache';
+import { SyncEngine } from '@/services/sync/sync-engine';
+
+/** The cache, outbox and sync of one user in one couple. */
+export interface CoupleSession {
+  scope: StorageScope;
+  cache: RecordCache;
+  outbox: Outbox;
+  drafts: DraftStore;
+  photos: PhotoQueue;
+  sender: OutboxSender;
+  sync: SyncEngine;
+}
+
+interface CoupleSessionOptions {
+  adapters: Pick<PlatformAdapters, 'keyValueStore' | 'fileStore' | 'clock'>;
+  api: ApiClient;
+  queryClient: QueryClient;
+  scope: StorageScope;
+  isOnline: () => boolean;
+  onCoupleChanged: () => void;
+}
+
+/** Reads local storage only, so it works offline. */
+export async function openCoupleSession({
+  adapters,
+  api,
+  queryClient,
+  scope,
+  isOnline,
+  onCoupleChanged,
+}: CoupleSessionOptions): Promise<CoupleSession> {
+  const { keyValueStore, fileStore, clock } = adapters;
+  const { coupleId } = scope;
+  const requestSync = (): void => void sync.requestSync();
+
+  const cache = new RecordCache(keyValueStore, queryClient, scope, requestSync);
+  const outbox = new Outbox(keyValueStore, scope, clock);
+  const drafts = new DraftStore(keyValueStore, scope);
+  await Promise.all([cache.loadSummary(), outbox.loadEntries(), drafts.loadDrafts()]);
+
+  const photos = new PhotoQueue(api, fileStore, scope);
+  const deleteUnusedPhotos = (localKeys: string[]): Promise<void> =>
+    photos.deleteUnusedFiles(localKeys, [outbox.entries, drafts.state.getState()]);
+  await deleteUnusedPhotos(await photos.listStoredKeys());
+  outbox.state.subscribe((_state, previousState) => {
+    void deleteUnusedPhotos(
+      previousState.entries.flatMap(({ fields }) => listLocalPhotoKeys(fields)),
+    );
+  });
+
+  const sender = new OutboxSender({ api, outbox, photos, coupleId, isOnline, requestSync });
+  const sync = new SyncEngine({ api, cache, outbox, clock, coupleId, onCoupleChanged });
+  return { scope, cache, outbox, drafts, photos, sender, sync };
+}
+
+export async function closeCoupleSession({ sender, sync }: CoupleSession): Promise<void> {
+  await Promise.all([sender.stopSending(), sync.stopSyncing()]);
+}

@@ -1,0 +1,137 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand';
+
+import { type ApiClient, createApiClient, unwrapResponse } from '@/services/api/client';
+import { hasErrorCode } from '@/services/api/errors';
+import type { Schemas, User } from '@/services/api/types';
+import type { PlatformAdapters } from '@/services/platform/adapters';
+
+import { AccountSession } from './account-session';
+import { clearLocalData } from './clear-local-data';
+import { type Credentials, SessionStorage } from './session-storage';
+
+interface SessionState {
+  /** The server that the next sign-in uses. */
+  serverUrl: string;
+  account: AccountSession | null;
+  /** Whether the server ended the last session. */
+  wasRevoked: boolean;
+}
+
+/** Signs in and out. */
+export class SessionManager {
+  readonly state = createStore<SessionState>(() => ({
+    serverUrl: '',
+    account: null,
+    wasRevoked: false,
+  }));
+  private readonly storage: SessionStorage;
+  private readonly mutex = new Mutex();
+
+  constructor(
+    private readonly adapters: PlatformAdapters,
+    private readonly queryClient: QueryClient,
+    private readonly isOnline: () => boolean,
+  ) {
+    this.storage = new SessionStorage(adapters);
+  }
+
+  async restoreSession(defaultServerUrl: string): Promise<void> {
+    const [serverUrl, storedSession] = await Promise.all([
+      this.storage.readServerUrl(),
+      this.storage.readSession(),
+    ]);
+    this.state.setState({ serverUrl: serverUrl ?? defaultServerUrl });
+    if (storedSession) await this.openAccount(storedSession.credentials, storedSession.user);
+    // This completes a sign-out that was interrupted.
+    else await clearLocalData(this.adapters, this.queryClient);
+    this.resumeNetworking();
+  }
+
+  resumeNetworking(): void {
+    this.state.getState().account?.resumeNetworking();
+    void this.sendPendingLogouts();
+  }
+
+  async setServerUrl(serverUrl: string): Promise<void> {
+    await this.storage.writeServerUrl(serverUrl);
+    this.state.setState({ serverUrl });
+  }
+
+  async requestCode(email: string): Promise<void> {
+    await unwrapResponse(this.createClient().POST('/auth/request-code', { body: { email } }));
+  }
+
+  async signIn(proof: Schemas['CodeSignIn'] | Schemas['PasswordSignIn']): Promise<void> {
+    const api = this.createClient();
+    const body = { ...proof, deviceName: this.adapters.system.deviceName };
+    const { token, user } = await unwrapResponse(api.POST('/auth/verify', { body }));
+    const credentials = { serverUrl: api.serverUrl, token };
+    await this.mutex.runExclusive(async () => {
+      await this.storage.writeSession(credentials, user);
+      await this.openAccount(credentials, user);
+    });
+    this.resumeNetworking();
+  }
+
+  /** Works offline. The server revokes the session and its push token at the next connection. */
+  async signOut(): Promise<void> {
+    await this.mutex.runExclusive(async () => {
+      const { account } = this.state.getState();
+      if (!account) return;
+      await this.storage.writePendingLogouts([
+        ...(await this.storage.readPendingLogouts()),
+        account.credentials,
+      ]);
+      await this.closeAccount(account, { wasRevoked: false });
+    });
+    void this.sendPendingLogouts();
+  }
+
+  private createClient(credentials?: Credentials): ApiClient {
+    const { serverUrl } = this.state.getState();
+    return createApiClient({ fetch: this.adapters.network.fetch, serverUrl, ...credentials });
+  }
+
+  private async openAccount(credentials: Credentials, user: User): Promise<void> {
+    await this.state.getState().account?.closeSession();
+    const account: AccountSession = new AccountSession(credentials, user, {
+      adapters: this.adapters,
+      queryClient: this.queryClient,
+      storage: this.storage,
+      isOnline: this.isOnline,
+      onInvalidSession: () =>
+        void this.mutex.runExclusive(() => this.closeAccount(account, { wasRevoked: true })),
+    });
+    await account.openSession();
+    this.state.setState({ account, wasRevoked: false });
+  }
+
+  private async closeAccount(
+    account: AccountSession,
+    { wasRevoked }: { wasRevoked: boolean },
+  ): Promise<void> {
+    if (account !== this.state.getState().account) return;
+    await account.closeSession();
+    await this.storage.removeSession();
+    this.state.setState({ account: null, wasRevoked });
+    await clearLocalData(this.adapters, this.queryClient);
+  }
+
+  private async sendPendingLogouts(): Promise<void> {
+    for (const credentials of await this.storage.readPendingLogouts()) {
+      try {
+        await unwrapResponse(this.createClient(credentials).POST('/auth/logout'));
+      } catch (error) {
+        if (!hasErrorCode(error, 'invalid_session')) continue;
+      }
+      await this.mutex.runExclusive(async () => {
+        const pendingLogouts = await this.storage.readPendingLogouts();
+        await this.storage.writePendingLogouts(
+          pendingLogouts.filter(({ token }) => token !== credentials.token),
+        );
+      });
+    }
+  }
+}

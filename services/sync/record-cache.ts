@@ -1,0 +1,177 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createStore } from 'zustand';
+
+import type { Couple, DailyQuestion, Fund, Member, SyncPage } from '@/services/api/types';
+import {
+  type KeyValueStore,
+  parseStoredJson,
+  removeItemsByPrefix,
+} from '@/services/platform/storage';
+import { buildScopePrefix, type StorageScope } from '@/services/storage-keys';
+
+import { ChunkedCollection } from './chunked-collection';
+import {
+  type Collection,
+  COLLECTION_PATHS,
+  COLLECTIONS,
+  type ScheduledQuestion,
+  type SyncedRecord,
+} from './collections';
+
+type CachedItems = { [Name in Collection]: SyncedRecord<Name> } & { schedule: ScheduledQuestion };
+export type CacheName = keyof CachedItems;
+export type CachedItem<Name extends CacheName = CacheName> = CachedItems[Name];
+
+/** The synced values that are not collections, and the position of the sync. */
+export interface CacheSummary {
+  cursor: string | null;
+  couple: Couple | null;
+  members: Member[];
+  fund: Fund | null;
+  /** The time zone of the cached schedule. It is null until a first sync completes. */
+  scheduleTimeZone: string | null;
+}
+
+const EMPTY_SUMMARY: CacheSummary = {
+  cursor: null,
+  couple: null,
+  members: [],
+  fund: null,
+  scheduleTimeZone: null,
+};
+
+function sortNewestFirst(items: CachedItem[]): CachedItem[] {
+  const getSortKey = (item: CachedItem): string => ('createdAt' in item ? item.createdAt : item.id);
+  return items.sort((first, second) => {
+    const [firstKey, secondKey] = [getSortKey(first), getSortKey(second)];
+    if (firstKey === secondKey) return first.id < second.id ? 1 : -1;
+    return firstKey < secondKey ? 1 : -1;
+  });
+}
+
+/** The phone's copy of a couple's records. Only the sync engine writes to it. */
+export class RecordCache {
+  readonly summary = createStore<CacheSummary>(() => EMPTY_SUMMARY);
+  private readonly collections = new Map<
+    CacheName,
+    Promise<ChunkedCollection<CachedItem> | null>
+  >();
+  private readonly keyPrefix: string;
+  private isUnreadable = false;
+
+  constructor(
+    private readonly store: KeyValueStore,
+    private readonly queryClient: QueryClient,
+    scope: StorageScope,
+    private readonly onUnreadable: () => void,
+  ) {
+    this.keyPrefix = buildScopePrefix('cache', scope);
+  }
+
+  async loadSummary(): Promise<void> {
+    const json = await this.store.getItem(`${this.keyPrefix}summary`).catch(() => null);
+    this.summary.setState(parseStoredJson<CacheSummary>(json) ?? EMPTY_SUMMARY);
+  }
+
+  /** Returns null if the next sync must be a full one. */
+  getCursor(): string | null {
+    return this.isUnreadable ? null : this.summary.getState().cursor;
+  }
+
+  getQueryKey(name: CacheName): string[] {
+    return [this.keyPrefix, name];
+  }
+
+  /** Returns a collection, newest first. The first call reads it from storage. */
+  async listItems<Name extends CacheName>(name: Name): Promise<CachedItem<Name>[]> {
+    const collection = await this.openCollection(name);
+    return sortNewestFirst(collection?.listItems() ?? []) as CachedItem<Name>[];
+  }
+
+  /** Stores the records of `page` before its cursor, and returns the changed collections. */
+  async storePage(page: SyncPage): Promise<CacheName[]> {
+    if (page.isFullSync) await this.clearCollections();
+    const changedNames: CacheName[] = [];
+    for (const name of COLLECTIONS) {
+      const deletedIds = page.tombstones
+        .filter(({ collection }) => collection === COLLECTION_PATHS[name])
+        .map(({ id }) => id);
+      if (page[name].length === 0 && deletedIds.length === 0) continue;
+      await this.storeChanges(name, page[name], deletedIds);
+      changedNames.push(name);
+    }
+    const summary = this.summary.getState();
+    await this.updateSummary({
+      cursor: page.cursor,
+      couple: page.couple ?? summary.couple,
+      members: page.members.length > 0 ? page.members : summary.members,
+      fund: page.fund ?? summary.fund,
+    });
+    return page.isFullSync ? COLLECTIONS : changedNames;
+  }
+
+  async storeSchedule(questions: DailyQuestion[]): Promise<void> {
+    await this.storeChanges(
+      'schedule',
+      questions.map((question) => ({ ...question, id: question.questionDate })),
+      [],
+    );
+  }
+
+  async updateSummary(changes: Partial<CacheSummary>): Promise<void> {
+    const summary = { ...this.summary.getState(), ...changes };
+    await this.store.setItem(`${this.keyPrefix}summary`, JSON.stringify(summary));
+    this.summary.setState(summary);
+  }
+
+  /** Makes the stored state of `names` visible to screens. */
+  async publishCollections(names: Iterable<CacheName>): Promise<void> {
+    for (const name of names) {
+      this.queryClient.setQueryData(this.getQueryKey(name), await this.listItems(name));
+    }
+  }
+
+  private async storeChanges(
+    name: CacheName,
+    items: CachedItem[],
+    deletedIds: string[],
+  ): Promise<void> {
+    const collection = await this.openCollection(name);
+    try {
+      await collection?.applyChanges(items, deletedIds);
+    } catch (error) {
+      // Memory is now ahead of storage, so the next use reads storage again.
+      this.collections.delete(name);
+      throw error;
+    }
+  }
+
+  private async clearCollections(): Promise<void> {
+    await this.updateSummary({ cursor: null, fund: null, scheduleTimeZone: null });
+    await removeItemsByPrefix(this.store, `${this.keyPrefix}chunks/`);
+    this.collections.clear();
+    this.isUnreadable = false;
+  }
+
+  private openCollection(name: CacheName): Promise<ChunkedCollection<CachedItem> | null> {
+    const collection = this.collections.get(name) ?? this.readCollection(name);
+    this.collections.set(name, collection);
+    return collection;
+  }
+
+  /** Resolves to null for unreadable chunks, which stay in place until a full sync clears them. */
+  private async readCollection(name: CacheName): Promise<ChunkedCollection<CachedItem> | null> {
+    const collection = new ChunkedCollection<CachedItem>(
+      this.store,
+      `${this.keyPrefix}chunks/${name}/`,
+    );
+    try {
+      await collection.loadChunks();
+      return collection;
+    } catch {
+      this.isUnreadable = true;
+      this.onUnreadable();
+      return null;
+    }
+  }
+}

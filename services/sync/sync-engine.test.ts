@@ -1,0 +1,108 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { buildErrorResponse } from '@/testing/fake-api';
+import { TestEnvironment } from '@/testing/test-environment';
+
+const PLAN_CHUNK_KEY = 'cache/ann-id/couple-id/chunks/plans/0';
+
+let environment;
+
+async function listPlanTitles({ cache }) {
+  return (await cache.listItems('plans')).map(({ title }) => title).sort();
+}
+
+beforeEach(() => {
+  environment = new TestEnvironment();
+  environment.api.addRecord('plans', { id: 'plan-id', title: 'Ramen' });
+});
+
+test('synced records are readable after an offline launch', async () => {
+  await (await environment.startCoupleSession()).services.stopServices();
+  environment.network.setOnline(false);
+
+  expect(await listPlanTitles(await environment.startCoupleSession())).toEqual(['Ramen']);
+});
+
+test('a tombstone removes its record', async () => {
+  const session = await environment.startCoupleSession();
+  environment.api.removeRecord('plans', 'plan-id');
+
+  await session.sync.requestSync();
+
+  expect(await listPlanTitles(session)).toEqual([]);
+});
+
+test('every page of a sync is stored', async () => {
+  environment.api.setHandler('GET /sync', (_body, query) => {
+    const page = environment.api.buildSyncPage(query.get('since'));
+    return page.isFullSync
+      ? { ...page, hasMore: true }
+      : { ...page, plans: [{ id: 'other-id', title: 'Udon' }] };
+  });
+
+  expect(await listPlanTitles(await environment.startCoupleSession())).toEqual(['Ramen', 'Udon']);
+});
+
+test('a full sync drops records that the server no longer has', async () => {
+  const session = await environment.startCoupleSession();
+  environment.api.setHandler('GET /sync', () => ({
+    ...environment.api.buildSyncPage(),
+    plans: [],
+  }));
+
+  await session.sync.requestSync();
+
+  expect(await listPlanTitles(session)).toEqual([]);
+});
+
+test('the cursor does not advance if storing the records fails', async () => {
+  const session = await environment.startCoupleSession();
+  environment.api.setHandler('GET /sync', () => ({
+    ...environment.api.buildSyncPage('cursor'),
+    cursor: 'next',
+  }));
+  jest
+    .spyOn(environment.adapters.keyValueStore, 'setItem')
+    .mockRejectedValueOnce(new Error('Disk is full'));
+
+  await session.sync.requestSync();
+
+  expect(session.cache.getCursor()).toBe('cursor');
+});
+
+test('an unreadable chunk causes a full sync and leaves the outbox intact', async () => {
+  environment.api.setHandler('POST /couples/couple-id/songs', () =>
+    buildErrorResponse(503, 'service_unavailable'),
+  );
+  const firstSession = await environment.startCoupleSession();
+  await firstSession.outbox.enqueueMutation({
+    target: 'songs',
+    operation: 'create',
+    recordId: 'song-id',
+    fields: {},
+  });
+  await firstSession.services.stopServices();
+  environment.adapters.keyValueStore.items.set(PLAN_CHUNK_KEY, '[{"id":');
+
+  const session = await environment.startCoupleSession();
+
+  await waitFor(async () => expect(await listPlanTitles(session)).toEqual(['Ramen']));
+  expect(session.outbox.entries).toMatchObject([{ recordId: 'song-id' }]);
+});
+
+test('the schedule is not requested again while it is complete', async () => {
+  const session = await environment.startCoupleSession();
+
+  await session.sync.requestSync();
+
+  expect(environment.api.listRequestBodies('GET /daily-questions')).toHaveLength(1);
+});
+
+test("the schedule is requested again when the creating partner's time zone changes", async () => {
+  const session = await environment.startCoupleSession();
+  environment.api.user.timeZone = 'Europe/Berlin';
+
+  await session.sync.requestSync();
+
+  expect(environment.api.listRequestBodies('GET /daily-questions')).toHaveLength(2);
+});

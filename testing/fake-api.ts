@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+
+import { buildPendingRecord } from '@/services/outbox/pending-records';
+import { COLLECTION_PATHS, COLLECTIONS } from '@/services/sync/collections';
+import { addDays, countDaysBetween } from '@/utils/dates';
+
+import { ANN, BEN, buildQuestion, COUPLE, NOW, TODAY, USER } from './fixtures';
+
+export function buildErrorResponse(status: number, code: string) {
+  return Response.json({ code, message: 'Refused by the test' }, { status });
+}
+
+/**
+ * A minimal in-memory API for component and unit tests. It stores records as sent and enforces no
+ * rule; the server's rules are tested in `server/tests` and `e2e`.
+ */
+export class FakeApi {
+  user = { ...USER };
+  partner = { ...BEN };
+  couple = { ...COUPLE };
+  fund = null;
+  /** Every request so far, with `route` such as `POST /couples/couple-id/plans`. */
+  readonly requests = [];
+  private readonly records = Object.fromEntries(COLLECTIONS.map((name) => [name, new Map()]));
+  private readonly tombstones = [];
+  private readonly handlers = new Map(
+    Object.entries({
+      'POST /auth/request-code': () => undefined,
+      'POST /auth/verify': () => ({ token: `token-${this.user.id}`, user: this.user }),
+      'POST /auth/logout': () => undefined,
+      'GET /me': () => this.user,
+      'PATCH /me': (body) => Object.assign(this.user, body),
+      'PUT /me/device': () => undefined,
+      'GET /me/dissolved-couples': () => [],
+      'GET /pair/invite': () => null,
+      'GET /sync': (_body, query) => this.buildSyncPage(query.get('since')),
+      'GET /daily-questions': (_body, query) => this.buildSchedule(query.get('fromDate')),
+    }),
+  );
+
+  /** `handler(body, query)` returns a JSON body, a Response, or undefined for 204. */
+  setHandler(route: string, handler) {
+    this.handlers.set(route, handler);
+  }
+
+  listRequestBodies(route: string) {
+    return this.requests.filter((request) => request.route === route).map(({ body }) => body);
+  }
+
+  /** Adds or replaces a record, with the server's fields filled in unless `fields` has them. */
+  addRecord(collection: string, fields, author = ANN) {
+    const entry = {
+      target: collection,
+      recordId: fields.id ?? randomUUID(),
+      createdAt: NOW,
+      fields,
+    };
+    const defaults = buildPendingRecord(entry, { userId: author.id, coupleId: this.couple.id });
+    const record = (fields.isSealed ?? defaults.isSealed) ? defaults : { ...defaults, ...fields };
+    this.records[collection].set(record.id, record);
+    return record;
+  }
+
+  removeRecord(collection: string, id: string) {
+    this.records[collection].delete(id);
+    this.tombstones.push({ collection: COLLECTION_PATHS[collection], id });
+  }
+
+  listRecords(collection: string) {
+    return [...this.records[collection].values()];
+  }
+
+  buildSyncPage(since: string | null = null) {
+    if (!this.user.coupleId) return buildErrorResponse(403, 'not_paired');
+    const { couple, fund, tombstones } = this;
+    return {
+      ...Object.fromEntries(COLLECTIONS.map((name) => [name, this.listRecords(name)])),
+      ...{ couple, fund, tombstones, coupleId: couple.id, members: [this.user, this.partner] },
+      ...{ cursor: 'cursor', hasMore: false, isFullSync: !since, progress: 1 },
+    };
+  }
+
+  async handleRequest(request: Request) {
+    const { pathname, searchParams } = new URL(request.url);
+    const route = `${request.method} ${pathname}`;
+    const body = JSON.parse((await request.text()) || 'null');
+    this.requests.push({ route, body, headers: request.headers, url: request.url });
+    const handler =
+      this.handlers.get(route) ?? (() => this.applyWrite(request.method, pathname, body));
+    const result = await handler(body, searchParams);
+    if (result instanceof Response) return result;
+    return result === undefined ? new Response(null, { status: 204 }) : Response.json(result);
+  }
+
+  private buildSchedule(fromDate: string) {
+    const length = Math.max(0, countDaysBetween(fromDate, TODAY) + 15);
+    return Array.from({ length }, (_, offset) => buildQuestion(addDays(fromDate, offset)));
+  }
+
+  private applyWrite(method: string, pathname: string, body) {
+    const [, root, , path, id, action] = pathname.split('/');
+    const collection = COLLECTIONS.find((name) => COLLECTION_PATHS[name] === path);
+    const record = this.records[collection]?.get(id);
+    if (root !== 'couples' || (id && !record)) return buildErrorResponse(404, 'not_found');
+
+    if (!path) Object.assign(this.couple, body);
+    else if (path === 'fund') this.fund = { coupleId: this.couple.id, ...this.fund, ...body };
+    else if (action) record[action === 'seen' ? 'revealSeenAt' : 'remindedAt'] = NOW;
+    else if (method === 'POST') this.addRecord(collection, body, this.user);
+    else if (method === 'PATCH') Object.assign(record, body);
+    else this.removeRecord(collection, id);
+  }
+}

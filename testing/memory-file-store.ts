@@ -1,0 +1,33 @@
+import { randomUUID } from 'node:crypto';
+
+import type { FileStore } from '@/services/platform/file-store';
+
+export class MemoryFileStore implements FileStore {
+  readonly paths = new Set<string>();
+  readonly uploadFile = jest.fn(async () => ({
+    status: 201,
+    body: JSON.stringify({ key: randomUUID() }),
+  }));
+  readonly downloadFile = jest.fn(async ({ fileName }) => `file:///cache/${fileName}`);
+  readonly clearCaches = jest.fn(async () => {});
+
+  async moveFile(_sourceUri: string, path: string) {
+    this.paths.add(path);
+  }
+
+  async getFileUri(path: string) {
+    return this.paths.has(path) ? `file:///documents/${path}` : null;
+  }
+
+  async listFilePaths(directoryPath: string) {
+    return [...this.paths].filter((path) => path.startsWith(`${directoryPath}/`));
+  }
+
+  async deleteFile(path: string) {
+    this.paths.delete(path);
+  }
+
+  async deleteDirectory(directoryPath: string) {
+    for (const path of await this.listFilePaths(directoryPath)) this.paths.delete(path);
+  }
+}
