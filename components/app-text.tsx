@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+import type { ColorName, TextVariant } from '@/constants/theme';
+
+/** Text that is already large, or has a fixed slot, grows less with the system's text size. */
+const MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  tab: 1.1,
+  hero: 1.1,
+  display: 1.3,
+  serif: 1.6,
+};
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const theme = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_SCALES[variant] ?? 2}
+      style={[
+        theme.textVariants[variant],
+        { color: theme.colors[color], flexShrink: 1 },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+/** Small, muted text. */
+export function Caption(props: AppTextProps): ReactElement {
+  return <AppText variant="caption" color="textMuted" {...props} />;
+}
+
+export function SectionLabel(props: AppTextProps): ReactElement {
+  return <AppText variant="label" color="textMuted" role="heading" {...props} />;
+}
+
+export function ErrorText({ message }: { message?: string }): ReactElement | null {
+  if (!message) return null;
+  return (
+    <AppText variant="label" color="danger" role="alert" aria-live="polite">
+      {message}
+    </AppText>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+
+import { getRadius, getSize, getSpacing, type Tone } from '@/constants/theme';
+
+import { AppText } from './app-text';
+import { Icon, type IconName } from './icon';
+import { FlexColumn, Row } from './layout';
+import { PillButton } from './pill-button';
+
+const Container = styled(Row)<{ $tone: Tone }>`
+  min-height: ${getSize('touchTarget')};
+  padding: ${getSpacing('xs')} ${getSpacing('md')};
+  border-radius: ${getRadius('control')};
+  background-color: ${({ theme, $tone }) => theme.colors[`${$tone}Tint`]};
+`;
+
+interface BannerProps {
+  icon: IconName;
+  message: string;
+  tone?: Tone;
+  action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
+}
+
+export function Banner({
+  icon,
+  message,
+  tone = 'warning',
+  action,
+  onDismiss,
+}: BannerProps): ReactElement {
+  return (
+    <Container $tone={tone} $gap="sm">
+      <Icon name={icon} color={tone} />
+      <FlexColumn>
+        <AppText variant="label" color={tone}>
+          {message}
+        </AppText>
+      </FlexColumn>
+      {action && <PillButton {...action} color={tone} />}
+      {onDismiss && (
+        <PillButton aria-label="Dismiss" icon="close" color={tone} onPress={onDismiss} />
+      )}
+    </Container>
+  );
+}

@@ -1,0 +1,89 @@
+import { type ReactElement, useRef } from 'react';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useFormDraft } from '@/hooks/use-form-draft';
+import { useAdapters } from '@/hooks/use-services';
+
+import { Button } from './button';
+import { buildDeleteDialog, DISCARD_DIALOG, useConfirm } from './dialog';
+import { Sheet, type SheetProps } from './sheet';
+import { useToast } from './toast';
+
+interface EditorSheetProps<Values extends FieldValues, Output> extends Omit<
+  SheetProps,
+  'action' | 'confirmClose'
+> {
+  form: UseFormReturn<Values, unknown, Output>;
+  /** Resolving to false keeps the editor open. A rejection is shown, and keeps it open too. */
+  onSave: (values: Output) => Promise<unknown>;
+  saveLabel?: string;
+  /** Keeps unsaved values across a restart, such as `plans/new` or `plans/<id>`. */
+  draftKey?: string;
+  /** Adds a delete button. `noun` completes "Delete this …?". */
+  deletion?: { noun: string; onDelete: () => Promise<void> };
+}
+
+/** A form in a sheet. It saves once per double tap, and asks before discarding or deleting. */
+export function EditorSheet<Values extends FieldValues, Output>({
+  form,
+  onSave,
+  saveLabel = 'Save',
+  draftKey,
+  deletion,
+  children,
+  ...sheetProps
+}: EditorSheetProps<Values, Output>): ReactElement {
+  const { haptics } = useAdapters();
+  const confirmAction = useConfirm();
+  const showToast = useToast();
+  const { isDirty } = useFormState({ control: form.control });
+  const deleteDraft = useFormDraft(form, draftKey);
+  // The save button stays on screen during the exit animation.
+  const isSavedRef = useRef(false);
+
+  const submitAction = useAsyncAction(async () => {
+    await form.handleSubmit(async (values) => {
+      if (isSavedRef.current || (await onSave(values)) === false) return;
+      isSavedRef.current = true;
+      haptics.playHaptic('light');
+      await deleteDraft();
+    })();
+  }, showToast);
+
+  const deleteAction = useAsyncAction(async () => {
+    if (!deletion || !(await confirmAction(buildDeleteDialog(deletion.noun)))) return;
+    await deletion.onDelete();
+    await deleteDraft();
+    sheetProps.onClose();
+  }, showToast);
+
+  async function saveForm(): Promise<boolean> {
+    await submitAction.runAction();
+    return isSavedRef.current;
+  }
+
+  async function confirmDiscard(): Promise<boolean> {
+    if (isDirty && !(await confirmAction(DISCARD_DIALOG))) return false;
+    await deleteDraft();
+    return true;
+  }
+
+  return (
+    <Sheet
+      {...sheetProps}
+      confirmClose={confirmDiscard}
+      action={{ label: saveLabel, onPress: saveForm, isDisabled: submitAction.isPending }}
+    >
+      {children}
+      {deletion && (
+        <Button
+          label={`Delete ${deletion.noun}`}
+          icon="trash-outline"
+          variant="dangerText"
+          onPress={deleteAction.runAction}
+        />
+      )}
+    </Sheet>
+  );
+}

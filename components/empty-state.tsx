@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
+
+import { getSpacing, type Tone } from '@/constants/theme';
+
+import { AppText } from './app-text';
+import { Button } from './button';
+import type { IconName } from './icon';
+import { IconHalo } from './icon-halo';
+import { CenteredColumn } from './layout';
+
+const Container = styled(CenteredColumn)`
+  flex-grow: 1;
+  justify-content: center;
+  padding: ${getSpacing('xl')};
+`;
+
+interface EmptyStateProps {
+  icon: IconName;
+  message: string;
+  tone?: Tone;
+  action?: { label: string; onPress: () => void };
+}
+
+export function EmptyState({ icon, message, tone, action }: EmptyStateProps): ReactElement {
+  return (
+    <Container $gap="lg">
+      <IconHalo icon={icon} tone={tone} />
+      <AppText color="textMuted" isCentered>
+        {message}
+      </AppText>
+      {action && <Button {...action} variant="tinted" />}
+    </Container>
+  );
+}
+
+export function LoadingState(): ReactElement {
+  return (
+    <Container>
+      <ActivityIndicator aria-label="Loading" color={useTheme().colors.primary} />
+    </Container>
+  );
+}

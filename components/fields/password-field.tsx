@@ -1,0 +1,26 @@
+import { type ReactElement, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { FieldButton } from './field-button';
+import { type FormFieldProps, FormTextField, type TextFieldProps } from './text-field';
+
+export function FormPasswordField<Values extends FieldValues, Output>(
+  props: FormFieldProps<Values, Output> & Omit<TextFieldProps, 'value'>,
+): ReactElement {
+  const [isShown, setIsShown] = useState(false);
+  return (
+    <FormTextField
+      {...props}
+      secureTextEntry={!isShown}
+      autoCapitalize="none"
+      autoCorrect={false}
+      trailing={
+        <FieldButton
+          icon={isShown ? 'eye-off-outline' : 'eye-outline'}
+          label={isShown ? 'Hide password' : 'Show password'}
+          onPress={() => setIsShown(!isShown)}
+        />
+      }
+    />
+  );
+}

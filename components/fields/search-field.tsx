@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { FieldButton } from './field-button';
+import { TextField } from './text-field';
+
+interface SearchFieldProps {
+  placeholder: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField(props: SearchFieldProps): ReactElement {
+  return (
+    <TextField
+      {...props}
+      label={props.placeholder}
+      isLabelHidden
+      icon="search-outline"
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="search"
+      trailing={
+        props.value !== '' && (
+          <FieldButton
+            icon="close-circle"
+            label="Clear search"
+            onPress={() => props.onChangeText('')}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { rawTimeZones } from '@vvo/tzdb';
+import { type ReactElement, useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+
+import { formatTimeZone } from '@/utils/date-format';
+import { getDateFormatter } from '@/utils/dates';
+
+import { type Option, OptionSheet } from './option-sheet';
+import { SelectField } from './select-field';
+import type { FormFieldProps } from './text-field';
+
+const TIME_ZONE_OPTIONS: Option[] = rawTimeZones.map((zone) => ({
+  id: zone.name,
+  title: formatTimeZone(zone.name),
+  subtitle: [zone.countryName, zone.alternativeName].filter(Boolean).join(' · '),
+  keywords: [...zone.mainCities, ...zone.group.map(formatTimeZone)].join(' '),
+}));
+
+function isSupportedTimeZone(timeZone: string): boolean {
+  try {
+    getDateFormatter({ timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** An older phone may know a zone only by a former name, such as Europe/Kiev for Europe/Kyiv. */
+function findSupportedName(timeZone: string): string | undefined {
+  const aliases = rawTimeZones.find(({ name }) => name === timeZone)?.group ?? [];
+  return [timeZone, ...aliases].find(isSupportedTimeZone);
+}
+
+export function FormTimeZoneField<Values extends FieldValues, Output>({
+  control,
+  name,
+}: FormFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { value, onChange },
+  } = useController({ control, name });
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <SelectField
+        label="Time zone"
+        hint="Your days are counted in this time zone."
+        icon="globe-outline"
+        valueText={formatTimeZone(value)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          title="Time zone"
+          searchPlaceholder="Search cities and countries"
+          options={TIME_ZONE_OPTIONS}
+          selectedId={value}
+          onSelect={(timeZone) => {
+            onChange(findSupportedName(timeZone) ?? value);
+            setIsOpen(false);
+          }}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

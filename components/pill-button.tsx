@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+
+import { type ColorName, getRadius, getSize, getSpacing } from '@/constants/theme';
+
+import { AppText } from './app-text';
+import { Icon, type IconName } from './icon';
+import { Touchable, type TouchableProps } from './touchable';
+
+/** The touch target is taller than the visible pill. */
+const TouchTarget = styled(Touchable)`
+  min-height: ${getSize('touchTarget')};
+  min-width: ${getSize('touchTarget')};
+  max-width: 100%;
+  justify-content: center;
+`;
+
+const Pill = styled.View<{ $isFilled: boolean }>`
+  min-height: 34px;
+  padding: ${getSpacing('xs')} ${getSpacing('md')};
+  flex-direction: row;
+  align-items: center;
+  justify-content: center;
+  gap: ${getSpacing('xs')};
+  border-radius: ${getRadius('pill')};
+  border: 1px solid ${({ theme, $isFilled }) => theme.colors[$isFilled ? 'primary' : 'border']};
+  background-color: ${({ theme, $isFilled }) => theme.colors[$isFilled ? 'primary' : 'surface']};
+`;
+
+interface PillButtonProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-checked' | 'aria-label' | 'disabled'
+> {
+  /** Without a `label`, pass `aria-label`. */
+  label?: string;
+  onPress: () => void;
+  icon?: IconName;
+  color?: ColorName;
+  isFilled?: boolean;
+}
+
+export function PillButton({
+  label,
+  onPress,
+  icon,
+  color = 'text',
+  isFilled = false,
+  ...touchableProps
+}: PillButtonProps): ReactElement {
+  const foreground = isFilled ? 'onPrimary' : color;
+  return (
+    <TouchTarget aria-label={label} onPress={onPress} {...touchableProps}>
+      <Pill $isFilled={isFilled}>
+        {icon && <Icon name={icon} size={17} color={foreground} />}
+        {label ? (
+          <AppText variant="label" color={foreground}>
+            {label}
+          </AppText>
+        ) : null}
+      </Pill>
+    </TouchTarget>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
+
+import { getSpacing } from '@/constants/theme';
+
+import { LoadingState } from './empty-state';
+import { useScrollProps } from './scrolling';
+
+const RowSeparator = styled.View`
+  height: ${getSpacing('md')};
+`;
+
+interface RecordListProps<Item> {
+  items: readonly Item[];
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  emptyState: ReactElement;
+  isLoading?: boolean;
+  /** Scrolls with the rows. */
+  header?: ReactElement;
+  columnCount?: number;
+  /** False for rows that join up, such as a timeline. */
+  hasRowGaps?: boolean;
+}
+
+/** A virtualized list with pull to refresh. */
+export function RecordList<Item extends { id: string }>({
+  items,
+  renderItem,
+  emptyState,
+  isLoading,
+  header,
+  columnCount = 1,
+  hasRowGaps = true,
+}: RecordListProps<Item>): ReactElement {
+  const { spacing } = useTheme();
+  return (
+    <FlatList
+      {...useScrollProps()}
+      data={items}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      numColumns={columnCount}
+      columnWrapperStyle={columnCount > 1 ? { gap: spacing.md } : undefined}
+      ItemSeparatorComponent={hasRowGaps ? RowSeparator : undefined}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={{ gap: spacing.md, marginBottom: spacing.md }}
+      ListEmptyComponent={isLoading ? <LoadingState /> : emptyState}
+      keyboardDismissMode="on-drag"
+      // The default of 21 screens makes every update of a long list re-render about 150 rows.
+      windowSize={5}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+
+import { getColor, getSize, getSpacing } from '@/constants/theme';
+
+import { AppText, Caption } from './app-text';
+import { FailedWritesBanner } from './failed-writes-banner';
+import { IconButton, type IconButtonProps } from './icon-button';
+import { Column, FlexColumn, Row } from './layout';
+
+const Background = styled.View`
+  flex: 1;
+  background-color: ${getColor('background')};
+`;
+
+const HeaderArea = styled(Column)`
+  padding: ${getSpacing('sm')} ${getSpacing('lg')};
+`;
+
+const ActionSlot = styled.View`
+  width: ${getSize('touchTarget')};
+  height: ${getSize('touchTarget')};
+`;
+
+interface ScreenProps {
+  /** Stays in place above the scrolling `children`. */
+  header?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Screen({ header, children }: ScreenProps): ReactElement {
+  return (
+    <Background style={{ paddingTop: useSafeAreaInsets().top }}>
+      {header ? <HeaderArea>{header}</HeaderArea> : null}
+      {children}
+    </Background>
+  );
+}
+
+/** The root screen of a tab, which also reports writes that the server refused. */
+export function TabScreen({ header, children }: ScreenProps): ReactElement {
+  return (
+    <Screen
+      header={
+        <>
+          {header}
+          <FailedWritesBanner />
+        </>
+      }
+    >
+      {children}
+    </Screen>
+  );
+}
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  leftAction?: IconButtonProps;
+  rightAction?: IconButtonProps;
+}
+
+export function Header({ title, subtitle, leftAction, rightAction }: HeaderProps): ReactElement {
+  return (
+    <Row $gap="sm">
+      <ActionSlot>{leftAction && <IconButton {...leftAction} />}</ActionSlot>
+      <FlexColumn $gap="none">
+        <AppText
+          variant="title"
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          isCentered
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <Caption maxFontSizeMultiplier={1.4} isCentered>
+            {subtitle}
+          </Caption>
+        ) : null}
+      </FlexColumn>
+      <ActionSlot>{rightAction && <IconButton {...rightAction} />}</ActionSlot>
+    </Row>
+  );
+}
+
+export function BackHeader(props: Omit<HeaderProps, 'leftAction'>): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Header
+      {...props}
+      leftAction={{ icon: 'chevron-back', label: 'Back', onPress: navigation.goBack }}
+    />
+  );
+}

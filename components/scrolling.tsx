@@ -1,0 +1,66 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactElement, type ReactNode, useContext, useState } from 'react';
+import { RefreshControl, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from 'styled-components/native';
+
+import { CoupleSessionContext } from '@/hooks/use-couple-session';
+
+/** The space kept between the caret and the keyboard, for the field's hint and its button. */
+export const KEYBOARD_CLEARANCE = 190;
+
+type SharedScrollProps = Pick<
+  ScrollViewProps,
+  'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'keyboardDismissMode' | 'refreshControl'
+>;
+
+/** The padding, keyboard behaviour and pull to refresh of a screen's list or scroll view. */
+export function useScrollProps(): SharedScrollProps {
+  const { spacing, colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const coupleSession = useContext(CoupleSessionContext);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshRecords(): Promise<void> {
+    setIsRefreshing(true);
+    void coupleSession?.sender.retryImmediately();
+    await coupleSession?.sync.requestSync();
+    setIsRefreshing(false);
+  }
+
+  return {
+    contentContainerStyle: {
+      flexGrow: 1,
+      paddingTop: spacing.xs,
+      paddingHorizontal: spacing.lg,
+      paddingBottom: spacing.xl + (isAboveTabBar ? 0 : insets.bottom),
+    },
+    keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: 'interactive',
+    refreshControl: coupleSession ? (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={refreshRecords}
+        tintColor={colors.primary}
+        colors={[colors.primary]}
+        progressBackgroundColor={colors.surface}
+      />
+    ) : undefined,
+  };
+}
+
+/** The body of a screen that is not a long list. It keeps the focused field above the keyboard. */
+export function ScrollBody({ children }: { children: ReactNode }): ReactElement {
+  const { contentContainerStyle, ...scrollProps } = useScrollProps();
+  return (
+    <KeyboardAwareScrollView
+      {...scrollProps}
+      bottomOffset={KEYBOARD_CLEARANCE}
+      contentContainerStyle={[contentContainerStyle, { gap: useTheme().spacing.md }]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}

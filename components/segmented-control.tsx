@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+
+import { getColor, getRadius, getSize, getSpacing } from '@/constants/theme';
+
+import { AppText } from './app-text';
+import { Touchable } from './touchable';
+
+const Track = styled.View`
+  flex-direction: row;
+  border: 1px solid ${getColor('border')};
+  border-radius: ${getRadius('control')};
+  background-color: ${getColor('surface')};
+`;
+
+const Segment = styled(Touchable)<{ $isSelected: boolean }>`
+  flex-grow: 1;
+  flex-shrink: 1;
+  min-height: ${getSize('touchTarget')};
+  padding: ${getSpacing('xs')};
+  justify-content: center;
+  border: 3px solid ${getColor('surface')};
+  border-radius: ${getRadius('control')};
+  background-color: ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'primary' : 'surface']};
+`;
+
+export interface ChoiceProps<Value extends string> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: NoInfer<Value>) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactElement {
+  return (
+    <Track role="tablist">
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Segment
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            $isSelected={isSelected}
+            onPress={() => onChange(option.value)}
+          >
+            <AppText
+              variant="label"
+              color={isSelected ? 'onPrimary' : 'textMuted'}
+              maxFontSizeMultiplier={1.3}
+              isCentered
+            >
+              {option.label}
+            </AppText>
+          </Segment>
+        );
+      })}
+    </Track>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+import type { IconName } from './icon';
+import { ListRow } from './list-row';
+
+interface SwitchRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({
+  value,
+  onChange,
+  isDisabled,
+  ...rowProps
+}: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          disabled={isDisabled}
+          onValueChange={onChange}
+          trackColor={{ false: colors.textMuted, true: colors.primary }}
+          thumbColor={colors.primaryTint}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
+import { AccessibilityInfo } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled, { useTheme } from 'styled-components/native';
+
+import { getColor, getRadius, getSpacing } from '@/constants/theme';
+
+import { AppText } from './app-text';
+
+const TOAST_DURATION_MS = 4000;
+
+/** At the top, where the keyboard and the tab bar cannot cover it. */
+const ToastArea = styled.View`
+  position: absolute;
+  left: ${getSpacing('xl')};
+  right: ${getSpacing('xl')};
+  margin-top: ${getSpacing('sm')};
+  align-items: center;
+  z-index: 10;
+`;
+
+const Pill = styled.View`
+  padding: ${getSpacing('md')} ${getSpacing('lg')};
+  border-radius: ${getRadius('sheet')};
+  background-color: ${getColor('text')};
+`;
+
+const ToastContext = createContext<((message: string) => void) | null>(null);
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const { motionDurationMs } = useTheme();
+  const insets = useSafeAreaInsets();
+  // An object, so that repeating a message restarts its timer.
+  const [toast, setToast] = useState<{ message: string } | null>(null);
+  const showToast = useCallback((message: string) => {
+    setToast({ message });
+    AccessibilityInfo.announceForAccessibility(message);
+  }, []);
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      {toast && (
+        <ToastArea style={{ top: insets.top, pointerEvents: 'none' }}>
+          <Animated.View entering={FadeIn.duration(motionDurationMs)}>
+            <Pill role="status">
+              <AppText variant="label" color="background" isCentered>
+                {toast.message}
+              </AppText>
+            </Pill>
+          </Animated.View>
+        </ToastArea>
+      )}
+    </ToastContext>
+  );
+}
+
+export function useToast(): (message: string) => void {
+  const showToast = useContext(ToastContext);
+  if (!showToast) throw new Error('useToast requires a ToastProvider');
+  return showToast;
+}
