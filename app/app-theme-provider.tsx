@@ -1,0 +1,30 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+import { ThemeProvider } from 'styled-components/native';
+import { useStore } from 'zustand';
+
+import { buildTheme } from '@/constants/theme';
+import { useServices } from '@/hooks/use-services';
+
+export function AppThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const preferences = useStore(useServices().preferences.state);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = preferences.colorScheme === 'system' ? systemScheme : preferences.colorScheme;
+  const theme = useMemo(
+    () => buildTheme(preferences.paletteId, colorScheme),
+    [preferences.paletteId, colorScheme],
+  );
+
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
+
+  return (
+    <ThemeProvider theme={theme}>
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      {children}
+    </ThemeProvider>
+  );
+}

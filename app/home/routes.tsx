@@ -1,0 +1,8 @@
+export type HomeParamList = {
+  Dates: undefined;
+  WidgetHelp: undefined;
+  Signal: { signalId: string };
+  CheckIns: undefined;
+};
+
+export const homeRoutes = <></>;

@@ -1,0 +1,9 @@
+export type MeParamList = {
+  About: undefined;
+};
+
+export const publicRoutes = <></>;
+
+export const accountRoutes = <></>;
+
+export const coupleSettingsRoutes = <></>;

@@ -1,0 +1,5 @@
+export type MemoriesParamList = {
+  Memory: { memoryId: string };
+};
+
+export const memoriesRoutes = <></>;

@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { homeRoutes } from '@/app/home/routes';
+import { accountRoutes, coupleSettingsRoutes, publicRoutes } from '@/app/me/routes';
+import { memoriesRoutes } from '@/app/memories/routes';
+import { notificationsRoutes } from '@/app/notifications/routes';
+import { plansRoutes } from '@/app/plans/routes';
+import { FirstSyncScreen } from '@/app/sync/first-sync-screen';
+import { UnsentChangesScreen } from '@/app/sync/unsent-changes-screen';
+import { togetherRoutes } from '@/app/together/routes';
+import { useCoupleSession } from '@/hooks/use-couple-session';
+
+import { Stack } from './stack';
+import { StackRoot } from './stack-root';
+import { TabNavigator } from './tab-navigator';
+
+export function PairedRoot(): ReactElement {
+  const isSynced = useStore(
+    useCoupleSession().cache.summary,
+    (summary) => summary.scheduleTimeZone !== null,
+  );
+  // A later full sync must not unmount a screen in which the user is typing.
+  const [hasSynced, setHasSynced] = useState(isSynced);
+  if (isSynced && !hasSynced) setHasSynced(true);
+
+  if (!hasSynced) return <FirstSyncScreen />;
+  return (
+    <StackRoot>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
+      {homeRoutes}
+      {memoriesRoutes}
+      {togetherRoutes}
+      {plansRoutes}
+      {notificationsRoutes}
+      {coupleSettingsRoutes}
+      {accountRoutes}
+      {publicRoutes}
+    </StackRoot>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { accountRoutes, publicRoutes } from '@/app/me/routes';
+import { pairingRoutes, profileSetupRoutes, signInRoutes } from '@/app/onboarding/routes';
+import { DialogProvider } from '@/components/dialog';
+import { LoadingState } from '@/components/empty-state';
+import { Screen } from '@/components/screen';
+import { AccountContext, useAccount } from '@/hooks/use-account';
+import { CoupleSessionContext } from '@/hooks/use-couple-session';
+import { useServices } from '@/hooks/use-services';
+
+import { PairedRoot } from './paired-root';
+import { StackRoot } from './stack-root';
+
+function SignedInRoot(): ReactElement {
+  const { user, coupleSession } = useStore(useAccount().state);
+  if (user.displayName === null) return <StackRoot>{profileSetupRoutes}</StackRoot>;
+  if (user.coupleId === null) {
+    return (
+      <StackRoot>
+        {pairingRoutes}
+        {accountRoutes}
+        {publicRoutes}
+      </StackRoot>
+    );
+  }
+  if (coupleSession === null)
+    return (
+      <Screen>
+        <LoadingState />
+      </Screen>
+    );
+  return (
+    <CoupleSessionContext key={user.coupleId} value={coupleSession}>
+      <PairedRoot />
+    </CoupleSessionContext>
+  );
+}
+
+/** Chooses the screens for the session. A change unmounts all screens and sheets of the last one. */
+export function SessionRoot(): ReactElement {
+  const account = useStore(useServices().session.state, (state) => state.account);
+  if (account === null) {
+    return (
+      <DialogProvider>
+        <StackRoot>
+          {signInRoutes}
+          {publicRoutes}
+        </StackRoot>
+      </DialogProvider>
+    );
+  }
+  return (
+    <AccountContext value={account}>
+      <DialogProvider>
+        <SignedInRoot />
+      </DialogProvider>
+    </AccountContext>
+  );
+}

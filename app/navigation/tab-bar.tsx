@@ -1,0 +1,75 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+
+import { AppText } from '@/components/app-text';
+import { Icon } from '@/components/icon';
+import { Touchable } from '@/components/touchable';
+import { getColor, getRadius, getSpacing } from '@/constants/theme';
+
+import type { TabParamList } from './stack';
+
+const TAB_ICONS = { Home: 'home', Memories: 'images', Plans: 'map', Me: 'person' } as const;
+
+const Bar = styled.View`
+  flex-direction: row;
+  border-top-width: 1px;
+  border-color: ${getColor('border')};
+  background-color: ${getColor('surface')};
+`;
+
+const TabButton = styled(Touchable)`
+  flex: 1;
+  height: 60px;
+  padding-bottom: ${getSpacing('sm')};
+  align-items: center;
+  justify-content: flex-end;
+`;
+
+const RaisedCircle = styled.View`
+  position: absolute;
+  top: -18px;
+  width: 54px;
+  height: 54px;
+  align-items: center;
+  justify-content: center;
+  border: 4px solid ${getColor('surface')};
+  border-radius: ${getRadius('pill')};
+  background-color: ${getColor('primary')};
+`;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  return (
+    <Bar role="tablist" style={{ paddingBottom: insets.bottom }}>
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabParamList;
+        const isSelected = index === state.index;
+        const color = isSelected ? 'primary' : 'textMuted';
+        return (
+          <TabButton
+            key={route.key}
+            role="tab"
+            aria-label={name}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+          >
+            {name === 'Together' ? (
+              <RaisedCircle>
+                <Icon name="chatbubbles" size={24} color="onPrimary" />
+              </RaisedCircle>
+            ) : (
+              <Icon
+                name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+                size={24}
+                color={color}
+              />
+            )}
+            <AppText variant="tab" color={color} numberOfLines={1}>
+              {name}
+            </AppText>
+          </TabButton>
+        );
+      })}
+    </Bar>
+  );
+}

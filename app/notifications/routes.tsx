@@ -1,0 +1,5 @@
+export type NotificationsParamList = {
+  NotificationSettings: undefined;
+};
+
+export const notificationsRoutes = <></>;

@@ -1,0 +1,85 @@
+import { type ReactElement, useEffect, useState } from 'react';
+
+import type { ScreenProps } from '@/app/navigation/stack';
+import { Button } from '@/components/button';
+import { CodeField } from '@/components/fields/code-field';
+import { IconHalo } from '@/components/icon-halo';
+import { Intro } from '@/components/intro';
+import { BackHeader, Screen } from '@/components/screen';
+import { ScrollBody } from '@/components/scrolling';
+import { useToast } from '@/components/toast';
+import { CODE_LENGTH } from '@/constants/limits';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useServices } from '@/hooks/use-services';
+import { parseSignInCode } from '@/utils/codes';
+
+const RESEND_COOLDOWN_SECONDS = 30;
+
+export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactElement {
+  const { email } = route.params;
+  const { session } = useServices();
+  const showToast = useToast();
+  const [code, setCode] = useState('');
+  const [cooldownSeconds, setCooldownSeconds] = useState(RESEND_COOLDOWN_SECONDS);
+
+  const signIn = useAsyncAction((completeCode: string) =>
+    session.signIn({ email, code: completeCode }),
+  );
+  const resend = useAsyncAction(async () => {
+    await session.requestCode(email);
+    setCode('');
+    signIn.clearError();
+    setCooldownSeconds(RESEND_COOLDOWN_SECONDS);
+    showToast('A new code is on its way');
+  }, showToast);
+
+  useEffect(() => {
+    if (cooldownSeconds === 0) return;
+    const timer = setTimeout(() => setCooldownSeconds(cooldownSeconds - 1), 1000);
+    return () => clearTimeout(timer);
+  }, [cooldownSeconds]);
+
+  function changeCode(text: string): void {
+    const newCode = parseSignInCode(text, code);
+    if (newCode === code) return;
+    setCode(newCode);
+    signIn.clearError();
+    if (newCode.length === CODE_LENGTH) void signIn.runAction(newCode);
+  }
+
+  return (
+    <Screen header={<BackHeader title="Sign in" />}>
+      <ScrollBody>
+        <Intro
+          artwork={<IconHalo icon="mail-open-outline" />}
+          title="Check your email"
+          message={`We sent a 6-digit code to ${email}. It works for 10 minutes.`}
+        />
+        <CodeField
+          label="Sign-in code"
+          value={code}
+          onChangeText={changeCode}
+          errorMessage={signIn.errorMessage}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+        />
+        <Button
+          label="Continue"
+          isBusy={signIn.isPending}
+          isDisabled={code.length < CODE_LENGTH}
+          onPress={() => signIn.runAction(code)}
+        />
+        <Button
+          label={
+            cooldownSeconds > 0 ? `Send a new code in ${cooldownSeconds} s` : 'Send a new code'
+          }
+          variant="text"
+          isBusy={resend.isPending}
+          isDisabled={cooldownSeconds > 0}
+          onPress={resend.runAction}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { ProfileForm } from '@/app/profile/profile-form';
+import { Button } from '@/components/button';
+import { Intro } from '@/components/intro';
+import { Logo } from '@/components/logo';
+import { Header, Screen } from '@/components/screen';
+import { ScrollBody } from '@/components/scrolling';
+import { useServices } from '@/hooks/use-services';
+
+export function ProfileSetupScreen(): ReactElement {
+  const { session, adapters } = useServices();
+  return (
+    <Screen header={<Header title="Your profile" />}>
+      <ScrollBody>
+        <Intro
+          artwork={<Logo size={72} />}
+          title="What should we call you?"
+          message="Only your partner will see this."
+        />
+        <ProfileForm initialTimeZone={adapters.clock.getTimeZone()} submitLabel="Continue" />
+        <Button label="Use another email" variant="text" onPress={() => session.signOut()} />
+      </ScrollBody>
+    </Screen>
+  );
+}

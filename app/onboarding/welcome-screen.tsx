@@ -1,0 +1,103 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { object } from 'yup';
+import { useStore } from 'zustand';
+
+import type { ScreenProps } from '@/app/navigation/stack';
+import { AppText, ErrorText } from '@/components/app-text';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
+import { CenteredColumn, Column, Row, Spacer } from '@/components/layout';
+import { ListRow, RowGroup } from '@/components/list-row';
+import { Logo } from '@/components/logo';
+import { Screen } from '@/components/screen';
+import { ScrollBody } from '@/components/scrolling';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useServices } from '@/hooks/use-services';
+import { emailSchema } from '@/utils/validation';
+
+import { FormEmailField } from './email-field';
+import { ServerAddressSheet } from './server-address-sheet';
+
+const schema = object({ email: emailSchema });
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const { session } = useServices();
+  const { serverUrl, wasRevoked } = useStore(session.state);
+  const [isEditingServer, setIsEditingServer] = useState(false);
+  const form = useForm({ resolver: yupResolver(schema), defaultValues: { email: '' } });
+
+  const codeRequest = useAsyncAction(async ({ email }: { email: string }) => {
+    if (!serverUrl) return setIsEditingServer(true);
+    await session.requestCode(email);
+    navigation.navigate('CodeEntry', { email });
+  });
+  const submitForm = form.handleSubmit(codeRequest.runAction);
+
+  function openPasswordSignIn(): void {
+    if (!serverUrl) return setIsEditingServer(true);
+    navigation.navigate('PasswordSignIn', { email: form.getValues('email') });
+  }
+
+  return (
+    <Screen>
+      <ScrollBody>
+        <Row>
+          <Spacer />
+          <IconButton
+            icon="server-outline"
+            label="Server address"
+            onPress={() => setIsEditingServer(true)}
+          />
+        </Row>
+        <Column $gap="xl">
+          <CenteredColumn $gap="xs">
+            <Logo size={96} />
+            <AppText variant="display" role="heading">
+              Twinleaf
+            </AppText>
+            <AppText color="textMuted" isCentered>
+              {'A private space for two people\nwho are already together.'}
+            </AppText>
+          </CenteredColumn>
+          <RowGroup>
+            <ListRow
+              icon="people-outline"
+              title="Only the two of you"
+              subtitle="No feed, no matching, no strangers"
+            />
+            <ListRow
+              icon="mail-unread-outline"
+              tone="accent"
+              title="One question a day"
+              subtitle="Answers open when you both reply"
+            />
+            <ListRow
+              icon="leaf-outline"
+              title="Nothing to score"
+              subtitle="Not dating, therapy or medical advice"
+            />
+          </RowGroup>
+        </Column>
+        <Spacer />
+        {wasRevoked && (
+          <Banner
+            icon="log-out-outline"
+            message="You've been signed out. Sign in again to continue."
+          />
+        )}
+        <FormEmailField control={form.control} name="email" onSubmitEditing={submitForm} />
+        <ErrorText message={codeRequest.errorMessage} />
+        <Column $gap="xs">
+          <Button label="Email me a code" isBusy={codeRequest.isPending} onPress={submitForm} />
+          <Button label="Use a password instead" variant="text" onPress={openPasswordSignIn} />
+        </Column>
+      </ScrollBody>
+      {isEditingServer && (
+        <ServerAddressSheet serverUrl={serverUrl} onClose={() => setIsEditingServer(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+export type PlansParamList = {
+  Playlist: undefined;
+};
+
+export const plansRoutes = <></>;

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/button';
+import { Intro } from '@/components/intro';
+import { Spacer } from '@/components/layout';
+import { Logo } from '@/components/logo';
+import { ProgressBar } from '@/components/progress-bar';
+import { Screen } from '@/components/screen';
+import { ScrollBody } from '@/components/scrolling';
+import { useCoupleSession } from '@/hooks/use-couple-session';
+import { useServices } from '@/hooks/use-services';
+import { describeError } from '@/services/api/error-messages';
+
+export function FirstSyncScreen(): ReactElement {
+  const { session } = useServices();
+  const { sync } = useCoupleSession();
+  const { progress, error } = useStore(sync.status);
+  return (
+    <Screen>
+      <ScrollBody>
+        <Spacer />
+        <Intro
+          artwork={<Logo size={72} />}
+          title="Opening your space"
+          message={error ? describeError(error) : 'Bringing everything to this phone.'}
+        />
+        <ProgressBar label="Sync progress" progress={progress} />
+        {error !== null && (
+          <>
+            <Button label="Try again" onPress={() => sync.requestSync()} />
+            <Button label="Sign out" variant="text" onPress={() => session.signOut()} />
+          </>
+        )}
+        <Spacer />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+export type TogetherParamList = {
+  Question: { questionId: string; questionDate: string };
+};
+
+export const togetherRoutes = <></>;
