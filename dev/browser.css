@@ -1,0 +1,17 @@
+/* Previews the app at a phone's width. */
+#root {
+  max-width: 430px;
+  margin: 0 auto;
+  overflow: clip;
+}
+
+/* Fields draw their own focus border, as on a phone. */
+input:focus,
+textarea:focus {
+  outline: none;
+}
+
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

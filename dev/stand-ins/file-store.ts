@@ -1,0 +1,44 @@
+import { del, delMany, get, keys, set } from 'idb-keyval';
+
+import type { FileStore } from '@/services/platform/file-store';
+
+async function readBlob(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}
+
+async function listFilePaths(directoryPath: string): Promise<string[]> {
+  return (await keys<string>()).filter((path) => path.startsWith(`${directoryPath}/`));
+}
+
+/** Keeps files as blobs in IndexedDB. */
+export const browserFileStore: FileStore = {
+  listFilePaths,
+  moveFile: async (sourceUri, path) => set(path, await readBlob(sourceUri)),
+  deleteFile: (path) => del(path),
+  deleteDirectory: async (path) => delMany(await listFilePaths(path)),
+
+  async getFileUri(path) {
+    const blob = await get<Blob>(path);
+    return blob ? URL.createObjectURL(blob) : null;
+  },
+
+  async uploadFile({ fileUri, url, headers, signal, onProgress }) {
+    const body = new FormData();
+    body.append('file', await readBlob(fileUri), 'photo.jpg');
+    onProgress?.(0);
+    const response = await fetch(url, { method: 'POST', headers, body, signal });
+    onProgress?.(1);
+    return { status: response.status, body: await response.text() };
+  },
+
+  async downloadFile({ url, headers, signal, onProgress }) {
+    const response = await fetch(url, { headers, signal });
+    if (!response.ok) throw new Error(`Download failed with status=${response.status}`);
+    const blob = await response.blob();
+    onProgress?.(1);
+    return URL.createObjectURL(blob);
+  },
+
+  // Downloads and images live only in memory.
+  clearCaches: () => Promise.resolve(),
+};

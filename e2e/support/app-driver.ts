@@ -1,0 +1,73 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { expect, type Page } from '@playwright/test';
+
+import type { TestServer } from './test-server';
+
+export const WEB_EXPORT_DIRECTORY = path.resolve(__dirname, '../../dev/dist');
+
+function getExportedFilePath({ pathname }: URL) {
+  return path.join(
+    WEB_EXPORT_DIRECTORY,
+    pathname === '/' ? 'index.html' : decodeURIComponent(pathname),
+  );
+}
+
+/** Drives the app as its user does, by role and label. */
+export class AppDriver {
+  constructor(
+    readonly page: Page,
+    readonly server: TestServer,
+  ) {}
+
+  /** Ignores text on inactive tabs and beneath sheets. */
+  getText(text: string | RegExp) {
+    const activeElements = this.page.locator(':not([aria-hidden=true] *):visible');
+    return this.page.getByText(text, { exact: true }).and(activeElements);
+  }
+
+  getButton(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  getField(name: string) {
+    return this.page.getByRole('textbox', { name, exact: true });
+  }
+
+  pressButton(name: string | RegExp) {
+    return this.getButton(name).click();
+  }
+
+  /** Selects a tab or a segment. */
+  openTab(name: string) {
+    return this.page.getByRole('tab', { name }).click();
+  }
+
+  async pickDate(label: string, date: string) {
+    await this.pressButton(new RegExp(`^${label}:`));
+    await this.page.getByLabel(label, { exact: true }).fill(date);
+  }
+
+  async signIn(email: string) {
+    await this.getField('Email').fill(email);
+    await this.pressButton('Email me a code');
+    const codeField = this.getField('Sign-in code');
+    await codeField.waitFor();
+    await codeField.fill(await this.server.getEmailedCode(email));
+    await expect(codeField).toBeHidden();
+  }
+
+  /** The app's own files stay available offline, as they do on a phone. */
+  async setOffline(isOffline: boolean) {
+    await this.page.route(
+      (url) => existsSync(getExportedFilePath(url)),
+      (route) => route.fulfill({ path: getExportedFilePath(new URL(route.request().url())) }),
+    );
+    await this.page.context().setOffline(isOffline);
+  }
+
+  async restartApp() {
+    await this.page.reload();
+  }
+}

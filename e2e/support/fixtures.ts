@@ -1,0 +1,56 @@
+import { test as baseTest } from '@playwright/test';
+
+import { AppDriver, WEB_EXPORT_DIRECTORY } from './app-driver';
+import { type ApiUser, TestServer } from './test-server';
+import { startTemporaryServer } from '../../testing/temporary-server';
+
+export { expect } from '@playwright/test';
+
+interface TestFixtures {
+  /** Where the server's and every browser's clock start. Set it with `test.use`. */
+  startTime: string;
+  server: TestServer;
+  /** Opens the app in a browser context of its own, signed in as `user` if one is given. */
+  openApp: (user?: ApiUser) => Promise<AppDriver>;
+}
+
+export const test = baseTest.extend<TestFixtures, { serverUrl: string }>({
+  startTime: ['2027-01-08T12:00:00Z', { option: true }],
+
+  // Each worker has its own server, because tests set the server's clock.
+  serverUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured argument.
+    async ({}, provide) => {
+      const { url, stopServer } = await startTemporaryServer([
+        '--web-directory',
+        WEB_EXPORT_DIRECTORY,
+      ]);
+      await provide(url);
+      await stopServer();
+    },
+    { scope: 'worker' },
+  ],
+
+  server: async ({ serverUrl, startTime }, provide) => {
+    const server = new TestServer(serverUrl);
+    await server.setClock(new Date(startTime));
+    await provide(server);
+  },
+
+  openApp: async ({ browser, server, startTime }, provide) => {
+    const apps: AppDriver[] = [];
+    const uncaughtErrors: Error[] = [];
+    await provide(async (user) => {
+      const page = await browser.newPage();
+      const app = new AppDriver(page, server);
+      apps.push(app);
+      page.on('pageerror', (error) => uncaughtErrors.push(error));
+      await page.clock.install({ time: new Date(startTime) });
+      await page.goto(server.url);
+      if (user) await app.signIn(user.email);
+      return app;
+    });
+    await Promise.all(apps.map(({ page }) => page.close()));
+    baseTest.expect(uncaughtErrors).toEqual([]);
+  },
+});
