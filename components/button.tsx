@@ -54,7 +54,7 @@ export function Button({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={onPress}
+      onPress={() => void onPress()}
     >
       {isBusy && <ActivityIndicator color={theme.colors[foreground]} />}
       {icon && !isBusy && <Icon name={icon} color={foreground} />}

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import type { ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import styled, { css, useTheme } from 'styled-components/native';
 
 import { getColor, getRadius, getSpacing, type Tone } from '@/constants/theme';
@@ -24,20 +24,24 @@ export const TouchableCard = styled(Touchable)<{ $tone?: Tone }>`
   ${cardStyle}
 `;
 
-/** The gradient from the viewer's tint to the partner's. */
-export function TintGradient(props: ViewProps): ReactElement {
+/** Fills its parent with the gradient from the viewer's tint to the partner's. */
+export function TintGradient(): ReactElement {
   const { colors } = useTheme();
   return (
     <LinearGradient
       colors={[colors.primaryTint, colors.accentTint]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
-      {...props}
+      style={StyleSheet.absoluteFill}
     />
   );
 }
 
-export const GradientCard = styled(TintGradient)<{ $tone?: never }>`
-  ${cardStyle}
-  overflow: hidden;
-`;
+export function GradientCard({ children, style, ...viewProps }: ViewProps): ReactElement {
+  return (
+    <Card {...viewProps} style={[{ overflow: 'hidden' }, style]}>
+      <TintGradient />
+      {children}
+    </Card>
+  );
+}

@@ -32,7 +32,12 @@ export function IconButton({
   isDisabled,
 }: IconButtonProps): ReactElement {
   return (
-    <Circle $isFilled={isFilled} aria-label={label} disabled={isDisabled} onPress={onPress}>
+    <Circle
+      $isFilled={isFilled}
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => void onPress()}
+    >
       <Icon name={icon} size={22} color={isFilled ? 'onPrimary' : 'text'} />
     </Circle>
   );

@@ -52,7 +52,7 @@ export function ListRow({
       {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="textMuted" />)}
     </PaddedRow>
   );
-  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+  return onPress ? <Touchable onPress={() => void onPress()}>{content}</Touchable> : content;
 }
 
 /** A card of rows with dividers between them. */

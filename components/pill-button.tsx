@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
+import type { PressableProps } from 'react-native';
 import styled from 'styled-components/native';
 
 import { type ColorName, getRadius, getSize, getSpacing } from '@/constants/theme';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
-import { Touchable, type TouchableProps } from './touchable';
+import { Touchable } from './touchable';
 
 /** The touch target is taller than the visible pill. */
 const TouchTarget = styled(Touchable)`
@@ -28,7 +29,7 @@ const Pill = styled.View<{ $isFilled: boolean }>`
 `;
 
 interface PillButtonProps extends Pick<
-  TouchableProps,
+  PressableProps,
   'role' | 'aria-checked' | 'aria-label' | 'disabled'
 > {
   /** Without a `label`, pass `aria-label`. */
@@ -49,7 +50,7 @@ export function PillButton({
 }: PillButtonProps): ReactElement {
   const foreground = isFilled ? 'onPrimary' : color;
   return (
-    <TouchTarget aria-label={label} onPress={onPress} {...touchableProps}>
+    <TouchTarget aria-label={label} onPress={() => void onPress()} {...touchableProps}>
       <Pill $isFilled={isFilled}>
         {icon && <Icon name={icon} size={17} color={foreground} />}
         {label ? (

@@ -129,7 +129,7 @@ export function Sheet({
               {action && (
                 <ActionPill
                   disabled={action.isDisabled}
-                  onPress={() => closeIfAllowed(action.onPress)}
+                  onPress={() => void closeIfAllowed(action.onPress)}
                 >
                   <AppText variant="label" color="onPrimary" isCentered>
                     {action.label}

@@ -9,12 +9,14 @@ import { type Option, OptionSheet } from './option-sheet';
 import { SelectField } from './select-field';
 import type { FormFieldProps } from './text-field';
 
-const TIME_ZONE_OPTIONS: Option[] = rawTimeZones.map((zone) => ({
-  id: zone.name,
-  title: formatTimeZone(zone.name),
-  subtitle: [zone.countryName, zone.alternativeName].filter(Boolean).join(' · '),
-  keywords: [...zone.mainCities, ...zone.group.map(formatTimeZone)].join(' '),
-}));
+const TIME_ZONE_OPTIONS: Option[] = rawTimeZones
+  .map((zone) => ({
+    id: zone.name,
+    title: formatTimeZone(zone.name),
+    subtitle: [zone.countryName, zone.alternativeName].filter(Boolean).join(' · '),
+    keywords: [...zone.mainCities, ...zone.group.map(formatTimeZone)].join(' '),
+  }))
+  .sort((first, second) => (first.title < second.title ? -1 : 1));
 
 function isSupportedTimeZone(timeZone: string): boolean {
   try {
