@@ -1,6 +1,80 @@
+/** The day count and the countdowns. Home and the widgets both use this, so their numbers agree. */
 import { countDaysBetween } from './dates';
+import { formatCount } from './text';
+
+export interface AnniversaryFields {
+  title: string;
+  date: string;
+  recursYearly: boolean;
+}
+
+export interface Countdown {
+  title: string;
+  /** The next occurrence, on or after today. */
+  date: string;
+  daysLeft: number;
+}
+
+function getYear(date: string): number {
+  return Number(date.slice(0, 4));
+}
+
+function isLeapYear(year: number): boolean {
+  return year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
+}
+
+/** 29 February falls on 28 February in a common year. */
+function getOccurrenceInYear(date: string, year: number): string {
+  const monthAndDay = date.slice(5);
+  return `${year}-${monthAndDay === '02-29' && !isLeapYear(year) ? '02-28' : monthAndDay}`;
+}
+
+/** Returns the first yearly occurrence of `date` on or after `today`, from `firstYear` on. */
+function findYearlyOccurrence(date: string, firstYear: number, today: string): string {
+  const year = Math.max(firstYear, getYear(today));
+  const occurrence = getOccurrenceInYear(date, year);
+  return occurrence >= today ? occurrence : getOccurrenceInYear(date, year + 1);
+}
 
 /** The start date is day 1, also for a viewer whose `today` is still the day before it. */
 export function calculateDaysTogether(startDate: string, today: string): number {
   return Math.max(1, countDaysBetween(startDate, today) + 1);
+}
+
+/** Returns null for a one-time anniversary that has passed. */
+export function calculateCountdown(
+  anniversary: AnniversaryFields,
+  today: string,
+): Countdown | null {
+  const date = anniversary.recursYearly
+    ? findYearlyOccurrence(anniversary.date, getYear(anniversary.date), today)
+    : anniversary.date;
+  if (date < today) return null;
+  return { title: anniversary.title, date, daysLeft: countDaysBetween(today, date) };
+}
+
+/** The start date is a yearly anniversary from its first year on. */
+export function calculateStartDateCountdown(startDate: string, today: string): Countdown {
+  const date = findYearlyOccurrence(startDate, getYear(startDate) + 1, today);
+  const title = `${formatCount(getYear(date) - getYear(startDate), 'year')} together`;
+  return { title, date, daysLeft: countDaysBetween(today, date) };
+}
+
+/** On a tie, the first of `anniversaries` wins, and the start date's anniversary comes last. */
+export function findNextAnniversary(
+  startDate: string,
+  anniversaries: readonly AnniversaryFields[],
+  today: string,
+): Countdown {
+  const countdowns = [
+    ...anniversaries.flatMap((anniversary) => calculateCountdown(anniversary, today) ?? []),
+    calculateStartDateCountdown(startDate, today),
+  ];
+  return countdowns.reduce((next, countdown) => (countdown.date < next.date ? countdown : next));
+}
+
+/** Returns "today", "tomorrow", or text such as "in 37 days". */
+export function formatDaysLeft(daysLeft: number): string {
+  if (daysLeft === 0) return 'today';
+  return daysLeft === 1 ? 'tomorrow' : `in ${formatCount(daysLeft, 'day')}`;
 }
