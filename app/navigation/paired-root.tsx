@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { homeRoutes } from '@/app/home/routes';
 import { accountRoutes, coupleSettingsRoutes, publicRoutes } from '@/app/me/routes';
 import { memoriesRoutes } from '@/app/memories/routes';
+import { NotificationEffects } from '@/app/notifications/notification-effects';
 import { notificationsRoutes } from '@/app/notifications/routes';
 import { plansRoutes } from '@/app/plans/routes';
 import { FirstSyncScreen } from '@/app/sync/first-sync-screen';
@@ -26,7 +27,7 @@ export function PairedRoot(): ReactElement {
 
   if (!hasSynced) return <FirstSyncScreen />;
   return (
-    <StackRoot>
+    <StackRoot effects={<NotificationEffects />}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
       {homeRoutes}
