@@ -9,6 +9,7 @@ export class MemoryFileStore implements FileStore {
     body: JSON.stringify({ key: randomUUID() }),
   }));
   readonly downloadFile = jest.fn(async ({ fileName }) => `file:///cache/${fileName}`);
+  readonly deleteTemporaryFile = jest.fn(async () => {});
   readonly clearCaches = jest.fn(async () => {});
 
   async moveFile(_sourceUri: string, path: string) {

@@ -15,6 +15,7 @@ export const browserFileStore: FileStore = {
   listFilePaths,
   moveFile: async (sourceUri, path) => set(path, await readBlob(sourceUri)),
   deleteFile: (path) => del(path),
+  deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
   deleteDirectory: async (path) => delMany(await listFilePaths(path)),
 
   async getFileUri(path) {

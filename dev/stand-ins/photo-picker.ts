@@ -1,15 +1,62 @@
-import type { PhotoPicker } from '@/services/platform/photo-picker';
+import {
+  calculateUploadDimensions,
+  convertPickedFiles,
+  JPEG_QUALITY,
+  type PhotoPicker,
+  type PhotoSelection,
+  type PhotoSource,
+  type PickedFile,
+} from '@/services/platform/photo-picker';
 
-export class BrowserPhotoPicker implements PhotoPicker {
-  pickPhotos(maxCount: number): Promise<string[]> {
-    const input = Object.assign(document.createElement('input'), {
-      type: 'file',
-      multiple: maxCount > 1,
-    });
+function chooseFiles(isMultiple: boolean): Promise<File[]> {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept: 'image/*',
+    multiple: isMultiple,
+  });
+  return new Promise((resolve) => {
+    input.onchange = () => resolve(Array.from(input.files ?? []));
+    input.oncancel = () => resolve([]);
     input.click();
-    return new Promise((resolve) => {
-      input.onchange = () =>
-        resolve(Array.from(input.files ?? [], (file) => URL.createObjectURL(file)));
-    });
+  });
+}
+
+/** Resolves to 0 for a file that is not an image. */
+async function readPixelCount(file: File): Promise<number> {
+  const image = new Image();
+  await new Promise((resolve) => {
+    Object.assign(image, { onload: resolve, onerror: resolve, src: URL.createObjectURL(file) });
+  });
+  URL.revokeObjectURL(image.src);
+  return image.naturalWidth * image.naturalHeight;
+}
+
+async function convertToJpeg(file: File): Promise<string> {
+  const bitmap = await createImageBitmap(file);
+  const { width, height } = calculateUploadDimensions(bitmap);
+  const canvas = new OffscreenCanvas(width, height);
+  canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);
+  bitmap.close();
+  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+  return URL.createObjectURL(jpeg);
+}
+
+async function inspectFile(file: File): Promise<PickedFile> {
+  return {
+    fileName: file.name,
+    byteCount: file.size,
+    pixelCount: await readPixelCount(file),
+    convertToJpeg: () => convertToJpeg(file),
+  };
+}
+
+/** Opens the file chooser for both sources. Chromium cannot decode HEIC, which phones can. */
+export class BrowserPhotoPicker implements PhotoPicker {
+  isPermissionDenied = false;
+
+  async pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoSelection | 'denied'> {
+    if (this.isPermissionDenied) return 'denied';
+    const files = await chooseFiles(source === 'library' && maxCount > 1);
+    return convertPickedFiles(await Promise.all(files.map(inspectFile)), maxCount);
   }
 }

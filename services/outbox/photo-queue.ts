@@ -35,8 +35,8 @@ export function replaceLocalPhotoKeys({ fields, uploadedKeys }: OutboxEntry): Fi
 }
 
 interface UploadState {
-  /** From 0 to 1. */
-  progress: number;
+  /** From 0 to 1, and present only during the upload. */
+  progress?: number;
   /** Outlives the local file, for an editor that is still open with the local key. */
   serverKey?: string;
   /** Why the last attempt failed. */
@@ -71,24 +71,23 @@ export class PhotoQueue {
       const fileUri = await this.fileStore.getFileUri(localKey);
       if (!fileUri) throw new ApiError(422, 'invalid_photo_key', `path=${localKey} is missing`);
       const onProgress = (progress: number): void => setUploadState({ progress });
+      onProgress(0);
       const serverKey = await uploadPhoto(this.api, this.fileStore, {
         fileUri,
         signal,
         onProgress,
       });
-      setUploadState({ progress: 1, serverKey });
+      setUploadState({ serverKey });
       return serverKey;
     } catch (error) {
-      setUploadState({ progress: 0, error });
+      setUploadState({ error });
       throw error;
     }
   }
 
   /** Makes the next `resolveServerKey` of each of `localKeys` upload again. */
   resetUploads(localKeys: string[]): void {
-    this.uploads.setState(
-      Object.fromEntries(localKeys.map((localKey) => [localKey, { progress: 0 }])),
-    );
+    this.uploads.setState(Object.fromEntries(localKeys.map((localKey) => [localKey, {}])));
   }
 
   listStoredKeys(): Promise<string[]> {

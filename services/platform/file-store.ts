@@ -21,6 +21,7 @@ export interface FileStore {
   getFileUri(path: string): Promise<string | null>;
   listFilePaths(directoryPath: string): Promise<string[]>;
   deleteFile(path: string): Promise<void>;
+  deleteTemporaryFile(uri: string): Promise<void>;
   deleteDirectory(path: string): Promise<void>;
   /** Posts a JPEG as the multipart field `file`. Rejects only if no response arrives. */
   uploadFile(options: UploadOptions): Promise<{ status: number; body: string }>;

@@ -9,6 +9,11 @@ function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+/** `totalBytes` is 0 or -1 while the length is unknown. */
+function calculateProgress(transferredBytes: number, totalBytes: number): number {
+  return totalBytes > 0 ? transferredBytes / totalBytes : 0;
+}
+
 export const nativeFileStore: FileStore = {
   async moveFile(sourceUri, path) {
     const destination = new File(Paths.document, path);
@@ -28,6 +33,8 @@ export const nativeFileStore: FileStore = {
 
   deleteFile: async (path) => deleteIfPresent(new File(Paths.document, path)),
 
+  deleteTemporaryFile: async (uri) => deleteIfPresent(new File(uri)),
+
   deleteDirectory: async (path) => deleteIfPresent(new Directory(Paths.document, path)),
 
   uploadFile: ({ fileUri, url, headers, signal, onProgress }) =>
@@ -39,7 +46,8 @@ export const nativeFileStore: FileStore = {
       sessionType: 'foreground',
       headers,
       signal,
-      onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
+      onProgress: ({ bytesSent, totalBytes }) =>
+        onProgress?.(calculateProgress(bytesSent, totalBytes)),
     }),
 
   async downloadFile({ url, fileName, headers, signal, onProgress }) {
@@ -49,9 +57,8 @@ export const nativeFileStore: FileStore = {
       idempotent: true,
       headers,
       signal,
-      // totalBytes is -1 if the response has no Content-Length.
       onProgress: ({ bytesWritten, totalBytes }) =>
-        onProgress?.(Math.max(0, bytesWritten / totalBytes)),
+        onProgress?.(calculateProgress(bytesWritten, totalBytes)),
     });
     return file.uri;
   },

@@ -1,0 +1,106 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import styled from 'styled-components/native';
+
+import { AppText, Caption } from '@/components/app-text';
+import { Card } from '@/components/card';
+import { LoadingState } from '@/components/empty-state';
+import { FieldFrame } from '@/components/fields/field-frame';
+import type { FormFieldProps } from '@/components/fields/text-field';
+import { WrappingRow } from '@/components/layout';
+import { Overlay } from '@/components/overlay';
+import { PillButton } from '@/components/pill-button';
+import { useCoupleSession } from '@/hooks/use-couple-session';
+
+import { PhotoPermissionBanner } from './photo-permission-banner';
+import { PhotoStrip } from './photo-strip';
+import { usePhotoPicker } from './use-photo-picker';
+
+const ProgressCard = styled(Card)`
+  align-self: center;
+`;
+
+/** Covers the editor, so that it is not saved without the photos that are being converted. */
+function ImportProgressOverlay(): ReactElement {
+  const [isVisible, setIsVisible] = useState(true);
+  return (
+    <Overlay isVisible={isVisible} placement="center" onRequestClose={() => setIsVisible(false)}>
+      <ProgressCard role="status" aria-modal>
+        <LoadingState />
+        <AppText variant="bodyStrong">Adding photos…</AppText>
+      </ProgressCard>
+    </Overlay>
+  );
+}
+
+/** Returns `importPhoto`. Unmounting deletes the imported files that no write or draft uses. */
+function usePhotoImport(): (temporaryUri: string) => Promise<string> {
+  const { photos, outbox, drafts } = useCoupleSession();
+  const importedKeysRef = useRef<string[]>([]);
+  useEffect(() => {
+    const importedKeys = importedKeysRef.current;
+    return () =>
+      void photos.deleteUnusedFiles(importedKeys, [outbox.entries, drafts.state.getState()]);
+  }, [photos, outbox, drafts]);
+
+  return async (temporaryUri) => {
+    const localKey = await photos.importPhoto(temporaryUri);
+    importedKeysRef.current.push(localKey);
+    return localKey;
+  };
+}
+
+/** The value is an array of photo keys, cover first. If `maxCount` is 1, picking replaces it. */
+export function FormPhotosField<Values extends FieldValues, Output>({
+  control,
+  name,
+  maxCount,
+}: FormFieldProps<Values, Output> & { maxCount: number }): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const importPhoto = usePhotoImport();
+  const photoKeys: string[] = field.value;
+  const isSingle = maxCount === 1;
+  const keptKeys = isSingle ? [] : photoKeys;
+  const picker = usePhotoPicker({
+    maxCount,
+    remainingCount: maxCount - keptKeys.length,
+    async onPicked(uris) {
+      field.onChange([...keptKeys, ...(await Promise.all(uris.map(importPhoto)))]);
+    },
+  });
+
+  function handleStripChange(newPhotoKeys: string[]): void {
+    picker.clearRejections();
+    field.onChange(newPhotoKeys);
+  }
+
+  return (
+    <FieldFrame
+      label={isSingle ? 'Photo' : 'Photos'}
+      errorMessage={picker.errorMessage ?? fieldState.error?.message}
+    >
+      {photoKeys.length > 0 && <PhotoStrip photoKeys={photoKeys} onChange={handleStripChange} />}
+      <WrappingRow $gap="sm">
+        <PillButton
+          icon="images-outline"
+          label={isSingle ? 'Choose a photo' : 'Add photos'}
+          color="primary"
+          onPress={() => picker.pickPhotos('library')}
+        />
+        <PillButton
+          icon="camera-outline"
+          label="Camera"
+          color="primary"
+          onPress={() => picker.pickPhotos('camera')}
+        />
+        {keptKeys.length > 0 && (
+          <Caption>
+            {keptKeys.length} / {maxCount}
+          </Caption>
+        )}
+      </WrappingRow>
+      {picker.deniedSource && <PhotoPermissionBanner source={picker.deniedSource} />}
+      {picker.isPending && <ImportProgressOverlay />}
+    </FieldFrame>
+  );
+}

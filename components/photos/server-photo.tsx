@@ -1,0 +1,66 @@
+import { Image } from 'expo-image';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/icon';
+import { useAccount } from '@/hooks/use-account';
+import { useServices } from '@/hooks/use-services';
+import { buildPhotoUrl, type PhotoSize } from '@/services/api/photo-url';
+
+import { PhotoLayer } from './photo-layer';
+
+export interface PhotoProps {
+  photoKey: string;
+  size: PhotoSize;
+  /** Defaults to `cover`. */
+  contentFit?: 'cover' | 'contain';
+}
+
+/** Fills its parent from the disk cache or the server, and shows `fallback` if both fail. */
+export function ServerImage({
+  photoKey,
+  size,
+  contentFit,
+  fallback = null,
+}: PhotoProps & { fallback?: ReactElement | null }): ReactElement | null {
+  const { api } = useAccount();
+  const { device } = useServices();
+  const source = useMemo(
+    () => ({ uri: buildPhotoUrl(api, photoKey, size), headers: api.authHeaders }),
+    [api, photoKey, size],
+  );
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  useEffect(() => {
+    // `device` changes on reconnect, on foreground and every minute. Each change retries.
+    if (failedUri) return device.subscribe(({ isOnline }) => isOnline && setFailedUri(null));
+  }, [device, failedUri]);
+
+  if (failedUri === source.uri) return fallback;
+  return (
+    <Image
+      testID={`${size}-image`}
+      source={source}
+      contentFit={contentFit}
+      cachePolicy={size === 'thumbnail' ? 'memory-disk' : 'disk'}
+      // A bitmap that is downscaled to its view blurs when it is zoomed.
+      allowDownscaling={size === 'thumbnail'}
+      accessibilityLabel=""
+      onError={() => setFailedUri(source.uri)}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+/** The thumbnail lies beneath the full size, for as long as that is loading or unavailable. */
+export function ServerPhoto(props: PhotoProps): ReactElement {
+  return (
+    <PhotoLayer>
+      <ServerImage
+        {...props}
+        size="thumbnail"
+        fallback={<Icon name="cloud-offline-outline" size={24} color="textMuted" />}
+      />
+      {props.size === 'full' && <ServerImage {...props} />}
+    </PhotoLayer>
+  );
+}

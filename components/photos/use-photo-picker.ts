@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useAdapters } from '@/hooks/use-services';
+import type { PhotoRejection, PhotoSource } from '@/services/platform/photo-picker';
+import { formatCount } from '@/utils/text';
+
+interface PhotoPickerOptions {
+  maxCount: number;
+  /** How many of `maxCount` photos can still be added. */
+  remainingCount: number;
+  /** Receives at least one temporary file, and must move or delete each. */
+  onPicked: (uris: string[]) => Promise<void>;
+}
+
+export interface PhotoPickerState {
+  pickPhotos: (source: PhotoSource) => Promise<boolean>;
+  isPending: boolean;
+  deniedSource: PhotoSource | null;
+  /** One line for each file that the last selection left out. */
+  errorMessage: string | undefined;
+  clearRejections: () => void;
+}
+
+function describeRejection({ fileName, reason }: PhotoRejection, maxCount: number): string {
+  const subject = fileName ?? 'That photo';
+  switch (reason) {
+    case 'too_many':
+      return `There's room for ${formatCount(maxCount, 'photo')}. Remove one to add another.`;
+    case 'too_many_bytes':
+      return `${subject} is over the limit of 15 MB.`;
+    case 'too_many_pixels':
+      return `${subject} is over the limit of 64 megapixels.`;
+    case 'unreadable':
+      return `${subject} is damaged, or isn't a picture we can open.`;
+  }
+}
+
+export function usePhotoPicker({
+  maxCount,
+  remainingCount,
+  onPicked,
+}: PhotoPickerOptions): PhotoPickerState {
+  const { photoPicker } = useAdapters();
+  const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
+  const [rejections, setRejections] = useState<PhotoRejection[]>([]);
+
+  const pickAction = useAsyncAction(async (source: PhotoSource) => {
+    if (remainingCount === 0) return setRejections([{ fileName: null, reason: 'too_many' }]);
+    Keyboard.dismiss();
+    setRejections([]);
+    setDeniedSource(null);
+    const selection = await photoPicker.pickPhotos(source, remainingCount);
+    if (selection === 'denied') return setDeniedSource(source);
+    setRejections(selection.rejections);
+    if (selection.uris.length > 0) await onPicked(selection.uris);
+  });
+
+  const messages = new Set(rejections.map((rejection) => describeRejection(rejection, maxCount)));
+  return {
+    pickPhotos: pickAction.runAction,
+    isPending: pickAction.isPending,
+    deniedSource,
+    errorMessage: pickAction.errorMessage ?? ([...messages].join('\n') || undefined),
+    clearRejections: () => setRejections([]),
+  };
+}
