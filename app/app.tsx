@@ -16,6 +16,7 @@ import { AppServices, type ServerConfig } from '@/services/app-services';
 import type { PlatformAdapters } from '@/services/platform/adapters';
 
 import { AppThemeProvider } from './app-theme-provider';
+import { ErrorBoundary } from './error-boundary';
 import { SessionRoot } from './navigation/session-root';
 
 const FONTS = { Fraunces_600SemiBold, Nunito_600SemiBold, Nunito_800ExtraBold, ...Ionicons.font };
@@ -45,9 +46,11 @@ export function App({ adapters, serverConfig }: AppProps): ReactElement | null {
           <ServicesContext value={services}>
             <QueryClientProvider client={services.queryClient}>
               <AppThemeProvider>
-                <ToastProvider>
-                  <SessionRoot />
-                </ToastProvider>
+                <ErrorBoundary crashReporter={adapters.crashReporter}>
+                  <ToastProvider>
+                    <SessionRoot />
+                  </ToastProvider>
+                </ErrorBoundary>
               </AppThemeProvider>
             </QueryClientProvider>
           </ServicesContext>

@@ -5,6 +5,7 @@ import { App } from '@/app/app';
 import type { PlatformAdapters } from '@/services/platform/adapters';
 import { nativeAdapters } from '@/services/platform/native';
 
+import { FakeCrashReporter } from './stand-ins/crash-reporter';
 import { getFakePushToken } from './stand-ins/notifications';
 
 // The API runs on the computer that serves this bundle.
@@ -16,6 +17,7 @@ const serverConfig = {
 
 const adapters: PlatformAdapters = {
   ...nativeAdapters,
+  crashReporter: new FakeCrashReporter(),
   notifications: { ...nativeAdapters.notifications, getPushToken: getFakePushToken },
 };
 

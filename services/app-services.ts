@@ -54,6 +54,9 @@ export class AppServices {
   async startServices(): Promise<void> {
     this.updateCurrentTime();
     this.unsubscribers = [
+      this.session.state.subscribe(({ account }) =>
+        this.adapters.crashReporter.setUserId(account?.state.getState().user.id ?? null),
+      ),
       this.adapters.network.addConnectivityListener((isOnline) => {
         const hasReconnected = isOnline && !this.device.getState().isOnline;
         this.device.setState({ isOnline });

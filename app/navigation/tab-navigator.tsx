@@ -6,6 +6,7 @@ import { MeScreen } from '@/app/me/me-screen';
 import { MemoriesScreen } from '@/app/memories/memories-screen';
 import { PlansScreen } from '@/app/plans/plans-screen';
 import { TogetherScreen } from '@/app/together/together-screen';
+import { WidgetUpdater } from '@/app/widgets/widget-updater';
 
 import type { TabParamList } from './stack';
 import { TabBar } from './tab-bar';
@@ -14,12 +15,18 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Memories" component={MemoriesScreen} />
-      <Tab.Screen name="Together" component={TogetherScreen} />
-      <Tab.Screen name="Plans" component={PlansScreen} />
-      <Tab.Screen name="Me" component={MeScreen} />
-    </Tab.Navigator>
+    <>
+      <WidgetUpdater />
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        <Tab.Screen name="Home" component={HomeScreen} />
+        <Tab.Screen name="Memories" component={MemoriesScreen} />
+        <Tab.Screen name="Together" component={TogetherScreen} />
+        <Tab.Screen name="Plans" component={PlansScreen} />
+        <Tab.Screen name="Me" component={MeScreen} />
+      </Tab.Navigator>
+    </>
   );
 }

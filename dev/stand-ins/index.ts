@@ -2,6 +2,7 @@ import type { PlatformAdapters } from '@/services/platform/adapters';
 import { systemClock } from '@/services/platform/native/clock';
 
 import { FakeAppLock } from './app-lock';
+import { FakeCrashReporter } from './crash-reporter';
 import { BrowserDatePicker } from './date-picker';
 import { browserFileStore } from './file-store';
 import { FakeHaptics } from './haptics';
@@ -13,11 +14,13 @@ import { BrowserPhotoPicker } from './photo-picker';
 import { BrowserSharing } from './sharing';
 import { IndexedDbStore } from './storage';
 import { BrowserSystem } from './system';
+import { FakeWidgets } from './widgets';
 
 export function createStandInAdapters(): PlatformAdapters {
   return {
     appLock: new FakeAppLock(),
     clock: systemClock,
+    crashReporter: new FakeCrashReporter(),
     DatePicker: BrowserDatePicker,
     fileStore: browserFileStore,
     haptics: new FakeHaptics(),
@@ -30,5 +33,6 @@ export function createStandInAdapters(): PlatformAdapters {
     secureStorage: new IndexedDbStore('secure'),
     sharing: new BrowserSharing(),
     system: new BrowserSystem(),
+    widgets: new FakeWidgets(),
   };
 }

@@ -1,5 +1,6 @@
 import type { AppLock } from './app-lock';
 import type { Clock } from './clock';
+import type { CrashReporter } from './crash-reporter';
 import type { DatePicker } from './date-picker';
 import type { FileStore } from './file-store';
 import type { Haptics } from './haptics';
@@ -11,11 +12,13 @@ import type { PhotoPicker } from './photo-picker';
 import type { Sharing } from './sharing';
 import type { KeyValueStore, SecureStorage } from './storage';
 import type { System } from './system';
+import type { Widgets } from './widgets';
 
 /** Everything that the app needs from the phone. An entry point passes it to `<App>`. */
 export interface PlatformAdapters {
   appLock: AppLock;
   clock: Clock;
+  crashReporter: CrashReporter;
   DatePicker: DatePicker;
   fileStore: FileStore;
   haptics: Haptics;
@@ -29,4 +32,5 @@ export interface PlatformAdapters {
   secureStorage: SecureStorage;
   sharing: Sharing;
   system: System;
+  widgets: Widgets;
 }

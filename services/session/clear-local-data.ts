@@ -14,5 +14,6 @@ export async function clearLocalData(
     removeItemsByPrefix(adapters.keyValueStore, 'cache/'),
     adapters.fileStore.clearCaches(),
     adapters.notifications.clearNotifications(),
+    adapters.widgets.updateWidgets(null),
   ]);
 }

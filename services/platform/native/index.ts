@@ -14,8 +14,10 @@ import { nativePhotoPicker } from './photo-picker';
 import { nativeSecureStorage } from './secure-storage';
 import { nativeSharing } from './sharing';
 import { nativeSystem } from './system';
+import { nativeWidgets } from './widgets';
 
-export const nativeAdapters: PlatformAdapters = {
+/** Each entry point adds its own crash reporter, because the real one installs a global handler. */
+export const nativeAdapters: Omit<PlatformAdapters, 'crashReporter'> = {
   appLock: nativeAppLock,
   clock: systemClock,
   DatePicker: NativeDatePicker,
@@ -30,4 +32,5 @@ export const nativeAdapters: PlatformAdapters = {
   secureStorage: nativeSecureStorage,
   sharing: nativeSharing,
   system: nativeSystem,
+  widgets: nativeWidgets,
 };

@@ -1,0 +1,38 @@
+import type { PaletteId } from '@/constants/palettes';
+import { formatDate } from '@/utils/date-format';
+import {
+  type AnniversaryFields,
+  calculateDaysTogether,
+  findNextAnniversary,
+  formatDaysLeft,
+} from '@/utils/relationship-dates';
+
+/** What the app gives the widgets. The content of any day follows from it. */
+export interface WidgetData {
+  startDate: string;
+  anniversaries: AnniversaryFields[];
+  /** The profile's time zone, whose midnight starts a new day. */
+  timeZone: string;
+  paletteId: PaletteId;
+}
+
+/** The text that the widgets show on one day. */
+export interface WidgetContent {
+  dayCount: string;
+  dayCountLabel: string;
+  anniversaryTitle: string;
+  anniversaryCountdown: string;
+  anniversaryDate: string;
+}
+
+export function buildWidgetContent(data: WidgetData, today: string): WidgetContent {
+  const dayCount = calculateDaysTogether(data.startDate, today);
+  const { title, date, daysLeft } = findNextAnniversary(data.startDate, data.anniversaries, today);
+  return {
+    dayCount: dayCount.toLocaleString(),
+    dayCountLabel: dayCount === 1 ? 'day together' : 'days together',
+    anniversaryTitle: title,
+    anniversaryCountdown: formatDaysLeft(daysLeft),
+    anniversaryDate: formatDate(date, 'dayMonth'),
+  };
+}
