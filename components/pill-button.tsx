@@ -37,6 +37,8 @@ interface PillButtonProps extends Pick<
   onPress: () => void;
   icon?: IconName;
   color?: ColorName;
+  /** Defaults to the label's colour. */
+  iconColor?: ColorName;
   isFilled?: boolean;
 }
 
@@ -45,6 +47,7 @@ export function PillButton({
   onPress,
   icon,
   color = 'text',
+  iconColor,
   isFilled = false,
   ...touchableProps
 }: PillButtonProps): ReactElement {
@@ -52,7 +55,7 @@ export function PillButton({
   return (
     <TouchTarget aria-label={label} onPress={() => void onPress()} {...touchableProps}>
       <Pill $isFilled={isFilled}>
-        {icon && <Icon name={icon} size={17} color={foreground} />}
+        {icon && <Icon name={icon} size={17} color={iconColor ?? foreground} />}
         {label ? (
           <AppText variant="label" color={foreground}>
             {label}

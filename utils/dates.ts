@@ -62,5 +62,26 @@ export function addDays(date: string, dayCount: number): string {
 }
 
 export function countDaysBetween(fromDate: string, toDate: string): number {
-  return moment.utc(toDate).diff(moment.utc(fromDate), 'days');
+  return (Date.parse(toDate) - Date.parse(fromDate)) / DAY_MS;
+}
+
+export function isSupportedTimeZone(timeZone: string): boolean {
+  try {
+    getDateFormatter({ timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/**
+ * Returns whether both zones show the same time at `now` and in each week of the following year,
+ * as the aliases Asia/Calcutta and Asia/Kolkata do.
+ */
+export function areTimeZonesEquivalent(firstZone: string, secondZone: string, now: Date): boolean {
+  if (firstZone === secondZone) return true;
+  const samplesMs = Array.from({ length: 53 }, (_, week) => now.getTime() + week * 7 * DAY_MS);
+  return samplesMs.every(
+    (sampleMs) => getWallClockMs(sampleMs, firstZone) === getWallClockMs(sampleMs, secondZone),
+  );
 }

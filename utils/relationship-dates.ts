@@ -2,6 +2,8 @@
 import { countDaysBetween } from './dates';
 import { formatCount } from './text';
 
+const MILESTONE_INTERVAL_DAYS = 100;
+
 export interface AnniversaryFields {
   title: string;
   date: string;
@@ -60,17 +62,53 @@ export function calculateStartDateCountdown(startDate: string, today: string): C
   return { title, date, daysLeft: countDaysBetween(today, date) };
 }
 
+function listCountdowns(
+  startDate: string,
+  anniversaries: readonly AnniversaryFields[],
+  today: string,
+): Countdown[] {
+  return [
+    ...anniversaries.flatMap((anniversary) => calculateCountdown(anniversary, today) ?? []),
+    calculateStartDateCountdown(startDate, today),
+  ];
+}
+
 /** On a tie, the first of `anniversaries` wins, and the start date's anniversary comes last. */
 export function findNextAnniversary(
   startDate: string,
   anniversaries: readonly AnniversaryFields[],
   today: string,
 ): Countdown {
-  const countdowns = [
-    ...anniversaries.flatMap((anniversary) => calculateCountdown(anniversary, today) ?? []),
-    calculateStartDateCountdown(startDate, today),
-  ];
-  return countdowns.reduce((next, countdown) => (countdown.date < next.date ? countdown : next));
+  return listCountdowns(startDate, anniversaries, today).reduce((next, countdown) =>
+    countdown.date < next.date ? countdown : next,
+  );
+}
+
+/** Returns the soonest first, followed by the past one-time anniversaries, most recent first. */
+export function sortByNextOccurrence<Anniversary extends AnniversaryFields>(
+  anniversaries: readonly Anniversary[],
+  today: string,
+): Anniversary[] {
+  const getDaysLeft = (anniversary: Anniversary): number =>
+    calculateCountdown(anniversary, today)?.daysLeft ?? Number.MAX_SAFE_INTEGER;
+  return [...anniversaries].sort(
+    (first, second) =>
+      getDaysLeft(first) - getDaysLeft(second) || countDaysBetween(first.date, second.date),
+  );
+}
+
+/** Returns the title of each anniversary on `today`, and of the day count on every hundredth day. */
+export function listCelebrations(
+  startDate: string,
+  anniversaries: readonly AnniversaryFields[],
+  today: string,
+): string[] {
+  const titles = listCountdowns(startDate, anniversaries, today)
+    .filter(({ daysLeft }) => daysLeft === 0)
+    .map(({ title }) => title);
+  const dayCount = calculateDaysTogether(startDate, today);
+  if (dayCount % MILESTONE_INTERVAL_DAYS !== 0) return titles;
+  return [...titles, `${formatCount(dayCount, 'day')} together`];
 }
 
 /** Returns "today", "tomorrow", or text such as "in 37 days". */

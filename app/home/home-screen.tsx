@@ -1,34 +1,69 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
 
 import { NotificationBanner } from '@/app/notifications/notification-banner';
 import { TodaysQuestionCard } from '@/app/together/questions/todays-question-card';
 import { AppText } from '@/components/app-text';
-import { Row } from '@/components/layout';
+import { FlexColumn, Row } from '@/components/layout';
+import { ListRow, RowGroup } from '@/components/list-row';
 import { Logo } from '@/components/logo';
+import { PillButton } from '@/components/pill-button';
 import { TabScreen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
 import { usePeople } from '@/hooks/use-couple';
 
-import { DayCountCard } from './day-count-card';
+import { CheckInSheet } from './check-ins/check-in-sheet';
+import { LatestCheckIns } from './check-ins/latest-check-ins';
+import { DayCountCard } from './dates/day-count-card';
+import { TimeZoneOffer } from './dates/time-zone-offer';
+import { LatestSignal } from './signals/latest-signal';
+import { SignalButtons } from './signals/signal-buttons';
 
 export function HomeScreen(): ReactElement {
+  const navigation = useNavigation();
   const { viewer, partner } = usePeople();
+  const [isCheckingIn, setIsCheckingIn] = useState(false);
   return (
     <TabScreen
       header={
-        <Row>
+        <Row $gap="sm">
           <Logo size={32} />
-          <AppText variant="title" role="heading" numberOfLines={1}>
-            {viewer.displayName} & {partner.displayName}
-          </AppText>
+          <FlexColumn>
+            <AppText variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+              {viewer.displayName} & {partner.displayName}
+            </AppText>
+          </FlexColumn>
+          <PillButton
+            label="Check in"
+            icon="partly-sunny-outline"
+            onPress={() => setIsCheckingIn(true)}
+          />
         </Row>
       }
     >
       <ScrollBody>
         <NotificationBanner />
+        <TimeZoneOffer />
         <DayCountCard />
         <TodaysQuestionCard />
+        <SignalButtons />
+        <LatestSignal />
+        <LatestCheckIns />
+        <RowGroup>
+          <ListRow
+            title="Recent signals"
+            icon="heart-outline"
+            tone="accent"
+            onPress={() => navigation.navigate('RecentSignals')}
+          />
+          <ListRow
+            title="Recent check-ins"
+            icon="partly-sunny-outline"
+            onPress={() => navigation.navigate('CheckIns')}
+          />
+        </RowGroup>
       </ScrollBody>
+      {isCheckingIn && <CheckInSheet onClose={() => setIsCheckingIn(false)} />}
     </TabScreen>
   );
 }

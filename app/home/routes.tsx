@@ -1,8 +1,23 @@
+import { Stack } from '@/app/navigation/stack';
+
+import { CheckInsScreen } from './check-ins/check-ins-screen';
+import { DatesScreen } from './dates/dates-screen';
+import { RecentSignalsScreen } from './signals/recent-signals-screen';
+import { SignalScreen } from './signals/signal-screen';
+
 export type HomeParamList = {
   Dates: undefined;
   WidgetHelp: undefined;
   Signal: { signalId: string };
+  RecentSignals: undefined;
   CheckIns: undefined;
 };
 
-export const homeRoutes = <></>;
+export const homeRoutes = (
+  <>
+    <Stack.Screen name="Dates" component={DatesScreen} />
+    <Stack.Screen name="Signal" component={SignalScreen} />
+    <Stack.Screen name="RecentSignals" component={RecentSignalsScreen} />
+    <Stack.Screen name="CheckIns" component={CheckInsScreen} />
+  </>
+);

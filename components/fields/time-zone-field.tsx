@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
 import { formatTimeZone } from '@/utils/date-format';
-import { getDateFormatter } from '@/utils/dates';
+import { isSupportedTimeZone } from '@/utils/dates';
 
 import { type Option, OptionSheet } from './option-sheet';
 import { SelectField } from './select-field';
@@ -17,15 +17,6 @@ const TIME_ZONE_OPTIONS: Option[] = rawTimeZones
     keywords: [...zone.mainCities, ...zone.group.map(formatTimeZone)].join(' '),
   }))
   .sort((first, second) => (first.title < second.title ? -1 : 1));
-
-function isSupportedTimeZone(timeZone: string): boolean {
-  try {
-    getDateFormatter({ timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
 
 /** An older phone may know a zone only by a former name, such as Europe/Kiev for Europe/Kyiv. */
 function findSupportedName(timeZone: string): string | undefined {

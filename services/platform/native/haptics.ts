@@ -14,5 +14,6 @@ const PLAYERS_BY_KIND: Record<HapticKind, () => Promise<void>> = {
 };
 
 export const nativeHaptics: Haptics = {
-  playHaptic: (kind) => void PLAYERS_BY_KIND[kind](),
+  // Every haptic has a visible counterpart, so a phone that cannot vibrate is not an error.
+  playHaptic: (kind) => void PLAYERS_BY_KIND[kind]().catch(() => undefined),
 };

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/app-text';
+import { Card } from '@/components/card';
+import { IconTile } from '@/components/icon';
+import { FlexColumn, Row } from '@/components/layout';
+import { PillButton } from '@/components/pill-button';
+import { SyncBadge } from '@/components/sync-badge';
+import { usePeople } from '@/hooks/use-couple';
+import type { LocalRecord } from '@/services/outbox/pending-records';
+
+import { Timestamp } from '../timestamp';
+import { getMood } from './moods';
+
+export type CheckIn = LocalRecord<'checkIns'>;
+
+interface CheckInCardProps {
+  checkIn: CheckIn;
+  /** Only the author's card has the button that calls this. */
+  onEdit: () => void;
+}
+
+export function CheckInCard({ checkIn, onEdit }: CheckInCardProps): ReactElement {
+  const author = usePeople().getPerson(checkIn.authorId);
+  const mood = getMood(checkIn.mood);
+  return (
+    <Card>
+      <Row>
+        <IconTile icon={mood.icon} tone={author.tone} />
+        <FlexColumn $gap="none">
+          <AppText variant="bodyStrong">
+            {author.isViewer ? 'Your' : `${author.displayName}'s`} day: {mood.label}
+          </AppText>
+          <Timestamp instant={checkIn.createdAt} />
+        </FlexColumn>
+        {author.isViewer && (
+          <PillButton aria-label="Edit check-in" icon="pencil" color="primary" onPress={onEdit} />
+        )}
+      </Row>
+      {checkIn.note ? <AppText selectable>{checkIn.note}</AppText> : null}
+      <SyncBadge status={checkIn.syncStatus} />
+    </Card>
+  );
+}

@@ -1,0 +1,85 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { type InferType, number, object } from 'yup';
+
+import { EditorSheet } from '@/components/editor-sheet';
+import { FormTextField } from '@/components/fields/text-field';
+import { useToast } from '@/components/toast';
+import { TEXT_LIMITS } from '@/constants/limits';
+import { usePeople } from '@/hooks/use-couple';
+import { useRecordWriter } from '@/hooks/use-records';
+import { useIsOnline } from '@/hooks/use-services';
+import { buildOptionalTextSchema } from '@/utils/validation';
+
+import type { CheckIn } from './check-in-card';
+import { MoodPicker } from './mood-picker';
+
+const schema = object({
+  mood: number().required('Pick the one that feels closest.'),
+  note: buildOptionalTextSchema(TEXT_LIMITS.checkInNote),
+});
+type CheckInValues = InferType<typeof schema>;
+
+/** Edits `checkIn`, or shares a new one if it is undefined. */
+export function CheckInSheet({
+  checkIn,
+  onClose,
+}: {
+  checkIn?: CheckIn;
+  onClose: () => void;
+}): ReactElement {
+  const partnerName = usePeople().partner.displayName;
+  const isOnline = useIsOnline();
+  const showToast = useToast();
+  const { createRecord, updateRecord, deleteRecord } = useRecordWriter('checkIns');
+  const form = useForm<CheckInValues>({
+    resolver: yupResolver(schema),
+    defaultValues: { mood: checkIn?.mood, note: checkIn?.note ?? '' },
+  });
+
+  async function saveCheckIn({ mood, note }: CheckInValues): Promise<void> {
+    const fields = { mood, note: note || null };
+    if (checkIn) return updateRecord(checkIn, fields);
+    await createRecord(fields);
+    showToast(
+      isOnline
+        ? `Shared with ${partnerName}`
+        : `${partnerName} will see it once you're back online`,
+    );
+  }
+
+  return (
+    <EditorSheet
+      title={checkIn ? 'Edit check-in' : "How's your day?"}
+      saveLabel={checkIn ? 'Save' : 'Share'}
+      form={form}
+      draftKey={`checkIns/${checkIn?.id ?? 'new'}`}
+      deletion={checkIn && { noun: 'check-in', onDelete: () => deleteRecord(checkIn.id) }}
+      onSave={saveCheckIn}
+      onClose={onClose}
+    >
+      <Controller
+        control={form.control}
+        name="mood"
+        render={({ field, fieldState }) => (
+          <MoodPicker
+            value={field.value}
+            errorMessage={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label="Note"
+        isLabelHidden
+        placeholder={`Add a few words for ${partnerName}`}
+        characterLimit={TEXT_LIMITS.checkInNote}
+        multiline
+        lineCount={3}
+      />
+    </EditorSheet>
+  );
+}

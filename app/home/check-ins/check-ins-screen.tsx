@@ -1,0 +1,48 @@
+import { type ReactElement, useState } from 'react';
+
+import { EmptyState } from '@/components/empty-state';
+import { RecordList } from '@/components/record-list';
+import { BackHeader, Screen } from '@/components/screen';
+import { usePeople } from '@/hooks/use-couple';
+import { useRecords } from '@/hooks/use-records';
+
+import { type CheckIn, CheckInCard } from './check-in-card';
+import { CheckInSheet } from './check-in-sheet';
+
+export function CheckInsScreen(): ReactElement {
+  const { partner } = usePeople();
+  const { records, isLoading } = useRecords('checkIns');
+  const [editor, setEditor] = useState<{ checkIn?: CheckIn } | null>(null);
+  return (
+    <Screen
+      header={
+        <BackHeader
+          title="Check-ins"
+          subtitle="How your days have been"
+          rightAction={{
+            icon: 'add',
+            label: 'Add a check-in',
+            isFilled: true,
+            onPress: () => setEditor({}),
+          }}
+        />
+      }
+    >
+      <RecordList
+        items={records}
+        isLoading={isLoading}
+        renderItem={(checkIn) => (
+          <CheckInCard checkIn={checkIn} onEdit={() => setEditor({ checkIn })} />
+        )}
+        emptyState={
+          <EmptyState
+            icon="partly-sunny-outline"
+            message={`Let ${partner.displayName} know how your day is going.`}
+            action={{ label: 'Check in', onPress: () => setEditor({}) }}
+          />
+        }
+      />
+      {editor && <CheckInSheet {...editor} onClose={() => setEditor(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { SectionLabel } from '@/components/app-text';
+import { EmptyState } from '@/components/empty-state';
+import { RecordList } from '@/components/record-list';
+import { BackHeader, Screen } from '@/components/screen';
+import { useToday } from '@/hooks/use-now';
+import { useRecords } from '@/hooks/use-records';
+import { sortByNextOccurrence } from '@/utils/relationship-dates';
+import { formatCount } from '@/utils/text';
+
+import { type Anniversary, AnniversaryCard } from './anniversary-card';
+import { AnniversarySheet } from './anniversary-sheet';
+import { StartDateCard } from './start-date-card';
+
+export function DatesScreen(): ReactElement {
+  const today = useToday();
+  const { records, isLoading } = useRecords('anniversaries');
+  const anniversaries = useMemo(() => sortByNextOccurrence(records, today), [records, today]);
+  const [editor, setEditor] = useState<{ anniversary?: Anniversary } | null>(null);
+  const hasAnniversaries = records.length > 0;
+
+  return (
+    <Screen
+      header={
+        <BackHeader
+          title="Dates and anniversaries"
+          subtitle={
+            hasAnniversaries
+              ? formatCount(records.length, 'anniversary', 'anniversaries')
+              : undefined
+          }
+          rightAction={{
+            icon: 'add',
+            label: 'Add an anniversary',
+            isFilled: true,
+            onPress: () => setEditor({}),
+          }}
+        />
+      }
+    >
+      <RecordList
+        items={anniversaries}
+        isLoading={isLoading}
+        header={
+          <>
+            <StartDateCard />
+            {hasAnniversaries && <SectionLabel>Anniversaries</SectionLabel>}
+          </>
+        }
+        renderItem={(anniversary) => (
+          <AnniversaryCard anniversary={anniversary} onEdit={() => setEditor({ anniversary })} />
+        )}
+        emptyState={
+          <EmptyState
+            icon="gift-outline"
+            tone="accent"
+            message="Add a day you'd both like to count down to."
+            action={{ label: 'Add your first anniversary', onPress: () => setEditor({}) }}
+          />
+        }
+      />
+      {editor && <AnniversarySheet {...editor} onClose={() => setEditor(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+
+import { AppText, Caption } from '@/components/app-text';
+import { GradientCard } from '@/components/card';
+import { CenteredColumn } from '@/components/layout';
+import { PillButton } from '@/components/pill-button';
+import { getSize } from '@/constants/theme';
+import { useCouple } from '@/hooks/use-couple';
+import { useToday } from '@/hooks/use-now';
+import { useRecords } from '@/hooks/use-records';
+import { formatDate } from '@/utils/date-format';
+import {
+  calculateDaysTogether,
+  findNextAnniversary,
+  formatDaysLeft,
+  listCelebrations,
+} from '@/utils/relationship-dates';
+
+import { CelebrationCard } from './celebration-card';
+import { Confetti } from './confetti';
+
+/** Keeps the card's height while the anniversaries load. */
+const CountdownSlot = styled(CenteredColumn)`
+  min-height: ${getSize('touchTarget')};
+`;
+
+export function DayCountCard(): ReactElement {
+  const navigation = useNavigation();
+  const { startDate } = useCouple();
+  const today = useToday();
+  const { records: anniversaries, isLoading } = useRecords('anniversaries');
+  const nextAnniversary = findNextAnniversary(startDate, anniversaries, today);
+  const celebrations = listCelebrations(startDate, anniversaries, today);
+  return (
+    <>
+      <GradientCard>
+        {celebrations.length > 0 && <Confetti />}
+        <CenteredColumn $gap="none">
+          <AppText variant="hero" color="primary">
+            <AppText variant="serif" color="primary" style={{ lineHeight: undefined }}>
+              Day{' '}
+            </AppText>
+            {calculateDaysTogether(startDate, today).toLocaleString()}
+          </AppText>
+          <Caption isCentered>together since {formatDate(startDate)}</Caption>
+        </CenteredColumn>
+        <CountdownSlot>
+          {!isLoading && (
+            <PillButton
+              label={`${nextAnniversary.title} · ${formatDaysLeft(nextAnniversary.daysLeft)}`}
+              icon="gift-outline"
+              iconColor="accent"
+              onPress={() => navigation.navigate('Dates')}
+            />
+          )}
+        </CountdownSlot>
+      </GradientCard>
+      {[...new Set(celebrations)].map((title) => (
+        <CelebrationCard key={title} title={title} date={today} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { object, string } from 'yup';
+
+import { EditorSheet } from '@/components/editor-sheet';
+import { FormDateField } from '@/components/fields/date-field';
+import { useCoupleSession } from '@/hooks/use-couple-session';
+import { useToday } from '@/hooks/use-now';
+import { describeErrorCode } from '@/services/api/error-messages';
+import { buildStartDateMutation } from '@/services/outbox/outbox-entry';
+
+export function StartDateSheet({
+  startDate,
+  onClose,
+}: {
+  startDate: string;
+  onClose: () => void;
+}): ReactElement {
+  const { outbox } = useCoupleSession();
+  const today = useToday();
+  const schema = object({
+    // An unchanged date can be after `today` if the partner set it in another time zone.
+    date: string()
+      .required()
+      .test(
+        'not-after-today',
+        describeErrorCode('invalid_start_date'),
+        (date) => date === startDate || date <= today,
+      ),
+  });
+  const form = useForm({ resolver: yupResolver(schema), defaultValues: { date: startDate } });
+
+  async function saveStartDate({ date }: { date: string }): Promise<void> {
+    if (date !== startDate) await outbox.enqueueMutation(buildStartDateMutation(date));
+  }
+
+  return (
+    <EditorSheet title="Start date" form={form} onSave={saveStartDate} onClose={onClose}>
+      <FormDateField
+        control={form.control}
+        name="date"
+        label="Together since"
+        hint="This is day 1. It changes for both of you."
+        maxDate={today}
+      />
+    </EditorSheet>
+  );
+}

@@ -1,0 +1,59 @@
+import { type ReactElement, useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { AppText, Caption } from '@/components/app-text';
+import { Card } from '@/components/card';
+import { IconTile } from '@/components/icon';
+import { FlexColumn, Row, WrappingRow } from '@/components/layout';
+import { PillButton } from '@/components/pill-button';
+import { useToast } from '@/components/toast';
+import { useAccount, useUser } from '@/hooks/use-account';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useAdapters, useServices } from '@/hooks/use-services';
+import { formatTimeZone } from '@/utils/date-format';
+import { areTimeZonesEquivalent, isSupportedTimeZone } from '@/utils/dates';
+
+import { useDismissedTimeZones } from './use-dismissed-time-zones';
+
+/** Offers to move the profile to the phone's time zone when their clocks differ. */
+export function TimeZoneOffer(): ReactElement | null {
+  const account = useAccount();
+  const { clock } = useAdapters();
+  const showToast = useToast();
+  const profileZone = useUser().timeZone;
+  // The device state changes every minute and on foreground, and each change rereads the zone.
+  const phoneZone = useStore(useServices().device, () => clock.getTimeZone());
+  const isDifferent = useMemo(
+    () =>
+      isSupportedTimeZone(phoneZone) &&
+      !areTimeZonesEquivalent(phoneZone, profileZone, clock.getNow()),
+    [phoneZone, profileZone, clock],
+  );
+  const { dismissedZones, dismissZone } = useDismissedTimeZones();
+  const update = useAsyncAction(() => account.updateProfile({ timeZone: phoneZone }), showToast);
+  const dismissal = useAsyncAction(() => dismissZone(phoneZone), showToast);
+
+  if (!isDifferent || !dismissedZones || dismissedZones.includes(phoneZone)) return null;
+  const phoneZoneName = `${formatTimeZone(phoneZone)} time`;
+  const profileZoneName = `${formatTimeZone(profileZone)} time`;
+  return (
+    <Card>
+      <Row>
+        <IconTile icon="globe-outline" />
+        <FlexColumn $gap="none">
+          <AppText variant="bodyStrong">Your phone is on {phoneZoneName}</AppText>
+          <Caption>Your days are counted in {profileZoneName}.</Caption>
+        </FlexColumn>
+      </Row>
+      <WrappingRow $gap="sm">
+        <PillButton
+          label={`Use ${phoneZoneName}`}
+          isFilled
+          disabled={update.isPending}
+          onPress={update.runAction}
+        />
+        <PillButton label={`Keep ${profileZoneName}`} onPress={dismissal.runAction} />
+      </WrappingRow>
+    </Card>
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { CenteredColumn, FlexColumn, Row } from '@/components/layout';
+import { Sheet } from '@/components/sheet';
+import { MAX_PATTERN_DURATION_MS } from '@/constants/limits';
+import { formatCount } from '@/utils/text';
+
+import { PulsingDisc } from './pulse';
+import { RecordingRing } from './recording-ring';
+import { usePatternPlayer } from './use-pattern-player';
+import { useSignalSender } from './use-signals';
+import { type RecordingStatus, useTapRecorder } from './use-tap-recorder';
+
+/** Each text fits one line, so that the heart does not move while the user taps it. */
+function describeRecording(status: RecordingStatus, pattern: number[]): string {
+  const beats = formatCount(pattern.length + 1, 'beat');
+  if (status === 'idle') return 'Tap to start';
+  if (status === 'recording') return beats;
+  return pattern.length > 0 ? `${beats} recorded` : 'Tap at least twice';
+}
+
+export function RecorderSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { status, pattern, recordTap, stopRecording, resetRecording } = useTapRecorder();
+  const { intensity, playBeat, playPattern, stopPlayback } = usePatternPlayer('heartbeat');
+  const { sendSignal, isSending } = useSignalSender('heartbeat');
+  const hasPattern = pattern.length > 0;
+
+  function recordBeat(): void {
+    if (status === 'finished') return;
+    recordTap();
+    playBeat();
+  }
+
+  function previewRecording(): void {
+    stopRecording();
+    playPattern(pattern);
+  }
+
+  function discardRecording(): void {
+    stopPlayback();
+    resetRecording();
+  }
+
+  function sendRecording(): Promise<boolean> {
+    stopRecording();
+    stopPlayback();
+    return sendSignal(pattern);
+  }
+
+  return (
+    <Sheet
+      title="Your heartbeat"
+      action={{ label: 'Send', onPress: sendRecording, isDisabled: !hasPattern || isSending }}
+      onClose={onClose}
+    >
+      <CenteredColumn>
+        <AppText color="textMuted" isCentered>
+          Tap the heart in your own rhythm, for up to {MAX_PATTERN_DURATION_MS / 1000} seconds.
+        </AppText>
+        <RecordingRing status={status}>
+          <Pressable
+            role="button"
+            aria-label="Tap a beat"
+            disabled={status === 'finished'}
+            onPressIn={recordBeat}
+            // TalkBack activates a control without a press-in event.
+            accessibilityActions={[{ name: 'activate' }]}
+            onAccessibilityAction={recordBeat}
+          >
+            <PulsingDisc kind="heartbeat" intensity={intensity} />
+          </Pressable>
+        </RecordingRing>
+        <AppText variant="bodyStrong" aria-live="polite" numberOfLines={1}>
+          {describeRecording(status, pattern)}
+        </AppText>
+      </CenteredColumn>
+      <Row $gap="sm">
+        <FlexColumn>
+          <Button
+            label="Start again"
+            variant="tinted"
+            isDisabled={status === 'idle' || isSending}
+            onPress={discardRecording}
+          />
+        </FlexColumn>
+        <FlexColumn>
+          <Button
+            label="Preview"
+            icon="play"
+            variant="tinted"
+            isDisabled={!hasPattern}
+            onPress={previewRecording}
+          />
+        </FlexColumn>
+      </Row>
+    </Sheet>
+  );
+}

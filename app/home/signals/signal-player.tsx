@@ -1,0 +1,62 @@
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import styled from 'styled-components/native';
+
+import { AppText, SectionLabel } from '@/components/app-text';
+import { CenteredColumn } from '@/components/layout';
+import { PillButton } from '@/components/pill-button';
+import { ScrollBody } from '@/components/scrolling';
+import { usePeople } from '@/hooks/use-couple';
+
+import { Timestamp } from '../timestamp';
+import { PulsingDisc } from './pulse';
+import { SignalButtons } from './signal-buttons';
+import { describeSignal, type Signal, SIGNAL_KINDS } from './signal-kinds';
+import { usePatternPlayer } from './use-pattern-player';
+import { useMarkSignalSeen } from './use-signals';
+
+/** Lets the screen transition end before the first beat. */
+const AUTOPLAY_DELAY_MS = 500;
+
+const PlayerArea = styled(CenteredColumn)`
+  flex-grow: 1;
+  justify-content: center;
+`;
+
+/** Plays `signal` once after mounting, and marks it seen. */
+export function SignalPlayer({ signal }: { signal: Signal }): ReactElement {
+  const { partner } = usePeople();
+  const { tone, defaultPattern } = SIGNAL_KINDS[signal.kind];
+  const { intensity, playPattern } = usePatternPlayer(signal.kind);
+  useMarkSignalSeen(signal);
+
+  function playSignal(): void {
+    playPattern(signal.pattern.length > 0 ? signal.pattern : defaultPattern);
+  }
+
+  const autoplaySignal = useEffectEvent(playSignal);
+  useEffect(() => {
+    const timer = setTimeout(() => autoplaySignal(), AUTOPLAY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <ScrollBody>
+      <PlayerArea $gap="lg">
+        <PulsingDisc kind={signal.kind} intensity={intensity} />
+        <CenteredColumn $gap="xs">
+          <AppText variant="serif" isCentered>
+            {describeSignal(signal, partner)}
+          </AppText>
+          <Timestamp instant={signal.sentAt} />
+        </CenteredColumn>
+        <PillButton label="Feel it again" icon="refresh" color={tone} onPress={playSignal} />
+      </PlayerArea>
+      {signal.senderId === partner.id && (
+        <>
+          <SectionLabel>Send one back</SectionLabel>
+          <SignalButtons />
+        </>
+      )}
+    </ScrollBody>
+  );
+}
