@@ -27,5 +27,6 @@ class Settings(DatabaseSettings):
     MEDIA_DIRECTORY: Path
     MEDIA_QUOTA_BYTES: PositiveInt = 10 * 1024**3
     PUSH_RELAY_URL: HttpUrl | None = None
+    # The bundle identifier of the iOS app.
     PUSH_APNS_TOPIC: str = "app.twinleaf"
     IP_RATE_LIMIT_PER_HOUR: PositiveInt = 120

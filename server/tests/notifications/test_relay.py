@@ -1,0 +1,171 @@
+"""The production gateway against a mock of gorush's `POST /api/push` on a loopback port."""
+
+import json
+import socket
+from http.server import BaseHTTPRequestHandler, HTTPServer
+from threading import Thread
+
+import pytest
+
+from twinleaf.gateways import push_relay
+from twinleaf.gateways.push import PushPayload
+from twinleaf.gateways.push_relay import RelayPushGateway
+
+PUSH_DATA = {"kind": "signal", "coupleId": "couple-id", "signalId": "signal-id"}
+
+
+class MockRelayHandler(BaseHTTPRequestHandler):
+    def do_POST(self):
+        body = json.loads(self.rfile.read(int(self.headers["Content-Length"])))
+        self.server.request_paths.append(self.path)
+        self.server.notifications.extend(body["notifications"])
+        self.send_response(self.server.response_status)
+        self.end_headers()
+        self.wfile.write(self.server.response_body.encode())
+
+
+class MockRelay(HTTPServer):
+    def __init__(self):
+        super().__init__(("127.0.0.1", 0), MockRelayHandler)
+        self.url = f"http://127.0.0.1:{self.server_port}"
+        self.request_paths = []
+        self.notifications = []
+        self.response_status = 200
+        self.response_body = json.dumps({"success": "ok", "counts": 1, "logs": []})
+
+
+@pytest.fixture
+def relay():
+    with MockRelay() as relay:
+        Thread(target=relay.serve_forever, kwargs={"poll_interval": 0.01}).start()
+        yield relay
+        relay.shutdown()
+
+
+@pytest.fixture
+def bound_socket():
+    """A loopback socket that refuses connections until it listens, and never responds."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        yield bound_socket
+
+
+@pytest.fixture
+def create_gateway(settings, monkeypatch):
+    monkeypatch.setenv("no_proxy", "127.0.0.1")
+    return lambda url: RelayPushGateway(settings.model_copy(update={"PUSH_RELAY_URL": url}))
+
+
+@pytest.fixture
+def check_in_through_relay(ann, push_gateway, create_gateway, monkeypatch):
+    """Create a check-in whose push goes to the relay at `url`, and return the status code."""
+
+    async def create_check_in(url):
+        monkeypatch.setattr(push_gateway, "send", create_gateway(url).send)
+        return (await ann.post_record("check-ins", mood=4)).status_code
+
+    return create_check_in
+
+
+async def send_push(gateway, **tokens_by_platform):
+    endpoint_ids = [
+        await gateway.register(token, platform) for platform, token in tokens_by_platform.items()
+    ]
+    await gateway.send("user-id", PushPayload(endpoint_ids, "Title", "Body", PUSH_DATA))
+
+
+async def test_ios_push_is_an_alert_with_its_data_under_body(relay, create_gateway):
+    await send_push(create_gateway(relay.url), ios="apns-token")
+
+    assert relay.notifications == [
+        {
+            "tokens": ["apns-token"],
+            "platform": 1,
+            "topic": "app.twinleaf",
+            "push_type": "alert",
+            "priority": "high",
+            "title": "Title",
+            "message": "Body",
+            "sound": "default",
+            "data": {"body": PUSH_DATA},
+        }
+    ]
+
+
+async def test_android_push_is_a_high_priority_data_message(relay, create_gateway):
+    await send_push(create_gateway(relay.url), android="instance-id:fcm-token")
+
+    assert relay.notifications == [
+        {
+            "tokens": ["instance-id:fcm-token"],
+            "platform": 2,
+            "android": {"priority": "high"},
+            "data": {
+                "title": "Title",
+                "message": "Body",
+                "channelId": "partner",
+                "body": json.dumps(PUSH_DATA),
+            },
+        }
+    ]
+
+
+async def test_devices_of_one_user_share_one_request(relay, create_gateway):
+    await send_push(create_gateway(relay.url), ios="apns-token", android="fcm-token")
+
+    assert (relay.request_paths, len(relay.notifications)) == (["/api/push"], 2)
+
+
+@pytest.mark.parametrize("path_prefix", ["/relay", "/relay/"])
+async def test_path_prefix_of_relay_url_is_kept(relay, create_gateway, path_prefix):
+    await send_push(create_gateway(relay.url + path_prefix), ios="apns-token")
+
+    assert relay.request_paths == ["/relay/api/push"]
+
+
+async def test_write_succeeds_without_a_relay(check_in_through_relay, log_output):
+    assert await check_in_through_relay(None) == 201
+    assert "ERROR" not in log_output.getvalue()
+
+
+@pytest.mark.parametrize("status", [400, 401, 503])
+async def test_write_succeeds_if_relay_refuses(relay, check_in_through_relay, log_output, status):
+    relay.response_status = status
+
+    assert await check_in_through_relay(relay.url) == 201
+    assert f"Relay returned status={status}" in log_output.getvalue()
+
+
+async def test_write_succeeds_if_relay_returns_no_json(relay, check_in_through_relay, log_output):
+    relay.response_body = "<html></html>"
+
+    assert await check_in_through_relay(relay.url) == 201
+    assert "JSONDecodeError" in log_output.getvalue()
+
+
+async def test_write_succeeds_if_relay_is_down(bound_socket, check_in_through_relay, log_output):
+    _, port = bound_socket.getsockname()
+
+    assert await check_in_through_relay(f"http://127.0.0.1:{port}") == 201
+    assert "ConnectError" in log_output.getvalue()
+
+
+async def test_write_succeeds_if_relay_times_out(
+    bound_socket, check_in_through_relay, log_output, monkeypatch
+):
+    monkeypatch.setattr(push_relay, "REQUEST_TIMEOUT_SECONDS", 0.05)
+    bound_socket.listen()
+    _, port = bound_socket.getsockname()
+
+    assert await check_in_through_relay(f"http://127.0.0.1:{port}") == 201
+    assert "Timeout" in log_output.getvalue()
+
+
+async def test_undelivered_push_is_logged_without_its_token(relay, create_gateway, log_output):
+    failure = {"type": "failed-push", "platform": "ios", "error": "Post /3/device/apns-token: EOF"}
+    relay.response_body = json.dumps({"success": "ok", "counts": 1, "logs": [failure]})
+
+    await send_push(create_gateway(relay.url), ios="apns-token")
+
+    assert "Push to platform=ios of userId=user-id failed" in log_output.getvalue()
+    assert "apns-token" not in log_output.getvalue()
