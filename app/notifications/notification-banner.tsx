@@ -1,22 +1,50 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/banner';
+import { usePeople } from '@/hooks/use-couple';
 import { useAdapters } from '@/hooks/use-services';
+import type { NotificationPermission } from '@/services/platform/notifications';
 
-/** Shown on Home. */
+import { useNotificationPermission } from './use-notification-permission';
+import { useStoredValue } from './use-stored-value';
+
+/** Leads to the system's prompt, or to Settings once the permission is denied. */
+export function PermissionBanner({ onDismiss }: { onDismiss?: () => void }): ReactElement | null {
+  const { system } = useAdapters();
+  const { partner } = usePeople();
+  const { permission, requestPermission } = useNotificationPermission();
+
+  if (permission === 'undetermined') {
+    return (
+      <Banner
+        icon="notifications-outline"
+        tone="primary"
+        message={`Know when ${partner.displayName} thinks of you`}
+        action={{ label: 'Turn on', onPress: requestPermission }}
+        onDismiss={onDismiss}
+      />
+    );
+  }
+  if (permission === 'denied') {
+    return (
+      <Banner
+        icon="notifications-off-outline"
+        message="Notifications are off"
+        action={{ label: 'Settings', onPress: system.openSettings }}
+        onDismiss={onDismiss}
+      />
+    );
+  }
+  return null;
+}
+
+/** Shown on Home. Once dismissed, it returns only if the permission changes. */
 export function NotificationBanner(): ReactElement | null {
-  const { notifications, system } = useAdapters();
-  const { data: permission } = useQuery({
-    queryKey: ['notification-permission'],
-    queryFn: () => notifications.getPermission(),
-  });
-  if (permission !== 'denied') return null;
-  return (
-    <Banner
-      icon="notifications-off-outline"
-      message="Notifications are off"
-      action={{ label: 'Settings', onPress: system.openSettings }}
-    />
+  const { permission } = useNotificationPermission();
+  const [dismissedPermission, storeDismissedPermission] = useStoredValue<NotificationPermission>(
+    'notification-banner-dismissed',
   );
+  const isLoading = permission === undefined || dismissedPermission === undefined;
+  if (isLoading || permission === dismissedPermission) return null;
+  return <PermissionBanner onDismiss={() => storeDismissedPermission(permission)} />;
 }

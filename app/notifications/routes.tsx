@@ -1,5 +1,11 @@
+import { Stack } from '@/app/navigation/stack';
+
+import { NotificationSettingsScreen } from './notification-settings-screen';
+
 export type NotificationsParamList = {
   NotificationSettings: undefined;
 };
 
-export const notificationsRoutes = <></>;
+export const notificationsRoutes = (
+  <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+);
