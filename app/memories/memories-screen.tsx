@@ -1,7 +1,125 @@
-import type { ReactElement } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
+import type { TabParamList } from '@/app/navigation/stack';
+import { EmptyState } from '@/components/empty-state';
+import { SearchField } from '@/components/fields/search-field';
+import { ListRow, RowGroup } from '@/components/list-row';
+import { RecordList } from '@/components/record-list';
 import { Header, TabScreen } from '@/components/screen';
+import { useRecords } from '@/hooks/use-records';
 
-export function MemoriesScreen(): ReactElement {
-  return <TabScreen header={<Header title="Memories" />} />;
+import { CapsuleEditor } from './editors/capsule-editor';
+import { MemoryEditor } from './editors/memory-editor';
+import { getCapsuleState, type Memory } from './memory';
+import { MemoryCard } from './timeline/memory-card';
+import { OnThisDayCard } from './timeline/on-this-day-card';
+import { formatMemoryCounts, getYear, searchMemories, sortMemories } from './timeline/timeline';
+import { TimelineRow } from './timeline/timeline-row';
+import { useOpenedCapsules } from './use-opened-capsules';
+
+function CapsuleInvitation({ onPress }: { onPress: () => void }): ReactElement {
+  return (
+    <RowGroup>
+      <ListRow
+        icon="hourglass-outline"
+        tone="accent"
+        title="Seal a time capsule"
+        subtitle="Write something now to open together later"
+        onPress={onPress}
+      />
+    </RowGroup>
+  );
+}
+
+export function MemoriesScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabParamList, 'Memories'>): ReactElement {
+  const { records, isLoading } = useRecords('memories');
+  const { openedIds } = useOpenedCapsules();
+  const [openEditor, setOpenEditor] = useState<'memory' | 'capsule' | null>(null);
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const memories = useMemo(() => sortMemories(records), [records]);
+  const matches = useMemo(() => searchMemories(memories, deferredQuery), [memories, deferredQuery]);
+  const subtitle = useMemo(() => formatMemoryCounts(records), [records]);
+  const hasCapsule = useMemo(() => records.some(({ isCapsule }) => isCapsule), [records]);
+  const openMemoryEditor = (): void => setOpenEditor('memory');
+  const openCapsuleEditor = (): void => setOpenEditor('capsule');
+
+  function renderRow(memory: Memory, index: number): ReactElement {
+    const year = getYear(memory.happenedOn);
+    const previousMemory = matches[index - 1];
+    const isFirstOfYear = !previousMemory || getYear(previousMemory.happenedOn) !== year;
+    return (
+      <TimelineRow year={isFirstOfYear ? year : undefined}>
+        <MemoryCard memory={memory} capsuleState={getCapsuleState(memory, openedIds)} />
+      </TimelineRow>
+    );
+  }
+
+  const header = (
+    <>
+      <Header
+        title="Memories"
+        subtitle={subtitle}
+        leftAction={{
+          icon: 'hourglass-outline',
+          label: 'New time capsule',
+          onPress: openCapsuleEditor,
+        }}
+        rightAction={{
+          icon: 'add',
+          label: 'New memory',
+          isFilled: true,
+          onPress: openMemoryEditor,
+        }}
+      />
+      {memories.length > 0 && (
+        <SearchField
+          placeholder="Search titles, notes and places"
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
+    </>
+  );
+  const listHeader = (
+    <>
+      <OnThisDayCard memories={memories} />
+      {!isLoading && !hasCapsule && <CapsuleInvitation onPress={openCapsuleEditor} />}
+    </>
+  );
+  const emptyState =
+    memories.length > 0 ? (
+      <EmptyState icon="search-outline" message="No memories match. Try another word." />
+    ) : (
+      <EmptyState
+        icon="images-outline"
+        message="Keep a moment you'd both like to come back to."
+        action={{ label: 'Add your first memory', onPress: openMemoryEditor }}
+      />
+    );
+
+  return (
+    <TabScreen header={header}>
+      <RecordList
+        items={matches}
+        renderItem={renderRow}
+        hasRowGaps={false}
+        isLoading={isLoading}
+        header={deferredQuery === '' ? listHeader : undefined}
+        emptyState={emptyState}
+      />
+      {openEditor === 'memory' && <MemoryEditor onClose={() => setOpenEditor(null)} />}
+      {openEditor === 'capsule' && <CapsuleEditor onClose={() => setOpenEditor(null)} />}
+      {route.params?.newMemory && (
+        <MemoryEditor
+          prefilledValues={route.params.newMemory}
+          onClose={() => navigation.setParams({ newMemory: undefined })}
+        />
+      )}
+    </TabScreen>
+  );
 }

@@ -1,5 +1,9 @@
+import { Stack } from '@/app/navigation/stack';
+
+import { MemoryScreen } from './detail/memory-screen';
+
 export type MemoriesParamList = {
   Memory: { memoryId: string };
 };
 
-export const memoriesRoutes = <></>;
+export const memoriesRoutes = <Stack.Screen name="Memory" component={MemoryScreen} />;

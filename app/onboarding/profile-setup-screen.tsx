@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { ProfileForm } from '@/app/profile/profile-form';
 import { Button } from '@/components/button';
 import { Intro } from '@/components/intro';
-import { Logo } from '@/components/logo';
 import { Header, Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
 import { useServices } from '@/hooks/use-services';
@@ -14,7 +13,7 @@ export function ProfileSetupScreen(): ReactElement {
     <Screen header={<Header title="Your profile" />}>
       <ScrollBody>
         <Intro
-          artwork={<Logo size={72} />}
+          artwork={null}
           title="What should we call you?"
           message="Only your partner will see this."
         />

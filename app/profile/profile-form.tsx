@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { type InferType, object, string } from 'yup';
 
 import { ErrorText } from '@/components/app-text';
@@ -11,11 +11,17 @@ import { Column } from '@/components/layout';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { useAccount, useUser } from '@/hooks/use-account';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { buildPerson } from '@/hooks/use-couple';
 import { buildRequiredTextSchema } from '@/utils/validation';
+
+import { ProfilePhotoField } from './profile-photo-field';
+import { useProfilePhotoPicker } from './use-profile-photo-picker';
 
 const schema = object({
   displayName: buildRequiredTextSchema(TEXT_LIMITS.displayName, 'Enter your name.'),
   timeZone: string().required(),
+  /** undefined keeps the current photo, which another phone may have changed meanwhile. */
+  photoKey: string().nullable(),
 });
 
 interface ProfileFormProps {
@@ -36,6 +42,11 @@ export function ProfileForm({
     resolver: yupResolver(schema),
     defaultValues: { displayName: user.displayName ?? '', timeZone: initialTimeZone },
   });
+  const [displayName, photoKey = user.photoKey] = useWatch({
+    control: form.control,
+    name: ['displayName', 'photoKey'],
+  });
+  const photoPicker = useProfilePhotoPicker((key) => form.setValue('photoKey', key));
   const save = useAsyncAction(async (values: InferType<typeof schema>) => {
     await account.updateProfile(values);
     onSaved?.();
@@ -43,6 +54,11 @@ export function ProfileForm({
 
   return (
     <Column>
+      <ProfilePhotoField
+        person={buildPerson({ ...user, displayName, photoKey }, true)}
+        picker={photoPicker}
+        onRemove={() => form.setValue('photoKey', null)}
+      />
       <FormTextField
         control={form.control}
         name="displayName"
@@ -58,6 +74,7 @@ export function ProfileForm({
       <Button
         label={submitLabel}
         isBusy={save.isPending}
+        isDisabled={photoPicker.isPending}
         onPress={form.handleSubmit(save.runAction)}
       />
     </Column>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { AppText, ErrorText, SectionLabel } from '@/components/app-text';
@@ -42,12 +43,15 @@ const OPERATION_PREFIXES: Record<OutboxEntry['operation'], string> = {
 };
 
 export function FailedEntryCard({ entry }: { entry: OutboxEntry }): ReactElement {
+  const navigation = useNavigation();
   const { outbox } = useCoupleSession();
   const { sharing } = useAdapters();
   const confirmAction = useConfirm();
   const showToast = useToast();
   const [isEditing, setIsEditing] = useState(false);
   const text = getEntryText(entry);
+  // Only a memory's own editor can change its photos and dates.
+  const isMemory = entry.target === 'memories';
 
   async function copyEntryText(): Promise<void> {
     await sharing.copyText(text);
@@ -77,7 +81,13 @@ export function FailedEntryCard({ entry }: { entry: OutboxEntry }): ReactElement
       <ErrorText message={describeErrorCode(entry.errorCode)} />
       <WrappingRow $gap="sm">
         <PillButton label="Retry" isFilled onPress={() => outbox.retryEntry(entry.id)} />
-        {listTextFields(entry.fields).length > 0 && (
+        {isMemory && (
+          <PillButton
+            label="Open"
+            onPress={() => navigation.navigate('Memory', { memoryId: entry.recordId })}
+          />
+        )}
+        {!isMemory && listTextFields(entry.fields).length > 0 && (
           <PillButton label="Edit" onPress={() => setIsEditing(true)} />
         )}
         {text !== '' && <PillButton label="Copy" onPress={copyEntryText} />}

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { buildDeleteDialog, useConfirm } from '@/components/dialog';
+import { BackHeader, Screen } from '@/components/screen';
+import { ScrollBody } from '@/components/scrolling';
+import { SyncBadge } from '@/components/sync-badge';
+import { useToast } from '@/components/toast';
+import { useUser } from '@/hooks/use-account';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useCoupleSession, useOutboxEntries } from '@/hooks/use-couple-session';
+import { useRecordWriter } from '@/hooks/use-records';
+import { describeErrorCode } from '@/services/api/error-messages';
+
+import type { CapsuleState, Memory } from '../memory';
+import { UploadProgress } from '../upload-progress';
+import { ReadyCapsule, SealedCapsule } from './closed-capsule';
+import { MemoryContents } from './memory-contents';
+
+interface MemoryProps {
+  memory: Memory;
+  capsuleState: CapsuleState | null;
+}
+
+function SyncNotice({ memory, capsuleState }: MemoryProps): ReactElement {
+  const { outbox } = useCoupleSession();
+  const [failedEntry] = useOutboxEntries(
+    ({ recordId, status }) => recordId === memory.id && status === 'failed',
+  );
+  if (!failedEntry) return <SyncBadge status={memory.syncStatus} />;
+  const status = capsuleState === 'refused' ? 'Not sealed' : "Couldn't sync";
+  return (
+    <Banner
+      icon="alert-circle-outline"
+      tone="danger"
+      message={`${status}. ${describeErrorCode(failedEntry.errorCode)}`}
+      action={{ label: 'Retry', onPress: () => outbox.retryEntry(failedEntry.id) }}
+    />
+  );
+}
+
+function MemoryBody({ memory, capsuleState }: MemoryProps): ReactElement {
+  if (capsuleState === 'sealed' && memory.opensAt)
+    return <SealedCapsule capsule={memory} opensAt={memory.opensAt} />;
+  if (capsuleState === 'ready') return <ReadyCapsule capsule={memory} />;
+  return <MemoryContents memory={memory} />;
+}
+
+export function MemoryDetail({
+  onEdit,
+  ...memoryProps
+}: MemoryProps & { onEdit: () => void }): ReactElement {
+  const { memory, capsuleState } = memoryProps;
+  const navigation = useNavigation();
+  const confirmAction = useConfirm();
+  const { deleteRecord } = useRecordWriter('memories');
+  const isAuthor = memory.authorId === useUser().id;
+  const isEditable = isAuthor && (capsuleState === null || capsuleState === 'refused');
+  const noun = memory.isCapsule ? 'time capsule' : 'memory';
+
+  const deleteAction = useAsyncAction(async () => {
+    if (!(await confirmAction(buildDeleteDialog(noun)))) return;
+    await deleteRecord(memory.id);
+    navigation.goBack();
+  }, useToast());
+
+  const editAction = { icon: 'pencil', label: `Edit ${noun}`, onPress: onEdit } as const;
+  return (
+    <Screen
+      header={
+        <BackHeader
+          title={memory.isCapsule ? 'Time capsule' : 'Memory'}
+          rightAction={isEditable ? editAction : undefined}
+        />
+      }
+    >
+      <ScrollBody>
+        <SyncNotice {...memoryProps} />
+        <UploadProgress memoryId={memory.id} />
+        <MemoryBody {...memoryProps} />
+        {isAuthor && (
+          <Button
+            label={`Delete ${noun}`}
+            icon="trash-outline"
+            variant="dangerText"
+            onPress={deleteAction.runAction}
+          />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

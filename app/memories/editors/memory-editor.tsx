@@ -1,0 +1,104 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { type InferType, mixed, object, string } from 'yup';
+
+import { EditorSheet } from '@/components/editor-sheet';
+import { FormDateField } from '@/components/fields/date-field';
+import { FormTextField } from '@/components/fields/text-field';
+import { FormPhotosField } from '@/components/photos/photos-field';
+import { MAX_PHOTO_COUNT, TEXT_LIMITS } from '@/constants/limits';
+import { useToday } from '@/hooks/use-now';
+import { useRecordWriter } from '@/hooks/use-records';
+import type { Coordinates } from '@/services/platform/location';
+import { buildOptionalTextSchema } from '@/utils/validation';
+
+import { getMemoryPin, type Memory } from '../memory';
+import { CONTENT_SCHEMAS, getContentValues } from './content-fields';
+import { FormPinField } from './pin-field';
+
+const schema = object({
+  ...CONTENT_SCHEMAS,
+  happenedOn: string().required(),
+  placeName: buildOptionalTextSchema(TEXT_LIMITS.title),
+  pin: mixed<Coordinates>().nullable().defined(),
+});
+
+interface MemoryEditorProps {
+  /** The memory as it was when the editor opened. Without it, the editor creates one. */
+  memory?: Memory;
+  prefilledValues?: Pick<Memory, 'title' | 'happenedOn'>;
+  onClose: () => void;
+}
+
+/** A prefilled editor has its own draft, so it neither shows nor replaces that of a blank one. */
+function getDraftKey({ memory, prefilledValues }: MemoryEditorProps): string {
+  if (memory) return `memories/${memory.id}`;
+  return prefilledValues ? `memories/new/${prefilledValues.title}` : 'memories/new';
+}
+
+export function MemoryEditor(props: MemoryEditorProps): ReactElement {
+  const { memory, prefilledValues, onClose } = props;
+  const today = useToday();
+  const { createRecord, updateRecord } = useRecordWriter('memories');
+  const form = useForm({
+    resolver: yupResolver(schema),
+    defaultValues: {
+      ...getContentValues(memory),
+      happenedOn: memory?.happenedOn ?? today,
+      placeName: memory?.placeName ?? '',
+      pin: memory ? getMemoryPin(memory) : null,
+      ...prefilledValues,
+    },
+  });
+
+  async function saveMemory({ pin, ...values }: InferType<typeof schema>): Promise<void> {
+    const fields = {
+      ...values,
+      note: values.note || null,
+      placeName: values.placeName || null,
+      lat: pin?.lat ?? null,
+      lng: pin?.lng ?? null,
+    };
+    if (memory) await updateRecord(memory, fields);
+    else await createRecord({ ...fields, isCapsule: false, opensAt: null });
+  }
+
+  return (
+    <EditorSheet
+      title={memory ? 'Edit memory' : 'New memory'}
+      layout="full"
+      form={form}
+      draftKey={getDraftKey(props)}
+      onSave={saveMemory}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={form.control}
+        name="title"
+        label="Title"
+        placeholder="What happened?"
+        characterLimit={TEXT_LIMITS.memoryTitle}
+      />
+      <FormPhotosField control={form.control} name="photoKeys" maxCount={MAX_PHOTO_COUNT} />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label="Note"
+        placeholder="The little things you'd hate to forget"
+        multiline
+        characterLimit={TEXT_LIMITS.memoryNote}
+      />
+      <FormDateField control={form.control} name="happenedOn" label="Date" maxDate={today} />
+      <FormTextField
+        control={form.control}
+        name="placeName"
+        label="Place"
+        placeholder="Where were you?"
+        icon="location-outline"
+        characterLimit={TEXT_LIMITS.title}
+      />
+      <FormPinField control={form.control} name="pin" />
+    </EditorSheet>
+  );
+}

@@ -1,0 +1,80 @@
+import { type ReactElement, useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { ErrorText } from '@/components/app-text';
+import { Banner } from '@/components/banner';
+import type { FormFieldProps } from '@/components/fields/text-field';
+import { Column, WrappingRow } from '@/components/layout';
+import { PillButton } from '@/components/pill-button';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useAdapters } from '@/hooks/use-services';
+import type { Coordinates, LocationFailure } from '@/services/platform/location';
+
+import { MapPreview, PinPickerSheet } from '../place-map';
+
+function LocationFailureBanner({ failure }: { failure: LocationFailure }): ReactElement {
+  const { MapView, system } = useAdapters();
+  const isDenied = failure === 'denied';
+  const cause = isDenied ? 'Location access is off.' : "Couldn't find where you are.";
+  const alternative = MapView ? 'Pick on the map, or skip it.' : 'Type the place, or skip it.';
+  return (
+    <Banner
+      icon="location-outline"
+      message={`${cause} ${alternative}`}
+      action={isDenied ? { label: 'Settings', onPress: system.openSettings } : undefined}
+    />
+  );
+}
+
+/** The value is `Coordinates`, or null. */
+export function FormPinField<Values extends FieldValues, Output>({
+  control,
+  name,
+}: FormFieldProps<Values, Output>): ReactElement {
+  const { location, MapView } = useAdapters();
+  const { field } = useController({ control, name });
+  const pin: Coordinates | null = field.value;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [failure, setFailure] = useState<LocationFailure | null>(null);
+
+  function setPin(newPin: Coordinates | null): void {
+    setFailure(null);
+    field.onChange(newPin);
+  }
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  }
+
+  const locateAction = useAsyncAction(async () => {
+    const result = await location.getCurrentPosition();
+    if (typeof result === 'string') setFailure(result);
+    else setPin(result);
+  });
+
+  return (
+    <Column $gap="xs">
+      {pin && <MapPreview pin={pin} label="Move pin" onPress={openPicker} />}
+      <WrappingRow $gap="sm">
+        <PillButton
+          icon="navigate-outline"
+          label={locateAction.isPending ? 'Finding you…' : 'Use my location'}
+          color="primary"
+          disabled={locateAction.isPending}
+          onPress={locateAction.runAction}
+        />
+        {MapView && !pin && (
+          <PillButton icon="map-outline" label="Pick on map" color="primary" onPress={openPicker} />
+        )}
+        {pin && <PillButton icon="close" label="Remove pin" onPress={() => setPin(null)} />}
+      </WrappingRow>
+      {failure && <LocationFailureBanner failure={failure} />}
+      <ErrorText message={locateAction.errorMessage} />
+      {isPickerOpen && (
+        <PinPickerSheet initialPin={pin} onPick={setPin} onClose={() => setIsPickerOpen(false)} />
+      )}
+    </Column>
+  );
+}

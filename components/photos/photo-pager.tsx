@@ -1,0 +1,99 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { FlatList } from 'react-native-gesture-handler';
+import styled from 'styled-components/native';
+
+import { Badge } from '@/components/badge';
+import { Column, FlexColumn, SpacedRow } from '@/components/layout';
+import { PillButton } from '@/components/pill-button';
+import { getSpacing } from '@/constants/theme';
+
+const Controls = styled(SpacedRow)`
+  position: absolute;
+  right: ${getSpacing('sm')};
+  bottom: ${getSpacing('xs')};
+  left: ${getSpacing('sm')};
+`;
+
+export interface PageSize {
+  width: number;
+  height: number;
+}
+
+interface PhotoPagerProps {
+  photoKeys: string[];
+  initialIndex?: number;
+  isScrollEnabled?: boolean;
+  renderPhoto: (photoKey: string, index: number, pageSize: PageSize) => ReactElement;
+  onIndexChange?: (index: number) => void;
+}
+
+/** Fills its parent with one photo at a time. Swiping and its buttons change the photo. */
+export function PhotoPager({
+  photoKeys,
+  initialIndex = 0,
+  isScrollEnabled = true,
+  renderPhoto,
+  onIndexChange,
+}: PhotoPagerProps): ReactElement {
+  const listRef = useRef<FlatList<string>>(null);
+  const [pageSize, setPageSize] = useState<PageSize>({ width: 0, height: 0 });
+  const [scrolledIndex, setScrolledIndex] = useState(initialIndex);
+  const { width } = pageSize;
+  const lastIndex = photoKeys.length - 1;
+  const currentIndex = Math.min(scrolledIndex, lastIndex);
+
+  function updateIndex(scrollOffset: number): void {
+    const index = Math.max(0, Math.round(scrollOffset / width));
+    if (index === scrolledIndex) return;
+    setScrolledIndex(index);
+    onIndexChange?.(index);
+  }
+
+  return (
+    <FlexColumn
+      testID="photo-pager"
+      onLayout={({ nativeEvent: { layout } }) =>
+        setPageSize({ width: layout.width, height: layout.height })
+      }
+    >
+      {width > 0 && (
+        <FlatList
+          ref={listRef}
+          data={photoKeys}
+          horizontal
+          pagingEnabled
+          scrollEnabled={isScrollEnabled}
+          showsHorizontalScrollIndicator={false}
+          initialScrollIndex={initialIndex}
+          // A full-size photo takes about 12 MB of memory, so only its neighbours are mounted.
+          initialNumToRender={1}
+          windowSize={3}
+          getItemLayout={(_data, index) => ({ index, length: width, offset: width * index })}
+          onScroll={({ nativeEvent }) => updateIndex(nativeEvent.contentOffset.x)}
+          renderItem={({ item, index }) => (
+            <Column style={pageSize}>{renderPhoto(item, index, pageSize)}</Column>
+          )}
+        />
+      )}
+      {photoKeys.length > 1 && (
+        <Controls pointerEvents="box-none">
+          <PillButton
+            icon="chevron-back"
+            aria-label="Previous photo"
+            disabled={currentIndex === 0}
+            onPress={() => listRef.current?.scrollToIndex({ index: currentIndex - 1 })}
+          />
+          <Column>
+            <Badge label={`${currentIndex + 1} of ${photoKeys.length}`} />
+          </Column>
+          <PillButton
+            icon="chevron-forward"
+            aria-label="Next photo"
+            disabled={currentIndex === lastIndex}
+            onPress={() => listRef.current?.scrollToIndex({ index: currentIndex + 1 })}
+          />
+        </Controls>
+      )}
+    </FlexColumn>
+  );
+}
