@@ -72,6 +72,8 @@ export function listSendableEntries(entries: OutboxEntry[]): OutboxEntry[] {
     const isBlocked = blockedIds.has(entry.recordId) || blockedIds.has(parentId);
     if (entry.status === 'queued' && !isBlocked) sendableEntries.push(entry);
     blockedIds.add(entry.recordId);
+    // Entries with one parent keep their order, such as a withdrawal and the answer that follows.
+    if (parentId && entry.status === 'queued') blockedIds.add(parentId);
   }
   return sendableEntries;
 }
