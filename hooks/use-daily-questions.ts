@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 
 import type { ScheduledQuestion } from '@/services/sync/collections';
 
+import { useToday } from './use-now';
 import { useCachedItems } from './use-records';
 import { useServices } from './use-services';
 
@@ -11,8 +12,15 @@ export function useTodaysQuestion(): {
   isLoading: boolean;
 } {
   const schedule = useCachedItems('schedule');
-  const question = useStore(useServices().device, ({ now }) =>
-    schedule?.find(({ startsAt, endsAt }) => new Date(startsAt) <= now && now < new Date(endsAt)),
-  );
+  const question = useStore(useServices().device, ({ now }) => {
+    const latestQuestion = schedule?.find(({ startsAt }) => new Date(startsAt) <= now);
+    return latestQuestion && now < new Date(latestQuestion.endsAt) ? latestQuestion : undefined;
+  });
   return { question, isLoading: !schedule };
+}
+
+/** Returns the couple's current date. Beyond the cached schedule, it is the viewer's date. */
+export function useCurrentQuestionDate(): string {
+  const viewerDate = useToday();
+  return useTodaysQuestion().question?.questionDate ?? viewerDate;
 }

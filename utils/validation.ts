@@ -2,15 +2,21 @@ import { string, type StringSchema } from 'yup';
 
 import { cleanText, countCharacters, formatCount } from './text';
 
+/** Returns the message to show while `text` is longer than `maxLength`. */
+export function getLengthError(text: string, maxLength: number): string | undefined {
+  const excessCount = countCharacters(text) - maxLength;
+  if (excessCount <= 0) return undefined;
+  return `That's ${formatCount(excessCount, 'character')} over the limit of ${maxLength}.`;
+}
+
 /** Accepts empty text. The validated value is cleaned and trimmed. */
 export function buildOptionalTextSchema(maxLength: number): StringSchema<string> {
   return string()
     .defined()
     .transform(cleanText)
     .test('max-length', (value, context) => {
-      const excessCount = countCharacters(value) - maxLength;
-      const message = `That's ${formatCount(excessCount, 'character')} over the limit of ${maxLength}.`;
-      return excessCount <= 0 || context.createError({ message });
+      const message = getLengthError(value, maxLength);
+      return message === undefined || context.createError({ message });
     });
 }
 

@@ -16,7 +16,7 @@ export type TabParamList = {
   Home: undefined;
   /** `newMemory` opens the editor with these values. */
   Memories: { newMemory: { title: string; happenedOn: string } } | undefined;
-  Together: undefined;
+  Together: { segment: 'question' | 'gratitude' | 'reflection' } | undefined;
   Plans: undefined;
   Me: undefined;
 };

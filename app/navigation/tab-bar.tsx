@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
+import { useQuestionNotice } from '@/app/together/questions/use-question-rounds';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
@@ -38,7 +39,19 @@ const RaisedCircle = styled.View`
   background-color: ${getColor('primary')};
 `;
 
+const NoticeDot = styled.View`
+  position: absolute;
+  top: -4px;
+  right: -4px;
+  width: 18px;
+  height: 18px;
+  border: 3px solid ${getColor('surface')};
+  border-radius: ${getRadius('pill')};
+  background-color: ${getColor('accent')};
+`;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const questionNotice = useQuestionNotice();
   return (
     <Bar role="tablist" style={{ paddingBottom: insets.bottom }}>
       {state.routes.map((route, index) => {
@@ -49,13 +62,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           <TabButton
             key={route.key}
             role="tab"
-            aria-label={name}
+            aria-label={name === 'Together' && questionNotice ? `${name}, ${questionNotice}` : name}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.navigate(name, route.params)}
           >
             {name === 'Together' ? (
               <RaisedCircle>
                 <Icon name="chatbubbles" size={24} color="onPrimary" />
+                {questionNotice && <NoticeDot />}
               </RaisedCircle>
             ) : (
               <Icon

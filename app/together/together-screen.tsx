@@ -1,5 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
 
+import type { TabParamList } from '@/app/navigation/stack';
 import { SegmentedControl } from '@/components/segmented-control';
 
 import { GratitudeSegment } from './gratitude/gratitude-segment';
@@ -19,12 +21,21 @@ const SEGMENT_COMPONENTS = {
 };
 
 /** Each segment renders its own header, with `segmentControl` beneath it. */
-export function TogetherScreen(): ReactElement {
-  const [segment, setSegment] = useState<keyof typeof SEGMENT_COMPONENTS>('question');
-  const Segment = SEGMENT_COMPONENTS[segment];
+export function TogetherScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParamList, 'Together'>): ReactElement {
+  const selectedSegment = route.params?.segment ?? 'question';
+  const Segment = SEGMENT_COMPONENTS[selectedSegment];
   return (
     <Segment
-      segmentControl={<SegmentedControl options={SEGMENTS} value={segment} onChange={setSegment} />}
+      segmentControl={
+        <SegmentedControl
+          options={SEGMENTS}
+          value={selectedSegment}
+          onChange={(segment) => navigation.setParams({ segment })}
+        />
+      }
     />
   );
 }

@@ -1,30 +1,38 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { AppText, Caption } from '@/components/app-text';
 import { Avatar } from '@/components/avatar';
 import { Card } from '@/components/card';
-import { Row } from '@/components/layout';
-import { SyncBadge } from '@/components/sync-badge';
-import type { Answer } from '@/hooks/use-answers';
-import { usePeople } from '@/hooks/use-couple';
+import { FlexColumn, Row } from '@/components/layout';
+import type { Person } from '@/hooks/use-couple';
 
-export function AnswerCard({ answer }: { answer: Answer }): ReactElement {
-  const author = usePeople().getPerson(answer.userId);
-  const isHidden = answer.text === null;
+interface AnswerCardProps {
+  author: Person;
+  /** Defaults to the author's label. */
+  title?: string;
+  caption?: string;
+  trailing?: ReactNode;
+  children: ReactNode;
+}
+
+export function AnswerCard({
+  author,
+  title = author.label,
+  caption,
+  trailing,
+  children,
+}: AnswerCardProps): ReactElement {
   return (
     <Card $tone={author.tone}>
       <Row>
         <Avatar person={author} />
-        <AppText variant="bodyStrong">
-          {isHidden ? `${author.label} has answered` : author.label}
-        </AppText>
+        <FlexColumn $gap="none">
+          <AppText variant="bodyStrong">{title}</AppText>
+          {caption ? <Caption>{caption}</Caption> : null}
+        </FlexColumn>
+        {trailing}
       </Row>
-      {isHidden ? (
-        <Caption>Hidden until you answer too</Caption>
-      ) : (
-        <AppText selectable>{answer.text}</AppText>
-      )}
-      <SyncBadge status={answer.syncStatus} />
+      {children}
     </Card>
   );
 }

@@ -1,34 +1,80 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useMemo, useState } from 'react';
 
+import { Banner } from '@/components/banner';
 import { EmptyState, LoadingState } from '@/components/empty-state';
 import { Header, TabScreen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
-import { useTodaysQuestion } from '@/hooks/use-daily-questions';
+import { getQuestionKey } from '@/hooks/use-answers';
 
+import { CustomQuestionEditor } from './custom-question-editor';
+import { NextQuestionTime } from './next-question-time';
+import { OtherQuestions } from './other-questions';
 import { QuestionFlow } from './question-flow';
+import { formatAnsweredCount, type QuestionRound } from './question-rounds';
+import { useDisplayedQuestion } from './use-displayed-question';
+import { useQuestionRounds } from './use-question-rounds';
+
+function SegmentBody({ rounds }: { rounds: QuestionRound[] }): ReactElement {
+  const { question, isPinned, showTodaysQuestion } = useDisplayedQuestion();
+  const questionKey = question && getQuestionKey(question);
+  const round = rounds.find(({ id }) => id === questionKey);
+  return (
+    <ScrollBody>
+      {round ? (
+        <QuestionFlow key={round.id} round={round} />
+      ) : (
+        <EmptyState icon="cloud-offline-outline" message="Connect to get today's question." />
+      )}
+      {isPinned ? (
+        <Banner
+          icon="sunny-outline"
+          tone="primary"
+          message="A new question is ready. This one stays open."
+          action={{ label: 'See it', onPress: showTodaysQuestion }}
+        />
+      ) : (
+        question && <NextQuestionTime startsAt={question.endsAt} />
+      )}
+      <OtherQuestions rounds={rounds} displayedRound={round} />
+    </ScrollBody>
+  );
+}
 
 export function DailyQuestionSegment({
   segmentControl,
 }: {
   segmentControl: ReactElement;
 }): ReactElement {
-  const { question, isLoading } = useTodaysQuestion();
+  const navigation = useNavigation();
+  const { rounds, isLoading } = useQuestionRounds();
+  const subtitle = useMemo(() => formatAnsweredCount(rounds), [rounds]);
+  const [isAsking, setIsAsking] = useState(false);
   return (
     <TabScreen
       header={
         <>
-          <Header title="Together" />
+          <Header
+            title="Together"
+            subtitle={subtitle}
+            leftAction={{
+              icon: 'time-outline',
+              label: 'Past questions',
+              onPress: () => navigation.navigate('QuestionHistory'),
+            }}
+            rightAction={{
+              icon: 'add',
+              label: 'Ask your own question',
+              isFilled: true,
+              onPress: () => setIsAsking(true),
+            }}
+          />
           {segmentControl}
         </>
       }
     >
-      <ScrollBody>
-        {isLoading && <LoadingState />}
-        {question && <QuestionFlow key={question.id} question={question} />}
-        {!question && !isLoading && (
-          <EmptyState icon="cloud-offline-outline" message="Connect to get today's question." />
-        )}
-      </ScrollBody>
+      {isLoading ? <LoadingState /> : <SegmentBody rounds={rounds} />}
+      {isAsking && <CustomQuestionEditor onClose={() => setIsAsking(false)} />}
     </TabScreen>
   );
 }

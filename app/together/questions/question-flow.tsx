@@ -1,33 +1,46 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/app-text';
-import { GradientCard } from '@/components/card';
-import { LoadingState } from '@/components/empty-state';
-import { useQuestionAnswers } from '@/hooks/use-answers';
-import type { DailyQuestion } from '@/services/api/types';
+import { AnswerComposer } from './answering/answer-composer';
+import { HiddenAnswerCard } from './answering/hidden-answer-card';
+import { PendingReveal } from './answering/pending-reveal';
+import { UnappliedChanges } from './answering/unapplied-changes';
+import { WaitingAnswer } from './answering/waiting-answer';
+import { QuestionCard } from './question-card';
+import type { QuestionRound } from './question-rounds';
+import { EarlierAnswers } from './reveal/earlier-answers';
+import { ReplyThread } from './reveal/reply-thread';
+import { RevealedAnswers } from './reveal/revealed-answers';
 
-import { AnswerCard } from './answer-card';
-import { AnswerComposer } from './answer-composer';
+function Answers({ round }: { round: QuestionRound }): ReactElement {
+  const { ownAnswer, partnerAnswer } = round;
+  if (!ownAnswer) {
+    return (
+      <>
+        {partnerAnswer && <HiddenAnswerCard caption="Hidden until you answer too" />}
+        <AnswerComposer round={round} />
+      </>
+    );
+  }
+  if (!partnerAnswer) return <WaitingAnswer ownAnswer={ownAnswer} />;
 
-export function QuestionFlow({ question }: { question: DailyQuestion }): ReactElement {
-  const { ownAnswer, partnerAnswer, isLoading } = useQuestionAnswers(question);
-  if (isLoading) return <LoadingState />;
+  const answers = { ownAnswer, partnerAnswer };
+  if (round.status === 'revealPending') return <PendingReveal {...answers} />;
   return (
     <>
-      <GradientCard>
-        <AppText variant="label" color="accent">
-          Today
-        </AppText>
-        <AppText variant="serif" role="heading">
-          {question.text}
-        </AppText>
-      </GradientCard>
-      {partnerAnswer && <AnswerCard answer={partnerAnswer} />}
-      {ownAnswer ? (
-        <AnswerCard answer={ownAnswer} />
-      ) : (
-        <AnswerComposer question={question} hasPartnerAnswered={partnerAnswer !== undefined} />
-      )}
+      <RevealedAnswers {...answers} />
+      <UnappliedChanges {...answers} />
+      <ReplyThread {...answers} />
+      <EarlierAnswers ownAnswer={ownAnswer} />
+    </>
+  );
+}
+
+/** One question in its current state. Remount it when `round.id` changes. */
+export function QuestionFlow({ round }: { round: QuestionRound }): ReactElement {
+  return (
+    <>
+      <QuestionCard round={round} />
+      <Answers round={round} />
     </>
   );
 }

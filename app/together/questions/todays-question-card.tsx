@@ -4,18 +4,59 @@ import type { ReactElement } from 'react';
 import { AppText, SectionLabel } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { SpacedRow } from '@/components/layout';
+import { useAnswerIndex } from '@/hooks/use-answers';
+import { usePeople } from '@/hooks/use-couple';
 import { useTodaysQuestion } from '@/hooks/use-daily-questions';
+
+import { NextQuestionTime } from './next-question-time';
+import { useHasDraft } from './question-drafts';
+import { buildRound, hasUnseenReveal, type QuestionRound } from './question-rounds';
+import { StatusBadge } from './status-badge';
+
+function getActionLabel(round: QuestionRound, hasDraft: boolean, partnerName: string): string {
+  if (hasUnseenReveal(round)) return `See ${partnerName}'s answer`;
+  if (round.status === 'revealed') return 'Read your answers';
+  if (round.ownAnswer) return 'See your answer';
+  if (hasDraft) return 'Finish your answer';
+  return round.partnerAnswer ? `Answer to see ${partnerName}'s` : 'Answer';
+}
 
 /** Today's question as Home shows it. */
 export function TodaysQuestionCard(): ReactElement | null {
   const navigation = useNavigation();
-  const { question } = useTodaysQuestion();
-  if (!question) return null;
+  const { partner } = usePeople();
+  const { question, isLoading: isScheduleLoading } = useTodaysQuestion();
+  const { answersByKey, isLoading: areAnswersLoading } = useAnswerIndex();
+  const hasDraft = useHasDraft(question);
+
+  if (isScheduleLoading || areAnswersLoading) return null;
+  if (!question) {
+    return (
+      <Card>
+        <SectionLabel>Today's question</SectionLabel>
+        <AppText color="textMuted">Connect to get today's question.</AppText>
+      </Card>
+    );
+  }
+
+  const round = buildRound(question, answersByKey);
+  const isDone = round.ownAnswer !== undefined && !hasUnseenReveal(round);
   return (
     <Card>
-      <SectionLabel>Today's question</SectionLabel>
-      <AppText variant="serif">{question.text}</AppText>
-      <Button label="Answer" onPress={() => navigation.navigate('Tabs', { screen: 'Together' })} />
+      <SpacedRow>
+        <SectionLabel>Today's question</SectionLabel>
+        <StatusBadge round={round} />
+      </SpacedRow>
+      <AppText variant="serif">{round.text}</AppText>
+      <Button
+        label={getActionLabel(round, hasDraft, partner.displayName)}
+        variant={isDone ? 'tinted' : 'filled'}
+        onPress={() =>
+          navigation.navigate('Tabs', { screen: 'Together', params: { segment: 'question' } })
+        }
+      />
+      {isDone && <NextQuestionTime startsAt={question.endsAt} />}
     </Card>
   );
 }

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { DISCARD_DIALOG, useConfirm } from '@/components/dialog';
+import { TextField } from '@/components/fields/text-field';
+import { Spacer, WrappingRow } from '@/components/layout';
+import { PillButton } from '@/components/pill-button';
+import { useToast } from '@/components/toast';
+import { type Answer, getQuestionKey, useAnswerActions } from '@/hooks/use-answers';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { usePeople } from '@/hooks/use-couple';
+import { useDraft } from '@/hooks/use-draft';
+import { useRecordWriter } from '@/hooks/use-records';
+import { cleanText } from '@/utils/text';
+
+import { getDraftKey } from '../question-drafts';
+import { useComposer } from '../use-composer';
+
+/** Edits the question's answer draft, which the caller fills before opening this. */
+export function AnswerEditor({
+  answer,
+  onClose,
+}: {
+  answer: Answer;
+  onClose: () => void;
+}): ReactElement {
+  const { partner } = usePeople();
+  const confirmAction = useConfirm();
+  const showToast = useToast();
+  const { updateRecord } = useRecordWriter('answers');
+  const { withdrawAnswer } = useAnswerActions(answer);
+  const questionKey = getQuestionKey(answer);
+  const [draft, setDraft] = useDraft(getDraftKey('answer', questionKey));
+  const { fieldProps, canSend, sendDraft } = useComposer('answer', questionKey, (text) =>
+    updateRecord(answer, { text }),
+  );
+
+  async function saveChanges(): Promise<void> {
+    if (await sendDraft()) onClose();
+  }
+
+  async function cancelEditing(): Promise<void> {
+    const text = cleanText(draft);
+    const hasNewText = text !== '' && text !== answer.text;
+    if (hasNewText && !(await confirmAction(DISCARD_DIALOG))) return;
+    setDraft('');
+    onClose();
+  }
+
+  const withdrawal = useAsyncAction(async () => {
+    const isConfirmed = await confirmAction({
+      icon: 'arrow-undo-outline',
+      title: 'Withdraw your answer?',
+      message: `It goes back to being a draft, which ${partner.displayName} can't open.`,
+      confirmLabel: 'Withdraw',
+      isDestructive: true,
+    });
+    if (isConfirmed) await withdrawAnswer();
+  }, showToast);
+
+  return (
+    <>
+      <TextField {...fieldProps} label="Your answer" autoFocus />
+      <Button label="Save changes" isDisabled={!canSend} onPress={saveChanges} />
+      <WrappingRow $gap="none">
+        <PillButton label="Cancel editing" onPress={cancelEditing} />
+        <Spacer />
+        <PillButton label="Withdraw answer" color="danger" onPress={withdrawal.runAction} />
+      </WrappingRow>
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { object } from 'yup';
+
+import { EditorSheet } from '@/components/editor-sheet';
+import { FormTextField } from '@/components/fields/text-field';
+import { TEXT_LIMITS } from '@/constants/limits';
+import { useCurrentQuestionDate } from '@/hooks/use-daily-questions';
+import { useRecordWriter } from '@/hooks/use-records';
+import { buildRequiredTextSchema } from '@/utils/validation';
+
+import type { CustomQuestion } from './question-rounds';
+
+const questionSchema = object({
+  text: buildRequiredTextSchema(TEXT_LIMITS.customQuestion, 'Write your question first.'),
+});
+
+/** Edits `question`. Without one, it creates a question and opens it. */
+export function CustomQuestionEditor({
+  question,
+  onClose,
+}: {
+  question?: CustomQuestion;
+  onClose: () => void;
+}): ReactElement {
+  const navigation = useNavigation();
+  const questionDate = useCurrentQuestionDate();
+  const { createRecord, updateRecord, deleteRecord } = useRecordWriter('customQuestions');
+  const form = useForm({
+    resolver: yupResolver(questionSchema),
+    defaultValues: { text: question?.text ?? '' },
+  });
+
+  async function saveQuestion({ text }: { text: string }): Promise<void> {
+    if (question) return updateRecord(question, { text });
+    const questionId = await createRecord({ text, questionDate });
+    navigation.navigate('Question', { questionId, questionDate });
+  }
+
+  async function deleteQuestion(questionId: string): Promise<void> {
+    await deleteRecord(questionId);
+    navigation.goBack();
+  }
+
+  return (
+    <EditorSheet
+      title={question ? 'Edit your question' : 'Your own question'}
+      saveLabel={question ? 'Save' : 'Ask'}
+      form={form}
+      draftKey={`custom-questions/${question?.id ?? 'new'}`}
+      deletion={question && { noun: 'question', onDelete: () => deleteQuestion(question.id) }}
+      onSave={saveQuestion}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={form.control}
+        name="text"
+        label="Your question"
+        isLabelHidden
+        placeholder="What have you always wanted to ask?"
+        hint="Answers open when you have both replied."
+        multiline
+        autoFocus
+        lineCount={3}
+        characterLimit={TEXT_LIMITS.customQuestion}
+      />
+    </EditorSheet>
+  );
+}

@@ -1,0 +1,96 @@
+import { memo, type ReactElement, useMemo } from 'react';
+
+import { SectionLabel } from '@/components/app-text';
+import { EmptyState } from '@/components/empty-state';
+import { Column } from '@/components/layout';
+import { RecordList } from '@/components/record-list';
+import { useRecords } from '@/hooks/use-records';
+import { formatDate } from '@/utils/date-format';
+import { getDateFormatter } from '@/utils/dates';
+
+import { searchRounds } from './search-rounds';
+import type { QuestionRound } from '../question-rounds';
+import { QuestionRow } from '../question-row';
+
+export type HistoryFilter = 'all' | 'yourTurn' | 'revealed' | 'loved';
+
+const EMPTY_STATES = {
+  all: { icon: 'chatbubbles-outline', message: 'Your questions will gather here.' },
+  yourTurn: { icon: 'checkmark', message: "You're all caught up." },
+  revealed: { icon: 'lock-open-outline', message: 'Questions you have both answered gather here.' },
+  loved: { icon: 'heart-outline', message: 'Tap the heart on an answer to keep it here.' },
+  search: { icon: 'search-outline', message: 'Nothing matches. Try other words.' },
+} as const;
+
+/** Returns text such as "Thu 7". A single Intl format would give "7 Thu" in American English. */
+function formatDayOfMonth(date: string): string {
+  const day = new Date(date);
+  const weekday = getDateFormatter({ weekday: 'short', timeZone: 'UTC' }).format(day);
+  return `${weekday} ${day.getUTCDate()}`;
+}
+
+/** Returns the rounds in which either partner loved the other's answer. */
+function useLovedRounds(rounds: QuestionRound[]): Set<QuestionRound> {
+  const { records } = useRecords('answerReactions');
+  return useMemo(() => {
+    const lovedIds = new Set<string | undefined>(
+      records.filter(({ kind }) => kind === 'love').map(({ answerId }) => answerId),
+    );
+    return new Set(
+      rounds.filter(
+        (round) => lovedIds.has(round.ownAnswer?.id) || lovedIds.has(round.partnerAnswer?.id),
+      ),
+    );
+  }, [records, rounds]);
+}
+
+interface HistoryListProps {
+  rounds: QuestionRound[];
+  isLoading: boolean;
+  filter: HistoryFilter;
+  query: string;
+}
+
+/** Memoized, so that a keystroke renders the search field first and the list afterwards. */
+export const HistoryList = memo(function HistoryList({
+  rounds,
+  isLoading,
+  filter,
+  query,
+}: HistoryListProps): ReactElement {
+  const lovedRounds = useLovedRounds(rounds);
+  const matchingRounds = useMemo(() => {
+    const filteredRounds = rounds.filter((round) => {
+      if (filter === 'loved') return lovedRounds.has(round);
+      return filter === 'all' || round.status === filter;
+    });
+    return searchRounds(filteredRounds, query);
+  }, [rounds, lovedRounds, filter, query]);
+
+  function renderRound(round: QuestionRound, index: number): ReactElement {
+    const { questionDate } = round;
+    const previousMonth = matchingRounds[index - 1]?.questionDate.slice(0, 7);
+    return (
+      <Column>
+        {questionDate.slice(0, 7) !== previousMonth && (
+          <SectionLabel>{formatDate(questionDate, 'monthYear')}</SectionLabel>
+        )}
+        <QuestionRow
+          round={round}
+          dateLabel={formatDayOfMonth(questionDate)}
+          isLoved={lovedRounds.has(round)}
+        />
+      </Column>
+    );
+  }
+
+  return (
+    <RecordList
+      key={filter}
+      items={matchingRounds}
+      isLoading={isLoading}
+      renderItem={renderRound}
+      emptyState={<EmptyState {...EMPTY_STATES[query.trim() === '' ? filter : 'search']} />}
+    />
+  );
+});

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+
+import { SectionLabel } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { useCurrentQuestionDate } from '@/hooks/use-daily-questions';
+import { formatRelativeDate } from '@/utils/date-format';
+
+import { OrphanedDraft } from './orphaned-draft';
+import { useDraftedQuestionKeys } from './question-drafts';
+import { hasUnseenReveal, type QuestionRound } from './question-rounds';
+import { QuestionRow } from './question-row';
+
+const MAX_ROW_COUNT = 3;
+
+/** Returns drafts, unseen reveals, today's custom questions and the viewer's turns, in that order. */
+function listActiveRounds(
+  rounds: QuestionRound[],
+  draftedKeys: string[],
+  currentDate: string,
+): QuestionRound[] {
+  const activeRounds = new Set([
+    ...rounds.filter(({ id }) => draftedKeys.includes(id)),
+    ...rounds.filter(hasUnseenReveal),
+    ...rounds.filter((round) => round.customQuestion && round.questionDate >= currentDate),
+    ...rounds.filter(({ status }) => status === 'yourTurn'),
+  ]);
+  return Array.from(activeRounds);
+}
+
+/** The few questions, besides the displayed one, that have something to finish or to read. */
+export function OtherQuestions({
+  rounds,
+  displayedRound,
+}: {
+  rounds: QuestionRound[];
+  displayedRound: QuestionRound | undefined;
+}): ReactElement {
+  const navigation = useNavigation();
+  const currentDate = useCurrentQuestionDate();
+  const draftedKeys = useDraftedQuestionKeys();
+  const otherRounds = useMemo(
+    () =>
+      listActiveRounds(rounds, draftedKeys, currentDate).filter(
+        (round) => round !== displayedRound,
+      ),
+    [rounds, draftedKeys, currentDate, displayedRound],
+  );
+  const orphanedKeys = useMemo(
+    () => draftedKeys.filter((questionKey) => !rounds.some(({ id }) => id === questionKey)),
+    [rounds, draftedKeys],
+  );
+
+  return (
+    <>
+      {orphanedKeys.map((questionKey) => (
+        <OrphanedDraft key={questionKey} questionKey={questionKey} />
+      ))}
+      {otherRounds.length > 0 && <SectionLabel>Whenever you like</SectionLabel>}
+      {otherRounds.slice(0, MAX_ROW_COUNT).map((round) => (
+        <QuestionRow
+          key={round.id}
+          round={round}
+          dateLabel={formatRelativeDate(round.questionDate, currentDate)}
+        />
+      ))}
+      {otherRounds.length > MAX_ROW_COUNT && (
+        <Button
+          label="See all questions"
+          variant="text"
+          onPress={() => navigation.navigate('QuestionHistory')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { type AnswerPair, getQuestionKey, type QuestionReference } from '@/hooks/use-answers';
+import type { DailyQuestion } from '@/services/api/types';
+import type { LocalRecord } from '@/services/outbox/pending-records';
+
+export type CustomQuestion = LocalRecord<'customQuestions'>;
+
+/** `revealPending` means that both have answered, and the partner's text has not synced yet. */
+export type RoundStatus = 'open' | 'yourTurn' | 'waiting' | 'revealPending' | 'revealed';
+
+/** One bank or custom question on one date, with its answers. */
+export interface QuestionRound extends QuestionReference, AnswerPair {
+  /** The result of `getQuestionKey`. */
+  id: string;
+  text: string;
+  status: RoundStatus;
+  category?: DailyQuestion['category'];
+  customQuestion?: CustomQuestion;
+}
+
+interface RoundSources {
+  schedule: DailyQuestion[];
+  customQuestions: CustomQuestion[];
+  answersByKey: Map<string, AnswerPair>;
+  viewerId: string;
+  currentDate: string;
+}
+
+function getRoundStatus({ ownAnswer, partnerAnswer }: AnswerPair = {}): RoundStatus {
+  if (!ownAnswer) return partnerAnswer ? 'yourTurn' : 'open';
+  if (!partnerAnswer) return 'waiting';
+  return partnerAnswer.text === null ? 'revealPending' : 'revealed';
+}
+
+export function buildRound(
+  question: Pick<QuestionRound, 'questionId' | 'questionDate' | 'text' | 'category'>,
+  answersByKey: Map<string, AnswerPair>,
+): QuestionRound {
+  const id = getQuestionKey(question);
+  const answers = answersByKey.get(id);
+  return { ...question, ...answers, id, status: getRoundStatus(answers) };
+}
+
+/** Returns every round that can be answered or read, newest first. */
+export function buildRounds({
+  schedule,
+  customQuestions,
+  answersByKey,
+  viewerId,
+  currentDate,
+}: RoundSources): QuestionRound[] {
+  const customRounds = customQuestions.map((customQuestion): QuestionRound => {
+    const { id: questionId, questionDate, text, authorId } = customQuestion;
+    const round = buildRound({ questionId, questionDate, text }, answersByKey);
+    const isAskedOfViewer = round.status === 'open' && authorId !== viewerId;
+    return { ...round, customQuestion, status: isAskedOfViewer ? 'yourTurn' : round.status };
+  });
+  const dailyRounds = schedule
+    .map((question) => buildRound(question, answersByKey))
+    // A time zone change can move an answered date into the future.
+    .filter(({ questionDate, status }) => questionDate <= currentDate || status !== 'open');
+
+  return [...customRounds, ...dailyRounds].sort((first, second) => {
+    if (first.questionDate === second.questionDate) return 0;
+    return first.questionDate < second.questionDate ? 1 : -1;
+  });
+}
+
+export function hasUnseenReveal({ status, ownAnswer }: QuestionRound): boolean {
+  return status === 'revealed' && !ownAnswer?.revealSeenAt;
+}
+
+export function formatAnsweredCount(rounds: QuestionRound[]): string | undefined {
+  const answeredCount = rounds.filter(({ status }) => status === 'revealed').length;
+  return answeredCount > 0 ? `${answeredCount.toLocaleString()} answered together` : undefined;
+}

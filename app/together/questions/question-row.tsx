@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { AppText, Caption } from '@/components/app-text';
+import { TouchableCard } from '@/components/card';
+import { SpacedRow } from '@/components/layout';
+import { usePeople } from '@/hooks/use-couple';
+
+import { formatAsker } from './question-labels';
+import type { QuestionRound } from './question-rounds';
+import { StatusBadge } from './status-badge';
+
+interface QuestionRowProps {
+  round: QuestionRound;
+  dateLabel: string;
+  isLoved?: boolean;
+}
+
+export function QuestionRow({ round, dateLabel, isLoved }: QuestionRowProps): ReactElement {
+  const navigation = useNavigation();
+  const { getPerson } = usePeople();
+  const { questionId, questionDate, customQuestion } = round;
+  return (
+    <TouchableCard onPress={() => navigation.navigate('Question', { questionId, questionDate })}>
+      <SpacedRow>
+        <Caption>
+          {dateLabel}
+          {customQuestion && ` · ${formatAsker(getPerson(customQuestion.authorId))}`}
+        </Caption>
+        <StatusBadge round={round} isLoved={isLoved} />
+      </SpacedRow>
+      <AppText variant="bodyStrong">{round.text}</AppText>
+    </TouchableCard>
+  );
+}

@@ -1,0 +1,75 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { Badge } from '@/components/badge';
+import { WrappingRow } from '@/components/layout';
+import { PillButton } from '@/components/pill-button';
+import { SyncBadge } from '@/components/sync-badge';
+import { useToast } from '@/components/toast';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { usePeople } from '@/hooks/use-couple';
+import { useRecords, useRecordWriter } from '@/hooks/use-records';
+import { useAdapters } from '@/hooks/use-services';
+import type { LocalRecord } from '@/services/outbox/pending-records';
+
+type Reaction = LocalRecord<'answerReactions'>;
+
+const REACTION_OPTIONS = [
+  { kind: 'love', icon: 'heart', label: 'Loved', description: 'loved this' },
+  { kind: 'laugh', icon: 'happy', label: 'Laughed', description: 'laughed' },
+  { kind: 'wow', icon: 'sparkles', label: 'Amazed', description: 'was amazed' },
+] as const;
+
+function useReaction(answerId: string): Reaction | undefined {
+  const { records } = useRecords('answerReactions');
+  return useMemo(() => records.find((record) => record.answerId === answerId), [records, answerId]);
+}
+
+/** Sets, changes or removes the viewer's one reaction to the partner's answer. */
+export function ReactionPicker({ answerId }: { answerId: string }): ReactElement {
+  const { haptics } = useAdapters();
+  const showToast = useToast();
+  const reaction = useReaction(answerId);
+  const { createRecord, updateRecord, deleteRecord } = useRecordWriter('answerReactions');
+  const toggleAction = useAsyncAction(async (kind: Reaction['kind']) => {
+    haptics.playHaptic('light');
+    if (!reaction) await createRecord({ answerId, kind });
+    else if (reaction.kind === kind) await deleteRecord(reaction.id);
+    else await updateRecord(reaction, { kind });
+  }, showToast);
+
+  return (
+    <WrappingRow $gap="sm">
+      {REACTION_OPTIONS.map(({ kind, icon, label }) => {
+        const isSelected = reaction?.kind === kind;
+        return (
+          <PillButton
+            key={kind}
+            role="checkbox"
+            aria-label={label}
+            aria-checked={isSelected}
+            label={isSelected ? label : undefined}
+            icon={isSelected ? icon : `${icon}-outline`}
+            color={isSelected ? 'accent' : 'text'}
+            onPress={() => toggleAction.runAction(kind)}
+          />
+        );
+      })}
+      <SyncBadge status={reaction?.syncStatus} />
+    </WrappingRow>
+  );
+}
+
+/** The partner's reaction to the viewer's answer. */
+export function ReceivedReaction({ answerId }: { answerId: string }): ReactElement | null {
+  const { partner } = usePeople();
+  const reaction = useReaction(answerId);
+  const option = REACTION_OPTIONS.find(({ kind }) => kind === reaction?.kind);
+  if (!option) return null;
+  return (
+    <Badge
+      icon={option.icon}
+      tone="accent"
+      label={`${partner.displayName} ${option.description}`}
+    />
+  );
+}

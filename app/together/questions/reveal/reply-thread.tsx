@@ -1,0 +1,69 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { TextField } from '@/components/fields/text-field';
+import { IconButton } from '@/components/icon-button';
+import { FlexColumn, Row } from '@/components/layout';
+import { type Answer, getQuestionKey } from '@/hooks/use-answers';
+import { useRecords, useRecordWriter } from '@/hooks/use-records';
+
+import { type Reply, ReplyBubble } from './reply-bubble';
+import { ReplyEditor } from './reply-editor';
+import { useComposer } from '../use-composer';
+
+function ReplyComposer({ partnerAnswer }: { partnerAnswer: Answer }): ReactElement {
+  const { createRecord } = useRecordWriter('answerComments');
+  // A reply on the viewer's own answer would wait in the outbox behind a refused edit of it.
+  const { fieldProps, canSend, sendDraft } = useComposer(
+    'reply',
+    getQuestionKey(partnerAnswer),
+    (text) => createRecord({ answerId: partnerAnswer.id, text }),
+  );
+  return (
+    <Row>
+      <FlexColumn>
+        <TextField
+          {...fieldProps}
+          label="Your reply"
+          placeholder="Say something back"
+          lineCount={1}
+        />
+      </FlexColumn>
+      <IconButton
+        icon="arrow-up"
+        label="Send reply"
+        isFilled
+        isDisabled={!canSend}
+        onPress={sendDraft}
+      />
+    </Row>
+  );
+}
+
+/** The replies on both answers as one thread, oldest first. */
+export function ReplyThread({
+  ownAnswer,
+  partnerAnswer,
+}: {
+  ownAnswer: Answer;
+  partnerAnswer: Answer;
+}): ReactElement {
+  const { records } = useRecords('answerComments');
+  const [editedReply, setEditedReply] = useState<Reply | null>(null);
+  const replies = useMemo(
+    () =>
+      records
+        .filter(({ answerId }) => answerId === ownAnswer.id || answerId === partnerAnswer.id)
+        .reverse(),
+    [records, ownAnswer.id, partnerAnswer.id],
+  );
+
+  return (
+    <>
+      {replies.map((reply) => (
+        <ReplyBubble key={reply.id} reply={reply} onEdit={() => setEditedReply(reply)} />
+      ))}
+      <ReplyComposer partnerAnswer={partnerAnswer} />
+      {editedReply && <ReplyEditor reply={editedReply} onClose={() => setEditedReply(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/app-text';
+import { Badge } from '@/components/badge';
+import { SyncBadge } from '@/components/sync-badge';
+import { usePeople } from '@/hooks/use-couple';
+
+import { useHasDraft } from './question-drafts';
+import { hasUnseenReveal, type QuestionRound } from './question-rounds';
+
+export function StatusBadge({
+  round,
+  isLoved,
+}: {
+  round: QuestionRound;
+  isLoved?: boolean;
+}): ReactElement | null {
+  const { partner } = usePeople();
+  const hasDraft = useHasDraft(round);
+  const syncStatus = round.ownAnswer?.syncStatus ?? round.customQuestion?.syncStatus;
+
+  if (hasUnseenReveal(round)) return <Badge label="New answer" tone="accent" icon="sparkles" />;
+  if (syncStatus) return <SyncBadge status={syncStatus} />;
+  if (hasDraft) return <Badge label="Draft" tone="warning" icon="pencil" />;
+  switch (round.status) {
+    case 'open':
+      return null;
+    case 'yourTurn':
+      return <Badge label="Your turn" tone="accent" />;
+    case 'waiting':
+      return (
+        <AppText variant="label" color="textMuted" numberOfLines={1}>
+          Waiting for {partner.displayName}
+        </AppText>
+      );
+    case 'revealPending':
+      return <SyncBadge status="pending" />;
+    case 'revealed':
+      return <Badge label="Revealed" icon={isLoved ? 'heart' : undefined} />;
+  }
+}

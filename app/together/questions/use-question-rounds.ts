@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+
+import { useUser } from '@/hooks/use-account';
+import { useAnswerIndex } from '@/hooks/use-answers';
+import { useCurrentQuestionDate } from '@/hooks/use-daily-questions';
+import { useCachedItems, useRecords } from '@/hooks/use-records';
+
+import { buildRounds, hasUnseenReveal, type QuestionRound } from './question-rounds';
+
+/** Returns every round since pairing, newest first. */
+export function useQuestionRounds(): { rounds: QuestionRound[]; isLoading: boolean } {
+  const viewerId = useUser().id;
+  const currentDate = useCurrentQuestionDate();
+  const schedule = useCachedItems('schedule');
+  const { records: customQuestions, isLoading: areQuestionsLoading } =
+    useRecords('customQuestions');
+  const { answersByKey, isLoading: areAnswersLoading } = useAnswerIndex();
+  const isLoading = !schedule || areQuestionsLoading || areAnswersLoading;
+
+  const rounds = useMemo(() => {
+    if (isLoading) return [];
+    return buildRounds({ schedule, customQuestions, answersByKey, viewerId, currentDate });
+  }, [isLoading, schedule, customQuestions, answersByKey, viewerId, currentDate]);
+  return { rounds, isLoading };
+}
+
+/** Returns the reason for the dot on the Together tab, as a screen reader says it. */
+export function useQuestionNotice(): 'new answer' | 'your turn' | null {
+  const { rounds } = useQuestionRounds();
+  return useMemo(() => {
+    if (rounds.some(hasUnseenReveal)) return 'new answer';
+    return rounds.some(({ status }) => status === 'yourTurn') ? 'your turn' : null;
+  }, [rounds]);
+}
