@@ -8,12 +8,12 @@ ANSWER_PAIRS = [
     ("You were reading the last page of a book first.", "Your laugh, from two tables away."),
     ("Postcards, and very strong coffee.", "Only left socks. We have the stock."),
     ("You warmed my side of the bed.", "You saved me the crispy corner piece."),
-    (None, "Wet tarmac and my grandmother’s orange cake."),
+    (None, "Wet tarmac and my grandmother's orange cake."),
     ("The Azores, with one bag between us.", "Anywhere a night train goes."),
     ("The first coffee, before anyone needs me.", None),
-    ("The lopsided blue mug.", "My dad’s radio. It only gets one station."),
-    ("Pancakes on the first rainy day of autumn.", "A swim every New Year’s Day."),
-    ("“Right then”, before doing nothing at all.", "I call every dog “sir” now."),
+    ("The lopsided blue mug.", "My dad's radio. It only gets one station."),
+    ("Pancakes on the first rainy day of autumn.", "A swim every New Year's Day."),
+    ("'Right then', before doing nothing at all.", "I call every dog 'sir' now."),
 ]
 
 
@@ -26,7 +26,7 @@ async def seed_together(noor: ApiUser, sam: ApiUser, now: datetime) -> None:
     )
     for author, text, day_offset in [
         (noor, "You walked to the station with me in the rain.", -3.2),
-        (sam, "For remembering my sister’s birthday before I did.", -1.3),
+        (sam, "For remembering my sister's birthday before I did.", -1.3),
         (noor, "The note in my coat pocket.", -1.1),
         (sam, "Tea that appeared without my asking.", -0.05),
     ]:
