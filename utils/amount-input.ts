@@ -1,0 +1,150 @@
+/** Reads amounts as people type and paste them. */
+import { string, type StringSchema } from 'yup';
+
+import {
+  countDecimalPlaces,
+  formatMoney,
+  getCurrencyDecimalPlaces,
+  type MoneyFormat,
+} from './money';
+
+export type ParsedAmount =
+  { amount: string; errorMessage?: undefined } | { amount?: undefined; errorMessage: string };
+
+/** Every amount is below this limit, as on the server. */
+const AMOUNT_LIMIT = 1_000_000_000_000;
+const NOT_POSITIVE_MESSAGE = 'Enter an amount above zero.';
+
+const DIGIT = /\p{Nd}/u;
+const DIRECTION_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+const NEGATIVE_AMOUNT = /^\D*[-−–]|\d\s*[-−–]$|^\(.*\)$/;
+/** Means "and no cents" in `15.-`, `15,–` and `500/-`. */
+const WHOLE_AMOUNT_SUFFIX = /[.,:/][-–—]$/;
+const CURRENCY_WORDS = 'kr|zł|kč|ft|lei|rs|rp|rm|r|fr|tl|руб|грн|円|元|원';
+const CURRENCY_PREFIX = new RegExp(`^([a-z]{0,3}\\p{Sc}|(${CURRENCY_WORDS})\\.?)`, 'iu');
+/** It matches neither `50¢` nor the multiplier of `5k€`, which change the value. */
+const CURRENCY_SUFFIX = new RegExp(`((?!¢)\\p{Sc}|(${CURRENCY_WORDS})\\.?)$`, 'iu');
+/** Groups of three, or Indian groups of two before the last, with one separator throughout. */
+const GROUPED_INTEGER = /^[1-9]\d{0,2}([., ])((\d{3}\1)*|(\d{2}\1)*)\d{3}$/;
+
+/** Unicode encodes the digits of each script in one run from 0 to 9. */
+function convertToAsciiDigit(digit: string): string {
+  const codePoint = digit.codePointAt(0) ?? 0;
+  let offset = 0;
+  while (DIGIT.test(String.fromCodePoint(codePoint - offset - 1))) offset += 1;
+  return String(offset % 10);
+}
+
+/** Leaves ASCII digits, points and commas, and a space for every other group separator. */
+function normalizeCharacters(text: string): string {
+  return text
+    .replace(DIRECTION_MARKS, '')
+    .replace(/\p{Nd}/gu, convertToAsciiDigit)
+    .replace(/[٫．。]/g, '.')
+    .replace(/[،，]/g, ',')
+    .replace(/[\s'’‘ʼ٬]+/g, ' ')
+    .trim();
+}
+
+function removeAffix(text: string, affix: string): string {
+  if (text.toUpperCase().startsWith(affix.toUpperCase())) return text.slice(affix.length).trim();
+  if (text.toUpperCase().endsWith(affix.toUpperCase())) return text.slice(0, -affix.length).trim();
+  return text;
+}
+
+function removeCurrency(text: string, format: MoneyFormat): string {
+  const localSymbol = normalizeCharacters(formatMoney('1', format)).replace('1', '').trim();
+  // The point in `Rs.50` ends the abbreviation, whereas the one in `$.50` is a decimal point.
+  const abbreviations = [format.currency, localSymbol].filter((affix) => /\p{L}$/u.test(affix));
+  return [...abbreviations.map((affix) => `${affix}.`), format.currency, localSymbol]
+    .reduce(removeAffix, text)
+    .replace(CURRENCY_PREFIX, '')
+    .replace(CURRENCY_SUFFIX, '')
+    .trim()
+    .replace(WHOLE_AMOUNT_SUFFIX, '');
+}
+
+/** Returns the amount that `text` means with `decimalSeparator`, if it is well formed. */
+function readNumber(text: string, decimalSeparator: string): string | undefined {
+  const [integerText = '', fraction = '', ...extraParts] = text.split(decimalSeparator);
+  const isIntegerValid = /^\d*$/.test(integerText) || GROUPED_INTEGER.test(integerText);
+  const isFractionValid = /^\d*$/.test(fraction) && extraParts.length === 0;
+  if (!isIntegerValid || !isFractionValid || !/\d/.test(text)) return undefined;
+  const integer = integerText.replace(/\D/g, '').replace(/^0+/, '') || '0';
+  return fraction ? `${integer}.${fraction}` : integer;
+}
+
+function validateAmount(amount: string, format: MoneyFormat): ParsedAmount {
+  const decimalPlaces = getCurrencyDecimalPlaces(format.currency);
+  const [integer = '', fraction = ''] = amount.split('.');
+  if (!/[1-9]/.test(amount)) return { errorMessage: NOT_POSITIVE_MESSAGE };
+  if (Number(integer) >= AMOUNT_LIMIT) {
+    return { errorMessage: `Enter an amount below ${formatMoney(String(AMOUNT_LIMIT), format)}.` };
+  }
+  if (countDecimalPlaces(amount) === 0) return { amount: integer };
+  if (decimalPlaces === 0) return { errorMessage: 'Use a whole number for this currency.' };
+  if (countDecimalPlaces(amount) > decimalPlaces) {
+    return { errorMessage: `Use at most ${decimalPlaces} decimal places.` };
+  }
+  return { amount: `${integer}.${fraction.slice(0, decimalPlaces)}` };
+}
+
+/** Reads text such as `1,250`, whose one separator could mark thousands or decimals. */
+function parseAmbiguousAmount(text: string, format: MoneyFormat): ParsedAmount {
+  const groupedAmount = text.replace(/\D/, '');
+  const decimalAmount = text.replace(/\D/, '.');
+  const decimalPlaces = getCurrencyDecimalPlaces(format.currency);
+  const hasLocalDecimalSeparator = text.includes(format.decimalSeparator);
+
+  if (decimalPlaces === 0 || (decimalPlaces === 2 && !hasLocalDecimalSeparator)) {
+    return validateAmount(groupedAmount, format);
+  }
+  if (hasLocalDecimalSeparator && (decimalPlaces === 3 || !text.endsWith('0'))) {
+    return validateAmount(decimalAmount, format);
+  }
+  const decimalText = formatAmountInput(decimalAmount, format);
+  return { errorMessage: `That can be read two ways. Write ${groupedAmount} or ${decimalText}.` };
+}
+
+export function parseAmount(text: string, format: MoneyFormat): ParsedAmount {
+  const numberText = removeCurrency(normalizeCharacters(text), format);
+  if (NEGATIVE_AMOUNT.test(numberText)) return { errorMessage: NOT_POSITIVE_MESSAGE };
+
+  const pointAmount = readNumber(numberText, '.');
+  const commaAmount = readNumber(numberText, ',');
+  if (pointAmount && commaAmount && pointAmount !== commaAmount) {
+    return parseAmbiguousAmount(numberText, format);
+  }
+  const amount = pointAmount ?? commaAmount;
+  if (!amount) return { errorMessage: `Enter an amount in ${format.currency}, like 1250.` };
+  return validateAmount(amount, format);
+}
+
+/** Returns the text with which a field starts editing `amount`. */
+export function formatAmountInput(amount: string | null | undefined, format: MoneyFormat): string {
+  if (!amount?.includes('.')) return amount ?? '';
+  return amount.replace(/\.?0*$/, '').replace('.', format.decimalSeparator);
+}
+
+/**
+ * Accepts empty text. The validated value is an amount. Unedited text yields `savedAmount` as it
+ * is, even if the currency has since changed to one with fewer decimal places.
+ */
+export function buildAmountSchema(
+  format: MoneyFormat,
+  savedAmount?: string | null,
+): StringSchema<string> {
+  function parseFieldText(text: string): ParsedAmount {
+    if (text.trim() === '') return { amount: '' };
+    const isUnedited = savedAmount && text === formatAmountInput(savedAmount, format);
+    return isUnedited ? { amount: savedAmount } : parseAmount(text, format);
+  }
+
+  return string()
+    .defined()
+    .transform((text: string) => parseFieldText(text).amount ?? text)
+    .test('amount', (_amount, context) => {
+      const { errorMessage } = parseFieldText(context.originalValue);
+      return !errorMessage || context.createError({ message: errorMessage });
+    });
+}

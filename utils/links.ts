@@ -1,0 +1,54 @@
+/** Text in one of these schemes can embed a web address, and is still not a web link. */
+const NON_WEB_SCHEME = /^\s*(javascript|vbscript|data|file|blob|content|intent):/i;
+/** A URL after a slash is part of another address. */
+const EXPLICIT_URL = /^[^/]*?(https?:\/\/.*)/i;
+/** Whitespace, quotes and CJK punctuation end an address. */
+const WORD_SEPARATOR = /[\s<>"“”«»、。，：！？「」（）【】]+/;
+const TRAILING_PUNCTUATION = ".,;:!?'’…";
+const OPENING_BRACKETS: Record<string, string> = { ')': '(', ']': '[' };
+
+/** A host name, then an optional port and path. `user@host` does not match. */
+const ADDRESS = /^([\p{L}\p{M}\d-]+\.)+[\p{L}\p{M}\d-]+(:\d+)?([/?#].*)?$/u;
+/** Without a scheme, these tell an address from text such as `St.Mary`, `song.mp3` or `3.50/kg`. */
+const SCHEMELESS_ADDRESSES = [
+  /^www\./i,
+  /^[^/]+\.[a-z]{2,}(:\d+)?\//i,
+  /^[^/]+\.(com|org|net|edu|gov|info|app|shop|store)([:?#]|$)/i,
+  /^[^/]+\.[a-z]{2}([:?#]|$)/,
+];
+
+/** Keeps a closing bracket that has its opening one inside `word`. */
+function trimPunctuation(word: string): string {
+  let text = word.replace(/^[(['‘]+/, '');
+  while (text) {
+    const lastCharacter = text.slice(-1);
+    const openingBracket = OPENING_BRACKETS[lastCharacter];
+    const isUnmatchedBracket =
+      openingBracket && text.split(lastCharacter).length > text.split(openingBracket).length;
+    if (!isUnmatchedBracket && !TRAILING_PUNCTUATION.includes(lastCharacter)) break;
+    text = text.slice(0, -1);
+  }
+  return text;
+}
+
+function readExplicitUrl(word: string): string | undefined {
+  const url = trimPunctuation(EXPLICIT_URL.exec(word)?.[1] ?? '');
+  const [scheme = ''] = url.split('://');
+  const address = url.slice(`${scheme}://`.length);
+  // Android matches schemes case-sensitively.
+  return ADDRESS.test(address) ? `${scheme.toLowerCase()}://${address}` : undefined;
+}
+
+function readSchemelessUrl(word: string): string | undefined {
+  const address = trimPunctuation(word);
+  const isAddress =
+    ADDRESS.test(address) && SCHEMELESS_ADDRESSES.some((pattern) => pattern.test(address));
+  return isAddress ? `https://${address}` : undefined;
+}
+
+/** Returns the first HTTP(S) URL in free `text`, preferring one that names its scheme. */
+export function findWebUrl(text: string): string | undefined {
+  if (NON_WEB_SCHEME.test(text)) return undefined;
+  const words = text.split(WORD_SEPARATOR);
+  return words.map(readExplicitUrl).find(Boolean) ?? words.map(readSchemelessUrl).find(Boolean);
+}
