@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import type { EditorProps } from '@/hooks/use-editor';
+import { useRecordWriter } from '@/hooks/use-records';
+import type {
+  CreateFields,
+  SyncedRecord,
+  UpdateFields,
+  WritableCollection,
+} from '@/services/sync/collections';
+
+import { EditorSheet } from './editor-sheet';
+import type { SheetProps } from './sheet';
+
+interface RecordEditorSheetProps<Name extends WritableCollection, Values extends FieldValues>
+  extends EditorProps<SyncedRecord<Name>>, Pick<SheetProps, 'layout' | 'children'> {
+  collection: Name;
+  /** Completes "New …", "Edit …" and "Delete this …?". */
+  noun: string;
+  form: UseFormReturn<Values, unknown, Values>;
+  /** Maps the validated form values to the record's fields. */
+  buildFields: (values: Values) => CreateFields<Name> & UpdateFields<Name>;
+  onSaved?: (values: Values) => void;
+}
+
+/** An editor that creates a record of `collection`, or updates or deletes `record`. */
+export function RecordEditorSheet<Name extends WritableCollection, Values extends FieldValues>({
+  collection,
+  noun,
+  record,
+  buildFields,
+  onSaved,
+  ...sheetProps
+}: RecordEditorSheetProps<Name, Values>): ReactElement {
+  const { createRecord, updateRecord, deleteRecord } = useRecordWriter(collection);
+
+  async function saveRecord(values: Values): Promise<void> {
+    if (record) await updateRecord(record, buildFields(values));
+    else await createRecord(buildFields(values));
+    onSaved?.(values);
+  }
+
+  return (
+    <EditorSheet
+      {...sheetProps}
+      title={`${record ? 'Edit' : 'New'} ${noun}`}
+      draftKey={`${collection}/${record?.id ?? 'new'}`}
+      deletion={record && { noun, onDelete: () => deleteRecord(record.id) }}
+      onSave={saveRecord}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import { SwipeListView } from 'react-native-swipe-list-view';
+import { useTheme } from 'styled-components/native';
+
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useRecordWriter } from '@/hooks/use-records';
+import type { WritableCollection } from '@/services/sync/collections';
+
+import { buildDeleteDialog, useConfirm } from './dialog';
+import { LoadingState } from './empty-state';
+import type { RecordList } from './record-list';
+import { useScrollProps } from './scrolling';
+import { SwipeToDelete, type SwipeToDeleteProps } from './swipe-to-delete';
+import { useToast } from './toast';
+
+type CellProps = SwipeToDeleteProps & {
+  heading: ReactNode;
+  isDeletable: boolean;
+  cellStyle: ViewStyle;
+};
+
+/** SwipeListView adds a ref and callbacks to `swipeProps`, with which it keeps one row open. */
+function Cell({ heading, isDeletable, cellStyle, ...swipeProps }: CellProps): ReactElement {
+  return (
+    <View style={cellStyle}>
+      {heading}
+      <View style={{ overflow: 'hidden' }}>
+        {isDeletable ? <SwipeToDelete {...swipeProps} /> : swipeProps.children}
+      </View>
+    </View>
+  );
+}
+
+interface SwipeListProps<Item extends { id: string }> extends Pick<
+  ComponentProps<typeof RecordList<Item>>,
+  'items' | 'renderItem' | 'emptyState' | 'isLoading' | 'header' | 'columnCount' | 'hasRowGaps'
+> {
+  collection: WritableCollection;
+  /** Completes "Delete this …?". */
+  noun: string;
+  /** By default, either partner may delete any item. */
+  canDelete?: (item: Item) => boolean;
+  /** Returns the heading above `item` if it starts a group. It runs for visible rows only. */
+  renderHeading?: (item: Item, previousItem: Item | undefined) => ReactNode;
+}
+
+/** A virtualized list whose rows swipe to delete. Each row's editor is the visible alternative. */
+export function SwipeList<Item extends { id: string }>({
+  collection,
+  noun,
+  items,
+  renderItem,
+  renderHeading,
+  canDelete = () => true,
+  emptyState,
+  isLoading,
+  header,
+  columnCount = 1,
+  hasRowGaps = true,
+}: SwipeListProps<Item>): ReactElement {
+  const gap = useTheme().spacing.md;
+  const confirmAction = useConfirm();
+  const { deleteRecord } = useRecordWriter(collection);
+  const deletion = useAsyncAction(async (recordId: string) => {
+    if (await confirmAction(buildDeleteDialog(noun))) await deleteRecord(recordId);
+  }, useToast());
+  const isGrid = columnCount > 1;
+  const cellStyle: ViewStyle = {
+    width: `${100 / columnCount}%`,
+    paddingHorizontal: isGrid ? gap / 2 : 0,
+    paddingBottom: hasRowGaps ? gap : 0,
+  };
+
+  return (
+    <SwipeListView
+      {...useScrollProps()}
+      data={items}
+      extraData={renderItem}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }, rowsById) => (
+        <Cell
+          cellStyle={cellStyle}
+          heading={renderHeading?.(item, items[index - 1])}
+          isDeletable={canDelete(item)}
+          deleteLabel={`Delete ${noun}`}
+          onDelete={() => {
+            rowsById[item.id]?.closeRow();
+            void deletion.runAction(item.id);
+          }}
+        >
+          {renderItem(item, index)}
+        </Cell>
+      )}
+      numColumns={columnCount}
+      columnWrapperStyle={isGrid ? { marginHorizontal: -gap / 2 } : undefined}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={{ gap, marginBottom: gap }}
+      ListEmptyComponent={isLoading ? <LoadingState /> : emptyState}
+      windowSize={5}
+    />
+  );
+}

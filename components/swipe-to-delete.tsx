@@ -1,0 +1,71 @@
+import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { SwipeRow } from 'react-native-swipe-list-view';
+import styled from 'styled-components/native';
+
+import { getColor, getRadius } from '@/constants/theme';
+
+import { AppText } from './app-text';
+import { Icon } from './icon';
+import { Touchable } from './touchable';
+
+// The library's types predate React 18, which requires `children` to be declared.
+declare module 'react-native-swipe-list-view' {
+  // eslint-disable-next-line @typescript-eslint/no-unused-vars
+  interface IPropsSwipeRow<T> {
+    children: ReactNode;
+  }
+}
+
+const BUTTON_WIDTH = 76;
+const OPEN_OFFSET = -84;
+/** The library's default of 2 points turns a slightly unsteady tap into a swipe. */
+const SWIPE_THRESHOLD = 10;
+
+const DeleteButton = styled(Touchable)`
+  flex: 1;
+  width: ${BUTTON_WIDTH}px;
+  align-self: flex-end;
+  align-items: center;
+  justify-content: center;
+  border-radius: ${getRadius('card')};
+  background-color: ${getColor('danger')};
+`;
+
+export type SwipeToDeleteProps = ComponentProps<typeof SwipeRow> & {
+  deleteLabel: string;
+  onDelete: () => void;
+};
+
+/** Reveals a delete button when `children` are swiped to the left. */
+export function SwipeToDelete({
+  deleteLabel,
+  onDelete,
+  children,
+  ...rowProps
+}: SwipeToDeleteProps): ReactElement {
+  const [isRevealed, setIsRevealed] = useState(false);
+  return (
+    <SwipeRow
+      {...rowProps}
+      disableRightSwipe
+      disableHiddenLayoutCalculation
+      rightOpenValue={OPEN_OFFSET}
+      directionalDistanceChangeThreshold={SWIPE_THRESHOLD}
+      onSwipeValueChange={({ value }) => setIsRevealed(value < -SWIPE_THRESHOLD)}
+    >
+      <View style={{ flex: 1 }}>
+        {isRevealed && (
+          <DeleteButton aria-label={deleteLabel} onPress={() => void onDelete()}>
+            <Icon name="trash-outline" color="onPrimary" />
+            <AppText variant="tab" color="onPrimary">
+              Delete
+            </AppText>
+          </DeleteButton>
+        )}
+      </View>
+      {/* A tap on an open row passes through to SwipeRow, which closes it. */}
+      <View pointerEvents={isRevealed ? 'box-only' : 'auto'}>{children}</View>
+    </SwipeRow>
+  );
+}
