@@ -1,14 +1,19 @@
+import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { object, string } from 'yup';
 
+import { FormAmountField } from '@/app/plans/amount-field';
 import { EditorSheet } from '@/components/editor-sheet';
 import { FormTextField } from '@/components/fields/text-field';
 import { useCoupleSession } from '@/hooks/use-couple-session';
+import { useMoneyFormat } from '@/hooks/use-fund';
 import {
   listTextFields,
   type OutboxEntry,
   type TextFieldName,
 } from '@/services/outbox/outbox-entry';
+import { buildAmountSchema, formatAmountInput } from '@/utils/amount-input';
 
 const FIELD_LABELS: Record<TextFieldName, string> = {
   title: 'Title',
@@ -25,6 +30,8 @@ const FIELD_LABELS: Record<TextFieldName, string> = {
   price: 'Price',
 };
 
+const AMOUNT_FIELD_NAMES: TextFieldName[] = ['amount', 'goalAmount', 'price'];
+
 /** Edits the text of a refused write of any kind, and sends it again. */
 export function FailedEntryEditor({
   entry,
@@ -34,8 +41,22 @@ export function FailedEntryEditor({
   onClose: () => void;
 }): ReactElement {
   const { outbox } = useCoupleSession();
-  const textFields = listTextFields(entry.fields);
-  const form = useForm({ defaultValues: Object.fromEntries(textFields) });
+  const format = useMoneyFormat();
+  const textFields = listTextFields(entry.fields).map(([name, value]) =>
+    AMOUNT_FIELD_NAMES.includes(name)
+      ? {
+          name,
+          text: formatAmountInput(value, format),
+          schema: buildAmountSchema(format, value).required('Enter an amount.'),
+        }
+      : { name, text: value, schema: string().defined() },
+  );
+  const form = useForm({
+    resolver: yupResolver(
+      object(Object.fromEntries(textFields.map(({ name, schema }) => [name, schema]))),
+    ),
+    defaultValues: Object.fromEntries(textFields.map(({ name, text }) => [name, text])),
+  });
   const { target, recordId, baseRecord } = entry;
   return (
     <EditorSheet
@@ -47,15 +68,18 @@ export function FailedEntryEditor({
       }
       onClose={onClose}
     >
-      {textFields.map(([name]) => (
-        <FormTextField
-          key={name}
-          control={form.control}
-          name={name}
-          label={FIELD_LABELS[name]}
-          multiline={name === 'text' || name === 'note'}
-        />
-      ))}
+      {textFields.map(({ name }) => {
+        const fieldProps = { control: form.control, name, label: FIELD_LABELS[name] };
+        return AMOUNT_FIELD_NAMES.includes(name) ? (
+          <FormAmountField key={name} {...fieldProps} format={format} />
+        ) : (
+          <FormTextField
+            key={name}
+            {...fieldProps}
+            multiline={name === 'text' || name === 'note'}
+          />
+        );
+      })}
     </EditorSheet>
   );
 }

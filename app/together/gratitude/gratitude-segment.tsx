@@ -1,20 +1,84 @@
 import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 
+import { SectionLabel } from '@/components/app-text';
+import { EmptyState } from '@/components/empty-state';
+import { Divider, Row } from '@/components/layout';
 import { Header, TabScreen } from '@/components/screen';
+import { SwipeList } from '@/components/swipe-list';
+import { getSpacing } from '@/constants/theme';
+import { useUser } from '@/hooks/use-account';
+import { useEditor } from '@/hooks/use-editor';
+import { useToday } from '@/hooks/use-now';
+import { useRecords } from '@/hooks/use-records';
+import { formatRelativeDate } from '@/utils/date-format';
+import { getLocalDate } from '@/utils/dates';
+import { formatCount } from '@/utils/text';
+
+import { GratitudeComposer } from './gratitude-composer';
+import { GratitudeEditor } from './gratitude-editor';
+import { type Gratitude, GratitudeNote } from './gratitude-note';
+
+const DayHeading = styled(Row)`
+  padding: ${getSpacing('xs')} 0 ${getSpacing('md')};
+`;
+
+const HeadingDivider = styled(Divider)`
+  flex: 1;
+`;
 
 export function GratitudeSegment({
   segmentControl,
 }: {
   segmentControl: ReactElement;
 }): ReactElement {
+  const user = useUser();
+  const today = useToday();
+  const { records: notes, isLoading } = useRecords('gratitudes');
+  const { editorProps, addRecord, editRecord } = useEditor<Gratitude>();
+  const subtitle =
+    notes.length > 0 ? `${formatCount(notes.length, 'note')} of thanks` : 'The small things count';
+
+  function renderDayHeading(note: Gratitude, previousNote?: Gratitude): ReactElement | null {
+    const date = getLocalDate(note.createdAt, user.timeZone);
+    if (previousNote && getLocalDate(previousNote.createdAt, user.timeZone) === date) return null;
+    return (
+      <DayHeading>
+        <HeadingDivider />
+        <SectionLabel>{formatRelativeDate(date, today)}</SectionLabel>
+        <HeadingDivider />
+      </DayHeading>
+    );
+  }
+
   return (
     <TabScreen
       header={
         <>
-          <Header title="Together" />
+          <Header title="Together" subtitle={subtitle} />
           {segmentControl}
         </>
       }
-    />
+    >
+      <SwipeList
+        collection="gratitudes"
+        noun="note"
+        items={notes}
+        isLoading={isLoading}
+        header={<GratitudeComposer />}
+        canDelete={(note) => note.authorId === user.id}
+        renderHeading={renderDayHeading}
+        renderItem={(note) => <GratitudeNote note={note} onEdit={() => editRecord(note)} />}
+        emptyState={
+          <EmptyState
+            icon="flower-outline"
+            tone="accent"
+            message="Start with one small thing from today."
+            action={{ label: 'Write the first note', onPress: addRecord }}
+          />
+        }
+      />
+      {editorProps && <GratitudeEditor {...editorProps} />}
+    </TabScreen>
   );
 }

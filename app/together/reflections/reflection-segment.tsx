@@ -1,20 +1,86 @@
 import type { ReactElement } from 'react';
 
+import { AppText } from '@/components/app-text';
+import { Card } from '@/components/card';
+import { EmptyState } from '@/components/empty-state';
+import { Icon } from '@/components/icon';
+import { Row, WrappingRow } from '@/components/layout';
+import { PillButton } from '@/components/pill-button';
 import { Header, TabScreen } from '@/components/screen';
+import { SwipeList } from '@/components/swipe-list';
+import { useUser } from '@/hooks/use-account';
+import { useEditor } from '@/hooks/use-editor';
+import { useRecords } from '@/hooks/use-records';
+
+import { type Reflection, ReflectionCard } from './reflection-card';
+import { ReflectionEditor } from './reflection-editor';
+import { useReflectionPrompt } from './use-reflection-prompt';
+
+interface PromptCardProps {
+  prompt: string;
+  onWrite: () => void;
+  onSkip: () => void;
+}
+
+function PromptCard({ prompt, onWrite, onSkip }: PromptCardProps): ReactElement {
+  return (
+    <Card $tone="primary">
+      <Row $gap="xs">
+        <Icon name="moon-outline" size={16} color="primary" />
+        <AppText variant="label" color="primary">
+          A quiet minute, just for you
+        </AppText>
+      </Row>
+      <AppText variant="serif" aria-live="polite">
+        {prompt}
+      </AppText>
+      <WrappingRow $gap="sm">
+        <PillButton label="Write" icon="pencil" isFilled onPress={onWrite} />
+        <PillButton label="Another prompt" icon="shuffle" color="primary" onPress={onSkip} />
+      </WrappingRow>
+    </Card>
+  );
+}
 
 export function ReflectionSegment({
   segmentControl,
 }: {
   segmentControl: ReactElement;
 }): ReactElement {
+  const userId = useUser().id;
+  const { records: reflections, isLoading } = useRecords('reflections');
+  const { prompt, showNextPrompt } = useReflectionPrompt(reflections);
+  const { editorProps, addRecord, editRecord } = useEditor<Reflection>();
+  const promptCard = <PromptCard prompt={prompt} onWrite={addRecord} onSkip={showNextPrompt} />;
+
   return (
     <TabScreen
       header={
         <>
-          <Header title="Together" />
+          <Header title="Together" subtitle="Private unless you share" />
           {segmentControl}
         </>
       }
-    />
+    >
+      <SwipeList
+        collection="reflections"
+        noun="reflection"
+        items={reflections}
+        isLoading={isLoading}
+        header={isLoading ? undefined : promptCard}
+        canDelete={(reflection) => reflection.authorId === userId}
+        renderItem={(reflection) => (
+          <ReflectionCard reflection={reflection} onEdit={() => editRecord(reflection)} />
+        )}
+        emptyState={
+          <EmptyState
+            icon="book-outline"
+            message="A page of your own, whenever you want it."
+            action={{ label: 'Write your first reflection', onPress: addRecord }}
+          />
+        }
+      />
+      {editorProps && <ReflectionEditor {...editorProps} suggestedPrompt={prompt} />}
+    </TabScreen>
   );
 }

@@ -1,0 +1,45 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { object } from 'yup';
+
+import { FormTextField } from '@/components/fields/text-field';
+import { RecordEditorSheet } from '@/components/record-editor-sheet';
+import { TEXT_LIMITS } from '@/constants/limits';
+import type { EditorProps } from '@/hooks/use-editor';
+import { useMoneyFormat } from '@/hooks/use-fund';
+import { buildAmountSchema, formatAmountInput } from '@/utils/amount-input';
+import { buildOptionalTextSchema } from '@/utils/validation';
+
+import { FormAmountField } from '../amount-field';
+import type { Contribution } from './contribution-row';
+
+export function ContributionEditor({ record, onClose }: EditorProps<Contribution>): ReactElement {
+  const format = useMoneyFormat();
+  const contributionSchema = object({
+    amount: buildAmountSchema(format, record?.amount).required('Enter an amount.'),
+    note: buildOptionalTextSchema(TEXT_LIMITS.shortNote),
+  });
+  const form = useForm({
+    resolver: yupResolver(contributionSchema),
+    defaultValues: { amount: formatAmountInput(record?.amount, format), note: record?.note ?? '' },
+  });
+
+  return (
+    <RecordEditorSheet
+      {...{ form, record, onClose }}
+      collection="contributions"
+      noun="contribution"
+      buildFields={({ amount, note }) => ({ amount, note: note || null })}
+    >
+      <FormAmountField control={form.control} name="amount" label="Amount" format={format} />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label="Note"
+        placeholder="Optional"
+        characterLimit={TEXT_LIMITS.shortNote}
+      />
+    </RecordEditorSheet>
+  );
+}

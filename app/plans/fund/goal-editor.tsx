@@ -1,0 +1,87 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { object, type ObjectSchema, string } from 'yup';
+
+import { useConfirm } from '@/components/dialog';
+import { EditorSheet } from '@/components/editor-sheet';
+import { FormTextField } from '@/components/fields/text-field';
+import { TEXT_LIMITS } from '@/constants/limits';
+import type { EditorProps } from '@/hooks/use-editor';
+import { type FundGoal, useMoneyFormat, useSaveGoal } from '@/hooks/use-fund';
+import { buildAmountSchema, formatAmountInput } from '@/utils/amount-input';
+import { formatMoney, type MoneyFormat } from '@/utils/money';
+import { buildRequiredTextSchema } from '@/utils/validation';
+
+import { FormAmountField } from '../amount-field';
+import { FormCurrencyField } from './currency-field';
+
+function buildGoalSchema(format: MoneyFormat, savedAmount?: string): ObjectSchema<FundGoal> {
+  return object({
+    goalName: buildRequiredTextSchema(TEXT_LIMITS.title, "Say what you're saving for."),
+    goalAmount: buildAmountSchema(format, savedAmount).required('Enter an amount.'),
+    currency: string().required(),
+  });
+}
+
+export function GoalEditor({ record, onClose }: EditorProps<FundGoal>): ReactElement {
+  const format = useMoneyFormat();
+  const saveGoal = useSaveGoal();
+  const confirmAction = useConfirm();
+  const form = useForm<FundGoal>({
+    // The amount is validated in the currency that the form holds.
+    resolver: (values, context, options) => {
+      const schema = buildGoalSchema({ ...format, currency: values.currency }, record?.goalAmount);
+      return yupResolver(schema)(values, context, options);
+    },
+    defaultValues: {
+      goalName: record?.goalName ?? '',
+      goalAmount: formatAmountInput(record?.goalAmount, format),
+      currency: format.currency,
+    },
+  });
+  const { control } = form;
+  const selectedFormat = { ...format, currency: useWatch({ control, name: 'currency' }) };
+
+  function confirmCurrencyChange(): Promise<boolean> {
+    const example = `${formatMoney('100', format)} becomes ${formatMoney('100', selectedFormat)}`;
+    return confirmAction({
+      icon: 'swap-horizontal',
+      title: 'Change the currency?',
+      message: `Amounts are not converted: ${example}, in the fund and on the wishlist.`,
+      confirmLabel: 'Change currency',
+    });
+  }
+
+  async function submitGoal(goal: FundGoal): Promise<boolean> {
+    const hasCurrencyChanged = record && goal.currency !== record.currency;
+    if (hasCurrencyChanged && !(await confirmCurrencyChange())) return false;
+    await saveGoal(goal, record);
+    return true;
+  }
+
+  return (
+    <EditorSheet
+      {...{ form, onClose }}
+      title={record ? 'Edit goal' : 'New goal'}
+      layout="full"
+      draftKey={record ? 'fund/edit' : 'fund/new'}
+      onSave={submitGoal}
+    >
+      <FormTextField
+        control={control}
+        name="goalName"
+        label="Saving for"
+        placeholder="A trip, a sofa, a rainy day"
+        characterLimit={TEXT_LIMITS.title}
+      />
+      <FormAmountField
+        control={control}
+        name="goalAmount"
+        label="Goal amount"
+        format={selectedFormat}
+      />
+      <FormCurrencyField control={control} name="currency" />
+    </EditorSheet>
+  );
+}

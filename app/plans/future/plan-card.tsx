@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+
+import { AppText, Caption } from '@/components/app-text';
+import { Icon } from '@/components/icon';
+import { Divider, FlexColumn } from '@/components/layout';
+import { SyncBadge } from '@/components/sync-badge';
+import { Touchable } from '@/components/touchable';
+import { getRadius, getSpacing, type Tone } from '@/constants/theme';
+import { useToday } from '@/hooks/use-now';
+import { formatDate } from '@/utils/date-format';
+import { countDaysBetween, getDateFormatter } from '@/utils/dates';
+import { formatCount } from '@/utils/text';
+
+import { UnpaddedCard } from '../card-parts';
+import { type Plan, type PlanStatus, STATUS_STYLES } from './plan-status';
+import { StatusPicker } from './status-picker';
+
+const EditButton = styled(Touchable)`
+  padding: ${getSpacing('md')};
+  flex-direction: row;
+  align-items: center;
+  gap: ${getSpacing('md')};
+`;
+
+const Tile = styled.View<{ $tone: Tone }>`
+  min-width: 52px;
+  min-height: 52px;
+  align-items: center;
+  justify-content: center;
+  border-radius: ${getRadius('control')};
+  background-color: ${({ theme, $tone }) => theme.colors[`${$tone}Tint`]};
+`;
+
+/** Shows the month and day, or the status icon for a plan without a date. */
+function DateTile({ plan: { status, targetDate } }: { plan: Plan }): ReactElement {
+  const { icon, tone } = STATUS_STYLES[status];
+  return (
+    <Tile $tone={tone} aria-hidden>
+      {targetDate ? (
+        <>
+          <AppText variant="tab" color={tone}>
+            {getDateFormatter({ month: 'short', timeZone: 'UTC' }).format(new Date(targetDate))}
+          </AppText>
+          <AppText variant="serif" color={tone} allowFontScaling={false}>
+            {getDateFormatter({ day: 'numeric', timeZone: 'UTC' }).format(new Date(targetDate))}
+          </AppText>
+        </>
+      ) : (
+        <Icon name={icon} size={24} color={tone} />
+      )}
+    </Tile>
+  );
+}
+
+function describeTargetDate({ status, targetDate }: Plan, today: string): string {
+  if (!targetDate) return status === 'done' ? 'You did it' : 'No date yet';
+  const dateText = formatDate(targetDate, 'short');
+  const dayCount = countDaysBetween(today, targetDate);
+  if (status === 'done' || dayCount < 0) return dateText;
+  return `${dateText} · ${dayCount === 0 ? 'today' : `in ${formatCount(dayCount, 'day')}`}`;
+}
+
+interface PlanCardProps {
+  plan: Plan;
+  onEdit: () => void;
+  onStatusChange: (status: PlanStatus) => void;
+}
+
+export function PlanCard({ plan, onEdit, onStatusChange }: PlanCardProps): ReactElement {
+  const today = useToday();
+  return (
+    <UnpaddedCard>
+      <EditButton accessibilityHint="Edits this plan" onPress={onEdit}>
+        <DateTile plan={plan} />
+        <FlexColumn $gap="xs">
+          <AppText variant="bodyStrong">{plan.title}</AppText>
+          <Caption>{describeTargetDate(plan, today)}</Caption>
+          <SyncBadge status={plan.syncStatus} />
+        </FlexColumn>
+        <Icon name="chevron-forward" size={18} color="textMuted" />
+      </EditButton>
+      <Divider />
+      <StatusPicker
+        label={`Status of ${plan.title}`}
+        value={plan.status}
+        onChange={onStatusChange}
+      />
+    </UnpaddedCard>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+
+import { AppText, Caption } from '@/components/app-text';
+import { Icon } from '@/components/icon';
+import { Row } from '@/components/layout';
+import { useToast } from '@/components/toast';
+import { Touchable } from '@/components/touchable';
+import { getColor, getSize, getSpacing } from '@/constants/theme';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useAdapters } from '@/hooks/use-services';
+import { findWebUrl } from '@/utils/links';
+
+const Footer = styled(Row)`
+  min-height: ${getSize('touchTarget')};
+  padding: ${getSpacing('sm')} ${getSpacing('lg')};
+  border-top-width: 1px;
+  border-top-color: ${getColor('border')};
+`;
+
+/** A card's footer. It opens the web address in `text`, and is plain text if there is none. */
+export function LinkText({ text }: { text: string }): ReactElement {
+  const { system } = useAdapters();
+  const showToast = useToast();
+  const { runAction: openUrl } = useAsyncAction(
+    (url: string) => system.openUrl(url),
+    () => showToast("Couldn't open that link."),
+  );
+  const url = findWebUrl(text);
+
+  if (!url) {
+    return (
+      <Footer>
+        <Caption selectable>{text}</Caption>
+      </Footer>
+    );
+  }
+  return (
+    <Touchable role="link" aria-label={text} onPress={() => void openUrl(url)}>
+      <Footer $gap="sm">
+        <Icon name="open-outline" size={16} color="primary" />
+        <AppText variant="label" color="primary" numberOfLines={2}>
+          {text}
+        </AppText>
+      </Footer>
+    </Touchable>
+  );
+}

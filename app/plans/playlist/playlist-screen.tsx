@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/empty-state';
+import { FailedWritesBanner } from '@/components/failed-writes-banner';
+import { BackHeader, Screen } from '@/components/screen';
+import { SwipeList } from '@/components/swipe-list';
+import { useEditor } from '@/hooks/use-editor';
+import { useRecords } from '@/hooks/use-records';
+import { formatCount } from '@/utils/text';
+
+import { type Song, SongCard } from './song-card';
+import { SongEditor } from './song-editor';
+
+export function PlaylistScreen(): ReactElement {
+  const { records: songs, isLoading } = useRecords('songs');
+  const { editorProps, addRecord, editRecord } = useEditor<Song>();
+  return (
+    <Screen
+      header={
+        <>
+          <BackHeader
+            title="Our playlist"
+            subtitle={songs.length > 0 ? formatCount(songs.length, 'song') : 'Songs that matter'}
+            rightAction={{ icon: 'add', label: 'Add a song', isFilled: true, onPress: addRecord }}
+          />
+          <FailedWritesBanner />
+        </>
+      }
+    >
+      <SwipeList
+        collection="songs"
+        noun="song"
+        items={songs}
+        isLoading={isLoading}
+        renderItem={(song) => <SongCard song={song} onEdit={() => editRecord(song)} />}
+        emptyState={
+          <EmptyState
+            icon="musical-notes-outline"
+            tone="accent"
+            message="Which song sounds like the two of you?"
+            action={{ label: 'Add your first song', onPress: addRecord }}
+          />
+        }
+      />
+      {editorProps && <SongEditor {...editorProps} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+
+import { AppText, Caption } from '@/components/app-text';
+import { Icon } from '@/components/icon';
+import { FlexColumn, Row } from '@/components/layout';
+import { SyncBadge } from '@/components/sync-badge';
+import { Touchable } from '@/components/touchable';
+import { getSpacing } from '@/constants/theme';
+import { usePeople } from '@/hooks/use-couple';
+import type { LocalRecord } from '@/services/outbox/pending-records';
+
+import { UnpaddedCard } from '../card-parts';
+import { LinkText } from '../link-text';
+import { SongArtwork } from './song-artwork';
+
+export type Song = LocalRecord<'songs'>;
+
+const EditButton = styled(Touchable)`
+  padding: ${getSpacing('lg')};
+  gap: ${getSpacing('md')};
+`;
+
+export function SongCard({ song, onEdit }: { song: Song; onEdit: () => void }): ReactElement {
+  const author = usePeople().getPerson(song.addedBy);
+  return (
+    <UnpaddedCard>
+      <EditButton accessibilityHint="Edits this song" onPress={onEdit}>
+        <Row>
+          <SongArtwork tone={author.tone} />
+          <FlexColumn $gap="none">
+            <AppText variant="bodyStrong">{song.title}</AppText>
+            <Caption>{song.artist}</Caption>
+            <AppText variant="label" color={author.tone}>
+              Added by {author.isViewer ? 'you' : author.displayName}
+            </AppText>
+          </FlexColumn>
+          <Icon name="chevron-forward" size={18} color="textMuted" />
+        </Row>
+        {song.note ? <AppText>{song.note}</AppText> : null}
+        <SyncBadge status={song.syncStatus} />
+      </EditButton>
+      {song.link ? <LinkText text={song.link} /> : null}
+    </UnpaddedCard>
+  );
+}

@@ -1,0 +1,70 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { object } from 'yup';
+
+import { FormTextField } from '@/components/fields/text-field';
+import { RecordEditorSheet } from '@/components/record-editor-sheet';
+import { TEXT_LIMITS } from '@/constants/limits';
+import type { EditorProps } from '@/hooks/use-editor';
+import { buildOptionalTextSchema, buildRequiredTextSchema } from '@/utils/validation';
+
+import { FormLinkField } from '../link-field';
+import type { Song } from './song-card';
+
+const songSchema = object({
+  title: buildRequiredTextSchema(TEXT_LIMITS.title, "Enter the song's title."),
+  artist: buildRequiredTextSchema(TEXT_LIMITS.title, "Say who it's by."),
+  link: buildOptionalTextSchema(TEXT_LIMITS.link),
+  note: buildOptionalTextSchema(TEXT_LIMITS.shortNote),
+});
+
+export function SongEditor({ record, onClose }: EditorProps<Song>): ReactElement {
+  const form = useForm({
+    resolver: yupResolver(songSchema),
+    defaultValues: {
+      title: record?.title ?? '',
+      artist: record?.artist ?? '',
+      link: record?.link ?? '',
+      note: record?.note ?? '',
+    },
+  });
+
+  return (
+    <RecordEditorSheet
+      {...{ form, record, onClose }}
+      collection="songs"
+      noun="song"
+      layout="full"
+      buildFields={(song) => ({ ...song, link: song.link || null, note: song.note || null })}
+    >
+      <FormTextField
+        control={form.control}
+        name="title"
+        label="Title"
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('artist')}
+        characterLimit={TEXT_LIMITS.title}
+      />
+      <FormTextField
+        control={form.control}
+        name="artist"
+        label="Artist"
+        autoCapitalize="words"
+        characterLimit={TEXT_LIMITS.title}
+      />
+      <FormLinkField control={form.control} name="link" label="Link" />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label="Why it matters"
+        placeholder="Optional"
+        multiline
+        lineCount={3}
+        characterLimit={TEXT_LIMITS.shortNote}
+      />
+    </RecordEditorSheet>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/empty-state';
+import { SwipeList } from '@/components/swipe-list';
+import { useEditor } from '@/hooks/use-editor';
+import { useRecords } from '@/hooks/use-records';
+import { formatCount } from '@/utils/text';
+
+import { type SegmentProps, SegmentScreen } from '../segment-screen';
+import { VisionEditor } from './vision-editor';
+import { type VisionCard, VisionTile } from './vision-tile';
+
+export function VisionSegment({ segmentControl }: SegmentProps): ReactElement {
+  const { records: cards, isLoading } = useRecords('visionCards');
+  const { editorProps, addRecord, editRecord } = useEditor<VisionCard>();
+  const subject = cards.length > 0 ? formatCount(cards.length, 'thing') : 'Things';
+  return (
+    <SegmentScreen
+      segmentControl={segmentControl}
+      subtitle={`${subject} you're dreaming of`}
+      addAction={{ label: 'Add a card', onPress: addRecord }}
+    >
+      <SwipeList
+        collection="visionCards"
+        noun="card"
+        items={cards}
+        isLoading={isLoading}
+        columnCount={2}
+        renderItem={(card) => <VisionTile card={card} onEdit={() => editRecord(card)} />}
+        emptyState={
+          <EmptyState
+            icon="telescope-outline"
+            message="Pin up a picture of where you're heading."
+            action={{ label: 'Add your first card', onPress: addRecord }}
+          />
+        }
+      />
+      {editorProps && <VisionEditor {...editorProps} />}
+    </SegmentScreen>
+  );
+}

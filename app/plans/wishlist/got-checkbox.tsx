@@ -1,0 +1,51 @@
+import { Checkbox } from 'expo-checkbox';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
+
+import { useToast } from '@/components/toast';
+import { Touchable } from '@/components/touchable';
+import { getSize } from '@/constants/theme';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useRecordWriter } from '@/hooks/use-records';
+import { useAdapters } from '@/hooks/use-services';
+import type { SyncedRecord } from '@/services/sync/collections';
+
+const BOX_STYLE = { width: 26, height: 26, borderRadius: 8 };
+
+/** It carries the role and the label, because the box is smaller than a touch target. */
+const TouchTarget = styled(Touchable)`
+  width: ${getSize('touchTarget')};
+  height: ${getSize('touchTarget')};
+  align-items: center;
+  justify-content: center;
+`;
+
+export function GotCheckbox({ wish }: { wish: SyncedRecord<'wishItems'> }): ReactElement {
+  const { colors, colorScheme } = useTheme();
+  const { haptics } = useAdapters();
+  const { updateRecord } = useRecordWriter('wishItems');
+  const { runAction: toggleGot } = useAsyncAction(async () => {
+    await updateRecord(wish, { got: !wish.got });
+    haptics.playHaptic('light');
+  }, useToast());
+  // The tick is always white, so it needs a dark fill in both colour schemes.
+  const fillColor = colorScheme === 'dark' ? colors.primaryTint : colors.primary;
+
+  return (
+    <TouchTarget
+      role="checkbox"
+      aria-label={`Got it: ${wish.title}`}
+      aria-checked={wish.got}
+      onPress={() => void toggleGot()}
+    >
+      <View aria-hidden pointerEvents="none">
+        <Checkbox
+          value={wish.got}
+          color={wish.got ? fillColor : colors.primary}
+          style={BOX_STYLE}
+        />
+      </View>
+    </TouchTarget>
+  );
+}

@@ -1,0 +1,40 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { object } from 'yup';
+
+import { FormTextField } from '@/components/fields/text-field';
+import { RecordEditorSheet } from '@/components/record-editor-sheet';
+import { TEXT_LIMITS } from '@/constants/limits';
+import type { EditorProps } from '@/hooks/use-editor';
+import { buildRequiredTextSchema } from '@/utils/validation';
+
+import type { Gratitude } from './gratitude-note';
+
+const gratitudeSchema = object({
+  text: buildRequiredTextSchema(TEXT_LIMITS.gratitude, 'Write a few words of thanks.'),
+});
+
+export function GratitudeEditor({ record, onClose }: EditorProps<Gratitude>): ReactElement {
+  const form = useForm({
+    resolver: yupResolver(gratitudeSchema),
+    defaultValues: { text: record?.text ?? '' },
+  });
+  return (
+    <RecordEditorSheet
+      {...{ form, record, onClose }}
+      collection="gratitudes"
+      noun="note"
+      buildFields={(values) => values}
+    >
+      <FormTextField
+        control={form.control}
+        name="text"
+        label="Note"
+        placeholder="Thank you for…"
+        multiline
+        characterLimit={TEXT_LIMITS.gratitude}
+      />
+    </RecordEditorSheet>
+  );
+}

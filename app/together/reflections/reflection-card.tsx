@@ -1,0 +1,82 @@
+import { type ReactElement, useState } from 'react';
+import styled from 'styled-components/native';
+
+import { AppText, Caption } from '@/components/app-text';
+import { Badge } from '@/components/badge';
+import { Card } from '@/components/card';
+import { Column, SpacedRow, WrappingRow } from '@/components/layout';
+import { PillButton } from '@/components/pill-button';
+import { SyncBadge } from '@/components/sync-badge';
+import { getSpacing, type Tone } from '@/constants/theme';
+import { usePeople } from '@/hooks/use-couple';
+import { useToday } from '@/hooks/use-now';
+import type { LocalRecord } from '@/services/outbox/pending-records';
+import { formatRelativeDate } from '@/utils/date-format';
+import { getLocalDate } from '@/utils/dates';
+
+import { SharingButton } from './sharing-button';
+
+export type Reflection = LocalRecord<'reflections'>;
+
+const COLLAPSED_LINE_COUNT = 6;
+const MAX_UNCOLLAPSED_LENGTH = 400;
+
+const Quotation = styled(Column)<{ $tone: Tone }>`
+  padding-left: ${getSpacing('md')};
+  border-left-width: 3px;
+  border-left-color: ${({ theme, $tone }) => theme.colors[$tone]};
+`;
+
+function VisibilityBadge({ reflection }: { reflection: Reflection }): ReactElement {
+  const { partner } = usePeople();
+  if (reflection.authorId === partner.id) {
+    return <Badge icon="heart" tone="accent" label={`Shared by ${partner.displayName}`} />;
+  }
+  if (reflection.shared) {
+    return <Badge icon="people" tone="accent" label={`Shared with ${partner.displayName}`} />;
+  }
+  return <Badge icon="lock-closed" label="Private" />;
+}
+
+interface ReflectionCardProps {
+  reflection: Reflection;
+  onEdit: () => void;
+}
+
+export function ReflectionCard({ reflection, onEdit }: ReflectionCardProps): ReactElement {
+  const { viewer, getPerson } = usePeople();
+  const today = useToday();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { promptText, text, createdAt } = reflection;
+  const author = getPerson(reflection.authorId);
+  const isLong =
+    text.length > MAX_UNCOLLAPSED_LENGTH || text.split('\n').length > COLLAPSED_LINE_COUNT;
+
+  return (
+    <Card>
+      <SpacedRow>
+        <VisibilityBadge reflection={reflection} />
+        <Caption>{formatRelativeDate(getLocalDate(createdAt, viewer.timeZone), today)}</Caption>
+      </SpacedRow>
+      {promptText !== '' && <AppText variant="bodyStrong">{promptText}</AppText>}
+      <Quotation $tone={author.tone}>
+        <AppText numberOfLines={isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}>
+          {text}
+        </AppText>
+      </Quotation>
+      <SyncBadge status={reflection.syncStatus} />
+      {(isLong || author.isViewer) && (
+        <WrappingRow $gap="sm">
+          {isLong && (
+            <PillButton
+              label={isExpanded ? 'Show less' : 'Read more'}
+              onPress={() => setIsExpanded(!isExpanded)}
+            />
+          )}
+          {author.isViewer && <SharingButton reflection={reflection} />}
+          {author.isViewer && <PillButton label="Edit" icon="pencil" onPress={onEdit} />}
+        </WrappingRow>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,82 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { type ReactElement, useEffect } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { boolean, object, string } from 'yup';
+
+import { AppText } from '@/components/app-text';
+import { FormTextField } from '@/components/fields/text-field';
+import { RowGroup } from '@/components/list-row';
+import { RecordEditorSheet } from '@/components/record-editor-sheet';
+import { SwitchRow } from '@/components/switch-row';
+import { TEXT_LIMITS } from '@/constants/limits';
+import { usePeople } from '@/hooks/use-couple';
+import type { EditorProps } from '@/hooks/use-editor';
+import { buildRequiredTextSchema } from '@/utils/validation';
+
+import type { Reflection } from './reflection-card';
+
+const reflectionSchema = object({
+  promptText: string().nullable().defined(),
+  text: buildRequiredTextSchema(TEXT_LIMITS.reflection, 'Write a few words first.'),
+  shared: boolean().defined(),
+});
+
+export function ReflectionEditor({
+  record,
+  suggestedPrompt,
+  onClose,
+}: EditorProps<Reflection> & { suggestedPrompt: string }): ReactElement {
+  const partnerName = usePeople().partner.displayName;
+  const form = useForm({
+    resolver: yupResolver(reflectionSchema),
+    defaultValues: {
+      promptText: record?.promptText ?? null,
+      text: record?.text ?? '',
+      shared: record?.shared ?? false,
+    },
+  });
+  const { control, setValue } = form;
+  const promptText = useWatch({ control, name: 'promptText' }) ?? suggestedPrompt;
+  const hasText = useWatch({ control, name: 'text', compute: (text) => text !== '' });
+  // The prompt joins the draft with the first text, so a draft restored on a later day keeps it.
+  useEffect(() => {
+    if (hasText) setValue('promptText', promptText);
+  }, [hasText, promptText, setValue]);
+
+  return (
+    <RecordEditorSheet
+      {...{ form, record, onClose }}
+      collection="reflections"
+      noun="reflection"
+      layout="full"
+      buildFields={(values) => ({ ...values, promptText })}
+    >
+      <AppText variant="serif">{promptText}</AppText>
+      <FormTextField
+        control={control}
+        name="text"
+        label="Your reflection"
+        isLabelHidden
+        placeholder="Take your time"
+        multiline
+        lineCount={7}
+        characterLimit={TEXT_LIMITS.reflection}
+      />
+      <Controller
+        control={control}
+        name="shared"
+        render={({ field: { value, onChange } }) => (
+          <RowGroup>
+            <SwitchRow
+              icon={value ? 'people-outline' : 'lock-closed-outline'}
+              title={`Share with ${partnerName}`}
+              subtitle={value ? 'You can take it back later.' : 'Only you can see this.'}
+              value={value}
+              onChange={onChange}
+            />
+          </RowGroup>
+        )}
+      />
+    </RecordEditorSheet>
+  );
+}
