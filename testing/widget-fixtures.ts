@@ -1,0 +1,9 @@
+import type { WidgetData } from '@/widgets/widget-content';
+
+/** On `TODAY` this is day 11, and the anniversary is 37 days away. */
+export const WIDGET_DATA: WidgetData = {
+  startDate: '2026-12-29',
+  anniversaries: [{ title: 'First date', date: '2026-02-14', recursYearly: true }],
+  timeZone: 'UTC',
+  paletteId: 'blossom',
+};
