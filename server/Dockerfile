@@ -1,0 +1,20 @@
+FROM python:3.11-slim AS packages
+RUN pip install --no-cache-dir 'poetry>=2.2,<3'
+WORKDIR /app
+COPY pyproject.toml poetry.lock poetry.toml ./
+RUN poetry install --only main --no-interaction
+
+FROM python:3.11-slim
+RUN useradd --system --uid 10001 --user-group twinleaf \
+    && install --directory --owner twinleaf --group twinleaf /var/lib/twinleaf/media
+WORKDIR /app
+COPY --from=packages /app/.venv .venv
+COPY alembic.ini ./
+COPY migrations migrations
+COPY twinleaf twinleaf
+ENV PATH=/app/.venv/bin:$PATH MEDIA_DIRECTORY=/var/lib/twinleaf/media
+USER twinleaf
+EXPOSE 8000
+# A socket carries only a token and short events, so it needs neither large frames nor compression.
+CMD ["uvicorn", "twinleaf.main:app", "--host", "0.0.0.0", \
+     "--ws-max-size", "4096", "--ws-per-message-deflate", "false"]
