@@ -8,13 +8,17 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
+const MODULE_OPTIONS = {
+  modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/dist', '<rootDir>/dev/dist'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+};
+
 function defineProject(displayName, platform, testMatch) {
   return {
     displayName,
     preset: `jest-expo/${platform}`,
     testMatch: [testMatch],
-    modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/dist', '<rootDir>/dev/dist'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    ...MODULE_OPTIONS,
     setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   };
@@ -27,5 +31,7 @@ module.exports = {
     defineProject('unit', 'ios', '<rootDir>/**/*.test.ts'),
     defineProject('ios', 'ios', '<rootDir>/**/*.test.tsx'),
     defineProject('android', 'android', '<rootDir>/**/*.test.tsx'),
+    // This project calls a real server, so it keeps Node's fetch instead of Expo's mocked one.
+    { displayName: 'model', testMatch: ['<rootDir>/testing/model/*.spec.ts'], ...MODULE_OPTIONS },
   ],
 };

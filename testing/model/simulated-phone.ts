@@ -1,0 +1,90 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { createApiClient } from '@/services/api/client';
+import { applyPendingEntries } from '@/services/outbox/pending-records';
+import { closeCoupleSession, openCoupleSession } from '@/services/session/couple-session';
+
+import { MemoryFileStore } from '../memory-file-store';
+import { MemoryStore } from '../memory-store';
+
+export const NETWORK_STATES = ['online', 'offline', 'losing-requests', 'losing-responses'] as const;
+
+/** The real cache, outbox and sync of one user, on a network that the test controls. */
+export class SimulatedPhone {
+  session;
+  /** Every response body that has reached this phone. */
+  readonly receivedBodies: string[] = [];
+  private networkState: (typeof NETWORK_STATES)[number] = 'online';
+  private store = new MemoryStore();
+  private queryClient: QueryClient;
+
+  constructor(readonly user) {}
+
+  async launchApp() {
+    const { id: userId, coupleId, token, server } = this.user;
+    this.queryClient = new QueryClient({
+      defaultOptions: { queries: { gcTime: Infinity, staleTime: Infinity } },
+    });
+    this.session = await openCoupleSession({
+      adapters: {
+        keyValueStore: this.store,
+        fileStore: new MemoryFileStore(),
+        clock: { getNow: () => new Date() },
+      },
+      api: createApiClient({
+        serverUrl: server.url,
+        token,
+        fetch: (request) => this.sendRequest(request),
+      }),
+      queryClient: this.queryClient,
+      scope: { userId, coupleId },
+      isOnline: () => this.networkState !== 'offline',
+      onCoupleChanged: jest.fn(),
+    });
+    void this.session.sender.retryImmediately();
+    void this.session.sync.requestSync();
+  }
+
+  /** Keeps storage as it is at this instant. Requests in flight still reach the server. */
+  async killApp() {
+    const survivingStore = new MemoryStore();
+    for (const [key, value] of this.store.items) survivingStore.items.set(key, value);
+    this.store = survivingStore;
+    await closeCoupleSession(this.session);
+  }
+
+  setNetworkState(networkState) {
+    this.networkState = networkState;
+    void this.session.sender.retryImmediately();
+  }
+
+  async waitUntilSynced() {
+    // The first call ends any attempt that started on a failing network.
+    await this.session.sender.retryImmediately();
+    this.networkState = 'online';
+    await this.session.sender.retryImmediately();
+    await this.session.sync.requestSync();
+  }
+
+  /** Returns what a screen would show. */
+  async listRecords(name: string) {
+    const { cache, outbox, scope } = this.session;
+    const records = await this.queryClient.fetchQuery({
+      queryKey: cache.getQueryKey(name),
+      queryFn: () => cache.listItems(name),
+    });
+    return applyPendingEntries(
+      records,
+      outbox.entries.filter(({ target }) => target === name),
+      scope,
+    );
+  }
+
+  private async sendRequest(request: Request) {
+    if (['offline', 'losing-requests'].includes(this.networkState)) throw new Error('Request lost');
+    const response = await fetch(request);
+    this.receivedBodies.push(await response.clone().text());
+    if (this.networkState !== 'online') throw new Error('Response lost');
+    return response;
+  }
+}
