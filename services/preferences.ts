@@ -10,6 +10,8 @@ export interface Preferences {
   colorScheme: ColorScheme | 'system';
   paletteId: PaletteId;
   isAppLockEnabled: boolean;
+  /** How long the app may be in the background before it locks. */
+  appLockTimeoutMs: number;
 }
 
 /** Settings of this phone, which no account owns. */
@@ -18,6 +20,8 @@ export class PreferenceStore {
     colorScheme: 'system',
     paletteId: 'blossom',
     isAppLockEnabled: false,
+    // Android's photo picker and share sheet briefly put the app in the background.
+    appLockTimeoutMs: 60_000,
   }));
 
   constructor(private readonly store: KeyValueStore) {}
