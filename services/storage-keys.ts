@@ -8,10 +8,20 @@ export type StorageArea = 'cache' | 'outbox' | 'drafts';
 
 export const QUEUED_PHOTO_DIRECTORY = 'queued-photos';
 
+export function buildUserPrefix(area: StorageArea, userId: string): string {
+  return `${area}/${userId}/`;
+}
+
 export function buildScopePrefix(area: StorageArea, { userId, coupleId }: StorageScope): string {
-  return `${area}/${userId}/${coupleId}/`;
+  return `${buildUserPrefix(area, userId)}${coupleId}/`;
 }
 
 export function buildPhotoDirectory({ userId, coupleId }: StorageScope): string {
   return `${QUEUED_PHOTO_DIRECTORY}/${userId}/${coupleId}`;
+}
+
+/** `key` is a key under `buildScopePrefix`, or a path under `buildPhotoDirectory`. */
+export function parseCoupleId(key: string): string {
+  const [, , coupleId = ''] = key.split('/');
+  return coupleId;
 }

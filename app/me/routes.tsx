@@ -1,17 +1,55 @@
 import { Stack } from '@/app/navigation/stack';
 
+import { AboutScreen } from './about-screen';
+import { AccountScreen } from './account/account-screen';
+import { DeleteAccountScreen } from './account/delete-account-screen';
+import { DevicesScreen } from './account/devices-screen';
+import { PasswordScreen } from './account/password-screen';
+import { PrivacyScreen } from './account/privacy-screen';
+import { AppearanceScreen } from './appearance-screen';
 import { EditProfileScreen } from './edit-profile-screen';
+import { ExportScreen } from './export-screen';
+import { UnpairScreen } from './unpairing/unpair-screen';
+import { UnsentTextScreen } from './unpairing/unsent-text-screen';
 
 export type MeParamList = {
   About: undefined;
+  Account: undefined;
   Appearance: undefined;
+  DeleteAccount: undefined;
+  Devices: undefined;
   EditProfile: undefined;
   Export: undefined;
+  Password: undefined;
   Privacy: undefined;
+  Unpair: undefined;
+  UnsentText: undefined;
 };
 
-export const publicRoutes = <></>;
+export const publicRoutes = <Stack.Screen name="About" component={AboutScreen} />;
 
-export const accountRoutes = <Stack.Screen name="EditProfile" component={EditProfileScreen} />;
+/** For a signed-in user, paired or not. */
+export const accountRoutes = (
+  <>
+    <Stack.Screen name="Appearance" component={AppearanceScreen} />
+    <Stack.Screen name="Devices" component={DevicesScreen} />
+    <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+    <Stack.Screen name="Password" component={PasswordScreen} />
+    <Stack.Screen name="UnsentText" component={UnsentTextScreen} />
+  </>
+);
 
-export const coupleSettingsRoutes = <></>;
+export const unpairedRoutes = (
+  <>
+    <Stack.Screen name="Account" component={AccountScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+  </>
+);
+
+export const coupleSettingsRoutes = (
+  <>
+    <Stack.Screen name="Export" component={ExportScreen} />
+    <Stack.Screen name="Privacy" component={PrivacyScreen} />
+    <Stack.Screen name="Unpair" component={UnpairScreen} />
+  </>
+);

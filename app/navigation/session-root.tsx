@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { accountRoutes, publicRoutes } from '@/app/me/routes';
+import { AppLockProvider } from '@/app/me/app-lock/app-lock-provider';
+import { accountRoutes, publicRoutes, unpairedRoutes } from '@/app/me/routes';
 import { pairingRoutes, profileSetupRoutes, signInRoutes } from '@/app/onboarding/routes';
 import { DialogProvider } from '@/components/dialog';
 import { LoadingState } from '@/components/empty-state';
@@ -20,6 +21,7 @@ function SignedInRoot(): ReactElement {
     return (
       <StackRoot>
         {pairingRoutes}
+        {unpairedRoutes}
         {accountRoutes}
         {publicRoutes}
       </StackRoot>
@@ -33,7 +35,10 @@ function SignedInRoot(): ReactElement {
     );
   return (
     <CoupleSessionContext key={user.coupleId} value={coupleSession}>
-      <PairedRoot />
+      {/* A dialog about the couple's records closes with the couple. */}
+      <DialogProvider>
+        <PairedRoot />
+      </DialogProvider>
     </CoupleSessionContext>
   );
 }
@@ -53,9 +58,11 @@ export function SessionRoot(): ReactElement {
   }
   return (
     <AccountContext value={account}>
-      <DialogProvider>
-        <SignedInRoot />
-      </DialogProvider>
+      <AppLockProvider>
+        <DialogProvider>
+          <SignedInRoot />
+        </DialogProvider>
+      </AppLockProvider>
     </AccountContext>
   );
 }

@@ -1,5 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
+import { DissolvedCoupleNotice } from '@/app/me/unpairing/dissolved-couple-notice';
+import { UnsentTextLink } from '@/app/me/unpairing/unsent-text-link';
+import type { ScreenProps } from '@/app/navigation/stack';
 import { Intro } from '@/components/intro';
 import { Logo } from '@/components/logo';
 import { Header, Screen } from '@/components/screen';
@@ -14,11 +17,24 @@ const MODES = [
   { value: 'enter', label: 'Enter code' },
 ] as const;
 
-export function PairingScreen(): ReactElement {
+export function PairingScreen({ navigation }: ScreenProps<'Pairing'>): ReactElement {
   const [mode, setMode] = useState<'create' | 'enter'>('create');
   return (
-    <Screen header={<Header title="Pair up" />}>
+    <Screen
+      header={
+        <Header
+          title="Pair up"
+          rightAction={{
+            icon: 'person-outline',
+            label: 'My account',
+            onPress: () => navigation.navigate('Account'),
+          }}
+        />
+      }
+    >
       <ScrollBody>
+        <DissolvedCoupleNotice />
+        <UnsentTextLink />
         <Intro
           artwork={<Logo size={72} />}
           title="Bring in your person"

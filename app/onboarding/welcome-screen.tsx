@@ -45,6 +45,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
     <Screen>
       <ScrollBody>
         <Row>
+          <IconButton
+            icon="information-outline"
+            label="What Twinleaf is, and isn't"
+            onPress={() => navigation.navigate('About')}
+          />
           <Spacer />
           <IconButton
             icon="server-outline"
@@ -78,6 +83,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
               icon="leaf-outline"
               title="Nothing to score"
               subtitle="Not dating, therapy or medical advice"
+              onPress={() => navigation.navigate('About')}
             />
           </RowGroup>
         </Column>

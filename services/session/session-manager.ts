@@ -10,6 +10,7 @@ import type { PlatformAdapters } from '@/services/platform/adapters';
 import { AccountSession } from './account-session';
 import { clearLocalData } from './clear-local-data';
 import { type Credentials, SessionStorage } from './session-storage';
+import { deleteUnsentWork, listUnsentScopes } from './unsent-work';
 
 interface SessionState {
   /** The server that the next sign-in uses. */
@@ -87,6 +88,17 @@ export class SessionManager {
       await this.closeAccount(account, { wasRevoked: false });
     });
     void this.sendPendingLogouts();
+  }
+
+  /** The server refuses this while the user is paired. */
+  deleteAccount(account: AccountSession): Promise<void> {
+    // The mutex keeps the revocation, which the deletion causes, from being handled first.
+    return this.mutex.runExclusive(async () => {
+      await unwrapResponse(account.api.DELETE('/me'));
+      await this.closeAccount(account, { wasRevoked: false });
+      const scopes = await listUnsentScopes(this.adapters, account.state.getState().user.id);
+      await deleteUnsentWork(this.adapters, scopes);
+    });
   }
 
   private createClient(credentials?: Credentials): ApiClient {

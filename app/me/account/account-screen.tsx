@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { NavigationRow } from '@/app/me/navigation-row';
+import { ProfileCard } from '@/app/me/profile-card';
+import type { ScreenProps } from '@/app/navigation/stack';
+import { ListRow, RowGroup } from '@/components/list-row';
+import { BackHeader, Screen } from '@/components/screen';
+import { ScrollBody } from '@/components/scrolling';
+
+import { SecuritySettings } from './security-settings';
+import { SignOutRow } from './sign-out-row';
+
+/** The settings of an unpaired user, who has no Me tab. */
+export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
+  return (
+    <Screen header={<BackHeader title="My account" />}>
+      <ScrollBody>
+        <ProfileCard pairingStatus="Not paired" />
+        <SecuritySettings />
+        <RowGroup>
+          <NavigationRow route="Appearance" />
+          <NavigationRow route="About" />
+        </RowGroup>
+        <RowGroup>
+          <SignOutRow />
+          <ListRow
+            icon="trash-outline"
+            tone="danger"
+            title="Delete account"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </RowGroup>
+      </ScrollBody>
+    </Screen>
+  );
+}

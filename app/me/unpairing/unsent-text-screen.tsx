@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/app-text';
+import { Banner } from '@/components/banner';
+import { Card } from '@/components/card';
+import { EmptyState } from '@/components/empty-state';
+import { Row } from '@/components/layout';
+import { PillButton } from '@/components/pill-button';
+import { RecordList } from '@/components/record-list';
+import { BackHeader, Screen } from '@/components/screen';
+import { useToast } from '@/components/toast';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useAdapters } from '@/hooks/use-services';
+import { useUnsentTexts } from '@/hooks/use-unsent-work';
+
+export function UnsentTextScreen(): ReactElement {
+  const { sharing } = useAdapters();
+  const showToast = useToast();
+  const texts = useUnsentTexts();
+  const { runAction: copyText } = useAsyncAction(async (text: string) => {
+    await sharing.copyText(text);
+    showToast('Copied');
+  }, showToast);
+
+  return (
+    <Screen
+      header={
+        <BackHeader
+          title="Unsent text"
+          rightAction={{
+            icon: 'copy-outline',
+            label: 'Copy all',
+            onPress: () => copyText(texts.join('\n\n')),
+          }}
+        />
+      }
+    >
+      <RecordList
+        items={texts.map((text, index) => ({ id: String(index), text }))}
+        header={
+          <Banner
+            icon="phone-portrait-outline"
+            tone="primary"
+            message="This stays on your phone until the space is deleted. If you two pair again, what was waiting to sync is sent."
+          />
+        }
+        renderItem={({ text }) => (
+          <Card>
+            <AppText selectable>{text}</AppText>
+            <Row>
+              <PillButton label="Copy" icon="copy-outline" onPress={() => copyText(text)} />
+            </Row>
+          </Card>
+        )}
+        emptyState={<EmptyState icon="checkmark" message="Nothing was left unsent." />}
+      />
+    </Screen>
+  );
+}

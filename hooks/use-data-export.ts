@@ -1,0 +1,70 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { NetworkError } from '@/services/api/errors';
+
+import { useAccount } from './use-account';
+import { useAsyncAction } from './use-async-action';
+import { useToday } from './use-now';
+import { useAdapters } from './use-services';
+
+const EXPORT_FORMATS = {
+  json: { path: '/export', mimeType: 'application/json' },
+  zip: { path: '/export/archive', mimeType: 'application/zip' },
+};
+
+type ExportFormat = keyof typeof EXPORT_FORMATS;
+
+interface DataExport {
+  /** From 0 to 1 during a download, and otherwise null. */
+  progress: number | null;
+  errorMessage: string | undefined;
+  /** Downloads the export, then opens the share sheet. */
+  startExport: (format: ExportFormat) => void;
+  cancelExport: () => void;
+}
+
+/** Unmounting cancels the download, so the share sheet never opens over another screen. */
+export function useDataExport(): DataExport {
+  const { api } = useAccount();
+  const { fileStore, sharing } = useAdapters();
+  const today = useToday();
+  const abortControllerRef = useRef<AbortController>(null);
+  const [progress, setProgress] = useState(0);
+  const [isDownloading, setIsDownloading] = useState(false);
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
+
+  /** Resolves to the URI of the file, or to null if the download was cancelled. */
+  async function downloadExport(format: ExportFormat): Promise<string | null> {
+    abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
+    setProgress(0);
+    setIsDownloading(true);
+    try {
+      const fileUri = await fileStore.downloadFile({
+        url: api.serverUrl + EXPORT_FORMATS[format].path,
+        fileName: `twinleaf-${today}.${format}`,
+        headers: api.authHeaders,
+        onProgress: setProgress,
+        signal,
+      });
+      return signal.aborted ? null : fileUri;
+    } catch (error) {
+      if (signal.aborted) return null;
+      throw new NetworkError(`Download of format=${format} failed`, { cause: error });
+    } finally {
+      setIsDownloading(false);
+    }
+  }
+
+  const { runAction, errorMessage } = useAsyncAction(async (format: ExportFormat) => {
+    const fileUri = await downloadExport(format);
+    if (fileUri) await sharing.shareFile(fileUri, EXPORT_FORMATS[format].mimeType);
+  });
+
+  return {
+    progress: isDownloading ? progress : null,
+    errorMessage,
+    startExport: runAction,
+    cancelExport: () => abortControllerRef.current?.abort(),
+  };
+}
