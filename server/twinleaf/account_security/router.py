@@ -40,13 +40,14 @@ async def set_password(
 async def list_sessions(
     principal: PrincipalDep, session: SessionDep, context: ContextDep
 ) -> list[SessionRead]:
+    is_current = (UserSession.id == principal.session_id).label("is_current")
     rows = await session.execute(
-        select(UserSession.__table__, (UserSession.id == principal.session_id).label("is_current"))
+        select(UserSession.__table__, is_current)
         .where(
             UserSession.user_id == principal.user_id,
             UserSession.last_used_at > context.clock.get_now() - SESSION_IDLE_TIMEOUT,
         )
-        .order_by(UserSession.last_used_at.desc())
+        .order_by(is_current.desc(), UserSession.last_used_at.desc())
     )
     return [SessionRead.model_validate(row) for row in rows]
 

@@ -101,4 +101,7 @@ async def restore_couple(
     if couple is not None:
         couple.status = "active"
         couple.dissolved_at = None
+        # A phone that missed the unpairing keeps its cursor, and needs any profile change since.
+        couple.version += 1
+        couple.details_version = couple.version
     return couple

@@ -9,7 +9,7 @@ from twinleaf.media.cleanup import delete_released_photos
 from twinleaf.pairing.service import require_unpaired
 from twinleaf.users.models import User
 from twinleaf.users.schemas import UserRead, UserUpdate
-from twinleaf.users.service import lock_user
+from twinleaf.users.service import delete_user, lock_user
 
 router = APIRouter(tags=["account"])
 
@@ -47,6 +47,5 @@ async def delete_account(
     user = await lock_user(session, principal.user_id)
     require_unpaired(user)
     await revoke_sessions(session, user.id)
-    # Foreign keys delete the authored records and release the uploaded photos.
-    await session.delete(user)
+    await delete_user(session, user)
     background_tasks.add_task(delete_released_photos, context)

@@ -1,8 +1,9 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from twinleaf.couples.models import Couple
 from twinleaf.errors import ApiError
 from twinleaf.users.models import User
 
@@ -28,3 +29,15 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> User:
     if user_id not in users:
         raise ApiError(401, "invalid_session", f"userId={user_id} was deleted")
     return users[user_id]
+
+
+async def delete_user(session: AsyncSession, user: User) -> None:
+    # The purge locks a couple before its records. The same order here prevents a deadlock.
+    await session.execute(
+        select(Couple.id)
+        .where(or_(Couple.creator_id == user.id, Couple.invitee_id == user.id))
+        .order_by(Couple.id)
+        .with_for_update()
+    )
+    # Foreign keys delete the authored records and release the uploaded photos.
+    await session.delete(user)
