@@ -1,0 +1,88 @@
+"""Fills a couple, through the API, with a row in every table."""
+
+from dataclasses import dataclass
+from io import BytesIO
+from uuid import uuid4
+
+from PIL import Image
+
+from twinleaf.records.models import get_collection_name
+from twinleaf.records.record_types import RECORD_TYPES
+
+COLLECTIONS = [get_collection_name(record_type.model) for record_type in RECORD_TYPES.values()]
+
+# Valid in both a create and an update. Signals have a route of their own.
+FIELDS_BY_COLLECTION = {
+    "anniversaries": {"title": "First date", "date": "2021-05-07"},
+    "answer-comments": {"text": "A reply"},
+    "answer-reactions": {"kind": "love"},
+    "answers": {"text": "An answer"},
+    "check-ins": {"mood": 4},
+    "contributions": {"amount": "300"},
+    "custom-questions": {"text": "A question?"},
+    "gratitudes": {"text": "Thank you"},
+    "memories": {"title": "First snow", "happenedOn": "2027-01-03"},
+    "plans": {"title": "Night train"},
+    "reflections": {"promptText": "A prompt?", "text": "A reflection", "shared": True},
+    "songs": {"title": "A song", "artist": "An artist"},
+    "vision-cards": {"caption": "A porch"},
+    "wish-items": {"title": "A teapot"},
+}
+FUND_FIELDS = {"goalName": "Japan", "goalAmount": "1000", "currency": "EUR"}
+
+
+@dataclass
+class AuthoredData:
+    record_ids: dict[str, str]
+    photo_keys: dict[str, str]
+
+
+def build_small_jpeg():
+    output = BytesIO()
+    Image.new("RGB", (8, 8)).save(output, "JPEG")
+    return output.getvalue()
+
+
+async def populate_couple(first_user, second_user):
+    """Create one record of every type for each user. Return their AuthoredData in that order."""
+    question = await first_user.get_todays_question()
+    first_answer_id = await first_user.answer_question(question, "First answer")
+    await first_user.call_api(
+        "POST", f"{first_user.couple_path}/answers/{first_answer_id}/reminder"
+    )
+    second_answer_id = await second_user.answer_question(question, "Second answer")
+    headers = {"Idempotency-Key": str(uuid4())}
+    await first_user.call_api(
+        "PUT", f"{first_user.couple_path}/fund", json=FUND_FIELDS, headers=headers
+    )
+    deleted_id = await first_user.create_record("plans", title="Leaves a tombstone")
+    await first_user.delete_record("plans", deleted_id)
+    return (
+        await create_authored_data(first_user, first_answer_id, second_answer_id),
+        await create_authored_data(second_user, second_answer_id, first_answer_id),
+    )
+
+
+async def create_authored_data(user, answer_id, partner_answer_id):
+    photo_keys = {
+        usage: await user.upload_photo(build_small_jpeg())
+        for usage in ("profile", "memory", "vision_card", "unattached")
+    }
+    await user.call_api("PATCH", "/me", json={"photoKey": photo_keys["profile"]})
+    signal = await user.call_api("POST", "/signals", json={"kind": "thinking"})
+    record_ids = {"answers": answer_id, "signals": signal["id"]}
+    references_by_collection = {
+        "answer-comments": {"answerId": partner_answer_id},
+        "answer-reactions": {"answerId": partner_answer_id},
+        "memories": {"photoKeys": [photo_keys["memory"]]},
+        "vision-cards": {"imageKey": photo_keys["vision_card"]},
+    }
+    for collection in COLLECTIONS:
+        if collection not in record_ids:
+            fields = FIELDS_BY_COLLECTION[collection] | references_by_collection.get(collection, {})
+            record_ids[collection] = await user.create_record(collection, **fields)
+    return AuthoredData(record_ids, photo_keys)
+
+
+async def unpair_user(user):
+    await user.call_api("POST", "/unpair", json={"confirmation": "UNPAIR"})
