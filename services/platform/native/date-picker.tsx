@@ -34,7 +34,7 @@ function buildPickerOptions({
   };
 }
 
-function InlinePicker(props: DatePickerProps): ReactElement {
+export function InlinePicker(props: DatePickerProps): ReactElement {
   return (
     <DateTimePicker
       {...buildPickerOptions(props)}
@@ -47,7 +47,7 @@ function InlinePicker(props: DatePickerProps): ReactElement {
 }
 
 /** The library's Android component resets an open dialog on every render; its API does not. */
-function DialogPicker(props: DatePickerProps): null {
+export function DialogPicker(props: DatePickerProps): null {
   const openDialog = useEffectEvent(() => {
     const onChange = (value: string): void => {
       props.onClose();
@@ -58,7 +58,10 @@ function DialogPicker(props: DatePickerProps): null {
       onDismiss: props.onClose,
     });
   });
-  useEffect(() => openDialog(), []);
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(props.mode);
+  }, [props.mode]);
   return null;
 }
 
