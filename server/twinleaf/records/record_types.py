@@ -25,6 +25,7 @@ from twinleaf.records.schemas import RecordRow, Viewer
 from twinleaf.reflections.models import Reflection
 from twinleaf.reflections.visibility import redact_reflection
 from twinleaf.signals.models import Signal
+from twinleaf.signals.visibility import redact_signal
 from twinleaf.songs.models import Song
 from twinleaf.vision_cards.models import VisionCard
 from twinleaf.wish_items.models import WishItem
@@ -56,7 +57,7 @@ RECORD_TYPES = {
     "memories": RecordType(Memory, redact_memory),
     "plans": RecordType(Plan),
     "reflections": RecordType(Reflection, redact_reflection),
-    "signals": RecordType(Signal, max_sync_age=timedelta(days=30)),
+    "signals": RecordType(Signal, redact_signal, max_sync_age=timedelta(days=30)),
     "songs": RecordType(Song),
     "vision_cards": RecordType(VisionCard),
     "wish_items": RecordType(WishItem),
