@@ -33,5 +33,6 @@ def configure_logging() -> None:
     logging.basicConfig(level=logging.WARNING, handlers=[handler])
     logging.getLogger("twinleaf").setLevel(logging.INFO)
     logging.getLogger("uvicorn").handlers = [handler]
-    # RequestLogMiddleware replaces this log, which holds client addresses and raw URLs.
+    # uvicorn's request and socket lines hold client addresses and raw URLs.
     logging.getLogger("uvicorn.access").handlers = []
+    logging.getLogger("uvicorn.error").addFilter(lambda record: '"WebSocket' not in str(record.msg))
