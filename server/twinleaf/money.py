@@ -7,7 +7,7 @@ from pydantic import AfterValidator, Field, WithJsonSchema
 MAX_DECIMAL_PLACES = 3
 
 
-def trim_trailing_zeros(amount: Decimal) -> Decimal:
+def normalize_scale(amount: Decimal) -> Decimal:
     """Keep the scale of `amount` as sent, up to MAX_DECIMAL_PLACES."""
     decimal_places = -int(amount.as_tuple().exponent)
     return round(amount, min(max(decimal_places, 0), MAX_DECIMAL_PLACES))
@@ -16,6 +16,6 @@ def trim_trailing_zeros(amount: Decimal) -> Decimal:
 Amount = Annotated[
     Decimal,
     Field(gt=0, lt=10**12, decimal_places=MAX_DECIMAL_PLACES),
-    AfterValidator(trim_trailing_zeros),
+    AfterValidator(normalize_scale),
     WithJsonSchema({"type": "string", "pattern": r"^[0-9]{1,12}(\.[0-9]{1,3})?$"}),
 ]

@@ -1,0 +1,46 @@
+import asyncio
+
+import pytest
+
+from tests.support.assertions import assert_error
+
+
+async def load_plan(user):
+    [plan] = (await user.get_sync_page())["plans"]
+    return plan["title"], plan["targetDate"], plan["status"]
+
+
+async def test_new_plan_is_an_undated_idea(ann, ben):
+    await ann.create_record("plans", title="Ramen")
+
+    assert await load_plan(ben) == ("Ramen", None, "idea")
+
+
+async def test_concurrent_edits_of_different_fields_are_both_kept(ann, ben):
+    plan_id = await ann.create_record("plans", title="Ramen", targetDate="2027-03-01")
+
+    await asyncio.gather(
+        ann.patch_record("plans", plan_id, title="Udon"),
+        ben.patch_record("plans", plan_id, status="planned"),
+    )
+
+    assert await load_plan(ann) == ("Udon", "2027-03-01", "planned")
+
+
+async def test_last_edit_of_one_field_wins(ann, ben):
+    plan_id = await ann.create_record("plans", title="Ramen")
+
+    await ann.patch_record("plans", plan_id, title="Udon")
+    await ben.patch_record("plans", plan_id, title="Soba")
+
+    assert await load_plan(ann) == ("Soba", None, "idea")
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [{"status": "cancelled"}, {"status": None}, {"title": " "}, {"targetDate": "2027-02-30"}],
+)
+async def test_invalid_edit_is_refused(ann, fields):
+    plan_id = await ann.create_record("plans", title="Ramen")
+
+    assert_error(await ann.patch_record("plans", plan_id, **fields), 422, "invalid_request")
