@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime, timedelta
 
 from dev.api_client import ApiUser
 from dev.demo.dates import format_date, format_instant
@@ -16,6 +16,8 @@ async def upload_landscapes(author: ApiUser, *scenes: str) -> list[str]:
 
 
 async def seed_memories(noor: ApiUser, sam: ApiUser, now: datetime) -> None:
+    # Adding the days avoids an invalid date on 29 February.
+    two_years_ago = date(now.year - 2, now.month, 1) + timedelta(days=now.day - 1)
     await noor.create_record(
         "memories",
         title="First snow",
@@ -50,7 +52,14 @@ async def seed_memories(noor: ApiUser, sam: ApiUser, now: datetime) -> None:
         "memories",
         title="The great dumpling attempt",
         note="Forty dumplings, no two alike.",
-        happenedOn=format_date(now, -365),
+        happenedOn=format_date(now, -330),
+    )
+    await sam.create_record(
+        "memories",
+        title="The long way home",
+        note="You said it was a shortcut. It was eleven kilometres.",
+        happenedOn=two_years_ago.isoformat(),
+        photoKeys=await upload_landscapes(sam, "meadow", "sunset"),
     )
     await seed_capsules(noor, sam, now)
 

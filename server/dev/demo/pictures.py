@@ -3,7 +3,7 @@
 import math
 from io import BytesIO
 
-from PIL import Image, ImageDraw
+from PIL import Image, ImageDraw, ImageFilter
 
 WIDTH, HEIGHT = 1600, 1200
 # The colours of the sky, the far hills and the near hills.
@@ -31,5 +31,6 @@ def draw_landscape(scene: str, phase: float = 0) -> bytes:
         ]
         draw.polygon([*ridge, (WIDTH, HEIGHT), (0, HEIGHT)], color)
     output = BytesIO()
-    image.save(output, "JPEG", quality=90)
+    # ImageDraw does not antialias.
+    image.filter(ImageFilter.GaussianBlur(1)).save(output, "JPEG", quality=90)
     return output.getvalue()

@@ -29,18 +29,24 @@ def convert_photo(source: BinaryIO) -> dict[PhotoSize, bytes]:
     except (OSError, ValueError, EOFError, SyntaxError, RuntimeError) as error:
         message = "file is not a complete JPEG or HEIC image"
         raise ApiError(415, "unsupported_photo", message) from error
-    full_jpeg = encode_jpeg(image)
-    image.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
-    return {"full": full_jpeg, "thumbnail": encode_jpeg(image)}
+    thumbnail = image.resize(calculate_scaled_size(image, THUMBNAIL_EDGE_PIXELS))
+    return {"full": encode_jpeg(image), "thumbnail": encode_jpeg(thumbnail)}
+
+
+def calculate_scaled_size(image: Image.Image, max_edge_pixels: int) -> tuple[int, int]:
+    """Never scale up. Unlike `Image.thumbnail`, keep the short edge at 1 pixel or more."""
+    scale = min(1, max_edge_pixels / max(image.size))
+    return max(1, round(image.width * scale)), max(1, round(image.height * scale))
 
 
 def decode_photo(source: BinaryIO) -> Image.Image:
     with Image.open(source, formats=ACCEPTED_FORMATS) as original:
         if original.width * original.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
-        # reducing_gap=1 lets the JPEG decoder downscale, which bounds time and memory.
-        original.thumbnail((FULL_EDGE_PIXELS, FULL_EDGE_PIXELS), reducing_gap=1)
-        image = ImageOps.exif_transpose(original).convert("RGB")
+        full_size = calculate_scaled_size(original, FULL_EDGE_PIXELS)
+        # draft lets the JPEG decoder downscale, which bounds time and memory.
+        original.draft(None, full_size)
+        image = ImageOps.exif_transpose(original.resize(full_size, reducing_gap=1)).convert("RGB")
         # An RGB colour profile is the only metadata that is kept.
         icc_profile = original.info.get("icc_profile") if original.mode == "RGB" else None
     image.info = {"icc_profile": icc_profile}

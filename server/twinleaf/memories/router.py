@@ -23,8 +23,14 @@ from twinleaf.records.writes import CoupleWriteDep
 router = APIRouter(prefix="/couples/{coupleId}/memories", tags=["memories"])
 
 
+def validate_coordinates(memory: Memory | MemoryCreate) -> None:
+    if (memory.lat is None) != (memory.lng is None):
+        raise ApiError(422, "invalid_request", "lat and lng must be set or cleared together")
+
+
 @router.post("", status_code=201)
 async def create_memory(body: MemoryCreate, write: CoupleWriteDep) -> RecordCreated:
+    validate_coordinates(body)
     created_at = get_created_at(write, body)
     if body.opens_at is not None:
         validate_open_date(body.opens_at, created_at, write.member.time_zone)
@@ -49,6 +55,7 @@ async def update_memory(id: UUID, body: MemoryUpdate, write: CoupleWriteDep) -> 
     if "photo_keys" in body.model_fields_set:
         await set_record_photos(write, "memories", id, body.photo_keys)
     update_record(write, memory, body)
+    validate_coordinates(memory)
     memory.updated_at = write.now
 
 

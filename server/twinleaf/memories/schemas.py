@@ -17,13 +17,6 @@ class OptionalMemoryFields(RequestModel):
     lat: Annotated[float, Field(ge=-90, le=90)] | None = None
     lng: Annotated[float, Field(ge=-180, le=180)] | None = None
 
-    @model_validator(mode="after")
-    def validate_coordinates(self) -> Self:
-        named_count = len(self.model_fields_set & {"lat", "lng"})
-        if named_count == 1 or (self.lat is None) != (self.lng is None):
-            raise ValueError("lat and lng must be set or cleared together")
-        return self
-
 
 class MemoryCreate(RecordCreate, OptionalMemoryFields):
     title: MemoryTitle
