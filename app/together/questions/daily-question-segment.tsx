@@ -20,9 +20,9 @@ function SegmentBody({ rounds }: { rounds: QuestionRound[] }): ReactElement {
   const questionKey = question && getQuestionKey(question);
   const round = rounds.find(({ id }) => id === questionKey);
   return (
-    <ScrollBody>
+    <ScrollBody key={questionKey}>
       {round ? (
-        <QuestionFlow key={round.id} round={round} />
+        <QuestionFlow round={round} />
       ) : (
         <EmptyState icon="cloud-offline-outline" message="Connect to get today's question." />
       )}

@@ -13,7 +13,7 @@ import { QuestionRow } from './question-row';
 
 const MAX_ROW_COUNT = 3;
 
-/** Returns drafts, unseen reveals, today's custom questions and the viewer's turns, in that order. */
+/** In order: unsent text, unseen reveals, today's custom questions and the viewer's turns. */
 function listActiveRounds(
   rounds: QuestionRound[],
   draftedKeys: string[],
@@ -21,6 +21,7 @@ function listActiveRounds(
 ): QuestionRound[] {
   const activeRounds = new Set([
     ...rounds.filter(({ id }) => draftedKeys.includes(id)),
+    ...rounds.filter(({ ownAnswer }) => ownAnswer?.syncStatus === 'failed'),
     ...rounds.filter(hasUnseenReveal),
     ...rounds.filter((round) => round.customQuestion && round.questionDate >= currentDate),
     ...rounds.filter(({ status }) => status === 'yourTurn'),

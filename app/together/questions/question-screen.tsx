@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { EmptyState, LoadingState } from '@/components/empty-state';
+import { FailedWritesBanner } from '@/components/failed-writes-banner';
 import { BackHeader, Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
 import { useUser } from '@/hooks/use-account';
@@ -36,6 +37,7 @@ function MissingQuestion({ questionKey }: { questionKey: string }): ReactElement
   }
   return (
     <>
+      <FailedWritesBanner />
       <OrphanedDraft questionKey={questionKey} />
       <EmptyState icon="chatbubbles-outline" message="This question has been deleted." />
     </>

@@ -8,13 +8,21 @@ import { usePeople } from '@/hooks/use-couple';
 import { useHasDraft } from './question-drafts';
 import { hasUnseenReveal, type QuestionRound } from './question-rounds';
 
+function MutedStatus({ label }: { label: string }): ReactElement {
+  return (
+    <AppText variant="label" color="textMuted" numberOfLines={1} style={{ maxWidth: '55%' }}>
+      {label}
+    </AppText>
+  );
+}
+
 export function StatusBadge({
   round,
   isLoved,
 }: {
   round: QuestionRound;
   isLoved?: boolean;
-}): ReactElement | null {
+}): ReactElement {
   const { partner } = usePeople();
   const hasDraft = useHasDraft(round);
   const syncStatus = round.ownAnswer?.syncStatus ?? round.customQuestion?.syncStatus;
@@ -24,15 +32,11 @@ export function StatusBadge({
   if (hasDraft) return <Badge label="Draft" tone="warning" icon="pencil" />;
   switch (round.status) {
     case 'open':
-      return null;
+      return <MutedStatus label="No answers yet" />;
     case 'yourTurn':
       return <Badge label="Your turn" tone="accent" />;
     case 'waiting':
-      return (
-        <AppText variant="label" color="textMuted" numberOfLines={1}>
-          Waiting for {partner.displayName}
-        </AppText>
-      );
+      return <MutedStatus label={`Waiting for ${partner.displayName}`} />;
     case 'revealPending':
       return <SyncBadge status="pending" />;
     case 'revealed':

@@ -1,0 +1,122 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { ANN, BEN, TODAY } from '@/testing/fixtures';
+import {
+  addPartnerAnswer,
+  emitServerEvent,
+  listStoredTexts,
+  renderTogetherTab,
+} from '@/testing/questions';
+import { fillField, pressButton } from '@/testing/render-app';
+import { TestEnvironment } from '@/testing/test-environment';
+
+const QUESTION = { id: 'custom-id', text: 'Where to?', questionDate: TODAY };
+
+let environment;
+
+beforeEach(() => {
+  environment = new TestEnvironment();
+});
+
+async function openQuestionBy(author) {
+  environment.api.addRecord('customQuestions', QUESTION, author);
+  await renderTogetherTab(environment);
+  await pressButton(/Where to\?/);
+  await screen.findByRole('heading', { name: 'Where to?' });
+}
+
+async function askQuestion(text: string) {
+  await renderTogetherTab(environment);
+  await pressButton('Ask your own question');
+  await fillField('Your question', text);
+  await pressButton('Ask');
+}
+
+test("a new question is sent with the couple's date", async () => {
+  environment.api.user.timeZone = 'Pacific/Auckland';
+
+  await askQuestion('Where to?');
+
+  await waitFor(() =>
+    expect(environment.api.listRecords('customQuestions')).toMatchObject([
+      { text: 'Where to?', questionDate: TODAY },
+    ]),
+  );
+});
+
+test('an empty question is refused', async () => {
+  await askQuestion(' ');
+
+  expect(await screen.findByText('Write your question first.')).toBeOnTheScreen();
+});
+
+test('an unanswered question can be edited', async () => {
+  await openQuestionBy(ANN);
+  await pressButton('Edit question');
+  await fillField('Your question', 'Where next?');
+
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(listStoredTexts(environment, 'customQuestions')).toEqual(['Where next?']),
+  );
+});
+
+test('an unanswered question can be deleted', async () => {
+  await openQuestionBy(ANN);
+  await pressButton('Edit question');
+
+  await pressButton('Delete question');
+  await pressButton('Delete');
+
+  await waitFor(() => expect(listStoredTexts(environment, 'customQuestions')).toEqual([]));
+});
+
+test('an answered question cannot be edited', async () => {
+  addPartnerAnswer(environment, { questionId: QUESTION.id });
+
+  await openQuestionBy(ANN);
+
+  expect(screen.queryByRole('button', { name: 'Edit question' })).toBeNull();
+});
+
+describe("with a draft for the partner's question", () => {
+  async function deleteQuestion() {
+    environment.api.removeRecord('customQuestions', QUESTION.id);
+    await emitServerEvent(environment);
+    await screen.findByText('This question has been deleted.');
+  }
+
+  beforeEach(async () => {
+    await openQuestionBy(BEN);
+    await fillField('Your answer', 'The sea');
+  });
+
+  test('the question cannot be edited', () => {
+    expect(screen.queryByRole('button', { name: 'Edit question' })).toBeNull();
+  });
+
+  test('new wording is shown beside the original', async () => {
+    environment.api.addRecord('customQuestions', { ...QUESTION, text: 'Where next?' }, BEN);
+
+    await emitServerEvent(environment);
+
+    expect(await screen.findByText('Ben has reworded this: Where next?')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Where to?' })).toBeOnTheScreen();
+  });
+
+  test('the draft stays on screen when the question is deleted', async () => {
+    await deleteQuestion();
+
+    expect(screen.getByText('The sea')).toBeOnTheScreen();
+  });
+
+  test('the draft of a deleted question can be copied from Together', async () => {
+    await deleteQuestion();
+    await pressButton('Back');
+
+    await pressButton('Copy');
+
+    expect(environment.adapters.sharing.copyText).toHaveBeenCalledWith('The sea');
+  });
+});

@@ -1,0 +1,174 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { BEN, buildQuestion, TODAY } from '@/testing/fixtures';
+import {
+  addOwnAnswer,
+  addSeenReveal,
+  emitServerEvent,
+  listStoredTexts,
+  renderTogetherTab,
+  revealAnswer,
+  YESTERDAY,
+} from '@/testing/questions';
+import { fillField, openTab, pressButton, restartApp } from '@/testing/render-app';
+import { TestEnvironment } from '@/testing/test-environment';
+
+let environment;
+
+beforeEach(() => {
+  environment = new TestEnvironment();
+});
+
+describe('the first view of a reveal', () => {
+  let ownAnswer;
+
+  function countHaptics() {
+    return environment.adapters.haptics.playedHaptics.length;
+  }
+
+  async function receiveReveal() {
+    revealAnswer(environment, ownAnswer);
+    await emitServerEvent(environment);
+    await screen.findByText('The candle', { includeHiddenElements: true });
+  }
+
+  beforeEach(async () => {
+    ownAnswer = addOwnAnswer(environment);
+    await renderTogetherTab(environment);
+  });
+
+  test('is reported to the server', async () => {
+    await receiveReveal();
+
+    await waitFor(() =>
+      expect(environment.api.listRecords('answers')[0].revealSeenAt).not.toBeNull(),
+    );
+  });
+
+  test('plays one haptic, which a restart does not repeat', async () => {
+    await receiveReveal();
+
+    await restartApp(environment);
+    await openTab('Together');
+
+    await screen.findByText('The candle');
+    expect(countHaptics()).toBe(1);
+  });
+
+  test('waits until the screen is focused', async () => {
+    await openTab('Home');
+    await receiveReveal();
+    expect(countHaptics()).toBe(0);
+
+    await openTab('Together');
+
+    await waitFor(() => expect(countHaptics()).toBe(1));
+  });
+});
+
+describe('reactions', () => {
+  test.each([
+    [['Loved'], ['love']],
+    [['Loved', 'Laughed'], ['laugh']],
+    [['Loved', 'Loved'], []],
+  ])('pressing %j stores %j', async (labels, expectedKinds) => {
+    addSeenReveal(environment);
+    await renderTogetherTab(environment);
+
+    for (const name of labels) await fireEvent.press(await screen.findByRole('checkbox', { name }));
+
+    await waitFor(() => {
+      const reactions = environment.api.listRecords('answerReactions');
+      expect(reactions.map(({ kind }) => kind)).toEqual(expectedKinds);
+    });
+  });
+
+  test("the partner's reaction is shown", async () => {
+    const { ownAnswer } = addSeenReveal(environment);
+    environment.api.addRecord('answerReactions', { answerId: ownAnswer.id, kind: 'love' }, BEN);
+
+    await renderTogetherTab(environment);
+
+    expect(await screen.findByText('Ben loved this')).toBeOnTheScreen();
+  });
+});
+
+describe('replies', () => {
+  beforeEach(async () => {
+    const { ownAnswer, partnerAnswer } = addSeenReveal(environment);
+    const partnerReply = {
+      answerId: ownAnswer.id,
+      text: 'Reply 1',
+      createdAt: '2027-01-08T09:00:00Z',
+    };
+    environment.api.addRecord('answerComments', partnerReply, BEN);
+    environment.api.addRecord('answerComments', { answerId: partnerAnswer.id, text: 'Reply 2' });
+    await renderTogetherTab(environment);
+  });
+
+  function expectReplies(expectedTexts: string[]) {
+    return waitFor(() =>
+      expect(listStoredTexts(environment, 'answerComments')).toEqual(expectedTexts),
+    );
+  }
+
+  test('those on both answers form one thread, oldest first', async () => {
+    const replies = await screen.findAllByText(/^Reply \d/);
+
+    expect(replies.map(({ props }) => props.children)).toEqual(['Reply 1', 'Reply 2']);
+  });
+
+  test('a reply can be sent', async () => {
+    await fillField('Your reply', 'Reply 3');
+
+    await pressButton('Send reply');
+
+    await expectReplies(['Reply 1', 'Reply 2', 'Reply 3']);
+  });
+
+  test("the viewer's reply can be edited", async () => {
+    await pressButton('Edit reply');
+    await fillField('Reply', 'Edited');
+
+    await pressButton('Save');
+
+    await expectReplies(['Reply 1', 'Edited']);
+  });
+
+  test("the viewer's reply can be deleted", async () => {
+    await pressButton('Edit reply');
+
+    await pressButton('Delete reply');
+    await pressButton('Delete');
+
+    await expectReplies(['Reply 1']);
+  });
+});
+
+describe('a question that comes round again', () => {
+  beforeEach(() => {
+    const question = buildQuestion(TODAY);
+    const { questionId } = question;
+    environment.api.setHandler('GET /daily-questions', () => [
+      { ...buildQuestion(YESTERDAY), questionId },
+      question,
+    ]);
+    addSeenReveal(environment, { questionId, questionDate: YESTERDAY, text: 'The first time' });
+  });
+
+  test('has no link to the earlier answers before the reveal', async () => {
+    await renderTogetherTab(environment);
+
+    await screen.findByLabelText('Your answer');
+    expect(screen.queryByText('What you both said before')).toBeNull();
+  });
+
+  test('links to the earlier answers after the reveal', async () => {
+    addSeenReveal(environment);
+    await renderTogetherTab(environment);
+
+    await pressButton(/What you both said before/);
+
+    expect(await screen.findByText('The first time')).toBeOnTheScreen();
+  });
+});
