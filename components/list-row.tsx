@@ -52,7 +52,15 @@ export function ListRow({
       {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="textMuted" />)}
     </PaddedRow>
   );
-  return onPress ? <Touchable onPress={() => void onPress()}>{content}</Touchable> : content;
+  if (!onPress) return content;
+  return (
+    <Touchable
+      aria-label={subtitle ? `${title}, ${subtitle}` : title}
+      onPress={() => void onPress()}
+    >
+      {content}
+    </Touchable>
+  );
 }
 
 /** A card of rows with dividers between them. */

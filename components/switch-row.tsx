@@ -26,7 +26,10 @@ export function SwitchRow({
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // Unlike View, Switch does not convert `aria-*` props for the native component.
+          accessible
+          accessibilityLabel={rowProps.title}
+          accessibilityState={{ checked: value }}
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}

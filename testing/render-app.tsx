@@ -23,9 +23,9 @@ export async function pressButton(name: string | RegExp) {
   await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
-/** Selects a tab or a segment. */
+/** Selects a tab or a segment. Its label can continue, as in "Together, your turn". */
 export async function openTab(name: string) {
-  await fireEvent.press(await screen.findByRole('tab', { name: new RegExp(`^${name}`) }));
+  await fireEvent.press(await screen.findByRole('tab', { name: new RegExp(`^${name}\\b`) }));
 }
 
 export async function fillField(label: string, text: string) {

@@ -39,9 +39,9 @@ export class AppDriver {
     return this.getButton(name).click();
   }
 
-  /** Selects a tab or a segment. */
+  /** Selects a tab or a segment. Its label can continue, as in "Together, your turn". */
   openTab(name: string) {
-    return this.page.getByRole('tab', { name }).click();
+    return this.page.getByRole('tab', { name: new RegExp(`^${name}\\b`) }).click();
   }
 
   async pickDate(label: string, date: string) {
