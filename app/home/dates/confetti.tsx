@@ -19,11 +19,11 @@ interface ConfettiPiece {
 const PIECES: ConfettiPiece[] = [
   { icon: 'sparkles', tone: 'accent', size: 22, position: { top: '8%', left: '4%' } },
   { icon: 'heart', tone: 'accent', size: 16, position: { top: '9%', right: '5%' } },
-  { icon: 'star', tone: 'primary', size: 11, position: { top: '42%', left: '3%' } },
-  { icon: 'sparkles', tone: 'primary', size: 20, position: { top: '78%', right: '3%' } },
+  { icon: 'star', tone: 'primary', size: 11, position: { top: '32%', left: '3%' } },
+  { icon: 'sparkles', tone: 'primary', size: 20, position: { top: '50%', right: '4%' } },
   { icon: 'ellipse', tone: 'primary', size: 7, position: { top: '5%', left: '22%' } },
-  { icon: 'star', tone: 'accent', size: 12, position: { top: '45%', right: '3%' } },
-  { icon: 'heart', tone: 'primary', size: 15, position: { top: '80%', left: '4%' } },
+  { icon: 'star', tone: 'accent', size: 12, position: { top: '30%', right: '3%' } },
+  { icon: 'heart', tone: 'primary', size: 15, position: { top: '52%', left: '5%' } },
   { icon: 'ellipse', tone: 'accent', size: 7, position: { top: '4%', right: '20%' } },
 ];
 

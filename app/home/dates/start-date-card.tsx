@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { AppText, Caption, SectionLabel } from '@/components/app-text';
 import { GradientCard } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
-import { FlexColumn, Row } from '@/components/layout';
+import { Divider, FlexColumn, Row } from '@/components/layout';
 import { SyncBadge } from '@/components/sync-badge';
 import { useCouple } from '@/hooks/use-couple';
 import { useToday } from '@/hooks/use-now';
@@ -30,6 +30,7 @@ export function StartDateCard(): ReactElement {
           onPress={() => setEditor({ startDate })}
         />
       </Row>
+      <Divider />
       <Row>
         <FlexColumn $gap="none">
           <AppText variant="bodyStrong">{countdown.title}</AppText>

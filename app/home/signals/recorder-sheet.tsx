@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
@@ -10,6 +9,7 @@ import { formatCount } from '@/utils/text';
 
 import { PulsingDisc } from './pulse';
 import { RecordingRing } from './recording-ring';
+import { TapPad } from './tap-pad';
 import { usePatternPlayer } from './use-pattern-player';
 import { useSignalSender } from './use-signals';
 import { type RecordingStatus, useTapRecorder } from './use-tap-recorder';
@@ -17,7 +17,7 @@ import { type RecordingStatus, useTapRecorder } from './use-tap-recorder';
 /** Each text fits one line, so that the heart does not move while the user taps it. */
 function describeRecording(status: RecordingStatus, pattern: number[]): string {
   const beats = formatCount(pattern.length + 1, 'beat');
-  if (status === 'idle') return 'Tap to start';
+  if (status === 'idle') return 'Tap the heart to start';
   if (status === 'recording') return beats;
   return pattern.length > 0 ? `${beats} recorded` : 'Tap at least twice';
 }
@@ -29,7 +29,6 @@ export function RecorderSheet({ onClose }: { onClose: () => void }): ReactElemen
   const hasPattern = pattern.length > 0;
 
   function recordBeat(): void {
-    if (status === 'finished') return;
     recordTap();
     playBeat();
   }
@@ -58,20 +57,12 @@ export function RecorderSheet({ onClose }: { onClose: () => void }): ReactElemen
     >
       <CenteredColumn>
         <AppText color="textMuted" isCentered>
-          Tap the heart in your own rhythm, for up to {MAX_PATTERN_DURATION_MS / 1000} seconds.
+          Tap a rhythm of up to {MAX_PATTERN_DURATION_MS / 1000} seconds.
         </AppText>
         <RecordingRing status={status}>
-          <Pressable
-            role="button"
-            aria-label="Tap a beat"
-            disabled={status === 'finished'}
-            onPressIn={recordBeat}
-            // TalkBack activates a control without a press-in event.
-            accessibilityActions={[{ name: 'activate' }]}
-            onAccessibilityAction={recordBeat}
-          >
+          <TapPad isDisabled={status === 'finished'} onTap={recordBeat}>
             <PulsingDisc kind="heartbeat" intensity={intensity} />
-          </Pressable>
+          </TapPad>
         </RecordingRing>
         <AppText variant="bodyStrong" aria-live="polite" numberOfLines={1}>
           {describeRecording(status, pattern)}

@@ -3,9 +3,10 @@ import styled from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
 import { TouchableCard } from '@/components/card';
+import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout';
-import { PillButton } from '@/components/pill-button';
-import { getSpacing } from '@/constants/theme';
+import { Touchable } from '@/components/touchable';
+import { getColor, getRadius, getSize, getSpacing } from '@/constants/theme';
 import { useAdapters } from '@/hooks/use-services';
 
 import { PulsingIcon, usePulse } from './pulse';
@@ -25,10 +26,23 @@ const Tile = styled(TouchableCard)`
 `;
 
 /** A sibling of the tile, because a screen reader cannot reach a control inside another. */
-const Corner = styled.View`
+const CornerButton = styled(Touchable)`
   position: absolute;
-  top: 2px;
-  right: 7px;
+  top: 0;
+  right: 0;
+  width: ${getSize('touchTarget')};
+  height: ${getSize('touchTarget')};
+  align-items: center;
+  justify-content: center;
+`;
+
+const CornerDisc = styled.View`
+  width: 30px;
+  height: 30px;
+  align-items: center;
+  justify-content: center;
+  border-radius: ${getRadius('pill')};
+  background-color: ${getColor('surface')};
 `;
 
 interface SignalButtonProps {
@@ -78,14 +92,11 @@ export function SignalButtons(): ReactElement {
     <ButtonRow>
       <SignalButton kind="thinking" hint="Tap to send" />
       <SignalButton kind="heartbeat" hint="Hold to record" onLongPress={openRecorder} />
-      <Corner>
-        <PillButton
-          aria-label="Record a heartbeat"
-          icon="radio-button-on"
-          color="accent"
-          onPress={openRecorder}
-        />
-      </Corner>
+      <CornerButton aria-label="Record a heartbeat" onPress={openRecorder}>
+        <CornerDisc>
+          <Icon name="radio-button-on" size={18} color="accent" />
+        </CornerDisc>
+      </CornerButton>
       {isRecorderOpen && <RecorderSheet onClose={() => setIsRecorderOpen(false)} />}
     </ButtonRow>
   );

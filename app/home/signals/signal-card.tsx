@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/app-text';
 import { Avatar } from '@/components/avatar';
+import { Badge } from '@/components/badge';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { FlexColumn, Row, WrappingRow } from '@/components/layout';
@@ -25,11 +26,7 @@ export function SignalCard({ signal }: { signal: Signal }): ReactElement {
         <FlexColumn $gap="none">
           <AppText variant="bodyStrong">{describeSignal(signal, partner)}</AppText>
           <WrappingRow $gap="xs">
-            {isNew && (
-              <AppText variant="label" color="accent">
-                New
-              </AppText>
-            )}
+            {isNew && <Badge label="New" tone="accent" />}
             <Timestamp instant={signal.sentAt} />
           </WrappingRow>
         </FlexColumn>

@@ -1,0 +1,164 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildErrorResponse } from '@/testing/fake-api';
+import { NOW } from '@/testing/fixtures';
+import { pressButton, renderApp, restartApp } from '@/testing/render-app';
+import { TestEnvironment } from '@/testing/test-environment';
+import { DEFAULT_HEARTBEAT_PATTERN } from '@/utils/heartbeat-pattern';
+
+const SEND_SIGNAL = 'POST /signals';
+
+let environment;
+
+function listSentSignals() {
+  return environment.api.listRequestBodies(SEND_SIGNAL);
+}
+
+function listHapticKinds() {
+  return environment.adapters.haptics.playedHaptics.map(({ kind }) => kind);
+}
+
+async function tapBeats(offsetsMs: number[]) {
+  const pad = await screen.findByRole('button', { name: 'Tap a beat' });
+  for (const offsetMs of offsetsMs) {
+    environment.now = new Date(Date.parse(NOW) + offsetMs);
+    await fireEvent(pad, 'pressIn');
+    environment.now = new Date(environment.now.getTime() + 40);
+    await fireEvent.press(pad);
+  }
+}
+
+async function sendAndWait(buttonName: string) {
+  await pressButton(buttonName);
+  await screen.findByText('Sent to Ben');
+}
+
+beforeEach(async () => {
+  environment = new TestEnvironment();
+  environment.api.setHandler(SEND_SIGNAL, () => ({}));
+  await renderApp(environment);
+});
+
+test.each([
+  ['Thinking of you', { kind: 'thinking', pattern: [] }],
+  ['Heartbeat', { kind: 'heartbeat', pattern: DEFAULT_HEARTBEAT_PATTERN }],
+])('a tap on %j sends it', async (buttonName, expectedSignal) => {
+  await sendAndWait(buttonName);
+
+  expect(listSentSignals()).toEqual([expectedSignal]);
+});
+
+test('sending gives a light haptic', async () => {
+  await sendAndWait('Thinking of you');
+
+  expect(listHapticKinds()).toEqual(['light']);
+});
+
+test('a second tap during the request sends nothing', async () => {
+  let resolveResponse;
+  const response = new Promise((resolve) => (resolveResponse = resolve));
+  environment.api.setHandler(SEND_SIGNAL, () => response);
+
+  await pressButton('Heartbeat');
+  await pressButton('Heartbeat');
+  resolveResponse({});
+
+  await screen.findByText('Sent to Ben');
+  expect(listSentSignals()).toHaveLength(1);
+});
+
+test('a rate-limited signal shows "Slow down a little"', async () => {
+  environment.api.setHandler(SEND_SIGNAL, () => buildErrorResponse(429, 'rate_limited'));
+
+  await pressButton('Heartbeat');
+
+  expect(await screen.findByText('Slow down a little')).toBeOnTheScreen();
+});
+
+test('an unreachable server is reported', async () => {
+  environment.api.setHandler(SEND_SIGNAL, () => Promise.reject(new Error('Connection refused')));
+
+  await pressButton('Heartbeat');
+
+  expect(await screen.findByText(/^Couldn't reach Twinleaf/)).toBeOnTheScreen();
+});
+
+test('a signal tapped offline is not sent after reconnecting', async () => {
+  await screen.findByText('Ann & Ben');
+  await act(() => environment.network.setOnline(false));
+  await pressButton('Heartbeat');
+  await screen.findByText("You're offline");
+
+  await act(() => environment.network.setOnline(true));
+  await restartApp(environment);
+  await sendAndWait('Thinking of you');
+
+  expect(listSentSignals().map(({ kind }) => kind)).toEqual(['thinking']);
+});
+
+test('a long-press on Heartbeat opens the recorder', async () => {
+  await fireEvent(await screen.findByRole('button', { name: 'Heartbeat' }), 'longPress');
+
+  expect(await screen.findByText('Tap the heart to start')).toBeOnTheScreen();
+});
+
+describe('the recorder', () => {
+  beforeEach(() => pressButton('Record a heartbeat'));
+
+  test('sends the intervals between the starts of the taps', async () => {
+    await tapBeats([0, 200, 850]);
+
+    await sendAndWait('Send');
+
+    expect(listSentSignals()).toEqual([{ kind: 'heartbeat', pattern: [200, 650] }]);
+  });
+
+  test("counts a screen reader's activation as a tap", async () => {
+    await pressButton('Tap a beat');
+
+    expect(await screen.findByText('1 beat')).toBeOnTheScreen();
+  });
+
+  test('cannot send a single tap', async () => {
+    await tapBeats([0]);
+
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  test('finishes after 20 intervals', async () => {
+    await tapBeats(Array.from({ length: 23 }, (_, index) => index * 100));
+
+    expect(await screen.findByText('21 beats recorded')).toBeOnTheScreen();
+  });
+
+  test('previews one haptic per beat', async () => {
+    await tapBeats([0, 100, 200]);
+    environment.adapters.haptics.playedHaptics.length = 0;
+
+    await pressButton('Preview');
+
+    await waitFor(() => expect(listHapticKinds()).toEqual(['heavy', 'heavy', 'heavy']));
+  });
+
+  test('discards the earlier taps on "Start again"', async () => {
+    await tapBeats([0, 200]);
+
+    await pressButton('Start again');
+    await tapBeats([9000, 9300]);
+    await sendAndWait('Send');
+
+    expect(listSentSignals()).toEqual([{ kind: 'heartbeat', pattern: [300] }]);
+  });
+
+  test('keeps the recording if sending fails', async () => {
+    await tapBeats([0, 200]);
+    await act(() => environment.network.setOnline(false));
+    await pressButton('Send');
+    await screen.findByText("You're offline");
+
+    await act(() => environment.network.setOnline(true));
+    await sendAndWait('Send');
+
+    expect(listSentSignals()).toEqual([{ kind: 'heartbeat', pattern: [200] }]);
+  });
+});
