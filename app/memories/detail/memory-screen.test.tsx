@@ -1,0 +1,113 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { BEN, COUPLE_ID } from '@/testing/fixtures';
+import { MEMORY, openMemories, waitForRequestBody } from '@/testing/memories';
+import { fillField, pressButton } from '@/testing/render-app';
+import { TestEnvironment } from '@/testing/test-environment';
+
+const CAPSULE = { ...MEMORY, id: 'capsule-id', isCapsule: true, opensAt: '2027-01-08T09:00:00Z' };
+
+let environment;
+
+beforeEach(() => {
+  environment = new TestEnvironment();
+});
+
+test('an edit sends only the changed field', async () => {
+  environment.api.addRecord('memories', { ...MEMORY, id: 'memory-id', lat: 0, lng: 0 });
+  await openMemories(environment, /First snow/, 'Edit memory');
+  await fillField('Note', 'So cold');
+
+  await pressButton('Save');
+
+  const body = await waitForRequestBody(environment, 'PATCH /couples/couple-id/memories/memory-id');
+  expect(body).toEqual({ note: 'So cold' });
+});
+
+test.each([
+  ['memory', MEMORY],
+  ['time capsule', CAPSULE],
+])('the author can delete a %s', async (noun, record) => {
+  environment.api.addRecord('memories', record);
+
+  await openMemories(environment, /First snow/, `Delete ${noun}`, 'Delete');
+
+  await waitFor(() => expect(environment.api.listRecords('memories')).toEqual([]));
+});
+
+test('the partner can neither edit nor delete', async () => {
+  environment.api.addRecord('memories', MEMORY, BEN);
+
+  await openMemories(environment, /First snow/);
+
+  await screen.findByText(/Added by Ben/);
+  expect(screen.queryByRole('button', { name: /Edit|Delete/ })).toBeNull();
+});
+
+test('the author cannot edit a sealed capsule', async () => {
+  environment.api.addRecord('memories', CAPSULE);
+
+  await openMemories(environment, /First snow/);
+
+  await screen.findByRole('img', { name: 'Sealed' });
+  expect(screen.queryByRole('button', { name: /Edit/ })).toBeNull();
+});
+
+describe('the photo viewer', () => {
+  beforeEach(async () => {
+    environment.api.addRecord('memories', { ...MEMORY, photoKeys: ['cover'] });
+    await openMemories(environment, /First snow/);
+    await fireEvent(await screen.findByTestId('photo-pager'), 'layout', {
+      nativeEvent: { layout: { width: 300, height: 200 } },
+    });
+    await pressButton('View photo 1');
+  });
+
+  test('shares the photo as a file', async () => {
+    await pressButton('Share photo');
+
+    expect(environment.adapters.sharing.shareFile).toHaveBeenCalledWith(
+      'file:///cache/twinleaf-photo.jpg',
+      'image/jpeg',
+    );
+  });
+
+  test('reports a failed download', async () => {
+    environment.adapters.fileStore.downloadFile.mockRejectedValue(new Error('Offline'));
+
+    await pressButton('Share photo');
+
+    expect(await screen.findByText(/Couldn't share this photo/)).toBeOnTheScreen();
+  });
+});
+
+describe('a push for a capsule that the phone has not synced', () => {
+  function openPush() {
+    const data = { kind: 'capsule', coupleId: COUPLE_ID, memoryId: CAPSULE.id };
+    return act(() => environment.adapters.notifications.openNotification(data));
+  }
+
+  beforeEach(() => openMemories(environment));
+
+  test('shows the capsule once it arrives', async () => {
+    environment.api.addRecord('memories', { ...CAPSULE, isSealed: false }, BEN);
+
+    await openPush();
+
+    expect(await screen.findByRole('button', { name: 'Open capsule' })).toBeOnTheScreen();
+  });
+
+  test('asks for a connection while offline', async () => {
+    await act(() => environment.network.setOnline(false));
+
+    await openPush();
+
+    expect(await screen.findByText(/hasn't reached your phone yet/)).toBeOnTheScreen();
+  });
+
+  test('says so if the capsule was deleted', async () => {
+    await openPush();
+
+    expect(await screen.findByText('This has been deleted.')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,102 @@
+import type { AppDriver } from './support/app-driver';
+import { expect, test } from './support/fixtures';
+import { drawPhoto, listImageWidths, pickFiles } from './support/photos';
+
+async function startMemory(app: AppDriver) {
+  await app.openTab('Memories');
+  await app.pressButton('New memory');
+  await app.getField('Title').fill('First snow');
+}
+
+async function saveMemoryOffline(app: AppDriver) {
+  await app.openTab('Memories');
+  await app.setOffline(true);
+  await startMemory(app);
+  await pickFiles(app, [await drawPhoto(app)]);
+  await app.pressButton('Save');
+  await expect(app.getText('Waiting to sync')).toBeVisible();
+}
+
+async function expectMemoryWithPhoto(app: AppDriver) {
+  await app.openTab('Memories');
+  await app.pressButton(/First snow/);
+  await expect.poll(() => listImageWidths(app)).toEqual([480, 2048]);
+}
+
+test('acceptance 10: an offline memory with a photo reaches the partner', async ({
+  server,
+  openApp,
+}) => {
+  const { ann, ben } = await server.createPairedUsers();
+  const annApp = await openApp(ann);
+  const benApp = await openApp(ben);
+  await saveMemoryOffline(annApp);
+
+  await annApp.setOffline(false);
+
+  await expectMemoryWithPhoto(benApp);
+  await expect(annApp.getText('Waiting to sync')).toBeHidden();
+});
+
+test('acceptance 10: the memory and its photo survive a restart while offline', async ({
+  server,
+  openApp,
+}) => {
+  const { ann, ben } = await server.createPairedUsers();
+  const annApp = await openApp(ann);
+  await saveMemoryOffline(annApp);
+
+  await annApp.restartApp();
+  await annApp.openTab('Memories');
+  await expect(annApp.getText('Waiting to sync')).toBeVisible();
+  await expect.poll(() => listImageWidths(annApp)).toEqual([2048]);
+  await annApp.setOffline(false);
+
+  await expectMemoryWithPhoto(await openApp(ben));
+});
+
+test('bad files are refused one by one, and the good one is kept', async ({ server, openApp }) => {
+  const app = await openApp((await server.createPairedUsers()).ann);
+  await startMemory(app);
+  const photo = await drawPhoto(app, 'image/jpeg');
+
+  await pickFiles(app, [
+    { ...photo, name: 'truncated.jpg', buffer: photo.buffer.subarray(0, 5000) },
+    { ...photo, name: 'text.jpg', buffer: Buffer.from('Dear diary') },
+    { ...photo, name: 'large.jpg', buffer: Buffer.concat([photo.buffer], 16_000_000) },
+    photo,
+  ]);
+
+  await expect(app.getText(/truncated.jpg is damaged/)).toBeVisible();
+  await expect(app.getText(/text.jpg is damaged/)).toBeVisible();
+  await expect(app.getText(/large.jpg is over the limit of 15 MB/)).toBeVisible();
+  await expect(app.getText('1 / 10')).toBeVisible();
+});
+
+test('a pin placed on the map is saved', async ({ server, openApp }) => {
+  const { ann } = await server.createPairedUsers();
+  const app = await openApp(ann);
+  await startMemory(app);
+
+  await app.pressButton('Pick on map');
+  await app.page.getByLabel('Map', { exact: true }).click();
+  await app.pressButton('Done');
+  await app.pressButton('Save');
+
+  await expect
+    .poll(async () => (await ann.getSyncPage()).memories)
+    .toMatchObject([{ lat: expect.closeTo(38.7057), lng: expect.closeTo(-9.1455) }]);
+});
+
+test('the viewer opens on the photo that the pager shows', async ({ server, openApp }) => {
+  const app = await openApp((await server.createPairedUsers()).ann);
+  await startMemory(app);
+  await pickFiles(app, Array(3).fill(await drawPhoto(app, 'image/jpeg')));
+  await app.pressButton('Save');
+  await app.pressButton(/First snow/);
+
+  await app.pressButton('Next photo');
+  await app.pressButton('View photo 2');
+
+  await expect(app.page.getByRole('dialog', { name: 'Photo' })).toContainText('2 of 3');
+});
