@@ -1,4 +1,5 @@
 import { Stack } from '@/app/navigation/stack';
+import { WidgetHelpScreen } from '@/app/widgets/widget-help-screen';
 
 import { CheckInsScreen } from './check-ins/check-ins-screen';
 import { DatesScreen } from './dates/dates-screen';
@@ -16,6 +17,7 @@ export type HomeParamList = {
 export const homeRoutes = (
   <>
     <Stack.Screen name="Dates" component={DatesScreen} />
+    <Stack.Screen name="WidgetHelp" component={WidgetHelpScreen} />
     <Stack.Screen name="Signal" component={SignalScreen} />
     <Stack.Screen name="RecentSignals" component={RecentSignalsScreen} />
     <Stack.Screen name="CheckIns" component={CheckInsScreen} />
