@@ -1,37 +1,33 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 
 import { useUser } from '@/hooks/use-account';
+import { getQuestionKey, useAnswerIndex } from '@/hooks/use-answers';
 import { useCoupleSession } from '@/hooks/use-couple-session';
-import { useCachedItems, useRecords } from '@/hooks/use-records';
+import { useCachedItems } from '@/hooks/use-records';
 import { useAdapters } from '@/hooks/use-services';
 
 import { buildDailyReminders } from './daily-reminders';
+import { getNotificationRoute } from './notification-route';
 import { useNotificationPermission } from './use-notification-permission';
 import { type StoredValue, useStoredValue } from './use-stored-value';
 
 /** The kinds that ask the user to answer. */
-const ANSWER_REQUEST_KINDS = ['your_turn', 'custom_question', 'reminder', 'daily_reminder'];
+const ANSWER_REQUEST_KINDS = new Set<unknown>([
+  'your_turn',
+  'custom_question',
+  'reminder',
+  'daily_reminder',
+]);
 
 /** `HH:mm` in the profile's time zone, or null while the reminder is off. */
 export function useDailyReminderTime(): StoredValue<string> {
   return useStoredValue('daily-reminder-time');
 }
 
-function buildQuestionKey(question: { questionId?: unknown; questionDate?: unknown }): string {
-  return `${question.questionDate}/${question.questionId}`;
-}
-
-/** Includes answers that wait in the outbox. Returns undefined while the answers are read. */
-function useAnsweredQuestionKeys(): Set<string> | undefined {
-  const userId = useUser().id;
-  const { records, isLoading } = useRecords('answers');
-  return useMemo(() => {
-    if (isLoading) return undefined;
-    return new Set(records.filter((answer) => answer.userId === userId).map(buildQuestionKey));
-  }, [records, isLoading, userId]);
-}
-
-/** Keeps a reminder scheduled for each cached day ahead, and leaves none for an answered one. */
+/**
+ * Keeps a reminder scheduled for each cached day ahead. An answer, even one that waits in the
+ * outbox, cancels its reminder and dismisses the delivered notifications that ask for it.
+ */
 export function useDailyReminder(): void {
   const { notifications, clock } = useAdapters();
   const { coupleId } = useCoupleSession().scope;
@@ -39,28 +35,37 @@ export function useDailyReminder(): void {
   const { permission } = useNotificationPermission();
   const [time] = useDailyReminderTime();
   const schedule = useCachedItems('schedule');
-  const answeredKeys = useAnsweredQuestionKeys();
+  const { answersByKey, isLoading } = useAnswerIndex();
 
   useEffect(() => {
-    if (time === undefined || !permission || !schedule || !answeredKeys) return;
+    if (time === undefined || !permission || !schedule || isLoading) return;
     if (time === null || permission !== 'granted') {
       void notifications.replaceScheduledNotifications([]);
       return;
     }
     const unansweredQuestions = schedule.filter(
-      (question) => !answeredKeys.has(buildQuestionKey(question)),
+      (question) => !answersByKey.get(getQuestionKey(question))?.ownAnswer,
     );
     void notifications.replaceScheduledNotifications(
       buildDailyReminders({ coupleId, unansweredQuestions, time, timeZone, now: clock.getNow() }),
     );
-  }, [notifications, clock, coupleId, timeZone, permission, time, schedule, answeredKeys]);
+  }, [
+    notifications,
+    clock,
+    coupleId,
+    timeZone,
+    permission,
+    time,
+    schedule,
+    answersByKey,
+    isLoading,
+  ]);
 
   useEffect(() => {
-    if (!answeredKeys) return;
-    void notifications.dismissNotifications(
-      (data) =>
-        ANSWER_REQUEST_KINDS.includes(String(data.kind)) &&
-        answeredKeys.has(buildQuestionKey(data)),
-    );
-  }, [notifications, answeredKeys]);
+    void notifications.dismissNotifications((data) => {
+      const route = getNotificationRoute(data, coupleId);
+      if (route?.name !== 'Question' || !ANSWER_REQUEST_KINDS.has(data.kind)) return false;
+      return answersByKey.get(getQuestionKey(route.params))?.ownAnswer !== undefined;
+    });
+  }, [notifications, coupleId, answersByKey]);
 }

@@ -1,7 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
+import { useAppLock } from '@/hooks/use-app-lock';
 import { useCoupleSession } from '@/hooks/use-couple-session';
 import { useAdapters } from '@/hooks/use-services';
 
@@ -12,8 +14,12 @@ export function useNotificationRouting(): void {
   const { notifications } = useAdapters();
   const { coupleId } = useCoupleSession().scope;
   const navigation = useNavigation();
+  const isUnlocked = useStore(useAppLock().state, ({ status }) => status === 'unlocked');
 
   useEffect(() => {
+    // A tap waits for the unlock, so that no heartbeat or reveal plays beneath the lock screen.
+    if (!isUnlocked) return;
+
     function isRouteOpen({ name, params }: NotificationRoute): boolean {
       const openRoute = navigation.getState()?.routes.at(-1);
       return openRoute?.name === name && shallow<unknown>(openRoute.params, params);
@@ -33,5 +39,5 @@ export function useNotificationRouting(): void {
       notifications.setForegroundFilter(null);
       removeOpenListener();
     };
-  }, [notifications, coupleId, navigation]);
+  }, [notifications, coupleId, navigation, isUnlocked]);
 }

@@ -27,7 +27,7 @@ export async function openLatestPush(app: AppDriver, user: ApiUser) {
   );
 }
 
-/** Restarts `app` with the tap reported before its first render, as on a cold start. */
+/** Launches `app` with the tap reported before its first render, as on a cold start. */
 export async function launchFromLatestPush(app: AppDriver, user: ApiUser) {
   const push = await waitForLatestPush(user);
   await app.page.addInitScript((data) => {
@@ -39,5 +39,5 @@ export async function launchFromLatestPush(app: AppDriver, user: ApiUser) {
       },
     });
   }, push.data);
-  await app.restartApp();
+  await app.page.goto(app.server.url);
 }

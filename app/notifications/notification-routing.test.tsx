@@ -1,0 +1,79 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildQuestion, COUPLE_ID } from '@/testing/fixtures';
+import { fillField, pressButton, renderApp } from '@/testing/render-app';
+import { TestEnvironment } from '@/testing/test-environment';
+
+const QUESTION = buildQuestion('2027-01-06');
+const OTHER_QUESTION = buildQuestion('2027-01-07');
+
+let environment;
+let notifications;
+
+function buildPushData({ questionId, questionDate }, coupleId = COUPLE_ID) {
+  return { kind: 'your_turn', coupleId, questionId, questionDate };
+}
+
+async function renderHome() {
+  await renderApp(environment);
+  await screen.findByRole('tab', { name: 'Home' });
+}
+
+async function openQuestionPush(question) {
+  await act(() => notifications.openNotification(buildPushData(question)));
+  await screen.findByText(question.text);
+}
+
+beforeEach(() => {
+  environment = new TestEnvironment();
+  notifications = environment.adapters.notifications;
+});
+
+test('a tap that launches the app opens its question above the tabs', async () => {
+  notifications.openNotification(buildPushData(QUESTION));
+  await renderApp(environment);
+  await screen.findByText(QUESTION.text);
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
+
+test("a tap on another couple's push opens nothing", async () => {
+  await renderHome();
+
+  await act(() => notifications.openNotification(buildPushData(QUESTION, 'other-couple-id')));
+
+  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+});
+
+test('a second tap for the open question adds no screen', async () => {
+  await renderHome();
+  await openQuestionPush(QUESTION);
+  await openQuestionPush(QUESTION);
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
+
+test('a tap keeps the question that is being answered beneath the new one', async () => {
+  await renderHome();
+  await openQuestionPush(QUESTION);
+  await fillField('Your answer', 'Half a thought');
+  await openQuestionPush(OTHER_QUESTION);
+
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('Half a thought');
+});
+
+test('in the foreground, only a push for another screen is shown', async () => {
+  await renderHome();
+  await openQuestionPush(QUESTION);
+
+  notifications.receiveNotification(buildPushData(QUESTION));
+  notifications.receiveNotification(buildPushData(OTHER_QUESTION));
+
+  expect(notifications.deliveredNotifications).toEqual([buildPushData(OTHER_QUESTION)]);
+});

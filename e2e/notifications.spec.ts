@@ -1,0 +1,67 @@
+import type { AppDriver } from './support/app-driver';
+import { expect, test } from './support/fixtures';
+import { launchFromLatestPush, openLatestPush } from './support/pushes';
+import type { ApiUser } from './support/test-server';
+
+/** Resolves once the app has registered its own push token. */
+async function signInForPushes(app: AppDriver, user: ApiUser) {
+  const registration = app.page.waitForResponse('**/me/device');
+  await app.signIn(user.email);
+  await registration;
+}
+
+test("a tap on a push opens the partner's own question", async ({ server, openApp }) => {
+  const { ann, ben } = await server.createPairedUsers();
+  const app = await openApp();
+  await signInForPushes(app, ben);
+  await ann.createRecord('custom-questions', { text: 'Tea or coffee on the ferry?' });
+
+  await openLatestPush(app, ben);
+
+  await expect(app.getButton('Back')).toBeVisible();
+  await expect(app.getText('Tea or coffee on the ferry?')).toBeVisible();
+});
+
+test('a tap on a cold start opens a question that has not synced', async ({ server, openApp }) => {
+  const { ann, ben } = await server.createPairedUsers();
+  const app = await openApp();
+  await signInForPushes(app, ben);
+  await app.page.goto('about:blank');
+  await ann.createRecord('custom-questions', { text: 'Window seat or aisle?' });
+
+  await launchFromLatestPush(app, ben);
+
+  await expect(app.getButton('Back')).toBeVisible();
+  await expect(app.getText('Window seat or aisle?')).toBeVisible();
+});
+
+test("a tap on the reveal's push shows the partner's answer", async ({ server, openApp }) => {
+  const { ann, ben } = await server.createPairedUsers();
+  const app = await openApp();
+  await signInForPushes(app, ben);
+  const [{ questionId, questionDate }] = await ann.callApi('GET', '/daily-questions');
+  await ben.createRecord('answers', { questionId, questionDate, text: 'The night train' });
+  await ann.createRecord('answers', { questionId, questionDate, text: 'The noodle place' });
+
+  await openLatestPush(app, ben);
+
+  await expect(app.getButton('Back')).toBeVisible();
+  await expect(app.getText('The noodle place')).toBeVisible();
+});
+
+test('a switch in Me stops only its kind of push', async ({ server, openApp }) => {
+  const { ann, ben } = await server.createPairedUsers();
+  const app = await openApp();
+  await signInForPushes(app, ben);
+  await app.openTab('Me');
+  await app.pressButton('Notifications');
+
+  await app.page.getByRole('switch', { name: 'Check-ins' }).click();
+  await expect
+    .poll(() => ben.callApi('GET', '/me/notification-settings'))
+    .toMatchObject({ checkIn: false });
+  await ann.createRecord('check-ins', { mood: 4 });
+  await ann.callApi('POST', '/signals', { kind: 'thinking' });
+
+  await expect.poll(() => ben.listPushes()).toMatchObject([{ data: { kind: 'signal' } }]);
+});
