@@ -31,7 +31,7 @@ export function LinkText({ text }: { text: string }): ReactElement {
   if (!url) {
     return (
       <Footer>
-        <Caption selectable>{text}</Caption>
+        <Caption>{text}</Caption>
       </Footer>
     );
   }

@@ -1,18 +1,15 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { type ReactElement, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import styled from 'styled-components/native';
 import { array, object, string } from 'yup';
 
 import { FormTextField } from '@/components/fields/text-field';
-import { Photo } from '@/components/photos/photo';
 import { FormPhotosField } from '@/components/photos/photos-field';
 import { RecordEditorSheet } from '@/components/record-editor-sheet';
 import { TEXT_LIMITS } from '@/constants/limits';
 import type { EditorProps } from '@/hooks/use-editor';
 import { buildOptionalTextSchema } from '@/utils/validation';
 
-import { UnpaddedCard } from '../card-parts';
 import type { VisionCard } from './vision-tile';
 
 const visionCardSchema = object({
@@ -22,10 +19,6 @@ const visionCardSchema = object({
     then: (schema) => schema.required('Add a caption, a photo or both.'),
   }),
 });
-
-const Preview = styled(UnpaddedCard)`
-  height: 240px;
-`;
 
 export function VisionEditor({ record, onClose }: EditorProps<VisionCard>): ReactElement {
   const form = useForm({
@@ -50,11 +43,7 @@ export function VisionEditor({ record, onClose }: EditorProps<VisionCard>): Reac
       layout="full"
       buildFields={({ photoKeys, caption }) => ({ imageKey: photoKeys[0] ?? null, caption })}
     >
-      {photoKey ? (
-        <Preview>
-          <Photo photoKey={photoKey} size="full" contentFit="contain" />
-        </Preview>
-      ) : null}
+      <FormPhotosField control={form.control} name="photoKeys" maxCount={1} />
       <FormTextField
         control={form.control}
         name="caption"
@@ -64,7 +53,6 @@ export function VisionEditor({ record, onClose }: EditorProps<VisionCard>): Reac
         lineCount={2}
         characterLimit={TEXT_LIMITS.caption}
       />
-      <FormPhotosField control={form.control} name="photoKeys" maxCount={1} />
     </RecordEditorSheet>
   );
 }

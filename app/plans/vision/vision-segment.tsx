@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { EmptyState } from '@/components/empty-state';
 import { SwipeList } from '@/components/swipe-list';
@@ -9,11 +9,19 @@ import { formatCount } from '@/utils/text';
 import { type SegmentProps, SegmentScreen } from '../segment-screen';
 import { VisionEditor } from './vision-editor';
 import { type VisionCard, VisionTile } from './vision-tile';
+import { VisionViewer } from './vision-viewer';
 
 export function VisionSegment({ segmentControl }: SegmentProps): ReactElement {
   const { records: cards, isLoading } = useRecords('visionCards');
   const { editorProps, addRecord, editRecord } = useEditor<VisionCard>();
+  const [viewedCard, setViewedCard] = useState<VisionCard>();
   const subject = cards.length > 0 ? formatCount(cards.length, 'thing') : 'Things';
+
+  function editViewedCard(card: VisionCard): void {
+    setViewedCard(undefined);
+    editRecord(card);
+  }
+
   return (
     <SegmentScreen
       segmentControl={segmentControl}
@@ -26,7 +34,7 @@ export function VisionSegment({ segmentControl }: SegmentProps): ReactElement {
         items={cards}
         isLoading={isLoading}
         columnCount={2}
-        renderItem={(card) => <VisionTile card={card} onEdit={() => editRecord(card)} />}
+        renderItem={(card) => <VisionTile card={card} onPress={() => setViewedCard(card)} />}
         emptyState={
           <EmptyState
             icon="telescope-outline"
@@ -35,6 +43,13 @@ export function VisionSegment({ segmentControl }: SegmentProps): ReactElement {
           />
         }
       />
+      {viewedCard && (
+        <VisionViewer
+          card={viewedCard}
+          onEdit={() => editViewedCard(viewedCard)}
+          onClose={() => setViewedCard(undefined)}
+        />
+      )}
       {editorProps && <VisionEditor {...editorProps} />}
     </SegmentScreen>
   );

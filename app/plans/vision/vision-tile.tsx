@@ -56,10 +56,10 @@ function StandaloneCaption({ caption }: { caption: string }): ReactElement {
 
 interface VisionTileProps {
   card: VisionCard;
-  onEdit: () => void;
+  onPress: () => void;
 }
 
-export function VisionTile({ card, onEdit }: VisionTileProps): ReactElement {
+export function VisionTile({ card, onPress }: VisionTileProps): ReactElement {
   const { imageKey, caption, syncStatus } = card;
   // A fixed height keeps the two tiles of a row level. It grows with the system's text size.
   const height = TILE_HEIGHT * Math.max(useWindowDimensions().fontScale, 1);
@@ -68,7 +68,7 @@ export function VisionTile({ card, onEdit }: VisionTileProps): ReactElement {
       aria-label={caption ? undefined : 'Photo without a caption'}
       accessibilityHint="Opens this card"
       style={{ height }}
-      onPress={onEdit}
+      onPress={onPress}
     >
       {imageKey ? (
         <>

@@ -1,17 +1,21 @@
 import { Checkbox } from 'expo-checkbox';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
 import { useToast } from '@/components/toast';
 import { Touchable } from '@/components/touchable';
-import { getSize } from '@/constants/theme';
+import { getColor, getSize } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useRecordWriter } from '@/hooks/use-records';
 import { useAdapters } from '@/hooks/use-services';
 import type { SyncedRecord } from '@/services/sync/collections';
 
-const BOX_STYLE = { width: 26, height: 26, borderRadius: 8 };
+/** Stays visible around the checkbox's fill, which has little contrast in the dark scheme. */
+const Outline = styled.View`
+  overflow: hidden;
+  border: 2px solid ${getColor('primary')};
+  border-radius: 8px;
+`;
 
 /** It carries the role and the label, because the box is smaller than a touch target. */
 const TouchTarget = styled(Touchable)`
@@ -39,13 +43,13 @@ export function GotCheckbox({ wish }: { wish: SyncedRecord<'wishItems'> }): Reac
       aria-checked={wish.got}
       onPress={() => void toggleGot()}
     >
-      <View aria-hidden pointerEvents="none">
+      <Outline aria-hidden pointerEvents="none">
         <Checkbox
           value={wish.got}
-          color={wish.got ? fillColor : colors.primary}
-          style={BOX_STYLE}
+          color={fillColor}
+          style={{ width: 22, height: 22, borderRadius: 0, opacity: wish.got ? 1 : 0 }}
         />
-      </View>
+      </Outline>
     </TouchTarget>
   );
 }

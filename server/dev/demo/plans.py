@@ -16,6 +16,7 @@ async def seed_plans(noor: ApiUser, sam: ApiUser, now: datetime) -> None:
         await author.create_record("vision-cards", caption=caption, imageKey=image_key)
 
     await noor.create_record("wish-items", title="Wool socks", price="14.50", got=True)
+    await sam.create_record("wish-items", title="A pottery class for two", price="90")
     await noor.create_record("wish-items", title="A proper bread knife", linkText="the corner shop")
     await sam.create_record(
         "wish-items", title="Film camera", price="120", linkText="https://example.com/camera"
@@ -33,7 +34,9 @@ async def seed_plans(noor: ApiUser, sam: ApiUser, now: datetime) -> None:
         await author.create_record("contributions", amount=amount, note=note, createdAt=created_at)
 
     await sam.create_record("plans", title="Learn to make ramen", status="idea")
-    await sam.create_record("plans", title="Paint the hallway", status="done")
+    await sam.create_record(
+        "plans", title="Paint the hallway", status="done", targetDate=format_date(now, -12)
+    )
     await noor.create_record(
         "plans", title="Walk the coast path", status="planned", targetDate=format_date(now, 50)
     )
@@ -45,5 +48,16 @@ async def seed_plans(noor: ApiUser, sam: ApiUser, now: datetime) -> None:
         note="The night the power went out.",
     )
     await sam.create_record(
-        "songs", title="Gymnopédie No. 1", artist="Erik Satie", link="https://example.com/t/1"
+        "songs",
+        title="Gymnopédie No. 1",
+        artist="Erik Satie",
+        link="https://example.com/t/1",
+        note="Someone was practising it next door the week we moved in.",
+    )
+    await noor.create_record(
+        "songs",
+        title="Maple Leaf Rag",
+        artist="Scott Joplin",
+        link="https://example.com/t/2",
+        note="The only way the washing-up gets done.",
     )
