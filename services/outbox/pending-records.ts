@@ -65,8 +65,8 @@ function applyEntry(
   entry: OutboxEntry,
   scope: StorageScope,
 ): Fields | undefined {
-  // The server will refuse to change a revealed answer, so its text must not change on screen.
-  const isLocked = Boolean(record?.revealedAt);
+  // The server keeps a revealed answer and an answered question as they are, so screens must too.
+  const isLocked = Boolean(record?.revealedAt) || entry.errorCode === 'question_locked';
   switch (entry.operation) {
     case 'create':
       return record ?? buildPendingRecord(entry, scope);

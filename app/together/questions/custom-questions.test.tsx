@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildErrorResponse } from '@/testing/fake-api';
 import { ANN, BEN, TODAY } from '@/testing/fixtures';
 import {
   addPartnerAnswer,
@@ -78,6 +79,20 @@ test('an answered question cannot be edited', async () => {
   await openQuestionBy(ANN);
 
   expect(screen.queryByRole('button', { name: 'Edit question' })).toBeNull();
+});
+
+test("an edit that loses the race with the partner's answer leaves the wording", async () => {
+  environment.api.setHandler(`PATCH /couples/couple-id/custom-questions/${QUESTION.id}`, () =>
+    buildErrorResponse(409, 'question_locked'),
+  );
+  await openQuestionBy(ANN);
+  await pressButton('Edit question');
+  await fillField('Your question', 'Where next?');
+
+  await pressButton('Save');
+
+  await screen.findByText("Couldn't sync");
+  expect(screen.getByRole('heading', { name: 'Where to?' })).toBeOnTheScreen();
 });
 
 describe("with a draft for the partner's question", () => {

@@ -3,29 +3,12 @@
 import asyncio
 
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import select
 
 from tests.support.assertions import assert_error
+from tests.support.locks import wait_until_blocked
 from tests.support.questions import get_answer_texts, post_answer
 from twinleaf.couples.models import Couple
-
-LOCK_WAIT_TIMEOUT_SECONDS = 20
-POLL_INTERVAL_SECONDS = 0.01
-COUNT_BLOCKED_TRANSACTIONS = text("""
-    SELECT count(*) FROM pg_stat_activity
-    WHERE datname = current_database() AND wait_event_type = 'Lock'
-""")
-
-
-async def wait_until_blocked(database, expected_count):
-    async with (
-        asyncio.timeout(LOCK_WAIT_TIMEOUT_SECONDS),
-        database.autocommit_engine.connect() as connection,
-    ):
-        while True:
-            if await connection.scalar(COUNT_BLOCKED_TRANSACTIONS) >= expected_count:
-                return
-            await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
 
 @pytest.fixture
@@ -43,7 +26,7 @@ def run_concurrently(context, ann):
             await session.execute(select(Couple).filter_by(id=ann.couple_id).with_for_update())
             for request in requests:
                 tasks.append(asyncio.create_task(request))
-                await wait_until_blocked(context.database, len(tasks))
+                await wait_until_blocked(context, len(tasks))
         return await asyncio.gather(*tasks)
 
     return run_requests

@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 
-import { EditorSheet } from '@/components/editor-sheet';
 import { FormTextField } from '@/components/fields/text-field';
+import { RecordEditorSheet } from '@/components/record-editor-sheet';
 import { TEXT_LIMITS } from '@/constants/limits';
-import { useRecordWriter } from '@/hooks/use-records';
 import { buildRequiredTextSchema } from '@/utils/validation';
 
 import type { Reply } from './reply-bubble';
@@ -22,15 +21,14 @@ export function ReplyEditor({
   reply: Reply;
   onClose: () => void;
 }): ReactElement {
-  const { updateRecord, deleteRecord } = useRecordWriter('answerComments');
   const form = useForm({ resolver: yupResolver(replySchema), defaultValues: { text: reply.text } });
   return (
-    <EditorSheet
-      title="Edit your reply"
+    <RecordEditorSheet
+      collection="answerComments"
+      noun="reply"
+      record={reply}
       form={form}
-      draftKey={`answer-comments/${reply.id}`}
-      deletion={{ noun: 'reply', onDelete: () => deleteRecord(reply.id) }}
-      onSave={(values) => updateRecord(reply, values)}
+      buildFields={({ text }) => ({ answerId: reply.answerId, text })}
       onClose={onClose}
     >
       <FormTextField
@@ -42,6 +40,6 @@ export function ReplyEditor({
         autoFocus
         characterLimit={TEXT_LIMITS.comment}
       />
-    </EditorSheet>
+    </RecordEditorSheet>
   );
 }

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { PreferenceStore } from '@/services/preferences';
 import { BEN, buildQuestion, TODAY } from '@/testing/fixtures';
 import {
   addOwnAnswer,
@@ -53,6 +54,20 @@ describe('the first view of a reveal', () => {
 
     await screen.findByText('The candle');
     expect(countHaptics()).toBe(1);
+  });
+
+  test('waits until the app is unlocked', async () => {
+    const { appLock, keyValueStore } = environment.adapters;
+    await new PreferenceStore(keyValueStore).updatePreferences({ isAppLockEnabled: true });
+    await restartApp(environment);
+    await openTab('Together');
+    await act(async () => appLock.emitVisibility(false));
+    await receiveReveal();
+    expect(countHaptics()).toBe(0);
+
+    await act(async () => appLock.emitVisibility(true));
+
+    await waitFor(() => expect(countHaptics()).toBe(1));
   });
 
   test('waits until the screen is focused', async () => {

@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, AppState } from 'react-native';
+import { useStore } from 'zustand';
 
 import { type Answer, useAnswerActions } from '@/hooks/use-answers';
+import { useAppLock } from '@/hooks/use-app-lock';
 import { useAdapters } from '@/hooks/use-services';
 
 function subscribeToAppState(onChange: () => void): () => void {
@@ -10,10 +12,11 @@ function subscribeToAppState(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-/** A focused screen stays focused in the background, where Android keeps the socket open. */
+/** A screen stays focused, and can still sync, in the background and beneath the app lock. */
 function useIsScreenVisible(): boolean {
   const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
-  return useIsFocused() && appState !== 'background';
+  const isUnlocked = useStore(useAppLock().state, ({ status }) => status === 'unlocked');
+  return useIsFocused() && isUnlocked && appState !== 'background';
 }
 
 /**
