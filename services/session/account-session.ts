@@ -10,7 +10,7 @@ import { EventSocket } from '@/services/sync/event-socket';
 import { clearLocalData } from './clear-local-data';
 import { closeCoupleSession, type CoupleSession, openCoupleSession } from './couple-session';
 import type { Credentials, SessionStorage } from './session-storage';
-import { deleteUnsentWork, listUnsentScopes } from './unsent-work';
+import { deleteWorkOfPurgedCouples } from './unsent-work';
 
 interface AccountSessionOptions {
   adapters: PlatformAdapters;
@@ -73,8 +73,9 @@ export class AccountSession {
     this.socket.openSocket();
     void this.reloadUser();
     this.startCoupleRequests();
+    const { user } = this.state.getState();
     // After a failure, the next launch, foreground or reconnect tries again.
-    this.deleteWorkOfPurgedCouples().catch(() => undefined);
+    deleteWorkOfPurgedCouples(this.options.adapters, this.api, user).catch(() => undefined);
   }
 
   /** Never rejects: after a failure, the socket's next event or reconnect calls it again. */
@@ -113,26 +114,6 @@ export class AccountSession {
       await this.openCouple();
       this.startCoupleRequests();
     });
-  }
-
-  /** A couple is purged if the server reports it as neither active nor dissolved. */
-  private async deleteWorkOfPurgedCouples(): Promise<void> {
-    const { adapters } = this.options;
-    const { user } = this.state.getState();
-    const scopes = await listUnsentScopes(adapters, user.id);
-    const inactiveScopes = scopes.filter(({ coupleId }) => coupleId !== user.coupleId);
-    if (inactiveScopes.length === 0) return;
-    // The user is read twice, because a couple can be dissolved or restored between two requests.
-    const userBefore = await unwrapResponse(this.api.GET('/me'));
-    const dissolvedCouples = await unwrapResponse(this.api.GET('/me/dissolved-couples'));
-    const userAfter = await unwrapResponse(this.api.GET('/me'));
-    const existingIds = [
-      userBefore.coupleId,
-      ...dissolvedCouples.map(({ id }) => id),
-      userAfter.coupleId,
-    ];
-    const purgedScopes = inactiveScopes.filter(({ coupleId }) => !existingIds.includes(coupleId));
-    await deleteUnsentWork(adapters, purgedScopes);
   }
 
   private startCoupleRequests(): void {

@@ -1,4 +1,6 @@
 /** The outbox entries, drafts and queued photos that outlive a couple session. */
+import { type ApiClient, unwrapResponse } from '@/services/api/client';
+import type { User } from '@/services/api/types';
 import { DraftStore, FORM_DRAFT_PREFIX } from '@/services/outbox/draft-store';
 import { readOutboxEntries } from '@/services/outbox/outbox';
 import { type Fields, listTextFields, type OutboxEntry } from '@/services/outbox/outbox-entry';
@@ -43,6 +45,28 @@ export async function deleteUnsentWork(
     await removeItemsByPrefix(keyValueStore, buildScopePrefix('drafts', scope));
     await fileStore.deleteDirectory(buildPhotoDirectory(scope));
   }
+}
+
+/** A couple is purged if the server reports it as neither active nor dissolved. */
+export async function deleteWorkOfPurgedCouples(
+  adapters: StorageAdapters,
+  api: ApiClient,
+  user: User,
+): Promise<void> {
+  const scopes = await listUnsentScopes(adapters, user.id);
+  const inactiveScopes = scopes.filter(({ coupleId }) => coupleId !== user.coupleId);
+  if (inactiveScopes.length === 0) return;
+  // The user is read twice, because a couple can be dissolved or restored between two requests.
+  const userBefore = await unwrapResponse(api.GET('/me'));
+  const dissolvedCouples = await unwrapResponse(api.GET('/me/dissolved-couples'));
+  const userAfter = await unwrapResponse(api.GET('/me'));
+  const existingIds = [
+    userBefore.coupleId,
+    ...dissolvedCouples.map(({ id }) => id),
+    userAfter.coupleId,
+  ];
+  const purgedScopes = inactiveScopes.filter(({ coupleId }) => !existingIds.includes(coupleId));
+  await deleteUnsentWork(adapters, purgedScopes);
 }
 
 function joinTextFields(fields: Fields): string {

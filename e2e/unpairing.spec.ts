@@ -1,0 +1,125 @@
+import type { AppDriver } from './support/app-driver';
+import { expect, test } from './support/fixtures';
+import type { TestServer } from './support/test-server';
+
+const NOTE = 'Thank you for the soup';
+const NOTICE = /^It will be deleted on 7 February 2027\./;
+
+async function createCoupleWithNote(server: TestServer) {
+  const { ann, ben } = await server.createPairedUsers();
+  await ann.createRecord('gratitudes', { text: NOTE });
+  return { ann, ben };
+}
+
+function dumpStorage(app: AppDriver) {
+  return app.page.evaluate(async () => {
+    const { keyValueStore } = window.standIns;
+    return JSON.stringify(await keyValueStore.multiGet(await keyValueStore.getAllKeys()));
+  });
+}
+
+async function answerOffline(app: AppDriver, text: string) {
+  await app.openTab('Together');
+  await app.setOffline(true);
+  await app.getField('Your answer').fill(text);
+  await app.pressButton('Send answer');
+  await expect(app.getText('Waiting to sync')).toBeVisible();
+}
+
+test('acceptance 11: typing UNPAIR returns both to Pairing and the old data is unreadable', async ({
+  server,
+  openApp,
+}) => {
+  const { ann, ben } = await createCoupleWithNote(server);
+  const annApp = await openApp(ann);
+  const benApp = await openApp(ben);
+  await expect.poll(() => dumpStorage(benApp)).toContain(NOTE);
+
+  await annApp.openTab('Me');
+  await annApp.pressButton('Privacy and account');
+  await annApp.pressButton('Unpair');
+  await annApp.getField('Type UNPAIR to confirm').fill('UNPAIR');
+  await annApp.pressButton('Unpair now');
+
+  for (const app of [annApp, benApp]) {
+    await expect(app.getText('Bring in your person')).toBeVisible();
+    await expect(app.getText(NOTICE)).toBeVisible();
+    expect(await dumpStorage(app)).not.toContain(NOTE);
+  }
+  for (const user of [ann, ben]) {
+    await expect(user.getSyncPage()).rejects.toThrow('not_paired');
+    await expect(user.callApi('GET', '/export')).rejects.toThrow('not_paired');
+  }
+});
+
+test('an offline phone clears the couple when it reconnects', async ({ server, openApp }) => {
+  const { ann, ben } = await createCoupleWithNote(server);
+  const app = await openApp(ben);
+  await expect.poll(() => dumpStorage(app)).toContain(NOTE);
+  await app.setOffline(true);
+  await ann.callApi('POST', '/unpair', { confirmation: 'UNPAIR' });
+
+  await app.setOffline(false);
+
+  await expect(app.getText(NOTICE)).toBeVisible();
+  expect(await dumpStorage(app)).not.toContain(NOTE);
+});
+
+test.describe('with an answer that was waiting when the partner unpaired', () => {
+  let users;
+  let app: AppDriver;
+
+  test.beforeEach(async ({ server, openApp }) => {
+    users = await createCoupleWithNote(server);
+    app = await openApp(users.ben);
+    await answerOffline(app, 'Written in a tunnel');
+    await users.ann.callApi('POST', '/unpair', { confirmation: 'UNPAIR' });
+    await app.setOffline(false);
+    await expect(app.getText(NOTICE)).toBeVisible();
+  });
+
+  test('its text can be copied after a restart', async () => {
+    await app.restartApp();
+    await app.pressButton(/^Copy your unsent text/);
+
+    await app.pressButton('Copy');
+
+    await expect
+      .poll(() => app.page.evaluate(() => navigator.clipboard.readText()))
+      .toBe('Written in a tunnel');
+  });
+
+  test('it is sent when the same two pair again', async ({ server }) => {
+    await server.pairUsers(users.ann, users.ben, '2021-05-07');
+
+    await expect
+      .poll(() => users.ben.getSyncPage())
+      .toMatchObject({ answers: [{ text: 'Written in a tunnel' }] });
+  });
+
+  test('it is deleted from the phone after the purge', async ({ server }) => {
+    await server.setClock(new Date('2027-02-08T12:00:00Z'));
+    await server.runJobs();
+
+    await app.restartApp();
+
+    await expect(app.getText('Bring in your person')).toBeVisible();
+    await expect.poll(() => dumpStorage(app)).not.toContain('Written in a tunnel');
+  });
+});
+
+test('pairing again with the same person restores the records', async ({ server, openApp }) => {
+  const { ann, ben } = await createCoupleWithNote(server);
+  const app = await openApp(ben);
+  await ann.callApi('POST', '/unpair', { confirmation: 'UNPAIR' });
+  const { code } = await ann.callApi('POST', '/pair/invite');
+
+  await app.openTab('Enter code');
+  await app.getField("Your partner's code").fill(code);
+  await app.pressButton('Pair up');
+  await app.pressButton('Keep 7 May 2021');
+
+  await app.openTab('Together');
+  await app.openTab('Gratitude');
+  await expect(app.getText(NOTE)).toBeVisible();
+});
