@@ -5,9 +5,10 @@
 import fc from 'fast-check';
 
 import { TestServer } from '@/e2e/support/test-server';
+import { startTemporaryServer } from '@/testing/temporary-server';
+
 import { SimulatedPhone } from './simulated-phone';
 import { stepArbitrary, SyncModel } from './sync-model';
-import { startTemporaryServer } from '@/testing/temporary-server';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 

@@ -1,5 +1,6 @@
-import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
+
+import fc from 'fast-check';
 
 import { NETWORK_STATES } from './simulated-phone';
 

@@ -97,9 +97,8 @@ describe('when the partner answers during an edit', () => {
     await pressButton('Withdraw answer');
     await pressButton('Withdraw');
 
-    expect(
-      await screen.findByText('Ben answered before yours could be withdrawn.'),
-    ).toBeOnTheScreen();
+    await screen.findByLabelText('Your reply');
+    expect(screen.getByText('Ben answered before yours could be withdrawn.')).toBeOnTheScreen();
   });
 });
 
