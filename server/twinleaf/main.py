@@ -1,5 +1,7 @@
 """The production entry point: `uvicorn twinleaf.main:app`."""
 
+import gc
+
 from twinleaf.app import create_app
 from twinleaf.clock import SystemClock
 from twinleaf.gateways.mail import SmtpMailer
@@ -10,3 +12,5 @@ from twinleaf.settings import Settings
 configure_logging()
 settings = Settings()
 app = create_app(settings, SmtpMailer(settings), RelayPushGateway(settings), SystemClock())
+# Excludes the objects created at import from garbage collection, which large responses trigger.
+gc.freeze()

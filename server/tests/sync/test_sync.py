@@ -104,3 +104,11 @@ async def test_unpaired_user_cannot_sync(create_user):
     user = await create_user("Eve")
 
     assert_error(await user.send_request("GET", "/sync"), 403, "not_paired")
+
+
+async def test_record_omits_the_columns_that_its_schema_does_not_name(ann):
+    await ann.create_record("gratitudes", text="Thanks")
+
+    [gratitude] = (await ann.get_sync_page())["gratitudes"]
+
+    assert gratitude.keys() == {"id", "coupleId", "authorId", "createdAt", "text"}

@@ -12,7 +12,7 @@ from twinleaf.answers.service import (
 )
 from twinleaf.records.schemas import RecordCreated
 from twinleaf.records.service import delete_record, get_own_record, update_record
-from twinleaf.records.writes import CoupleWriteDep
+from twinleaf.records.writes import CoupleWriteDep, PrivateWriteDep
 
 router = APIRouter(prefix="/couples/{coupleId}/answers", tags=["answers"])
 
@@ -39,10 +39,9 @@ async def send_reminder(id: UUID, write: CoupleWriteDep) -> None:
 
 
 @router.post("/{id}/seen", status_code=204)
-async def mark_reveal_seen(id: UUID, write: CoupleWriteDep) -> None:
+async def mark_reveal_seen(id: UUID, write: PrivateWriteDep) -> None:
     await get_own_record(write, Answer, id)
     answer = await get_revealed_answer(write, id)
-    write.is_private = True
     if answer.reveal_seen_at is None:
         answer.reveal_seen_at = write.now
         answer.version = write.version

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from twinleaf.records.schemas import AuthorId, RecordCreate, RecordRead
+from twinleaf.records.schemas import RecordCreate, RecordRead
 from twinleaf.schemas import CalendarDate, RequestModel, constrain_text
 
 AnswerText = Annotated[str, constrain_text(1000)]
@@ -21,11 +21,13 @@ class AnswerUpdate(RequestModel):
 
 
 class AnswerRead(RecordRead):
-    user_id: AuthorId
+    author_id: Annotated[UUID, Field(serialization_alias="userId")]
     question_id: UUID
     question_date: date
-    text: str | None = Field(description="null until the viewer has answered too.")
+    text: Annotated[str | None, Field(description="null until the viewer has answered too.")]
     answered_on: date
     revealed_at: datetime | None
-    reveal_seen_at: datetime | None = Field(description="Always null on the partner's answer.")
+    reveal_seen_at: Annotated[
+        datetime | None, Field(description="Always null on the partner's answer.")
+    ]
     reminded_at: datetime | None

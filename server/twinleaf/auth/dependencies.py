@@ -3,11 +3,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Path
+from fastapi import Depends, Path, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from twinleaf.auth.sessions import Member, Principal, authenticate_token
-from twinleaf.context import ContextDep
+from twinleaf.context import get_context
 from twinleaf.errors import ApiError
 
 # auto_error=False lets a missing header produce the same error body as an invalid token.
@@ -16,29 +16,34 @@ CredentialsDep = Annotated[
 ]
 
 
-async def require_principal(credentials: CredentialsDep, context: ContextDep) -> Principal:
-    return await authenticate_token(context, credentials.credentials if credentials else "")
+async def require_principal(credentials: CredentialsDep, request: Request) -> Principal:
+    token = credentials.credentials if credentials else ""
+    return await authenticate_token(await get_context(request), token)
 
 
-PrincipalDep = Annotated[Principal, Depends(require_principal)]
-
-
-async def require_paired_user(principal: PrincipalDep) -> Member:
+def require_active_couple(principal: Principal) -> Member:
     if not isinstance(principal, Member):
         raise ApiError(403, "not_paired", f"userId={principal.user_id} has no active couple")
     return principal
 
 
-PairedUserDep = Annotated[Member, Depends(require_paired_user)]
+# These dependencies call each other, because FastAPI resolves each nested one on every request.
+async def require_paired_user(credentials: CredentialsDep, request: Request) -> Member:
+    return require_active_couple(await require_principal(credentials, request))
 
 
 async def require_couple_member(
-    couple_id: Annotated[UUID, Path(alias="coupleId")], member: PairedUserDep
+    couple_id: Annotated[UUID, Path(alias="coupleId")],
+    credentials: CredentialsDep,
+    request: Request,
 ) -> Member:
     """Compare the path with the session, so a write queued for one couple reaches no other."""
+    member = await require_paired_user(credentials, request)
     if couple_id != member.couple_id:
         raise ApiError(403, "not_member", f"coupleId={couple_id} is not the caller's couple")
     return member
 
 
+PrincipalDep = Annotated[Principal, Depends(require_principal)]
+PairedUserDep = Annotated[Member, Depends(require_paired_user)]
 CoupleMemberDep = Annotated[Member, Depends(require_couple_member)]

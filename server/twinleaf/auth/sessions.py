@@ -2,9 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import ColumnElement, bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -60,24 +62,28 @@ class Member(Principal):
     latest_cursor: SyncCursor
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.JWT_SECRET.get_secret_value(), TOKEN_ALGORITHM)
+def load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), TOKEN_ALGORITHM)
 
 
 def encode_token(settings: Settings, session_id: UUID) -> str:
-    return jwt.encode({"sid": str(session_id)}, load_signing_key(settings), TOKEN_ALGORITHM)
+    return jwt.encode(
+        {"sid": str(session_id)}, load_signing_key(settings.JWT_SECRET), TOKEN_ALGORITHM
+    )
 
 
-def decode_token(settings: Settings, token: str) -> UUID:
+@lru_cache(maxsize=10_000)
+def decode_token(secret: SecretStr, token: str) -> UUID:
+    """The result can be cached, because the session row holds expiry and revocation."""
     try:
-        claims = jwt.decode(token, load_signing_key(settings), [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, load_signing_key(secret), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise ApiError(401, "invalid_session", "Bearer token is missing or invalid") from error
     return UUID(claims["sid"])
 
 
 async def authenticate_token(context: AppContext, token: str) -> Principal:
-    session_id = decode_token(context.settings, token)
+    session_id = decode_token(context.settings.JWT_SECRET, token)
     now = context.clock.get_now()
     async with context.database.autocommit_engine.connect() as connection:
         row = (await connection.execute(SELECT_PRINCIPAL, {"session_id": session_id})).first()

@@ -15,7 +15,7 @@ INCREMENT_VERSION = (
     update(Couple)
     .where(Couple.id == bindparam("couple_id"), Couple.status == "active")
     .values(version=Couple.version + 1)
-    .returning(Couple.version)
+    .returning(Couple.version, Couple.id)
 )
 
 
@@ -25,10 +25,14 @@ async def increment_couple_version(session: AsyncSession, couple_id: UUID) -> in
     The row lock makes version order equal commit order.
     """
     connection = await session.connection()
-    version = await connection.scalar(INCREMENT_VERSION, {"couple_id": couple_id})
+    version: int | None = await connection.scalar(INCREMENT_VERSION, {"couple_id": couple_id})
     if version is None:
-        raise ApiError(403, "not_paired", f"coupleId={couple_id} is dissolved")
+        raise build_dissolved_error(couple_id)
     return version
+
+
+def build_dissolved_error(couple_id: UUID) -> ApiError:
+    return ApiError(403, "not_paired", f"coupleId={couple_id} is dissolved")
 
 
 async def record_member_change(session: AsyncSession, couple_id: UUID) -> None:

@@ -7,7 +7,7 @@ from zipstream import ZipStream
 from twinleaf.auth.sessions import Member
 from twinleaf.context import AppContext
 from twinleaf.couples.models import Couple
-from twinleaf.errors import ApiError
+from twinleaf.couples.service import build_dissolved_error
 from twinleaf.export.schemas import DataExport
 from twinleaf.fund.models import Fund
 from twinleaf.media.storage import get_photo_path
@@ -24,16 +24,15 @@ async def load_export(context: AppContext, member: Member) -> DataExport:
     async with AsyncSession(context.database.snapshot_engine) as session:
         couple = await session.get_one(Couple, member.couple_id)
         if couple.status != "active":
-            raise ApiError(403, "not_paired", f"coupleId={couple.id} is dissolved")
+            raise build_dissolved_error(couple.id)
         connection = await session.connection()
         collections = {
             table_name: await load_visible_rows(connection, record_type, couple.id, viewer)
             for table_name, record_type in RECORD_TYPES.items()
         }
         answered_dates = {answer["question_date"] for answer in collections["answers"]}
-        return DataExport.model_validate(
+        export = DataExport.model_validate(
             {
-                **collections,
                 "exported_at": viewer.now,
                 "user": await session.get_one(User, member.user_id),
                 "couple": couple,
@@ -42,6 +41,7 @@ async def load_export(context: AppContext, member: Member) -> DataExport:
                 "daily_questions": await load_questions(session, couple.id, answered_dates),
             }
         )
+    return export.attach_records(collections)
 
 
 async def load_questions(
@@ -58,8 +58,8 @@ def list_photo_keys(export: DataExport) -> list[UUID]:
     """Read the keys from the redacted records, so a sealed capsule contributes none."""
     photo_keys = [
         *(member.photo_key for member in export.members),
-        *(card.image_key for card in export.vision_cards),
-        *(photo_key for memory in export.memories for photo_key in memory.photo_keys),
+        *(card["image_key"] for card in export.vision_cards),
+        *(photo_key for memory in export.memories for photo_key in memory["photo_keys"]),
     ]
     return [photo_key for photo_key in photo_keys if photo_key is not None]
 

@@ -1,10 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import Field, StringConstraints
 
 from twinleaf.money import Amount
-from twinleaf.records.schemas import AuthorId, RecordCreate, RecordRead
+from twinleaf.records.schemas import RecordCreate, RecordRead
 from twinleaf.schemas import UNCHANGED, RequestModel, ResponseModel, ShortNote, Title
 
 CurrencyCode = Annotated[
@@ -42,6 +42,6 @@ class ContributionUpdate(RequestModel):
 
 
 class ContributionRead(RecordRead):
-    user_id: AuthorId
+    author_id: Annotated[UUID, Field(serialization_alias="userId")]
     amount: Amount
     note: str | None

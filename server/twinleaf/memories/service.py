@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import cast
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -23,4 +24,4 @@ async def load_visible_memory(
     )
     if not rows:
         raise build_not_found_error(Memory, memory_id)
-    return MemoryRead.model_validate(rows[0])
+    return cast(MemoryRead, rows[0])

@@ -3,9 +3,11 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cached_property
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, bindparam, column, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from twinleaf.anniversaries.models import Anniversary
@@ -43,6 +45,17 @@ class RecordType:
     # Older records are left out of sync, and stay in the export.
     max_sync_age: timedelta | None = None
 
+    @cached_property
+    def rows_query(self) -> Select[Any]:
+        """Selects the rows of `couple_id` in version order."""
+        # Untyped columns skip SQLAlchemy's copy of each array that psycopg has already decoded.
+        columns: list[ColumnElement[Any]] = [column(typed.name) for typed in self.model.__table__.c]
+        return (
+            select(*columns)
+            .where(self.model.couple_id == bindparam("couple_id"))
+            .order_by(self.model.version)
+        )
+
 
 # Each key is a table name, and a field of sync.schemas.RecordCollections.
 RECORD_TYPES = {
@@ -72,12 +85,8 @@ async def load_visible_rows(
     *conditions: ColumnElement[bool],
 ) -> list[RecordRow]:
     """Return the matching records as `viewer` may see them. Every read goes through here."""
-    model = record_type.model
-    result = await connection.execute(
-        select(model.__table__)
-        .where(model.couple_id == couple_id, *conditions)
-        .order_by(model.version)
-    )
+    query = record_type.rows_query.where(*conditions)
+    result = await connection.execute(query, {"couple_id": couple_id})
     column_names = list(result.keys())
     rows = (dict(zip(column_names, values, strict=True)) for values in result.all())
     redacted_rows = (record_type.redact_row(row, viewer) for row in rows)

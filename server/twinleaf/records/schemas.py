@@ -1,17 +1,15 @@
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Annotated, Any
+from typing import Any
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, with_config
+from typing_extensions import TypedDict
 
 from twinleaf.schemas import Instant, RequestModel, ResponseModel
 
 # A database row, keyed by column name.
 RecordRow = dict[str, Any]
-
-# Reads the author_id column into a field that the API names differently, such as senderId.
-AuthorId = Annotated[UUID, Field(validation_alias="author_id")]
 
 
 @dataclass(frozen=True)
@@ -31,7 +29,13 @@ class RecordCreated(ResponseModel):
     id: UUID
 
 
-class RecordRead(ResponseModel):
+@with_config(ResponseModel.model_config)
+class RecordRead(TypedDict):
+    """The columns of a RecordRow that a response includes.
+
+    Unlike a model, a TypedDict serializes a row without first building an object from it.
+    """
+
     id: UUID
     couple_id: UUID
     created_at: datetime

@@ -1,9 +1,11 @@
 """Create, read, update and delete helpers that the feature routers share."""
 
 from datetime import datetime
+from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
+from sqlalchemy import Executable
 from sqlalchemy.dialects.postgresql import insert
 
 from twinleaf.errors import ApiError
@@ -19,6 +21,12 @@ def get_created_at(write: CoupleWrite, body: RecordCreate) -> datetime:
     return min(body.created_at or write.now, write.now)
 
 
+@cache
+def build_insert_statement(model: type[CoupleRecord]) -> Executable:
+    statement = insert(model).on_conflict_do_nothing(index_elements=["couple_id", "id"])
+    return statement.returning(model.id)
+
+
 async def create_record(
     write: CoupleWrite, model: type[CoupleRecord], body: RecordCreate, **extra_values: object
 ) -> RecordCreated:
@@ -31,9 +39,7 @@ async def create_record(
         "version": write.version,
         "created_at": get_created_at(write, body),
     }
-    connection = await write.session.connection()
-    statement = insert(model).on_conflict_do_nothing(index_elements=["couple_id", "id"])
-    if await connection.scalar(statement.returning(model.id), values) is None:
+    if await write.connection.scalar(build_insert_statement(model), values) is None:
         raise ApiError(409, "duplicate_id", f"id={body.id} exists in {get_collection_name(model)}")
     return RecordCreated(id=body.id)
 

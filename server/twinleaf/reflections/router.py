@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from twinleaf.records.schemas import RecordCreated
 from twinleaf.records.service import create_record, delete_record, update_record
-from twinleaf.records.writes import CoupleWriteDep
+from twinleaf.records.writes import PrivateWriteDep, share_private_write
 from twinleaf.reflections.models import Reflection
 from twinleaf.reflections.schemas import ReflectionCreate, ReflectionUpdate
 from twinleaf.reflections.service import get_own_reflection, update_partner_tombstone
@@ -13,23 +13,26 @@ router = APIRouter(prefix="/couples/{coupleId}/reflections", tags=["reflections"
 
 
 @router.post("", status_code=201)
-async def create_reflection(body: ReflectionCreate, write: CoupleWriteDep) -> RecordCreated:
-    write.is_private = not body.shared
+async def create_reflection(body: ReflectionCreate, write: PrivateWriteDep) -> RecordCreated:
+    if body.shared:
+        await share_private_write(write)
     return await create_record(write, Reflection, body)
 
 
 @router.patch("/{id}", status_code=204)
-async def update_reflection(id: UUID, body: ReflectionUpdate, write: CoupleWriteDep) -> None:
+async def update_reflection(id: UUID, body: ReflectionUpdate, write: PrivateWriteDep) -> None:
     reflection = await get_own_reflection(write, id)
     was_shared = reflection.shared
     update_record(write, reflection, body)
-    write.is_private = not was_shared and not reflection.shared
+    if was_shared or reflection.shared:
+        await share_private_write(write)
     if reflection.shared != was_shared:
         await update_partner_tombstone(write, reflection)
 
 
 @router.delete("/{id}", status_code=204)
-async def delete_reflection(id: UUID, write: CoupleWriteDep) -> None:
+async def delete_reflection(id: UUID, write: PrivateWriteDep) -> None:
     reflection = await get_own_reflection(write, id)
-    write.is_private = not reflection.shared
+    if reflection.shared:
+        await share_private_write(write)
     await delete_record(write, reflection)

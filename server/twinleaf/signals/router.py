@@ -36,19 +36,27 @@ async def send_signal(
         )
         write.session.add(signal)
         notify_partner(write, build_signal_notification(body.kind, member, signal.id))
-    return SignalRead.model_validate(signal)
+    return SignalRead(
+        id=signal.id,
+        couple_id=signal.couple_id,
+        author_id=signal.author_id,
+        kind=signal.kind,
+        pattern=signal.pattern,
+        created_at=signal.created_at,
+        sent_at=signal.created_at,
+        seen_at=None,
+    )
 
 
 @router.post("/{id}/seen", status_code=204)
 async def mark_signal_seen(
     id: UUID, member: PairedUserDep, context: ContextDep, background_tasks: BackgroundTasks
 ) -> None:
-    async with begin_couple_write(context, member, background_tasks) as write:
+    # An event would tell the sender that the receiver is using the app right now.
+    async with begin_couple_write(context, member, background_tasks, is_private=True) as write:
         signal = await get_record(write, Signal, id)
         if signal.author_id == member.user_id:
             raise ApiError(403, "not_receiver", f"id={id} was sent by the caller")
-        # An event would tell the sender that the receiver is using the app right now.
-        write.is_private = True
         if signal.seen_at is None:
             signal.seen_at = write.now
             signal.version = write.version

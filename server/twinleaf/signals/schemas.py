@@ -1,8 +1,10 @@
 from datetime import datetime
+from typing import Annotated
+from uuid import UUID
 
 from pydantic import Field, PositiveInt, field_validator
 
-from twinleaf.records.schemas import AuthorId, RecordRead
+from twinleaf.records.schemas import RecordRead
 from twinleaf.schemas import RequestModel
 from twinleaf.signals.models import SignalKind
 
@@ -22,8 +24,8 @@ class SignalCreate(RequestModel):
 
 
 class SignalRead(RecordRead):
-    sender_id: AuthorId
+    author_id: Annotated[UUID, Field(serialization_alias="senderId")]
     kind: SignalKind
     pattern: list[int]
-    sent_at: datetime = Field(validation_alias="created_at")
+    sent_at: datetime
     seen_at: datetime | None

@@ -1,4 +1,9 @@
-from twinleaf.records.schemas import AuthorId, RecordCreate, RecordRead
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from twinleaf.records.schemas import RecordCreate, RecordRead
 from twinleaf.schemas import UNCHANGED, LinkText, RequestModel, ShortNote, Title
 
 
@@ -17,7 +22,7 @@ class SongUpdate(RequestModel):
 
 
 class SongRead(RecordRead):
-    added_by: AuthorId
+    author_id: Annotated[UUID, Field(serialization_alias="addedBy")]
     title: str
     artist: str
     link: str | None

@@ -20,5 +20,6 @@ async def get_sync_page(
     synced_version = get_synced_version(since, member.latest_cursor)
     if synced_version == member.latest_cursor.version:
         return SyncPage(cursor=encode_cursor(member.latest_cursor), couple_id=member.couple_id)
-    async with context.database.snapshot_engine.connect() as connection:
+    # begin() ends with COMMIT. A ROLLBACK would make psycopg discard its prepared statements.
+    async with context.database.snapshot_engine.begin() as connection:
         return await load_sync_page(connection, member, synced_version, context.clock.get_now())

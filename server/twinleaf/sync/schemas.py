@@ -1,3 +1,4 @@
+from typing import Self
 from uuid import UUID
 
 from pydantic import Field
@@ -13,6 +14,7 @@ from twinleaf.fund.schemas import ContributionRead, FundRead
 from twinleaf.gratitudes.schemas import GratitudeRead
 from twinleaf.memories.schemas import MemoryRead
 from twinleaf.plans.schemas import PlanRead
+from twinleaf.records.schemas import RecordRow
 from twinleaf.reflections.schemas import ReflectionRead
 from twinleaf.schemas import ResponseModel
 from twinleaf.signals.schemas import SignalRead
@@ -40,6 +42,10 @@ class RecordCollections(ResponseModel):
     songs: list[SongRead] = Field(default_factory=list)
     vision_cards: list[VisionCardRead] = Field(default_factory=list)
     wish_items: list[WishItemRead] = Field(default_factory=list)
+
+    def attach_records(self, rows_by_table: dict[str, list[RecordRow]]) -> Self:
+        """Return a copy with these rows. They come from typed columns and are not validated."""
+        return self.model_copy(update=rows_by_table)
 
 
 class TombstoneRead(ResponseModel):

@@ -1,12 +1,25 @@
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import ColumnElement, CompoundSelect, bindparam, literal_column, select, union_all
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    DateTime,
+    Integer,
+    Select,
+    bindparam,
+    column,
+    func,
+    literal_column,
+    select,
+    table,
+    union_all,
+)
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from twinleaf.auth.sessions import Member
 from twinleaf.couples.models import Couple
-from twinleaf.errors import ApiError
+from twinleaf.couples.service import build_dissolved_error
 from twinleaf.fund.models import Fund
 from twinleaf.records.models import Tombstone
 from twinleaf.records.record_types import RECORD_TYPES, load_visible_rows
@@ -16,39 +29,54 @@ from twinleaf.sync.schemas import SyncPage
 from twinleaf.users.models import User
 
 PAGE_SIZE = 500
+PAGE_LIMIT = literal_column(str(PAGE_SIZE), Integer)
+VERSION = column("version", BigInteger)
+CREATED_AT = column("created_at", DateTime(timezone=True))
 
 
-def build_changes_query() -> CompoundSelect[Any]:
-    """Select the table name and version of the next changed rows, in version order."""
-    record_tables = [record_type.model.__table__ for record_type in RECORD_TYPES.values()]
+def build_changes_query() -> Select[str, int, int]:
+    """Select each table of the next page, with its row count and last version."""
     queries = []
-    for table in [*record_tables, Tombstone.__table__, Fund.__table__]:
-        query: Any = select(
-            literal_column(f"'{table.description}'").label("table_name"), table.c.version
-        ).where(table.c.couple_id == bindparam("couple_id"), table.c.version > bindparam("since"))
-        record_type = RECORD_TYPES.get(table.description)
+    for table_name in [*RECORD_TYPES, Tombstone.__tablename__, Fund.__tablename__]:
+        # Unqualified columns keep the statement within the 4 KB whose parsing psycopg caches.
+        query: Any = (
+            select(literal_column(f"'{table_name}'").label("table_name"), VERSION)
+            .select_from(table(table_name))
+            .where(column("couple_id") == bindparam("couple_id"), bindparam("since") < VERSION)
+        )
+        record_type = RECORD_TYPES.get(table_name)
         if record_type and record_type.max_sync_age:
-            query = query.where(table.c.created_at + record_type.max_sync_age > bindparam("now"))
-        queries.append(query.order_by(table.c.version).fetch(PAGE_SIZE, with_ties=True))
+            query = query.where(CREATED_AT + record_type.max_sync_age > bindparam("now"))
+        queries.append(query.order_by(VERSION).fetch(PAGE_LIMIT, with_ties=True))
     # WITH TIES keeps the rows of one version on one page.
-    return union_all(*queries).order_by("version").fetch(PAGE_SIZE, with_ties=True)
+    changes = union_all(*queries).order_by(VERSION).fetch(PAGE_LIMIT, with_ties=True).subquery()
+    return select(
+        changes.c.table_name,
+        func.count().label("row_count"),
+        func.max(changes.c.version).label("last_version"),
+    ).group_by(changes.c.table_name)
 
 
 SELECT_CHANGES = build_changes_query()
+SELECT_COUPLE = select(Couple).where(Couple.id == bindparam("couple_id"))
+SELECT_MEMBERS = select(User).where(User.couple_id == bindparam("couple_id"))
 
 
 async def load_sync_page(
     connection: AsyncConnection, member: Member, synced_version: int, now: datetime
 ) -> SyncPage:
     """Return the changes after `synced_version`. `connection` must read from one snapshot."""
-    result = await connection.execute(select(Couple).where(Couple.id == member.couple_id))
+    result = await connection.execute(SELECT_COUPLE, {"couple_id": member.couple_id})
     couple = result.one()
     if couple.status != "active":
-        raise ApiError(403, "not_paired", f"coupleId={couple.id} is dissolved")
+        raise build_dissolved_error(couple.id)
 
     parameters = {"couple_id": couple.id, "since": synced_version, "now": now}
     changes = (await connection.execute(SELECT_CHANGES, parameters)).all()
-    last_version = changes[-1].version if len(changes) >= PAGE_SIZE else couple.version
+    is_page_full = sum(change.row_count for change in changes) >= PAGE_SIZE
+    last_version = (
+        max(change.last_version for change in changes) if is_page_full else couple.version
+    )
     table_names = {change.table_name for change in changes}
 
     page: dict[str, Any] = {
@@ -60,7 +88,7 @@ async def load_sync_page(
     }
     if couple.details_version > synced_version:
         page["couple"] = {**couple._asdict(), "member_ids": [couple.creator_id, couple.invitee_id]}
-        members = await connection.execute(select(User).where(User.couple_id == couple.id))
+        members = await connection.execute(SELECT_MEMBERS, {"couple_id": couple.id})
         page["members"] = members.all()
     if "funds" in table_names:
         funds = await connection.execute(
@@ -77,14 +105,14 @@ async def load_sync_page(
         )
         page["tombstones"] = tombstones.all()
     viewer = Viewer(member.user_id, now)
+    version_condition = VERSION.between(synced_version + 1, last_version)
+    rows_by_table = {}
     for table_name in table_names & RECORD_TYPES.keys():
         record_type = RECORD_TYPES[table_name]
-        conditions: list[ColumnElement[bool]] = [
-            record_type.model.version.between(synced_version + 1, last_version)
-        ]
+        conditions: list[ColumnElement[bool]] = [version_condition]
         if record_type.max_sync_age:
-            conditions.append(record_type.model.created_at > now - record_type.max_sync_age)
-        page[table_name] = await load_visible_rows(
+            conditions.append(now - record_type.max_sync_age < CREATED_AT)
+        rows_by_table[table_name] = await load_visible_rows(
             connection, record_type, couple.id, viewer, *conditions
         )
-    return SyncPage.model_validate(page)
+    return SyncPage.model_validate(page).attach_records(rows_by_table)

@@ -1,5 +1,10 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
 from twinleaf.money import Amount
-from twinleaf.records.schemas import AuthorId, RecordCreate, RecordRead
+from twinleaf.records.schemas import RecordCreate, RecordRead
 from twinleaf.schemas import UNCHANGED, LinkText, RequestModel, Title
 
 
@@ -18,7 +23,7 @@ class WishItemUpdate(RequestModel):
 
 
 class WishItemRead(RecordRead):
-    owner_id: AuthorId
+    author_id: Annotated[UUID, Field(serialization_alias="ownerId")]
     title: str
     link_text: str | None
     price: Amount | None
