@@ -1,7 +1,7 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
-const DEVELOPMENT_DIRECTORIES = ['./dev', './testing', './e2e'];
+const DEVELOPMENT_DIRECTORIES = ['./dev', './testing', './e2e', './benchmarks'];
 
 /** Forbids imports from `higherLayers`, and from development code, in `target`. */
 function restrictLayer(target, higherLayers) {
@@ -32,7 +32,7 @@ module.exports = defineConfig([
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['**/*.test.*', 'testing/**', 'e2e/**'],
+    ignores: ['**/*.test.*', 'testing/**', 'e2e/**', 'benchmarks/**'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',

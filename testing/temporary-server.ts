@@ -6,18 +6,17 @@ import { createInterface } from 'node:readline';
 const SERVER_DIRECTORY = path.resolve(__dirname, '../server');
 
 /** Starts the real API, with its stand-ins, on a temporary database. */
-export async function startTemporaryServer(serverArguments: string[] = []) {
-  const serverProcess = spawn(
-    '.venv/bin/python',
-    ['-m', 'dev.temporary_server', ...serverArguments],
-    {
-      cwd: SERVER_DIRECTORY,
-      stdio: ['ignore', 'pipe', 'inherit'],
-    },
-  );
+export async function startTemporaryServer(
+  serverArguments: string[] = [],
+  moduleName = 'dev.temporary_server',
+) {
+  const serverProcess = spawn('.venv/bin/python', ['-m', moduleName, ...serverArguments], {
+    cwd: SERVER_DIRECTORY,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   const exit = once(serverProcess, 'exit');
   const [url] = await Promise.race([once(createInterface(serverProcess.stdout), 'line'), exit]);
-  if (typeof url !== 'string') throw new Error(`dev.temporary_server exited with code=${url}`);
+  if (typeof url !== 'string') throw new Error(`${moduleName} exited with code=${url}`);
   return {
     url,
     async stopServer() {

@@ -6,13 +6,14 @@ from uuid import uuid4
 
 from PIL import Image
 
+from dev.api_client import ApiUser, JsonObject
 from twinleaf.records.models import get_collection_name
 from twinleaf.records.record_types import RECORD_TYPES
 
 COLLECTIONS = [get_collection_name(record_type.model) for record_type in RECORD_TYPES.values()]
 
 # Valid in both a create and an update. Signals have a route of their own.
-FIELDS_BY_COLLECTION = {
+FIELDS_BY_COLLECTION: dict[str, JsonObject] = {
     "anniversaries": {"title": "First date", "date": "2021-05-07"},
     "answer-comments": {"text": "A reply"},
     "answer-reactions": {"kind": "love"},
@@ -37,13 +38,15 @@ class AuthoredData:
     photo_keys: dict[str, str]
 
 
-def build_small_jpeg():
+def build_small_jpeg() -> bytes:
     output = BytesIO()
     Image.new("RGB", (8, 8)).save(output, "JPEG")
     return output.getvalue()
 
 
-async def populate_couple(first_user, second_user):
+async def populate_couple(
+    first_user: ApiUser, second_user: ApiUser
+) -> tuple[AuthoredData, AuthoredData]:
     """Create one record of every type for each user. Return their AuthoredData in that order."""
     question = await first_user.get_todays_question()
     first_answer_id = await first_user.answer_question(question, "First answer")
@@ -63,7 +66,9 @@ async def populate_couple(first_user, second_user):
     )
 
 
-async def create_authored_data(user, answer_id, partner_answer_id):
+async def create_authored_data(
+    user: ApiUser, answer_id: str, partner_answer_id: str
+) -> AuthoredData:
     photo_keys = {
         usage: await user.upload_photo(build_small_jpeg())
         for usage in ("profile", "memory", "vision_card", "unattached")
@@ -71,7 +76,7 @@ async def create_authored_data(user, answer_id, partner_answer_id):
     await user.call_api("PATCH", "/me", json={"photoKey": photo_keys["profile"]})
     signal = await user.call_api("POST", "/signals", json={"kind": "thinking"})
     record_ids = {"answers": answer_id, "signals": signal["id"]}
-    references_by_collection = {
+    references_by_collection: dict[str, JsonObject] = {
         "answer-comments": {"answerId": partner_answer_id},
         "answer-reactions": {"answerId": partner_answer_id},
         "memories": {"photoKeys": [photo_keys["memory"]]},
@@ -84,5 +89,5 @@ async def create_authored_data(user, answer_id, partner_answer_id):
     return AuthoredData(record_ids, photo_keys)
 
 
-async def unpair_user(user):
+async def unpair_user(user: ApiUser) -> None:
     await user.call_api("POST", "/unpair", json={"confirmation": "UNPAIR"})

@@ -7,9 +7,11 @@ import argparse
 import asyncio
 import signal
 import socket
+from collections.abc import Callable, Coroutine
 from contextlib import suppress
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from typing import Any
 
 import uvicorn
 from fastapi.staticfiles import StaticFiles
@@ -18,21 +20,26 @@ from dev.app import build_dev_settings, create_dev_app
 from dev.databases import create_temporary_database
 from dev.demo.seed import seed_demo_couple
 from dev.fakes import FakeMailer
+from twinleaf.settings import Settings
 
 
-def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("--web-directory", type=Path, help="the web export to serve at /")
-    parser.add_argument("--demo", action="store_true", help="seed the demo couple")
-    arguments = parser.parse_args()
-
-    with create_temporary_database() as database_url, TemporaryDirectory() as media_directory:
+def serve_temporary_app(
+    web_directory: Path | None,
+    seed_database: Callable[[Settings], Coroutine[Any, Any, object]] | None,
+) -> None:
+    # Raising KeyboardInterrupt on SIGTERM runs the cleanup of the temporary database.
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
+    with (
+        suppress(KeyboardInterrupt),
+        create_temporary_database() as database_url,
+        TemporaryDirectory() as media_directory,
+    ):
         settings = build_dev_settings(database_url, Path(media_directory))
-        if arguments.demo:
-            asyncio.run(seed_demo_couple(settings))
+        if seed_database:
+            asyncio.run(seed_database(settings))
         app = create_dev_app(settings, FakeMailer())
-        if arguments.web_directory:
-            app.mount("/", StaticFiles(directory=arguments.web_directory, html=True))
+        if web_directory:
+            app.mount("/", StaticFiles(directory=web_directory, html=True))
         listener = socket.create_server(("127.0.0.1", 0))
         print(f"http://127.0.0.1:{listener.getsockname()[1]}", flush=True)
         config = uvicorn.Config(app, log_level="warning", timeout_graceful_shutdown=2)
@@ -40,7 +47,8 @@ def main() -> None:
 
 
 if __name__ == "__main__":
-    # Raising KeyboardInterrupt on SIGTERM runs the cleanup of the temporary database.
-    signal.signal(signal.SIGTERM, signal.default_int_handler)
-    with suppress(KeyboardInterrupt):
-        main()
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("--web-directory", type=Path, help="the web export to serve at /")
+    parser.add_argument("--demo", action="store_true", help="seed the demo couple")
+    arguments = parser.parse_args()
+    serve_temporary_app(arguments.web_directory, seed_demo_couple if arguments.demo else None)

@@ -8,7 +8,7 @@ from zipfile import ZipFile
 import pytest
 from pydantic.alias_generators import to_camel
 
-from tests.support.populated_couple import COLLECTIONS, build_small_jpeg, populate_couple
+from dev.populated_couple import COLLECTIONS, build_small_jpeg, populate_couple
 from twinleaf.media.storage import delete_photo_files, get_photo_path
 
 MEBIBYTE = 1024 * 1024

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from pathlib import Path
 from uuid import uuid4
 
-from tests.support.populated_couple import (
+from dev.populated_couple import (
     FIELDS_BY_COLLECTION,
     FUND_FIELDS,
     build_small_jpeg,

@@ -6,6 +6,7 @@ from datetime import date
 import pytest
 
 from dev.api_client import pair_users, request_code, sign_in_user
+from dev.populated_couple import FIELDS_BY_COLLECTION, unpair_user
 from tests.isolation.routes import (
     ACCOUNT_ROUTES,
     ACTIVE_COUPLE_ROUTES,
@@ -20,7 +21,6 @@ from tests.isolation.routes import (
     send_route_request,
 )
 from tests.support.assertions import assert_error
-from tests.support.populated_couple import FIELDS_BY_COLLECTION, unpair_user
 from tests.support.stored_data import find_rows_containing
 
 RECORD_ID_ROUTES = [route for route in COUPLE_ID_ROUTES if "{id}" in route]

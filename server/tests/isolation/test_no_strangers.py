@@ -5,7 +5,7 @@ from datetime import date, timedelta
 import pytest
 
 from dev.api_client import pair_users, request_code, sign_in_user
-from tests.support.populated_couple import unpair_user
+from dev.populated_couple import unpair_user
 
 UNKNOWN_EMAIL = "nobody@example.com"
 

@@ -6,8 +6,8 @@ import pytest
 
 from dev.api_client import pair_users
 from dev.fakes import AdjustableClock
+from dev.populated_couple import populate_couple, unpair_user
 from tests.support.locks import block_table_writes, wait_until_blocked
-from tests.support.populated_couple import populate_couple, unpair_user
 from tests.support.stored_data import (
     find_rows_containing,
     list_photo_files,

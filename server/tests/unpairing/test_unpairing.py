@@ -5,8 +5,8 @@ from unittest.mock import ANY
 import pytest
 
 from dev.api_client import pair_users
+from dev.populated_couple import populate_couple, unpair_user
 from tests.support.assertions import assert_error
-from tests.support.populated_couple import populate_couple, unpair_user
 from twinleaf.memories.capsules import open_due_capsules
 
 NEW_START_DATE = date(2027, 1, 1)

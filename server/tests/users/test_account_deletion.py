@@ -4,9 +4,9 @@ from datetime import date, timedelta
 import pytest
 
 from dev.api_client import pair_users
+from dev.populated_couple import populate_couple, unpair_user
 from tests.support.assertions import assert_error
 from tests.support.locks import block_table_writes, wait_until_blocked
-from tests.support.populated_couple import populate_couple, unpair_user
 from tests.support.stored_data import (
     find_rows_containing,
     list_photo_files,
