@@ -5,6 +5,7 @@ from typing import Literal
 from pydantic import BaseModel
 
 ErrorCode = Literal[
+    "account_deleted",
     "already_answered",
     "already_paired",
     "answer_locked",

@@ -2,7 +2,7 @@ import createClient, { type Client } from 'openapi-fetch';
 
 import type { Network } from '@/services/platform/network';
 
-import { ApiError, NetworkError, parseApiError } from './errors';
+import { ApiError, hasErrorCode, NetworkError, parseApiError } from './errors';
 import type { paths } from './generated-types';
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -18,7 +18,7 @@ interface ApiClientOptions {
   fetch: Network['fetch'];
   serverUrl: string;
   token?: string;
-  onInvalidSession?: () => void;
+  onInvalidSession?: (error: ApiError) => void;
 }
 
 export function createApiClient({
@@ -36,7 +36,7 @@ export function createApiClient({
       const response = await fetch(request, { signal });
       if (response.ok) return response;
       const error = parseApiError(response.status, await response.text());
-      if (error.code === 'invalid_session') onInvalidSession?.();
+      if (hasErrorCode(error, 'invalid_session', 'account_deleted')) onInvalidSession?.(error);
       throw error;
     },
   });

@@ -5,6 +5,7 @@ const GENERIC_MESSAGE = 'Something went wrong. Please try again.';
 const NETWORK_MESSAGE = "Couldn't reach Twinleaf. Check your connection and try again.";
 
 const MESSAGES_BY_CODE: Record<ErrorCode, string> = {
+  account_deleted: 'This account has been deleted.',
   already_answered: 'You already answered this question on another phone.',
   already_paired: "You're already paired.",
   answer_locked: 'Your partner answered first, so both answers are now locked.',

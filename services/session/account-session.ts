@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 
 import { type ApiClient, createApiClient, unwrapResponse } from '@/services/api/client';
+import type { ApiError } from '@/services/api/errors';
 import type { Schemas, User } from '@/services/api/types';
 import type { PlatformAdapters } from '@/services/platform/adapters';
 import { EventSocket } from '@/services/sync/event-socket';
@@ -17,7 +18,7 @@ interface AccountSessionOptions {
   queryClient: QueryClient;
   storage: SessionStorage;
   isOnline: () => boolean;
-  onInvalidSession: () => void;
+  onInvalidSession: (error: ApiError) => void;
 }
 
 interface AccountState {

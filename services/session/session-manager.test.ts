@@ -81,6 +81,15 @@ test('a revoked session signs out', async () => {
   await waitFor(() => expect(manager.state.getState().wasRevoked).toBe(true));
 });
 
+test('an account that was deleted on another phone leaves no unsent work', async () => {
+  await session.drafts.saveDraft('answer', 'Draft');
+  environment.api.setHandler('GET /sync', () => buildErrorResponse(401, 'account_deleted'));
+
+  await session.sync.requestSync();
+
+  await waitFor(() => expect(dumpStorage()).not.toContain('Draft'));
+});
+
 test.each([401, 403])("a proxy's bare %i keeps the cache", async (status) => {
   environment.api.setHandler('GET /sync', () => new Response('Denied', { status }));
 

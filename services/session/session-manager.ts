@@ -95,9 +95,7 @@ export class SessionManager {
     // The mutex keeps the revocation, which the deletion causes, from being handled first.
     return this.mutex.runExclusive(async () => {
       await unwrapResponse(account.api.DELETE('/me'));
-      await this.closeAccount(account, { wasRevoked: false });
-      const scopes = await listUnsentScopes(this.adapters, account.state.getState().user.id);
-      await deleteUnsentWork(this.adapters, scopes);
+      await this.closeDeletedAccount(account);
     });
   }
 
@@ -113,8 +111,12 @@ export class SessionManager {
       queryClient: this.queryClient,
       storage: this.storage,
       isOnline: this.isOnline,
-      onInvalidSession: () =>
-        void this.mutex.runExclusive(() => this.closeAccount(account, { wasRevoked: true })),
+      onInvalidSession: ({ code }) =>
+        void this.mutex.runExclusive(() =>
+          code === 'account_deleted'
+            ? this.closeDeletedAccount(account)
+            : this.closeAccount(account, { wasRevoked: true }),
+        ),
     });
     await account.openSession();
     this.state.setState({ account, wasRevoked: false });
@@ -131,12 +133,18 @@ export class SessionManager {
     await clearLocalData(this.adapters, this.queryClient);
   }
 
+  private async closeDeletedAccount(account: AccountSession): Promise<void> {
+    await this.closeAccount(account, { wasRevoked: false });
+    const scopes = await listUnsentScopes(this.adapters, account.state.getState().user.id);
+    await deleteUnsentWork(this.adapters, scopes);
+  }
+
   private async sendPendingLogouts(): Promise<void> {
     for (const credentials of await this.storage.readPendingLogouts()) {
       try {
         await unwrapResponse(this.createClient(credentials).POST('/auth/logout'));
       } catch (error) {
-        if (!hasErrorCode(error, 'invalid_session')) continue;
+        if (!hasErrorCode(error, 'invalid_session', 'account_deleted')) continue;
       }
       await this.mutex.runExclusive(async () => {
         const pendingLogouts = await this.storage.readPendingLogouts();

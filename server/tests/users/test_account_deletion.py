@@ -88,3 +88,9 @@ async def test_new_account_with_the_same_email_restores_nothing(ann, ben, ann_da
     await pair_users(await create_user("Ann"), ben, date(2027, 1, 1))
 
     assert (await ben.get_sync_page())["plans"] == []
+
+
+async def test_token_of_a_deleted_account_reports_the_deletion(ann, ann_data):
+    await ann.call_api("DELETE", "/me")
+
+    assert_error(await ann.send_request("GET", "/me"), 401, "account_deleted")

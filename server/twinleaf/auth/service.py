@@ -24,4 +24,4 @@ async def create_session_token(context: AppContext, user: User, device_name: str
     )
     async with context.database.sessions.begin() as session:
         session.add(user_session)
-    return encode_token(context.settings, user_session.id)
+    return encode_token(context.settings, user_session.id, user_session.user_id)

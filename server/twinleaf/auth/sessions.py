@@ -66,27 +66,28 @@ def load_signing_key(secret: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret.get_secret_value(), TOKEN_ALGORITHM)
 
 
-def encode_token(settings: Settings, session_id: UUID) -> str:
-    return jwt.encode(
-        {"sid": str(session_id)}, load_signing_key(settings.JWT_SECRET), TOKEN_ALGORITHM
-    )
+def encode_token(settings: Settings, session_id: UUID, user_id: UUID) -> str:
+    claims = {"sid": str(session_id), "sub": str(user_id)}
+    return jwt.encode(claims, load_signing_key(settings.JWT_SECRET), TOKEN_ALGORITHM)
 
 
 @lru_cache(maxsize=10_000)
-def decode_token(secret: SecretStr, token: str) -> UUID:
-    """The result can be cached, because the session row holds expiry and revocation."""
+def decode_token(secret: SecretStr, token: str) -> tuple[UUID, UUID]:
+    """Return the session id and user id. Caching is safe: expiry and revocation are in the row."""
     try:
         claims = jwt.decode(token, load_signing_key(secret), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise ApiError(401, "invalid_session", "Bearer token is missing or invalid") from error
-    return UUID(claims["sid"])
+    return UUID(claims["sid"]), UUID(claims["sub"])
 
 
 async def authenticate_token(context: AppContext, token: str) -> Principal:
-    session_id = decode_token(context.settings.JWT_SECRET, token)
+    session_id, user_id = decode_token(context.settings.JWT_SECRET, token)
     now = context.clock.get_now()
     async with context.database.autocommit_engine.connect() as connection:
         row = (await connection.execute(SELECT_PRINCIPAL, {"session_id": session_id})).first()
+        if row is None and not await connection.scalar(select(User.id).where(User.id == user_id)):
+            raise ApiError(401, "account_deleted", f"userId={user_id} was deleted")
         if row is None or now - row.last_used_at >= SESSION_IDLE_TIMEOUT:
             raise ApiError(401, "invalid_session", "Session is revoked or expired")
         if now - row.last_used_at >= LAST_USED_RESOLUTION:

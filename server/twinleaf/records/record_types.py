@@ -33,7 +33,7 @@ from twinleaf.vision_cards.models import VisionCard
 from twinleaf.wish_items.models import WishItem
 
 
-def redact_nothing(row: RecordRow, viewer: Viewer) -> RecordRow:
+def keep_row(row: RecordRow, viewer: Viewer) -> RecordRow:
     return row
 
 
@@ -41,7 +41,7 @@ def redact_nothing(row: RecordRow, viewer: Viewer) -> RecordRow:
 class RecordType:
     model: type[CoupleRecord]
     # Returns the row as the viewer may see it, or None if the viewer may not know of it.
-    redact_row: Callable[[RecordRow, Viewer], RecordRow | None] = redact_nothing
+    redact_row: Callable[[RecordRow, Viewer], RecordRow | None] = keep_row
     # Older records are left out of sync, and stay in the export.
     max_sync_age: timedelta | None = None
 

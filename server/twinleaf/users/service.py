@@ -27,7 +27,7 @@ async def lock_users(session: AsyncSession, *user_ids: UUID) -> dict[UUID, User]
 async def lock_user(session: AsyncSession, user_id: UUID) -> User:
     users = await lock_users(session, user_id)
     if user_id not in users:
-        raise ApiError(401, "invalid_session", f"userId={user_id} was deleted")
+        raise ApiError(401, "account_deleted", f"userId={user_id} was deleted")
     return users[user_id]
 
 
