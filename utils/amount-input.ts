@@ -7,15 +7,15 @@ import {
   getCurrencyDecimalPlaces,
   type MoneyFormat,
 } from './money';
+import { convertDigitsToAscii } from './text';
 
-export type ParsedAmount =
+type ParsedAmount =
   { amount: string; errorMessage?: undefined } | { amount?: undefined; errorMessage: string };
 
 /** Every amount is below this limit, as on the server. */
 const AMOUNT_LIMIT = 1_000_000_000_000;
 const NOT_POSITIVE_MESSAGE = 'Enter an amount above zero.';
 
-const DIGIT = /\p{Nd}/u;
 const DIRECTION_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 const NEGATIVE_AMOUNT = /^\D*[-−–]|\d\s*[-−–]$|^\(.*\)$/;
 /** Means "and no cents" in `15.-`, `15,–` and `500/-`. */
@@ -27,19 +27,10 @@ const CURRENCY_SUFFIX = new RegExp(`((?!¢)\\p{Sc}|(${CURRENCY_WORDS})\\.?)$`, '
 /** Groups of three, or Indian groups of two before the last, with one separator throughout. */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([., ])((\d{3}\1)*|(\d{2}\1)*)\d{3}$/;
 
-/** Unicode encodes the digits of each script in one run from 0 to 9. */
-function convertToAsciiDigit(digit: string): string {
-  const codePoint = digit.codePointAt(0) ?? 0;
-  let offset = 0;
-  while (DIGIT.test(String.fromCodePoint(codePoint - offset - 1))) offset += 1;
-  return String(offset % 10);
-}
-
 /** Leaves ASCII digits, points and commas, and a space for every other group separator. */
 function normalizeCharacters(text: string): string {
-  return text
+  return convertDigitsToAscii(text)
     .replace(DIRECTION_MARKS, '')
-    .replace(/\p{Nd}/gu, convertToAsciiDigit)
     .replace(/[٫．。]/g, '.')
     .replace(/[،，]/g, ',')
     .replace(/[\s'’‘ʼ٬]+/g, ' ')

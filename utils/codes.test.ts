@@ -3,6 +3,7 @@ import { buildInviteMessage, parseInviteCode, parseSignInCode } from './codes';
 test.each([
   ['  123 456', '', '123456'],
   ['123456 is your Twinleaf code', '', '123456'],
+  ['١٢٣٤٥٦', '', '123456'],
   ['１２３', '', '123'],
   ['1234567', '123456', '123456'],
   ['999999123456', '999999', '123456'],
@@ -10,9 +11,13 @@ test.each([
   expect(parseSignInCode(text, previousCode)).toBe(expectedCode);
 });
 
-test.each(['k7m-4qx', ' K7M 4QX ', buildInviteMessage('K7M4QX')])(
-  'invite input %j is the code K7M4QX',
-  (text) => {
-    expect(parseInviteCode(text, '')).toBe('K7M4QX');
-  },
-);
+test.each([
+  'k7m-4qx',
+  ' K7M 4QX ',
+  'K7M4QX :)',
+  'code is k7m4qx',
+  'K7M4QX, thanks',
+  buildInviteMessage('K7M4QX'),
+])('invite input %j is the code K7M4QX', (text) => {
+  expect(parseInviteCode(text, '')).toBe('K7M4QX');
+});

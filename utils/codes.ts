@@ -1,6 +1,11 @@
 /** Reads six-character codes from text as it is typed, pasted or autofilled. */
 import { CODE_LENGTH } from '@/constants/limits';
 
+import { convertDigitsToAscii } from './text';
+
+/** The server's invite alphabet, which leaves out 0, 1, I, L and O. */
+const INVITE_CODE = /^[2-9A-HJKMNP-Z]{6}$/i;
+
 /** A whole code that is pasted after `previousCode` replaces it. Typing past the end is ignored. */
 function limitCode(characters: string, previousCode: string): string {
   const isPastedAfter =
@@ -10,19 +15,15 @@ function limitCode(characters: string, previousCode: string): string {
 }
 
 export function parseSignInCode(text: string, previousCode: string): string {
-  return limitCode(text.normalize('NFKC').replace(/\D/g, ''), previousCode);
+  return limitCode(convertDigitsToAscii(text).replace(/\D/g, ''), previousCode);
 }
 
-/** `text` may be the whole shared message, which ends with a colon and the code. */
+/** `text` may be a whole message, in which a word in upper case is the likeliest code. */
 export function parseInviteCode(text: string, previousCode: string): string {
-  const codeText = text.slice(text.lastIndexOf(':') + 1);
-  return limitCode(
-    codeText
-      .normalize('NFKC')
-      .toUpperCase()
-      .replace(/[^0-9A-Z]/g, ''),
-    previousCode,
-  );
+  const words = convertDigitsToAscii(text.normalize('NFKC')).split(/[^0-9A-Za-z]+/);
+  const candidates = words.filter((word) => INVITE_CODE.test(word));
+  const code = candidates.findLast((word) => word === word.toUpperCase()) ?? candidates.at(-1);
+  return limitCode((code ?? words.join('')).toUpperCase(), previousCode);
 }
 
 export function buildInviteMessage(code: string): string {

@@ -7,6 +7,8 @@ const SEEDED = { seed: 7, numRuns: 300 };
 test.each([
   ['Listen: https://example.com/t/1', 'https://example.com/t/1'],
   ['Listen:https://example.com/t/1', 'https://example.com/t/1'],
+  ['Listen:example.com/t/1', 'https://example.com/t/1'],
+  ['AC/DC:https://example.com/t/1', 'https://example.com/t/1'],
   ['example.com/t/1', 'https://example.com/t/1'],
   ['Example.com', 'https://Example.com'],
   ['from shop.example.co.uk, in blue', 'https://shop.example.co.uk'],

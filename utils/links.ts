@@ -1,7 +1,9 @@
 /** Text in one of these schemes can embed a web address, and is still not a web link. */
 const NON_WEB_SCHEME = /^\s*(javascript|vbscript|data|file|blob|content|intent):/i;
-/** A URL after a slash is part of another address. */
-const EXPLICIT_URL = /^[^/]*?(https?:\/\/.*)/i;
+/** A URL after a host and a slash is part of another address. */
+const EXPLICIT_URL = /^(?:[^/]*?|[^.]*?)(https?:\/\/.*)/i;
+/** A word and a colon, as in `Listen:example.com`. */
+const LEADING_LABEL = /^\p{L}+:/u;
 /** Whitespace, quotes and CJK punctuation end an address. */
 const WORD_SEPARATOR = /[\s<>"“”«»、。，：！？「」（）【】]+/;
 const TRAILING_PUNCTUATION = ".,;:!?'’…";
@@ -40,7 +42,7 @@ function readExplicitUrl(word: string): string | undefined {
 }
 
 function readSchemelessUrl(word: string): string | undefined {
-  const address = trimPunctuation(word);
+  const address = trimPunctuation(word.replace(LEADING_LABEL, ''));
   const isAddress =
     ADDRESS.test(address) && SCHEMELESS_ADDRESSES.some((pattern) => pattern.test(address));
   return isAddress ? `https://${address}` : undefined;

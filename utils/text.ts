@@ -8,6 +8,16 @@ export function countCharacters(text: string): number {
   return Array.from(cleanText(text)).length;
 }
 
+/** Unicode encodes the digits of each script in one run from 0 to 9. */
+export function convertDigitsToAscii(text: string): string {
+  return text.replace(/\p{Nd}/gu, (digit) => {
+    const codePoint = digit.codePointAt(0) ?? 0;
+    let offset = 0;
+    while (/\p{Nd}/u.test(String.fromCodePoint(codePoint - offset - 1))) offset += 1;
+    return String(offset % 10);
+  });
+}
+
 /** Folds case, accents and curly apostrophes, so that search matches text as people type it. */
 export function normalizeForSearch(text: string): string {
   return text
