@@ -6,15 +6,21 @@ import { ThemeProvider } from 'styled-components/native';
 import { useStore } from 'zustand';
 
 import { buildTheme } from '@/constants/theme';
-import { useServices } from '@/hooks/use-services';
+import { useAdapters, useServices } from '@/hooks/use-services';
 
 export function AppThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const preferences = useStore(useServices().preferences.state);
+  const { system } = useAdapters();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = preferences.colorScheme === 'system' ? systemScheme : preferences.colorScheme;
   const theme = useMemo(
     () => buildTheme(preferences.paletteId, colorScheme),
     [preferences.paletteId, colorScheme],
+  );
+
+  useEffect(
+    () => system.setColorScheme(preferences.colorScheme),
+    [system, preferences.colorScheme],
   );
 
   useEffect(() => {

@@ -23,7 +23,7 @@ const FONTS = { Fraunces_600SemiBold, Nunito_600SemiBold, Nunito_800ExtraBold, .
 
 void SplashScreen.preventAutoHideAsync();
 
-export interface AppProps {
+interface AppProps {
   adapters: PlatformAdapters;
   serverConfig: ServerConfig;
 }

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, Platform, Text, type TextProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import type { ColorName, TextVariant } from '@/constants/theme';
@@ -12,7 +12,7 @@ const MAX_SCALES: Partial<Record<TextVariant, number>> = {
   serif: 1.6,
 };
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
@@ -50,9 +50,13 @@ export function SectionLabel(props: AppTextProps): ReactElement {
 }
 
 export function ErrorText({ message }: { message?: string }): ReactElement | null {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   if (!message) return null;
   return (
-    <AppText variant="label" color="danger" role="alert" aria-live="polite">
+    <AppText variant="label" color="danger" role="alert" accessibilityLiveRegion="polite">
       {message}
     </AppText>
   );

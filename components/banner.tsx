@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import { getRadius, getSize, getSpacing, type Tone } from '@/constants/theme';
@@ -7,6 +8,9 @@ import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 import { FlexColumn, Row } from './layout';
 import { PillButton } from './pill-button';
+
+/** With larger text, a button beside the message would leave no room for a long word. */
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 const Container = styled(Row)<{ $tone: Tone }>`
   min-height: ${getSize('touchTarget')};
@@ -30,15 +34,18 @@ export function Banner({
   action,
   onDismiss,
 }: BannerProps): ReactElement {
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const actionButton = action && <PillButton {...action} color={tone} />;
   return (
     <Container $tone={tone} $gap="sm">
       <Icon name={icon} color={tone} />
-      <FlexColumn>
+      <FlexColumn $gap="none">
         <AppText variant="label" color={tone}>
           {message}
         </AppText>
+        {isStacked && <Row>{actionButton}</Row>}
       </FlexColumn>
-      {action && <PillButton {...action} color={tone} />}
+      {!isStacked && actionButton}
       {onDismiss && (
         <PillButton aria-label="Dismiss" icon="close" color={tone} onPress={onDismiss} />
       )}

@@ -110,6 +110,16 @@ export function useConfirm(): ConfirmAction {
 }
 
 /** `noun` completes "Delete this …?". */
+export function buildDiscardUnsentDialog(noun: string): DialogOptions {
+  return {
+    icon: 'trash-outline',
+    title: `Discard this ${noun}?`,
+    message: "It's only on this phone, so it will be gone for good.",
+    confirmLabel: 'Discard',
+    isDestructive: true,
+  };
+}
+
 export function buildDeleteDialog(noun: string): DialogOptions {
   return {
     icon: 'trash-outline',

@@ -35,10 +35,16 @@ export function EmptyState({ icon, message, tone, action }: EmptyStateProps): Re
   );
 }
 
+export function Spinner(): ReactElement {
+  return (
+    <ActivityIndicator accessible accessibilityLabel="Loading" color={useTheme().colors.primary} />
+  );
+}
+
 export function LoadingState(): ReactElement {
   return (
     <Container>
-      <ActivityIndicator aria-label="Loading" color={useTheme().colors.primary} />
+      <Spinner />
     </Container>
   );
 }

@@ -9,6 +9,7 @@ import {
   useMemo,
   useState,
 } from 'react';
+import { Keyboard } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -75,6 +76,8 @@ export function Overlay({
   const { motionDurationMs } = useTheme();
   const isSliding = !useReducedMotion() && placement === 'bottom';
   useEffect(() => host?.registerOverlay(), [host]);
+  // Pressing a button does not blur the field that this overlay covers.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal name={overlayId} hostName={host?.hostName}>

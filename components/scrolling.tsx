@@ -8,7 +8,7 @@ import { useTheme } from 'styled-components/native';
 import { CoupleSessionContext } from '@/hooks/use-couple-session';
 
 /** The space kept between the caret and the keyboard, for the field's hint and its button. */
-export const KEYBOARD_CLEARANCE = 190;
+const KEYBOARD_CLEARANCE = 190;
 
 type SharedScrollProps = Pick<
   ScrollViewProps,

@@ -84,7 +84,7 @@ export function Sheet({
   const [isVisible, setIsVisible] = useState(true);
   const marginTop = useSafeAreaInsets().top + useTheme().spacing.lg;
 
-  async function closeIfAllowed(checkIsAllowed?: () => Promise<boolean>): Promise<void> {
+  async function closeSheetIfAllowed(checkIsAllowed?: () => Promise<boolean>): Promise<void> {
     if (!isVisible || (checkIsAllowed && !(await checkIsAllowed()))) return;
     Keyboard.dismiss();
     setIsVisible(false);
@@ -94,7 +94,7 @@ export function Sheet({
     <Overlay
       isVisible={isVisible}
       placement="bottom"
-      onRequestClose={() => closeIfAllowed(confirmClose)}
+      onRequestClose={() => closeSheetIfAllowed(confirmClose)}
       onHidden={onClose}
     >
       <KeyboardAvoidingView
@@ -112,7 +112,11 @@ export function Sheet({
         >
           <TitleRow $gap="xs">
             <ActionSlot>
-              <IconButton icon="close" label="Close" onPress={() => closeIfAllowed(confirmClose)} />
+              <IconButton
+                icon="close"
+                label="Close"
+                onPress={() => closeSheetIfAllowed(confirmClose)}
+              />
             </ActionSlot>
             <FlexColumn>
               <AppText
@@ -129,7 +133,7 @@ export function Sheet({
               {action && (
                 <ActionPill
                   disabled={action.isDisabled}
-                  onPress={() => void closeIfAllowed(action.onPress)}
+                  onPress={() => void closeSheetIfAllowed(action.onPress)}
                 >
                   <AppText variant="label" color="onPrimary" isCentered>
                     {action.label}

@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SwipeListView } from 'react-native-swipe-list-view';
 import { useTheme } from 'styled-components/native';
 
@@ -59,7 +60,8 @@ export function SwipeList<Item extends { id: string }>({
   columnCount = 1,
   hasRowGaps = true,
 }: SwipeListProps<Item>): ReactElement {
-  const gap = useTheme().spacing.md;
+  const { spacing, sizes } = useTheme();
+  const gap = spacing.md;
   const confirmAction = useConfirm();
   const { deleteRecord } = useRecordWriter(collection);
   const deletion = useAsyncAction(async (recordId: string) => {
@@ -97,6 +99,10 @@ export function SwipeList<Item extends { id: string }>({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={{ gap, marginBottom: gap }}
       ListEmptyComponent={isLoading ? <LoadingState /> : emptyState}
+      // Keeps a field in `header` above the keyboard.
+      renderScrollComponent={(props) => (
+        <KeyboardAwareScrollView {...props} bottomOffset={sizes.control} />
+      )}
       windowSize={5}
     />
   );

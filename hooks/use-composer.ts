@@ -1,14 +1,10 @@
 import type { TextFieldProps } from '@/components/fields/text-field';
-import { TEXT_LIMITS } from '@/constants/limits';
-import { useAsyncAction } from '@/hooks/use-async-action';
-import { useDraft } from '@/hooks/use-draft';
-import { useAdapters } from '@/hooks/use-services';
 import { cleanText } from '@/utils/text';
 import { getLengthError } from '@/utils/validation';
 
-import { getDraftKey } from './question-drafts';
-
-const CHARACTER_LIMITS = { answer: TEXT_LIMITS.answer, reply: TEXT_LIMITS.comment };
+import { useAsyncAction } from './use-async-action';
+import { useDraft } from './use-draft';
+import { useAdapters } from './use-services';
 
 interface Composer {
   fieldProps: Omit<TextFieldProps, 'label'>;
@@ -19,13 +15,12 @@ interface Composer {
 
 /** Binds a text field to a draft, which is cleared once `onSend` has stored its text. */
 export function useComposer(
-  kind: keyof typeof CHARACTER_LIMITS,
-  questionKey: string,
+  draftKey: string,
+  characterLimit: number,
   onSend: (text: string) => Promise<unknown>,
 ): Composer {
   const { haptics } = useAdapters();
-  const [draft, setDraft] = useDraft(getDraftKey(kind, questionKey));
-  const characterLimit = CHARACTER_LIMITS[kind];
+  const [draft, setDraft] = useDraft(draftKey);
   const text = cleanText(draft);
   const lengthError = getLengthError(text, characterLimit);
   const submission = useAsyncAction(async () => {

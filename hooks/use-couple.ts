@@ -12,6 +12,8 @@ export interface Person extends Member {
   isViewer: boolean;
   /** "You" for the viewer, and otherwise the display name. */
   label: string;
+  /** `label` for the middle of a sentence. */
+  inlineLabel: string;
   tone: 'primary' | 'accent';
 }
 
@@ -28,6 +30,7 @@ export function buildPerson(member: Member, isViewer: boolean): Person {
     displayName,
     isViewer,
     label: isViewer ? 'You' : displayName,
+    inlineLabel: isViewer ? 'you' : displayName,
     tone: isViewer ? 'primary' : 'accent',
   };
 }

@@ -1,4 +1,4 @@
-import { useContext, useEffect } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { FORM_DRAFT_PREFIX } from '@/services/outbox/draft-store';
@@ -18,6 +18,8 @@ export function useFormDraft<Values extends FieldValues, Output>(
   const drafts = useContext(CoupleSessionContext)?.drafts;
   const storageKey = draftKey && FORM_DRAFT_PREFIX + draftKey;
   const { getValues, reset, subscribe } = form;
+  // Autocorrect can change a field while its saved editor closes, which must not start a new draft.
+  const isDeletedRef = useRef(false);
 
   useEffect(() => {
     if (!drafts || !storageKey) return;
@@ -27,6 +29,7 @@ export function useFormDraft<Values extends FieldValues, Output>(
     return subscribe({
       formState: { values: true },
       callback: ({ values }) => {
+        if (isDeletedRef.current) return;
         const changedValues = pickChangedFields(initialValues, values);
         const hasChanges = Object.keys(changedValues).length > 0;
         void drafts.saveDraft(storageKey, hasChanges ? JSON.stringify(changedValues) : '');
@@ -35,6 +38,7 @@ export function useFormDraft<Values extends FieldValues, Output>(
   }, [drafts, storageKey, getValues, reset, subscribe]);
 
   return async () => {
+    isDeletedRef.current = true;
     if (storageKey) await drafts?.saveDraft(storageKey, '');
   };
 }

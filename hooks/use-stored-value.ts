@@ -1,9 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { useCoupleSession } from '@/hooks/use-couple-session';
-import { useAdapters } from '@/hooks/use-services';
 import { parseStoredJson } from '@/services/platform/storage';
 import { buildScopePrefix } from '@/services/storage-keys';
+
+import { useCoupleSession } from './use-couple-session';
+import { useAdapters } from './use-services';
 
 /** The value is undefined while it is read, and null if none is stored. */
 export type StoredValue<Value> = [

@@ -6,7 +6,7 @@ import { type KeyValueStore, parseStoredJson } from './platform/storage';
 
 const PREFERENCES_KEY = 'preferences';
 
-export interface Preferences {
+interface Preferences {
   colorScheme: ColorScheme | 'system';
   paletteId: PaletteId;
   isAppLockEnabled: boolean;

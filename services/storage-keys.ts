@@ -4,7 +4,7 @@ export interface StorageScope {
   coupleId: string;
 }
 
-export type StorageArea = 'cache' | 'outbox' | 'drafts';
+type StorageArea = 'cache' | 'outbox' | 'drafts';
 
 export const QUEUED_PHOTO_DIRECTORY = 'queued-photos';
 

@@ -34,6 +34,8 @@ export class TestEnvironment {
       deviceName: 'Test phone',
       openSettings: jest.fn(),
       openUrl: jest.fn(),
+      openBrowser: jest.fn(),
+      setColorScheme: jest.fn(),
       addForegroundListener: (listener: () => void) => {
         this.foregroundListeners.add(listener);
         return () => this.foregroundListeners.delete(listener);

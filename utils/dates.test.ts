@@ -14,7 +14,6 @@ import {
   countDaysBetween,
   getLocalDate,
   getZonedInstant,
-  isSupportedTimeZone,
 } from './dates';
 
 test('the local date equals the ISO date that Intl reports for the zone', () => {
@@ -82,9 +81,8 @@ test.each([
   expect(areTimeZonesEquivalent(firstZone, secondZone, new Date(NOW))).toBe(expected);
 });
 
-test.each([
-  ['Europe/Lisbon', true],
-  ['Europe/Atlantis', false],
-])('support for %s is %s', (timeZone, expected) => {
-  expect(isSupportedTimeZone(timeZone)).toBe(expected);
+test("an unknown time zone gives the date in the phone's zone", () => {
+  const phoneZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+  expect(getLocalDate(NOW, 'Mars/Olympus')).toBe(getLocalDate(NOW, phoneZone));
 });

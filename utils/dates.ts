@@ -1,10 +1,21 @@
 /** Calendar dates are `YYYY-MM-DD` strings, which have no time zone and sort as text. */
 import moment from 'moment';
 
+import { findSupportedTimeZone } from './time-zones';
+
 export const DATE_FORMAT = 'YYYY-MM-DD';
 export const DAY_MS = 86_400_000;
 
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
+
+/** Another phone can set a time zone that this one does not know. The phone's own then applies. */
+function createDateFormatter(
+  options: Intl.DateTimeFormatOptions,
+  locale?: string,
+): Intl.DateTimeFormat {
+  const timeZone = options.timeZone && findSupportedTimeZone(options.timeZone);
+  return new Intl.DateTimeFormat(locale, { ...options, timeZone });
+}
 
 /** Constructing a formatter costs far more than using one. `locale` defaults to the phone's. */
 export function getDateFormatter(
@@ -12,7 +23,7 @@ export function getDateFormatter(
   locale?: string,
 ): Intl.DateTimeFormat {
   const cacheKey = JSON.stringify([locale, options]);
-  const formatter = formatterCache.get(cacheKey) ?? new Intl.DateTimeFormat(locale, options);
+  const formatter = formatterCache.get(cacheKey) ?? createDateFormatter(options, locale);
   formatterCache.set(cacheKey, formatter);
   return formatter;
 }
@@ -63,15 +74,6 @@ export function addDays(date: string, dayCount: number): string {
 
 export function countDaysBetween(fromDate: string, toDate: string): number {
   return (Date.parse(toDate) - Date.parse(fromDate)) / DAY_MS;
-}
-
-export function isSupportedTimeZone(timeZone: string): boolean {
-  try {
-    getDateFormatter({ timeZone });
-    return true;
-  } catch {
-    return false;
-  }
 }
 
 /**

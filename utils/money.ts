@@ -16,7 +16,7 @@ export interface MoneyFormat {
   decimalSeparator: '.' | ',';
 }
 
-export interface FundProgress {
+interface FundProgress {
   /** Rounded down and capped, so it is 100 exactly when the goal is reached. */
   percent: number;
   isReached: boolean;

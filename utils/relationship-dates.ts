@@ -10,14 +10,14 @@ export interface AnniversaryFields {
   recursYearly: boolean;
 }
 
-export interface Countdown {
+interface Countdown {
   title: string;
   /** The next occurrence, on or after today. */
   date: string;
   daysLeft: number;
 }
 
-function getYear(date: string): number {
+export function getYear(date: string): number {
   return Number(date.slice(0, 4));
 }
 
@@ -26,7 +26,7 @@ function isLeapYear(year: number): boolean {
 }
 
 /** 29 February falls on 28 February in a common year. */
-function getOccurrenceInYear(date: string, year: number): string {
+export function getOccurrenceInYear(date: string, year: number): string {
   const monthAndDay = date.slice(5);
   return `${year}-${monthAndDay === '02-29' && !isLeapYear(year) ? '02-28' : monthAndDay}`;
 }

@@ -25,7 +25,7 @@ function ProgressCard({
   return (
     <Card>
       <SpacedRow>
-        <AppText variant="bodyStrong" aria-live="polite">
+        <AppText variant="bodyStrong" accessibilityLiveRegion="polite">
           {progress > 0 ? 'Downloading' : 'Gathering everything'}
         </AppText>
         <AppText variant="bodyStrong" color="primary">

@@ -7,14 +7,17 @@ import { SearchField } from '@/components/fields/search-field';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { RecordList } from '@/components/record-list';
 import { Header, TabScreen } from '@/components/screen';
+import { useCoupleSession } from '@/hooks/use-couple-session';
 import { useRecords } from '@/hooks/use-records';
+import { getYear } from '@/utils/relationship-dates';
 
 import { CapsuleEditor } from './editors/capsule-editor';
+import { findPrefilledDraft } from './editors/memory-drafts';
 import { MemoryEditor } from './editors/memory-editor';
 import { getCapsuleState, type Memory } from './memory';
 import { MemoryCard } from './timeline/memory-card';
 import { OnThisDayCard } from './timeline/on-this-day-card';
-import { formatMemoryCounts, getYear, searchMemories, sortMemories } from './timeline/timeline';
+import { formatMemoryCounts, searchMemories, sortMemories } from './timeline/timeline';
 import { TimelineRow } from './timeline/timeline-row';
 import { useOpenedCapsules } from './use-opened-capsules';
 
@@ -37,6 +40,7 @@ export function MemoriesScreen({
   route,
 }: BottomTabScreenProps<TabParamList, 'Memories'>): ReactElement {
   const { records, isLoading } = useRecords('memories');
+  const { drafts } = useCoupleSession();
   const { openedIds } = useOpenedCapsules();
   const [openEditor, setOpenEditor] = useState<'memory' | 'capsule' | null>(null);
   const [query, setQuery] = useState('');
@@ -45,8 +49,13 @@ export function MemoriesScreen({
   const matches = useMemo(() => searchMemories(memories, deferredQuery), [memories, deferredQuery]);
   const subtitle = useMemo(() => formatMemoryCounts(records), [records]);
   const hasCapsule = useMemo(() => records.some(({ isCapsule }) => isCapsule), [records]);
-  const openMemoryEditor = (): void => setOpenEditor('memory');
   const openCapsuleEditor = (): void => setOpenEditor('capsule');
+
+  function openMemoryEditor(): void {
+    const newMemory = findPrefilledDraft(drafts);
+    if (newMemory) navigation.setParams({ newMemory });
+    else setOpenEditor('memory');
+  }
 
   function renderRow(memory: Memory, index: number): ReactElement {
     const year = getYear(memory.happenedOn);

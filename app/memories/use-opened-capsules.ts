@@ -1,33 +1,18 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-
-import { useCoupleSession } from '@/hooks/use-couple-session';
-import { useAdapters } from '@/hooks/use-services';
-import { parseStoredJson } from '@/services/platform/storage';
-import { buildScopePrefix } from '@/services/storage-keys';
+import { useStoredValue } from '@/hooks/use-stored-value';
 
 interface OpenedCapsules {
   openedIds: string[];
   isLoading: boolean;
-  markOpened: (memoryId: string) => Promise<void>;
+  markCapsuleOpened: (memoryId: string) => Promise<void>;
 }
 
 /** The capsules that the viewer has opened on this phone. The partner never learns of it. */
 export function useOpenedCapsules(): OpenedCapsules {
-  const { keyValueStore } = useAdapters();
-  const queryClient = useQueryClient();
-  const storageKey = `${buildScopePrefix('cache', useCoupleSession().scope)}opened-capsules`;
-  const { data: openedIds = [], isLoading } = useQuery({
-    queryKey: [storageKey],
-    queryFn: async () => parseStoredJson<string[]>(await keyValueStore.getItem(storageKey)) ?? [],
-    staleTime: Infinity,
-    gcTime: Infinity,
-  });
-
-  async function markOpened(memoryId: string): Promise<void> {
-    const newOpenedIds = [...openedIds, memoryId];
-    queryClient.setQueryData([storageKey], newOpenedIds);
-    await keyValueStore.setItem(storageKey, JSON.stringify(newOpenedIds));
-  }
-
-  return { openedIds, isLoading, markOpened };
+  const [storedIds, storeIds] = useStoredValue<string[]>('opened-capsules');
+  const openedIds = storedIds ?? [];
+  return {
+    openedIds,
+    isLoading: storedIds === undefined,
+    markCapsuleOpened: (memoryId) => storeIds([...openedIds, memoryId]),
+  };
 }

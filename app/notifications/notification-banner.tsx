@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/banner';
 import { usePeople } from '@/hooks/use-couple';
 import { useAdapters } from '@/hooks/use-services';
+import { useStoredValue } from '@/hooks/use-stored-value';
 import type { NotificationPermission } from '@/services/platform/notifications';
 
 import { useNotificationPermission } from './use-notification-permission';
-import { useStoredValue } from './use-stored-value';
 
 /** Leads to the system's prompt, or to Settings once the permission is denied. */
 export function PermissionBanner({ onDismiss }: { onDismiss?: () => void }): ReactElement | null {

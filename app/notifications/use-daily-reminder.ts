@@ -5,11 +5,11 @@ import { getQuestionKey, useAnswerIndex } from '@/hooks/use-answers';
 import { useCoupleSession } from '@/hooks/use-couple-session';
 import { useCachedItems } from '@/hooks/use-records';
 import { useAdapters } from '@/hooks/use-services';
+import { type StoredValue, useStoredValue } from '@/hooks/use-stored-value';
 
 import { buildDailyReminders } from './daily-reminders';
 import { getNotificationRoute } from './notification-route';
 import { useNotificationPermission } from './use-notification-permission';
-import { type StoredValue, useStoredValue } from './use-stored-value';
 
 /** The kinds that ask the user to answer. */
 const ANSWER_REQUEST_KINDS = new Set<unknown>([

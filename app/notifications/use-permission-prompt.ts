@@ -2,9 +2,9 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useConfirm } from '@/components/dialog';
 import { usePeople } from '@/hooks/use-couple';
+import { useStoredValue } from '@/hooks/use-stored-value';
 
 import { useNotificationPermission } from './use-notification-permission';
-import { useStoredValue } from './use-stored-value';
 
 /** Gives the reason once after pairing, before the system's prompt, which iOS never repeats. */
 export function usePermissionPrompt(): void {

@@ -4,11 +4,10 @@ import { useState } from 'react';
 import { useToast } from '@/components/toast';
 import { useAccount } from '@/hooks/use-account';
 import { useIsOnline } from '@/hooks/use-services';
+import { useStoredValue } from '@/hooks/use-stored-value';
 import { unwrapResponse } from '@/services/api/client';
 import { describeError } from '@/services/api/error-messages';
 import type { Schemas } from '@/services/api/types';
-
-import { useStoredValue } from './use-stored-value';
 
 const SETTINGS_PATH = '/me/notification-settings';
 

@@ -8,7 +8,6 @@ import { useToast } from '@/components/toast';
 import { Touchable } from '@/components/touchable';
 import { getColor, getSize, getSpacing } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useAdapters } from '@/hooks/use-services';
 import { findWebUrl } from '@/utils/links';
 
 const Footer = styled(Row)`
@@ -18,13 +17,16 @@ const Footer = styled(Row)`
   border-top-color: ${getColor('border')};
 `;
 
+interface LinkTextProps {
+  text: string;
+  onOpen: (url: string) => Promise<void>;
+}
+
 /** A card's footer. It opens the web address in `text`, and is plain text if there is none. */
-export function LinkText({ text }: { text: string }): ReactElement {
-  const { system } = useAdapters();
+export function LinkText({ text, onOpen }: LinkTextProps): ReactElement {
   const showToast = useToast();
-  const { runAction: openUrl } = useAsyncAction(
-    (url: string) => system.openUrl(url),
-    () => showToast("Couldn't open that link."),
+  const { runAction: openUrl } = useAsyncAction(onOpen, () =>
+    showToast("Couldn't open that link."),
   );
   const url = findWebUrl(text);
 

@@ -4,12 +4,11 @@ import { type ReactElement, useState } from 'react';
 import { AppText, ErrorText, SectionLabel } from '@/components/app-text';
 import { Badge } from '@/components/badge';
 import { Card } from '@/components/card';
-import { useConfirm } from '@/components/dialog';
+import { buildDiscardUnsentDialog, useConfirm } from '@/components/dialog';
 import { SpacedRow, WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
-import { useToast } from '@/components/toast';
+import { useCopyText } from '@/hooks/use-copy-text';
 import { useCoupleSession } from '@/hooks/use-couple-session';
-import { useAdapters } from '@/hooks/use-services';
 import { describeErrorCode } from '@/services/api/error-messages';
 import { getEntryText, listTextFields, type OutboxEntry } from '@/services/outbox/outbox-entry';
 
@@ -45,28 +44,15 @@ const OPERATION_PREFIXES: Record<OutboxEntry['operation'], string> = {
 export function FailedEntryCard({ entry }: { entry: OutboxEntry }): ReactElement {
   const navigation = useNavigation();
   const { outbox } = useCoupleSession();
-  const { sharing } = useAdapters();
+  const copyText = useCopyText();
   const confirmAction = useConfirm();
-  const showToast = useToast();
   const [isEditing, setIsEditing] = useState(false);
   const text = getEntryText(entry);
   // Only a memory's own editor can change its photos and dates.
   const isMemory = entry.target === 'memories';
 
-  async function copyEntryText(): Promise<void> {
-    await sharing.copyText(text);
-    showToast('Copied');
-  }
-
   async function discardEntry(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      icon: 'trash-outline',
-      title: 'Discard this change?',
-      message: "It's only on this phone, so it will be gone for good.",
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (isConfirmed) await outbox.discardEntry(entry);
+    if (await confirmAction(buildDiscardUnsentDialog('change'))) await outbox.discardEntry(entry);
   }
 
   return (
@@ -90,7 +76,7 @@ export function FailedEntryCard({ entry }: { entry: OutboxEntry }): ReactElement
         {!isMemory && listTextFields(entry.fields).length > 0 && (
           <PillButton label="Edit" onPress={() => setIsEditing(true)} />
         )}
-        {text !== '' && <PillButton label="Copy" onPress={copyEntryText} />}
+        {text !== '' && <PillButton label="Copy" onPress={() => copyText(text)} />}
         <PillButton label="Discard" color="danger" onPress={discardEntry} />
       </WrappingRow>
       {isEditing && <FailedEntryEditor entry={entry} onClose={() => setIsEditing(false)} />}

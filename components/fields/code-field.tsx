@@ -60,7 +60,6 @@ export function CodeField({
           {...inputProps}
           aria-label={label}
           autoCorrect={false}
-          caretHidden
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           // iOS sends no touches to a view with an opacity of 0.01 or less.

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
 import { formatTimeZone } from '@/utils/date-format';
-import { isSupportedTimeZone } from '@/utils/dates';
+import { findSupportedTimeZone } from '@/utils/time-zones';
 
 import { type Option, OptionSheet } from './option-sheet';
 import { SelectField } from './select-field';
@@ -17,12 +17,6 @@ const TIME_ZONE_OPTIONS: Option[] = rawTimeZones
     keywords: [...zone.mainCities, ...zone.group.map(formatTimeZone)].join(' '),
   }))
   .sort((first, second) => (first.title < second.title ? -1 : 1));
-
-/** An older phone may know a zone only by a former name, such as Europe/Kiev for Europe/Kyiv. */
-function findSupportedName(timeZone: string): string | undefined {
-  const aliases = rawTimeZones.find(({ name }) => name === timeZone)?.group ?? [];
-  return [timeZone, ...aliases].find(isSupportedTimeZone);
-}
 
 export function FormTimeZoneField<Values extends FieldValues, Output>({
   control,
@@ -48,7 +42,7 @@ export function FormTimeZoneField<Values extends FieldValues, Output>({
           options={TIME_ZONE_OPTIONS}
           selectedId={value}
           onSelect={(timeZone) => {
-            onChange(findSupportedName(timeZone) ?? value);
+            onChange(findSupportedTimeZone(timeZone) ?? value);
             setIsOpen(false);
           }}
           onClose={() => setIsOpen(false)}

@@ -4,13 +4,14 @@ import styled from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
 import { Card } from '@/components/card';
-import { LoadingState } from '@/components/empty-state';
+import { Spinner } from '@/components/empty-state';
 import { FieldFrame } from '@/components/fields/field-frame';
 import type { FormFieldProps } from '@/components/fields/text-field';
 import { WrappingRow } from '@/components/layout';
 import { Overlay } from '@/components/overlay';
 import { PillButton } from '@/components/pill-button';
 import { useCoupleSession } from '@/hooks/use-couple-session';
+import { isLocalPhotoKey } from '@/services/outbox/photo-queue';
 
 import { PhotoPermissionBanner } from './photo-permission-banner';
 import { PhotoStrip } from './photo-strip';
@@ -26,26 +27,29 @@ function ImportProgressOverlay(): ReactElement {
   return (
     <Overlay isVisible={isVisible} placement="center" onRequestClose={() => setIsVisible(false)}>
       <ProgressCard role="status" aria-modal>
-        <LoadingState />
+        <Spinner />
         <AppText variant="bodyStrong">Adding photos…</AppText>
       </ProgressCard>
     </Overlay>
   );
 }
 
-/** Returns `importPhoto`. Unmounting deletes the imported files that no write or draft uses. */
-function usePhotoImport(): (temporaryUri: string) => Promise<string> {
+/** Returns `importPhoto`. Unmounting deletes the editor's files that no write or draft uses. */
+function usePhotoImport(photoKeys: string[]): (temporaryUri: string) => Promise<string> {
   const { photos, outbox, drafts } = useCoupleSession();
-  const importedKeysRef = useRef<string[]>([]);
+  const localKeysRef = useRef(photoKeys.filter(isLocalPhotoKey));
   useEffect(() => {
-    const importedKeys = importedKeysRef.current;
-    return () =>
-      void photos.deleteUnusedFiles(importedKeys, [outbox.entries, drafts.state.getState()]);
+    const localKeys = localKeysRef.current;
+    const releaseFiles = photos.retainFiles(localKeys);
+    return () => {
+      releaseFiles();
+      void photos.deleteUnusedFiles(localKeys, [outbox.entries, drafts.state.getState()]);
+    };
   }, [photos, outbox, drafts]);
 
   return async (temporaryUri) => {
     const localKey = await photos.importPhoto(temporaryUri);
-    importedKeysRef.current.push(localKey);
+    localKeysRef.current.push(localKey);
     return localKey;
   };
 }
@@ -57,8 +61,8 @@ export function FormPhotosField<Values extends FieldValues, Output>({
   maxCount,
 }: FormFieldProps<Values, Output> & { maxCount: number }): ReactElement {
   const { field, fieldState } = useController({ control, name });
-  const importPhoto = usePhotoImport();
   const photoKeys: string[] = field.value;
+  const importPhoto = usePhotoImport(photoKeys);
   const isSingle = maxCount === 1;
   const keptKeys = isSingle ? [] : photoKeys;
   const picker = usePhotoPicker({

@@ -12,6 +12,15 @@ export class BrowserSystem implements System {
     open(url, '_blank', 'noopener');
   }
 
+  openBrowser(url: string): Promise<void> {
+    return this.openUrl(url);
+  }
+
+  setColorScheme(colorScheme: string): void {
+    document.documentElement.style.colorScheme =
+      colorScheme === 'system' ? 'light dark' : colorScheme;
+  }
+
   addForegroundListener(listener: () => void): () => void {
     const handleVisibilityChange = (): void => {
       if (document.visibilityState === 'visible') listener();

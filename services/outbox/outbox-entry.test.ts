@@ -1,4 +1,4 @@
-import { listSendableEntries } from './outbox-entry';
+import { getEntryText, listSendableEntries } from './outbox-entry';
 
 function buildEntry(recordId: string, questionId: string, status = 'queued') {
   return { recordId, status, fields: { questionId } };
@@ -23,4 +23,24 @@ test('a failed entry does not block another record of its parent', () => {
   ];
 
   expect(listSendableEntries(entries)).toEqual([entries[1]]);
+});
+
+test.each([
+  ['create', 0],
+  ['update', 1],
+])('a failed %s of a question leaves %i of its answers sendable', (operation, expectedCount) => {
+  const questionEntry = { recordId: 'question-id', operation, status: 'failed', fields: {} };
+
+  const sendableEntries = listSendableEntries([questionEntry, buildEntry('answer', 'question-id')]);
+
+  expect(sendableEntries).toHaveLength(expectedCount);
+});
+
+test.each([
+  [true, 'Title'],
+  [false, 'Title\nNote'],
+])('a failed capsule with mayBeApplied=%s has the text %j', (mayBeApplied, expectedText) => {
+  const fields = { isCapsule: true, title: 'Title', note: 'Note' };
+
+  expect(getEntryText({ status: 'failed', mayBeApplied, fields })).toBe(expectedText);
 });

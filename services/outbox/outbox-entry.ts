@@ -56,24 +56,45 @@ export function listTextFields(fields: Fields): [TextFieldName, string][] {
   });
 }
 
-/** Returns the text of the record as `entry` would leave it, for display and copying. */
-export function getEntryText(entry: OutboxEntry): string {
-  return listTextFields({ ...entry.baseRecord, ...entry.fields })
+export function joinTextFields(fields: Fields): string {
+  return listTextFields(fields)
     .map(([, text]) => text)
     .join('\n');
 }
 
+export function hasContent({ operation }: Mutation): boolean {
+  return operation === 'create' || operation === 'update';
+}
+
+/** A capsule is sealed from the moment it is saved, unless the server refuses it. */
+export function isSealedCapsule({ fields, status, mayBeApplied }: OutboxEntry): boolean {
+  return fields.isCapsule === true && (status !== 'failed' || mayBeApplied);
+}
+
+/** Returns the text of the record as `entry` would leave it, for display and copying. */
+export function getEntryText(entry: OutboxEntry): string {
+  const fields: Fields = { ...entry.baseRecord, ...entry.fields };
+  return joinTextFields(isSealedCapsule(entry) ? { title: fields.title } : fields);
+}
+
 /** Returns the queued entries that no earlier entry of the same record or its parent blocks. */
 export function listSendableEntries(entries: OutboxEntry[]): OutboxEntry[] {
-  const blockedIds = new Set<unknown>();
+  const blockedRecordIds = new Set<unknown>();
+  const blockedParentIds = new Set<unknown>();
   const sendableEntries = [];
   for (const entry of entries.filter(({ status }) => status !== 'acknowledged')) {
     const parentId = entry.fields.questionId ?? entry.fields.answerId;
-    const isBlocked = blockedIds.has(entry.recordId) || blockedIds.has(parentId);
-    if (entry.status === 'queued' && !isBlocked) sendableEntries.push(entry);
-    blockedIds.add(entry.recordId);
+    const isQueued = entry.status === 'queued';
+    const isBlocked = blockedRecordIds.has(entry.recordId) || blockedParentIds.has(parentId);
+    if (isQueued && !isBlocked) sendableEntries.push(entry);
+    blockedRecordIds.add(entry.recordId);
+    // After a refused update or delete the record still exists, so its children can be sent.
+    if (isQueued || entry.operation === 'create') blockedParentIds.add(entry.recordId);
     // Entries with one parent keep their order, such as a withdrawal and the answer that follows.
-    if (parentId && entry.status === 'queued') blockedIds.add(parentId);
+    if (parentId && isQueued) {
+      blockedParentIds.add(parentId);
+      blockedRecordIds.add(parentId);
+    }
   }
   return sendableEntries;
 }

@@ -141,3 +141,18 @@ test('a queued photo file is deleted once its record has synced', async () => {
 
   await waitFor(() => expect(environment.adapters.fileStore.paths.size).toBe(0));
 });
+
+test('a reflection that is taken back during an outage is not shared afterwards', async () => {
+  const route = 'PATCH /couples/couple-id/reflections/reflection-id';
+  const mutation = { target: 'reflections', operation: 'update', recordId: 'reflection-id' };
+  environment.api.setHandler(route, () => new Response('', { status: 503 }));
+  await enqueueOffline({ ...mutation, fields: { shared: true } });
+  await attemptSending();
+  await enqueueOffline({ ...mutation, fields: { shared: false } });
+  const appliedBodies = [];
+  environment.api.setHandler(route, (body) => void appliedBodies.push(body));
+
+  await attemptSending();
+
+  expect(appliedBodies).toEqual([{ shared: false }, { shared: false }]);
+});

@@ -3,7 +3,7 @@ import { ApiError, hasErrorCode } from '@/services/api/errors';
 import { calculateRetryDelayMs } from '@/services/sync/backoff';
 
 import type { Outbox } from './outbox';
-import { listSendableEntries, type OutboxEntry } from './outbox-entry';
+import { hasContent, listSendableEntries, type OutboxEntry } from './outbox-entry';
 import {
   findPhotoToUpload,
   listLocalPhotoKeys,
@@ -106,8 +106,7 @@ export class OutboxSender {
       );
     } catch (error) {
       // An operation without content has nothing left to do on a deleted record.
-      const hasContent = entry.operation === 'create' || entry.operation === 'update';
-      if (hasContent || !hasErrorCode(error, 'not_found')) throw error;
+      if (hasContent(entry) || !hasErrorCode(error, 'not_found')) throw error;
     }
   }
 

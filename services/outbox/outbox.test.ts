@@ -29,13 +29,13 @@ test('an edit merges into an entry that was never sent', async () => {
   expect(await listStoredWrites()).toEqual([['create', { title: 'Udon', status: 'idea' }]]);
 });
 
-test('an edit follows an entry that may have been applied', async () => {
+test('an edit both merges into and follows an entry that may have been applied', async () => {
   await outbox.markEntrySent(outbox.entries[0]);
 
   await enqueuePlan('update', { title: 'Udon' });
 
   expect(await listStoredWrites()).toEqual([
-    ['create', { title: 'Ramen', status: 'idea' }],
+    ['create', { title: 'Udon', status: 'idea' }],
     ['update', { title: 'Udon' }],
   ]);
 });
@@ -53,6 +53,27 @@ test('an edit queues a refused entry again', async () => {
   await enqueuePlan('update', { title: 'Udon' });
 
   expect(outbox.entries).toMatchObject([{ status: 'queued' }]);
+});
+
+test('an edit queues a refused entry that has a later entry', async () => {
+  await outbox.markEntrySent(outbox.entries[0]);
+  await enqueuePlan('update', { title: 'Udon' });
+  await outbox.updateEntry(outbox.entries[0].id, { status: 'failed' });
+
+  await enqueuePlan('update', { title: 'Soba' });
+
+  expect(outbox.entries).toMatchObject([{ status: 'queued' }, { status: 'queued' }]);
+});
+
+test('discarding an edit discards the later edit that was merged into it', async () => {
+  await outbox.removeEntries([outbox.entries[0].id]);
+  await enqueuePlan('update', { title: 'Udon' });
+  await outbox.markEntrySent(outbox.entries[0]);
+  await enqueuePlan('update', { title: 'Soba' });
+
+  await outbox.discardEntry(outbox.entries[0]);
+
+  expect(await listStoredWrites()).toEqual([]);
 });
 
 test('a delete cancels an entry that was never sent', async () => {

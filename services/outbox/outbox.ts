@@ -10,7 +10,7 @@ import {
 } from '@/services/platform/storage';
 import { buildScopePrefix, type StorageScope } from '@/services/storage-keys';
 
-import type { Mutation, OutboxEntry } from './outbox-entry';
+import { hasContent, type Mutation, type OutboxEntry } from './outbox-entry';
 
 export async function readOutboxEntries(
   store: KeyValueStore,
@@ -66,7 +66,7 @@ export class Outbox {
     });
   }
 
-  /** Ends merging into `entry`. Resolves to false if it was edited or cancelled since it was read. */
+  /** Resolves to false if `entry` was edited or cancelled since it was read. */
   markEntrySent(entry: OutboxEntry): Promise<boolean> {
     return this.mutex.runExclusive(async () => {
       if (this.findEntry(entry.id) !== entry) return false;
@@ -79,9 +79,11 @@ export class Outbox {
     await this.updateEntry(entryId, { status: 'queued' });
   }
 
-  /** Discarding a create also discards the later entries of its record, which cannot succeed. */
+  /** Also discards the later entries that depend on `entry` or were merged into it. */
   discardEntry(entry: OutboxEntry): Promise<void> {
-    const entries = entry.operation === 'create' ? this.listRecordEntries(entry) : [entry];
+    let entries = [entry];
+    if (entry.operation === 'create') entries = this.listRecordEntries(entry);
+    if (entry.operation === 'update') entries = this.listOpenWrites(entry);
     return this.removeEntries(entries.map(({ id }) => id));
   }
 
@@ -89,18 +91,20 @@ export class Outbox {
     if (entryIds.length > 0) await this.mutex.runExclusive(() => this.commitChanges([], entryIds));
   }
 
-  /** Merges into the record's last write if the server cannot have it, so old text is never sent. */
+  /**
+   * Merges into the record's open writes, so that replaced values are never sent again. The server
+   * ignores a replay, so a write that may have been applied is also followed by a new entry.
+   */
   private enqueueUpdate(mutation: Mutation): Promise<void> {
-    const lastWrite = this.listRecordEntries(mutation).findLast(
-      ({ operation }) => operation === 'create' || operation === 'update',
+    const mergedWrites = this.listOpenWrites(mutation).map((entry): OutboxEntry => ({
+      ...entry,
+      fields: { ...entry.fields, ...mutation.fields },
+      status: 'queued',
+    }));
+    const isNewEntryNeeded = mergedWrites.at(-1)?.mayBeApplied ?? true;
+    return this.commitChanges(
+      isNewEntryNeeded ? [this.buildEntry(mutation), ...mergedWrites] : mergedWrites,
     );
-    if (lastWrite && !lastWrite.mayBeApplied) {
-      const fields = { ...lastWrite.fields, ...mutation.fields };
-      return this.commitChanges([{ ...lastWrite, fields, status: 'queued' }]);
-    }
-    const retriedEntries: OutboxEntry[] =
-      lastWrite?.status === 'failed' ? [{ ...lastWrite, status: 'queued' }] : [];
-    return this.commitChanges([...retriedEntries, this.buildEntry(mutation)]);
   }
 
   /** Cancels the record's open entries, and sends the delete only if the server may have it. */
@@ -119,6 +123,12 @@ export class Outbox {
 
   private listRecordEntries({ recordId }: Mutation): OutboxEntry[] {
     return this.entries.filter((entry) => entry.recordId === recordId);
+  }
+
+  private listOpenWrites(mutation: Mutation): OutboxEntry[] {
+    return this.listRecordEntries(mutation).filter(
+      (entry) => hasContent(entry) && entry.status !== 'acknowledged',
+    );
   }
 
   private buildEntry(mutation: Mutation): OutboxEntry {

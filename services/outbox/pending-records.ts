@@ -2,7 +2,7 @@
 import type { StorageScope } from '@/services/storage-keys';
 import type { Collection, SyncedRecord } from '@/services/sync/collections';
 
-import type { Fields, OutboxEntry } from './outbox-entry';
+import { type Fields, isSealedCapsule, type OutboxEntry } from './outbox-entry';
 
 export type SyncStatus = 'pending' | 'failed';
 /** `syncStatus` is absent once the server has the record as shown. */
@@ -25,16 +25,8 @@ const SEALED_FIELDS = {
 };
 
 /** Returns the record of a create entry, with the fields that the server would add. */
-export function buildPendingRecord(
-  {
-    target,
-    recordId,
-    createdAt,
-    fields,
-    status,
-  }: Pick<OutboxEntry, 'target' | 'recordId' | 'createdAt' | 'fields' | 'status'>,
-  { userId, coupleId }: StorageScope,
-): Fields {
+export function buildPendingRecord(entry: OutboxEntry, { userId, coupleId }: StorageScope): Fields {
+  const { target, recordId, createdAt, fields } = entry;
   const record = {
     ...fields,
     id: recordId,
@@ -52,8 +44,7 @@ export function buildPendingRecord(
     };
   }
   if (target === 'memories') {
-    // A capsule is sealed from the moment it is saved, unless the server refuses it.
-    const isSealed = fields.isCapsule === true && status !== 'failed';
+    const isSealed = isSealedCapsule(entry);
     return { ...record, updatedAt: createdAt, ...(isSealed ? SEALED_FIELDS : { isSealed }) };
   }
   return record;

@@ -37,7 +37,7 @@ export function replaceLocalPhotoKeys({ fields, uploadedKeys }: OutboxEntry): Fi
 interface UploadState {
   /** From 0 to 1, and present only during the upload. */
   progress?: number;
-  /** Outlives the local file, for an editor that is still open with the local key. */
+  /** Spares a later entry with the same local key a second upload. */
   serverKey?: string;
   /** Why the last attempt failed. */
   error?: unknown;
@@ -47,6 +47,7 @@ interface UploadState {
 export class PhotoQueue {
   /** Keyed by local photo key. */
   readonly uploads = createStore<Record<string, UploadState>>(() => ({}));
+  private readonly retainedKeyLists = new Set<string[]>();
 
   constructor(
     private readonly api: ApiClient,
@@ -94,10 +95,16 @@ export class PhotoQueue {
     return this.fileStore.listFilePaths(buildPhotoDirectory(this.scope));
   }
 
-  /** Deletes each of `localKeys` that occurs nowhere in `unsentWork`. */
+  /** Keeps the files of an open editor, even if their record syncs. Returns the release function. */
+  retainFiles(localKeys: string[]): () => void {
+    this.retainedKeyLists.add(localKeys);
+    return () => void this.retainedKeyLists.delete(localKeys);
+  }
+
+  /** Deletes each of `localKeys` that is not retained and occurs nowhere in `unsentWork`. */
   async deleteUnusedFiles(localKeys: string[], unsentWork: unknown): Promise<void> {
     if (localKeys.length === 0) return;
-    const unsentJson = JSON.stringify(unsentWork);
+    const unsentJson = JSON.stringify([unsentWork, ...this.retainedKeyLists]);
     for (const localKey of localKeys) {
       if (!unsentJson.includes(localKey)) await this.fileStore.deleteFile(localKey);
     }

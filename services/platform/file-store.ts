@@ -10,7 +10,7 @@ export interface UploadOptions extends TransferOptions {
   fileUri: string;
 }
 
-export interface DownloadOptions extends TransferOptions {
+interface DownloadOptions extends TransferOptions {
   fileName: string;
 }
 

@@ -4,7 +4,7 @@ import type { PlatformAdapters } from '@/services/platform/adapters';
 import type { PreferenceStore } from '@/services/preferences';
 
 /** `covered` hides the screens in the background, until the return decides whether to lock. */
-export type AppLockStatus = 'unlocked' | 'covered' | 'locked';
+type AppLockStatus = 'unlocked' | 'covered' | 'locked';
 
 /** Decides when the app locks, and when it shows the system's authentication prompt. */
 export class AppLockController {

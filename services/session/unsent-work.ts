@@ -3,7 +3,12 @@ import { type ApiClient, unwrapResponse } from '@/services/api/client';
 import type { User } from '@/services/api/types';
 import { DraftStore, FORM_DRAFT_PREFIX } from '@/services/outbox/draft-store';
 import { readOutboxEntries } from '@/services/outbox/outbox';
-import { type Fields, listTextFields, type OutboxEntry } from '@/services/outbox/outbox-entry';
+import {
+  type Fields,
+  isSealedCapsule,
+  joinTextFields,
+  type OutboxEntry,
+} from '@/services/outbox/outbox-entry';
 import type { PlatformAdapters } from '@/services/platform/adapters';
 import {
   type KeyValueStore,
@@ -69,17 +74,9 @@ export async function deleteWorkOfPurgedCouples(
   await deleteUnsentWork(adapters, purgedScopes);
 }
 
-function joinTextFields(fields: Fields): string {
-  return listTextFields(fields)
-    .map(([, text]) => text)
-    .join('\n');
-}
-
 /** Omits each `baseRecord`, which is the couple's data, and the contents of a sealed capsule. */
 function listEntryTexts(entries: OutboxEntry[]): string[] {
-  const sealedIds = entries
-    .filter(({ fields, status }) => fields.isCapsule === true && status !== 'failed')
-    .map(({ recordId }) => recordId);
+  const sealedIds = entries.filter(isSealedCapsule).map(({ recordId }) => recordId);
   return entries
     .filter(({ status }) => status !== 'acknowledged')
     .map(({ recordId, fields }) =>

@@ -23,7 +23,7 @@ export type CacheName = keyof CachedItems;
 export type CachedItem<Name extends CacheName = CacheName> = CachedItems[Name];
 
 /** The synced values that are not collections, and the position of the sync. */
-export interface CacheSummary {
+interface CacheSummary {
   cursor: string | null;
   couple: Couple | null;
   members: Member[];

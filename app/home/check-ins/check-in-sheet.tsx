@@ -8,6 +8,7 @@ import { FormTextField } from '@/components/fields/text-field';
 import { useToast } from '@/components/toast';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { usePeople } from '@/hooks/use-couple';
+import type { EditorProps } from '@/hooks/use-editor';
 import { useRecordWriter } from '@/hooks/use-records';
 import { useIsOnline } from '@/hooks/use-services';
 import { buildOptionalTextSchema } from '@/utils/validation';
@@ -21,14 +22,7 @@ const schema = object({
 });
 type CheckInValues = InferType<typeof schema>;
 
-/** Edits `checkIn`, or shares a new one if it is undefined. */
-export function CheckInSheet({
-  checkIn,
-  onClose,
-}: {
-  checkIn?: CheckIn;
-  onClose: () => void;
-}): ReactElement {
+export function CheckInSheet({ record: checkIn, onClose }: EditorProps<CheckIn>): ReactElement {
   const partnerName = usePeople().partner.displayName;
   const isOnline = useIsOnline();
   const showToast = useToast();

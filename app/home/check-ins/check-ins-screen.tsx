@@ -1,9 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 
 import { EmptyState } from '@/components/empty-state';
 import { RecordList } from '@/components/record-list';
 import { BackHeader, Screen } from '@/components/screen';
 import { usePeople } from '@/hooks/use-couple';
+import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';
 
 import { type CheckIn, CheckInCard } from './check-in-card';
@@ -12,7 +13,7 @@ import { CheckInSheet } from './check-in-sheet';
 export function CheckInsScreen(): ReactElement {
   const { partner } = usePeople();
   const { records, isLoading } = useRecords('checkIns');
-  const [editor, setEditor] = useState<{ checkIn?: CheckIn } | null>(null);
+  const { editorProps, addRecord, editRecord } = useEditor<CheckIn>();
   return (
     <Screen
       header={
@@ -23,7 +24,7 @@ export function CheckInsScreen(): ReactElement {
             icon: 'add',
             label: 'Add a check-in',
             isFilled: true,
-            onPress: () => setEditor({}),
+            onPress: addRecord,
           }}
         />
       }
@@ -32,17 +33,17 @@ export function CheckInsScreen(): ReactElement {
         items={records}
         isLoading={isLoading}
         renderItem={(checkIn) => (
-          <CheckInCard checkIn={checkIn} onEdit={() => setEditor({ checkIn })} />
+          <CheckInCard checkIn={checkIn} onEdit={() => editRecord(checkIn)} />
         )}
         emptyState={
           <EmptyState
             icon="partly-sunny-outline"
             message={`Let ${partner.displayName} know how your day is going.`}
-            action={{ label: 'Check in', onPress: () => setEditor({}) }}
+            action={{ label: 'Check in', onPress: addRecord }}
           />
         }
       />
-      {editor && <CheckInSheet {...editor} onClose={() => setEditor(null)} />}
+      {editorProps && <CheckInSheet {...editorProps} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { useUser } from '@/hooks/use-account';
+import { useEditor } from '@/hooks/use-editor';
 import { useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
 import { getLocalDate } from '@/utils/dates';
@@ -13,7 +14,7 @@ export function LatestCheckIns(): ReactElement {
   const { id: userId, timeZone } = useUser();
   const today = useToday();
   const { records } = useRecords('checkIns');
-  const [editedCheckIn, setEditedCheckIn] = useState<CheckIn | null>(null);
+  const { editorProps, editRecord } = useEditor<CheckIn>();
   const checkIns = useMemo(() => {
     const partnerCheckIn = records.find(({ authorId }) => authorId !== userId);
     const ownCheckIn = records.find(({ authorId }) => authorId === userId);
@@ -26,11 +27,9 @@ export function LatestCheckIns(): ReactElement {
   return (
     <>
       {checkIns.map((checkIn) => (
-        <CheckInCard key={checkIn.id} checkIn={checkIn} onEdit={() => setEditedCheckIn(checkIn)} />
+        <CheckInCard key={checkIn.id} checkIn={checkIn} onEdit={() => editRecord(checkIn)} />
       ))}
-      {editedCheckIn && (
-        <CheckInSheet checkIn={editedCheckIn} onClose={() => setEditedCheckIn(null)} />
-      )}
+      {editorProps && <CheckInSheet {...editorProps} />}
     </>
   );
 }

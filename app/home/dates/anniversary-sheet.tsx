@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { boolean, object, string } from 'yup';
 
-import { EditorSheet } from '@/components/editor-sheet';
 import { FormDateField } from '@/components/fields/date-field';
 import { FormTextField } from '@/components/fields/text-field';
 import { RowGroup } from '@/components/list-row';
+import { RecordEditorSheet } from '@/components/record-editor-sheet';
 import { SwitchRow } from '@/components/switch-row';
 import { TEXT_LIMITS } from '@/constants/limits';
+import type { EditorProps } from '@/hooks/use-editor';
 import { useToday } from '@/hooks/use-now';
-import { useRecordWriter } from '@/hooks/use-records';
 import { buildRequiredTextSchema } from '@/utils/validation';
 
 import type { Anniversary } from './anniversary-card';
@@ -21,36 +21,24 @@ const schema = object({
   recursYearly: boolean().required(),
 });
 
-/** Edits `anniversary`, or adds one if it is undefined. */
-export function AnniversarySheet({
-  anniversary,
-  onClose,
-}: {
-  anniversary?: Anniversary;
-  onClose: () => void;
-}): ReactElement {
+export function AnniversarySheet({ record, onClose }: EditorProps<Anniversary>): ReactElement {
   const today = useToday();
-  const { createRecord, updateRecord, deleteRecord } = useRecordWriter('anniversaries');
   const form = useForm({
     resolver: yupResolver(schema),
     defaultValues: {
-      title: anniversary?.title ?? '',
-      date: anniversary?.date ?? today,
-      recursYearly: anniversary?.recursYearly ?? true,
+      title: record?.title ?? '',
+      date: record?.date ?? today,
+      recursYearly: record?.recursYearly ?? true,
     },
   });
 
   return (
-    <EditorSheet
-      title={anniversary ? 'Edit anniversary' : 'New anniversary'}
+    <RecordEditorSheet
+      {...{ form, record, onClose }}
+      collection="anniversaries"
+      noun="anniversary"
       layout="full"
-      form={form}
-      draftKey={`anniversaries/${anniversary?.id ?? 'new'}`}
-      deletion={
-        anniversary && { noun: 'anniversary', onDelete: () => deleteRecord(anniversary.id) }
-      }
-      onSave={(values) => (anniversary ? updateRecord(anniversary, values) : createRecord(values))}
-      onClose={onClose}
+      buildFields={(values) => values}
     >
       <FormTextField
         control={form.control}
@@ -75,6 +63,6 @@ export function AnniversarySheet({
           )}
         />
       </RowGroup>
-    </EditorSheet>
+    </RecordEditorSheet>
   );
 }

@@ -1,9 +1,10 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { SectionLabel } from '@/components/app-text';
 import { EmptyState } from '@/components/empty-state';
 import { RecordList } from '@/components/record-list';
 import { BackHeader, Screen } from '@/components/screen';
+import { useEditor } from '@/hooks/use-editor';
 import { useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
 import { sortByNextOccurrence } from '@/utils/relationship-dates';
@@ -17,7 +18,7 @@ export function DatesScreen(): ReactElement {
   const today = useToday();
   const { records, isLoading } = useRecords('anniversaries');
   const anniversaries = useMemo(() => sortByNextOccurrence(records, today), [records, today]);
-  const [editor, setEditor] = useState<{ anniversary?: Anniversary } | null>(null);
+  const { editorProps, addRecord, editRecord } = useEditor<Anniversary>();
   const hasAnniversaries = records.length > 0;
 
   return (
@@ -34,7 +35,7 @@ export function DatesScreen(): ReactElement {
             icon: 'add',
             label: 'Add an anniversary',
             isFilled: true,
-            onPress: () => setEditor({}),
+            onPress: addRecord,
           }}
         />
       }
@@ -49,18 +50,18 @@ export function DatesScreen(): ReactElement {
           </>
         }
         renderItem={(anniversary) => (
-          <AnniversaryCard anniversary={anniversary} onEdit={() => setEditor({ anniversary })} />
+          <AnniversaryCard anniversary={anniversary} onEdit={() => editRecord(anniversary)} />
         )}
         emptyState={
           <EmptyState
             icon="gift-outline"
             tone="accent"
             message="Add a day you'd both like to count down to."
-            action={{ label: 'Add your first anniversary', onPress: () => setEditor({}) }}
+            action={{ label: 'Add your first anniversary', onPress: addRecord }}
           />
         }
       />
-      {editor && <AnniversarySheet {...editor} onClose={() => setEditor(null)} />}
+      {editorProps && <AnniversarySheet {...editorProps} />}
     </Screen>
   );
 }

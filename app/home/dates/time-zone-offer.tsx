@@ -10,10 +10,10 @@ import { useToast } from '@/components/toast';
 import { useAccount, useUser } from '@/hooks/use-account';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useAdapters, useServices } from '@/hooks/use-services';
+import { useStoredValue } from '@/hooks/use-stored-value';
 import { formatTimeZone } from '@/utils/date-format';
-import { areTimeZonesEquivalent, isSupportedTimeZone } from '@/utils/dates';
-
-import { useDismissedTimeZones } from './use-dismissed-time-zones';
+import { areTimeZonesEquivalent } from '@/utils/dates';
+import { isSupportedTimeZone } from '@/utils/time-zones';
 
 /** Offers to move the profile to the phone's time zone when their clocks differ. */
 export function TimeZoneOffer(): ReactElement | null {
@@ -29,11 +29,15 @@ export function TimeZoneOffer(): ReactElement | null {
       !areTimeZonesEquivalent(phoneZone, profileZone, clock.getNow()),
     [phoneZone, profileZone, clock],
   );
-  const { dismissedZones, dismissZone } = useDismissedTimeZones();
+  const [dismissedZones, storeDismissedZones] = useStoredValue<string[]>('dismissed-time-zones');
   const update = useAsyncAction(() => account.updateProfile({ timeZone: phoneZone }), showToast);
-  const dismissal = useAsyncAction(() => dismissZone(phoneZone), showToast);
+  const dismissal = useAsyncAction(
+    () => storeDismissedZones([...(dismissedZones ?? []), phoneZone]),
+    showToast,
+  );
 
-  if (!isDifferent || !dismissedZones || dismissedZones.includes(phoneZone)) return null;
+  if (!isDifferent || dismissedZones === undefined || dismissedZones?.includes(phoneZone))
+    return null;
   const phoneZoneName = `${formatTimeZone(phoneZone)} time`;
   const profileZoneName = `${formatTimeZone(profileZone)} time`;
   return (

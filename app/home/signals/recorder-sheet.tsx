@@ -64,7 +64,7 @@ export function RecorderSheet({ onClose }: { onClose: () => void }): ReactElemen
             <PulsingDisc kind="heartbeat" intensity={intensity} />
           </TapPad>
         </RecordingRing>
-        <AppText variant="bodyStrong" aria-live="polite" numberOfLines={1}>
+        <AppText variant="bodyStrong" accessibilityLiveRegion="polite" numberOfLines={1}>
           {describeRecording(status, pattern)}
         </AppText>
       </CenteredColumn>

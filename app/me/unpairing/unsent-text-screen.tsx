@@ -8,19 +8,12 @@ import { Row } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
 import { RecordList } from '@/components/record-list';
 import { BackHeader, Screen } from '@/components/screen';
-import { useToast } from '@/components/toast';
-import { useAsyncAction } from '@/hooks/use-async-action';
-import { useAdapters } from '@/hooks/use-services';
+import { useCopyText } from '@/hooks/use-copy-text';
 import { useUnsentTexts } from '@/hooks/use-unsent-work';
 
 export function UnsentTextScreen(): ReactElement {
-  const { sharing } = useAdapters();
-  const showToast = useToast();
   const texts = useUnsentTexts();
-  const { runAction: copyText } = useAsyncAction(async (text: string) => {
-    await sharing.copyText(text);
-    showToast('Copied');
-  }, showToast);
+  const copyText = useCopyText();
 
   return (
     <Screen

@@ -86,12 +86,12 @@ export function SealedCapsule({
 
 export function ReadyCapsule({ capsule }: { capsule: Memory }): ReactElement {
   const { haptics } = useAdapters();
-  const { markOpened } = useOpenedCapsules();
+  const { markCapsuleOpened } = useOpenedCapsules();
   const durationMs = useReducedMotion() ? 0 : OPENING_DURATION_MS;
   const { runAction: openCapsule, isPending: isOpening } = useAsyncAction(async () => {
     haptics.playHaptic('success');
     await new Promise((resolve) => setTimeout(resolve, durationMs));
-    await markOpened(capsule.id);
+    await markCapsuleOpened(capsule.id);
   });
 
   return (

@@ -40,7 +40,7 @@ function MemoryPlace({ memory }: { memory: Memory }): ReactElement {
 /** A memory, or the inside of a capsule. */
 export function MemoryContents({ memory }: { memory: Memory }): ReactElement {
   const author = usePeople().getPerson(memory.authorId);
-  const authorName = author.isViewer ? 'you' : author.displayName;
+  const authorName = author.inlineLabel;
   const NoteCard = memory.isCapsule ? GradientCard : Card;
   return (
     <Animated.View entering={FadeIn.duration(useTheme().motionDurationMs)}>

@@ -102,7 +102,7 @@ describe('a push for a capsule that the phone has not synced', () => {
 
     await openPush();
 
-    expect(await screen.findByText(/hasn't reached your phone yet/)).toBeOnTheScreen();
+    expect(await screen.findByText('Connect to open this memory.')).toBeOnTheScreen();
   });
 
   test('says so if the capsule was deleted', async () => {
@@ -110,4 +110,20 @@ describe('a push for a capsule that the phone has not synced', () => {
 
     expect(await screen.findByText('This has been deleted.')).toBeOnTheScreen();
   });
+});
+
+test('the viewer zooms without a gesture', async () => {
+  environment.api.addRecord('memories', { ...MEMORY, photoKeys: ['photo-key'] });
+  await openMemories(environment, /First snow/);
+  const layoutEvent = { nativeEvent: { layout: { width: 390, height: 300 } } };
+  await fireEvent(
+    screen.root.queryAll(({ props }) => props.onLayout).at(-1),
+    'layout',
+    layoutEvent,
+  );
+  await pressButton('View photo 1');
+
+  await pressButton('Zoom in');
+
+  expect(await screen.findByRole('button', { name: 'Zoom out' })).toBeOnTheScreen();
 });

@@ -13,6 +13,7 @@ import { useRecordWriter } from '@/hooks/use-records';
 import type { Coordinates } from '@/services/platform/location';
 import { buildOptionalTextSchema } from '@/utils/validation';
 
+import { getMemoryDraftKey, type PrefilledValues } from './memory-drafts';
 import { getMemoryPin, type Memory } from '../memory';
 import { CONTENT_SCHEMAS, getContentValues } from './content-fields';
 import { FormPinField } from './pin-field';
@@ -27,18 +28,15 @@ const schema = object({
 interface MemoryEditorProps {
   /** The memory as it was when the editor opened. Without it, the editor creates one. */
   memory?: Memory;
-  prefilledValues?: Pick<Memory, 'title' | 'happenedOn'>;
+  prefilledValues?: PrefilledValues;
   onClose: () => void;
 }
 
-/** A prefilled editor has its own draft, so it neither shows nor replaces that of a blank one. */
-function getDraftKey({ memory, prefilledValues }: MemoryEditorProps): string {
-  if (memory) return `memories/${memory.id}`;
-  return prefilledValues ? `memories/new/${prefilledValues.title}` : 'memories/new';
-}
-
-export function MemoryEditor(props: MemoryEditorProps): ReactElement {
-  const { memory, prefilledValues, onClose } = props;
+export function MemoryEditor({
+  memory,
+  prefilledValues,
+  onClose,
+}: MemoryEditorProps): ReactElement {
   const today = useToday();
   const { createRecord, updateRecord } = useRecordWriter('memories');
   const form = useForm({
@@ -69,7 +67,7 @@ export function MemoryEditor(props: MemoryEditorProps): ReactElement {
       title={memory ? 'Edit memory' : 'New memory'}
       layout="full"
       form={form}
-      draftKey={getDraftKey(props)}
+      draftKey={getMemoryDraftKey(memory, prefilledValues)}
       onSave={saveMemory}
       onClose={onClose}
     >

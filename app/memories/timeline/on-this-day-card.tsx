@@ -7,11 +7,12 @@ import { Icon } from '@/components/icon';
 import { FlexColumn, Row } from '@/components/layout';
 import { Touchable } from '@/components/touchable';
 import { useToday } from '@/hooks/use-now';
+import { getYear } from '@/utils/relationship-dates';
 import { formatCount } from '@/utils/text';
 
 import type { Memory } from '../memory';
 import { MemoryThumbnail } from './memory-thumbnail';
-import { getYear, listMemoriesOnThisDay } from './timeline';
+import { listMemoriesOnThisDay } from './timeline';
 
 const MAX_MEMORY_COUNT = 3;
 

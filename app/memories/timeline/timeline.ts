@@ -1,15 +1,10 @@
-import moment from 'moment';
-
+import { getOccurrenceInYear, getYear } from '@/utils/relationship-dates';
 import { createSearchMatcher, formatCount, normalizeForSearch } from '@/utils/text';
 
 import type { Memory } from '../memory';
 
 /** An unchanged record keeps its identity across syncs, so its text is normalized once. */
 const searchTextCache = new WeakMap<Memory, string>();
-
-export function getYear(date: string): number {
-  return Number(date.slice(0, 4));
-}
 
 function compareByDate(first: Memory, second: Memory): number {
   if (first.happenedOn === second.happenedOn) return 0;
@@ -35,13 +30,12 @@ export function searchMemories(memories: Memory[], query: string): Memory[] {
   return memories.filter((memory) => matchesQuery(getSearchText(memory)));
 }
 
-/** Returns the memories of today's date in earlier years. 29 February falls on the 28th. */
+/** Returns the memories of today's date in earlier years. */
 export function listMemoriesOnThisDay(memories: Memory[], today: string): Memory[] {
-  const monthDays = [today.slice(5)];
-  if (today.endsWith('02-28') && !moment.utc(today).isLeapYear()) monthDays.push('02-29');
+  const year = getYear(today);
   return memories.filter(
     ({ isCapsule, happenedOn }) =>
-      !isCapsule && happenedOn < today && monthDays.includes(happenedOn.slice(5)),
+      !isCapsule && happenedOn < today && getOccurrenceInYear(happenedOn, year) === today,
   );
 }
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { BEN, COUPLE_ID } from '@/testing/fixtures';
+import { emitServerEvent } from '@/testing/questions';
 import { fillField, pressButton } from '@/testing/render-app';
 import { renderSegment } from '@/testing/render-segment';
 import { TestEnvironment } from '@/testing/test-environment';
@@ -113,6 +114,19 @@ test('a currency change asks first and says that amounts are not converted', asy
 
   expect(await screen.findByText(/not converted: €100 becomes ¥100/)).toBeOnTheScreen();
   expect(environment.api.fund.currency).toBe('EUR');
+});
+
+test("a new goal asks before replacing the currency of the partner's new fund", async () => {
+  await renderSegment(environment, 'Plans', 'Fund');
+  await pressButton('Set a goal');
+  await fillField('Saving for', 'A sofa');
+  await fillField('Goal amount', '900');
+  environment.api.fund = { goalName: 'Japan', goalAmount: '1000', currency: 'EUR' };
+  await emitServerEvent(environment);
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/not converted: €100 becomes \$100/)).toBeOnTheScreen();
 });
 
 test('a confirmed currency change is saved', async () => {

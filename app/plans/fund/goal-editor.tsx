@@ -8,7 +8,7 @@ import { EditorSheet } from '@/components/editor-sheet';
 import { FormTextField } from '@/components/fields/text-field';
 import { TEXT_LIMITS } from '@/constants/limits';
 import type { EditorProps } from '@/hooks/use-editor';
-import { type FundGoal, useMoneyFormat, useSaveGoal } from '@/hooks/use-fund';
+import { type FundGoal, useFund, useMoneyFormat, useSaveGoal } from '@/hooks/use-fund';
 import { buildAmountSchema, formatAmountInput } from '@/utils/amount-input';
 import { formatMoney, type MoneyFormat } from '@/utils/money';
 import { buildRequiredTextSchema } from '@/utils/validation';
@@ -26,6 +26,7 @@ function buildGoalSchema(format: MoneyFormat, savedAmount?: string): ObjectSchem
 
 export function GoalEditor({ record, onClose }: EditorProps<FundGoal>): ReactElement {
   const format = useMoneyFormat();
+  const fund = useFund();
   const saveGoal = useSaveGoal();
   const confirmAction = useConfirm();
   const form = useForm<FundGoal>({
@@ -54,7 +55,9 @@ export function GoalEditor({ record, onClose }: EditorProps<FundGoal>): ReactEle
   }
 
   async function submitGoal(goal: FundGoal): Promise<boolean> {
-    const hasCurrencyChanged = record && goal.currency !== record.currency;
+    // The partner can set up the fund while this editor is open for a new goal.
+    const previousGoal = record ?? fund;
+    const hasCurrencyChanged = previousGoal && goal.currency !== previousGoal.currency;
     if (hasCurrencyChanged && !(await confirmCurrencyChange())) return false;
     await saveGoal(goal, record);
     return true;

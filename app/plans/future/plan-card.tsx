@@ -10,7 +10,7 @@ import { getRadius, getSpacing, type Tone } from '@/constants/theme';
 import { useToday } from '@/hooks/use-now';
 import { formatDate } from '@/utils/date-format';
 import { countDaysBetween, getDateFormatter } from '@/utils/dates';
-import { formatCount } from '@/utils/text';
+import { formatDaysLeft } from '@/utils/relationship-dates';
 
 import { UnpaddedCard } from '../card-parts';
 import { type Plan, type PlanStatus, STATUS_STYLES } from './plan-status';
@@ -58,7 +58,7 @@ function describeTargetDate({ status, targetDate }: Plan, today: string): string
   const dateText = formatDate(targetDate, 'short');
   const dayCount = countDaysBetween(today, targetDate);
   if (status === 'done' || dayCount < 0) return dateText;
-  return `${dateText} · ${dayCount === 0 ? 'today' : `in ${formatCount(dayCount, 'day')}`}`;
+  return `${dateText} · ${formatDaysLeft(dayCount)}`;
 }
 
 interface PlanCardProps {

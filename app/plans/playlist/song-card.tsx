@@ -8,6 +8,7 @@ import { SyncBadge } from '@/components/sync-badge';
 import { Touchable } from '@/components/touchable';
 import { getSpacing } from '@/constants/theme';
 import { usePeople } from '@/hooks/use-couple';
+import { useAdapters } from '@/hooks/use-services';
 import type { LocalRecord } from '@/services/outbox/pending-records';
 
 import { UnpaddedCard } from '../card-parts';
@@ -22,6 +23,7 @@ const EditButton = styled(Touchable)`
 `;
 
 export function SongCard({ song, onEdit }: { song: Song; onEdit: () => void }): ReactElement {
+  const { system } = useAdapters();
   const author = usePeople().getPerson(song.addedBy);
   return (
     <UnpaddedCard>
@@ -32,7 +34,7 @@ export function SongCard({ song, onEdit }: { song: Song; onEdit: () => void }): 
             <AppText variant="bodyStrong">{song.title}</AppText>
             <Caption>{song.artist}</Caption>
             <AppText variant="label" color={author.tone}>
-              Added by {author.isViewer ? 'you' : author.displayName}
+              Added by {author.inlineLabel}
             </AppText>
           </FlexColumn>
           <Icon name="chevron-forward" size={18} color="textMuted" />
@@ -40,7 +42,7 @@ export function SongCard({ song, onEdit }: { song: Song; onEdit: () => void }): 
         {song.note ? <AppText>{song.note}</AppText> : null}
         <SyncBadge status={song.syncStatus} />
       </EditButton>
-      {song.link ? <LinkText text={song.link} /> : null}
+      {song.link ? <LinkText text={song.link} onOpen={(url) => system.openUrl(url)} /> : null}
     </UnpaddedCard>
   );
 }

@@ -42,7 +42,7 @@ export function VisionViewer({ card, onEdit, onClose }: VisionViewerProps): Reac
       )}
       <Row $gap="sm">
         <Avatar person={author} />
-        <Caption>Added by {author.isViewer ? 'you' : author.displayName}</Caption>
+        <Caption>Added by {author.inlineLabel}</Caption>
         <Spacer />
         <PillButton label="Edit" icon="pencil" color="primary" onPress={onEdit} />
       </Row>

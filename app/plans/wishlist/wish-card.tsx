@@ -9,6 +9,7 @@ import { SyncBadge } from '@/components/sync-badge';
 import { Touchable } from '@/components/touchable';
 import { getSpacing } from '@/constants/theme';
 import { usePeople } from '@/hooks/use-couple';
+import { useAdapters } from '@/hooks/use-services';
 import type { LocalRecord } from '@/services/outbox/pending-records';
 import { formatMoney, type MoneyFormat } from '@/utils/money';
 
@@ -29,6 +30,7 @@ interface WishCardProps {
 }
 
 export function WishCard({ wish, format, onEdit }: WishCardProps): ReactElement {
+  const { system } = useAdapters();
   const owner = usePeople().getPerson(wish.ownerId);
   const details = (
     <FlexColumn $gap="xs">
@@ -72,7 +74,9 @@ export function WishCard({ wish, format, onEdit }: WishCardProps): ReactElement 
           {details}
         </Body>
       )}
-      {wish.linkText ? <LinkText text={wish.linkText} /> : null}
+      {wish.linkText ? (
+        <LinkText text={wish.linkText} onOpen={(url) => system.openBrowser(url)} />
+      ) : null}
     </UnpaddedCard>
   );
 }

@@ -8,13 +8,8 @@ import { IconButton } from '@/components/icon-button';
 import { FlexColumn, Row } from '@/components/layout';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { getSize } from '@/constants/theme';
-import { useAsyncAction } from '@/hooks/use-async-action';
-import { useDraft } from '@/hooks/use-draft';
+import { useComposer } from '@/hooks/use-composer';
 import { useRecordWriter } from '@/hooks/use-records';
-import { useAdapters } from '@/hooks/use-services';
-import { cleanText, countCharacters } from '@/utils/text';
-
-const TOO_LONG_MESSAGE = `A note can have up to ${TEXT_LIMITS.gratitude} characters.`;
 
 const ButtonSlot = styled.View`
   height: ${getSize('control')};
@@ -23,16 +18,12 @@ const ButtonSlot = styled.View`
 `;
 
 export function GratitudeComposer(): ReactElement {
-  const { haptics } = useAdapters();
   const { createRecord } = useRecordWriter('gratitudes');
-  const [text, setText] = useDraft('gratitude');
-  const characterCount = countCharacters(text);
-  const isTooLong = characterCount > TEXT_LIMITS.gratitude;
-  const submission = useAsyncAction(async () => {
-    await createRecord({ text: cleanText(text) });
-    setText('');
-    haptics.playHaptic('light');
-  });
+  const { fieldProps, canSend, sendDraft } = useComposer(
+    'gratitude',
+    TEXT_LIMITS.gratitude,
+    (text) => createRecord({ text }),
+  );
 
   return (
     <GradientCard>
@@ -40,15 +31,10 @@ export function GratitudeComposer(): ReactElement {
       <Row $gap="sm">
         <FlexColumn>
           <TextField
+            {...fieldProps}
             label="Your thanks"
-            isLabelHidden
-            multiline
             lineCount={1}
             placeholder="Thank you for…"
-            value={text}
-            onChangeText={setText}
-            characterLimit={TEXT_LIMITS.gratitude}
-            errorMessage={isTooLong ? TOO_LONG_MESSAGE : submission.errorMessage}
           />
         </FlexColumn>
         <ButtonSlot>
@@ -56,8 +42,8 @@ export function GratitudeComposer(): ReactElement {
             icon="arrow-up"
             label="Add note"
             isFilled
-            isDisabled={characterCount === 0 || isTooLong}
-            onPress={submission.runAction}
+            isDisabled={!canSend}
+            onPress={sendDraft}
           />
         </ButtonSlot>
       </Row>

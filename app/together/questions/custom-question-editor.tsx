@@ -49,7 +49,7 @@ export function CustomQuestionEditor({
       title={question ? 'Edit your question' : 'Your own question'}
       saveLabel={question ? 'Save' : 'Ask'}
       form={form}
-      draftKey={`custom-questions/${question?.id ?? 'new'}`}
+      draftKey={`customQuestions/${question?.id ?? 'new'}`}
       deletion={question && { noun: 'question', onDelete: () => deleteQuestion(question.id) }}
       onSave={saveQuestion}
       onClose={onClose}

@@ -15,7 +15,7 @@ export const CATEGORY_LABELS: Record<DailyQuestion['category'], string> = {
 };
 
 export function formatAsker(asker: Person): string {
-  return `Asked by ${asker.isViewer ? 'you' : asker.displayName}`;
+  return `Asked by ${asker.inlineLabel}`;
 }
 
 /** Says when the question that starts at `startsAt` arrives, for a viewer in `timeZone`. */

@@ -5,7 +5,7 @@ import type { LocalRecord } from '@/services/outbox/pending-records';
 export type CustomQuestion = LocalRecord<'customQuestions'>;
 
 /** `revealPending` means that both have answered, and the partner's text has not synced yet. */
-export type RoundStatus = 'open' | 'yourTurn' | 'waiting' | 'revealPending' | 'revealed';
+type RoundStatus = 'open' | 'yourTurn' | 'waiting' | 'revealPending' | 'revealed';
 
 /** One bank or custom question on one date, with its answers. */
 export interface QuestionRound extends QuestionReference, AnswerPair {

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
-import { useConfirm } from '@/components/dialog';
+import { buildDiscardUnsentDialog, useConfirm } from '@/components/dialog';
 import { WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
 import { useToast } from '@/components/toast';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useAdapters } from '@/hooks/use-services';
+import { useCopyText } from '@/hooks/use-copy-text';
 
 export interface UnsentTextAction {
   label: string;
@@ -28,36 +28,24 @@ export function UnsentTextCard({
   action,
   onDiscard,
 }: UnsentTextCardProps): ReactElement {
-  const { sharing } = useAdapters();
+  const copyText = useCopyText();
   const confirmAction = useConfirm();
   const showToast = useToast();
   const mainAction = useAsyncAction(async () => action?.onPress(), showToast);
 
-  const copyAction = useAsyncAction(async () => {
-    await sharing.copyText(text);
-    showToast('Copied');
-  }, showToast);
-
   const discardAction = useAsyncAction(async () => {
-    const isConfirmed = await confirmAction({
-      icon: 'trash-outline',
-      title: 'Discard this text?',
-      message: "It's only on this phone, so it will be gone for good.",
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (isConfirmed) await onDiscard();
+    if (await confirmAction(buildDiscardUnsentDialog('text'))) await onDiscard();
   }, showToast);
 
   return (
     <Card $tone="warning">
-      <AppText variant="label" color="warning" aria-live="polite">
+      <AppText variant="label" color="warning" accessibilityLiveRegion="polite">
         {reason}
       </AppText>
       <AppText selectable>{text}</AppText>
       <WrappingRow $gap="sm">
         {action && <PillButton label={action.label} isFilled onPress={mainAction.runAction} />}
-        <PillButton label="Copy" onPress={copyAction.runAction} />
+        <PillButton label="Copy" onPress={() => copyText(text)} />
         <PillButton label="Discard" color="danger" onPress={discardAction.runAction} />
       </WrappingRow>
     </Card>

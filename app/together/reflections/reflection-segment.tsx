@@ -31,7 +31,7 @@ function PromptCard({ prompt, onWrite, onSkip }: PromptCardProps): ReactElement 
           A quiet minute, just for you
         </AppText>
       </Row>
-      <AppText variant="serif" aria-live="polite">
+      <AppText variant="serif" accessibilityLiveRegion="polite">
         {prompt}
       </AppText>
       <WrappingRow $gap="sm">

@@ -29,7 +29,8 @@ function PinMap({
       style={StyleSheet.absoluteFill}
       initialRegion={initialRegion}
       userInterfaceStyle={colorScheme}
-      liteMode={isStatic}
+      // Android ignores userInterfaceStyle if liteMode is present, even as false.
+      liteMode={isStatic || undefined}
       scrollEnabled={!isStatic}
       zoomEnabled={!isStatic}
       rotateEnabled={false}

@@ -1,5 +1,5 @@
 import { openURL } from 'expo-linking';
-import { AppState } from 'react-native';
+import { Appearance, AppState } from 'react-native';
 
 import { nativeSystem } from './system';
 
@@ -41,4 +41,15 @@ test('openUrl rejects when no app can open the URL', async () => {
   jest.mocked(openURL).mockRejectedValueOnce(new Error('No activity found'));
 
   await expect(nativeSystem.openUrl('https://example.com')).rejects.toThrow('No activity found');
+});
+
+test.each([
+  ['system', 'unspecified'],
+  ['dark', 'dark'],
+])('colorScheme=%s sets the native scheme %s', (colorScheme, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockReturnValue();
+
+  nativeSystem.setColorScheme(colorScheme);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
 });

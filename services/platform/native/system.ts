@@ -1,6 +1,7 @@
 import { modelName } from 'expo-device';
 import { openSettings, openURL } from 'expo-linking';
-import { AppState } from 'react-native';
+import { openBrowserAsync } from 'expo-web-browser';
+import { Appearance, AppState } from 'react-native';
 
 import type { System } from '../system';
 
@@ -10,6 +11,14 @@ export const nativeSystem: System = {
 
   async openUrl(url) {
     await openURL(url);
+  },
+
+  async openBrowser(url) {
+    await openBrowserAsync(url);
+  },
+
+  setColorScheme(colorScheme) {
+    Appearance.setColorScheme(colorScheme === 'system' ? 'unspecified' : colorScheme);
   },
 
   addForegroundListener(listener) {

@@ -2,18 +2,22 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
 import { TextField } from '@/components/fields/text-field';
+import { TEXT_LIMITS } from '@/constants/limits';
+import { useComposer } from '@/hooks/use-composer';
 import { usePeople } from '@/hooks/use-couple';
 import { useRecordWriter } from '@/hooks/use-records';
 
+import { getDraftKey } from '../question-drafts';
 import type { QuestionRound } from '../question-rounds';
-import { useComposer } from '../use-composer';
 
 export function AnswerComposer({ round }: { round: QuestionRound }): ReactElement {
   const { questionId, questionDate, partnerAnswer } = round;
   const { partner } = usePeople();
   const { createRecord } = useRecordWriter('answers');
-  const { fieldProps, canSend, sendDraft } = useComposer('answer', round.id, (text) =>
-    createRecord({ questionId, questionDate, text }),
+  const { fieldProps, canSend, sendDraft } = useComposer(
+    getDraftKey('answer', round.id),
+    TEXT_LIMITS.answer,
+    (text) => createRecord({ questionId, questionDate, text }),
   );
 
   return (

@@ -6,15 +6,16 @@ import { TextField } from '@/components/fields/text-field';
 import { Spacer, WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
 import { useToast } from '@/components/toast';
+import { TEXT_LIMITS } from '@/constants/limits';
 import { type Answer, getQuestionKey, useAnswerActions } from '@/hooks/use-answers';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useComposer } from '@/hooks/use-composer';
 import { usePeople } from '@/hooks/use-couple';
 import { useDraft } from '@/hooks/use-draft';
 import { useRecordWriter } from '@/hooks/use-records';
 import { cleanText } from '@/utils/text';
 
 import { getDraftKey } from '../question-drafts';
-import { useComposer } from '../use-composer';
 
 /** Edits the question's answer draft, which the caller fills before opening this. */
 export function AnswerEditor({
@@ -29,9 +30,9 @@ export function AnswerEditor({
   const showToast = useToast();
   const { updateRecord } = useRecordWriter('answers');
   const { withdrawAnswer } = useAnswerActions(answer);
-  const questionKey = getQuestionKey(answer);
-  const [draft, setDraft] = useDraft(getDraftKey('answer', questionKey));
-  const { fieldProps, canSend, sendDraft } = useComposer('answer', questionKey, (text) =>
+  const draftKey = getDraftKey('answer', getQuestionKey(answer));
+  const [draft, setDraft] = useDraft(draftKey);
+  const { fieldProps, canSend, sendDraft } = useComposer(draftKey, TEXT_LIMITS.answer, (text) =>
     updateRecord(answer, { text }),
   );
 

@@ -91,6 +91,17 @@ describe('when the partner answers during an edit', () => {
     await waitFor(() => expect(screen.queryByText(/Couldn't sync/)).toBeNull());
   });
 
+  test('a refused edit that equals the revealed answer is dropped', async () => {
+    ownAnswer.text = 'The last ferry';
+    lockAnswer();
+    await fillField('Your answer', 'The last ferry');
+
+    await pressButton('Save changes');
+
+    await screen.findByLabelText('Your reply');
+    await waitFor(() => expect(screen.queryByText(/Couldn't sync/)).toBeNull());
+  });
+
   test('a refused withdrawal is explained', async () => {
     lockAnswer();
 

@@ -46,6 +46,15 @@ export function UnappliedChanges({
     if (isDraftRedundant && isFocused) setDraft('');
   }, [isDraftRedundant, isFocused, setDraft]);
 
+  // An edit is refused although it arrived, if it was also merged into the write before it.
+  const refusedChanges = listRefusedChanges(answerEntries, ownAnswer);
+  const redundantIds = refusedChanges.find(
+    ({ text }) => ownAnswer.revealedAt && text === ownAnswer.text,
+  )?.entryIds;
+  useEffect(() => {
+    if (redundantIds) void outbox.removeEntries(redundantIds);
+  }, [outbox, redundantIds]);
+
   function buildReplyAction(
     text: string,
     onSent: () => Promise<void> | void,
@@ -75,7 +84,7 @@ export function UnappliedChanges({
 
   return (
     <>
-      {listRefusedChanges(answerEntries, ownAnswer).map(({ recordId, entryIds, text }) => {
+      {refusedChanges.map(({ recordId, entryIds, text }) => {
         const removeEntries = (): Promise<void> => outbox.removeEntries(entryIds);
         const buildAction = partnerAnswer ? buildReplyAction : buildReplaceAction;
         return text === undefined ? (

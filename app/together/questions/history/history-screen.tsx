@@ -10,10 +10,10 @@ import { formatAnsweredCount, type QuestionRound } from '../question-rounds';
 import { useQuestionRounds } from '../use-question-rounds';
 
 function buildFilterOptions(rounds: QuestionRound[]): { value: HistoryFilter; label: string }[] {
-  const turnCount = rounds.filter(({ status }) => status === 'yourTurn').length;
+  const yourTurnCount = rounds.filter(({ status }) => status === 'yourTurn').length;
   return [
     { value: 'all', label: 'All' },
-    { value: 'yourTurn', label: turnCount > 0 ? `Your turn · ${turnCount}` : 'Your turn' },
+    { value: 'yourTurn', label: yourTurnCount > 0 ? `Your turn · ${yourTurnCount}` : 'Your turn' },
     { value: 'revealed', label: 'Revealed' },
     { value: 'loved', label: 'Loved' },
   ];

@@ -3,19 +3,21 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { TextField } from '@/components/fields/text-field';
 import { IconButton } from '@/components/icon-button';
 import { FlexColumn, Row } from '@/components/layout';
+import { TEXT_LIMITS } from '@/constants/limits';
 import { type Answer, getQuestionKey } from '@/hooks/use-answers';
+import { useComposer } from '@/hooks/use-composer';
 import { useRecords, useRecordWriter } from '@/hooks/use-records';
 
 import { type Reply, ReplyBubble } from './reply-bubble';
 import { ReplyEditor } from './reply-editor';
-import { useComposer } from '../use-composer';
+import { getDraftKey } from '../question-drafts';
 
 function ReplyComposer({ partnerAnswer }: { partnerAnswer: Answer }): ReactElement {
   const { createRecord } = useRecordWriter('answerComments');
   // A reply on the viewer's own answer would wait in the outbox behind a refused edit of it.
   const { fieldProps, canSend, sendDraft } = useComposer(
-    'reply',
-    getQuestionKey(partnerAnswer),
+    getDraftKey('reply', getQuestionKey(partnerAnswer)),
+    TEXT_LIMITS.comment,
     (text) => createRecord({ answerId: partnerAnswer.id, text }),
   );
   return (

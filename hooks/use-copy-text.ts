@@ -1,0 +1,14 @@
+import { useToast } from '@/components/toast';
+
+import { useAsyncAction } from './use-async-action';
+import { useAdapters } from './use-services';
+
+/** Returns a function that copies text to the clipboard and reports the result in a toast. */
+export function useCopyText(): (text: string) => Promise<boolean> {
+  const { sharing } = useAdapters();
+  const showToast = useToast();
+  return useAsyncAction(async (text: string) => {
+    await sharing.copyText(text);
+    showToast('Copied');
+  }, showToast).runAction;
+}
