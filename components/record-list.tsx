@@ -5,7 +5,7 @@ import styled, { useTheme } from 'styled-components/native';
 import { getSpacing } from '@/constants/theme';
 
 import { LoadingState } from './empty-state';
-import { useScrollProps } from './scrolling';
+import { useScrollProps, VIRTUALIZATION_PROPS } from './scrolling';
 
 const RowSeparator = styled.View`
   height: ${getSpacing('md')};
@@ -37,6 +37,7 @@ export function RecordList<Item extends { id: string }>({
   return (
     <FlatList
       {...useScrollProps()}
+      {...VIRTUALIZATION_PROPS}
       data={items}
       renderItem={({ item, index }) => renderItem(item, index)}
       numColumns={columnCount}
@@ -46,8 +47,6 @@ export function RecordList<Item extends { id: string }>({
       ListHeaderComponentStyle={{ gap: spacing.md, marginBottom: spacing.md }}
       ListEmptyComponent={isLoading ? <LoadingState /> : emptyState}
       keyboardDismissMode="on-drag"
-      // The default of 21 screens makes every update of a long list re-render about 150 rows.
-      windowSize={5}
     />
   );
 }

@@ -82,7 +82,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const [isVisible, setIsVisible] = useState(true);
-  const marginTop = useSafeAreaInsets().top + useTheme().spacing.lg;
+  const marginTop = useSafeAreaInsets().top + useTheme().spacing.sm;
 
   async function closeSheetIfAllowed(checkIsAllowed?: () => Promise<boolean>): Promise<void> {
     if (!isVisible || (checkIsAllowed && !(await checkIsAllowed()))) return;

@@ -11,7 +11,7 @@ import type { WritableCollection } from '@/services/sync/collections';
 import { buildDeleteDialog, useConfirm } from './dialog';
 import { LoadingState } from './empty-state';
 import type { RecordList } from './record-list';
-import { useScrollProps } from './scrolling';
+import { useScrollProps, VIRTUALIZATION_PROPS } from './scrolling';
 import { SwipeToDelete, type SwipeToDeleteProps } from './swipe-to-delete';
 import { useToast } from './toast';
 
@@ -77,6 +77,7 @@ export function SwipeList<Item extends { id: string }>({
   return (
     <SwipeListView
       {...useScrollProps()}
+      {...VIRTUALIZATION_PROPS}
       data={items}
       extraData={renderItem}
       keyExtractor={(item) => item.id}
@@ -103,7 +104,6 @@ export function SwipeList<Item extends { id: string }>({
       renderScrollComponent={(props) => (
         <KeyboardAwareScrollView {...props} bottomOffset={sizes.control} />
       )}
-      windowSize={5}
     />
   );
 }

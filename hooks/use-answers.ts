@@ -23,24 +23,34 @@ export function getQuestionKey({ questionDate, questionId }: QuestionReference):
   return `${questionDate}/${questionId}`;
 }
 
-export function indexAnswers(answers: Answer[], viewerId: string): Map<string, AnswerPair> {
-  const answersByKey = new Map<string, AnswerPair>();
-  // Pending records come first, so an answer synced from another phone replaces a pending one.
+export type FindAnswers = (question: QuestionReference) => AnswerPair;
+
+export function indexAnswers(answers: Answer[], viewerId: string): FindAnswers {
+  // Grouping by date avoids building a key string for each of several thousand answers.
+  const answersByDate = new Map<string, Answer[]>();
   for (const answer of answers) {
-    const questionKey = getQuestionKey(answer);
-    const pair = answersByKey.get(questionKey) ?? {};
-    pair[answer.userId === viewerId ? 'ownAnswer' : 'partnerAnswer'] = answer;
-    answersByKey.set(questionKey, pair);
+    const dateAnswers = answersByDate.get(answer.questionDate);
+    if (dateAnswers) dateAnswers.push(answer);
+    else answersByDate.set(answer.questionDate, [answer]);
   }
-  return answersByKey;
+  return ({ questionId, questionDate }) => {
+    const pair: AnswerPair = {};
+    // Pending records come first, so an answer synced from another phone replaces a pending one.
+    for (const answer of answersByDate.get(questionDate) ?? []) {
+      if (answer.questionId !== questionId) continue;
+      pair[answer.userId === viewerId ? 'ownAnswer' : 'partnerAnswer'] = answer;
+    }
+    return pair;
+  };
 }
 
-/** Returns every answer, grouped by `getQuestionKey`. */
-export function useAnswerIndex(): { answersByKey: Map<string, AnswerPair>; isLoading: boolean } {
+export function useAnswerIndex(): { findAnswers: FindAnswers; isLoading: boolean } {
   const viewerId = useUser().id;
   const { records, isLoading } = useRecords('answers');
-  const answersByKey = useMemo(() => indexAnswers(records, viewerId), [records, viewerId]);
-  return { answersByKey, isLoading };
+  return useMemo(
+    () => ({ findAnswers: indexAnswers(records, viewerId), isLoading }),
+    [records, viewerId, isLoading],
+  );
 }
 
 /** Each function resolves once its write is stored in the outbox. */

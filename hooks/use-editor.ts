@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 export interface EditorProps<Item> {
   /** The record as it was when the editor opened, or undefined for a new one. */
@@ -15,9 +15,11 @@ interface Editor<Item> {
 
 export function useEditor<Item>(): Editor<Item> {
   const [target, setTarget] = useState<{ record?: Item }>();
+  // A stable function lets memoized list rows skip rendering.
+  const editRecord = useCallback((record: Item) => setTarget({ record }), []);
   return {
     editorProps: target && { record: target.record, onClose: () => setTarget(undefined) },
     addRecord: () => setTarget({}),
-    editRecord: (record) => setTarget({ record }),
+    editRecord,
   };
 }

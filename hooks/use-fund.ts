@@ -1,4 +1,5 @@
 import { useLocales } from 'expo-localization';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { Schemas } from '@/services/api/types';
@@ -42,9 +43,13 @@ export function useSaveGoal(): (goal: FundGoal, original?: FundGoal) => Promise<
 /** The currency is the fund's, and the phone's until there is a fund. */
 export function useMoneyFormat(): MoneyFormat {
   const [{ languageTag, currencyCode, decimalSeparator }] = useLocales();
-  return {
-    currency: useFund()?.currency ?? currencyCode ?? FALLBACK_CURRENCY,
-    locale: languageTag,
-    decimalSeparator: decimalSeparator === ',' ? ',' : '.',
-  };
+  const currency = useFund()?.currency ?? currencyCode ?? FALLBACK_CURRENCY;
+  return useMemo(
+    () => ({
+      currency,
+      locale: languageTag,
+      decimalSeparator: decimalSeparator === ',' ? ',' : '.',
+    }),
+    [currency, languageTag, decimalSeparator],
+  );
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useUser } from '@/hooks/use-account';
-import { getQuestionKey, useAnswerIndex } from '@/hooks/use-answers';
+import { useAnswerIndex } from '@/hooks/use-answers';
 import { useCoupleSession } from '@/hooks/use-couple-session';
 import { useCachedItems } from '@/hooks/use-records';
 import { useAdapters } from '@/hooks/use-services';
@@ -35,7 +35,7 @@ export function useDailyReminder(): void {
   const { permission } = useNotificationPermission();
   const [time] = useDailyReminderTime();
   const schedule = useCachedItems('schedule');
-  const { answersByKey, isLoading } = useAnswerIndex();
+  const { findAnswers, isLoading } = useAnswerIndex();
 
   useEffect(() => {
     if (time === undefined || !permission || !schedule || isLoading) return;
@@ -43,9 +43,7 @@ export function useDailyReminder(): void {
       void notifications.replaceScheduledNotifications([]);
       return;
     }
-    const unansweredQuestions = schedule.filter(
-      (question) => !answersByKey.get(getQuestionKey(question))?.ownAnswer,
-    );
+    const unansweredQuestions = schedule.filter((question) => !findAnswers(question).ownAnswer);
     void notifications.replaceScheduledNotifications(
       buildDailyReminders({ coupleId, unansweredQuestions, time, timeZone, now: clock.getNow() }),
     );
@@ -57,7 +55,7 @@ export function useDailyReminder(): void {
     permission,
     time,
     schedule,
-    answersByKey,
+    findAnswers,
     isLoading,
   ]);
 
@@ -65,7 +63,7 @@ export function useDailyReminder(): void {
     void notifications.dismissNotifications((data) => {
       const route = getNotificationRoute(data, coupleId);
       if (route?.name !== 'Question' || !ANSWER_REQUEST_KINDS.has(data.kind)) return false;
-      return answersByKey.get(getQuestionKey(route.params))?.ownAnswer !== undefined;
+      return findAnswers(route.params).ownAnswer !== undefined;
     });
-  }, [notifications, coupleId, answersByKey]);
+  }, [notifications, coupleId, findAnswers]);
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
@@ -17,10 +17,13 @@ export type CheckIn = LocalRecord<'checkIns'>;
 interface CheckInCardProps {
   checkIn: CheckIn;
   /** Only the author's card has the button that calls this. */
-  onEdit: () => void;
+  onEdit: (checkIn: CheckIn) => void;
 }
 
-export function CheckInCard({ checkIn, onEdit }: CheckInCardProps): ReactElement {
+export const CheckInCard = memo(function CheckInCard({
+  checkIn,
+  onEdit,
+}: CheckInCardProps): ReactElement {
   const author = usePeople().getPerson(checkIn.authorId);
   const mood = getMood(checkIn.mood);
   return (
@@ -34,11 +37,16 @@ export function CheckInCard({ checkIn, onEdit }: CheckInCardProps): ReactElement
           <Timestamp instant={checkIn.createdAt} />
         </FlexColumn>
         {author.isViewer && (
-          <PillButton aria-label="Edit check-in" icon="pencil" color="primary" onPress={onEdit} />
+          <PillButton
+            aria-label="Edit check-in"
+            icon="pencil"
+            color="primary"
+            onPress={() => onEdit(checkIn)}
+          />
         )}
       </Row>
       {checkIn.note ? <AppText selectable>{checkIn.note}</AppText> : null}
       <SyncBadge status={checkIn.syncStatus} />
     </Card>
   );
-}
+});

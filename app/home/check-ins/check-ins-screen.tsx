@@ -32,9 +32,7 @@ export function CheckInsScreen(): ReactElement {
       <RecordList
         items={records}
         isLoading={isLoading}
-        renderItem={(checkIn) => (
-          <CheckInCard checkIn={checkIn} onEdit={() => editRecord(checkIn)} />
-        )}
+        renderItem={(checkIn) => <CheckInCard checkIn={checkIn} onEdit={editRecord} />}
         emptyState={
           <EmptyState
             icon="partly-sunny-outline"

@@ -27,7 +27,7 @@ export function LatestCheckIns(): ReactElement {
   return (
     <>
       {checkIns.map((checkIn) => (
-        <CheckInCard key={checkIn.id} checkIn={checkIn} onEdit={() => editRecord(checkIn)} />
+        <CheckInCard key={checkIn.id} checkIn={checkIn} onEdit={editRecord} />
       ))}
       {editorProps && <CheckInSheet {...editorProps} />}
     </>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { AppText } from '@/components/app-text';
 import { Avatar } from '@/components/avatar';
@@ -13,7 +13,7 @@ import { usePeople } from '@/hooks/use-couple';
 import { Timestamp } from '../timestamp';
 import { describeSignal, type Signal, SIGNAL_KINDS } from './signal-kinds';
 
-export function SignalCard({ signal }: { signal: Signal }): ReactElement {
+export const SignalCard = memo(function SignalCard({ signal }: { signal: Signal }): ReactElement {
   const navigation = useNavigation();
   const { partner, getPerson } = usePeople();
   const sender = getPerson(signal.senderId);
@@ -43,4 +43,4 @@ export function SignalCard({ signal }: { signal: Signal }): ReactElement {
       </Row>
     </Card>
   );
-}
+});

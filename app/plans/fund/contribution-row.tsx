@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
@@ -39,10 +39,10 @@ interface ContributionRowProps {
   format: MoneyFormat;
   isFirst: boolean;
   isLast: boolean;
-  onEdit: () => void;
+  onEdit: (contribution: Contribution) => void;
 }
 
-export function ContributionRow({
+export const ContributionRow = memo(function ContributionRow({
   contribution,
   format,
   isFirst,
@@ -75,7 +75,7 @@ export function ContributionRow({
   return (
     <CardSection $isFirst={isFirst} $isLast={isLast}>
       {author.isViewer ? (
-        <Touchable accessibilityHint="Edits this contribution" onPress={onEdit}>
+        <Touchable accessibilityHint="Edits this contribution" onPress={() => onEdit(contribution)}>
           {content}
         </Touchable>
       ) : (
@@ -84,4 +84,4 @@ export function ContributionRow({
       {!isLast && <Divider />}
     </CardSection>
   );
-}
+});

@@ -53,7 +53,7 @@ export function FundSegment({ segmentControl }: SegmentProps): ReactElement {
               {...{ contribution, format }}
               isFirst={index === 0}
               isLast={index === contributions.length - 1}
-              onEdit={() => contributionEditor.editRecord(contribution)}
+              onEdit={contributionEditor.editRecord}
             />
           )}
           emptyState={

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
@@ -12,8 +12,9 @@ import { formatDate } from '@/utils/date-format';
 import { countDaysBetween, getDateFormatter } from '@/utils/dates';
 import { formatDaysLeft } from '@/utils/relationship-dates';
 
+import { useStatusChange } from './use-status-change';
 import { UnpaddedCard } from '../card-parts';
-import { type Plan, type PlanStatus, STATUS_STYLES } from './plan-status';
+import { type Plan, STATUS_STYLES } from './plan-status';
 import { StatusPicker } from './status-picker';
 
 const EditButton = styled(Touchable)`
@@ -63,15 +64,15 @@ function describeTargetDate({ status, targetDate }: Plan, today: string): string
 
 interface PlanCardProps {
   plan: Plan;
-  onEdit: () => void;
-  onStatusChange: (status: PlanStatus) => void;
+  onEdit: (plan: Plan) => void;
 }
 
-export function PlanCard({ plan, onEdit, onStatusChange }: PlanCardProps): ReactElement {
+export const PlanCard = memo(function PlanCard({ plan, onEdit }: PlanCardProps): ReactElement {
   const today = useToday();
+  const changeStatus = useStatusChange(plan);
   return (
     <UnpaddedCard>
-      <EditButton accessibilityHint="Edits this plan" onPress={onEdit}>
+      <EditButton accessibilityHint="Edits this plan" onPress={() => onEdit(plan)}>
         <DateTile plan={plan} />
         <FlexColumn $gap="xs">
           <AppText variant="bodyStrong">{plan.title}</AppText>
@@ -81,11 +82,7 @@ export function PlanCard({ plan, onEdit, onStatusChange }: PlanCardProps): React
         <Icon name="chevron-forward" size={18} color="textMuted" />
       </EditButton>
       <Divider />
-      <StatusPicker
-        label={`Status of ${plan.title}`}
-        value={plan.status}
-        onChange={onStatusChange}
-      />
+      <StatusPicker label={`Status of ${plan.title}`} value={plan.status} onChange={changeStatus} />
     </UnpaddedCard>
   );
-}
+});

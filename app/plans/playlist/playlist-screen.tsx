@@ -32,7 +32,7 @@ export function PlaylistScreen(): ReactElement {
         noun="song"
         items={songs}
         isLoading={isLoading}
-        renderItem={(song) => <SongCard song={song} onEdit={() => editRecord(song)} />}
+        renderItem={(song) => <SongCard song={song} onEdit={editRecord} />}
         emptyState={
           <EmptyState
             icon="musical-notes-outline"

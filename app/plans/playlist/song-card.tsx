@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
@@ -22,12 +22,18 @@ const EditButton = styled(Touchable)`
   gap: ${getSpacing('md')};
 `;
 
-export function SongCard({ song, onEdit }: { song: Song; onEdit: () => void }): ReactElement {
+export const SongCard = memo(function SongCard({
+  song,
+  onEdit,
+}: {
+  song: Song;
+  onEdit: (song: Song) => void;
+}): ReactElement {
   const { system } = useAdapters();
   const author = usePeople().getPerson(song.addedBy);
   return (
     <UnpaddedCard>
-      <EditButton accessibilityHint="Edits this song" onPress={onEdit}>
+      <EditButton accessibilityHint="Edits this song" onPress={() => onEdit(song)}>
         <Row>
           <SongArtwork tone={author.tone} />
           <FlexColumn $gap="none">
@@ -45,4 +51,4 @@ export function SongCard({ song, onEdit }: { song: Song; onEdit: () => void }): 
       {song.link ? <LinkText text={song.link} onOpen={(url) => system.openUrl(url)} /> : null}
     </UnpaddedCard>
   );
-}
+});

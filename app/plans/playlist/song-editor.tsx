@@ -42,6 +42,7 @@ export function SongEditor({ record, onClose }: EditorProps<Song>): ReactElement
         control={form.control}
         name="title"
         label="Title"
+        placeholder="What's it called?"
         autoCapitalize="words"
         returnKeyType="next"
         submitBehavior="submit"
@@ -52,6 +53,7 @@ export function SongEditor({ record, onClose }: EditorProps<Song>): ReactElement
         control={form.control}
         name="artist"
         label="Artist"
+        placeholder="Who is it by?"
         autoCapitalize="words"
         characterLimit={TEXT_LIMITS.title}
       />

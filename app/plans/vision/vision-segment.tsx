@@ -34,7 +34,7 @@ export function VisionSegment({ segmentControl }: SegmentProps): ReactElement {
         items={cards}
         isLoading={isLoading}
         columnCount={2}
-        renderItem={(card) => <VisionTile card={card} onPress={() => setViewedCard(card)} />}
+        renderItem={(card) => <VisionTile card={card} onPress={setViewedCard} />}
         emptyState={
           <EmptyState
             icon="telescope-outline"

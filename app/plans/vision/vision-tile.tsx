@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
@@ -56,10 +56,13 @@ function StandaloneCaption({ caption }: { caption: string }): ReactElement {
 
 interface VisionTileProps {
   card: VisionCard;
-  onPress: () => void;
+  onPress: (card: VisionCard) => void;
 }
 
-export function VisionTile({ card, onPress }: VisionTileProps): ReactElement {
+export const VisionTile = memo(function VisionTile({
+  card,
+  onPress,
+}: VisionTileProps): ReactElement {
   const { imageKey, caption, syncStatus } = card;
   // A fixed height keeps the two tiles of a row level. It grows with the system's text size.
   const height = TILE_HEIGHT * Math.max(useWindowDimensions().fontScale, 1);
@@ -68,7 +71,7 @@ export function VisionTile({ card, onPress }: VisionTileProps): ReactElement {
       aria-label={caption ? undefined : 'Photo without a caption'}
       accessibilityHint="Opens this card"
       style={{ height }}
-      onPress={onPress}
+      onPress={() => onPress(card)}
     >
       {imageKey ? (
         <>
@@ -92,4 +95,4 @@ export function VisionTile({ card, onPress }: VisionTileProps): ReactElement {
       <SyncBadge status={syncStatus} />
     </Tile>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
@@ -26,10 +26,14 @@ const Body = styled(Row)`
 interface WishCardProps {
   wish: Wish;
   format: MoneyFormat;
-  onEdit: () => void;
+  onEdit: (wish: Wish) => void;
 }
 
-export function WishCard({ wish, format, onEdit }: WishCardProps): ReactElement {
+export const WishCard = memo(function WishCard({
+  wish,
+  format,
+  onEdit,
+}: WishCardProps): ReactElement {
   const { system } = useAdapters();
   const owner = usePeople().getPerson(wish.ownerId);
   const details = (
@@ -60,7 +64,7 @@ export function WishCard({ wish, format, onEdit }: WishCardProps): ReactElement 
         <Body>
           <GotCheckbox wish={wish} />
           <FlexColumn>
-            <Touchable accessibilityHint="Edits this wish" onPress={onEdit}>
+            <Touchable accessibilityHint="Edits this wish" onPress={() => onEdit(wish)}>
               <Row>
                 {details}
                 <Icon name="chevron-forward" size={18} color="textMuted" />
@@ -79,4 +83,4 @@ export function WishCard({ wish, format, onEdit }: WishCardProps): ReactElement 
       ) : null}
     </UnpaddedCard>
   );
-}
+});

@@ -83,7 +83,7 @@ export function WishlistSegment({ segmentControl }: SegmentProps): ReactElement 
         header={<FilterChips options={filterOptions} value={filter} onChange={setFilter} />}
         canDelete={(wish) => wish.ownerId === viewer.id}
         renderHeading={renderGotHeading}
-        renderItem={(wish) => <WishCard {...{ wish, format }} onEdit={() => editRecord(wish)} />}
+        renderItem={(wish) => <WishCard {...{ wish, format }} onEdit={editRecord} />}
         emptyState={
           <EmptyState
             icon="gift-outline"

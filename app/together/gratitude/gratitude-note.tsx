@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
@@ -26,10 +26,13 @@ const PartnerCard = styled(Card)`
 
 interface GratitudeNoteProps {
   note: Gratitude;
-  onEdit: () => void;
+  onEdit: (note: Gratitude) => void;
 }
 
-export function GratitudeNote({ note, onEdit }: GratitudeNoteProps): ReactElement {
+export const GratitudeNote = memo(function GratitudeNote({
+  note,
+  onEdit,
+}: GratitudeNoteProps): ReactElement {
   const { viewer, getPerson } = usePeople();
   const author = getPerson(note.authorId);
   const content = (
@@ -50,8 +53,12 @@ export function GratitudeNote({ note, onEdit }: GratitudeNoteProps): ReactElemen
 
   if (!author.isViewer) return <PartnerCard $tone={author.tone}>{content}</PartnerCard>;
   return (
-    <ViewerCard $tone={author.tone} accessibilityHint="Edits this note" onPress={onEdit}>
+    <ViewerCard
+      $tone={author.tone}
+      accessibilityHint="Edits this note"
+      onPress={() => onEdit(note)}
+    >
       {content}
     </ViewerCard>
   );
-}
+});

@@ -68,7 +68,7 @@ export function GratitudeSegment({
         header={<GratitudeComposer />}
         canDelete={(note) => note.authorId === user.id}
         renderHeading={renderDayHeading}
-        renderItem={(note) => <GratitudeNote note={note} onEdit={() => editRecord(note)} />}
+        renderItem={(note) => <GratitudeNote note={note} onEdit={editRecord} />}
         emptyState={
           <EmptyState
             icon="flower-outline"

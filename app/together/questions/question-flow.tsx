@@ -1,17 +1,21 @@
 import type { ReactElement } from 'react';
 
+import { useAnswerIndex } from '@/hooks/use-answers';
+
 import { AnswerComposer } from './answering/answer-composer';
 import { HiddenAnswerCard } from './answering/hidden-answer-card';
 import { PendingReveal } from './answering/pending-reveal';
 import { UnappliedChanges } from './answering/unapplied-changes';
 import { WaitingAnswer } from './answering/waiting-answer';
 import { QuestionCard } from './question-card';
-import type { QuestionRound } from './question-rounds';
+import { buildRound, type QuestionRound } from './question-rounds';
 import { EarlierAnswers } from './reveal/earlier-answers';
 import { ReplyThread } from './reveal/reply-thread';
 import { RevealedAnswers } from './reveal/revealed-answers';
 
-function Answers({ round }: { round: QuestionRound }): ReactElement {
+/** Reads the answers itself, so that a sent one shows before the list of all rounds is rebuilt. */
+function Answers({ questionId, questionDate, text }: QuestionRound): ReactElement {
+  const round = buildRound({ questionId, questionDate, text }, useAnswerIndex().findAnswers);
   const { ownAnswer, partnerAnswer } = round;
   if (!ownAnswer) {
     return (
@@ -40,7 +44,7 @@ export function QuestionFlow({ round }: { round: QuestionRound }): ReactElement 
   return (
     <>
       <QuestionCard round={round} />
-      <Answers round={round} />
+      <Answers {...round} />
     </>
   );
 }

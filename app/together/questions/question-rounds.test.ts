@@ -11,11 +11,11 @@ function buildAnswer(author, text: string | null, questionDate = TODAY) {
 }
 
 function listRounds({ answers = [], customQuestions = [], schedule = SCHEDULE }) {
-  const answersByKey = indexAnswers(answers, ANN.id);
+  const findAnswers = indexAnswers(answers, ANN.id);
   return buildRounds({
     schedule,
     customQuestions,
-    answersByKey,
+    findAnswers,
     viewerId: ANN.id,
     currentDate: TODAY,
   });

@@ -1,4 +1,9 @@
-import { type AnswerPair, getQuestionKey, type QuestionReference } from '@/hooks/use-answers';
+import {
+  type AnswerPair,
+  type FindAnswers,
+  getQuestionKey,
+  type QuestionReference,
+} from '@/hooks/use-answers';
 import type { DailyQuestion } from '@/services/api/types';
 import type { LocalRecord } from '@/services/outbox/pending-records';
 
@@ -20,12 +25,15 @@ export interface QuestionRound extends QuestionReference, AnswerPair {
 interface RoundSources {
   schedule: DailyQuestion[];
   customQuestions: CustomQuestion[];
-  answersByKey: Map<string, AnswerPair>;
+  findAnswers: FindAnswers;
   viewerId: string;
   currentDate: string;
 }
 
-function getRoundStatus({ ownAnswer, partnerAnswer }: AnswerPair = {}): RoundStatus {
+/** An unchanged round keeps its identity, so one new answer does not rebuild years of rounds. */
+const roundsByQuestion = new WeakMap<QuestionReference, QuestionRound>();
+
+function getRoundStatus({ ownAnswer, partnerAnswer }: AnswerPair): RoundStatus {
   if (!ownAnswer) return partnerAnswer ? 'yourTurn' : 'open';
   if (!partnerAnswer) return 'waiting';
   return partnerAnswer.text === null ? 'revealPending' : 'revealed';
@@ -33,29 +41,38 @@ function getRoundStatus({ ownAnswer, partnerAnswer }: AnswerPair = {}): RoundSta
 
 export function buildRound(
   question: Pick<QuestionRound, 'questionId' | 'questionDate' | 'text' | 'category'>,
-  answersByKey: Map<string, AnswerPair>,
+  findAnswers: FindAnswers,
 ): QuestionRound {
+  const answers = findAnswers(question);
+  const previousRound = roundsByQuestion.get(question);
+  const isUnchanged =
+    previousRound &&
+    previousRound.ownAnswer === answers.ownAnswer &&
+    previousRound.partnerAnswer === answers.partnerAnswer;
+  if (isUnchanged) return previousRound;
+
   const id = getQuestionKey(question);
-  const answers = answersByKey.get(id);
-  return { ...question, ...answers, id, status: getRoundStatus(answers) };
+  const round = { ...question, ...answers, id, status: getRoundStatus(answers) };
+  roundsByQuestion.set(question, round);
+  return round;
 }
 
 /** Returns every round that can be answered or read, newest first. */
 export function buildRounds({
   schedule,
   customQuestions,
-  answersByKey,
+  findAnswers,
   viewerId,
   currentDate,
 }: RoundSources): QuestionRound[] {
   const customRounds = customQuestions.map((customQuestion): QuestionRound => {
     const { id: questionId, questionDate, text, authorId } = customQuestion;
-    const round = buildRound({ questionId, questionDate, text }, answersByKey);
+    const round = buildRound({ questionId, questionDate, text }, findAnswers);
     const isAskedOfViewer = round.status === 'open' && authorId !== viewerId;
     return { ...round, customQuestion, status: isAskedOfViewer ? 'yourTurn' : round.status };
   });
   const dailyRounds = schedule
-    .map((question) => buildRound(question, answersByKey))
+    .map((question) => buildRound(question, findAnswers))
     // A time zone change can move an answered date into the future.
     .filter(({ questionDate, status }) => questionDate <= currentDate || status !== 'open');
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { AppText, Caption } from '@/components/app-text';
 import { TouchableCard } from '@/components/card';
@@ -16,7 +16,11 @@ interface QuestionRowProps {
   isLoved?: boolean;
 }
 
-export function QuestionRow({ round, dateLabel, isLoved }: QuestionRowProps): ReactElement {
+export const QuestionRow = memo(function QuestionRow({
+  round,
+  dateLabel,
+  isLoved,
+}: QuestionRowProps): ReactElement {
   const navigation = useNavigation();
   const { getPerson } = usePeople();
   const { questionId, questionDate, customQuestion } = round;
@@ -32,4 +36,4 @@ export function QuestionRow({ round, dateLabel, isLoved }: QuestionRowProps): Re
       <AppText variant="bodyStrong">{round.text}</AppText>
     </TouchableCard>
   );
-}
+});

@@ -27,7 +27,7 @@ export function TodaysQuestionCard(): ReactElement | null {
   const navigation = useNavigation();
   const { partner } = usePeople();
   const { question, isLoading: isScheduleLoading } = useTodaysQuestion();
-  const { answersByKey, isLoading: areAnswersLoading } = useAnswerIndex();
+  const { findAnswers, isLoading: areAnswersLoading } = useAnswerIndex();
   const hasDraft = useHasDraft(question);
 
   if (isScheduleLoading || areAnswersLoading) return null;
@@ -40,7 +40,7 @@ export function TodaysQuestionCard(): ReactElement | null {
     );
   }
 
-  const round = buildRound(question, answersByKey);
+  const round = buildRound(question, findAnswers);
   const isDone = round.ownAnswer !== undefined && !hasUnseenReveal(round);
   return (
     <Card>

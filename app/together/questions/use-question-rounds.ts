@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { useUser } from '@/hooks/use-account';
 import { useAnswerIndex } from '@/hooks/use-answers';
@@ -7,20 +7,20 @@ import { useCachedItems, useRecords } from '@/hooks/use-records';
 
 import { buildRounds, hasUnseenReveal, type QuestionRound } from './question-rounds';
 
-/** Returns every round since pairing, newest first. */
+/** Returns every round since pairing, newest first. A changed answer arrives one render late. */
 export function useQuestionRounds(): { rounds: QuestionRound[]; isLoading: boolean } {
   const viewerId = useUser().id;
   const currentDate = useCurrentQuestionDate();
   const schedule = useCachedItems('schedule');
   const { records: customQuestions, isLoading: areQuestionsLoading } =
     useRecords('customQuestions');
-  const { answersByKey, isLoading: areAnswersLoading } = useAnswerIndex();
+  const { findAnswers, isLoading: areAnswersLoading } = useDeferredValue(useAnswerIndex());
   const isLoading = !schedule || areQuestionsLoading || areAnswersLoading;
 
   const rounds = useMemo(() => {
     if (isLoading) return [];
-    return buildRounds({ schedule, customQuestions, answersByKey, viewerId, currentDate });
-  }, [isLoading, schedule, customQuestions, answersByKey, viewerId, currentDate]);
+    return buildRounds({ schedule, customQuestions, findAnswers, viewerId, currentDate });
+  }, [isLoading, schedule, customQuestions, findAnswers, viewerId, currentDate]);
   return { rounds, isLoading };
 }
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import styled from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
@@ -40,10 +40,13 @@ function VisibilityBadge({ reflection }: { reflection: Reflection }): ReactEleme
 
 interface ReflectionCardProps {
   reflection: Reflection;
-  onEdit: () => void;
+  onEdit: (reflection: Reflection) => void;
 }
 
-export function ReflectionCard({ reflection, onEdit }: ReflectionCardProps): ReactElement {
+export const ReflectionCard = memo(function ReflectionCard({
+  reflection,
+  onEdit,
+}: ReflectionCardProps): ReactElement {
   const { viewer, getPerson } = usePeople();
   const today = useToday();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -74,9 +77,11 @@ export function ReflectionCard({ reflection, onEdit }: ReflectionCardProps): Rea
             />
           )}
           {author.isViewer && <SharingButton reflection={reflection} />}
-          {author.isViewer && <PillButton label="Edit" icon="pencil" onPress={onEdit} />}
+          {author.isViewer && (
+            <PillButton label="Edit" icon="pencil" onPress={() => onEdit(reflection)} />
+          )}
         </WrappingRow>
       )}
     </Card>
   );
-}
+});

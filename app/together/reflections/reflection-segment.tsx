@@ -69,9 +69,7 @@ export function ReflectionSegment({
         isLoading={isLoading}
         header={isLoading ? undefined : promptCard}
         canDelete={(reflection) => reflection.authorId === userId}
-        renderItem={(reflection) => (
-          <ReflectionCard reflection={reflection} onEdit={() => editRecord(reflection)} />
-        )}
+        renderItem={(reflection) => <ReflectionCard reflection={reflection} onEdit={editRecord} />}
         emptyState={
           <EmptyState
             icon="book-outline"

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 
 import { SectionLabel } from '@/components/app-text';
 import { EmptyState } from '@/components/empty-state';
@@ -8,7 +8,7 @@ import { useRecords } from '@/hooks/use-records';
 import { formatDate } from '@/utils/date-format';
 import { getDateFormatter } from '@/utils/dates';
 
-import { searchRounds } from './search-rounds';
+import { prepareSearch, searchRounds } from './search-rounds';
 import type { QuestionRound } from '../question-rounds';
 import { QuestionRow } from '../question-row';
 
@@ -51,14 +51,9 @@ interface HistoryListProps {
   query: string;
 }
 
-/** Memoized, so that a keystroke renders the search field first and the list afterwards. */
-export const HistoryList = memo(function HistoryList({
-  rounds,
-  isLoading,
-  filter,
-  query,
-}: HistoryListProps): ReactElement {
+export function HistoryList({ rounds, isLoading, filter, query }: HistoryListProps): ReactElement {
   const lovedRounds = useLovedRounds(rounds);
+  useEffect(() => prepareSearch(rounds), [rounds]);
   const matchingRounds = useMemo(() => {
     const filteredRounds = rounds.filter((round) => {
       if (filter === 'loved') return lovedRounds.has(round);
@@ -86,11 +81,12 @@ export const HistoryList = memo(function HistoryList({
 
   return (
     <RecordList
-      key={filter}
+      // Remounting scrolls to the top, and renders only the first screen of matches.
+      key={`${filter}/${query}`}
       items={matchingRounds}
       isLoading={isLoading}
       renderItem={renderRound}
       emptyState={<EmptyState {...EMPTY_STATES[query.trim() === '' ? filter : 'search']} />}
     />
   );
-});
+}

@@ -68,8 +68,10 @@ test('a search without a match says so', async () => {
 
 test('each month has one heading', async () => {
   environment.api.couple.createdOn = '2026-12-30';
-
+  addSeenReveal(environment, buildQuestionReference('2026-12-31'));
   await openHistory();
+
+  await fireEvent.press(screen.getByRole('radio', { name: 'Revealed' }));
 
   const headings = screen.getAllByRole('heading', { name: /\d{4}$/ });
   expect(headings.map(({ props }) => props.children)).toEqual(['January 2027', 'December 2026']);

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { SearchField } from '@/components/fields/search-field';
 import { FilterChips } from '@/components/filter-chips';
@@ -23,7 +23,6 @@ export function HistoryScreen(): ReactElement {
   const { rounds, isLoading } = useQuestionRounds();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<HistoryFilter>('all');
-  const deferredQuery = useDeferredValue(query);
   const subtitle = useMemo(() => formatAnsweredCount(rounds), [rounds]);
   const filterOptions = useMemo(() => buildFilterOptions(rounds), [rounds]);
 
@@ -43,7 +42,7 @@ export function HistoryScreen(): ReactElement {
         </>
       }
     >
-      <HistoryList rounds={rounds} isLoading={isLoading} filter={filter} query={deferredQuery} />
+      <HistoryList rounds={rounds} isLoading={isLoading} filter={filter} query={query} />
     </Screen>
   );
 }

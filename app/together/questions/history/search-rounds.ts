@@ -15,6 +15,11 @@ function getSearchText(round: QuestionRound): string {
   return searchText;
 }
 
+/** Normalizes `rounds` ahead of the first keystroke. */
+export function prepareSearch(rounds: QuestionRound[]): void {
+  for (const round of rounds) getSearchText(round);
+}
+
 /** Returns the rounds whose question and visible answers hold every word of `query`. */
 export function searchRounds(rounds: QuestionRound[], query: string): QuestionRound[] {
   if (query.trim() === '') return rounds;
