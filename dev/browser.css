@@ -15,3 +15,8 @@ textarea:focus {
 textarea {
   field-sizing: content;
 }
+
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(+ input[role='switch']:checked) {
+  background-color: white !important;
+}
