@@ -16,7 +16,6 @@ export interface Mutation {
 /** This is a stored format: a change needs a new `formatVersion` and a migration. */
 export interface OutboxEntry extends Mutation {
   formatVersion: 1;
-  /** Also the Idempotency-Key. */
   id: string;
   sequence: number;
   createdAt: string;

@@ -46,8 +46,10 @@ test.each([401, 408, 429, 500, 503])(
     await attemptSending(2);
 
     const requests = environment.api.requests.filter(({ route }) => route === CREATE_PLAN);
-    const { id } = session.outbox.entries[0];
-    expect(requests.map(({ headers }) => headers.get('Idempotency-Key'))).toEqual([id, id]);
+    expect(requests.map(({ headers }) => headers.get('Idempotency-Key'))).toEqual([
+      'plan-id',
+      'plan-id',
+    ]);
   },
 );
 

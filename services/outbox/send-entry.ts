@@ -8,6 +8,8 @@ interface WriteRequest {
   /** Relative to `/couples/{coupleId}`. */
   path: string;
   body?: Fields;
+  /** Defaults to the entry's id. */
+  idempotencyKey?: string;
 }
 
 type UntypedRequest = (
@@ -29,7 +31,13 @@ function buildRequest({
   const collectionPath = `/${COLLECTION_PATHS[target]}`;
   switch (operation) {
     case 'create':
-      return { method: 'post', path: collectionPath, body: { ...fields, id: recordId, createdAt } };
+      return {
+        method: 'post',
+        path: collectionPath,
+        body: { ...fields, id: recordId, createdAt },
+        // With this key, the server drops a create that arrives after the record's delete.
+        idempotencyKey: recordId,
+      };
     case 'update':
       return { method: 'patch', path: `${collectionPath}/${recordId}`, body: fields };
     case 'delete':
@@ -46,14 +54,14 @@ export async function sendEntry(
   entry: OutboxEntry,
   signal: AbortSignal,
 ): Promise<void> {
-  const { method, path, body } = buildRequest(entry);
+  const { method, path, body, idempotencyKey = entry.id } = buildRequest(entry);
   // The fields were checked against the API's types when they were enqueued.
   const sendRequest = api.request as UntypedRequest;
   await unwrapResponse(
     sendRequest(method, `/couples/${coupleId}${path}`, {
       body,
       signal,
-      headers: { 'Idempotency-Key': entry.id },
+      headers: { 'Idempotency-Key': idempotencyKey },
     }),
   );
 }

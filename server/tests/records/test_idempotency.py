@@ -66,3 +66,17 @@ async def test_existing_id_under_a_new_key_is_a_conflict(ann):
     await create_plan(ann)
 
     assert_error(await create_plan(ann, key="another"), 409, "duplicate_id")
+
+
+async def test_create_that_arrives_after_its_delete_stores_nothing(ann):
+    record_id = str(uuid4())
+    await ann.delete_record("plans", record_id)
+
+    await ann.call_api(
+        "POST",
+        f"{ann.couple_path}/plans",
+        json={"id": record_id, "title": "Withdrawn"},
+        headers={"Idempotency-Key": record_id},
+    )
+
+    assert (await ann.get_sync_page())["plans"] == []

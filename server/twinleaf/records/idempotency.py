@@ -3,8 +3,11 @@ import hashlib
 from fastapi import Request, Response
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from twinleaf.auth.sessions import Member
+from twinleaf.records.models import IdempotencyKey
 from twinleaf.records.schemas import RecordCreated
 
 
@@ -12,9 +15,17 @@ class ReplayedRequest(Exception):
     """Rolls back a write whose Idempotency-Key has already been committed."""
 
 
-def calculate_request_digest(member: Member, request: Request, idempotency_key: str) -> bytes:
-    identity = f"{member.user_id} {request.method} {request.scope['path']} {idempotency_key}"
+def calculate_request_digest(member: Member, method: str, path: str, idempotency_key: str) -> bytes:
+    identity = f"{member.user_id} {method} {path} {idempotency_key}"
     return hashlib.sha256(identity.encode()).digest()
+
+
+async def cancel_create(connection: AsyncConnection, member: Member, record_path: str) -> None:
+    """Make a later create of this record a replay, if its Idempotency-Key is the record's id."""
+    collection_path, _, record_id = record_path.rpartition("/")
+    digest = calculate_request_digest(member, "POST", collection_path, record_id)
+    statement = insert(IdempotencyKey).values(couple_id=member.couple_id, request_digest=digest)
+    await connection.execute(statement.on_conflict_do_nothing())
 
 
 async def handle_replayed_request(request: Request, replay: ReplayedRequest) -> Response:

@@ -16,8 +16,9 @@ from twinleaf.auth.dependencies import CoupleMemberDep
 from twinleaf.auth.sessions import Member
 from twinleaf.context import AppContext, get_context
 from twinleaf.couples.service import INCREMENT_VERSION, build_dissolved_error
+from twinleaf.errors import ApiError
 from twinleaf.events.publisher import NOTIFY_WORKERS, encode_event, publish_event
-from twinleaf.records.idempotency import ReplayedRequest, calculate_request_digest
+from twinleaf.records.idempotency import ReplayedRequest, calculate_request_digest, cancel_create
 from twinleaf.records.models import IdempotencyKey
 
 
@@ -102,11 +103,19 @@ class IdempotentWriteDependency:
         background_tasks: BackgroundTasks,
         key: Annotated[str | None, Header(alias="Idempotency-Key", max_length=200)] = None,
     ) -> AsyncIterator[CoupleWrite]:
-        digest = calculate_request_digest(member, request, key) if key else None
+        method, path = request.method, request.scope["path"]
+        digest = calculate_request_digest(member, method, path, key) if key else None
         async with begin_couple_write(
             await get_context(request), member, background_tasks, self.is_private, digest
         ) as write:
-            yield write
+            try:
+                yield write
+            except ApiError as error:
+                if method == "DELETE" and error.status_code == 404:
+                    # This delete may have overtaken its record's create, which timed out.
+                    await cancel_create(write.connection, member, path)
+                    await write.connection.commit()
+                raise
 
 
 # scope="function" commits before the response starts, so a failed commit is never a 2xx.
