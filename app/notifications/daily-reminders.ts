@@ -1,3 +1,4 @@
+import REMINDER_TEXT from '@/constants/daily-reminder-text.json';
 import type { DailyQuestion } from '@/services/api/types';
 import type { ScheduledNotification } from '@/services/platform/notifications';
 import { addDays, getLocalDate, getZonedInstant } from '@/utils/dates';
@@ -42,8 +43,7 @@ export function buildDailyReminders({
     const { questionId, questionDate } = question;
     return {
       date,
-      title: "Today's question",
-      body: "It's here whenever you have a minute.",
+      ...REMINDER_TEXT,
       data: { kind: 'daily_reminder', coupleId, questionId, questionDate },
     };
   });

@@ -10,6 +10,7 @@ from twinleaf.questions.bank import read_bank_file
 
 REPOSITORY_ROOT = Path(__file__).parents[3]
 REFLECTION_PROMPTS_PATH = REPOSITORY_ROOT / "constants" / "reflection-prompts.json"
+DAILY_REMINDER_PATH = REPOSITORY_ROOT / "constants" / "daily-reminder-text.json"
 
 
 def read_question_texts():
@@ -18,6 +19,10 @@ def read_question_texts():
 
 def read_reflection_prompts():
     return json.loads(REFLECTION_PROMPTS_PATH.read_text(encoding="utf-8"))
+
+
+def read_daily_reminder_texts():
+    return json.loads(DAILY_REMINDER_PATH.read_text(encoding="utf-8")).values()
 
 
 def read_notification_texts():

@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.content.sources import (
+    read_daily_reminder_texts,
     read_notification_texts,
     read_question_texts,
     read_reflection_prompts,
@@ -12,7 +13,13 @@ from twinleaf.notifications.messages import build_capsule_notification
 
 
 @pytest.mark.parametrize(
-    "read_texts", [read_question_texts, read_reflection_prompts, read_notification_texts]
+    "read_texts",
+    [
+        read_question_texts,
+        read_reflection_prompts,
+        read_notification_texts,
+        read_daily_reminder_texts,
+    ],
 )
 def test_text_has_no_excluded_vocabulary(read_texts):
     violations = [(term, text) for text in read_texts() for term in find_excluded_terms(text)]
