@@ -17,6 +17,8 @@ test.each([
   'K7M4QX :)',
   'code is k7m4qx',
   'K7M4QX, thanks',
+  'k7m4qx thanks',
+  'k7m-4qx thanks',
   buildInviteMessage('K7M4QX'),
 ])('invite input %j is the code K7M4QX', (text) => {
   expect(parseInviteCode(text, '')).toBe('K7M4QX');

@@ -5,6 +5,8 @@ import { convertDigitsToAscii } from './text';
 
 /** The server's invite alphabet, which leaves out 0, 1, I, L and O. */
 const INVITE_CODE = /^[2-9A-HJKMNP-Z]{6}$/i;
+/** A word such as "thanks" also fits the invite alphabet. */
+const ORDINARY_WORD = /^[A-Z]?[a-z]+$/;
 
 /** A whole code that is pasted after `previousCode` replaces it. Typing past the end is ignored. */
 function limitCode(characters: string, previousCode: string): string {
@@ -18,11 +20,10 @@ export function parseSignInCode(text: string, previousCode: string): string {
   return limitCode(convertDigitsToAscii(text).replace(/\D/g, ''), previousCode);
 }
 
-/** `text` may be a whole message, in which a word in upper case is the likeliest code. */
+/** `text` may be a whole message that contains the code. */
 export function parseInviteCode(text: string, previousCode: string): string {
   const words = convertDigitsToAscii(text.normalize('NFKC')).split(/[^0-9A-Za-z]+/);
-  const candidates = words.filter((word) => INVITE_CODE.test(word));
-  const code = candidates.findLast((word) => word === word.toUpperCase()) ?? candidates.at(-1);
+  const code = words.findLast((word) => INVITE_CODE.test(word) && !ORDINARY_WORD.test(word));
   return limitCode((code ?? words.join('')).toUpperCase(), previousCode);
 }
 
