@@ -2,4 +2,9 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+const { addCatalogTransformer } = require('../plugins/metro-catalogs');
+
+module.exports = addCatalogTransformer({
+  ...getDefaultConfig(__dirname),
+  watchFolders: [path.dirname(__dirname)],
+});

@@ -1,4 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports */
+import { i18n } from '@lingui/core';
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
@@ -15,5 +16,8 @@ jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
+
+// Outside production, each macro carries its English text, so tests need no catalogue.
+i18n.loadAndActivate({ locale: 'en', messages: {} });
 
 configure({ asyncUtilTimeout: 15_000 });

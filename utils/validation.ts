@@ -1,12 +1,16 @@
+import { plural } from '@lingui/core/macro';
 import { string, type StringSchema } from 'yup';
 
-import { cleanText, countCharacters, formatCount } from './text';
+import { cleanText, countCharacters } from './text';
 
 /** Returns the message to show while `text` is longer than `maxLength`. */
 export function getLengthError(text: string, maxLength: number): string | undefined {
   const excessCount = countCharacters(text) - maxLength;
   if (excessCount <= 0) return undefined;
-  return `That's ${formatCount(excessCount, 'character')} over the limit of ${maxLength}.`;
+  return plural(excessCount, {
+    one: `That's # character over the limit of ${maxLength}.`,
+    other: `That's # characters over the limit of ${maxLength}.`,
+  });
 }
 
 /** Accepts empty text. The validated value is cleaned and trimmed. */

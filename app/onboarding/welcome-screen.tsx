@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
@@ -97,7 +98,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         <FormEmailField control={form.control} name="email" onSubmitEditing={submitForm} />
         <ErrorText message={codeRequest.errorMessage} />
         <Column $gap="xs">
-          <Button label="Email me a code" isBusy={codeRequest.isPending} onPress={submitForm} />
+          <Button label={t`Email me a code`} isBusy={codeRequest.isPending} onPress={submitForm} />
           <Button label="Use a password instead" variant="text" onPress={openPasswordSignIn} />
         </Column>
       </ScrollBody>

@@ -1,0 +1,5 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const { addCatalogTransformer } = require('./plugins/metro-catalogs');
+
+module.exports = addCatalogTransformer(getDefaultConfig(__dirname));
