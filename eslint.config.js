@@ -1,7 +1,14 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
+const lingui = require('eslint-plugin-lingui');
 
 const DEVELOPMENT_DIRECTORIES = ['./dev', './testing', './e2e', './benchmarks'];
+
+/** Matches the names of props and properties that hold text for users, such as `confirmLabel`. */
+const TEXT_PROPERTY_PATTERN =
+  '/^(aria-)?(label|title|subtitle|message|text|hint|placeholder|description)$|(Label|Title|Message|Text|Hint)$/';
+const WORD_PATTERN = '/[A-Za-z]/';
+const WORD_LITERAL = `Literal[value=${WORD_PATTERN}]`;
 
 /** Forbids imports from `higherLayers`, and from development code, in `target`. */
 function restrictLayer(target, higherLayers) {
@@ -49,6 +56,52 @@ module.exports = defineConfig([
             ),
           ],
         },
+      ],
+    },
+  },
+  {
+    files: ['{app,components,constants,hooks,services,utils,widgets}/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
+    plugins: { lingui },
+    rules: {
+      'lingui/no-expression-in-message': 'error',
+      'lingui/no-single-tag-to-translate': 'error',
+      'lingui/no-single-variables-to-translate': 'error',
+      'lingui/no-trans-inside-trans': 'error',
+      'lingui/t-call-in-function': 'error',
+      'lingui/no-unlocalized-strings': [
+        'error',
+        {
+          ignore: [
+            // Identifiers, paths and colours: no initial capital and no space.
+            '^[^A-Z\\s]\\S*$',
+            // HTTP methods.
+            '^(GET|POST|PUT|PATCH|DELETE)$',
+          ],
+          // Route names.
+          ignoreNames: ['name', 'screen', 'initialRouteName'],
+          ignoreFunctions: [
+            // Route names.
+            '*.navigate',
+            'navigation.*',
+            // An exception's message is for developers.
+            'Error',
+            'console.*',
+          ],
+        },
+      ],
+      // The rule above takes a lowercase word for an identifier. In these positions it is text.
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          `JSXText[value=${WORD_PATTERN}]`,
+          `JSXElement > JSXExpressionContainer > ${WORD_LITERAL}`,
+          `JSXElement > JSXExpressionContainer > ConditionalExpression > ${WORD_LITERAL}`,
+          `JSXAttribute[name.name=${TEXT_PROPERTY_PATTERN}] > ${WORD_LITERAL}`,
+          `JSXAttribute[name.name=${TEXT_PROPERTY_PATTERN}] > * > ${WORD_LITERAL}`,
+          `JSXAttribute[name.name=${TEXT_PROPERTY_PATTERN}] > * > ConditionalExpression > ${WORD_LITERAL}`,
+          `:not(CallExpression[callee.name=/^(t|msg)$/]) > ObjectExpression > Property[key.name=${TEXT_PROPERTY_PATTERN}] > ${WORD_LITERAL}`,
+        ].map((selector) => ({ selector, message: 'Wrap text that users see in t`` or msg``.' })),
       ],
     },
   },
