@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   createContext,
   type ReactElement,
@@ -45,7 +46,7 @@ function Dialog({
   title,
   message,
   confirmLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel = t`Cancel`,
   isDestructive,
   onResult,
 }: DialogRequest): ReactElement {
@@ -109,32 +110,33 @@ export function useConfirm(): ConfirmAction {
   return confirmAction;
 }
 
-/** `noun` completes "Delete this …?". */
-export function buildDiscardUnsentDialog(noun: string): DialogOptions {
+export function buildDiscardUnsentDialog(title: string): DialogOptions {
   return {
     icon: 'trash-outline',
-    title: `Discard this ${noun}?`,
-    message: "It's only on this phone, so it will be gone for good.",
-    confirmLabel: 'Discard',
+    title,
+    message: t`It's only on this phone, so it will be gone for good.`,
+    confirmLabel: t`Discard`,
     isDestructive: true,
   };
 }
 
-export function buildDeleteDialog(noun: string): DialogOptions {
+export function buildDeleteDialog(title: string): DialogOptions {
   return {
     icon: 'trash-outline',
-    title: `Delete this ${noun}?`,
-    message: "This can't be undone.",
-    confirmLabel: 'Delete',
+    title,
+    message: t`This can't be undone.`,
+    confirmLabel: t`Delete`,
     isDestructive: true,
   };
 }
 
-export const DISCARD_DIALOG: DialogOptions = {
-  icon: 'create-outline',
-  title: 'Discard your changes?',
-  message: "What you've entered hasn't been saved.",
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  isDestructive: true,
-};
+export function buildDiscardChangesDialog(): DialogOptions {
+  return {
+    icon: 'create-outline',
+    title: t`Discard your changes?`,
+    message: t`What you've entered hasn't been saved.`,
+    confirmLabel: t`Discard`,
+    cancelLabel: t`Keep editing`,
+    isDestructive: true,
+  };
+}

@@ -1,3 +1,5 @@
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useRef } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 
@@ -6,7 +8,8 @@ import { useFormDraft } from '@/hooks/use-form-draft';
 import { useAdapters } from '@/hooks/use-services';
 
 import { Button } from './button';
-import { buildDeleteDialog, DISCARD_DIALOG, useConfirm } from './dialog';
+import { buildDeleteDialog, buildDiscardChangesDialog, useConfirm } from './dialog';
+import type { DeletionMessages } from './record-messages';
 import { Sheet, type SheetProps } from './sheet';
 import { useToast } from './toast';
 
@@ -20,15 +23,15 @@ interface EditorSheetProps<Values extends FieldValues, Output> extends Omit<
   saveLabel?: string;
   /** Keeps unsaved values across a restart, such as `plans/new` or `plans/<id>`. */
   draftKey?: string;
-  /** Adds a delete button. `noun` completes "Delete this …?". */
-  deletion?: { noun: string; onDelete: () => Promise<void> };
+  /** Adds a delete button. */
+  deletion?: { messages: DeletionMessages; onDelete: () => Promise<void> };
 }
 
 /** A form in a sheet. It saves once per double tap, and asks before discarding or deleting. */
 export function EditorSheet<Values extends FieldValues, Output>({
   form,
   onSave,
-  saveLabel = 'Save',
+  saveLabel = t`Save`,
   draftKey,
   deletion,
   children,
@@ -52,7 +55,8 @@ export function EditorSheet<Values extends FieldValues, Output>({
   }, showToast);
 
   const deleteAction = useAsyncAction(async () => {
-    if (!deletion || !(await confirmAction(buildDeleteDialog(deletion.noun)))) return;
+    if (!deletion) return;
+    if (!(await confirmAction(buildDeleteDialog(i18n._(deletion.messages.deleteQuestion))))) return;
     await deletion.onDelete();
     await deleteDraft();
     sheetProps.onClose();
@@ -64,7 +68,7 @@ export function EditorSheet<Values extends FieldValues, Output>({
   }
 
   async function confirmDiscard(): Promise<boolean> {
-    if (isDirty && !(await confirmAction(DISCARD_DIALOG))) return false;
+    if (isDirty && !(await confirmAction(buildDiscardChangesDialog()))) return false;
     await deleteDraft();
     return true;
   }
@@ -78,7 +82,7 @@ export function EditorSheet<Values extends FieldValues, Output>({
       {children}
       {deletion && (
         <Button
-          label={`Delete ${deletion.noun}`}
+          label={i18n._(deletion.messages.deleteLabel)}
           icon="trash-outline"
           variant="dangerText"
           onPress={deleteAction.runAction}

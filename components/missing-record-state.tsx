@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -6,14 +7,17 @@ import { useCoupleSession } from '@/hooks/use-couple-session';
 import { EmptyState, LoadingState } from './empty-state';
 
 interface MissingRecordStateProps {
-  /** Completes "Connect to open this …". */
-  noun: string;
+  /** Shown if the sync fails. */
+  offlineMessage: string;
   /** Shown once a sync has confirmed that the record does not exist. */
   children: ReactElement;
 }
 
 /** A push can name a record that has not synced yet, so this waits for one sync. */
-export function MissingRecordState({ noun, children }: MissingRecordStateProps): ReactElement {
+export function MissingRecordState({
+  offlineMessage,
+  children,
+}: MissingRecordStateProps): ReactElement {
   const { sync } = useCoupleSession();
   const hasSyncFailed = useStore(sync.status, ({ error }) => error !== null);
   const [hasSyncEnded, setHasSyncEnded] = useState(false);
@@ -26,8 +30,8 @@ export function MissingRecordState({ noun, children }: MissingRecordStateProps):
   return (
     <EmptyState
       icon="cloud-offline-outline"
-      message={`Connect to open this ${noun}.`}
-      action={{ label: 'Try again', onPress: () => sync.requestSync() }}
+      message={offlineMessage}
+      action={{ label: t`Try again`, onPress: () => sync.requestSync() }}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { i18n } from '@lingui/core';
 import type { ReactElement } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
@@ -11,13 +12,13 @@ import type {
 } from '@/services/sync/collections';
 
 import { EditorSheet } from './editor-sheet';
+import type { RecordMessages } from './record-messages';
 import type { SheetProps } from './sheet';
 
 interface RecordEditorSheetProps<Name extends WritableCollection, Values extends FieldValues>
   extends EditorProps<SyncedRecord<Name>>, Pick<SheetProps, 'layout' | 'children'> {
   collection: Name;
-  /** Completes "New …", "Edit …" and "Delete this …?". */
-  noun: string;
+  messages: RecordMessages;
   form: UseFormReturn<Values, unknown, Values>;
   /** Maps the validated form values to the record's fields. */
   buildFields: (values: Values) => CreateFields<Name> & UpdateFields<Name>;
@@ -27,7 +28,7 @@ interface RecordEditorSheetProps<Name extends WritableCollection, Values extends
 /** An editor that creates a record of `collection`, or updates or deletes `record`. */
 export function RecordEditorSheet<Name extends WritableCollection, Values extends FieldValues>({
   collection,
-  noun,
+  messages,
   record,
   buildFields,
   onSaved,
@@ -44,9 +45,9 @@ export function RecordEditorSheet<Name extends WritableCollection, Values extend
   return (
     <EditorSheet
       {...sheetProps}
-      title={`${record ? 'Edit' : 'New'} ${noun}`}
+      title={i18n._(record ? messages.editTitle : messages.createTitle)}
       draftKey={`${collection}/${record?.id ?? 'new'}`}
-      deletion={record && { noun, onDelete: () => deleteRecord(record.id) }}
+      deletion={record && { messages, onDelete: () => deleteRecord(record.id) }}
       onSave={saveRecord}
     />
   );

@@ -1,3 +1,4 @@
+import { i18n } from '@lingui/core';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -11,6 +12,7 @@ import type { WritableCollection } from '@/services/sync/collections';
 import { buildDeleteDialog, useConfirm } from './dialog';
 import { LoadingState } from './empty-state';
 import type { RecordList } from './record-list';
+import type { DeletionMessages } from './record-messages';
 import { useScrollProps, VIRTUALIZATION_PROPS } from './scrolling';
 import { SwipeToDelete, type SwipeToDeleteProps } from './swipe-to-delete';
 import { useToast } from './toast';
@@ -38,8 +40,7 @@ interface SwipeListProps<Item extends { id: string }> extends Pick<
   'items' | 'renderItem' | 'emptyState' | 'isLoading' | 'header' | 'columnCount' | 'hasRowGaps'
 > {
   collection: WritableCollection;
-  /** Completes "Delete this …?". */
-  noun: string;
+  messages: DeletionMessages;
   /** By default, either partner may delete any item. */
   canDelete?: (item: Item) => boolean;
   /** Returns the heading above `item` if it starts a group. It runs for visible rows only. */
@@ -49,7 +50,7 @@ interface SwipeListProps<Item extends { id: string }> extends Pick<
 /** A virtualized list whose rows swipe to delete. Each row's editor is the visible alternative. */
 export function SwipeList<Item extends { id: string }>({
   collection,
-  noun,
+  messages,
   items,
   renderItem,
   renderHeading,
@@ -65,7 +66,8 @@ export function SwipeList<Item extends { id: string }>({
   const confirmAction = useConfirm();
   const { deleteRecord } = useRecordWriter(collection);
   const deletion = useAsyncAction(async (recordId: string) => {
-    if (await confirmAction(buildDeleteDialog(noun))) await deleteRecord(recordId);
+    const isConfirmed = await confirmAction(buildDeleteDialog(i18n._(messages.deleteQuestion)));
+    if (isConfirmed) await deleteRecord(recordId);
   }, useToast());
   const isGrid = columnCount > 1;
   const cellStyle: ViewStyle = {
@@ -86,7 +88,7 @@ export function SwipeList<Item extends { id: string }>({
           cellStyle={cellStyle}
           heading={renderHeading?.(item, items[index - 1])}
           isDeletable={canDelete(item)}
-          deleteLabel={`Delete ${noun}`}
+          deleteLabel={i18n._(messages.deleteLabel)}
           onDelete={() => {
             rowsById[item.id]?.closeRow();
             void deletion.runAction(item.id);

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
@@ -52,7 +53,8 @@ export function FailedEntryCard({ entry }: { entry: OutboxEntry }): ReactElement
   const isMemory = entry.target === 'memories';
 
   async function discardEntry(): Promise<void> {
-    if (await confirmAction(buildDiscardUnsentDialog('change'))) await outbox.discardEntry(entry);
+    if (await confirmAction(buildDiscardUnsentDialog(t`Discard this change?`)))
+      await outbox.discardEntry(entry);
   }
 
   return (

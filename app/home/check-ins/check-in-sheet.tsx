@@ -1,10 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { type InferType, number, object } from 'yup';
 
 import { EditorSheet } from '@/components/editor-sheet';
 import { FormTextField } from '@/components/fields/text-field';
+import type { DeletionMessages } from '@/components/record-messages';
 import { useToast } from '@/components/toast';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { usePeople } from '@/hooks/use-couple';
@@ -15,6 +17,11 @@ import { buildOptionalTextSchema } from '@/utils/validation';
 
 import type { CheckIn } from './check-in-card';
 import { MoodPicker } from './mood-picker';
+
+const CHECK_IN_MESSAGES: DeletionMessages = {
+  deleteLabel: msg`Delete check-in`,
+  deleteQuestion: msg`Delete this check-in?`,
+};
 
 const schema = object({
   mood: number().required('Pick the one that feels closest.'),
@@ -49,7 +56,9 @@ export function CheckInSheet({ record: checkIn, onClose }: EditorProps<CheckIn>)
       saveLabel={checkIn ? 'Save' : 'Share'}
       form={form}
       draftKey={`checkIns/${checkIn?.id ?? 'new'}`}
-      deletion={checkIn && { noun: 'check-in', onDelete: () => deleteRecord(checkIn.id) }}
+      deletion={
+        checkIn && { messages: CHECK_IN_MESSAGES, onDelete: () => deleteRecord(checkIn.id) }
+      }
       onSave={saveCheckIn}
       onClose={onClose}
     >

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { boolean, object, string } from 'yup';
@@ -7,6 +8,7 @@ import { FormDateField } from '@/components/fields/date-field';
 import { FormTextField } from '@/components/fields/text-field';
 import { RowGroup } from '@/components/list-row';
 import { RecordEditorSheet } from '@/components/record-editor-sheet';
+import type { RecordMessages } from '@/components/record-messages';
 import { SwitchRow } from '@/components/switch-row';
 import { TEXT_LIMITS } from '@/constants/limits';
 import type { EditorProps } from '@/hooks/use-editor';
@@ -14,6 +16,13 @@ import { useToday } from '@/hooks/use-now';
 import { buildRequiredTextSchema } from '@/utils/validation';
 
 import type { Anniversary } from './anniversary-card';
+
+const ANNIVERSARY_MESSAGES: RecordMessages = {
+  createTitle: msg`New anniversary`,
+  editTitle: msg`Edit anniversary`,
+  deleteLabel: msg`Delete anniversary`,
+  deleteQuestion: msg`Delete this anniversary?`,
+};
 
 const schema = object({
   title: buildRequiredTextSchema(TEXT_LIMITS.anniversaryTitle, 'Give this day a name.'),
@@ -36,7 +45,7 @@ export function AnniversarySheet({ record, onClose }: EditorProps<Anniversary>):
     <RecordEditorSheet
       {...{ form, record, onClose }}
       collection="anniversaries"
-      noun="anniversary"
+      messages={ANNIVERSARY_MESSAGES}
       layout="full"
       buildFields={(values) => values}
     >

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useMemo } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/stack';
@@ -18,7 +19,7 @@ export function SignalScreen({ route }: ScreenProps<'Signal'>): ReactElement {
       {signal ? (
         <SignalPlayer key={signalId} signal={signal} />
       ) : (
-        <MissingRecordState noun="signal">
+        <MissingRecordState offlineMessage={t`Connect to open this signal.`}>
           <EmptyState icon="heart-outline" tone="accent" message="This signal is no longer here." />
         </MissingRecordState>
       )}

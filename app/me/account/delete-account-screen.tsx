@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { type Fact, FactList } from '@/app/me/fact-list';
@@ -39,7 +40,7 @@ export function DeleteAccountScreen(): ReactElement {
   const showToast = useToast();
 
   const deletion = useAsyncAction(async () => {
-    if (!(await confirmAction(buildDeleteDialog('account')))) return;
+    if (!(await confirmAction(buildDeleteDialog(t`Delete this account?`)))) return;
     await session.deleteAccount(account);
     showToast('Your account has been deleted');
   });

@@ -1,3 +1,4 @@
+import { i18n } from '@lingui/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
@@ -15,6 +16,7 @@ import { useRecordWriter } from '@/hooks/use-records';
 import { describeErrorCode } from '@/services/api/error-messages';
 
 import type { CapsuleState, Memory } from '../memory';
+import { CAPSULE_MESSAGES, MEMORY_MESSAGES } from '../record-messages';
 import { UploadProgress } from '../upload-progress';
 import { ReadyCapsule, SealedCapsule } from './closed-capsule';
 import { MemoryContents } from './memory-contents';
@@ -58,15 +60,19 @@ export function MemoryDetail({
   const { deleteRecord } = useRecordWriter('memories');
   const isAuthor = memory.authorId === useUser().id;
   const isEditable = isAuthor && (capsuleState === null || capsuleState === 'refused');
-  const noun = memory.isCapsule ? 'time capsule' : 'memory';
+  const messages = memory.isCapsule ? CAPSULE_MESSAGES : MEMORY_MESSAGES;
 
   const deleteAction = useAsyncAction(async () => {
-    if (!(await confirmAction(buildDeleteDialog(noun)))) return;
+    if (!(await confirmAction(buildDeleteDialog(i18n._(messages.deleteQuestion))))) return;
     await deleteRecord(memory.id);
     navigation.goBack();
   }, useToast());
 
-  const editAction = { icon: 'pencil', label: `Edit ${noun}`, onPress: onEdit } as const;
+  const editAction = {
+    icon: 'pencil',
+    label: i18n._(messages.editTitle),
+    onPress: onEdit,
+  } as const;
   return (
     <Screen
       header={
@@ -82,7 +88,7 @@ export function MemoryDetail({
         <MemoryBody {...memoryProps} />
         {isAuthor && (
           <Button
-            label={`Delete ${noun}`}
+            label={i18n._(messages.deleteLabel)}
             icon="trash-outline"
             variant="dangerText"
             onPress={deleteAction.runAction}

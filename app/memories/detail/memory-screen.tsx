@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/stack';
@@ -34,7 +35,7 @@ export function MemoryScreen({ navigation, route }: ScreenProps<'Memory'>): Reac
           {isReadingStorage ? (
             <LoadingState />
           ) : (
-            <MissingRecordState key={memoryId} noun="memory">
+            <MissingRecordState key={memoryId} offlineMessage={t`Connect to open this memory.`}>
               <EmptyState icon="leaf-outline" message="This has been deleted." />
             </MissingRecordState>
           )}

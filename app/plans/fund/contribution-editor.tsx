@@ -13,6 +13,7 @@ import { buildOptionalTextSchema } from '@/utils/validation';
 
 import { FormAmountField } from '../amount-field';
 import type { Contribution } from './contribution-row';
+import { CONTRIBUTION_MESSAGES } from '../record-messages';
 
 export function ContributionEditor({ record, onClose }: EditorProps<Contribution>): ReactElement {
   const format = useMoneyFormat();
@@ -29,7 +30,7 @@ export function ContributionEditor({ record, onClose }: EditorProps<Contribution
     <RecordEditorSheet
       {...{ form, record, onClose }}
       collection="contributions"
-      noun="contribution"
+      messages={CONTRIBUTION_MESSAGES}
       buildFields={({ amount, note }) => ({ amount, note: note || null })}
     >
       <FormAmountField control={form.control} name="amount" label="Amount" format={format} />

@@ -10,6 +10,7 @@ import { type FundGoal, useFund, useMoneyFormat } from '@/hooks/use-fund';
 import { useRecords } from '@/hooks/use-records';
 import { sumAmounts } from '@/utils/money';
 
+import { CONTRIBUTION_MESSAGES } from '../record-messages';
 import { type SegmentProps, SegmentScreen } from '../segment-screen';
 import { ContributionEditor } from './contribution-editor';
 import { type Contribution, ContributionRow } from './contribution-row';
@@ -42,7 +43,7 @@ export function FundSegment({ segmentControl }: SegmentProps): ReactElement {
       {fund ? (
         <SwipeList
           collection="contributions"
-          noun="contribution"
+          messages={CONTRIBUTION_MESSAGES}
           items={contributions}
           isLoading={isLoading}
           hasRowGaps={false}

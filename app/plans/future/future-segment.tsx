@@ -8,6 +8,7 @@ import { useRecords } from '@/hooks/use-records';
 import { formatCount } from '@/utils/text';
 
 import { GroupHeading } from '../card-parts';
+import { PLAN_MESSAGES } from '../record-messages';
 import { type SegmentProps, SegmentScreen } from '../segment-screen';
 import { PlanCard } from './plan-card';
 import { PlanEditor } from './plan-editor';
@@ -41,7 +42,7 @@ export function FutureSegment({ segmentControl }: SegmentProps): ReactElement {
     >
       <SwipeList
         collection="plans"
-        noun="plan"
+        messages={PLAN_MESSAGES}
         items={plans}
         isLoading={isLoading}
         renderHeading={renderStatusHeading}

@@ -15,6 +15,7 @@ import { UnpaddedCard } from '../card-parts';
 import { type Plan, PLAN_STATUSES } from './plan-status';
 import { StatusPicker } from './status-picker';
 import { useMemoryOffer } from './use-memory-offer';
+import { PLAN_MESSAGES } from '../record-messages';
 
 const planSchema = object({
   title: buildRequiredTextSchema(TEXT_LIMITS.title, 'Give your plan a title.'),
@@ -37,7 +38,7 @@ export function PlanEditor({ record, onClose }: EditorProps<Plan>): ReactElement
     <RecordEditorSheet
       {...{ form, record, onClose }}
       collection="plans"
-      noun="plan"
+      messages={PLAN_MESSAGES}
       layout="full"
       buildFields={(values) => values}
       onSaved={(plan) => {

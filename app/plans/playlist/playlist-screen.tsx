@@ -10,6 +10,7 @@ import { formatCount } from '@/utils/text';
 
 import { type Song, SongCard } from './song-card';
 import { SongEditor } from './song-editor';
+import { SONG_MESSAGES } from '../record-messages';
 
 export function PlaylistScreen(): ReactElement {
   const { records: songs, isLoading } = useRecords('songs');
@@ -29,7 +30,7 @@ export function PlaylistScreen(): ReactElement {
     >
       <SwipeList
         collection="songs"
-        noun="song"
+        messages={SONG_MESSAGES}
         items={songs}
         isLoading={isLoading}
         renderItem={(song) => <SongCard song={song} onEdit={editRecord} />}

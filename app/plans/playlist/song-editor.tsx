@@ -11,6 +11,7 @@ import { buildOptionalTextSchema, buildRequiredTextSchema } from '@/utils/valida
 
 import { FormLinkField } from '../link-field';
 import type { Song } from './song-card';
+import { SONG_MESSAGES } from '../record-messages';
 
 const songSchema = object({
   title: buildRequiredTextSchema(TEXT_LIMITS.title, "Enter the song's title."),
@@ -34,7 +35,7 @@ export function SongEditor({ record, onClose }: EditorProps<Song>): ReactElement
     <RecordEditorSheet
       {...{ form, record, onClose }}
       collection="songs"
-      noun="song"
+      messages={SONG_MESSAGES}
       layout="full"
       buildFields={(song) => ({ ...song, link: song.link || null, note: song.note || null })}
     >

@@ -11,6 +11,7 @@ import type { EditorProps } from '@/hooks/use-editor';
 import { buildOptionalTextSchema } from '@/utils/validation';
 
 import type { VisionCard } from './vision-tile';
+import { VISION_CARD_MESSAGES } from '../record-messages';
 
 const visionCardSchema = object({
   photoKeys: array(string().required()).required(),
@@ -39,7 +40,7 @@ export function VisionEditor({ record, onClose }: EditorProps<VisionCard>): Reac
     <RecordEditorSheet
       {...{ form, record, onClose }}
       collection="visionCards"
-      noun="card"
+      messages={VISION_CARD_MESSAGES}
       layout="full"
       buildFields={({ photoKeys, caption }) => ({ imageKey: photoKeys[0] ?? null, caption })}
     >

@@ -6,6 +6,7 @@ import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';
 import { formatCount } from '@/utils/text';
 
+import { VISION_CARD_MESSAGES } from '../record-messages';
 import { type SegmentProps, SegmentScreen } from '../segment-screen';
 import { VisionEditor } from './vision-editor';
 import { type VisionCard, VisionTile } from './vision-tile';
@@ -30,7 +31,7 @@ export function VisionSegment({ segmentControl }: SegmentProps): ReactElement {
     >
       <SwipeList
         collection="visionCards"
-        noun="card"
+        messages={VISION_CARD_MESSAGES}
         items={cards}
         isLoading={isLoading}
         columnCount={2}

@@ -14,6 +14,7 @@ import { buildOptionalTextSchema, buildRequiredTextSchema } from '@/utils/valida
 import { FormAmountField } from '../amount-field';
 import { FormLinkField } from '../link-field';
 import type { Wish } from './wish-card';
+import { WISH_MESSAGES } from '../record-messages';
 
 export function WishEditor({ record, onClose }: EditorProps<Wish>): ReactElement {
   const format = useMoneyFormat();
@@ -35,7 +36,7 @@ export function WishEditor({ record, onClose }: EditorProps<Wish>): ReactElement
     <RecordEditorSheet
       {...{ form, record, onClose }}
       collection="wishItems"
-      noun="wish"
+      messages={WISH_MESSAGES}
       layout="full"
       buildFields={({ title, price, linkText }) => ({
         title,

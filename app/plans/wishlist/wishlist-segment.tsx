@@ -11,6 +11,7 @@ import { useRecords } from '@/hooks/use-records';
 import { formatCount } from '@/utils/text';
 
 import { GroupHeading } from '../card-parts';
+import { WISH_MESSAGES } from '../record-messages';
 import { type SegmentProps, SegmentScreen } from '../segment-screen';
 import { type Wish, WishCard } from './wish-card';
 import { WishEditor } from './wish-editor';
@@ -77,7 +78,7 @@ export function WishlistSegment({ segmentControl }: SegmentProps): ReactElement 
     >
       <SwipeList
         collection="wishItems"
-        noun="wish"
+        messages={WISH_MESSAGES}
         items={wishes}
         isLoading={isLoading}
         header={<FilterChips options={filterOptions} value={filter} onChange={setFilter} />}

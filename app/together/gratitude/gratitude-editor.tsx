@@ -10,6 +10,7 @@ import type { EditorProps } from '@/hooks/use-editor';
 import { buildRequiredTextSchema } from '@/utils/validation';
 
 import type { Gratitude } from './gratitude-note';
+import { GRATITUDE_MESSAGES } from '../record-messages';
 
 const gratitudeSchema = object({
   text: buildRequiredTextSchema(TEXT_LIMITS.gratitude, 'Write a few words of thanks.'),
@@ -24,7 +25,7 @@ export function GratitudeEditor({ record, onClose }: EditorProps<Gratitude>): Re
     <RecordEditorSheet
       {...{ form, record, onClose }}
       collection="gratitudes"
-      noun="note"
+      messages={GRATITUDE_MESSAGES}
       buildFields={(values) => values}
     >
       <FormTextField

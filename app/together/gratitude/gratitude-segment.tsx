@@ -18,6 +18,7 @@ import { formatCount } from '@/utils/text';
 import { GratitudeComposer } from './gratitude-composer';
 import { GratitudeEditor } from './gratitude-editor';
 import { type Gratitude, GratitudeNote } from './gratitude-note';
+import { GRATITUDE_MESSAGES } from '../record-messages';
 
 const DayHeading = styled(Row)`
   padding: ${getSpacing('xs')} 0 ${getSpacing('md')};
@@ -62,7 +63,7 @@ export function GratitudeSegment({
     >
       <SwipeList
         collection="gratitudes"
-        noun="note"
+        messages={GRATITUDE_MESSAGES}
         items={notes}
         isLoading={isLoading}
         header={<GratitudeComposer />}

@@ -12,6 +12,7 @@ import { useRecordWriter } from '@/hooks/use-records';
 import { buildRequiredTextSchema } from '@/utils/validation';
 
 import type { CustomQuestion } from './question-rounds';
+import { CUSTOM_QUESTION_MESSAGES } from '../record-messages';
 
 const questionSchema = object({
   text: buildRequiredTextSchema(TEXT_LIMITS.customQuestion, 'Write your question first.'),
@@ -50,7 +51,12 @@ export function CustomQuestionEditor({
       saveLabel={question ? 'Save' : 'Ask'}
       form={form}
       draftKey={`customQuestions/${question?.id ?? 'new'}`}
-      deletion={question && { noun: 'question', onDelete: () => deleteQuestion(question.id) }}
+      deletion={
+        question && {
+          messages: CUSTOM_QUESTION_MESSAGES,
+          onDelete: () => deleteQuestion(question.id),
+        }
+      }
       onSave={saveQuestion}
       onClose={onClose}
     >

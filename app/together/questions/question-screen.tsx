@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/stack';
@@ -36,7 +37,7 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactElement
         {isLoading && <LoadingState />}
         {round && <QuestionFlow round={round} />}
         {!round && !isLoading && (
-          <MissingRecordState noun="question">
+          <MissingRecordState offlineMessage={t`Connect to open this question.`}>
             <>
               <FailedWritesBanner />
               <OrphanedDraft questionKey={questionKey} />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/app-text';
@@ -34,7 +35,7 @@ export function UnsentTextCard({
   const mainAction = useAsyncAction(async () => action?.onPress(), showToast);
 
   const discardAction = useAsyncAction(async () => {
-    if (await confirmAction(buildDiscardUnsentDialog('text'))) await onDiscard();
+    if (await confirmAction(buildDiscardUnsentDialog(t`Discard this text?`))) await onDiscard();
   }, showToast);
 
   return (

@@ -14,6 +14,7 @@ import type { EditorProps } from '@/hooks/use-editor';
 import { buildRequiredTextSchema } from '@/utils/validation';
 
 import type { Reflection } from './reflection-card';
+import { REFLECTION_MESSAGES } from '../record-messages';
 
 const reflectionSchema = object({
   promptText: string().nullable().defined(),
@@ -47,7 +48,7 @@ export function ReflectionEditor({
     <RecordEditorSheet
       {...{ form, record, onClose }}
       collection="reflections"
-      noun="reflection"
+      messages={REFLECTION_MESSAGES}
       layout="full"
       buildFields={(values) => ({ ...values, promptText })}
     >

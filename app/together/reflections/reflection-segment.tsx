@@ -15,6 +15,7 @@ import { useRecords } from '@/hooks/use-records';
 import { type Reflection, ReflectionCard } from './reflection-card';
 import { ReflectionEditor } from './reflection-editor';
 import { useReflectionPrompt } from './use-reflection-prompt';
+import { REFLECTION_MESSAGES } from '../record-messages';
 
 interface PromptCardProps {
   prompt: string;
@@ -64,7 +65,7 @@ export function ReflectionSegment({
     >
       <SwipeList
         collection="reflections"
-        noun="reflection"
+        messages={REFLECTION_MESSAGES}
         items={reflections}
         isLoading={isLoading}
         header={isLoading ? undefined : promptCard}

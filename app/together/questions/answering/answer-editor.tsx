@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
-import { DISCARD_DIALOG, useConfirm } from '@/components/dialog';
+import { buildDiscardChangesDialog, useConfirm } from '@/components/dialog';
 import { TextField } from '@/components/fields/text-field';
 import { Spacer, WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
@@ -43,7 +43,7 @@ export function AnswerEditor({
   async function cancelEditing(): Promise<void> {
     const text = cleanText(draft);
     const hasNewText = text !== '' && text !== answer.text;
-    if (hasNewText && !(await confirmAction(DISCARD_DIALOG))) return;
+    if (hasNewText && !(await confirmAction(buildDiscardChangesDialog()))) return;
     setDraft('');
     onClose();
   }

@@ -9,6 +9,7 @@ import { TEXT_LIMITS } from '@/constants/limits';
 import { buildRequiredTextSchema } from '@/utils/validation';
 
 import type { Reply } from './reply-bubble';
+import { REPLY_MESSAGES } from '../../record-messages';
 
 const replySchema = object({
   text: buildRequiredTextSchema(TEXT_LIMITS.comment, 'Write something, or delete the reply.'),
@@ -25,7 +26,7 @@ export function ReplyEditor({
   return (
     <RecordEditorSheet
       collection="answerComments"
-      noun="reply"
+      messages={REPLY_MESSAGES}
       record={reply}
       form={form}
       buildFields={({ text }) => ({ answerId: reply.answerId, text })}

@@ -1,0 +1,29 @@
+import { msg } from '@lingui/core/macro';
+
+import type { DeletionMessages, RecordMessages } from '@/components/record-messages';
+
+export const GRATITUDE_MESSAGES: RecordMessages = {
+  createTitle: msg`New note`,
+  editTitle: msg`Edit note`,
+  deleteLabel: msg`Delete note`,
+  deleteQuestion: msg`Delete this note?`,
+};
+
+export const REPLY_MESSAGES: RecordMessages = {
+  createTitle: msg`New reply`,
+  editTitle: msg`Edit reply`,
+  deleteLabel: msg`Delete reply`,
+  deleteQuestion: msg`Delete this reply?`,
+};
+
+export const REFLECTION_MESSAGES: RecordMessages = {
+  createTitle: msg`New reflection`,
+  editTitle: msg`Edit reflection`,
+  deleteLabel: msg`Delete reflection`,
+  deleteQuestion: msg`Delete this reflection?`,
+};
+
+export const CUSTOM_QUESTION_MESSAGES: DeletionMessages = {
+  deleteLabel: msg`Delete question`,
+  deleteQuestion: msg`Delete this question?`,
+};
