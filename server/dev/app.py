@@ -9,6 +9,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from pydantic import AwareDatetime, SecretStr
 
 from dev.fakes import AdjustableClock, FakeMailer, FakePushGateway
+from twinleaf.api_version import API_VERSION_HEADER
 from twinleaf.app import create_app
 from twinleaf.context import ContextDep
 from twinleaf.gateways.push import PushPayload
@@ -58,6 +59,6 @@ def create_dev_app(settings: Settings, mailer: FakeMailer) -> FastAPI:
         allow_origin_regex=r"http://(localhost|[\d.]+)(:\d+)?",
         allow_methods=["*"],
         allow_headers=["*"],
-        expose_headers=["Retry-After"],
+        expose_headers=["Retry-After", "Date", API_VERSION_HEADER],
     )
     return app

@@ -4,6 +4,12 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
+from twinleaf.api_version import (
+    API_VERSION,
+    API_VERSION_HEADER,
+    MinimumVersionMiddleware,
+    VersionHeaderMiddleware,
+)
 from twinleaf.clock import Clock
 from twinleaf.context import AppContext
 from twinleaf.database import Database
@@ -49,7 +55,8 @@ def create_api() -> FastAPI:
     """Return the routes without collaborators, which is enough to export the OpenAPI file."""
     app = FastAPI(
         title="Twinleaf",
-        version="0.1.0",
+        version=str(API_VERSION),
+        description=f"`info.version` is the value of the `{API_VERSION_HEADER}` header.",
         lifespan=lifespan,
         # The interactive pages load scripts from a CDN.
         docs_url=None,
@@ -59,8 +66,11 @@ def create_api() -> FastAPI:
         exception_handlers={ReplayedRequest: handle_replayed_request},
     )
     register_error_handlers(app)
+    # Each middleware wraps those that are added before it.
     app.add_middleware(BodySizeMiddleware)
+    app.add_middleware(MinimumVersionMiddleware)
     app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(VersionHeaderMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     return app

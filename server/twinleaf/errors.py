@@ -9,6 +9,7 @@ ErrorCode = Literal[
     "already_answered",
     "already_paired",
     "answer_locked",
+    "app_update_required",
     "body_too_large",
     "capsule_sealed",
     "duplicate_id",

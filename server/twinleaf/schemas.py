@@ -14,7 +14,7 @@ UNCHANGED: Any = Field(default_factory=lambda: None)
 
 
 class RequestModel(BaseModel):
-    model_config = ConfigDict(alias_generator=to_camel)
+    model_config = ConfigDict(alias_generator=to_camel, extra="forbid")
 
     def apply_changes(self, row: object) -> None:
         """Copy only the fields that the request names, so the last write wins per field."""

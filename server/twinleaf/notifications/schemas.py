@@ -1,4 +1,4 @@
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from twinleaf.gateways.push import Platform
 from twinleaf.schemas import RequestModel, ResponseModel
@@ -11,6 +11,9 @@ class DeviceRegistration(RequestModel):
 
 class NotificationSettings(ResponseModel):
     """One switch per NotificationKind."""
+
+    # It is also a request body.
+    model_config = ConfigDict(extra="forbid")
 
     your_turn: bool
     reveal: bool
