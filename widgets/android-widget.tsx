@@ -103,9 +103,9 @@ function NeutralColumn({ theme }: { theme: Theme }): ReactElement {
 /** The widget is drawn as one image, so TalkBack reads only this label. */
 function buildAccessibilityLabel({ size, content }: AndroidWidgetProps): string {
   if (!content) return 'Twinleaf';
-  const dayCountText = `${content.dayCount} ${content.dayCountLabel}`;
-  if (size === 'small') return dayCountText;
-  return `${dayCountText}. ${content.anniversaryTitle} ${content.anniversaryCountdown}`;
+  const { dayCountAccessibilityLabel, anniversaryTitle, anniversaryCountdown } = content;
+  if (size === 'small') return dayCountAccessibilityLabel;
+  return [dayCountAccessibilityLabel, anniversaryTitle, anniversaryCountdown].join('\n');
 }
 
 export function AndroidWidget(props: AndroidWidgetProps): ReactElement {

@@ -1,3 +1,6 @@
+import { i18n } from '@lingui/core';
+import { plural } from '@lingui/core/macro';
+
 import type { PaletteId } from '@/constants/palettes';
 import { formatDate } from '@/utils/date-format';
 import {
@@ -19,7 +22,9 @@ export interface WidgetData {
 /** The text that the widgets show on one day. */
 export interface WidgetContent {
   dayCount: string;
+  /** Stands below `dayCount`. */
   dayCountLabel: string;
+  dayCountAccessibilityLabel: string;
   anniversaryTitle: string;
   anniversaryCountdown: string;
   anniversaryDate: string;
@@ -29,8 +34,12 @@ export function buildWidgetContent(data: WidgetData, today: string): WidgetConte
   const dayCount = calculateDaysTogether(data.startDate, today);
   const { title, date, daysLeft } = findNextAnniversary(data.startDate, data.anniversaries, today);
   return {
-    dayCount: dayCount.toLocaleString(),
-    dayCountLabel: dayCount === 1 ? 'day together' : 'days together',
+    dayCount: i18n.number(dayCount),
+    dayCountLabel: plural(dayCount, { one: 'day together', other: 'days together' }),
+    dayCountAccessibilityLabel: plural(dayCount, {
+      one: '# day together',
+      other: '# days together',
+    }),
     anniversaryTitle: title,
     anniversaryCountdown: formatDaysLeft(daysLeft),
     anniversaryDate: formatDate(date, 'dayMonth'),

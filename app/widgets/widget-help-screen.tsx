@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Fragment, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import styled from 'styled-components/native';
@@ -12,47 +13,8 @@ import { useToday } from '@/hooks/use-now';
 import { buildWidgetContent, type WidgetContent } from '@/widgets/widget-content';
 
 import { useWidgetData } from './use-widget-data';
+import { getWidgetHelpText } from './widget-help-text';
 import { HomeScreenPreview, LockScreenPreview } from './widget-previews';
-
-const IOS_HELP = {
-  hasLockScreenWidget: true,
-  sections: [
-    {
-      title: 'Add to your Home Screen',
-      steps: [
-        'Touch and hold an empty spot on your Home Screen.',
-        'Tap Edit, then Add Widget. On some iPhones, tap +.',
-        'Find Twinleaf, choose a size and tap Add Widget.',
-      ],
-    },
-    {
-      title: 'Add to your Lock Screen',
-      steps: [
-        'Touch and hold your Lock Screen, then tap Customise.',
-        'Tap the space for widgets and choose Twinleaf.',
-      ],
-    },
-  ],
-  refreshNote: 'The numbers change at midnight, even while Twinleaf is closed.',
-};
-
-const ANDROID_HELP = {
-  hasLockScreenWidget: false,
-  sections: [
-    {
-      title: 'Add to your home screen',
-      steps: [
-        'Touch and hold an empty spot on your home screen.',
-        'Tap Widgets and find Twinleaf.',
-        'Touch and hold the one you like, then drag it into place.',
-      ],
-    },
-  ],
-  refreshNote:
-    'The numbers change soon after midnight, even while Twinleaf is closed. Battery saving can delay them.',
-};
-
-const HELP = Platform.OS === 'android' ? ANDROID_HELP : IOS_HELP;
 
 const PreviewRow = styled(Row)`
   justify-content: space-evenly;
@@ -72,17 +34,17 @@ function PreviewCard({ content }: { content: WidgetContent }): ReactElement {
     <Card>
       <CenteredColumn $gap="xs" accessible>
         <HomeScreenPreview size="medium" content={content} />
-        <Caption>Medium</Caption>
+        <Caption>{t({ message: 'Medium', context: 'widget size' })}</Caption>
       </CenteredColumn>
       <PreviewRow>
         <CenteredColumn $gap="xs" accessible>
           <HomeScreenPreview size="small" content={content} />
-          <Caption>Small</Caption>
+          <Caption>{t({ message: 'Small', context: 'widget size' })}</Caption>
         </CenteredColumn>
-        {HELP.hasLockScreenWidget && (
+        {Platform.OS !== 'android' && (
           <CenteredColumn $gap="xs" accessible>
             <LockScreenPreview content={content} />
-            <Caption maxFontSizeMultiplier={1.2}>Lock Screen</Caption>
+            <Caption maxFontSizeMultiplier={1.2}>{t`Lock Screen`}</Caption>
           </CenteredColumn>
         )}
       </PreviewRow>
@@ -112,17 +74,22 @@ function StepsCard({ steps }: { steps: string[] }): ReactElement {
 export function WidgetHelpScreen(): ReactElement {
   const data = useWidgetData();
   const today = useToday();
+  const { sections, notes } = getWidgetHelpText();
   return (
-    <Screen header={<BackHeader title="Widgets" subtitle="Your days, at a glance" />}>
+    <Screen header={<BackHeader title={t`Widgets`} subtitle={t`Your days, at a glance`} />}>
       <ScrollBody>
         {data && <PreviewCard content={buildWidgetContent(data, today)} />}
-        {HELP.sections.map(({ title, steps }) => (
+        {sections.map(({ title, steps }) => (
           <Fragment key={title}>
             <SectionLabel>{title}</SectionLabel>
             <StepsCard steps={steps} />
           </Fragment>
         ))}
-        <Caption isCentered>{HELP.refreshNote}</Caption>
+        {notes.map((note) => (
+          <Caption key={note} isCentered>
+            {note}
+          </Caption>
+        ))}
       </ScrollBody>
     </Screen>
   );

@@ -76,7 +76,7 @@ test('TalkBack reads the content', async () => {
   await updateWidgets(WIDGET_DATA);
 
   expect(getDrawnViews(androidMedium).light.props.accessibilityLabel).toBe(
-    '11 days together. First date in 37 days',
+    '11 days together\nFirst date\nin 37 days',
   );
 });
 

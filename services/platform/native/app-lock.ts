@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
 import { AppState, Platform } from 'react-native';
@@ -12,7 +13,7 @@ export const nativeAppLock: AppLock = {
     (await LocalAuthentication.getEnrolledLevelAsync()) !== LocalAuthentication.SecurityLevel.NONE,
 
   authenticateUser: async () =>
-    (await LocalAuthentication.authenticateAsync({ promptMessage: 'Unlock Twinleaf' })).success,
+    (await LocalAuthentication.authenticateAsync({ promptMessage: t`Unlock Twinleaf` })).success,
 
   setTaskSwitcherCover(isEnabled) {
     if (Platform.OS === 'ios') {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Mutex } from 'async-mutex';
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -20,12 +21,12 @@ const scheduleMutex = new Mutex();
 async function createAndroidChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await ExpoNotifications.setNotificationChannelAsync(PUSH_CHANNEL_ID, {
-    name: 'From your partner',
+    name: t`From your partner`,
     importance: ExpoNotifications.AndroidImportance.HIGH,
     enableVibrate: true,
   });
   await ExpoNotifications.setNotificationChannelAsync(REMINDER_CHANNEL_ID, {
-    name: 'Daily reminder',
+    name: t`Daily reminder`,
     importance: ExpoNotifications.AndroidImportance.DEFAULT,
   });
 }
