@@ -4,10 +4,13 @@ const lingui = require('eslint-plugin-lingui');
 
 const DEVELOPMENT_DIRECTORIES = ['./dev', './testing', './e2e', './benchmarks'];
 
+const HTTP_MESSAGE = "Send the request from the resource's module in hooks/.";
+
 /** Matches the names of props and properties that hold text for users, such as `confirmLabel`. */
 const TEXT_PROPERTY_PATTERN =
   '/^(aria-)?(label|title|subtitle|message|text|hint|placeholder|description)$|(Label|Title|Message|Text|Hint)$/';
-const WORD_PATTERN = '/[A-Za-z]/';
+/** Matches a string that has a letter, except for a hex colour. */
+const WORD_PATTERN = '/^[^#]*[A-Za-z]/';
 const WORD_LITERAL = `Literal[value=${WORD_PATTERN}]`;
 
 /** Forbids imports from `higherLayers`, and from development code, in `target`. */
@@ -43,20 +46,43 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
         {
           zones: [
             restrictLayer(['./index.ts', './app'], []),
-            restrictLayer(['./components', './hooks'], ['./app']),
-            restrictLayer(['./services', './widgets'], ['./app', './components', './hooks']),
+            restrictLayer('./components', ['./app']),
+            restrictLayer('./hooks', ['./app', './components']),
+            restrictLayer('./services', ['./app', './components', './hooks']),
+            restrictLayer('./widgets', ['./app', './components', './hooks', './services']),
             restrictLayer(
               ['./utils', './constants'],
-              ['./app', './components', './hooks', './services'],
+              ['./app', './components', './hooks', './services', './widgets'],
             ),
+            {
+              target: './app/navigation/stack.ts',
+              from: './app',
+              message: 'Screens import the route types, so the route types import no screens.',
+            },
           ],
         },
       ],
+    },
+  },
+  {
+    files: ['{app,components}/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['fetch', 'WebSocket', 'XMLHttpRequest'].map((name) => ({
+          name,
+          message: HTTP_MESSAGE,
+        })),
+      ],
+      'no-restricted-properties': ['error', { property: 'api', message: HTTP_MESSAGE }],
+      'no-restricted-imports': ['error', { name: '@/services/api/client', message: HTTP_MESSAGE }],
     },
   },
   {
@@ -75,18 +101,24 @@ module.exports = defineConfig([
           ignore: [
             // Identifiers, paths and colours: no initial capital and no space.
             '^[^A-Z\\s]\\S*$',
-            // HTTP methods.
-            '^(GET|POST|PUT|PATCH|DELETE)$',
+            // Codes such as GET, UTC, USD and YYYY-MM-DD.
+            '^[A-Z][A-Z -]{2,}$',
+            // Font names.
+            '^[A-Z][a-z]+_\\d',
           ],
           // Route names.
-          ignoreNames: ['name', 'screen', 'initialRouteName'],
+          ignoreNames: ['name', 'route', 'screen', 'initialRouteName'],
           ignoreFunctions: [
             // Route names.
             '*.navigate',
             'navigation.*',
             // An exception's message is for developers.
+            '[A-Z]*Error',
             'Error',
             'console.*',
+            // Machine-readable input.
+            'RegExp',
+            'Date.parse',
           ],
         },
       ],

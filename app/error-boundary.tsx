@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Component, type ReactElement, type ReactNode } from 'react';
 
 import { Button } from '@/components/button';
@@ -15,10 +16,10 @@ function RetryScreen({ onRetry }: { onRetry: () => void }): ReactElement {
         <Spacer />
         <Intro
           artwork={<IconHalo icon="leaf" />}
-          title="Something went wrong"
-          message="Sorry about that. Everything you've saved is still here."
+          title={t`Something went wrong`}
+          message={t`Sorry about that. Everything you've saved is still here.`}
         />
-        <Button label="Try again" onPress={onRetry} />
+        <Button label={t`Try again`} onPress={onRetry} />
         <Spacer />
       </ScrollBody>
     </Screen>

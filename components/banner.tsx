@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
@@ -47,7 +48,7 @@ export function Banner({
       </FlexColumn>
       {!isStacked && actionButton}
       {onDismiss && (
-        <PillButton aria-label="Dismiss" icon="close" color={tone} onPress={onDismiss} />
+        <PillButton aria-label={t`Dismiss`} icon="close" color={tone} onPress={onDismiss} />
       )}
     </Container>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
@@ -37,7 +38,11 @@ export function EmptyState({ icon, message, tone, action }: EmptyStateProps): Re
 
 export function Spinner(): ReactElement {
   return (
-    <ActivityIndicator accessible accessibilityLabel="Loading" color={useTheme().colors.primary} />
+    <ActivityIndicator
+      accessible
+      accessibilityLabel={t`Loading`}
+      color={useTheme().colors.primary}
+    />
   );
 }
 

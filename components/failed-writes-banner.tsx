@@ -1,21 +1,24 @@
+import { plural, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useOutboxEntries } from '@/hooks/use-couple-session';
-import { formatCount } from '@/utils/text';
 
 import { Banner } from './banner';
 
 export function FailedWritesBanner(): ReactElement | null {
   const navigation = useNavigation();
-  const failedEntries = useOutboxEntries(({ status }) => status === 'failed');
-  if (failedEntries.length === 0) return null;
+  const failedCount = useOutboxEntries(({ status }) => status === 'failed').length;
+  if (failedCount === 0) return null;
   return (
     <Banner
       icon="alert-circle-outline"
       tone="danger"
-      message={`Couldn't sync ${formatCount(failedEntries.length, 'change')}`}
-      action={{ label: 'Review', onPress: () => navigation.navigate('UnsentChanges') }}
+      message={plural(failedCount, {
+        one: "Couldn't sync # change",
+        other: "Couldn't sync # changes",
+      })}
+      action={{ label: t`Review`, onPress: () => navigation.navigate('UnsentChanges') }}
     />
   );
 }

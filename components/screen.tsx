@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -92,7 +93,7 @@ export function BackHeader(props: Omit<HeaderProps, 'leftAction'>): ReactElement
   return (
     <Header
       {...props}
-      leftAction={{ icon: 'chevron-back', label: 'Back', onPress: navigation.goBack }}
+      leftAction={{ icon: 'chevron-back', label: t`Back`, onPress: navigation.goBack }}
     />
   );
 }

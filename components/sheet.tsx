@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Keyboard, ScrollView } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -114,7 +115,7 @@ export function Sheet({
             <ActionSlot>
               <IconButton
                 icon="close"
-                label="Close"
+                label={t`Close`}
                 onPress={() => closeSheetIfAllowed(confirmClose)}
               />
             </ActionSlot>

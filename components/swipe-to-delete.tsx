@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
@@ -58,9 +59,7 @@ export function SwipeToDelete({
         {isRevealed && (
           <DeleteButton aria-label={deleteLabel} onPress={() => void onDelete()}>
             <Icon name="trash-outline" color="onPrimary" />
-            <AppText variant="tab" color="onPrimary">
-              Delete
-            </AppText>
+            <AppText variant="tab" color="onPrimary">{t`Delete`}</AppText>
           </DeleteButton>
         )}
       </View>

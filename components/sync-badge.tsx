@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 
@@ -18,14 +19,14 @@ function PendingBadge(): ReactElement | null {
     return () => clearTimeout(timer);
   }, []);
   if (isOnline && !hasDelayElapsed) return null;
-  return <Badge label="Waiting to sync" tone="warning" icon="cloud-upload-outline" />;
+  return <Badge label={t`Waiting to sync`} tone="warning" icon="cloud-upload-outline" />;
 }
 
 function FailedBadge(): ReactElement {
   const navigation = useNavigation();
   return (
     <Touchable role="link" hitSlop={10} onPress={() => navigation.navigate('UnsentChanges')}>
-      <Badge label="Couldn't sync" tone="danger" icon="alert-circle-outline" />
+      <Badge label={t`Couldn't sync`} tone="danger" icon="alert-circle-outline" />
     </Touchable>
   );
 }

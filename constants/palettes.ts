@@ -37,10 +37,9 @@ const blossomDark: Colors = {
   dangerTint: '#432226',
 };
 
-export const PALETTES: Record<PaletteId, { name: string } & Record<ColorScheme, Colors>> = {
-  blossom: { name: 'Blossom', light: blossomLight, dark: blossomDark },
+export const PALETTES: Record<PaletteId, Record<ColorScheme, Colors>> = {
+  blossom: { light: blossomLight, dark: blossomDark },
   meadow: {
-    name: 'Meadow',
     light: {
       ...blossomLight,
       background: '#F7FAF4',
@@ -67,7 +66,6 @@ export const PALETTES: Record<PaletteId, { name: string } & Record<ColorScheme, 
     },
   },
   dusk: {
-    name: 'Dusk',
     light: {
       ...blossomLight,
       background: '#F9F7FE',

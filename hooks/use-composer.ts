@@ -1,4 +1,3 @@
-import type { TextFieldProps } from '@/components/fields/text-field';
 import { cleanText } from '@/utils/text';
 import { getLengthError } from '@/utils/validation';
 
@@ -7,7 +6,14 @@ import { useDraft } from './use-draft';
 import { useAdapters } from './use-services';
 
 interface Composer {
-  fieldProps: Omit<TextFieldProps, 'label'>;
+  fieldProps: {
+    value: string;
+    onChangeText: (text: string) => void;
+    characterLimit: number;
+    errorMessage: string | undefined;
+    isLabelHidden: true;
+    multiline: true;
+  };
   canSend: boolean;
   /** Resolves to whether the text was stored. */
   sendDraft: () => Promise<boolean>;

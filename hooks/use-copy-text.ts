@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { useToast } from '@/components/toast';
 
 import { useAsyncAction } from './use-async-action';
@@ -9,6 +11,6 @@ export function useCopyText(): (text: string) => Promise<boolean> {
   const showToast = useToast();
   return useAsyncAction(async (text: string) => {
     await sharing.copyText(text);
-    showToast('Copied');
+    showToast(t`Copied`);
   }, showToast).runAction;
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
@@ -24,13 +25,13 @@ interface People {
 }
 
 export function buildPerson(member: Member, isViewer: boolean): Person {
-  const displayName = member.displayName ?? (isViewer ? 'You' : 'Your partner');
+  const displayName = member.displayName ?? (isViewer ? t`You` : t`Your partner`);
   return {
     ...member,
     displayName,
     isViewer,
-    label: isViewer ? 'You' : displayName,
-    inlineLabel: isViewer ? 'you' : displayName,
+    label: isViewer ? t`You` : displayName,
+    inlineLabel: isViewer ? t`you` : displayName,
     tone: isViewer ? 'primary' : 'accent',
   };
 }

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { buildAmountSchema, formatAmountInput, parseAmount } from './amount-input';
 import { formatMoneyWithDecimals, getCurrencyDecimalPlaces } from './money';
 
-const SEEDED = { seed: 7, numRuns: 1000 };
+const RUN_OPTIONS = { seed: 7, numRuns: 1000 };
 const COMMA_LOCALES = ['de-DE', 'fr-FR', 'pt-BR', 'sv-SE', 'pl-PL'];
 const POINT_LOCALES = ['en-US', 'en-IN', 'de-CH', 'ja-JP', 'ar-EG', 'fa-IR', 'bn-BD', 'he-IL'];
 const CURRENCIES = ['USD', 'EUR', 'INR', 'CHF', 'SEK', 'BRL', 'JPY', 'KRW', 'XOF', 'KWD', 'TND'];
@@ -116,7 +116,7 @@ test('parsing reverses the formatting of any locale', () => {
       const parsed = parseAmount(formatMoneyWithDecimals(amount, format), format);
       expect(Number(parsed.amount)).toBe(Number(amount));
     }),
-    SEEDED,
+    RUN_OPTIONS,
   );
 });
 
@@ -126,7 +126,7 @@ test('parsing reverses formatAmountInput', () => {
       const parsed = parseAmount(formatAmountInput(amount, format), format);
       expect(Number(parsed.amount)).toBe(Number(amount));
     }),
-    SEEDED,
+    RUN_OPTIONS,
   );
 });
 
@@ -138,7 +138,7 @@ test("every parsed amount matches the API's pattern", () => {
       fc.pre(amount !== undefined);
       expect(amount).toMatch(/^(?=.*[1-9])\d{1,12}(\.\d{1,3})?$/);
     }),
-    SEEDED,
+    RUN_OPTIONS,
   );
 });
 

@@ -1,4 +1,6 @@
 /** Reads amounts as people type and paste them. */
+import { i18n } from '@lingui/core';
+import { msg, plural, t } from '@lingui/core/macro';
 import { string, type StringSchema } from 'yup';
 
 import {
@@ -14,7 +16,7 @@ type ParsedAmount =
 
 /** Every amount is below this limit, as on the server. */
 const AMOUNT_LIMIT = 1_000_000_000_000;
-const NOT_POSITIVE_MESSAGE = 'Enter an amount above zero.';
+const NOT_POSITIVE_MESSAGE = msg`Enter an amount above zero.`;
 
 const DIRECTION_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 const NEGATIVE_AMOUNT = /^\D*[-−–]|\d\s*[-−–]$|^\(.*\)$/;
@@ -68,14 +70,20 @@ function readNumber(text: string, decimalSeparator: string): string | undefined 
 function validateAmount(amount: string, format: MoneyFormat): ParsedAmount {
   const decimalPlaces = getCurrencyDecimalPlaces(format.currency);
   const [integer = '', fraction = ''] = amount.split('.');
-  if (!/[1-9]/.test(amount)) return { errorMessage: NOT_POSITIVE_MESSAGE };
+  if (!/[1-9]/.test(amount)) return { errorMessage: i18n._(NOT_POSITIVE_MESSAGE) };
   if (Number(integer) >= AMOUNT_LIMIT) {
-    return { errorMessage: `Enter an amount below ${formatMoney(String(AMOUNT_LIMIT), format)}.` };
+    const maxAmount = formatMoney(String(AMOUNT_LIMIT), format);
+    return { errorMessage: t`Enter an amount below ${maxAmount}.` };
   }
   if (countDecimalPlaces(amount) === 0) return { amount: integer };
-  if (decimalPlaces === 0) return { errorMessage: 'Use a whole number for this currency.' };
+  if (decimalPlaces === 0) return { errorMessage: t`Use a whole number for this currency.` };
   if (countDecimalPlaces(amount) > decimalPlaces) {
-    return { errorMessage: `Use at most ${decimalPlaces} decimal places.` };
+    return {
+      errorMessage: plural(decimalPlaces, {
+        one: 'Use at most # decimal place.',
+        other: 'Use at most # decimal places.',
+      }),
+    };
   }
   return { amount: `${integer}.${fraction.slice(0, decimalPlaces)}` };
 }
@@ -94,12 +102,12 @@ function parseAmbiguousAmount(text: string, format: MoneyFormat): ParsedAmount {
     return validateAmount(decimalAmount, format);
   }
   const decimalText = formatAmountInput(decimalAmount, format);
-  return { errorMessage: `That can be read two ways. Write ${groupedAmount} or ${decimalText}.` };
+  return { errorMessage: t`That can be read two ways. Write ${groupedAmount} or ${decimalText}.` };
 }
 
 export function parseAmount(text: string, format: MoneyFormat): ParsedAmount {
   const numberText = removeCurrency(normalizeCharacters(text), format);
-  if (NEGATIVE_AMOUNT.test(numberText)) return { errorMessage: NOT_POSITIVE_MESSAGE };
+  if (NEGATIVE_AMOUNT.test(numberText)) return { errorMessage: i18n._(NOT_POSITIVE_MESSAGE) };
 
   const pointAmount = readNumber(numberText, '.');
   const commaAmount = readNumber(numberText, ',');
@@ -107,7 +115,8 @@ export function parseAmount(text: string, format: MoneyFormat): ParsedAmount {
     return parseAmbiguousAmount(numberText, format);
   }
   const amount = pointAmount ?? commaAmount;
-  if (!amount) return { errorMessage: `Enter an amount in ${format.currency}, like 1250.` };
+  const currencyCode = format.currency;
+  if (!amount) return { errorMessage: t`Enter an amount in ${currencyCode}, like 1250.` };
   return validateAmount(amount, format);
 }
 

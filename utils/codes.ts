@@ -1,4 +1,6 @@
 /** Reads six-character codes from text as it is typed, pasted or autofilled. */
+import { t } from '@lingui/core/macro';
+
 import { CODE_LENGTH } from '@/constants/limits';
 
 import { convertDigitsToAscii } from './text';
@@ -28,5 +30,5 @@ export function parseInviteCode(text: string, previousCode: string): string {
 }
 
 export function buildInviteMessage(code: string): string {
-  return `Join me on Twinleaf, a private space for the two of us. Our code: ${code}`;
+  return t`Join me on Twinleaf, a private space for the two of us. Our code: ${code}`;
 }

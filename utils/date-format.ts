@@ -1,5 +1,6 @@
 /** Dates and times as text in the phone's locale. */
-import moment from 'moment';
+import { i18n, type MessageDescriptor } from '@lingui/core';
+import { msg, plural, t } from '@lingui/core/macro';
 
 import { countDaysBetween, getDateFormatter } from './dates';
 
@@ -11,10 +12,10 @@ const DATE_STYLES = {
   weekday: { weekday: 'short', day: 'numeric', month: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-const DAY_NAMES_BY_OFFSET: Record<number, string> = {
-  [-1]: 'Yesterday',
-  0: 'Today',
-  1: 'Tomorrow',
+const DAY_NAMES_BY_OFFSET: Record<number, MessageDescriptor> = {
+  [-1]: msg`Yesterday`,
+  0: msg`Today`,
+  1: msg`Tomorrow`,
 };
 
 export function formatDate(date: string, style: keyof typeof DATE_STYLES = 'full'): string {
@@ -23,11 +24,10 @@ export function formatDate(date: string, style: keyof typeof DATE_STYLES = 'full
 
 /** Returns "Today", "Yesterday", "Tomorrow", or the date, with its year if that differs. */
 export function formatRelativeDate(date: string, today: string): string {
+  const dayName = DAY_NAMES_BY_OFFSET[countDaysBetween(today, date)];
+  if (dayName) return i18n._(dayName);
   const isSameYear = date.slice(0, 4) === today.slice(0, 4);
-  return (
-    DAY_NAMES_BY_OFFSET[countDaysBetween(today, date)] ??
-    formatDate(date, isSameYear ? 'dayMonth' : 'full')
-  );
+  return formatDate(date, isSameYear ? 'dayMonth' : 'full');
 }
 
 export function formatTime(instant: Date | string, timeZone: string): string {
@@ -38,7 +38,13 @@ export function formatTime(instant: Date | string, timeZone: string): string {
 
 /** Returns text such as "12 minutes ago". An `instant` after `now` counts as `now`. */
 export function formatTimeAgo(instant: Date | string, now: Date): string {
-  return moment(now).diff(instant, 'minutes') < 1 ? 'Just now' : moment(instant).from(now);
+  const minuteCount = Math.floor((now.getTime() - new Date(instant).getTime()) / 60_000);
+  if (minuteCount < 1) return t`Just now`;
+  if (minuteCount < 60) return plural(minuteCount, { one: 'a minute ago', other: '# minutes ago' });
+  const hourCount = Math.round(minuteCount / 60);
+  if (hourCount < 24) return plural(hourCount, { one: 'an hour ago', other: '# hours ago' });
+  const dayCount = Math.round(hourCount / 24);
+  return plural(dayCount, { one: 'a day ago', other: '# days ago' });
 }
 
 /** Returns "New York" for `America/New_York`. */

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { findWebUrl } from './links';
 
-const SEEDED = { seed: 7, numRuns: 300 };
+const RUN_OPTIONS = { seed: 7, numRuns: 300 };
 
 test.each([
   ['Listen: https://example.com/t/1', 'https://example.com/t/1'],
@@ -51,7 +51,7 @@ test('a URL is found unchanged inside a sentence', () => {
       const url = `https://${domain}/${path}`;
       expect(findWebUrl(`Listen to ${url}${ending}`)).toBe(url);
     }),
-    SEEDED,
+    RUN_OPTIONS,
   );
 });
 
@@ -63,6 +63,6 @@ test('every URL that is found has a web scheme and no whitespace', () => {
       fc.pre(url !== undefined);
       expect(url).toMatch(/^https?:\/\/\S+$/);
     }),
-    SEEDED,
+    RUN_OPTIONS,
   );
 });

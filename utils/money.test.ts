@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { calculateProgress, formatMoney, formatMoneyWithDecimals, sumAmounts } from './money';
 
-const SEEDED = { seed: 7, numRuns: 300 };
+const RUN_OPTIONS = { seed: 7, numRuns: 300 };
 const thousandthsArbitrary = fc.bigInt({ min: 1n, max: 10n ** 15n - 1n });
 
 function buildFormat(currency: string) {
@@ -28,7 +28,7 @@ test('sumAmounts equals the sum in whole thousandths', () => {
       const expected = buildAmount(values.reduce((sum, value) => sum + value));
       expect(sumAmounts(values.map(buildAmount))).toBe(expected.replace(/\.?0*$/, ''));
     }),
-    SEEDED,
+    RUN_OPTIONS,
   );
 });
 
@@ -48,7 +48,7 @@ test('a total one thousandth below any goal is below 100 percent', () => {
       const { percent } = calculateProgress(buildAmount(goal - 1n), buildAmount(goal));
       expect(percent).toBeLessThan(100);
     }),
-    SEEDED,
+    RUN_OPTIONS,
   );
 });
 
@@ -71,6 +71,6 @@ test('formatting keeps every digit of a valid amount', () => {
       const text = formatMoneyWithDecimals(buildAmount(thousandths), buildFormat('KWD'));
       expect(BigInt(text.replace(/\D/g, ''))).toBe(thousandths);
     }),
-    SEEDED,
+    RUN_OPTIONS,
   );
 });

@@ -1,6 +1,7 @@
 /** The day count and the countdowns. Home and the widgets both use this, so their numbers agree. */
+import { plural, t } from '@lingui/core/macro';
+
 import { countDaysBetween } from './dates';
-import { formatCount } from './text';
 
 const MILESTONE_INTERVAL_DAYS = 100;
 
@@ -58,7 +59,8 @@ export function calculateCountdown(
 /** The start date is a yearly anniversary from its first year on. */
 export function calculateStartDateCountdown(startDate: string, today: string): Countdown {
   const date = findYearlyOccurrence(startDate, getYear(startDate) + 1, today);
-  const title = `${formatCount(getYear(date) - getYear(startDate), 'year')} together`;
+  const yearCount = getYear(date) - getYear(startDate);
+  const title = plural(yearCount, { one: '# year together', other: '# years together' });
   return { title, date, daysLeft: countDaysBetween(today, date) };
 }
 
@@ -108,11 +110,12 @@ export function listCelebrations(
     .map(({ title }) => title);
   const dayCount = calculateDaysTogether(startDate, today);
   if (dayCount % MILESTONE_INTERVAL_DAYS !== 0) return titles;
-  return [...titles, `${formatCount(dayCount, 'day')} together`];
+  return [...titles, plural(dayCount, { one: '# day together', other: '# days together' })];
 }
 
 /** Returns "today", "tomorrow", or text such as "in 37 days". */
 export function formatDaysLeft(daysLeft: number): string {
-  if (daysLeft === 0) return 'today';
-  return daysLeft === 1 ? 'tomorrow' : `in ${formatCount(daysLeft, 'day')}`;
+  if (daysLeft === 0) return t({ message: 'today', context: 'countdown' });
+  if (daysLeft === 1) return t({ message: 'tomorrow', context: 'countdown' });
+  return plural(daysLeft, { one: 'in # day', other: 'in # days' });
 }

@@ -1,5 +1,5 @@
-import { plural } from '@lingui/core/macro';
-import { string, type StringSchema } from 'yup';
+import { plural, t } from '@lingui/core/macro';
+import { type Message, string, type StringSchema } from 'yup';
 
 import { cleanText, countCharacters } from './text';
 
@@ -26,7 +26,7 @@ export function buildOptionalTextSchema(maxLength: number): StringSchema<string>
 
 export function buildRequiredTextSchema(
   maxLength: number,
-  emptyMessage: string,
+  emptyMessage: Message,
 ): StringSchema<string> {
   return buildOptionalTextSchema(maxLength).required(emptyMessage);
 }
@@ -35,4 +35,4 @@ export const emailSchema = string()
   .trim()
   .lowercase()
   .defined()
-  .matches(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'Enter an email address, like you@example.com.');
+  .matches(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, () => t`Enter an email address, like you@example.com.`);

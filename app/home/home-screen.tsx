@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
@@ -22,6 +23,8 @@ import { SignalButtons } from './signals/signal-buttons';
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const { viewer, partner } = usePeople();
+  const viewerName = viewer.displayName;
+  const partnerName = partner.displayName;
   const [isCheckingIn, setIsCheckingIn] = useState(false);
   return (
     <TabScreen
@@ -30,11 +33,11 @@ export function HomeScreen(): ReactElement {
           <Logo size={32} />
           <FlexColumn>
             <AppText variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-              {viewer.displayName} & {partner.displayName}
+              {t`${viewerName} & ${partnerName}`}
             </AppText>
           </FlexColumn>
           <PillButton
-            label="Check in"
+            label={t`Check in`}
             icon="partly-sunny-outline"
             onPress={() => setIsCheckingIn(true)}
           />
@@ -51,13 +54,13 @@ export function HomeScreen(): ReactElement {
         <LatestCheckIns />
         <RowGroup>
           <ListRow
-            title="Recent signals"
+            title={t`Recent signals`}
             icon="heart-outline"
             tone="accent"
             onPress={() => navigation.navigate('RecentSignals')}
           />
           <ListRow
-            title="Recent check-ins"
+            title={t`Recent check-ins`}
             icon="partly-sunny-outline"
             onPress={() => navigation.navigate('CheckIns')}
           />

@@ -6,14 +6,6 @@ import { DatesScreen } from './dates/dates-screen';
 import { RecentSignalsScreen } from './signals/recent-signals-screen';
 import { SignalScreen } from './signals/signal-screen';
 
-export type HomeParamList = {
-  Dates: undefined;
-  WidgetHelp: undefined;
-  Signal: { signalId: string };
-  RecentSignals: undefined;
-  CheckIns: undefined;
-};
-
 export const homeRoutes = (
   <>
     <Stack.Screen name="Dates" component={DatesScreen} />

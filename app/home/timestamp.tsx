@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { Caption } from '@/components/app-text';
@@ -13,9 +14,8 @@ export function Timestamp({ instant }: { instant: string }): ReactElement {
   const today = useToday();
   const date = getLocalDate(instant, timeZone);
   if (date >= today) return <Caption>{formatTimeAgo(instant, now)}</Caption>;
-  return (
-    <Caption>
-      {formatRelativeDate(date, today)}, {formatTime(instant, timeZone)}
-    </Caption>
-  );
+
+  const day = formatRelativeDate(date, today);
+  const time = formatTime(instant, timeZone);
+  return <Caption>{t`${day}, ${time}`}</Caption>;
 }

@@ -1,3 +1,5 @@
+import { i18n, type MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import styled, { ThemeProvider, useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
@@ -9,16 +11,24 @@ import { FlexColumn, Row } from '@/components/layout';
 import { BackHeader, Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
 import { SegmentedControl } from '@/components/segmented-control';
-import { type PaletteId, PALETTES } from '@/constants/palettes';
+import { type ColorScheme, type PaletteId, PALETTES } from '@/constants/palettes';
 import { buildTheme, getRadius, type Tone } from '@/constants/theme';
 import { useServices } from '@/hooks/use-services';
 
-const COLOR_SCHEME_OPTIONS = [
-  { value: 'system', label: 'System' },
-  { value: 'light', label: 'Light' },
-  { value: 'dark', label: 'Dark' },
-] as const;
+function buildColorSchemeOptions(): { value: ColorScheme | 'system'; label: string }[] {
+  return [
+    { value: 'system', label: t({ message: 'System', context: 'colour scheme' }) },
+    { value: 'light', label: t({ message: 'Light', context: 'colour scheme' }) },
+    { value: 'dark', label: t({ message: 'Dark', context: 'colour scheme' }) },
+  ];
+}
 const PALETTE_IDS = Object.keys(PALETTES) as PaletteId[];
+
+const PALETTE_NAMES: Record<PaletteId, MessageDescriptor> = {
+  blossom: msg({ message: 'Blossom', context: 'palette' }),
+  meadow: msg({ message: 'Meadow', context: 'palette' }),
+  dusk: msg({ message: 'Dusk', context: 'palette' }),
+};
 
 const PaletteCard = styled(TouchableCard)<{ $isSelected: boolean }>`
   overflow: hidden;
@@ -36,7 +46,7 @@ const Swatch = styled.View<{ $tone: Tone }>`
 function PaletteOption({ paletteId }: { paletteId: PaletteId }): ReactElement {
   const { preferences } = useServices();
   const isSelected = useStore(preferences.state, (state) => state.paletteId === paletteId);
-  const { name } = PALETTES[paletteId];
+  const name = i18n._(PALETTE_NAMES[paletteId]);
   return (
     <ThemeProvider theme={buildTheme(paletteId, useTheme().colorScheme)}>
       <PaletteCard
@@ -70,20 +80,20 @@ export function AppearanceScreen(): ReactElement {
   const { preferences } = useServices();
   const selectedScheme = useStore(preferences.state, (state) => state.colorScheme);
   return (
-    <Screen header={<BackHeader title="Appearance" subtitle="On this phone only" />}>
+    <Screen header={<BackHeader title={t`Appearance`} subtitle={t`On this phone only`} />}>
       <ScrollBody>
-        <SectionLabel>Light or dark</SectionLabel>
+        <SectionLabel>{t`Light or dark`}</SectionLabel>
         <SegmentedControl
-          options={COLOR_SCHEME_OPTIONS}
+          options={buildColorSchemeOptions()}
           value={selectedScheme}
           onChange={(colorScheme) => preferences.updatePreferences({ colorScheme })}
         />
-        <SectionLabel>Palette</SectionLabel>
+        <SectionLabel>{t`Palette`}</SectionLabel>
         {PALETTE_IDS.map((paletteId) => (
           <PaletteOption key={paletteId} paletteId={paletteId} />
         ))}
         <Caption isCentered>
-          {"The first colour is yours, and the second is your partner's."}
+          {t`The first colour is yours, and the second is your partner's.`}
         </Caption>
       </ScrollBody>
     </Screen>

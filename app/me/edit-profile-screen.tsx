@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/stack';
@@ -13,15 +14,15 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   const showToast = useToast();
 
   function handleSaved(): void {
-    showToast('Profile saved');
+    showToast(t`Profile saved`);
     if (navigation.isFocused()) navigation.goBack();
   }
 
   return (
-    <Screen header={<BackHeader title="Edit profile" />}>
+    <Screen header={<BackHeader title={t`Edit profile`} />}>
       <ScrollBody>
-        <ProfileForm initialTimeZone={timeZone} submitLabel="Save" onSaved={handleSaved} />
-        <Caption isCentered>Your partner sees your name, photo and time zone only.</Caption>
+        <ProfileForm initialTimeZone={timeZone} submitLabel={t`Save`} onSaved={handleSaved} />
+        <Caption isCentered>{t`Your partner sees your name, photo and time zone only.`}</Caption>
       </ScrollBody>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { AppText, Caption, ErrorText } from '@/components/app-text';
@@ -13,7 +14,6 @@ import { BackHeader, Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
 import { useDataExport } from '@/hooks/use-data-export';
 import { useUnsentChangeCount } from '@/hooks/use-unsent-work';
-import { formatCount } from '@/utils/text';
 
 function ProgressCard({
   progress,
@@ -22,19 +22,20 @@ function ProgressCard({
   progress: number;
   onCancel: () => void;
 }): ReactElement {
+  const percent = Math.round(progress * 100);
   return (
     <Card>
       <SpacedRow>
         <AppText variant="bodyStrong" accessibilityLiveRegion="polite">
-          {progress > 0 ? 'Downloading' : 'Gathering everything'}
+          {progress > 0 ? t`Downloading` : t`Gathering everything`}
         </AppText>
         <AppText variant="bodyStrong" color="primary">
-          {Math.round(progress * 100)}%
+          {t`${percent}%`}
         </AppText>
       </SpacedRow>
-      <ProgressBar label="Export progress" progress={progress} />
-      <Caption>Keep this screen open until it finishes.</Caption>
-      <Button label="Cancel" variant="tinted" onPress={onCancel} />
+      <ProgressBar label={t`Export progress`} progress={progress} />
+      <Caption>{t`Keep this screen open until it finishes.`}</Caption>
+      <Button label={t`Cancel`} variant="tinted" onPress={onCancel} />
     </Card>
   );
 }
@@ -43,17 +44,20 @@ export function ExportScreen(): ReactElement {
   const { progress, errorMessage, startExport, cancelExport } = useDataExport();
   const unsentCount = useUnsentChangeCount();
   return (
-    <Screen header={<BackHeader title="Export my data" />}>
+    <Screen header={<BackHeader title={t`Export my data`} />}>
       <ScrollBody>
         <Intro
           artwork={<IconHalo icon="download-outline" />}
-          title="Yours to keep"
-          message="Save a copy of everything you can see in your space. Your partner isn't told."
+          title={t`Yours to keep`}
+          message={t`Save a copy of everything you can see in your space. Your partner isn't told.`}
         />
         {unsentCount > 0 && (
           <Banner
             icon="cloud-upload-outline"
-            message={`${formatCount(unsentCount, 'change')} still waiting to sync won't be included.`}
+            message={plural(unsentCount, {
+              one: "# change still waiting to sync won't be included.",
+              other: "# changes still waiting to sync won't be included.",
+            })}
           />
         )}
         {progress === null ? (
@@ -61,14 +65,14 @@ export function ExportScreen(): ReactElement {
             <ListRow
               icon="images-outline"
               tone="accent"
-              title="Export with photos"
-              subtitle="A ZIP file, which can be large"
+              title={t`Export with photos`}
+              subtitle={t`A ZIP file, which can be large`}
               onPress={() => startExport('zip')}
             />
             <ListRow
               icon="document-text-outline"
-              title="Export text only"
-              subtitle="One JSON file"
+              title={t`Export text only`}
+              subtitle={t`One JSON file`}
               onPress={() => startExport('json')}
             />
           </RowGroup>
@@ -77,9 +81,7 @@ export function ExportScreen(): ReactElement {
         )}
         <ErrorText message={errorMessage} />
         <Caption isCentered>
-          {
-            "Your own private reflections are included. Hidden answers, the contents of sealed capsules and your partner's private reflections aren't."
-          }
+          {t`Your own private reflections are included. Hidden answers, the contents of sealed capsules and your partner's private reflections aren't.`}
         </Caption>
       </ScrollBody>
     </Screen>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { Caption } from '@/components/app-text';
@@ -10,11 +11,11 @@ import { NavigationRow } from './navigation-row';
 import { ProfileCard } from './profile-card';
 
 export function MeScreen(): ReactElement {
-  const { partner } = usePeople();
+  const partnerName = usePeople().partner.displayName;
   return (
-    <TabScreen header={<Header title="Me" />}>
+    <TabScreen header={<Header title={t`Me`} />}>
       <ScrollBody>
-        <ProfileCard pairingStatus={`Paired with ${partner.displayName}`} />
+        <ProfileCard pairingStatus={t`Paired with ${partnerName}`} />
         <RowGroup>
           <NavigationRow route="Dates" />
           <NavigationRow route="Playlist" />
@@ -27,7 +28,7 @@ export function MeScreen(): ReactElement {
           <NavigationRow route="Export" />
           <NavigationRow route="About" />
         </RowGroup>
-        <Caption isCentered>Twinleaf is not a dating, therapy or medical product.</Caption>
+        <Caption isCentered>{t`Twinleaf is not a dating, therapy or medical product.`}</Caption>
       </ScrollBody>
     </TabScreen>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
@@ -18,13 +19,14 @@ const Container = styled(Card)`
 export function ProfileCard({ pairingStatus }: { pairingStatus: string }): ReactElement {
   const navigation = useNavigation();
   const viewer = buildPerson(useUser(), true);
+  const city = formatTimeZone(viewer.timeZone);
   return (
     <Container>
       <TintGradient />
       <ListRow
         leading={<Avatar person={viewer} size={48} />}
         title={viewer.displayName}
-        subtitle={`${pairingStatus} · ${formatTimeZone(viewer.timeZone)} time`}
+        subtitle={[pairingStatus, t`${city} time`].join(' · ')}
         onPress={() => navigation.navigate('EditProfile')}
       />
     </Container>

@@ -12,20 +12,6 @@ import { ExportScreen } from './export-screen';
 import { UnpairScreen } from './unpairing/unpair-screen';
 import { UnsentTextScreen } from './unpairing/unsent-text-screen';
 
-export type MeParamList = {
-  About: undefined;
-  Account: undefined;
-  Appearance: undefined;
-  DeleteAccount: undefined;
-  Devices: undefined;
-  EditProfile: undefined;
-  Export: undefined;
-  Password: undefined;
-  Privacy: undefined;
-  Unpair: undefined;
-  UnsentText: undefined;
-};
-
 export const publicRoutes = <Stack.Screen name="About" component={AboutScreen} />;
 
 /** For a signed-in user, paired or not. */

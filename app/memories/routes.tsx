@@ -2,8 +2,4 @@ import { Stack } from '@/app/navigation/stack';
 
 import { MemoryScreen } from './detail/memory-screen';
 
-export type MemoriesParamList = {
-  Memory: { memoryId: string };
-};
-
 export const memoriesRoutes = <Stack.Screen name="Memory" component={MemoryScreen} />;

@@ -4,14 +4,6 @@ import {
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { HomeParamList } from '@/app/home/routes';
-import type { MeParamList } from '@/app/me/routes';
-import type { MemoriesParamList } from '@/app/memories/routes';
-import type { NotificationsParamList } from '@/app/notifications/routes';
-import type { OnboardingParamList } from '@/app/onboarding/routes';
-import type { PlansParamList } from '@/app/plans/routes';
-import type { TogetherParamList } from '@/app/together/routes';
-
 export type TabParamList = {
   Home: undefined;
   /** `newMemory` opens the editor with these values. */
@@ -21,16 +13,43 @@ export type TabParamList = {
   Me: undefined;
 };
 
-type StackParamList = OnboardingParamList &
-  HomeParamList &
-  MemoriesParamList &
-  TogetherParamList &
-  PlansParamList &
-  MeParamList &
-  NotificationsParamList & {
-    Tabs: NavigatorScreenParams<TabParamList> | undefined;
-    UnsentChanges: undefined;
-  };
+type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  UnsentChanges: undefined;
+
+  Welcome: undefined;
+  CodeEntry: { email: string };
+  PasswordSignIn: { email: string };
+  ProfileSetup: undefined;
+  Pairing: undefined;
+
+  Dates: undefined;
+  WidgetHelp: undefined;
+  Signal: { signalId: string };
+  RecentSignals: undefined;
+  CheckIns: undefined;
+
+  Memory: { memoryId: string };
+
+  Question: { questionId: string; questionDate: string };
+  QuestionHistory: undefined;
+
+  Playlist: undefined;
+
+  About: undefined;
+  Account: undefined;
+  Appearance: undefined;
+  DeleteAccount: undefined;
+  Devices: undefined;
+  EditProfile: undefined;
+  Export: undefined;
+  Password: undefined;
+  Privacy: undefined;
+  Unpair: undefined;
+  UnsentText: undefined;
+
+  NotificationSettings: undefined;
+};
 
 declare global {
   namespace ReactNavigation {

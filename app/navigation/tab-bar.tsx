@@ -1,3 +1,5 @@
+import { i18n, type MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
@@ -9,6 +11,14 @@ import { Touchable } from '@/components/touchable';
 import { getColor, getRadius, getSpacing } from '@/constants/theme';
 
 import type { TabParamList } from './stack';
+
+const TAB_LABELS: Record<keyof TabParamList, MessageDescriptor> = {
+  Home: msg({ message: 'Home', context: 'tab' }),
+  Memories: msg({ message: 'Memories', context: 'tab' }),
+  Together: msg({ message: 'Together', context: 'tab' }),
+  Plans: msg({ message: 'Plans', context: 'tab' }),
+  Me: msg({ message: 'Me', context: 'tab' }),
+};
 
 const TAB_ICONS = { Home: 'home', Memories: 'images', Plans: 'map', Me: 'person' } as const;
 
@@ -56,13 +66,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     <Bar role="tablist" style={{ paddingBottom: insets.bottom }}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabParamList;
+        const label = i18n._(TAB_LABELS[name]);
         const isSelected = index === state.index;
         const color = isSelected ? 'primary' : 'textMuted';
         return (
           <TabButton
             key={route.key}
             role="tab"
-            aria-label={name === 'Together' && questionNotice ? `${name}, ${questionNotice}` : name}
+            aria-label={
+              name === 'Together' && questionNotice ? `${label}, ${questionNotice}` : label
+            }
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name, route.params)}
           >
@@ -79,7 +92,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               />
             )}
             <AppText variant="tab" color={color} numberOfLines={1}>
-              {name}
+              {label}
             </AppText>
           </TabButton>
         );

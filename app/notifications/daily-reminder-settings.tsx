@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import { useTheme } from 'styled-components/native';
 
@@ -6,14 +7,13 @@ import { CenteredColumn, Column } from '@/components/layout';
 import { RowGroup } from '@/components/list-row';
 import { SwitchRow } from '@/components/switch-row';
 import { useUser } from '@/hooks/use-account';
+import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useAdapters } from '@/hooks/use-services';
 import { formatTime, formatTimeZone } from '@/utils/date-format';
 
 import { useDailyReminderTime } from './use-daily-reminder';
-import { useNotificationPermission } from './use-notification-permission';
 
 const DEFAULT_TIME = '20:00';
-const TIME_LABEL = 'Remind me at';
 
 interface ReminderTimeFieldProps {
   time: string;
@@ -25,11 +25,13 @@ function ReminderTimeField({ time, onChange }: ReminderTimeFieldProps): ReactEle
   const { colors, colorScheme, spacing } = useTheme();
   const { timeZone } = useUser();
   const [isOpen, setIsOpen] = useState(false);
+  const label = t`Remind me at`;
+  const city = formatTimeZone(timeZone);
   return (
     <Column $gap="xs" style={{ paddingVertical: spacing.md }}>
       <SelectField
-        label={TIME_LABEL}
-        hint={`${formatTimeZone(timeZone)} time, on this phone`}
+        label={label}
+        hint={t`${city} time, on this phone`}
         icon="time-outline"
         valueText={formatTime(`1970-01-01T${time}:00Z`, 'UTC')}
         isOpen={isOpen}
@@ -38,7 +40,7 @@ function ReminderTimeField({ time, onChange }: ReminderTimeFieldProps): ReactEle
       {isOpen && (
         <CenteredColumn>
           <DatePicker
-            label={TIME_LABEL}
+            label={label}
             mode="time"
             value={time}
             colorScheme={colorScheme}
@@ -65,8 +67,8 @@ export function DailyReminderSettings(): ReactElement {
     <RowGroup>
       <SwitchRow
         icon="alarm-outline"
-        title="Daily reminder"
-        subtitle="Only if you haven't answered yet"
+        title={t`Daily reminder`}
+        subtitle={t`Only if you haven't answered yet`}
         value={Boolean(time)}
         onChange={setIsEnabled}
       />

@@ -1,4 +1,5 @@
-import REMINDER_TEXT from '@/constants/daily-reminder-text.json';
+import { t } from '@lingui/core/macro';
+
 import type { DailyQuestion } from '@/services/api/types';
 import type { ScheduledNotification } from '@/services/platform/notifications';
 import { addDays, getLocalDate, getZonedInstant } from '@/utils/dates';
@@ -43,7 +44,8 @@ export function buildDailyReminders({
     const { questionId, questionDate } = question;
     return {
       date,
-      ...REMINDER_TEXT,
+      title: t({ message: "Today's question", context: 'notification' }),
+      body: t({ message: "It's here whenever you have a minute.", context: 'notification' }),
       data: { kind: 'daily_reminder', coupleId, questionId, questionDate },
     };
   });

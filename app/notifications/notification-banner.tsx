@@ -1,17 +1,17 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/banner';
 import { usePeople } from '@/hooks/use-couple';
+import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useAdapters } from '@/hooks/use-services';
 import { useStoredValue } from '@/hooks/use-stored-value';
 import type { NotificationPermission } from '@/services/platform/notifications';
 
-import { useNotificationPermission } from './use-notification-permission';
-
 /** Leads to the system's prompt, or to Settings once the permission is denied. */
 export function PermissionBanner({ onDismiss }: { onDismiss?: () => void }): ReactElement | null {
   const { system } = useAdapters();
-  const { partner } = usePeople();
+  const partnerName = usePeople().partner.displayName;
   const { permission, requestPermission } = useNotificationPermission();
 
   if (permission === 'undetermined') {
@@ -19,8 +19,8 @@ export function PermissionBanner({ onDismiss }: { onDismiss?: () => void }): Rea
       <Banner
         icon="notifications-outline"
         tone="primary"
-        message={`Know when ${partner.displayName} thinks of you`}
-        action={{ label: 'Turn on', onPress: requestPermission }}
+        message={t`Know when ${partnerName} thinks of you`}
+        action={{ label: t`Turn on`, onPress: requestPermission }}
         onDismiss={onDismiss}
       />
     );
@@ -29,8 +29,8 @@ export function PermissionBanner({ onDismiss }: { onDismiss?: () => void }): Rea
     return (
       <Banner
         icon="notifications-off-outline"
-        message="Notifications are off"
-        action={{ label: 'Settings', onPress: system.openSettings }}
+        message={t`Notifications are off`}
+        action={{ label: t`Settings`, onPress: system.openSettings }}
         onDismiss={onDismiss}
       />
     );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { Caption } from '@/components/app-text';
@@ -10,12 +11,12 @@ import { PushSwitches } from './push-switches';
 
 export function NotificationSettingsScreen(): ReactElement {
   return (
-    <Screen header={<BackHeader title="Notifications" />}>
+    <Screen header={<BackHeader title={t`Notifications`} />}>
       <ScrollBody>
         <PermissionBanner />
         <DailyReminderSettings />
         <PushSwitches />
-        <Caption isCentered>Notifications never show what either of you wrote.</Caption>
+        <Caption isCentered>{t`Notifications never show what either of you wrote.`}</Caption>
       </ScrollBody>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { SectionLabel } from '@/components/app-text';
@@ -7,11 +8,11 @@ import type { IconName } from '@/components/icon';
 import { Column } from '@/components/layout';
 import { RowGroup } from '@/components/list-row';
 import { SwitchRow } from '@/components/switch-row';
+import { useToast } from '@/components/toast';
 import { usePeople } from '@/hooks/use-couple';
+import { type PushSettings, usePushSettings } from '@/hooks/use-push-settings';
 import { useIsOnline } from '@/hooks/use-services';
 import { describeError } from '@/services/api/error-messages';
-
-import { type PushSettings, usePushSettings } from './use-push-settings';
 
 interface SwitchSection {
   heading: string;
@@ -21,60 +22,60 @@ interface SwitchSection {
 function buildSections(partnerName: string): SwitchSection[] {
   return [
     {
-      heading: 'Questions',
+      heading: t`Questions`,
       rows: [
         {
           kind: 'yourTurn',
           icon: 'mail-unread-outline',
-          title: 'Your turn',
-          subtitle: `${partnerName} answers first`,
+          title: t`Your turn`,
+          subtitle: t`${partnerName} answers first`,
         },
         {
           kind: 'reveal',
           icon: 'mail-open-outline',
-          title: 'Answers open',
-          subtitle: `${partnerName} answers after you`,
+          title: t`Answers open`,
+          subtitle: t`${partnerName} answers after you`,
         },
         {
           kind: 'reply',
           icon: 'chatbubbles-outline',
-          title: 'Replies',
-          subtitle: `${partnerName} says something back`,
+          title: t`Replies`,
+          subtitle: t`${partnerName} says something back`,
         },
         {
           kind: 'customQuestion',
           icon: 'help-circle-outline',
-          title: 'Your own questions',
-          subtitle: `${partnerName} asks you something`,
+          title: t`Your own questions`,
+          subtitle: t`${partnerName} asks you something`,
         },
         {
           kind: 'reminder',
           icon: 'notifications-outline',
-          title: 'Gentle reminders',
-          subtitle: `${partnerName} can send one per question`,
+          title: t`Gentle reminders`,
+          subtitle: t`${partnerName} can send one per question`,
         },
       ],
     },
     {
-      heading: 'Little moments',
+      heading: t`Little moments`,
       rows: [
         {
           kind: 'signal',
           icon: 'heart-outline',
-          title: 'Signals',
-          subtitle: 'Thinking of you and heartbeats',
+          title: t`Signals`,
+          subtitle: t`Thinking of you and heartbeats`,
         },
         {
           kind: 'checkIn',
           icon: 'partly-sunny-outline',
-          title: 'Check-ins',
-          subtitle: `${partnerName} shares how the day is going`,
+          title: t`Check-ins`,
+          subtitle: t`${partnerName} shares how the day is going`,
         },
         {
           kind: 'capsule',
           icon: 'lock-open-outline',
-          title: 'Time capsules',
-          subtitle: 'A capsule opens',
+          title: t`Time capsules`,
+          subtitle: t`A capsule opens`,
         },
       ],
     },
@@ -85,13 +86,17 @@ function buildSections(partnerName: string): SwitchSection[] {
 export function PushSwitches(): ReactElement {
   const { partner } = usePeople();
   const isOnline = useIsOnline();
-  const { settings, loadError, reloadSettings, changeSettings } = usePushSettings();
+  const showToast = useToast();
+  const { settings, loadError, reloadSettings, changeSettings } = usePushSettings((error) => {
+    const errorMessage = describeError(error);
+    showToast(t`Not saved. ${errorMessage}`);
+  });
 
   if (!settings && !isOnline) {
     return (
       <EmptyState
         icon="cloud-offline-outline"
-        message="You're offline. Your other notification choices will be here when you're back."
+        message={t`You're offline. Your other notification choices will be here when you're back.`}
       />
     );
   }
@@ -100,7 +105,7 @@ export function PushSwitches(): ReactElement {
       <EmptyState
         icon="cloud-offline-outline"
         message={describeError(loadError)}
-        action={{ label: 'Try again', onPress: reloadSettings }}
+        action={{ label: t`Try again`, onPress: reloadSettings }}
       />
     );
   }
@@ -108,7 +113,10 @@ export function PushSwitches(): ReactElement {
   return (
     <>
       {!isOnline && (
-        <Banner icon="cloud-offline-outline" message="You're offline. Connect to change these." />
+        <Banner
+          icon="cloud-offline-outline"
+          message={t`You're offline. Connect to change these.`}
+        />
       )}
       {buildSections(partner.displayName).map(({ heading, rows }) => (
         <Column key={heading} $gap="sm">

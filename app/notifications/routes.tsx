@@ -2,10 +2,6 @@ import { Stack } from '@/app/navigation/stack';
 
 import { NotificationSettingsScreen } from './notification-settings-screen';
 
-export type NotificationsParamList = {
-  NotificationSettings: undefined;
-};
-
 export const notificationsRoutes = (
   <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
 );

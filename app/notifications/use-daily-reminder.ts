@@ -3,13 +3,13 @@ import { useEffect } from 'react';
 import { useUser } from '@/hooks/use-account';
 import { useAnswerIndex } from '@/hooks/use-answers';
 import { useCoupleSession } from '@/hooks/use-couple-session';
+import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useCachedItems } from '@/hooks/use-records';
 import { useAdapters } from '@/hooks/use-services';
 import { type StoredValue, useStoredValue } from '@/hooks/use-stored-value';
 
 import { buildDailyReminders } from './daily-reminders';
 import { getNotificationRoute } from './notification-route';
-import { useNotificationPermission } from './use-notification-permission';
 
 /** The kinds that ask the user to answer. */
 const ANSWER_REQUEST_KINDS = new Set<unknown>([

@@ -1,14 +1,14 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useConfirm } from '@/components/dialog';
 import { usePeople } from '@/hooks/use-couple';
+import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useStoredValue } from '@/hooks/use-stored-value';
-
-import { useNotificationPermission } from './use-notification-permission';
 
 /** Gives the reason once after pairing, before the system's prompt, which iOS never repeats. */
 export function usePermissionPrompt(): void {
-  const { partner } = usePeople();
+  const partnerName = usePeople().partner.displayName;
   const confirmAction = useConfirm();
   const { permission, requestPermission } = useNotificationPermission();
   const [wasShown, storeWasShown] = useStoredValue<true>('notification-prompt-shown');
@@ -17,12 +17,10 @@ export function usePermissionPrompt(): void {
     void storeWasShown(true);
     const isConfirmed = await confirmAction({
       icon: 'notifications-outline',
-      title: `Hear from ${partner.displayName}?`,
-      message:
-        'Know when they answer a question or think of you, and when a time capsule opens. ' +
-        'Notifications never show what either of you wrote.',
-      confirmLabel: 'Continue',
-      cancelLabel: 'Not now',
+      title: t`Hear from ${partnerName}?`,
+      message: t`Know when they answer a question or think of you, and when a time capsule opens. Notifications never show what either of you wrote.`,
+      confirmLabel: t`Continue`,
+      cancelLabel: t`Not now`,
     });
     if (isConfirmed) await requestPermission();
   });

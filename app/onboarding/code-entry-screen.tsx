@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/stack';
@@ -30,7 +31,7 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactEleme
     setCode('');
     signIn.clearError();
     setCooldownSeconds(RESEND_COOLDOWN_SECONDS);
-    showToast('A new code is on its way');
+    showToast(t`A new code is on its way`);
   }, showToast);
 
   useEffect(() => {
@@ -48,15 +49,15 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactEleme
   }
 
   return (
-    <Screen header={<BackHeader title="Sign in" />}>
+    <Screen header={<BackHeader title={t`Sign in`} />}>
       <ScrollBody>
         <Intro
           artwork={<IconHalo icon="mail-open-outline" />}
-          title="Check your email"
-          message={`We sent a 6-digit code to ${email}. It works for 10 minutes.`}
+          title={t`Check your email`}
+          message={t`We sent a 6-digit code to ${email}. It works for 10 minutes.`}
         />
         <CodeField
-          label="Sign-in code"
+          label={t`Sign-in code`}
           value={code}
           onChangeText={changeCode}
           errorMessage={signIn.errorMessage}
@@ -65,14 +66,14 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactEleme
           autoFocus
         />
         <Button
-          label="Continue"
+          label={t`Continue`}
           isBusy={signIn.isPending}
           isDisabled={code.length < CODE_LENGTH}
           onPress={() => signIn.runAction(code)}
         />
         <Button
           label={
-            cooldownSeconds > 0 ? `Send a new code in ${cooldownSeconds} s` : 'Send a new code'
+            cooldownSeconds > 0 ? t`Send a new code in ${cooldownSeconds} s` : t`Send a new code`
           }
           variant="text"
           isBusy={resend.isPending}

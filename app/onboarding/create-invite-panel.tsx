@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -16,35 +17,43 @@ import { useToday } from '@/hooks/use-now';
 import { useAdapters } from '@/hooks/use-services';
 import type { Schemas } from '@/services/api/types';
 import { buildInviteMessage } from '@/utils/codes';
-import { formatRelativeDate, formatTime } from '@/utils/date-format';
-import { getLocalDate } from '@/utils/dates';
+import { formatDate, formatTime } from '@/utils/date-format';
+import { addDays, getLocalDate } from '@/utils/dates';
+
+function describeExpiry(expiresAt: string, timeZone: string, today: string): string {
+  const expiryDate = getLocalDate(expiresAt, timeZone);
+  const time = formatTime(expiresAt, timeZone);
+  if (expiryDate === today) return t`Works once, until today at ${time}`;
+  if (expiryDate === addDays(today, 1)) return t`Works once, until tomorrow at ${time}`;
+  const date = formatDate(expiryDate, 'dayMonth');
+  return t`Works once, until ${date} at ${time}`;
+}
 
 function InviteCard({ code, expiresAt }: Schemas['InviteRead']): ReactElement {
   const { sharing } = useAdapters();
   const { timeZone } = useUser();
   const showToast = useToast();
-  const expiryDay = formatRelativeDate(getLocalDate(expiresAt, timeZone), useToday()).toLowerCase();
+  const today = useToday();
+  const spelledCode = Array.from(code).join(' ');
 
   async function copyCode(): Promise<void> {
     await sharing.copyText(code);
-    showToast('Code copied');
+    showToast(t`Code copied`);
   }
 
   return (
     <Card>
       <Column>
-        <View accessible role="img" aria-label={`Invite code ${Array.from(code).join(' ')}`}>
+        <View accessible role="img" aria-label={t`Invite code ${spelledCode}`}>
           <CodeCells code={code} />
         </View>
-        <Caption isCentered>
-          Works once, until {expiryDay} at {formatTime(expiresAt, timeZone)}
-        </Caption>
+        <Caption isCentered>{describeExpiry(expiresAt, timeZone, today)}</Caption>
         <Button
-          label="Share with your partner"
+          label={t`Share with your partner`}
           icon="share-outline"
           onPress={() => sharing.shareText(buildInviteMessage(code))}
         />
-        <Button label="Copy code" icon="copy-outline" variant="tinted" onPress={copyCode} />
+        <Button label={t`Copy code`} icon="copy-outline" variant="tinted" onPress={copyCode} />
       </Column>
     </Card>
   );
@@ -61,11 +70,16 @@ export function CreateInvitePanel(): ReactElement {
       <Card>
         <Column>
           <CodeCells code="······" />
-          <AppText color="textMuted" isCentered>
-            Get a code to give to your partner. It works once, for 24 hours.
-          </AppText>
+          <AppText
+            color="textMuted"
+            isCentered
+          >{t`Get a code to give to your partner. It works once, for 24 hours.`}</AppText>
           <ErrorText message={creation.errorMessage} />
-          <Button label="Create invite" isBusy={creation.isPending} onPress={creation.runAction} />
+          <Button
+            label={t`Create invite`}
+            isBusy={creation.isPending}
+            onPress={creation.runAction}
+          />
         </Column>
       </Card>
     );
@@ -77,12 +91,12 @@ export function CreateInvitePanel(): ReactElement {
         <ListRow
           icon="hourglass-outline"
           tone="accent"
-          title="Waiting for your partner"
-          subtitle="Home opens as soon as they join"
+          title={t`Waiting for your partner`}
+          subtitle={t`Home opens as soon as they join`}
         />
       </RowGroup>
       <Button
-        label="Cancel invite"
+        label={t`Cancel invite`}
         variant="text"
         isBusy={cancellation.isPending}
         onPress={cancellation.runAction}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
@@ -9,8 +10,8 @@ export function FormEmailField<Values extends FieldValues, Output>(
   return (
     <FormTextField
       {...props}
-      label="Email"
-      placeholder="you@example.com"
+      label={t`Email`}
+      placeholder={t`you@example.com`}
       inputMode="email"
       autoComplete="email"
       autoCapitalize="none"

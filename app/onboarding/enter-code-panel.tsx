@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { type InferType, object, string } from 'yup';
@@ -13,18 +14,21 @@ import { CODE_LENGTH } from '@/constants/limits';
 import { useAccount } from '@/hooks/use-account';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useToday } from '@/hooks/use-now';
-import { unwrapResponse } from '@/services/api/client';
+import { usePairingActions } from '@/hooks/use-pairing';
 import { buildStartDateMutation } from '@/services/outbox/outbox-entry';
 import { parseInviteCode } from '@/utils/codes';
 import { formatDate } from '@/utils/date-format';
 
 const schema = object({
-  code: string().defined().length(CODE_LENGTH, 'Enter all 6 characters of the code.'),
+  code: string()
+    .defined()
+    .length(CODE_LENGTH, () => t`Enter all 6 characters of the code.`),
   startDate: string().required(),
 });
 
 export function EnterCodePanel(): ReactElement {
   const account = useAccount();
+  const { acceptInvite } = usePairingActions();
   const confirmAction = useConfirm();
   const today = useToday();
   const form = useForm({
@@ -34,12 +38,15 @@ export function EnterCodePanel(): ReactElement {
 
   /** A restored couple keeps its start date unless the user prefers the one just entered. */
   async function offerStartDate(restoredDate: string, enteredDate: string): Promise<void> {
+    const startDate = formatDate(restoredDate);
+    const oldDate = formatDate(restoredDate, 'short');
+    const newDate = formatDate(enteredDate, 'short');
     const isConfirmed = await confirmAction({
       icon: 'calendar-outline',
-      title: 'Welcome back',
-      message: `Everything is as you left it, including your start date of ${formatDate(restoredDate)}.`,
-      confirmLabel: `Change to ${formatDate(enteredDate, 'short')}`,
-      cancelLabel: `Keep ${formatDate(restoredDate, 'short')}`,
+      title: t`Welcome back`,
+      message: t`Everything is as you left it, including your start date of ${startDate}.`,
+      confirmLabel: t`Change to ${newDate}`,
+      cancelLabel: t`Keep ${oldDate}`,
     });
     if (isConfirmed)
       await account.state
@@ -48,8 +55,7 @@ export function EnterCodePanel(): ReactElement {
   }
 
   const pairing = useAsyncAction(async (body: InferType<typeof schema>) => {
-    const couple = await unwrapResponse(account.api.POST('/pair/accept', { body }));
-    await account.applyUserChanges({ coupleId: couple.id });
+    const couple = await acceptInvite(body);
     if (couple.startDate !== body.startDate) await offerStartDate(couple.startDate, body.startDate);
   });
 
@@ -61,7 +67,7 @@ export function EnterCodePanel(): ReactElement {
           name="code"
           render={({ field, fieldState }) => (
             <CodeField
-              label="Your partner's code"
+              label={t`Your partner's code`}
               value={field.value}
               errorMessage={fieldState.error?.message ?? pairing.errorMessage}
               autoCapitalize="characters"
@@ -77,12 +83,12 @@ export function EnterCodePanel(): ReactElement {
         <FormDateField
           control={form.control}
           name="startDate"
-          label="Together since"
-          hint="Either of you can change this later."
+          label={t`Together since`}
+          hint={t`Either of you can change this later.`}
           maxDate={today}
         />
         <Button
-          label="Pair up"
+          label={t`Pair up`}
           isBusy={pairing.isPending}
           onPress={form.handleSubmit(pairing.runAction)}
         />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 
 import { DissolvedCoupleNotice } from '@/app/me/unpairing/dissolved-couple-notice';
@@ -12,21 +13,25 @@ import { SegmentedControl } from '@/components/segmented-control';
 import { CreateInvitePanel } from './create-invite-panel';
 import { EnterCodePanel } from './enter-code-panel';
 
-const MODES = [
-  { value: 'create', label: 'Create invite' },
-  { value: 'enter', label: 'Enter code' },
-] as const;
+type PairingMode = 'create' | 'enter';
+
+function buildModeOptions(): { value: PairingMode; label: string }[] {
+  return [
+    { value: 'create', label: t`Create invite` },
+    { value: 'enter', label: t`Enter code` },
+  ];
+}
 
 export function PairingScreen({ navigation }: ScreenProps<'Pairing'>): ReactElement {
-  const [mode, setMode] = useState<'create' | 'enter'>('create');
+  const [mode, setMode] = useState<PairingMode>('create');
   return (
     <Screen
       header={
         <Header
-          title="Pair up"
+          title={t`Pair up`}
           rightAction={{
             icon: 'person-outline',
-            label: 'My account',
+            label: t`My account`,
             onPress: () => navigation.navigate('Account'),
           }}
         />
@@ -37,10 +42,10 @@ export function PairingScreen({ navigation }: ScreenProps<'Pairing'>): ReactElem
         <UnsentTextLink />
         <Intro
           artwork={<Logo size={72} />}
-          title="Bring in your person"
-          message={'Your space holds exactly two people.\nNobody can search for it or ask to join.'}
+          title={t`Bring in your person`}
+          message={t`Your space holds exactly two people.\nNobody can search for it or ask to join.`}
         />
-        <SegmentedControl options={MODES} value={mode} onChange={setMode} />
+        <SegmentedControl options={buildModeOptions()} value={mode} onChange={setMode} />
         {mode === 'create' ? <CreateInvitePanel /> : <EnterCodePanel />}
       </ScrollBody>
     </Screen>

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { type InferType, object, string } from 'yup';
@@ -17,7 +18,10 @@ import { emailSchema } from '@/utils/validation';
 
 import { FormEmailField } from './email-field';
 
-const schema = object({ email: emailSchema, password: string().required('Enter your password.') });
+const schema = object({
+  email: emailSchema,
+  password: string().required(() => t`Enter your password.`),
+});
 
 export function PasswordSignInScreen({ route }: ScreenProps<'PasswordSignIn'>): ReactElement {
   const { session } = useServices();
@@ -29,12 +33,12 @@ export function PasswordSignInScreen({ route }: ScreenProps<'PasswordSignIn'>): 
   const submitForm = form.handleSubmit(signIn.runAction);
 
   return (
-    <Screen header={<BackHeader title="Sign in" />}>
+    <Screen header={<BackHeader title={t`Sign in`} />}>
       <ScrollBody>
         <Intro
           artwork={<IconHalo icon="key-outline" />}
-          title="Welcome back"
-          message="New here, or forgot your password? Go back and we'll email you a code."
+          title={t`Welcome back`}
+          message={t`New here, or forgot your password? Go back and we'll email you a code.`}
         />
         <FormEmailField
           control={form.control}
@@ -44,13 +48,13 @@ export function PasswordSignInScreen({ route }: ScreenProps<'PasswordSignIn'>): 
         <FormPasswordField
           control={form.control}
           name="password"
-          label="Password"
+          label={t`Password`}
           autoComplete="current-password"
           returnKeyType="go"
           onSubmitEditing={submitForm}
         />
         <ErrorText message={signIn.errorMessage} />
-        <Button label="Sign in" isBusy={signIn.isPending} onPress={submitForm} />
+        <Button label={t`Sign in`} isBusy={signIn.isPending} onPress={submitForm} />
       </ScrollBody>
     </Screen>
   );

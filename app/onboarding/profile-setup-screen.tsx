@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { ProfileForm } from '@/app/profile/profile-form';
@@ -10,15 +11,15 @@ import { useServices } from '@/hooks/use-services';
 export function ProfileSetupScreen(): ReactElement {
   const { session, adapters } = useServices();
   return (
-    <Screen header={<Header title="Your profile" />}>
+    <Screen header={<Header title={t`Your profile`} />}>
       <ScrollBody>
         <Intro
           artwork={null}
-          title="What should we call you?"
-          message="Only your partner will see this."
+          title={t`What should we call you?`}
+          message={t`Only your partner will see this.`}
         />
-        <ProfileForm initialTimeZone={adapters.clock.getTimeZone()} submitLabel="Continue" />
-        <Button label="Use another email" variant="text" onPress={() => session.signOut()} />
+        <ProfileForm initialTimeZone={adapters.clock.getTimeZone()} submitLabel={t`Continue`} />
+        <Button label={t`Use another email`} variant="text" onPress={() => session.signOut()} />
       </ScrollBody>
     </Screen>
   );

@@ -6,14 +6,6 @@ import { PasswordSignInScreen } from './password-sign-in-screen';
 import { ProfileSetupScreen } from './profile-setup-screen';
 import { WelcomeScreen } from './welcome-screen';
 
-export type OnboardingParamList = {
-  Welcome: undefined;
-  CodeEntry: { email: string };
-  PasswordSignIn: { email: string };
-  ProfileSetup: undefined;
-  Pairing: undefined;
-};
-
 export const signInRoutes = (
   <>
     <Stack.Screen name="Welcome" component={WelcomeScreen} />

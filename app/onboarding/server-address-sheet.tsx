@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -24,10 +25,10 @@ export function ServerAddressSheet({
 
   async function saveAddress({ address }: { address: string }): Promise<boolean> {
     const url = normalizeServerUrl(address);
-    if (!url) return refuseAddress('Enter an address, like twinleaf.example.com.');
+    if (!url) return refuseAddress(t`Enter an address, like twinleaf.example.com.`);
     if (!url.startsWith('https://') && !serverConfig.isHttpAllowed) {
       return refuseAddress(
-        'The address has to start with https://, to keep what you write private.',
+        t`The address has to start with https://, to keep what you write private.`,
       );
     }
     await session.setServerUrl(url);
@@ -35,20 +36,20 @@ export function ServerAddressSheet({
   }
 
   return (
-    <EditorSheet title="Server address" form={form} onSave={saveAddress} onClose={onClose}>
+    <EditorSheet title={t`Server address`} form={form} onSave={saveAddress} onClose={onClose}>
       <FormTextField
         control={form.control}
         name="address"
-        label="Address"
-        hint="You and your partner need to use the same server."
-        placeholder="https://twinleaf.example.com"
+        label={t`Address`}
+        hint={t`You and your partner need to use the same server.`}
+        placeholder={t`https://twinleaf.example.com`}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
       />
       {serverConfig.defaultUrl !== '' && serverUrl !== serverConfig.defaultUrl && (
         <Button
-          label="Use the default address"
+          label={t`Use the default address`}
           variant="text"
           onPress={() => form.setValue('address', serverConfig.defaultUrl, { shouldDirty: true })}
         />

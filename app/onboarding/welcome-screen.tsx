@@ -48,42 +48,40 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         <Row>
           <IconButton
             icon="information-outline"
-            label="What Twinleaf is, and isn't"
+            label={t`What Twinleaf is, and isn't`}
             onPress={() => navigation.navigate('About')}
           />
           <Spacer />
           <IconButton
             icon="server-outline"
-            label="Server address"
+            label={t`Server address`}
             onPress={() => setIsEditingServer(true)}
           />
         </Row>
         <Column $gap="xl">
           <CenteredColumn $gap="xs">
             <Logo size={96} />
-            <AppText variant="display" role="heading">
-              Twinleaf
-            </AppText>
+            <AppText variant="display" role="heading">{t`Twinleaf`}</AppText>
             <AppText color="textMuted" isCentered>
-              {'A private space for two people\nwho are already together.'}
+              {t`A private space for two people\nwho are already together.`}
             </AppText>
           </CenteredColumn>
           <RowGroup>
             <ListRow
               icon="people-outline"
-              title="Only the two of you"
-              subtitle="No feed, no matching, no strangers"
+              title={t`Only the two of you`}
+              subtitle={t`No feed, no matching, no strangers`}
             />
             <ListRow
               icon="mail-unread-outline"
               tone="accent"
-              title="One question a day"
-              subtitle="Answers open when you both reply"
+              title={t`One question a day`}
+              subtitle={t`Answers open when you both reply`}
             />
             <ListRow
               icon="leaf-outline"
-              title="Nothing to score"
-              subtitle="Not dating, therapy or medical advice"
+              title={t`Nothing to score`}
+              subtitle={t`Not dating, therapy or medical advice`}
               onPress={() => navigation.navigate('About')}
             />
           </RowGroup>
@@ -92,14 +90,14 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         {wasRevoked && (
           <Banner
             icon="log-out-outline"
-            message="You've been signed out. Sign in again to continue."
+            message={t`You've been signed out. Sign in again to continue.`}
           />
         )}
         <FormEmailField control={form.control} name="email" onSubmitEditing={submitForm} />
         <ErrorText message={codeRequest.errorMessage} />
         <Column $gap="xs">
           <Button label={t`Email me a code`} isBusy={codeRequest.isPending} onPress={submitForm} />
-          <Button label="Use a password instead" variant="text" onPress={openPasswordSignIn} />
+          <Button label={t`Use a password instead`} variant="text" onPress={openPasswordSignIn} />
         </Column>
       </ScrollBody>
       {isEditingServer && (

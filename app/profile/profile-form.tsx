@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { type InferType, object, string } from 'yup';
@@ -18,7 +19,7 @@ import { ProfilePhotoField } from './profile-photo-field';
 import { useProfilePhotoPicker } from './use-profile-photo-picker';
 
 const schema = object({
-  displayName: buildRequiredTextSchema(TEXT_LIMITS.displayName, 'Enter your name.'),
+  displayName: buildRequiredTextSchema(TEXT_LIMITS.displayName, () => t`Enter your name.`),
   timeZone: string().required(),
   /** undefined keeps the current photo, which another phone may have changed meanwhile. */
   photoKey: string().nullable(),
@@ -47,7 +48,7 @@ export function ProfileForm({
     name: ['displayName', 'photoKey'],
   });
   const photoPicker = useProfilePhotoPicker((key) => form.setValue('photoKey', key));
-  const save = useAsyncAction(async (values: InferType<typeof schema>) => {
+  const profileUpdate = useAsyncAction(async (values: InferType<typeof schema>) => {
     await account.updateProfile(values);
     onSaved?.();
   });
@@ -62,20 +63,20 @@ export function ProfileForm({
       <FormTextField
         control={form.control}
         name="displayName"
-        label="Your name"
-        placeholder="What your partner calls you"
+        label={t`Your name`}
+        placeholder={t`What your partner calls you`}
         characterLimit={TEXT_LIMITS.displayName}
         autoComplete="given-name"
         autoCapitalize="words"
         returnKeyType="done"
       />
       <FormTimeZoneField control={form.control} name="timeZone" />
-      <ErrorText message={save.errorMessage} />
+      <ErrorText message={profileUpdate.errorMessage} />
       <Button
         label={submitLabel}
-        isBusy={save.isPending}
+        isBusy={profileUpdate.isPending}
         isDisabled={photoPicker.isPending}
-        onPress={form.handleSubmit(save.runAction)}
+        onPress={form.handleSubmit(profileUpdate.runAction)}
       />
     </Column>
   );

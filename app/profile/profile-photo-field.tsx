@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { ErrorText } from '@/components/app-text';
@@ -29,14 +30,14 @@ export function ProfilePhotoField({
         <WrappingRow $gap="sm" style={{ justifyContent: 'center' }}>
           <PillButton
             icon="images-outline"
-            label={person.photoKey ? 'Change photo' : 'Add a photo'}
+            label={person.photoKey ? t`Change photo` : t`Add a photo`}
             color="primary"
             disabled={picker.isPending}
             onPress={() => picker.pickPhotos('library')}
           />
           <PillButton
             icon="camera-outline"
-            aria-label="Take a photo"
+            aria-label={t`Take a photo`}
             color="primary"
             disabled={picker.isPending}
             onPress={() => picker.pickPhotos('camera')}
@@ -44,7 +45,7 @@ export function ProfilePhotoField({
           {person.photoKey ? (
             <PillButton
               icon="trash-outline"
-              aria-label="Remove photo"
+              aria-label={t`Remove photo`}
               color="danger"
               onPress={onRemove}
             />
@@ -52,7 +53,7 @@ export function ProfilePhotoField({
         </WrappingRow>
       </CenteredColumn>
       {picker.uploadProgress !== null && (
-        <ProgressBar progress={picker.uploadProgress} label="Uploading photo" />
+        <ProgressBar progress={picker.uploadProgress} label={t`Uploading photo`} />
       )}
       {picker.deniedSource && <PhotoPermissionBanner source={picker.deniedSource} />}
       <ErrorText message={picker.errorMessage} />

@@ -3,11 +3,6 @@ import { Stack } from '@/app/navigation/stack';
 import { HistoryScreen } from './questions/history/history-screen';
 import { QuestionScreen } from './questions/question-screen';
 
-export type TogetherParamList = {
-  Question: { questionId: string; questionDate: string };
-  QuestionHistory: undefined;
-};
-
 export const togetherRoutes = (
   <>
     <Stack.Screen name="Question" component={QuestionScreen} />

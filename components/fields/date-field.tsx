@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTheme } from 'styled-components/native';
@@ -59,12 +60,12 @@ export function FormDateField<Values extends FieldValues, Output>({
       <SelectField
         {...{ label, hint, isOpen }}
         icon="calendar-outline"
-        valueText={value ? formatDate(value) : 'No date'}
+        valueText={value ? formatDate(value) : t`No date`}
         errorMessage={fieldState.error?.message}
         onPress={togglePicker}
         trailing={
           isOptional && value ? (
-            <FieldButton icon="close-circle" label="Clear date" onPress={clearDate} />
+            <FieldButton icon="close-circle" label={t`Clear date`} onPress={clearDate} />
           ) : null
         }
       />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -55,7 +56,7 @@ function OptionList({
         contentContainerStyle={{ paddingBottom: useSafeAreaInsets().bottom }}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
-          <EmptyState icon="search-outline" message="Nothing matches. Try another name." />
+          <EmptyState icon="search-outline" message={t`Nothing matches. Try another name.`} />
         }
         renderItem={({ item }) => (
           <ListRow

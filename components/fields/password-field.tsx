@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
@@ -17,7 +18,7 @@ export function FormPasswordField<Values extends FieldValues, Output>(
       trailing={
         <FieldButton
           icon={isShown ? 'eye-off-outline' : 'eye-outline'}
-          label={isShown ? 'Hide password' : 'Show password'}
+          label={isShown ? t`Hide password` : t`Show password`}
           onPress={() => setIsShown(!isShown)}
         />
       }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { FieldButton } from './field-button';
@@ -23,7 +24,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
         props.value !== '' && (
           <FieldButton
             icon="close-circle"
-            label="Clear search"
+            label={t`Clear search`}
             onPress={() => props.onChangeText('')}
           />
         )

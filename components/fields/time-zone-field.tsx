@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { rawTimeZones } from '@vvo/tzdb';
 import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
@@ -29,16 +30,16 @@ export function FormTimeZoneField<Values extends FieldValues, Output>({
   return (
     <>
       <SelectField
-        label="Time zone"
-        hint="Your days are counted in this time zone."
+        label={t`Time zone`}
+        hint={t`Your days are counted in this time zone.`}
         icon="globe-outline"
         valueText={formatTimeZone(value)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <OptionSheet
-          title="Time zone"
-          searchPlaceholder="Search cities and countries"
+          title={t`Time zone`}
+          searchPlaceholder={t`Search cities and countries`}
           options={TIME_ZONE_OPTIONS}
           selectedId={value}
           onSelect={(timeZone) => {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import styled from 'styled-components/native';
 
@@ -26,11 +27,17 @@ export function PhotoGallery({ photoKeys }: { photoKeys: string[] }): ReactEleme
     <Frame>
       <PhotoPager
         photoKeys={photoKeys}
-        renderPhoto={(photoKey, index) => (
-          <PhotoButton aria-label={`View photo ${index + 1}`} onPress={() => setViewedIndex(index)}>
-            <Photo photoKey={photoKey} size="full" />
-          </PhotoButton>
-        )}
+        renderPhoto={(photoKey, index) => {
+          const photoNumber = index + 1;
+          return (
+            <PhotoButton
+              aria-label={t`View photo ${photoNumber}`}
+              onPress={() => setViewedIndex(index)}
+            >
+              <Photo photoKey={photoKey} size="full" />
+            </PhotoButton>
+          );
+        }}
       />
       {viewedIndex !== null && (
         <PhotoViewer

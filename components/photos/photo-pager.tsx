@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useRef, useState } from 'react';
 import { FlatList } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
@@ -39,8 +40,10 @@ export function PhotoPager({
   const [pageSize, setPageSize] = useState<PageSize>({ width: 0, height: 0 });
   const [scrolledIndex, setScrolledIndex] = useState(initialIndex);
   const { width } = pageSize;
-  const lastIndex = photoKeys.length - 1;
+  const photoCount = photoKeys.length;
+  const lastIndex = photoCount - 1;
   const currentIndex = Math.min(scrolledIndex, lastIndex);
+  const photoNumber = currentIndex + 1;
 
   function updateIndex(scrollOffset: number): void {
     const index = Math.max(0, Math.round(scrollOffset / width));
@@ -75,20 +78,20 @@ export function PhotoPager({
           )}
         />
       )}
-      {photoKeys.length > 1 && (
+      {photoCount > 1 && (
         <Controls pointerEvents="box-none">
           <PillButton
             icon="chevron-back"
-            aria-label="Previous photo"
+            aria-label={t`Previous photo`}
             disabled={currentIndex === 0}
             onPress={() => listRef.current?.scrollToIndex({ index: currentIndex - 1 })}
           />
           <Column>
-            <Badge label={`${currentIndex + 1} of ${photoKeys.length}`} />
+            <Badge label={t`${photoNumber} of ${photoCount}`} />
           </Column>
           <PillButton
             icon="chevron-forward"
-            aria-label="Next photo"
+            aria-label={t`Next photo`}
             disabled={currentIndex === lastIndex}
             onPress={() => listRef.current?.scrollToIndex({ index: currentIndex + 1 })}
           />

@@ -1,12 +1,14 @@
+import { i18n, type MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/banner';
 import { useAdapters } from '@/hooks/use-services';
 import type { PhotoSource } from '@/services/platform/photo-picker';
 
-const MESSAGES: Record<PhotoSource, string> = {
-  library: 'Photo access is off. Turn it on, or carry on without.',
-  camera: 'Camera access is off. Turn it on, or carry on without.',
+const MESSAGES: Record<PhotoSource, MessageDescriptor> = {
+  library: msg`Photo access is off. Turn it on, or carry on without.`,
+  camera: msg`Camera access is off. Turn it on, or carry on without.`,
 };
 
 export function PhotoPermissionBanner({ source }: { source: PhotoSource }): ReactElement {
@@ -14,8 +16,8 @@ export function PhotoPermissionBanner({ source }: { source: PhotoSource }): Reac
   return (
     <Banner
       icon={source === 'camera' ? 'camera-outline' : 'images-outline'}
-      message={MESSAGES[source]}
-      action={{ label: 'Settings', onPress: system.openSettings }}
+      message={i18n._(MESSAGES[source])}
+      action={{ label: t`Settings`, onPress: system.openSettings }}
     />
   );
 }

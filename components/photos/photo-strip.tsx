@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
@@ -41,30 +42,33 @@ export function PhotoStrip({ photoKeys, onChange }: PhotoStripProps): ReactEleme
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={{ gap: useTheme().spacing.sm }}
     >
-      {photoKeys.map((photoKey, index) => (
-        <Column key={photoKey} $gap="none">
-          <PhotoFrame $size={TILE_SIZE}>
-            <Photo photoKey={photoKey} size="thumbnail" />
-            <RemoveArea>
+      {photoKeys.map((photoKey, index) => {
+        const photoNumber = index + 1;
+        return (
+          <Column key={photoKey} $gap="none">
+            <PhotoFrame $size={TILE_SIZE}>
+              <Photo photoKey={photoKey} size="thumbnail" />
+              <RemoveArea>
+                <PillButton
+                  icon="close"
+                  aria-label={t`Remove photo ${photoNumber}`}
+                  onPress={() => onChange(omitKey(photoKey))}
+                />
+              </RemoveArea>
+            </PhotoFrame>
+            {photoKeys.length > 1 && (
               <PillButton
-                icon="close"
-                aria-label={`Remove photo ${index + 1}`}
-                onPress={() => onChange(omitKey(photoKey))}
+                role="radio"
+                aria-checked={index === 0}
+                aria-label={t`Use photo ${photoNumber} as the cover`}
+                label={index === 0 ? t({ message: 'Cover', context: 'photo' }) : t`Make cover`}
+                isFilled={index === 0}
+                onPress={() => setCover(photoKey)}
               />
-            </RemoveArea>
-          </PhotoFrame>
-          {photoKeys.length > 1 && (
-            <PillButton
-              role="radio"
-              aria-checked={index === 0}
-              aria-label={`Use photo ${index + 1} as the cover`}
-              label={index === 0 ? 'Cover' : 'Make cover'}
-              isFilled={index === 0}
-              onPress={() => setCover(photoKey)}
-            />
-          )}
-        </Column>
-      ))}
+            )}
+          </Column>
+        );
+      })}
     </ScrollView>
   );
 }

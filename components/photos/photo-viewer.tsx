@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,11 +10,9 @@ import { Row, Spacer } from '@/components/layout';
 import { Overlay } from '@/components/overlay';
 import { useToast } from '@/components/toast';
 import { buildTheme, getColor, getSpacing } from '@/constants/theme';
-import { useAccount } from '@/hooks/use-account';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useAdapters, useServices } from '@/hooks/use-services';
-import { buildPhotoUrl } from '@/services/api/photo-url';
-import { isLocalPhotoKey } from '@/services/outbox/photo-queue';
+import { useSharePhoto } from '@/hooks/use-photos';
+import { useServices } from '@/hooks/use-services';
 
 import { Photo } from './photo';
 import { PhotoPager } from './photo-pager';
@@ -29,30 +28,16 @@ const Toolbar = styled(Row)`
 `;
 
 function SharePhotoButton({ photoKey }: { photoKey: string }): ReactElement {
-  const { api } = useAccount();
-  const { fileStore, sharing } = useAdapters();
+  const sharePhoto = useSharePhoto(photoKey);
   const showToast = useToast();
 
-  async function sharePhoto(): Promise<void> {
-    const fileUri = isLocalPhotoKey(photoKey)
-      ? await fileStore.getFileUri(photoKey)
-      : await fileStore.downloadFile({
-          url: buildPhotoUrl(api, photoKey, 'full'),
-          headers: api.authHeaders,
-          // The receiving app may read the file later, so it stays until the next share replaces it.
-          fileName: 'twinleaf-photo.jpg',
-        });
-    if (!fileUri) throw new Error(`path=${photoKey} is missing`);
-    await sharing.shareFile(fileUri, 'image/jpeg');
-  }
-
   const { runAction, isPending } = useAsyncAction(sharePhoto, () =>
-    showToast("Couldn't share this photo. Check your connection and try again."),
+    showToast(t`Couldn't share this photo. Check your connection and try again.`),
   );
   return (
     <IconButton
       icon="share-outline"
-      label="Share photo"
+      label={t`Share photo`}
       isDisabled={isPending}
       onPress={runAction}
     />
@@ -79,17 +64,17 @@ function ViewerContent({ photoKeys, initialIndex, onClose }: PhotoViewerProps): 
   return (
     <Container
       role="dialog"
-      aria-label="Photo"
+      aria-label={t`Photo`}
       aria-modal
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
       <StatusBar style="light" />
       <Toolbar $gap="sm">
-        <IconButton icon="close" label="Close" onPress={onClose} />
+        <IconButton icon="close" label={t`Close`} onPress={onClose} />
         <Spacer />
         <IconButton
           icon={scale > 1 ? 'contract-outline' : 'expand-outline'}
-          label={scale > 1 ? 'Zoom out' : 'Zoom in'}
+          label={scale > 1 ? t`Zoom out` : t`Zoom in`}
           onPress={() => setScale(toggleScale)}
         />
         {currentKey ? <SharePhotoButton photoKey={currentKey} /> : null}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
@@ -52,11 +53,11 @@ function LocalPhoto({ photoKey, size, contentFit }: PhotoProps): ReactElement {
       ) : null}
       {upload?.progress !== undefined && (
         <ProgressArea>
-          <ProgressBar progress={upload.progress} label="Uploading photo" />
+          <ProgressBar progress={upload.progress} label={t`Uploading photo`} />
         </ProgressArea>
       )}
       {upload?.error instanceof ApiError && (
-        <PhotoLayer accessible role="img" aria-label="Couldn't upload this photo">
+        <PhotoLayer accessible role="img" aria-label={t`Couldn't upload this photo`}>
           <IconTile icon="alert-circle-outline" tone="danger" />
         </PhotoLayer>
       )}

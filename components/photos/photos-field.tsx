@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import styled from 'styled-components/native';
@@ -28,7 +29,7 @@ function ImportProgressOverlay(): ReactElement {
     <Overlay isVisible={isVisible} placement="center" onRequestClose={() => setIsVisible(false)}>
       <ProgressCard role="status" aria-modal>
         <Spinner />
-        <AppText variant="bodyStrong">Adding photos…</AppText>
+        <AppText variant="bodyStrong">{t`Adding photos…`}</AppText>
       </ProgressCard>
     </Overlay>
   );
@@ -80,20 +81,20 @@ export function FormPhotosField<Values extends FieldValues, Output>({
 
   return (
     <FieldFrame
-      label={isSingle ? 'Photo' : 'Photos'}
+      label={isSingle ? t`Photo` : t`Photos`}
       errorMessage={picker.errorMessage ?? fieldState.error?.message}
     >
       {photoKeys.length > 0 && <PhotoStrip photoKeys={photoKeys} onChange={handleStripChange} />}
       <WrappingRow $gap="sm">
         <PillButton
           icon="images-outline"
-          label={isSingle ? 'Choose a photo' : 'Add photos'}
+          label={isSingle ? t`Choose a photo` : t`Add photos`}
           color="primary"
           onPress={() => picker.pickPhotos('library')}
         />
         <PillButton
           icon="camera-outline"
-          label="Camera"
+          label={t`Camera`}
           color="primary"
           onPress={() => picker.pickPhotos('camera')}
         />

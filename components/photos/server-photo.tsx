@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/icon';
-import { useAccount } from '@/hooks/use-account';
+import { useImageSource } from '@/hooks/use-photos';
 import { useServices } from '@/hooks/use-services';
-import { buildPhotoUrl, type PhotoSize } from '@/services/api/photo-url';
+import type { PhotoSize } from '@/services/api/photo-url';
 
 import { PhotoLayer } from './photo-layer';
 
@@ -23,12 +23,8 @@ export function ServerImage({
   contentFit,
   fallback = null,
 }: PhotoProps & { fallback?: ReactElement | null }): ReactElement | null {
-  const { api } = useAccount();
   const { device } = useServices();
-  const source = useMemo(
-    () => ({ uri: buildPhotoUrl(api, photoKey, size), headers: api.authHeaders }),
-    [api, photoKey, size],
-  );
+  const source = useImageSource(photoKey, size);
   const [failedUri, setFailedUri] = useState<string | null>(null);
   useEffect(() => {
     // `device` changes on reconnect, on foreground and every minute. Each change retries.

@@ -1,10 +1,10 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useAdapters } from '@/hooks/use-services';
 import type { PhotoRejection, PhotoSource } from '@/services/platform/photo-picker';
-import { formatCount } from '@/utils/text';
 
 interface PhotoPickerOptions {
   maxCount: number;
@@ -24,16 +24,24 @@ export interface PhotoPickerState {
 }
 
 function describeRejection({ fileName, reason }: PhotoRejection, maxCount: number): string {
-  const subject = fileName ?? 'That photo';
   switch (reason) {
     case 'too_many':
-      return `There's room for ${formatCount(maxCount, 'photo')}. Remove one to add another.`;
+      return plural(maxCount, {
+        one: "There's room for # photo. Remove one to add another.",
+        other: "There's room for # photos. Remove one to add another.",
+      });
     case 'too_many_bytes':
-      return `${subject} is over the limit of 15 MB.`;
+      return fileName
+        ? t`${fileName} is over the limit of 15 MB.`
+        : t`That photo is over the limit of 15 MB.`;
     case 'too_many_pixels':
-      return `${subject} is over the limit of 64 megapixels.`;
+      return fileName
+        ? t`${fileName} is over the limit of 64 megapixels.`
+        : t`That photo is over the limit of 64 megapixels.`;
     case 'unreadable':
-      return `${subject} is damaged, or isn't a picture we can open.`;
+      return fileName
+        ? t`${fileName} is damaged, or isn't a picture we can open.`
+        : t`That photo is damaged, or isn't a picture we can open.`;
   }
 }
 

@@ -60,11 +60,14 @@ export function ZoomableView({
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange, focalX, focalY }) => {
       const newScale = clamp(animatedScale.get() * scaleChange, 1, MAX_SCALE);
-      const growth = newScale / animatedScale.get() - 1;
+      const scaleDelta = newScale / animatedScale.get() - 1;
       const { x, y } = offset.get();
       animatedScale.set(newScale);
       // The point between the fingers stays in place.
-      setOffset(x - (focalX - width / 2 - x) * growth, y - (focalY - height / 2 - y) * growth);
+      setOffset(
+        x - (focalX - width / 2 - x) * scaleDelta,
+        y - (focalY - height / 2 - y) * scaleDelta,
+      );
     })
     .onEnd(() => scheduleOnRN(onScaleChange, animatedScale.get()));
   const pan = Gesture.Pan()

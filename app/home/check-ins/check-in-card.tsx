@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
 
 import { AppText } from '@/components/app-text';
@@ -26,19 +27,21 @@ export const CheckInCard = memo(function CheckInCard({
 }: CheckInCardProps): ReactElement {
   const author = usePeople().getPerson(checkIn.authorId);
   const mood = getMood(checkIn.mood);
+  const moodLabel = mood.label;
+  const authorName = author.displayName;
   return (
     <Card>
       <Row>
         <IconTile icon={mood.icon} tone={author.tone} />
         <FlexColumn $gap="none">
           <AppText variant="bodyStrong">
-            {author.isViewer ? 'Your' : `${author.displayName}'s`} day: {mood.label}
+            {author.isViewer ? t`Your day: ${moodLabel}` : t`${authorName}'s day: ${moodLabel}`}
           </AppText>
           <Timestamp instant={checkIn.createdAt} />
         </FlexColumn>
         {author.isViewer && (
           <PillButton
-            aria-label="Edit check-in"
+            aria-label={t`Edit check-in`}
             icon="pencil"
             color="primary"
             onPress={() => onEdit(checkIn)}

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { msg } from '@lingui/core/macro';
+import { msg, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { type InferType, number, object } from 'yup';
@@ -24,7 +24,7 @@ const CHECK_IN_MESSAGES: DeletionMessages = {
 };
 
 const schema = object({
-  mood: number().required('Pick the one that feels closest.'),
+  mood: number().required(() => t`Pick the one that feels closest.`),
   note: buildOptionalTextSchema(TEXT_LIMITS.checkInNote),
 });
 type CheckInValues = InferType<typeof schema>;
@@ -45,15 +45,15 @@ export function CheckInSheet({ record: checkIn, onClose }: EditorProps<CheckIn>)
     await createRecord(fields);
     showToast(
       isOnline
-        ? `Shared with ${partnerName}`
-        : `${partnerName} will see it once you're back online`,
+        ? t`Shared with ${partnerName}`
+        : t`${partnerName} will see it once you're back online`,
     );
   }
 
   return (
     <EditorSheet
-      title={checkIn ? 'Edit check-in' : "How's your day?"}
-      saveLabel={checkIn ? 'Save' : 'Share'}
+      title={checkIn ? t`Edit check-in` : t`How's your day?`}
+      saveLabel={checkIn ? t`Save` : t`Share`}
       form={form}
       draftKey={`checkIns/${checkIn?.id ?? 'new'}`}
       deletion={
@@ -76,9 +76,9 @@ export function CheckInSheet({ record: checkIn, onClose }: EditorProps<CheckIn>)
       <FormTextField
         control={form.control}
         name="note"
-        label="Note"
+        label={t`Note`}
         isLabelHidden
-        placeholder={`Add a few words for ${partnerName}`}
+        placeholder={t`Add a few words for ${partnerName}`}
         characterLimit={TEXT_LIMITS.checkInNote}
         multiline
         lineCount={3}

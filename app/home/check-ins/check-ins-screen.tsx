@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement } from 'react';
 
 import { EmptyState } from '@/components/empty-state';
@@ -11,18 +12,18 @@ import { type CheckIn, CheckInCard } from './check-in-card';
 import { CheckInSheet } from './check-in-sheet';
 
 export function CheckInsScreen(): ReactElement {
-  const { partner } = usePeople();
+  const partnerName = usePeople().partner.displayName;
   const { records, isLoading } = useRecords('checkIns');
   const { editorProps, addRecord, editRecord } = useEditor<CheckIn>();
   return (
     <Screen
       header={
         <BackHeader
-          title="Check-ins"
-          subtitle="How your days have been"
+          title={t`Check-ins`}
+          subtitle={t`How your days have been`}
           rightAction={{
             icon: 'add',
-            label: 'Add a check-in',
+            label: t`Add a check-in`,
             isFilled: true,
             onPress: addRecord,
           }}
@@ -36,8 +37,8 @@ export function CheckInsScreen(): ReactElement {
         emptyState={
           <EmptyState
             icon="partly-sunny-outline"
-            message={`Let ${partner.displayName} know how your day is going.`}
-            action={{ label: 'Check in', onPress: addRecord }}
+            message={t`Let ${partnerName} know how your day is going.`}
+            action={{ label: t`Check in`, onPress: addRecord }}
           />
         }
       />

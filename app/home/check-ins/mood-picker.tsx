@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
@@ -7,7 +8,7 @@ import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { getSpacing } from '@/constants/theme';
 
-import { MOODS } from './moods';
+import { listMoods } from './moods';
 
 const MoodTile = styled(TouchableCard)`
   flex: 1;
@@ -26,8 +27,8 @@ interface MoodPickerProps {
 export function MoodPicker({ value, errorMessage, onChange }: MoodPickerProps): ReactElement {
   return (
     <Column $gap="xs">
-      <Row $gap="xs" role="radiogroup" aria-label="Mood">
-        {MOODS.map((mood) => {
+      <Row $gap="xs" role="radiogroup" aria-label={t`Mood`}>
+        {listMoods().map((mood) => {
           const isSelected = mood.value === value;
           return (
             <MoodTile

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import type { IconName } from '@/components/icon';
 
 export interface Mood {
@@ -7,16 +9,18 @@ export interface Mood {
   icon: IconName;
 }
 
-export const MOODS: Mood[] = [
-  { value: 1, label: 'Rough', icon: 'rainy-outline' },
-  { value: 2, label: 'Low', icon: 'cloud-outline' },
-  { value: 3, label: 'Okay', icon: 'partly-sunny-outline' },
-  { value: 4, label: 'Good', icon: 'sunny-outline' },
-  { value: 5, label: 'Great', icon: 'sparkles-outline' },
-];
+export function listMoods(): Mood[] {
+  return [
+    { value: 1, label: t({ message: 'Rough', context: 'mood' }), icon: 'rainy-outline' },
+    { value: 2, label: t({ message: 'Low', context: 'mood' }), icon: 'cloud-outline' },
+    { value: 3, label: t({ message: 'Okay', context: 'mood' }), icon: 'partly-sunny-outline' },
+    { value: 4, label: t({ message: 'Good', context: 'mood' }), icon: 'sunny-outline' },
+    { value: 5, label: t({ message: 'Great', context: 'mood' }), icon: 'sparkles-outline' },
+  ];
+}
 
 export function getMood(value: number): Mood {
-  const mood = MOODS.find((candidate) => candidate.value === value);
+  const mood = listMoods().find((candidate) => candidate.value === value);
   if (!mood) throw new Error(`mood=${value} must be an integer from 1 to 5`);
   return mood;
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { AppText, Caption } from '@/components/app-text';
@@ -24,7 +25,7 @@ export function AnniversaryCard({
   const { title, date, recursYearly, syncStatus } = anniversary;
   const countdown = calculateCountdown(anniversary, useToday());
   return (
-    <TouchableCard accessibilityHint="Edits this anniversary" onPress={onEdit}>
+    <TouchableCard accessibilityHint={t`Edits this anniversary`} onPress={onEdit}>
       <Row>
         <IconTile
           icon={recursYearly ? 'gift-outline' : 'calendar-outline'}
@@ -33,7 +34,10 @@ export function AnniversaryCard({
         <FlexColumn $gap="none">
           <AppText variant="bodyStrong">{title}</AppText>
           <Caption>
-            {formatDate(date, 'short')} · {recursYearly ? 'Yearly' : 'Once'}
+            {formatDate(date, 'short')} ·{' '}
+            {recursYearly
+              ? t({ message: 'Yearly', context: 'recurrence' })
+              : t({ message: 'Once', context: 'recurrence' })}
           </Caption>
         </FlexColumn>
         {countdown && <CountdownText daysLeft={countdown.daysLeft} />}

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { msg } from '@lingui/core/macro';
+import { msg, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { boolean, object, string } from 'yup';
@@ -25,7 +25,7 @@ const ANNIVERSARY_MESSAGES: RecordMessages = {
 };
 
 const schema = object({
-  title: buildRequiredTextSchema(TEXT_LIMITS.anniversaryTitle, 'Give this day a name.'),
+  title: buildRequiredTextSchema(TEXT_LIMITS.anniversaryTitle, () => t`Give this day a name.`),
   date: string().required(),
   recursYearly: boolean().required(),
 });
@@ -52,19 +52,19 @@ export function AnniversarySheet({ record, onClose }: EditorProps<Anniversary>):
       <FormTextField
         control={form.control}
         name="title"
-        label="Title"
-        placeholder="Our first date"
+        label={t`Title`}
+        placeholder={t`Our first date`}
         characterLimit={TEXT_LIMITS.anniversaryTitle}
         returnKeyType="done"
       />
-      <FormDateField control={form.control} name="date" label="Date" />
+      <FormDateField control={form.control} name="date" label={t`Date`} />
       <RowGroup>
         <Controller
           control={form.control}
           name="recursYearly"
           render={({ field }) => (
             <SwitchRow
-              title="Repeat every year"
+              title={t`Repeat every year`}
               icon="repeat-outline"
               value={field.value}
               onChange={field.onChange}

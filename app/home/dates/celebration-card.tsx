@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
@@ -12,14 +13,12 @@ export function CelebrationCard({ title, date }: { title: string; date: string }
   return (
     <Card $tone="accent">
       <CenteredColumn $gap="xs">
-        <AppText variant="label" color="accent" isCentered>
-          A day to celebrate
-        </AppText>
+        <AppText variant="label" color="accent" isCentered>{t`A day to celebrate`}</AppText>
         <AppText variant="serif" isCentered>
           {title}
         </AppText>
         <PillButton
-          label="Keep it as a memory"
+          label={t`Keep it as a memory`}
           icon="images-outline"
           color="accent"
           onPress={() => navigation.navigate('Tabs', { screen: 'Memories', params: { newMemory } })}

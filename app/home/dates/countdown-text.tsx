@@ -1,19 +1,22 @@
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
-import { AppText, Caption } from '@/components/app-text';
+import { AppText } from '@/components/app-text';
+
+import { NumberPhrase } from './number-phrase';
 
 export function CountdownText({ daysLeft }: { daysLeft: number }): ReactElement {
   if (daysLeft === 0) {
-    return (
-      <AppText variant="serif" color="accent">
-        Today
-      </AppText>
-    );
+    return <AppText variant="serif" color="accent">{t`Today`}</AppText>;
   }
+  const dayCount = daysLeft.toLocaleString();
   return (
-    <AppText variant="serif" color="primary">
-      {daysLeft.toLocaleString()}
-      <Caption style={{ lineHeight: undefined }}> {daysLeft === 1 ? 'day' : 'days'}</Caption>
-    </AppText>
+    <NumberPhrase
+      phrase={plural(daysLeft, { one: `${dayCount} day`, other: `${dayCount} days` })}
+      numberText={dayCount}
+      numberVariant="serif"
+      wordVariant="caption"
+      wordColor="textMuted"
+    />
   );
 }

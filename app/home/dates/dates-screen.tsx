@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { type ReactElement, useMemo } from 'react';
 
 import { SectionLabel } from '@/components/app-text';
@@ -8,7 +9,6 @@ import { useEditor } from '@/hooks/use-editor';
 import { useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
 import { sortByNextOccurrence } from '@/utils/relationship-dates';
-import { formatCount } from '@/utils/text';
 
 import { type Anniversary, AnniversaryCard } from './anniversary-card';
 import { AnniversarySheet } from './anniversary-sheet';
@@ -19,21 +19,22 @@ export function DatesScreen(): ReactElement {
   const { records, isLoading } = useRecords('anniversaries');
   const anniversaries = useMemo(() => sortByNextOccurrence(records, today), [records, today]);
   const { editorProps, addRecord, editRecord } = useEditor<Anniversary>();
-  const hasAnniversaries = records.length > 0;
+  const anniversaryCount = records.length;
+  const hasAnniversaries = anniversaryCount > 0;
 
   return (
     <Screen
       header={
         <BackHeader
-          title="Dates and anniversaries"
+          title={t`Dates and anniversaries`}
           subtitle={
             hasAnniversaries
-              ? formatCount(records.length, 'anniversary', 'anniversaries')
+              ? plural(anniversaryCount, { one: '# anniversary', other: '# anniversaries' })
               : undefined
           }
           rightAction={{
             icon: 'add',
-            label: 'Add an anniversary',
+            label: t`Add an anniversary`,
             isFilled: true,
             onPress: addRecord,
           }}
@@ -46,7 +47,7 @@ export function DatesScreen(): ReactElement {
         header={
           <>
             <StartDateCard />
-            {hasAnniversaries && <SectionLabel>Anniversaries</SectionLabel>}
+            {hasAnniversaries && <SectionLabel>{t`Anniversaries`}</SectionLabel>}
           </>
         }
         renderItem={(anniversary) => (
@@ -56,8 +57,8 @@ export function DatesScreen(): ReactElement {
           <EmptyState
             icon="gift-outline"
             tone="accent"
-            message="Add a day you'd both like to count down to."
-            action={{ label: 'Add your first anniversary', onPress: addRecord }}
+            message={t`Add a day you'd both like to count down to.`}
+            action={{ label: t`Add your first anniversary`, onPress: addRecord }}
           />
         }
       />

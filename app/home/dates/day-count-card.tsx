@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
-import { AppText, Caption } from '@/components/app-text';
+import { Caption } from '@/components/app-text';
 import { GradientCard } from '@/components/card';
 import { CenteredColumn } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
@@ -20,6 +21,7 @@ import {
 
 import { CelebrationCard } from './celebration-card';
 import { Confetti } from './confetti';
+import { NumberPhrase } from './number-phrase';
 
 /** Keeps the card's height while the anniversaries load. */
 const CountdownSlot = styled(CenteredColumn)`
@@ -33,18 +35,21 @@ export function DayCountCard(): ReactElement {
   const { records: anniversaries, isLoading } = useRecords('anniversaries');
   const nextAnniversary = findNextAnniversary(startDate, anniversaries, today);
   const celebrations = listCelebrations(startDate, anniversaries, today);
+  const dayNumber = calculateDaysTogether(startDate, today).toLocaleString();
+  const date = formatDate(startDate);
   return (
     <>
       <GradientCard>
         {celebrations.length > 0 && <Confetti />}
         <CenteredColumn $gap="none">
-          <AppText variant="hero" color="primary">
-            <AppText variant="serif" color="primary" style={{ lineHeight: undefined }}>
-              Day{' '}
-            </AppText>
-            {calculateDaysTogether(startDate, today).toLocaleString()}
-          </AppText>
-          <Caption isCentered>together since {formatDate(startDate)}</Caption>
+          <NumberPhrase
+            phrase={t`Day ${dayNumber}`}
+            numberText={dayNumber}
+            numberVariant="hero"
+            wordVariant="serif"
+            wordColor="primary"
+          />
+          <Caption isCentered>{t`together since ${date}`}</Caption>
         </CenteredColumn>
         <CountdownSlot>
           {!isLoading && (

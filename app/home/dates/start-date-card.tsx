@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 
 import { AppText, Caption, SectionLabel } from '@/components/app-text';
@@ -21,12 +22,12 @@ export function StartDateCard(): ReactElement {
     <GradientCard>
       <Row>
         <FlexColumn $gap="none">
-          <SectionLabel>Together since</SectionLabel>
+          <SectionLabel>{t`Together since`}</SectionLabel>
           <AppText variant="serif">{formatDate(startDate)}</AppText>
         </FlexColumn>
         <IconButton
           icon="pencil"
-          label="Edit start date"
+          label={t`Edit start date`}
           onPress={() => setEditor({ startDate })}
         />
       </Row>

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
@@ -36,12 +37,12 @@ export function StartDateSheet({
   }
 
   return (
-    <EditorSheet title="Start date" form={form} onSave={saveStartDate} onClose={onClose}>
+    <EditorSheet title={t`Start date`} form={form} onSave={saveStartDate} onClose={onClose}>
       <FormDateField
         control={form.control}
         name="date"
-        label="Together since"
-        hint="This is day 1. It changes for both of you."
+        label={t`Together since`}
+        hint={t`This is day 1. It changes for both of you.`}
         maxDate={today}
       />
     </EditorSheet>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useMemo } from 'react';
 import { useStore } from 'zustand';
 
@@ -30,7 +31,10 @@ export function TimeZoneOffer(): ReactElement | null {
     [phoneZone, profileZone, clock],
   );
   const [dismissedZones, storeDismissedZones] = useStoredValue<string[]>('dismissed-time-zones');
-  const update = useAsyncAction(() => account.updateProfile({ timeZone: phoneZone }), showToast);
+  const timeZoneUpdate = useAsyncAction(
+    () => account.updateProfile({ timeZone: phoneZone }),
+    showToast,
+  );
   const dismissal = useAsyncAction(
     () => storeDismissedZones([...(dismissedZones ?? []), phoneZone]),
     showToast,
@@ -38,25 +42,25 @@ export function TimeZoneOffer(): ReactElement | null {
 
   if (!isDifferent || dismissedZones === undefined || dismissedZones?.includes(phoneZone))
     return null;
-  const phoneZoneName = `${formatTimeZone(phoneZone)} time`;
-  const profileZoneName = `${formatTimeZone(profileZone)} time`;
+  const phoneCity = formatTimeZone(phoneZone);
+  const profileCity = formatTimeZone(profileZone);
   return (
     <Card>
       <Row>
         <IconTile icon="globe-outline" />
         <FlexColumn $gap="none">
-          <AppText variant="bodyStrong">Your phone is on {phoneZoneName}</AppText>
-          <Caption>Your days are counted in {profileZoneName}.</Caption>
+          <AppText variant="bodyStrong">{t`Your phone is on ${phoneCity} time`}</AppText>
+          <Caption>{t`Your days are counted in ${profileCity} time.`}</Caption>
         </FlexColumn>
       </Row>
       <WrappingRow $gap="sm">
         <PillButton
-          label={`Use ${phoneZoneName}`}
+          label={t`Use ${phoneCity} time`}
           isFilled
-          disabled={update.isPending}
-          onPress={update.runAction}
+          disabled={timeZoneUpdate.isPending}
+          onPress={timeZoneUpdate.runAction}
         />
-        <PillButton label={`Keep ${profileZoneName}`} onPress={dismissal.runAction} />
+        <PillButton label={t`Keep ${profileCity} time`} onPress={dismissal.runAction} />
       </WrappingRow>
     </Card>
   );

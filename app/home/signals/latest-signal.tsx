@@ -1,9 +1,9 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { useUser } from '@/hooks/use-account';
+import { useRecentSignals } from '@/hooks/use-signals';
 
 import { SignalCard } from './signal-card';
-import { useRecentSignals } from './use-signals';
 
 /** The partner's latest signal. */
 export function LatestSignal(): ReactElement | null {

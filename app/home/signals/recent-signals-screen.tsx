@@ -1,19 +1,28 @@
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/empty-state';
 import { RecordList } from '@/components/record-list';
 import { BackHeader, Screen } from '@/components/screen';
 import { usePeople } from '@/hooks/use-couple';
+import { RECENT_DAY_COUNT, useRecentSignals } from '@/hooks/use-signals';
 
 import { SignalCard } from './signal-card';
-import { RECENT_DAY_COUNT, useRecentSignals, useSignalSender } from './use-signals';
+import { useSignalSender } from './use-signal-sender';
 
 export function RecentSignalsScreen(): ReactElement {
-  const { partner } = usePeople();
+  const partnerName = usePeople().partner.displayName;
   const { signals, isLoading } = useRecentSignals();
   const { sendSignal } = useSignalSender('thinking');
   return (
-    <Screen header={<BackHeader title="Signals" subtitle={`The last ${RECENT_DAY_COUNT} days`} />}>
+    <Screen
+      header={
+        <BackHeader
+          title={t`Signals`}
+          subtitle={plural(RECENT_DAY_COUNT, { one: 'The last day', other: 'The last # days' })}
+        />
+      }
+    >
       <RecordList
         items={signals}
         isLoading={isLoading}
@@ -22,8 +31,8 @@ export function RecentSignalsScreen(): ReactElement {
           <EmptyState
             icon="heart-outline"
             tone="accent"
-            message={`Let ${partner.displayName} know they're on your mind.`}
-            action={{ label: 'Send "Thinking of you"', onPress: () => sendSignal([]) }}
+            message={t`Let ${partnerName} know they're on your mind.`}
+            action={{ label: t`Send "Thinking of you"`, onPress: () => sendSignal([]) }}
           />
         }
       />

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/app-text';
@@ -5,21 +6,22 @@ import { Button } from '@/components/button';
 import { CenteredColumn, FlexColumn, Row } from '@/components/layout';
 import { Sheet } from '@/components/sheet';
 import { MAX_PATTERN_DURATION_MS } from '@/constants/limits';
-import { formatCount } from '@/utils/text';
 
 import { PulsingDisc } from './pulse';
 import { RecordingRing } from './recording-ring';
 import { TapPad } from './tap-pad';
 import { usePatternPlayer } from './use-pattern-player';
-import { useSignalSender } from './use-signals';
+import { useSignalSender } from './use-signal-sender';
 import { type RecordingStatus, useTapRecorder } from './use-tap-recorder';
 
 /** Each text fits one line, so that the heart does not move while the user taps it. */
 function describeRecording(status: RecordingStatus, pattern: number[]): string {
-  const beats = formatCount(pattern.length + 1, 'beat');
-  if (status === 'idle') return 'Tap the heart to start';
-  if (status === 'recording') return beats;
-  return pattern.length > 0 ? `${beats} recorded` : 'Tap at least twice';
+  const beatCount = pattern.length + 1;
+  if (status === 'idle') return t`Tap the heart to start`;
+  if (status === 'recording') return plural(beatCount, { one: '# beat', other: '# beats' });
+  return pattern.length > 0
+    ? plural(beatCount, { one: '# beat recorded', other: '# beats recorded' })
+    : t`Tap at least twice`;
 }
 
 export function RecorderSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -27,6 +29,7 @@ export function RecorderSheet({ onClose }: { onClose: () => void }): ReactElemen
   const { intensity, playBeat, playPattern, stopPlayback } = usePatternPlayer('heartbeat');
   const { sendSignal, isSending } = useSignalSender('heartbeat');
   const hasPattern = pattern.length > 0;
+  const maxSeconds = MAX_PATTERN_DURATION_MS / 1000;
 
   function recordBeat(): void {
     recordTap();
@@ -51,13 +54,16 @@ export function RecorderSheet({ onClose }: { onClose: () => void }): ReactElemen
 
   return (
     <Sheet
-      title="Your heartbeat"
-      action={{ label: 'Send', onPress: sendRecording, isDisabled: !hasPattern || isSending }}
+      title={t`Your heartbeat`}
+      action={{ label: t`Send`, onPress: sendRecording, isDisabled: !hasPattern || isSending }}
       onClose={onClose}
     >
       <CenteredColumn>
         <AppText color="textMuted" isCentered>
-          Tap a rhythm of up to {MAX_PATTERN_DURATION_MS / 1000} seconds.
+          {plural(maxSeconds, {
+            one: 'Tap a rhythm of up to # second.',
+            other: 'Tap a rhythm of up to # seconds.',
+          })}
         </AppText>
         <RecordingRing status={status}>
           <TapPad isDisabled={status === 'finished'} onTap={recordBeat}>
@@ -71,7 +77,7 @@ export function RecorderSheet({ onClose }: { onClose: () => void }): ReactElemen
       <Row $gap="sm">
         <FlexColumn>
           <Button
-            label="Start again"
+            label={t`Start again`}
             variant="tinted"
             isDisabled={status === 'idle' || isSending}
             onPress={discardRecording}
@@ -79,7 +85,7 @@ export function RecorderSheet({ onClose }: { onClose: () => void }): ReactElemen
         </FlexColumn>
         <FlexColumn>
           <Button
-            label="Preview"
+            label={t`Preview`}
             icon="play"
             variant="tinted"
             isDisabled={!hasPattern}

@@ -28,7 +28,7 @@ async function tapBeats(offsetsMs: number[]) {
   }
 }
 
-async function sendAndWait(buttonName: string) {
+async function sendSignal(buttonName: string) {
   await pressButton(buttonName);
   await screen.findByText('Sent to Ben');
 }
@@ -43,13 +43,13 @@ test.each([
   ['Thinking of you', { kind: 'thinking', pattern: [] }],
   ['Heartbeat', { kind: 'heartbeat', pattern: DEFAULT_HEARTBEAT_PATTERN }],
 ])('a tap on %j sends it', async (buttonName, expectedSignal) => {
-  await sendAndWait(buttonName);
+  await sendSignal(buttonName);
 
   expect(listSentSignals()).toEqual([expectedSignal]);
 });
 
 test('sending gives a light haptic', async () => {
-  await sendAndWait('Thinking of you');
+  await sendSignal('Thinking of you');
 
   expect(listHapticKinds()).toEqual(['light']);
 });
@@ -91,7 +91,7 @@ test('a signal tapped offline is not sent after reconnecting', async () => {
 
   await act(() => environment.network.setOnline(true));
   await restartApp(environment);
-  await sendAndWait('Thinking of you');
+  await sendSignal('Thinking of you');
 
   expect(listSentSignals().map(({ kind }) => kind)).toEqual(['thinking']);
 });
@@ -108,7 +108,7 @@ describe('the recorder', () => {
   test('sends the intervals between the starts of the taps', async () => {
     await tapBeats([0, 200, 850]);
 
-    await sendAndWait('Send');
+    await sendSignal('Send');
 
     expect(listSentSignals()).toEqual([{ kind: 'heartbeat', pattern: [200, 650] }]);
   });
@@ -145,7 +145,7 @@ describe('the recorder', () => {
 
     await pressButton('Start again');
     await tapBeats([9000, 9300]);
-    await sendAndWait('Send');
+    await sendSignal('Send');
 
     expect(listSentSignals()).toEqual([{ kind: 'heartbeat', pattern: [300] }]);
   });
@@ -157,7 +157,7 @@ describe('the recorder', () => {
     await screen.findByText("You're offline");
 
     await act(() => environment.network.setOnline(true));
-    await sendAndWait('Send');
+    await sendSignal('Send');
 
     expect(listSentSignals()).toEqual([{ kind: 'heartbeat', pattern: [200] }]);
   });

@@ -1,3 +1,5 @@
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import styled from 'styled-components/native';
 
@@ -12,7 +14,7 @@ import { useAdapters } from '@/hooks/use-services';
 import { PulsingIcon, usePulse } from './pulse';
 import { RecorderSheet } from './recorder-sheet';
 import { SIGNAL_KINDS, type SignalKind } from './signal-kinds';
-import { useSignalSender } from './use-signals';
+import { useSignalSender } from './use-signal-sender';
 
 const ButtonRow = styled(Row)`
   align-items: stretch;
@@ -52,7 +54,8 @@ interface SignalButtonProps {
 }
 
 function SignalButton({ kind, hint, onLongPress }: SignalButtonProps): ReactElement {
-  const { label, tone, defaultPattern } = SIGNAL_KINDS[kind];
+  const { tone, defaultPattern } = SIGNAL_KINDS[kind];
+  const label = i18n._(SIGNAL_KINDS[kind].label);
   const { sendSignal, isSending } = useSignalSender(kind);
   const { intensity, startPulse } = usePulse();
 
@@ -66,7 +69,7 @@ function SignalButton({ kind, hint, onLongPress }: SignalButtonProps): ReactElem
       $tone={tone}
       aria-label={label}
       aria-busy={isSending}
-      accessibilityHint="Sends it to your partner"
+      accessibilityHint={t`Sends it to your partner`}
       onPress={sendDefaultSignal}
       onLongPress={onLongPress}
     >
@@ -74,7 +77,7 @@ function SignalButton({ kind, hint, onLongPress }: SignalButtonProps): ReactElem
       <AppText variant="bodyStrong" color={tone} maxFontSizeMultiplier={1.5} isCentered>
         {label}
       </AppText>
-      <Caption isCentered>{isSending ? 'Sending…' : hint}</Caption>
+      <Caption isCentered>{isSending ? t`Sending…` : hint}</Caption>
     </Tile>
   );
 }
@@ -90,9 +93,9 @@ export function SignalButtons(): ReactElement {
 
   return (
     <ButtonRow>
-      <SignalButton kind="thinking" hint="Tap to send" />
-      <SignalButton kind="heartbeat" hint="Hold to record" onLongPress={openRecorder} />
-      <CornerButton aria-label="Record a heartbeat" onPress={openRecorder}>
+      <SignalButton kind="thinking" hint={t`Tap to send`} />
+      <SignalButton kind="heartbeat" hint={t`Hold to record`} onLongPress={openRecorder} />
+      <CornerButton aria-label={t`Record a heartbeat`} onPress={openRecorder}>
         <CornerDisc>
           <Icon name="radio-button-on" size={18} color="accent" />
         </CornerDisc>

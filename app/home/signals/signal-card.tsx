@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 
@@ -26,13 +27,13 @@ export const SignalCard = memo(function SignalCard({ signal }: { signal: Signal 
         <FlexColumn $gap="none">
           <AppText variant="bodyStrong">{describeSignal(signal, partner)}</AppText>
           <WrappingRow $gap="xs">
-            {isNew && <Badge label="New" tone="accent" />}
+            {isNew && <Badge label={t({ message: 'New', context: 'signal' })} tone="accent" />}
             <Timestamp instant={signal.sentAt} />
           </WrappingRow>
         </FlexColumn>
         {isHeartbeat ? (
           <PillButton
-            label={sender.isViewer ? 'Play' : 'Feel it'}
+            label={sender.isViewer ? t`Play` : t`Feel it`}
             icon="play"
             color={sender.tone}
             onPress={() => navigation.navigate('Signal', { signalId: signal.id })}

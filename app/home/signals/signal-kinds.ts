@@ -1,3 +1,6 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
+
 import type { IconName } from '@/components/icon';
 import type { Tone } from '@/constants/theme';
 import type { Person } from '@/hooks/use-couple';
@@ -9,7 +12,7 @@ export type Signal = SyncedRecord<'signals'>;
 export type SignalKind = Signal['kind'];
 
 interface SignalKindConfig {
-  label: string;
+  label: MessageDescriptor;
   icon: IconName;
   tone: Tone;
   hapticKind: HapticKind;
@@ -19,14 +22,14 @@ interface SignalKindConfig {
 
 export const SIGNAL_KINDS: Record<SignalKind, SignalKindConfig> = {
   thinking: {
-    label: 'Thinking of you',
+    label: msg`Thinking of you`,
     icon: 'sparkles',
     tone: 'primary',
     hapticKind: 'success',
     defaultPattern: [],
   },
   heartbeat: {
-    label: 'Heartbeat',
+    label: msg`Heartbeat`,
     icon: 'heart',
     tone: 'accent',
     hapticKind: 'heavy',
@@ -36,8 +39,9 @@ export const SIGNAL_KINDS: Record<SignalKind, SignalKindConfig> = {
 
 export function describeSignal({ kind, senderId }: Signal, partner: Person): string {
   const isReceived = senderId === partner.id;
-  if (kind === 'heartbeat') return `${isReceived ? partner.displayName : 'You'} sent a heartbeat`;
-  return isReceived
-    ? `${partner.displayName} is thinking of you`
-    : `You thought of ${partner.displayName}`;
+  const partnerName = partner.displayName;
+  if (kind === 'heartbeat') {
+    return isReceived ? t`${partnerName} sent a heartbeat` : t`You sent a heartbeat`;
+  }
+  return isReceived ? t`${partnerName} is thinking of you` : t`You thought of ${partnerName}`;
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import styled from 'styled-components/native';
 
@@ -6,13 +7,13 @@ import { CenteredColumn } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
 import { ScrollBody } from '@/components/scrolling';
 import { usePeople } from '@/hooks/use-couple';
+import { useMarkSignalSeen } from '@/hooks/use-signals';
 
 import { Timestamp } from '../timestamp';
 import { PulsingDisc } from './pulse';
 import { SignalButtons } from './signal-buttons';
 import { describeSignal, type Signal, SIGNAL_KINDS } from './signal-kinds';
 import { usePatternPlayer } from './use-pattern-player';
-import { useMarkSignalSeen } from './use-signals';
 
 /** Lets the screen transition end before the first beat. */
 const AUTOPLAY_DELAY_MS = 500;
@@ -49,11 +50,11 @@ export function SignalPlayer({ signal }: { signal: Signal }): ReactElement {
           </AppText>
           <Timestamp instant={signal.sentAt} />
         </CenteredColumn>
-        <PillButton label="Feel it again" icon="refresh" color={tone} onPress={playSignal} />
+        <PillButton label={t`Feel it again`} icon="refresh" color={tone} onPress={playSignal} />
       </PlayerArea>
       {signal.senderId === partner.id && (
         <>
-          <SectionLabel>Send one back</SectionLabel>
+          <SectionLabel>{t`Send one back`}</SectionLabel>
           <SignalButtons />
         </>
       )}

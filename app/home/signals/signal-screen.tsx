@@ -1,3 +1,4 @@
+import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { type ReactElement, useMemo } from 'react';
 
@@ -15,12 +16,18 @@ export function SignalScreen({ route }: ScreenProps<'Signal'>): ReactElement {
   const { records } = useRecords('signals');
   const signal = useMemo(() => records.find(({ id }) => id === signalId), [records, signalId]);
   return (
-    <Screen header={<BackHeader title={signal ? SIGNAL_KINDS[signal.kind].label : 'Signal'} />}>
+    <Screen
+      header={<BackHeader title={signal ? i18n._(SIGNAL_KINDS[signal.kind].label) : t`Signal`} />}
+    >
       {signal ? (
         <SignalPlayer key={signalId} signal={signal} />
       ) : (
         <MissingRecordState offlineMessage={t`Connect to open this signal.`}>
-          <EmptyState icon="heart-outline" tone="accent" message="This signal is no longer here." />
+          <EmptyState
+            icon="heart-outline"
+            tone="accent"
+            message={t`This signal is no longer here.`}
+          />
         </MissingRecordState>
       )}
     </Screen>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { Pressable } from 'react-native';
 
@@ -25,7 +26,7 @@ export function TapPad({ isDisabled, onTap, children }: TapPadProps): ReactEleme
   return (
     <Pressable
       role="button"
-      aria-label="Tap a beat"
+      aria-label={t`Tap a beat`}
       disabled={isDisabled}
       onPressIn={handlePressIn}
       onPress={handlePress}

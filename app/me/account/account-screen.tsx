@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { NavigationRow } from '@/app/me/navigation-row';
@@ -13,9 +14,9 @@ import { SignOutRow } from './sign-out-row';
 /** The settings of an unpaired user, who has no Me tab. */
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
   return (
-    <Screen header={<BackHeader title="My account" />}>
+    <Screen header={<BackHeader title={t`My account`} />}>
       <ScrollBody>
-        <ProfileCard pairingStatus="Not paired" />
+        <ProfileCard pairingStatus={t`Not paired`} />
         <SecuritySettings />
         <RowGroup>
           <NavigationRow route="Appearance" />
@@ -26,7 +27,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
           <ListRow
             icon="trash-outline"
             tone="danger"
-            title="Delete account"
+            title={t`Delete account`}
             onPress={() => navigation.navigate('DeleteAccount')}
           />
         </RowGroup>

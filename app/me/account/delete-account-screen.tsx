@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
-import { type Fact, FactList } from '@/app/me/fact-list';
+import { type InfoRow, InfoList } from '@/app/me/info-list';
 import { ErrorText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { buildDeleteDialog, useConfirm } from '@/components/dialog';
@@ -14,23 +14,25 @@ import { useAccount, useUser } from '@/hooks/use-account';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useServices } from '@/hooks/use-services';
 
-const DELETION_FACTS: Fact[] = [
-  {
-    icon: 'person-outline',
-    title: 'Your account goes at once',
-    subtitle: "Your email and profile are deleted, and you're signed out everywhere.",
-  },
-  {
-    icon: 'create-outline',
-    title: 'So does what you added',
-    subtitle: "Your notes, answers and photos can't come back, even if you pair again.",
-  },
-  {
-    icon: 'hourglass-outline',
-    title: 'The rest follows',
-    subtitle: "What's left of a closed space is deleted when its 30 days are up.",
-  },
-];
+function buildConsequenceRows(): InfoRow[] {
+  return [
+    {
+      icon: 'person-outline',
+      title: t`Your account goes at once`,
+      subtitle: t`Your email and profile are deleted, and you're signed out everywhere.`,
+    },
+    {
+      icon: 'create-outline',
+      title: t`So does what you added`,
+      subtitle: t`Your notes, answers and photos can't come back, even if you pair again.`,
+    },
+    {
+      icon: 'hourglass-outline',
+      title: t`The rest follows`,
+      subtitle: t`What's left of a closed space is deleted when its 30 days are up.`,
+    },
+  ];
+}
 
 export function DeleteAccountScreen(): ReactElement {
   const { session } = useServices();
@@ -42,21 +44,21 @@ export function DeleteAccountScreen(): ReactElement {
   const deletion = useAsyncAction(async () => {
     if (!(await confirmAction(buildDeleteDialog(t`Delete this account?`)))) return;
     await session.deleteAccount(account);
-    showToast('Your account has been deleted');
+    showToast(t`Your account has been deleted`);
   });
 
   return (
-    <Screen header={<BackHeader title="Delete account" />}>
+    <Screen header={<BackHeader title={t`Delete account`} />}>
       <ScrollBody>
         <Intro
           artwork={<IconHalo icon="trash-outline" tone="danger" />}
-          title="Leave Twinleaf for good"
-          message={`This deletes the account for ${email}.`}
+          title={t`Leave Twinleaf for good`}
+          message={t`This deletes the account for ${email}.`}
         />
-        <FactList facts={DELETION_FACTS} />
+        <InfoList rows={buildConsequenceRows()} />
         <ErrorText message={deletion.errorMessage} />
         <Button
-          label="Delete my account"
+          label={t`Delete my account`}
           variant="danger"
           isBusy={deletion.isPending}
           onPress={deletion.runAction}

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { Caption } from '@/components/app-text';
@@ -9,63 +9,59 @@ import { PillButton } from '@/components/pill-button';
 import { BackHeader, Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
 import { useToast } from '@/components/toast';
-import { useAccount, useUser } from '@/hooks/use-account';
+import { useUser } from '@/hooks/use-account';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useToday } from '@/hooks/use-now';
-import { unwrapResponse } from '@/services/api/client';
+import { useSessions } from '@/hooks/use-sessions';
 import { describeError } from '@/services/api/error-messages';
-import { hasErrorCode } from '@/services/api/errors';
 import type { Schemas } from '@/services/api/types';
 import { formatRelativeDate } from '@/utils/date-format';
 import { getLocalDate } from '@/utils/dates';
 
 interface DeviceRowProps {
   session: Schemas['SessionRead'];
-  onRevoked: () => Promise<unknown>;
+  onRevoke: () => Promise<void>;
 }
 
-function DeviceRow({ session, onRevoked }: DeviceRowProps): ReactElement {
-  const { api } = useAccount();
+function DeviceRow({ session, onRevoke }: DeviceRowProps): ReactElement {
   const { timeZone } = useUser();
   const today = useToday();
   const confirmAction = useConfirm();
   const showToast = useToast();
-  const deviceName = session.deviceName ?? 'Unnamed device';
+  const deviceName = session.deviceName ?? t`Unnamed device`;
   const formatDay = (instant: string): string =>
     formatRelativeDate(getLocalDate(instant, timeZone), today);
 
   const revocation = useAsyncAction(async () => {
     const isConfirmed = await confirmAction({
       icon: 'log-out-outline',
-      title: `Sign out ${deviceName}?`,
-      message: "It loses access now, and clears your space the next time it's online.",
-      confirmLabel: 'Sign out',
+      title: t`Sign out ${deviceName}?`,
+      message: t`It loses access now, and clears your space the next time it's online.`,
+      confirmLabel: t`Sign out`,
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    try {
-      await unwrapResponse(
-        api.DELETE('/me/sessions/{id}', { params: { path: { id: session.id } } }),
-      );
-    } catch (error) {
-      if (!hasErrorCode(error, 'not_found')) throw error;
-    }
-    showToast(`${deviceName} is signed out`);
-    await onRevoked();
+    await onRevoke();
+    showToast(t`${deviceName} is signed out`);
   }, showToast);
 
-  const usage = session.isCurrent ? 'This phone' : `Last used: ${formatDay(session.lastUsedAt)}`;
+  const lastUseDate = formatDay(session.lastUsedAt);
+  const signInDate = formatDay(session.createdAt);
+  const subtitleLines = [
+    session.isCurrent ? t`This phone` : t`Last used: ${lastUseDate}`,
+    t`Signed in: ${signInDate}`,
+  ];
   return (
     <ListRow
       icon="phone-portrait-outline"
       tone={session.isCurrent ? 'primary' : 'accent'}
       title={deviceName}
-      subtitle={`${usage}\nSigned in: ${formatDay(session.createdAt)}`}
+      subtitle={subtitleLines.join('\n')}
       trailing={
         !session.isCurrent && (
           <PillButton
-            label="Sign out"
-            aria-label={`Sign out ${deviceName}`}
+            label={t`Sign out`}
+            aria-label={t`Sign out ${deviceName}`}
             color="danger"
             disabled={revocation.isPending}
             onPress={revocation.runAction}
@@ -77,20 +73,12 @@ function DeviceRow({ session, onRevoked }: DeviceRowProps): ReactElement {
 }
 
 function DeviceList(): ReactElement {
-  const { api } = useAccount();
-  const {
-    data: sessions,
-    error,
-    refetch,
-  } = useQuery({
-    queryKey: ['sessions'],
-    queryFn: () => unwrapResponse(api.GET('/me/sessions')),
-  });
+  const { sessions, loadError, reloadSessions, revokeSession } = useSessions();
 
-  if (error) {
-    const action = { label: 'Try again', onPress: () => refetch() };
+  if (loadError) {
+    const action = { label: t`Try again`, onPress: reloadSessions };
     return (
-      <EmptyState icon="cloud-offline-outline" message={describeError(error)} action={action} />
+      <EmptyState icon="cloud-offline-outline" message={describeError(loadError)} action={action} />
     );
   }
   if (!sessions) return <LoadingState />;
@@ -98,10 +86,14 @@ function DeviceList(): ReactElement {
     <>
       <RowGroup>
         {sessions.map((session) => (
-          <DeviceRow key={session.id} session={session} onRevoked={refetch} />
+          <DeviceRow
+            key={session.id}
+            session={session}
+            onRevoke={() => revokeSession(session.id)}
+          />
         ))}
       </RowGroup>
-      <Caption isCentered>A device is signed out by itself after 90 days without use.</Caption>
+      <Caption isCentered>{t`A device is signed out by itself after 90 days without use.`}</Caption>
     </>
   );
 }
@@ -109,7 +101,9 @@ function DeviceList(): ReactElement {
 export function DevicesScreen(): ReactElement {
   return (
     <Screen
-      header={<BackHeader title="Signed-in devices" subtitle="Your partner can't see these" />}
+      header={
+        <BackHeader title={t`Signed-in devices`} subtitle={t`Your partner can't see these`} />
+      }
     >
       <ScrollBody>
         <DeviceList />

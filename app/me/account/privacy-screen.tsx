@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { UnsentTextLink } from '@/app/me/unpairing/unsent-text-link';
@@ -18,16 +19,15 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
   async function offerUnpairing(): Promise<void> {
     const isConfirmed = await confirmAction({
       icon: 'unlink-outline',
-      title: 'Unpair first',
-      message:
-        "Once you've unpaired, you can delete your account from the top of the Pair up screen.",
-      confirmLabel: 'Go to Unpair',
+      title: t`Unpair first`,
+      message: t`Once you've unpaired, you can delete your account from the top of the Pair up screen.`,
+      confirmLabel: t`Go to Unpair`,
     });
     if (isConfirmed) navigation.navigate('Unpair');
   }
 
   return (
-    <Screen header={<BackHeader title="Privacy and account" />}>
+    <Screen header={<BackHeader title={t`Privacy and account`} />}>
       <ScrollBody>
         <SecuritySettings />
         <UnsentTextLink />
@@ -36,13 +36,13 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
           <ListRow
             icon="unlink-outline"
             tone="danger"
-            title="Unpair"
+            title={t`Unpair`}
             onPress={() => navigation.navigate('Unpair')}
           />
           <ListRow
             icon="trash-outline"
             tone="danger"
-            title="Delete account"
+            title={t`Delete account`}
             onPress={offerUnpairing}
           />
         </RowGroup>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
@@ -11,15 +12,15 @@ export function SecuritySettings(): ReactElement {
   return (
     <>
       <RowGroup>
-        <ListRow icon="mail-outline" title="Email" subtitle={email} />
+        <ListRow icon="mail-outline" title={t`Email`} subtitle={email} />
         <ListRow
           icon="key-outline"
-          title={hasPassword ? 'Change password' : 'Set a password'}
+          title={hasPassword ? t`Change password` : t`Set a password`}
           onPress={() => navigation.navigate('Password')}
         />
         <ListRow
           icon="phone-portrait-outline"
-          title="Signed-in devices"
+          title={t`Signed-in devices`}
           onPress={() => navigation.navigate('Devices')}
         />
       </RowGroup>

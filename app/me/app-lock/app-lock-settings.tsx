@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -17,11 +18,13 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useServices } from '@/hooks/use-services';
 
 /** Each value is a number of milliseconds. */
-const TIMEOUT_OPTIONS = [
-  { value: '0', label: 'At once' },
-  { value: '60000', label: '1 minute' },
-  { value: '900000', label: '15 minutes' },
-];
+function buildTimeoutOptions(): { value: string; label: string }[] {
+  return [
+    { value: '0', label: t`At once` },
+    { value: '60000', label: t`1 minute` },
+    { value: '900000', label: t`15 minutes` },
+  ];
+}
 
 const Details = styled(Column)`
   padding: ${getSpacing('md')} 0;
@@ -37,9 +40,9 @@ export function AppLockSettings(): ReactElement {
     queryFn: () => adapters.appLock.isAvailable(),
   });
 
-  const toggle = useAsyncAction(async (isEnabled: boolean) => {
+  const appLockUpdate = useAsyncAction(async (isEnabled: boolean) => {
     if (isEnabled && !(await availability.refetch()).data) {
-      showToast("Set a passcode in your phone's settings first.");
+      showToast(t`Set a passcode in your phone's settings first.`);
     } else if (await controller.authenticateUser()) {
       await preferences.updatePreferences({ isAppLockEnabled: isEnabled });
     }
@@ -49,27 +52,26 @@ export function AppLockSettings(): ReactElement {
     <RowGroup>
       <SwitchRow
         icon="finger-print-outline"
-        title="App lock"
-        subtitle="Face, fingerprint or passcode"
+        title={t`App lock`}
+        subtitle={t`Face, fingerprint or passcode`}
         value={isAppLockEnabled}
-        onChange={toggle.runAction}
+        onChange={appLockUpdate.runAction}
       />
       {isAppLockEnabled && (
         <Details $gap="sm">
           {availability.data === false && (
-            <Banner icon="lock-open-outline" message="Paused until this phone has a passcode." />
+            <Banner icon="lock-open-outline" message={t`Paused until this phone has a passcode.`} />
           )}
-          <SectionLabel>Lock after leaving the app</SectionLabel>
+          <SectionLabel>{t`Lock after leaving the app`}</SectionLabel>
           <SegmentedControl
-            options={TIMEOUT_OPTIONS}
+            options={buildTimeoutOptions()}
             value={String(appLockTimeoutMs)}
             onChange={(value) => preferences.updatePreferences({ appLockTimeoutMs: Number(value) })}
           />
           <Caption>
             {Platform.OS === 'android'
-              ? 'Twinleaf is also hidden in recent apps and screenshots.'
-              : 'Twinleaf is also hidden in the app switcher.'}{' '}
-            Widgets and notifications still show.
+              ? t`Twinleaf is also hidden in recent apps and screenshots. Widgets and notifications still show.`
+              : t`Twinleaf is also hidden in the app switcher. Widgets and notifications still show.`}
           </Caption>
         </Details>
       )}

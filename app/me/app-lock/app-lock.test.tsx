@@ -12,7 +12,7 @@ async function setLockSwitch(isEnabled: boolean) {
 }
 
 /** The prompt that follows a lock is refused. */
-async function leaveApp(durationMs = 60_000) {
+async function backgroundAndResumeApp(durationMs = 60_000) {
   appLock.isAuthenticationAccepted = false;
   await act(() => appLock.emitVisibility(false));
   environment.now = new Date(environment.now.getTime() + durationMs);
@@ -72,7 +72,7 @@ describe('with the lock enabled', () => {
   test('"At once" locks after any absence', async () => {
     await openTab('At once');
 
-    await leaveApp(1);
+    await backgroundAndResumeApp(1);
 
     expect(screen.getByText('Twinleaf is locked')).toBeOnTheScreen();
   });
@@ -81,7 +81,7 @@ describe('with the lock enabled', () => {
     await pressButton('Sign out');
     await screen.findByText('Sign out of this phone?');
 
-    await leaveApp();
+    await backgroundAndResumeApp();
 
     expect(screen.getByRole('button')).toHaveAccessibleName('Unlock');
   });
@@ -92,7 +92,7 @@ describe('with the lock enabled', () => {
     await pressButton(/^Time zone/);
     await screen.findByRole('button', { name: 'Close' });
 
-    await leaveApp();
+    await backgroundAndResumeApp();
 
     expect(screen.getByRole('button')).toHaveAccessibleName('Unlock');
   });
@@ -100,7 +100,7 @@ describe('with the lock enabled', () => {
   test('typed text survives locking', async () => {
     await pressButton('Set a password');
     await fillField('New password', 'Half typed');
-    await leaveApp();
+    await backgroundAndResumeApp();
 
     appLock.isAuthenticationAccepted = true;
     await pressButton('Unlock');
@@ -111,7 +111,7 @@ describe('with the lock enabled', () => {
   test("Android's back button leaves the locked app", async () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     const exitApp = jest.spyOn(BackHandler, 'exitApp');
-    await leaveApp();
+    await backgroundAndResumeApp();
 
     const [, handleBackPress] = addListener.mock.lastCall;
     handleBackPress();

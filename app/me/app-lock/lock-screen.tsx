@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useEffect } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 import styled from 'styled-components/native';
@@ -40,11 +41,11 @@ function UnlockPrompt(): ReactElement {
     <>
       <Intro
         artwork={<Logo size={96} />}
-        title="Twinleaf is locked"
-        message="Unlock it the way you unlock your phone."
+        title={t`Twinleaf is locked`}
+        message={t`Unlock it the way you unlock your phone.`}
       />
       <Button
-        label="Unlock"
+        label={t`Unlock`}
         icon="lock-open-outline"
         onPress={() => controller.authenticateUser()}
       />

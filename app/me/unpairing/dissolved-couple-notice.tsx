@@ -1,42 +1,30 @@
-import { useQuery } from '@tanstack/react-query';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { AppText, Caption } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { IconTile } from '@/components/icon';
 import { FlexColumn, Row } from '@/components/layout';
-import { useAccount, useUser } from '@/hooks/use-account';
-import { useNow } from '@/hooks/use-now';
-import { useIsOnline } from '@/hooks/use-services';
-import { unwrapResponse } from '@/services/api/client';
+import { useUser } from '@/hooks/use-account';
+import { usePurgeInstant } from '@/hooks/use-pairing';
 import { formatDate } from '@/utils/date-format';
 import { getLocalDate } from '@/utils/dates';
 
 /** Gives the purge date of the user's most recently dissolved couple, until that date. */
 export function DissolvedCoupleNotice(): ReactElement | null {
-  const { api } = useAccount();
   const { timeZone } = useUser();
-  const now = useNow();
-  const { data: couples } = useQuery({
-    queryKey: ['dissolved-couples'],
-    queryFn: () => unwrapResponse(api.GET('/me/dissolved-couples')),
-    enabled: useIsOnline(),
-  });
-  const couple = couples?.find(({ purgeAt }) => new Date(purgeAt) > now);
-  if (!couple) return null;
+  const purgeInstant = usePurgeInstant();
+  if (!purgeInstant) return null;
 
-  const purgeDate = formatDate(getLocalDate(couple.purgeAt, timeZone));
+  const purgeDate = formatDate(getLocalDate(purgeInstant, timeZone));
   return (
     <Card>
       <Row>
         <IconTile icon="leaf-outline" />
         <FlexColumn $gap="xs">
-          <AppText variant="bodyStrong" role="heading">
-            Your shared space is closed
-          </AppText>
+          <AppText variant="bodyStrong" role="heading">{t`Your shared space is closed`}</AppText>
           <Caption>
-            It will be deleted on {purgeDate}. If the two of you pair again before then, everything
-            comes back.
+            {t`It will be deleted on ${purgeDate}. If the two of you pair again before then, everything comes back.`}
           </Caption>
         </FlexColumn>
       </Row>

@@ -1,6 +1,7 @@
+import { plural, t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 
-import { type Fact, FactList } from '@/app/me/fact-list';
+import { type InfoRow, InfoList } from '@/app/me/info-list';
 import type { ScreenProps } from '@/app/navigation/stack';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
@@ -9,59 +10,50 @@ import { IconHalo } from '@/components/icon-halo';
 import { Intro } from '@/components/intro';
 import { BackHeader, Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
-import { useAccount } from '@/hooks/use-account';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { usePeople } from '@/hooks/use-couple';
+import { UNPAIR_CONFIRMATION, usePairingActions } from '@/hooks/use-pairing';
 import { useUnsentChangeCount } from '@/hooks/use-unsent-work';
-import { unwrapResponse } from '@/services/api/client';
-import { formatCount } from '@/utils/text';
 
-const CONFIRMATION = 'UNPAIR';
-
-const UNPAIR_FACTS: Fact[] = [
-  {
-    icon: 'lock-closed-outline',
-    title: 'It closes for you both, now',
-    subtitle: 'Neither of you can open or export it.',
-  },
-  {
-    icon: 'hourglass-outline',
-    title: "It's kept for 30 days",
-    subtitle: 'Pair with each other again in that time, and everything comes back.',
-  },
-  {
-    icon: 'trash-outline',
-    title: "Then it's deleted for good",
-    subtitle: 'Photos and private reflections too.',
-  },
-];
+function buildConsequenceRows(): InfoRow[] {
+  return [
+    {
+      icon: 'lock-closed-outline',
+      title: t`It closes for you both, now`,
+      subtitle: t`Neither of you can open or export it.`,
+    },
+    {
+      icon: 'hourglass-outline',
+      title: t`It's kept for 30 days`,
+      subtitle: t`Pair with each other again in that time, and everything comes back.`,
+    },
+    {
+      icon: 'trash-outline',
+      title: t`Then it's deleted for good`,
+      subtitle: t`Photos and private reflections too.`,
+    },
+  ];
+}
 
 export function UnpairScreen({ navigation }: ScreenProps<'Unpair'>): ReactElement {
-  const account = useAccount();
-  const { partner } = usePeople();
+  const { dissolveCouple } = usePairingActions();
+  const partnerName = usePeople().partner.displayName;
   const unsentCount = useUnsentChangeCount();
   const [typedText, setTypedText] = useState('');
 
-  const unpairing = useAsyncAction(
-    async () => {
-      await unwrapResponse(account.api.POST('/unpair', { body: { confirmation: CONFIRMATION } }));
-      await account.applyUserChanges({ coupleId: null });
-    },
-    // The couple is dissolved despite an error if the response was lost or the partner was first.
-    () => void account.reloadUser(),
-  );
+  const unpairing = useAsyncAction(dissolveCouple);
 
   return (
-    <Screen header={<BackHeader title="Unpair" />}>
+    <Screen header={<BackHeader title={t`Unpair`} />}>
       <ScrollBody>
         <Intro
           artwork={<IconHalo icon="unlink-outline" />}
-          title={`Close your space with ${partner.displayName}`}
-          message="You don't need their agreement. They get no notification, only a short note in the app."
+          title={t`Close your space with ${partnerName}`}
+          message={t`You don't need their agreement. They get no notification, only a short note in the app.`}
         />
-        <FactList facts={UNPAIR_FACTS} />
+        <InfoList rows={buildConsequenceRows()} />
         <Button
-          label="Export my data first"
+          label={t`Export my data first`}
           icon="download-outline"
           variant="tinted"
           onPress={() => navigation.navigate('Export')}
@@ -69,11 +61,15 @@ export function UnpairScreen({ navigation }: ScreenProps<'Unpair'>): ReactElemen
         {unsentCount > 0 && (
           <Banner
             icon="cloud-upload-outline"
-            message={`${formatCount(unsentCount, 'change')} still waiting to sync won't be sent. You can copy the text afterwards.`}
+            message={plural(unsentCount, {
+              one: "# change still waiting to sync won't be sent. You can copy the text afterwards.",
+              other:
+                "# changes still waiting to sync won't be sent. You can copy the text afterwards.",
+            })}
           />
         )}
         <TextField
-          label={`Type ${CONFIRMATION} to confirm`}
+          label={t`Type ${UNPAIR_CONFIRMATION} to confirm`}
           value={typedText}
           onChangeText={setTypedText}
           errorMessage={unpairing.errorMessage}
@@ -83,10 +79,10 @@ export function UnpairScreen({ navigation }: ScreenProps<'Unpair'>): ReactElemen
           returnKeyType="done"
         />
         <Button
-          label="Unpair now"
+          label={t`Unpair now`}
           variant="danger"
           isBusy={unpairing.isPending}
-          isDisabled={typedText.trim() !== CONFIRMATION}
+          isDisabled={typedText.trim() !== UNPAIR_CONFIRMATION}
           onPress={unpairing.runAction}
         />
       </ScrollBody>

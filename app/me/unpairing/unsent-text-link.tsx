@@ -1,9 +1,9 @@
+import { plural, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ListRow, RowGroup } from '@/components/list-row';
 import { useUnsentTexts } from '@/hooks/use-unsent-work';
-import { formatCount } from '@/utils/text';
 
 export function UnsentTextLink(): ReactElement | null {
   const navigation = useNavigation();
@@ -14,8 +14,11 @@ export function UnsentTextLink(): ReactElement | null {
       <ListRow
         icon="create-outline"
         tone="accent"
-        title="Copy your unsent text"
-        subtitle={`${formatCount(textCount, 'note')} from your closed space`}
+        title={t`Copy your unsent text`}
+        subtitle={plural(textCount, {
+          one: '# note from your closed space',
+          other: '# notes from your closed space',
+        })}
         onPress={() => navigation.navigate('UnsentText')}
       />
     </RowGroup>

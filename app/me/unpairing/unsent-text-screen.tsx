@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/app-text';
@@ -19,10 +20,10 @@ export function UnsentTextScreen(): ReactElement {
     <Screen
       header={
         <BackHeader
-          title="Unsent text"
+          title={t`Unsent text`}
           rightAction={{
             icon: 'copy-outline',
-            label: 'Copy all',
+            label: t`Copy all`,
             onPress: () => copyText(texts.join('\n\n')),
           }}
         />
@@ -34,18 +35,18 @@ export function UnsentTextScreen(): ReactElement {
           <Banner
             icon="phone-portrait-outline"
             tone="primary"
-            message="This stays on your phone until the space is deleted. If you two pair again, what was waiting to sync is sent."
+            message={t`This stays on your phone until the space is deleted. If you two pair again, what was waiting to sync is sent.`}
           />
         }
         renderItem={({ text }) => (
           <Card>
             <AppText selectable>{text}</AppText>
             <Row>
-              <PillButton label="Copy" icon="copy-outline" onPress={() => copyText(text)} />
+              <PillButton label={t`Copy`} icon="copy-outline" onPress={() => copyText(text)} />
             </Row>
           </Card>
         )}
-        emptyState={<EmptyState icon="checkmark" message="Nothing was left unsent." />}
+        emptyState={<EmptyState icon="checkmark" message={t`Nothing was left unsent.`} />}
       />
     </Screen>
   );

@@ -3,6 +3,7 @@
 import ast
 import inspect
 import json
+import re
 from pathlib import Path
 
 from twinleaf.notifications import messages
@@ -10,7 +11,7 @@ from twinleaf.questions.bank import read_bank_file
 
 REPOSITORY_ROOT = Path(__file__).parents[3]
 REFLECTION_PROMPTS_PATH = REPOSITORY_ROOT / "constants" / "reflection-prompts.json"
-DAILY_REMINDER_PATH = REPOSITORY_ROOT / "constants" / "daily-reminder-text.json"
+CATALOG_PATH = REPOSITORY_ROOT / "constants" / "locales" / "en.po"
 
 
 def read_question_texts():
@@ -21,8 +22,10 @@ def read_reflection_prompts():
     return json.loads(REFLECTION_PROMPTS_PATH.read_text(encoding="utf-8"))
 
 
-def read_daily_reminder_texts():
-    return json.loads(DAILY_REMINDER_PATH.read_text(encoding="utf-8")).values()
+def read_local_notification_texts():
+    """Return the app's messages that have the context `notification`."""
+    catalog = CATALOG_PATH.read_text(encoding="utf-8")
+    return re.findall(r'^msgctxt "notification"\nmsgid "(.+)"$', catalog, re.MULTILINE)
 
 
 def read_notification_texts():

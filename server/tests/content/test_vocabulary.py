@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.content.sources import (
-    read_daily_reminder_texts,
+    read_local_notification_texts,
     read_notification_texts,
     read_question_texts,
     read_reflection_prompts,
@@ -18,7 +18,7 @@ from twinleaf.notifications.messages import build_capsule_notification
         read_question_texts,
         read_reflection_prompts,
         read_notification_texts,
-        read_daily_reminder_texts,
+        read_local_notification_texts,
     ],
 )
 def test_text_has_no_excluded_vocabulary(read_texts):
@@ -49,3 +49,7 @@ def test_notification_texts_include_literals_inside_functions():
     notification = build_capsule_notification(uuid4())
 
     assert notification.body in read_notification_texts()
+
+
+def test_local_notification_texts_include_the_daily_reminder():
+    assert "It's here whenever you have a minute." in read_local_notification_texts()

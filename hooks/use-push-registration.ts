@@ -1,13 +1,13 @@
 import { Mutex } from 'async-mutex';
 import { useEffect } from 'react';
 
-import { useAccount } from '@/hooks/use-account';
-import { useAdapters, useIsOnline } from '@/hooks/use-services';
 import { type ApiClient, unwrapResponse } from '@/services/api/client';
 import type { PlatformAdapters } from '@/services/platform/adapters';
 import type { DeviceRegistration } from '@/services/platform/notifications';
 
+import { useAccount } from './use-account';
 import { useNotificationPermission } from './use-notification-permission';
+import { useAdapters, useIsOnline } from './use-services';
 
 /** Failures are ignored, because each foreground tries again. Returns the function that stops. */
 function startPushRegistration(

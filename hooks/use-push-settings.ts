@@ -1,13 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useToast } from '@/components/toast';
-import { useAccount } from '@/hooks/use-account';
-import { useIsOnline } from '@/hooks/use-services';
-import { useStoredValue } from '@/hooks/use-stored-value';
 import { unwrapResponse } from '@/services/api/client';
-import { describeError } from '@/services/api/error-messages';
 import type { Schemas } from '@/services/api/types';
+
+import { useAccount } from './use-account';
+import { useIsOnline } from './use-services';
+import { useStoredValue } from './use-stored-value';
 
 const SETTINGS_PATH = '/me/notification-settings';
 
@@ -18,14 +17,13 @@ interface PushSettingsState {
   settings: PushSettings | null;
   loadError: Error | null;
   reloadSettings: () => void;
-  /** A change that fails is undone and reported in a toast. */
+  /** A change that fails is undone, and its error is passed to `onSaveError`. */
   changeSettings: (change: Partial<PushSettings>) => void;
 }
 
-export function usePushSettings(): PushSettingsState {
+export function usePushSettings(onSaveError: (error: Error) => void): PushSettingsState {
   const { api } = useAccount();
   const queryClient = useQueryClient();
-  const showToast = useToast();
   const [knownSettings, storeSettings] = useStoredValue<PushSettings>('push-settings');
   const [pendingChanges, setPendingChanges] = useState<Partial<PushSettings>[]>([]);
 
@@ -49,7 +47,7 @@ export function usePushSettings(): PushSettingsState {
       await unwrapResponse(api.PUT(SETTINGS_PATH, { body }));
       await storeSettings(body);
     },
-    onError: (error) => showToast(`Not saved. ${describeError(error)}`),
+    onError: onSaveError,
     onSettled: () => setPendingChanges((changes) => changes.slice(1)),
   });
 

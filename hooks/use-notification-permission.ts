@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useAdapters } from '@/hooks/use-services';
 import type { NotificationPermission } from '@/services/platform/notifications';
+
+import { useAdapters } from './use-services';
 
 interface PermissionState {
   /** undefined until the first check completes. */

@@ -1,0 +1,65 @@
+import { useMemo, useState } from 'react';
+
+import { buildPhotoUrl, type PhotoSize } from '@/services/api/photo-url';
+import { uploadPhoto } from '@/services/api/upload-photo';
+import { isLocalPhotoKey } from '@/services/outbox/photo-queue';
+
+import { useAccount } from './use-account';
+import { useAdapters } from './use-services';
+
+/** Returns the authenticated image source of a photo on the server. */
+export function useImageSource(
+  photoKey: string,
+  size: PhotoSize,
+): { uri: string; headers: Record<string, string> } {
+  const { api } = useAccount();
+  return useMemo(
+    () => ({ uri: buildPhotoUrl(api, photoKey, size), headers: api.authHeaders }),
+    [api, photoKey, size],
+  );
+}
+
+/** Returns a function that opens the share sheet with the full-size photo. */
+export function useSharePhoto(photoKey: string): () => Promise<void> {
+  const { api } = useAccount();
+  const { fileStore, sharing } = useAdapters();
+
+  return async () => {
+    const fileUri = isLocalPhotoKey(photoKey)
+      ? await fileStore.getFileUri(photoKey)
+      : await fileStore.downloadFile({
+          url: buildPhotoUrl(api, photoKey, 'full'),
+          headers: api.authHeaders,
+          // The receiving app may read the file later, so it stays until the next share replaces it.
+          fileName: 'twinleaf-photo.jpg',
+        });
+    if (!fileUri) throw new Error(`path=${photoKey} is missing`);
+    await sharing.shareFile(fileUri, 'image/jpeg');
+  };
+}
+
+interface PhotoUpload {
+  /** Resolves to the photo's key. The file is deleted whether or not the upload succeeds. */
+  uploadTemporaryFile: (fileUri: string) => Promise<string>;
+  /** From 0 to 1 during the upload, and otherwise null. */
+  uploadProgress: number | null;
+}
+
+/** Uploads without the outbox. */
+export function usePhotoUpload(): PhotoUpload {
+  const { api } = useAccount();
+  const { fileStore } = useAdapters();
+  const [uploadProgress, setUploadProgress] = useState<number | null>(null);
+
+  async function uploadTemporaryFile(fileUri: string): Promise<string> {
+    setUploadProgress(0);
+    try {
+      return await uploadPhoto(api, fileStore, { fileUri, onProgress: setUploadProgress });
+    } finally {
+      setUploadProgress(null);
+      await fileStore.deleteTemporaryFile(fileUri);
+    }
+  }
+
+  return { uploadTemporaryFile, uploadProgress };
+}
