@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
@@ -21,14 +22,14 @@ import { formatMemoryCounts, searchMemories, sortMemories } from './timeline/tim
 import { TimelineRow } from './timeline/timeline-row';
 import { useOpenedCapsules } from './use-opened-capsules';
 
-function CapsuleInvitation({ onPress }: { onPress: () => void }): ReactElement {
+function CreateCapsuleRow({ onPress }: { onPress: () => void }): ReactElement {
   return (
     <RowGroup>
       <ListRow
         icon="hourglass-outline"
         tone="accent"
-        title="Seal a time capsule"
-        subtitle="Write something now to open together later"
+        title={t`Seal a time capsule`}
+        subtitle={t`Write something now to open together later`}
         onPress={onPress}
       />
     </RowGroup>
@@ -71,23 +72,23 @@ export function MemoriesScreen({
   const header = (
     <>
       <Header
-        title="Memories"
+        title={t`Memories`}
         subtitle={subtitle}
         leftAction={{
           icon: 'hourglass-outline',
-          label: 'New time capsule',
+          label: t`New time capsule`,
           onPress: openCapsuleEditor,
         }}
         rightAction={{
           icon: 'add',
-          label: 'New memory',
+          label: t`New memory`,
           isFilled: true,
           onPress: openMemoryEditor,
         }}
       />
       {memories.length > 0 && (
         <SearchField
-          placeholder="Search titles, notes and places"
+          placeholder={t`Search titles, notes and places`}
           value={query}
           onChangeText={setQuery}
         />
@@ -97,17 +98,17 @@ export function MemoriesScreen({
   const listHeader = (
     <>
       <OnThisDayCard memories={memories} />
-      {!isLoading && !hasCapsule && <CapsuleInvitation onPress={openCapsuleEditor} />}
+      {!isLoading && !hasCapsule && <CreateCapsuleRow onPress={openCapsuleEditor} />}
     </>
   );
   const emptyState =
     memories.length > 0 ? (
-      <EmptyState icon="search-outline" message="No memories match. Try another word." />
+      <EmptyState icon="search-outline" message={t`No memories match. Try another word.`} />
     ) : (
       <EmptyState
         icon="images-outline"
-        message="Keep a moment you'd both like to come back to."
-        action={{ label: 'Add your first memory', onPress: openMemoryEditor }}
+        message={t`Keep a moment you'd both like to come back to.`}
+        action={{ label: t`Add your first memory`, onPress: openMemoryEditor }}
       />
     );
 

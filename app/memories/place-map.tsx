@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
@@ -24,10 +25,24 @@ function ThemedMap(props: Omit<MapProps, 'pinColor' | 'colorScheme'>): ReactElem
   return MapView && <MapView {...props} pinColor={colors.accent} colorScheme={colorScheme} />;
 }
 
-function formatCoordinates({ lat, lng }: Coordinates): string {
-  const latitude = `${Math.abs(lat).toFixed(4)}° ${lat < 0 ? 'S' : 'N'}`;
-  const longitude = `${Math.abs(lng).toFixed(4)}° ${lng < 0 ? 'W' : 'E'}`;
-  return `${latitude}, ${longitude}`;
+function formatLatitude(lat: number): string {
+  const degrees = Math.abs(lat).toFixed(4);
+  return lat < 0
+    ? t({ message: `${degrees}° S`, comment: 'Latitude south' })
+    : t({ message: `${degrees}° N`, comment: 'Latitude north' });
+}
+
+function formatLongitude(lng: number): string {
+  const degrees = Math.abs(lng).toFixed(4);
+  return lng < 0
+    ? t({ message: `${degrees}° W`, comment: 'Longitude west' })
+    : t({ message: `${degrees}° E`, comment: 'Longitude east' });
+}
+
+function describePin({ lat, lng }: Coordinates): string {
+  const latitude = formatLatitude(lat);
+  const longitude = formatLongitude(lng);
+  return t`Pinned at ${latitude}, ${longitude}`;
 }
 
 /** A small map around `pin`, or its coordinates in a build that cannot show maps. */
@@ -40,12 +55,11 @@ export function MapPreview({
   label: string;
   onPress: () => void;
 }): ReactElement {
-  if (!useAdapters().MapView)
-    return <Caption selectable>Pinned at {formatCoordinates(pin)}</Caption>;
+  if (!useAdapters().MapView) return <Caption selectable>{describePin(pin)}</Caption>;
   return (
     <PreviewFrame aria-label={label} onPress={onPress}>
       <FlexColumn style={{ pointerEvents: 'none' }}>
-        <ThemedMap key={formatCoordinates(pin)} pin={pin} isStatic />
+        <ThemedMap key={`${pin.lat},${pin.lng}`} pin={pin} isStatic />
       </FlexColumn>
     </PreviewFrame>
   );
@@ -94,12 +108,12 @@ export function PinPickerSheet({
 
   return (
     <Sheet
-      title="Pick a place"
+      title={t`Pick a place`}
       layout="custom"
-      action={{ label: 'Done', onPress: confirmPin, isDisabled: pin === null }}
+      action={{ label: t`Done`, onPress: confirmPin, isDisabled: pin === null }}
       onClose={onClose}
     >
-      <Caption isCentered>Tap the map to place the pin.</Caption>
+      <Caption isCentered>{t`Tap the map to place the pin.`}</Caption>
       <SheetMap pin={pin} onPinChange={setPin} />
     </Sheet>
   );

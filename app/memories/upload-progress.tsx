@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -13,9 +14,7 @@ export function UploadProgress({ memoryId }: { memoryId: string }): ReactElement
     localKeys.findIndex((localKey) => uploads[localKey]?.progress !== undefined),
   );
   if (uploadingIndex === -1) return null;
-  return (
-    <Caption>
-      Uploading photo {uploadingIndex + 1} of {localKeys.length}
-    </Caption>
-  );
+  const photoNumber = uploadingIndex + 1;
+  const photoCount = localKeys.length;
+  return <Caption>{t`Uploading photo ${photoNumber} of ${photoCount}`}</Caption>;
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { type FieldValues, useWatch } from 'react-hook-form';
 
@@ -19,12 +20,13 @@ export function FormAmountField<Values extends FieldValues, Output>({
 }: FormFieldProps<Values, Output> & AmountFieldProps): ReactElement {
   const text = useWatch({ control: fieldProps.control, name: fieldProps.name });
   const { amount } = parseAmount(text, format);
+  const formattedAmount = amount && formatMoneyWithDecimals(amount, format);
   return (
     <FormTextField
       {...fieldProps}
       inputMode="decimal"
       autoCorrect={false}
-      hint={amount && `Saves as ${formatMoneyWithDecimals(amount, format)}`}
+      hint={formattedAmount && t`Saves as ${formattedAmount}`}
       trailing={<Caption>{format.currency}</Caption>}
     />
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
@@ -12,7 +13,7 @@ export function FormLinkField<Values extends FieldValues, Output>(
     <FormTextField
       {...props}
       icon="link-outline"
-      placeholder="Optional"
+      placeholder={t`Optional`}
       autoCapitalize="none"
       autoCorrect={false}
       characterLimit={TEXT_LIMITS.link}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
@@ -26,7 +27,7 @@ interface LinkTextProps {
 export function LinkText({ text, onOpen }: LinkTextProps): ReactElement {
   const showToast = useToast();
   const { runAction: openUrl } = useAsyncAction(onOpen, () =>
-    showToast("Couldn't open that link."),
+    showToast(t`Couldn't open that link.`),
   );
   const url = findWebUrl(text);
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 
 import { SegmentedControl } from '@/components/segmented-control';
@@ -6,13 +7,6 @@ import { FundSegment } from './fund/fund-segment';
 import { FutureSegment } from './future/future-segment';
 import { VisionSegment } from './vision/vision-segment';
 import { WishlistSegment } from './wishlist/wishlist-segment';
-
-const SEGMENTS = [
-  { value: 'vision', label: 'Vision' },
-  { value: 'wishlist', label: 'Wishlist' },
-  { value: 'fund', label: 'Fund' },
-  { value: 'future', label: 'Future' },
-] as const;
 
 const SEGMENT_COMPONENTS = {
   vision: VisionSegment,
@@ -23,10 +17,18 @@ const SEGMENT_COMPONENTS = {
 
 export function PlansScreen(): ReactElement {
   const [segment, setSegment] = useState<keyof typeof SEGMENT_COMPONENTS>('vision');
+  const segmentOptions = [
+    { value: 'vision', label: t({ message: 'Vision', comment: 'Short for vision board' }) },
+    { value: 'wishlist', label: t`Wishlist` },
+    { value: 'fund', label: t({ message: 'Fund', comment: 'Noun: shared savings' }) },
+    { value: 'future', label: t({ message: 'Future', comment: 'Short for future plans' }) },
+  ] as const;
   const Segment = SEGMENT_COMPONENTS[segment];
   return (
     <Segment
-      segmentControl={<SegmentedControl options={SEGMENTS} value={segment} onChange={setSegment} />}
+      segmentControl={
+        <SegmentedControl options={segmentOptions} value={segment} onChange={setSegment} />
+      }
     />
   );
 }

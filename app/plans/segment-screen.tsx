@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
@@ -27,11 +28,11 @@ export function SegmentScreen({
       header={
         <>
           <Header
-            title="Plans"
+            title={t`Plans`}
             subtitle={subtitle}
             leftAction={{
               icon: 'musical-notes-outline',
-              label: 'Our playlist',
+              label: t`Our playlist`,
               onPress: () => navigation.navigate('Playlist'),
             }}
             rightAction={{ ...addAction, icon: 'add', isFilled: true }}

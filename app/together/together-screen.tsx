@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
@@ -7,12 +8,6 @@ import { SegmentedControl } from '@/components/segmented-control';
 import { GratitudeSegment } from './gratitude/gratitude-segment';
 import { DailyQuestionSegment } from './questions/daily-question-segment';
 import { ReflectionSegment } from './reflections/reflection-segment';
-
-const SEGMENTS = [
-  { value: 'question', label: 'Daily question' },
-  { value: 'gratitude', label: 'Gratitude' },
-  { value: 'reflection', label: 'Reflection' },
-] as const;
 
 const SEGMENT_COMPONENTS = {
   question: DailyQuestionSegment,
@@ -26,12 +21,20 @@ export function TogetherScreen({
   navigation,
 }: BottomTabScreenProps<TabParamList, 'Together'>): ReactElement {
   const selectedSegment = route.params?.segment ?? 'question';
+  const segmentOptions = [
+    { value: 'question', label: t`Daily question` },
+    { value: 'gratitude', label: t`Gratitude` },
+    {
+      value: 'reflection',
+      label: t({ message: 'Reflection', comment: 'A private journal entry' }),
+    },
+  ] as const;
   const Segment = SEGMENT_COMPONENTS[selectedSegment];
   return (
     <Segment
       segmentControl={
         <SegmentedControl
-          options={SEGMENTS}
+          options={segmentOptions}
           value={selectedSegment}
           onChange={(segment) => navigation.setParams({ segment })}
         />

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import styled from 'styled-components/native';
@@ -14,7 +15,6 @@ import { useNow } from '@/hooks/use-now';
 import { useAdapters } from '@/hooks/use-services';
 import { formatDate, formatTime } from '@/utils/date-format';
 import { countDaysBetween, getLocalDate } from '@/utils/dates';
-import { formatCount } from '@/utils/text';
 
 import type { Memory } from '../memory';
 import { useOpenedCapsules } from '../use-opened-capsules';
@@ -35,7 +35,8 @@ function CapsuleCard({
   artwork: ReactNode;
   children: ReactNode;
 }): ReactElement {
-  const author = usePeople().getPerson(capsule.authorId);
+  const { isViewer, displayName: partnerName } = usePeople().getPerson(capsule.authorId);
+  const sealDate = formatDate(capsule.happenedOn);
   return (
     <GradientCard style={{ flexGrow: 1 }}>
       <Content>
@@ -46,7 +47,9 @@ function CapsuleCard({
         {children}
       </Content>
       <Caption isCentered>
-        {author.label} sealed this on {formatDate(capsule.happenedOn)}
+        {isViewer
+          ? t`You sealed this on ${sealDate}`
+          : t`${partnerName} sealed this on ${sealDate}`}
       </Caption>
     </GradientCard>
   );
@@ -54,10 +57,11 @@ function CapsuleCard({
 
 function describeRemainingTime(opensAt: string, now: Date, timeZone: string): string {
   // Only the server unseals a capsule, so a phone's clock cannot open it early.
-  if (new Date(opensAt) <= now) return 'Any moment now, once your phone has synced';
+  if (new Date(opensAt) <= now) return t`Any moment now, once your phone has synced`;
   const dayCount = countDaysBetween(getLocalDate(now, timeZone), getLocalDate(opensAt, timeZone));
-  if (dayCount > 1) return `${formatCount(dayCount, 'day')} to go`;
-  return `${dayCount === 0 ? 'Today' : 'Tomorrow'} at ${formatTime(opensAt, timeZone)}`;
+  if (dayCount > 1) return plural(dayCount, { one: '# day to go', other: '# days to go' });
+  const time = formatTime(opensAt, timeZone);
+  return dayCount === 0 ? t`Today at ${time}` : t`Tomorrow at ${time}`;
 }
 
 export function SealedCapsule({
@@ -69,15 +73,20 @@ export function SealedCapsule({
 }): ReactElement {
   const { timeZone } = usePeople().viewer;
   const now = useNow();
+  const openDate = formatDate(getLocalDate(opensAt, timeZone));
   const artwork = (
-    <CenteredColumn accessible role="img" aria-label="Sealed">
+    <CenteredColumn
+      accessible
+      role="img"
+      aria-label={t({ message: 'Sealed', comment: 'State of a time capsule' })}
+    >
       <IconHalo icon="lock-closed" tone="accent" />
     </CenteredColumn>
   );
   return (
     <CapsuleCard capsule={capsule} artwork={artwork}>
       <AppText variant="bodyStrong" color="accent" isCentered>
-        Opens {formatDate(getLocalDate(opensAt, timeZone))}
+        {t`Opens ${openDate}`}
       </AppText>
       <Caption isCentered>{describeRemainingTime(opensAt, now, timeZone)}</Caption>
     </CapsuleCard>
@@ -99,10 +108,13 @@ export function ReadyCapsule({ capsule }: { capsule: Memory }): ReactElement {
       capsule={capsule}
       artwork={isOpening ? <OpeningAnimation /> : <IconHalo icon="gift" tone="accent" />}
     >
-      <AppText color="textMuted" isCentered>
-        The day has come.
-      </AppText>
-      <Button label="Open capsule" icon="sparkles" isDisabled={isOpening} onPress={openCapsule} />
+      <AppText color="textMuted" isCentered>{t`The day has come.`}</AppText>
+      <Button
+        label={t`Open capsule`}
+        icon="sparkles"
+        isDisabled={isOpening}
+        onPress={openCapsule}
+      />
     </CapsuleCard>
   );
 }

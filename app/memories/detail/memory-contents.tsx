@@ -1,14 +1,16 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
+import { formatAttribution } from '@/components/attribution';
 import { Avatar } from '@/components/avatar';
 import { Card, GradientCard } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { PhotoGallery } from '@/components/photos/photo-gallery';
-import { usePeople } from '@/hooks/use-couple';
+import { type Person, usePeople } from '@/hooks/use-couple';
 import { formatDate } from '@/utils/date-format';
 
 import { getMemoryPin, type Memory } from '../memory';
@@ -25,7 +27,7 @@ function MemoryPlace({ memory }: { memory: Memory }): ReactElement {
           <AppText variant="bodyStrong">{memory.placeName}</AppText>
         </Row>
       ) : null}
-      {pin && <MapPreview pin={pin} label="Open map" onPress={() => setIsMapOpen(true)} />}
+      {pin && <MapPreview pin={pin} label={t`Open map`} onPress={() => setIsMapOpen(true)} />}
       {pin && isMapOpen && (
         <MapSheet
           title={memory.placeName ?? memory.title}
@@ -37,10 +39,14 @@ function MemoryPlace({ memory }: { memory: Memory }): ReactElement {
   );
 }
 
+function formatCapsuleAuthor({ isViewer, displayName: partnerName }: Person): string {
+  return isViewer ? t`From you` : t`From ${partnerName}`;
+}
+
 /** A memory, or the inside of a capsule. */
 export function MemoryContents({ memory }: { memory: Memory }): ReactElement {
   const author = usePeople().getPerson(memory.authorId);
-  const authorName = author.inlineLabel;
+  const attribution = memory.isCapsule ? formatCapsuleAuthor(author) : formatAttribution(author);
   const NoteCard = memory.isCapsule ? GradientCard : Card;
   return (
     <Animated.View entering={FadeIn.duration(useTheme().motionDurationMs)}>
@@ -52,7 +58,7 @@ export function MemoryContents({ memory }: { memory: Memory }): ReactElement {
         <Row $gap="sm">
           <Avatar person={author} />
           <Caption>
-            {formatDate(memory.happenedOn)} · {memory.isCapsule ? 'From' : 'Added by'} {authorName}
+            {formatDate(memory.happenedOn)} · {attribution}
           </Caption>
         </Row>
         {memory.note ? (

@@ -1,4 +1,5 @@
 import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
@@ -32,13 +33,17 @@ function SyncNotice({ memory, capsuleState }: MemoryProps): ReactElement {
     ({ recordId, status }) => recordId === memory.id && status === 'failed',
   );
   if (!failedEntry) return <SyncBadge status={memory.syncStatus} />;
-  const status = capsuleState === 'refused' ? 'Not sealed' : "Couldn't sync";
+  const errorMessage = describeErrorCode(failedEntry.errorCode);
   return (
     <Banner
       icon="alert-circle-outline"
       tone="danger"
-      message={`${status}. ${describeErrorCode(failedEntry.errorCode)}`}
-      action={{ label: 'Retry', onPress: () => outbox.retryEntry(failedEntry.id) }}
+      message={
+        capsuleState === 'refused'
+          ? t`Not sealed. ${errorMessage}`
+          : t`Couldn't sync. ${errorMessage}`
+      }
+      action={{ label: t`Retry`, onPress: () => outbox.retryEntry(failedEntry.id) }}
     />
   );
 }
@@ -77,7 +82,7 @@ export function MemoryDetail({
     <Screen
       header={
         <BackHeader
-          title={memory.isCapsule ? 'Time capsule' : 'Memory'}
+          title={memory.isCapsule ? t`Time capsule` : t`Memory`}
           rightAction={isEditable ? editAction : undefined}
         />
       }

@@ -31,12 +31,12 @@ export function MemoryScreen({ navigation, route }: ScreenProps<'Memory'>): Reac
           onEdit={() => setEditedMemory(memory)}
         />
       ) : (
-        <Screen header={<BackHeader title="Memory" />}>
+        <Screen header={<BackHeader title={t`Memory`} />}>
           {isReadingStorage ? (
             <LoadingState />
           ) : (
             <MissingRecordState key={memoryId} offlineMessage={t`Connect to open this memory.`}>
-              <EmptyState icon="leaf-outline" message="This has been deleted." />
+              <EmptyState icon="leaf-outline" message={t`This has been deleted.`} />
             </MissingRecordState>
           )}
         </Screen>

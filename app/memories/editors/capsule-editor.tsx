@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from '@lingui/core/macro';
 import moment from 'moment';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -28,18 +29,19 @@ const schema = object({
     .required()
     .test(
       'after-today',
-      'Choose tomorrow or later.',
+      () => t`Choose tomorrow or later.`,
       (opensOn, { options }) => opensOn > options.context?.today,
     ),
 });
 
 function buildSealDialog(opensOn: string): DialogOptions {
+  const openDate = formatDate(opensOn);
   return {
     icon: 'lock-closed',
-    title: `Seal until ${formatDate(opensOn)}?`,
-    message: "Until then, neither of you can look inside. It can't be changed or opened early.",
-    confirmLabel: 'Seal it',
-    cancelLabel: 'Keep editing',
+    title: t`Seal until ${openDate}?`,
+    message: t`Until then, neither of you can look inside. It can't be changed or opened early.`,
+    confirmLabel: t`Seal it`,
+    cancelLabel: t`Keep editing`,
   };
 }
 
@@ -90,9 +92,9 @@ export function CapsuleEditor({
 
   return (
     <EditorSheet
-      title="Time capsule"
+      title={t`Time capsule`}
       layout="full"
-      saveLabel="Seal"
+      saveLabel={t({ message: 'Seal', comment: 'Button that closes a time capsule' })}
       form={form}
       draftKey={`capsules/${refusedCapsule?.id ?? 'new'}`}
       onSave={sealCapsule}
@@ -101,27 +103,27 @@ export function CapsuleEditor({
       <Banner
         icon="lock-closed"
         tone="accent"
-        message="Until it opens, you'll both see only its title and date."
+        message={t`Until it opens, you'll both see only its title and date.`}
       />
       <FormTextField
         control={form.control}
         name="title"
-        label="Title"
-        placeholder="For us, a year from now"
+        label={t`Title`}
+        placeholder={t`For us, a year from now`}
         characterLimit={TEXT_LIMITS.memoryTitle}
       />
       <FormDateField
         control={form.control}
         name="opensOn"
-        label="Opens on"
-        hint="At 9 in the morning, your time."
+        label={t`Opens on`}
+        hint={t`At 9 in the morning, your time.`}
         minDate={addDays(today, 1)}
       />
       <FormTextField
         control={form.control}
         name="note"
-        label="Note"
-        placeholder="What would you like to tell the two of you?"
+        label={t`Note`}
+        placeholder={t`What would you like to tell the two of you?`}
         multiline
         lineCount={6}
         characterLimit={TEXT_LIMITS.memoryNote}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { array, string } from 'yup';
 
 import { TEXT_LIMITS } from '@/constants/limits';
@@ -7,7 +8,7 @@ import type { Memory } from '../memory';
 
 /** The schemas of the fields that memories and capsules share. */
 export const CONTENT_SCHEMAS = {
-  title: buildRequiredTextSchema(TEXT_LIMITS.memoryTitle, 'Give it a title.'),
+  title: buildRequiredTextSchema(TEXT_LIMITS.memoryTitle, () => t`Give it a title.`),
   note: buildOptionalTextSchema(TEXT_LIMITS.memoryNote),
   photoKeys: array(string().required()).defined(),
 };

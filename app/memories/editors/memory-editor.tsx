@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { type InferType, mixed, object, string } from 'yup';
@@ -64,7 +65,7 @@ export function MemoryEditor({
 
   return (
     <EditorSheet
-      title={memory ? 'Edit memory' : 'New memory'}
+      title={memory ? t`Edit memory` : t`New memory`}
       layout="full"
       form={form}
       draftKey={getMemoryDraftKey(memory, prefilledValues)}
@@ -74,25 +75,25 @@ export function MemoryEditor({
       <FormTextField
         control={form.control}
         name="title"
-        label="Title"
-        placeholder="What happened?"
+        label={t`Title`}
+        placeholder={t`What happened?`}
         characterLimit={TEXT_LIMITS.memoryTitle}
       />
       <FormPhotosField control={form.control} name="photoKeys" maxCount={MAX_PHOTO_COUNT} />
       <FormTextField
         control={form.control}
         name="note"
-        label="Note"
-        placeholder="The little things you'd hate to forget"
+        label={t`Note`}
+        placeholder={t`The little things you'd hate to forget`}
         multiline
         characterLimit={TEXT_LIMITS.memoryNote}
       />
-      <FormDateField control={form.control} name="happenedOn" label="Date" maxDate={today} />
+      <FormDateField control={form.control} name="happenedOn" label={t`Date`} maxDate={today} />
       <FormTextField
         control={form.control}
         name="placeName"
-        label="Place"
-        placeholder="Where were you?"
+        label={t({ message: 'Place', comment: 'Noun: where a memory happened' })}
+        placeholder={t`Where were you?`}
         icon="location-outline"
         characterLimit={TEXT_LIMITS.title}
       />

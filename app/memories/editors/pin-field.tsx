@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -16,13 +17,13 @@ import { MapPreview, PinPickerSheet } from '../place-map';
 function LocationFailureBanner({ failure }: { failure: LocationFailure }): ReactElement {
   const { MapView, system } = useAdapters();
   const isDenied = failure === 'denied';
-  const cause = isDenied ? 'Location access is off.' : "Couldn't find where you are.";
-  const alternative = MapView ? 'Pick on the map, or skip it.' : 'Type the place, or skip it.';
+  const cause = isDenied ? t`Location access is off.` : t`Couldn't find where you are.`;
+  const alternative = MapView ? t`Pick on the map, or skip it.` : t`Type the place, or skip it.`;
   return (
     <Banner
       icon="location-outline"
       message={`${cause} ${alternative}`}
-      action={isDenied ? { label: 'Settings', onPress: system.openSettings } : undefined}
+      action={isDenied ? { label: t`Settings`, onPress: system.openSettings } : undefined}
     />
   );
 }
@@ -56,19 +57,24 @@ export function FormPinField<Values extends FieldValues, Output>({
 
   return (
     <Column $gap="xs">
-      {pin && <MapPreview pin={pin} label="Move pin" onPress={openPicker} />}
+      {pin && <MapPreview pin={pin} label={t`Move pin`} onPress={openPicker} />}
       <WrappingRow $gap="sm">
         <PillButton
           icon="navigate-outline"
-          label={locateAction.isPending ? 'Finding you…' : 'Use my location'}
+          label={locateAction.isPending ? t`Finding you…` : t`Use my location`}
           color="primary"
           disabled={locateAction.isPending}
           onPress={locateAction.runAction}
         />
         {MapView && !pin && (
-          <PillButton icon="map-outline" label="Pick on map" color="primary" onPress={openPicker} />
+          <PillButton
+            icon="map-outline"
+            label={t`Pick on map`}
+            color="primary"
+            onPress={openPicker}
+          />
         )}
-        {pin && <PillButton icon="close" label="Remove pin" onPress={() => setPin(null)} />}
+        {pin && <PillButton icon="close" label={t`Remove pin`} onPress={() => setPin(null)} />}
       </WrappingRow>
       {failure && <LocationFailureBanner failure={failure} />}
       <ErrorText message={locateAction.errorMessage} />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
@@ -30,17 +31,19 @@ interface MemoryCardProps {
 }
 
 function formatSubtitle({ memory, capsuleState }: MemoryCardProps, timeZone: string): string {
-  if (memory.isSealed && memory.opensAt)
-    return `Opens ${formatDate(getLocalDate(memory.opensAt, timeZone))}`;
-  const detail = capsuleState ? 'Time capsule' : memory.placeName;
+  if (memory.isSealed && memory.opensAt) {
+    const openDate = formatDate(getLocalDate(memory.opensAt, timeZone));
+    return t`Opens ${openDate}`;
+  }
+  const detail = capsuleState ? t`Time capsule` : memory.placeName;
   return [formatDate(memory.happenedOn, 'dayMonth'), detail].filter(Boolean).join(' · ');
 }
 
 function StatusBadge({ memory, capsuleState }: MemoryCardProps): ReactElement {
   if (capsuleState === 'refused')
-    return <Badge label="Not sealed" tone="danger" icon="alert-circle-outline" />;
+    return <Badge label={t`Not sealed`} tone="danger" icon="alert-circle-outline" />;
   if (capsuleState === 'ready')
-    return <Badge label="Ready to open" tone="accent" icon="sparkles" />;
+    return <Badge label={t`Ready to open`} tone="accent" icon="sparkles" />;
   return <SyncBadge status={memory.syncStatus} />;
 }
 

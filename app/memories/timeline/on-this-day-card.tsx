@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 
@@ -8,13 +9,17 @@ import { FlexColumn, Row } from '@/components/layout';
 import { Touchable } from '@/components/touchable';
 import { useToday } from '@/hooks/use-now';
 import { getYear } from '@/utils/relationship-dates';
-import { formatCount } from '@/utils/text';
 
 import type { Memory } from '../memory';
 import { MemoryThumbnail } from './memory-thumbnail';
 import { listMemoriesOnThisDay } from './timeline';
 
 const MAX_MEMORY_COUNT = 3;
+
+function formatYearsAgo(date: string, today: string): string {
+  const yearCount = getYear(today) - getYear(date);
+  return plural(yearCount, { one: '# year ago', other: '# years ago' });
+}
 
 export function OnThisDayCard({ memories }: { memories: Memory[] }): ReactElement | null {
   const navigation = useNavigation();
@@ -26,7 +31,7 @@ export function OnThisDayCard({ memories }: { memories: Memory[] }): ReactElemen
   if (matchingMemories.length === 0) return null;
   return (
     <GradientCard>
-      <SectionLabel color="accent">On this day</SectionLabel>
+      <SectionLabel color="accent">{t`On this day`}</SectionLabel>
       {matchingMemories.map((memory) => (
         <Touchable
           key={memory.id}
@@ -38,9 +43,7 @@ export function OnThisDayCard({ memories }: { memories: Memory[] }): ReactElemen
               <AppText variant="serif" numberOfLines={2}>
                 {memory.title}
               </AppText>
-              <Caption>
-                {formatCount(getYear(today) - getYear(memory.happenedOn), 'year')} ago
-              </Caption>
+              <Caption>{formatYearsAgo(memory.happenedOn, today)}</Caption>
             </FlexColumn>
             <Icon name="chevron-forward" size={18} color="textMuted" />
           </Row>

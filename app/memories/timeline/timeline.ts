@@ -1,5 +1,7 @@
+import { plural } from '@lingui/core/macro';
+
 import { getOccurrenceInYear, getYear } from '@/utils/relationship-dates';
-import { createSearchMatcher, formatCount, normalizeForSearch } from '@/utils/text';
+import { createSearchMatcher, normalizeForSearch } from '@/utils/text';
 
 import type { Memory } from '../memory';
 
@@ -44,7 +46,8 @@ export function formatMemoryCounts(memories: Memory[]): string {
   const capsuleCount = memories.filter(({ isCapsule }) => isCapsule).length;
   const memoryCount = memories.length - capsuleCount;
   const counts = [];
-  if (memoryCount > 0) counts.push(formatCount(memoryCount, 'memory', 'memories'));
-  if (capsuleCount > 0) counts.push(formatCount(capsuleCount, 'capsule'));
+  if (memoryCount > 0) counts.push(plural(memoryCount, { one: '# memory', other: '# memories' }));
+  if (capsuleCount > 0)
+    counts.push(plural(capsuleCount, { one: '# capsule', other: '# capsules' }));
   return counts.join(' · ');
 }

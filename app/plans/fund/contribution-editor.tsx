@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
@@ -18,7 +19,7 @@ import { CONTRIBUTION_MESSAGES } from '../record-messages';
 export function ContributionEditor({ record, onClose }: EditorProps<Contribution>): ReactElement {
   const format = useMoneyFormat();
   const contributionSchema = object({
-    amount: buildAmountSchema(format, record?.amount).required('Enter an amount.'),
+    amount: buildAmountSchema(format, record?.amount).required(t`Enter an amount.`),
     note: buildOptionalTextSchema(TEXT_LIMITS.shortNote),
   });
   const form = useForm({
@@ -33,12 +34,12 @@ export function ContributionEditor({ record, onClose }: EditorProps<Contribution
       messages={CONTRIBUTION_MESSAGES}
       buildFields={({ amount, note }) => ({ amount, note: note || null })}
     >
-      <FormAmountField control={form.control} name="amount" label="Amount" format={format} />
+      <FormAmountField control={form.control} name="amount" label={t`Amount`} format={format} />
       <FormTextField
         control={form.control}
         name="note"
-        label="Note"
-        placeholder="Optional"
+        label={t`Note`}
+        placeholder={t`Optional`}
         characterLimit={TEXT_LIMITS.shortNote}
       />
     </RecordEditorSheet>

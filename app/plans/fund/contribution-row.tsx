@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 
@@ -57,7 +58,10 @@ export const ContributionRow = memo(function ContributionRow({
     <PaddedRow>
       <Avatar person={author} />
       <FlexColumn $gap="none">
-        <AppText variant="bodyStrong">{contribution.note || 'Put aside'}</AppText>
+        <AppText variant="bodyStrong">
+          {contribution.note ||
+            t({ message: 'Put aside', comment: 'Title of a contribution without a note' })}
+        </AppText>
         <Row $gap="xs">
           <Caption>
             {author.label} · {formatRelativeDate(date, today)}
@@ -75,7 +79,10 @@ export const ContributionRow = memo(function ContributionRow({
   return (
     <CardSection $isFirst={isFirst} $isLast={isLast}>
       {author.isViewer ? (
-        <Touchable accessibilityHint="Edits this contribution" onPress={() => onEdit(contribution)}>
+        <Touchable
+          accessibilityHint={t`Edits this contribution`}
+          onPress={() => onEdit(contribution)}
+        >
           {content}
         </Touchable>
       ) : (

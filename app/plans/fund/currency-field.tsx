@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
@@ -25,16 +26,16 @@ export function FormCurrencyField<Values extends FieldValues, Output>(
   return (
     <>
       <SelectField
-        label="Currency"
-        hint="Wishlist prices use it too."
+        label={t`Currency`}
+        hint={t`Wishlist prices use it too.`}
         icon="cash-outline"
         valueText={CURRENCY_OPTIONS.find(({ id }) => id === value)?.title ?? value}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <OptionSheet
-          title="Currency"
-          searchPlaceholder="Search currencies"
+          title={t`Currency`}
+          searchPlaceholder={t`Search currencies`}
           options={CURRENCY_OPTIONS}
           selectedId={value}
           onSelect={selectCurrency}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useMemo } from 'react';
 
 import { SectionLabel } from '@/components/app-text';
@@ -29,17 +30,17 @@ export function FundSegment({ segmentControl }: SegmentProps): ReactElement {
   const goalEditor = useEditor<FundGoal>();
   const contributionEditor = useEditor<Contribution>();
   const addAction = fund
-    ? { label: 'Add a contribution', onPress: contributionEditor.addRecord }
-    : { label: 'Add a goal', onPress: goalEditor.addRecord };
+    ? { label: t`Add a contribution`, onPress: contributionEditor.addRecord }
+    : { label: t`Add a goal`, onPress: goalEditor.addRecord };
   const listHeader = fund && (
     <>
       <GoalCard {...{ fund, total, format }} onEdit={() => goalEditor.editRecord(fund)} />
-      {contributions.length > 0 && <SectionLabel>Contributions</SectionLabel>}
+      {contributions.length > 0 && <SectionLabel>{t`Contributions`}</SectionLabel>}
     </>
   );
 
   return (
-    <SegmentScreen {...{ segmentControl, addAction }} subtitle="Tracks savings. No money moves.">
+    <SegmentScreen {...{ segmentControl, addAction }} subtitle={t`Tracks savings. No money moves.`}>
       {fund ? (
         <SwipeList
           collection="contributions"
@@ -60,8 +61,8 @@ export function FundSegment({ segmentControl }: SegmentProps): ReactElement {
           emptyState={
             <EmptyState
               icon="leaf-outline"
-              message="Note down what you've put aside so far."
-              action={{ label: 'Add the first contribution', onPress: addAction.onPress }}
+              message={t`Note down what you've put aside so far.`}
+              action={{ label: t`Add the first contribution`, onPress: addAction.onPress }}
             />
           }
         />
@@ -69,8 +70,8 @@ export function FundSegment({ segmentControl }: SegmentProps): ReactElement {
         <ScrollBody>
           <EmptyState
             icon="wallet-outline"
-            message="What would you like to save for together?"
-            action={{ label: 'Set a goal', onPress: goalEditor.addRecord }}
+            message={t`What would you like to save for together?`}
+            action={{ label: t`Set a goal`, onPress: goalEditor.addRecord }}
           />
         </ScrollBody>
       )}

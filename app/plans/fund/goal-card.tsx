@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { AppText, Caption } from '@/components/app-text';
@@ -23,7 +24,8 @@ interface GoalCardProps {
 export function GoalCard({ fund, total, format, onEdit }: GoalCardProps): ReactElement {
   const { percent, isReached, difference } = calculateProgress(total, fund.goalAmount);
   const totalText = formatMoney(total, format);
-  const differenceText = formatMoney(difference, format);
+  const goalAmount = formatMoney(fund.goalAmount, format);
+  const differenceAmount = formatMoney(difference, format);
 
   return (
     <Card style={{ overflow: 'hidden' }}>
@@ -35,9 +37,9 @@ export function GoalCard({ fund, total, format, onEdit }: GoalCardProps): ReactE
         />
         <FlexColumn $gap="none">
           <AppText variant="bodyStrong">{fund.goalName}</AppText>
-          <Caption>Goal {formatMoney(fund.goalAmount, format)}</Caption>
+          <Caption>{t`Goal ${goalAmount}`}</Caption>
         </FlexColumn>
-        <IconButton icon="pencil" label="Edit goal" onPress={onEdit} />
+        <IconButton icon="pencil" label={t`Edit goal`} onPress={onEdit} />
       </Row>
       <Row>
         <FlexColumn>
@@ -48,15 +50,17 @@ export function GoalCard({ fund, total, format, onEdit }: GoalCardProps): ReactE
             {totalText}
           </AppText>
         </FlexColumn>
-        <AppText variant="title">{percent}%</AppText>
+        <AppText variant="title">{t`${percent}%`}</AppText>
       </Row>
-      <ProgressBar progress={percent / 100} label="Saved so far" />
+      <ProgressBar progress={percent / 100} label={t`Saved so far`} />
       {isReached ? (
         <AppText variant="bodyStrong" color="accent">
-          You reached your goal{difference === '0' ? '.' : `, with ${differenceText} to spare.`}
+          {difference === '0'
+            ? t`You reached your goal.`
+            : t`You reached your goal, with ${differenceAmount} to spare.`}
         </AppText>
       ) : (
-        <Caption>{differenceText} to go</Caption>
+        <Caption>{t`${differenceAmount} to go`}</Caption>
       )}
       <SyncBadge status={fund.syncStatus} />
     </Card>

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { object, type ObjectSchema, string } from 'yup';
@@ -18,8 +19,8 @@ import { FormCurrencyField } from './currency-field';
 
 function buildGoalSchema(format: MoneyFormat, savedAmount?: string): ObjectSchema<FundGoal> {
   return object({
-    goalName: buildRequiredTextSchema(TEXT_LIMITS.title, "Say what you're saving for."),
-    goalAmount: buildAmountSchema(format, savedAmount).required('Enter an amount.'),
+    goalName: buildRequiredTextSchema(TEXT_LIMITS.title, t`Say what you're saving for.`),
+    goalAmount: buildAmountSchema(format, savedAmount).required(t`Enter an amount.`),
     currency: string().required(),
   });
 }
@@ -45,12 +46,13 @@ export function GoalEditor({ record, onClose }: EditorProps<FundGoal>): ReactEle
   const selectedFormat = { ...format, currency: useWatch({ control, name: 'currency' }) };
 
   function confirmCurrencyChange(): Promise<boolean> {
-    const example = `${formatMoney('100', format)} becomes ${formatMoney('100', selectedFormat)}`;
+    const oldAmount = formatMoney('100', format);
+    const newAmount = formatMoney('100', selectedFormat);
     return confirmAction({
       icon: 'swap-horizontal',
-      title: 'Change the currency?',
-      message: `Amounts are not converted: ${example}, in the fund and on the wishlist.`,
-      confirmLabel: 'Change currency',
+      title: t`Change the currency?`,
+      message: t`Amounts are not converted: ${oldAmount} becomes ${newAmount}, in the fund and on the wishlist.`,
+      confirmLabel: t`Change currency`,
     });
   }
 
@@ -66,7 +68,7 @@ export function GoalEditor({ record, onClose }: EditorProps<FundGoal>): ReactEle
   return (
     <EditorSheet
       {...{ form, onClose }}
-      title={record ? 'Edit goal' : 'New goal'}
+      title={record ? t`Edit goal` : t`New goal`}
       layout="full"
       draftKey={record ? 'fund/edit' : 'fund/new'}
       onSave={submitGoal}
@@ -74,14 +76,14 @@ export function GoalEditor({ record, onClose }: EditorProps<FundGoal>): ReactEle
       <FormTextField
         control={control}
         name="goalName"
-        label="Saving for"
-        placeholder="A trip, a sofa, a rainy day"
+        label={t({ message: 'Saving for', comment: 'Label of the name of a savings goal' })}
+        placeholder={t`A trip, a sofa, a rainy day`}
         characterLimit={TEXT_LIMITS.title}
       />
       <FormAmountField
         control={control}
         name="goalAmount"
-        label="Goal amount"
+        label={t`Goal amount`}
         format={selectedFormat}
       />
       <FormCurrencyField control={control} name="currency" />

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { BEN } from '@/testing/fixtures';
-import { pressButton } from '@/testing/render-app';
+import { fillField, pressButton } from '@/testing/render-app';
 import { renderSegment } from '@/testing/render-segment';
 import { TestEnvironment } from '@/testing/test-environment';
 
@@ -71,4 +71,25 @@ test("the editor deletes the partner's plan after a confirmation", async () => {
   await pressButton('Delete');
 
   await waitFor(() => expect(environment.api.listRecords('plans')).toEqual([]));
+});
+
+describe('a plan with an unknown status', () => {
+  beforeEach(() => renderPlans({ title: 'Ramen', status: 'booked' }));
+
+  test('is listed', async () => {
+    expect(await screen.findByText('Ramen')).toBeOnTheScreen();
+  });
+
+  test('keeps its status when its title is edited', async () => {
+    await pressButton(/Ramen/);
+    await fillField('Title', 'Udon');
+
+    await pressButton('Save');
+
+    await waitFor(() =>
+      expect(environment.api.listRecords('plans')).toMatchObject([
+        { title: 'Udon', status: 'booked' },
+      ]),
+    );
+  });
 });

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 
@@ -14,7 +15,7 @@ import { formatDaysLeft } from '@/utils/relationship-dates';
 
 import { useStatusChange } from './use-status-change';
 import { UnpaddedCard } from '../card-parts';
-import { type Plan, STATUS_STYLES } from './plan-status';
+import { getPlanGroup, GROUP_STYLES, type Plan } from './plan-status';
 import { StatusPicker } from './status-picker';
 
 const EditButton = styled(Touchable)`
@@ -34,8 +35,9 @@ const Tile = styled.View<{ $tone: Tone }>`
 `;
 
 /** Shows the month and day, or the status icon for a plan without a date. */
-function DateTile({ plan: { status, targetDate } }: { plan: Plan }): ReactElement {
-  const { icon, tone } = STATUS_STYLES[status];
+function DateTile({ plan }: { plan: Plan }): ReactElement {
+  const { targetDate } = plan;
+  const { icon, tone } = GROUP_STYLES[getPlanGroup(plan)];
   return (
     <Tile $tone={tone} aria-hidden>
       {targetDate ? (
@@ -55,7 +57,7 @@ function DateTile({ plan: { status, targetDate } }: { plan: Plan }): ReactElemen
 }
 
 function describeTargetDate({ status, targetDate }: Plan, today: string): string {
-  if (!targetDate) return status === 'done' ? 'You did it' : 'No date yet';
+  if (!targetDate) return status === 'done' ? t`You did it` : t`No date yet`;
   const dateText = formatDate(targetDate, 'short');
   const dayCount = countDaysBetween(today, targetDate);
   if (status === 'done' || dayCount < 0) return dateText;
@@ -68,21 +70,22 @@ interface PlanCardProps {
 }
 
 export const PlanCard = memo(function PlanCard({ plan, onEdit }: PlanCardProps): ReactElement {
+  const { title } = plan;
   const today = useToday();
   const changeStatus = useStatusChange(plan);
   return (
     <UnpaddedCard>
-      <EditButton accessibilityHint="Edits this plan" onPress={() => onEdit(plan)}>
+      <EditButton accessibilityHint={t`Edits this plan`} onPress={() => onEdit(plan)}>
         <DateTile plan={plan} />
         <FlexColumn $gap="xs">
-          <AppText variant="bodyStrong">{plan.title}</AppText>
+          <AppText variant="bodyStrong">{title}</AppText>
           <Caption>{describeTargetDate(plan, today)}</Caption>
           <SyncBadge status={plan.syncStatus} />
         </FlexColumn>
         <Icon name="chevron-forward" size={18} color="textMuted" />
       </EditButton>
       <Divider />
-      <StatusPicker label={`Status of ${plan.title}`} value={plan.status} onChange={changeStatus} />
+      <StatusPicker label={t`Status of ${title}`} value={plan.status} onChange={changeStatus} />
     </UnpaddedCard>
   );
 });

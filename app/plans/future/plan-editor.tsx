@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { object, string } from 'yup';
@@ -12,15 +13,16 @@ import type { EditorProps } from '@/hooks/use-editor';
 import { buildRequiredTextSchema } from '@/utils/validation';
 
 import { UnpaddedCard } from '../card-parts';
-import { type Plan, PLAN_STATUSES } from './plan-status';
+import { type Plan, type PlanStatus } from './plan-status';
 import { StatusPicker } from './status-picker';
 import { useMemoryOffer } from './use-memory-offer';
 import { PLAN_MESSAGES } from '../record-messages';
 
 const planSchema = object({
-  title: buildRequiredTextSchema(TEXT_LIMITS.title, 'Give your plan a title.'),
+  title: buildRequiredTextSchema(TEXT_LIMITS.title, () => t`Give your plan a title.`),
   targetDate: string().nullable().defined(),
-  status: string().oneOf(PLAN_STATUSES).required(),
+  // Accepts a status from a newer app, so that the plan's other fields stay editable.
+  status: string<PlanStatus>().required(),
 });
 
 export function PlanEditor({ record, onClose }: EditorProps<Plan>): ReactElement {
@@ -48,22 +50,22 @@ export function PlanEditor({ record, onClose }: EditorProps<Plan>): ReactElement
       <FormTextField
         control={form.control}
         name="title"
-        label="Title"
-        placeholder="Something to do together"
+        label={t`Title`}
+        placeholder={t`Something to do together`}
         characterLimit={TEXT_LIMITS.title}
       />
-      <FieldFrame label="Status">
+      <FieldFrame label={t`Status`}>
         <UnpaddedCard>
           <Controller
             control={form.control}
             name="status"
             render={({ field: { value, onChange } }) => (
-              <StatusPicker label="Status" value={value} onChange={onChange} />
+              <StatusPicker label={t`Status`} value={value} onChange={onChange} />
             )}
           />
         </UnpaddedCard>
       </FieldFrame>
-      <FormDateField control={form.control} name="targetDate" label="Target date" isOptional />
+      <FormDateField control={form.control} name="targetDate" label={t`Target date`} isOptional />
     </RecordEditorSheet>
   );
 }

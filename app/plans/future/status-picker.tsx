@@ -1,3 +1,4 @@
+import { i18n } from '@lingui/core';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
@@ -7,7 +8,7 @@ import { Row } from '@/components/layout';
 import { Touchable } from '@/components/touchable';
 import { type ColorName, getRadius, getSize, getSpacing } from '@/constants/theme';
 
-import { PLAN_STATUSES, type PlanStatus, STATUS_STYLES } from './plan-status';
+import { GROUP_STYLES, PLAN_STATUSES, type PlanStatus, STATUS_LABELS } from './plan-status';
 
 const Container = styled(Row)`
   padding: ${getSpacing('xs')} ${getSpacing('md')};
@@ -37,7 +38,8 @@ export function StatusPicker({ label, value, onChange }: StatusPickerProps): Rea
   return (
     <Container $gap="none" role="radiogroup" aria-label={label}>
       {PLAN_STATUSES.map((status) => {
-        const { label: statusLabel, icon, tone } = STATUS_STYLES[status];
+        const { icon, tone } = GROUP_STYLES[status];
+        const statusLabel = i18n._(STATUS_LABELS[status]);
         const isSelected = status === value;
         const color = isSelected ? tone : 'textMuted';
         return (

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { useConfirm } from '@/components/dialog';
@@ -14,10 +15,10 @@ export function useMemoryOffer(): (plan: Pick<Plan, 'title' | 'targetDate'>) => 
   return async ({ title, targetDate }) => {
     const isConfirmed = await confirmAction({
       icon: 'sparkles',
-      title: 'Keep it as a memory?',
-      message: `"${title}" is done. Add a photo or a few words while it's fresh.`,
-      confirmLabel: 'Start a memory',
-      cancelLabel: 'Not now',
+      title: t`Keep it as a memory?`,
+      message: t`"${title}" is done. Add a photo or a few words while it's fresh.`,
+      confirmLabel: t`Start a memory`,
+      cancelLabel: t`Not now`,
     });
     if (!isConfirmed) return;
     const happenedOn = targetDate && targetDate < today ? targetDate : today;

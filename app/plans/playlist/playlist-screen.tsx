@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/empty-state';
@@ -6,7 +7,6 @@ import { BackHeader, Screen } from '@/components/screen';
 import { SwipeList } from '@/components/swipe-list';
 import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';
-import { formatCount } from '@/utils/text';
 
 import { type Song, SongCard } from './song-card';
 import { SongEditor } from './song-editor';
@@ -15,14 +15,19 @@ import { SONG_MESSAGES } from '../record-messages';
 export function PlaylistScreen(): ReactElement {
   const { records: songs, isLoading } = useRecords('songs');
   const { editorProps, addRecord, editRecord } = useEditor<Song>();
+  const songCount = songs.length;
   return (
     <Screen
       header={
         <>
           <BackHeader
-            title="Our playlist"
-            subtitle={songs.length > 0 ? formatCount(songs.length, 'song') : 'Songs that matter'}
-            rightAction={{ icon: 'add', label: 'Add a song', isFilled: true, onPress: addRecord }}
+            title={t`Our playlist`}
+            subtitle={
+              songCount > 0
+                ? plural(songCount, { one: '# song', other: '# songs' })
+                : t`Songs that matter`
+            }
+            rightAction={{ icon: 'add', label: t`Add a song`, isFilled: true, onPress: addRecord }}
           />
           <FailedWritesBanner />
         </>
@@ -38,8 +43,8 @@ export function PlaylistScreen(): ReactElement {
           <EmptyState
             icon="musical-notes-outline"
             tone="accent"
-            message="Which song sounds like the two of you?"
-            action={{ label: 'Add your first song', onPress: addRecord }}
+            message={t`Which song sounds like the two of you?`}
+            action={{ label: t`Add your first song`, onPress: addRecord }}
           />
         }
       />

@@ -1,7 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
+import { formatAttribution } from '@/components/attribution';
 import { Icon } from '@/components/icon';
 import { FlexColumn, Row } from '@/components/layout';
 import { SyncBadge } from '@/components/sync-badge';
@@ -33,14 +35,14 @@ export const SongCard = memo(function SongCard({
   const author = usePeople().getPerson(song.addedBy);
   return (
     <UnpaddedCard>
-      <EditButton accessibilityHint="Edits this song" onPress={() => onEdit(song)}>
+      <EditButton accessibilityHint={t`Edits this song`} onPress={() => onEdit(song)}>
         <Row>
           <SongArtwork tone={author.tone} />
           <FlexColumn $gap="none">
             <AppText variant="bodyStrong">{song.title}</AppText>
             <Caption>{song.artist}</Caption>
             <AppText variant="label" color={author.tone}>
-              Added by {author.inlineLabel}
+              {formatAttribution(author)}
             </AppText>
           </FlexColumn>
           <Icon name="chevron-forward" size={18} color="textMuted" />

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
@@ -14,8 +15,8 @@ import type { Song } from './song-card';
 import { SONG_MESSAGES } from '../record-messages';
 
 const songSchema = object({
-  title: buildRequiredTextSchema(TEXT_LIMITS.title, "Enter the song's title."),
-  artist: buildRequiredTextSchema(TEXT_LIMITS.title, "Say who it's by."),
+  title: buildRequiredTextSchema(TEXT_LIMITS.title, () => t`Enter the song's title.`),
+  artist: buildRequiredTextSchema(TEXT_LIMITS.title, () => t`Say who it's by.`),
   link: buildOptionalTextSchema(TEXT_LIMITS.link),
   note: buildOptionalTextSchema(TEXT_LIMITS.shortNote),
 });
@@ -42,8 +43,8 @@ export function SongEditor({ record, onClose }: EditorProps<Song>): ReactElement
       <FormTextField
         control={form.control}
         name="title"
-        label="Title"
-        placeholder="What's it called?"
+        label={t`Title`}
+        placeholder={t`What's it called?`}
         autoCapitalize="words"
         returnKeyType="next"
         submitBehavior="submit"
@@ -53,17 +54,17 @@ export function SongEditor({ record, onClose }: EditorProps<Song>): ReactElement
       <FormTextField
         control={form.control}
         name="artist"
-        label="Artist"
-        placeholder="Who is it by?"
+        label={t`Artist`}
+        placeholder={t`Who is it by?`}
         autoCapitalize="words"
         characterLimit={TEXT_LIMITS.title}
       />
-      <FormLinkField control={form.control} name="link" label="Link" />
+      <FormLinkField control={form.control} name="link" label={t`Link`} />
       <FormTextField
         control={form.control}
         name="note"
-        label="Why it matters"
-        placeholder="Optional"
+        label={t`Why it matters`}
+        placeholder={t`Optional`}
         multiline
         lineCount={3}
         characterLimit={TEXT_LIMITS.shortNote}

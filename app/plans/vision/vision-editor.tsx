@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { array, object, string } from 'yup';
@@ -17,7 +18,7 @@ const visionCardSchema = object({
   photoKeys: array(string().required()).required(),
   caption: buildOptionalTextSchema(TEXT_LIMITS.caption).when('photoKeys', {
     is: (photoKeys: string[]) => photoKeys.length === 0,
-    then: (schema) => schema.required('Add a caption, a photo or both.'),
+    then: (schema) => schema.required(t`Add a caption, a photo or both.`),
   }),
 });
 
@@ -48,8 +49,8 @@ export function VisionEditor({ record, onClose }: EditorProps<VisionCard>): Reac
       <FormTextField
         control={form.control}
         name="caption"
-        label="Caption"
-        placeholder="One day, we'll…"
+        label={t`Caption`}
+        placeholder={t`One day, we'll…`}
         multiline
         lineCount={2}
         characterLimit={TEXT_LIMITS.caption}

@@ -1,10 +1,10 @@
+import { plural, t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 
 import { EmptyState } from '@/components/empty-state';
 import { SwipeList } from '@/components/swipe-list';
 import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';
-import { formatCount } from '@/utils/text';
 
 import { VISION_CARD_MESSAGES } from '../record-messages';
 import { type SegmentProps, SegmentScreen } from '../segment-screen';
@@ -16,7 +16,14 @@ export function VisionSegment({ segmentControl }: SegmentProps): ReactElement {
   const { records: cards, isLoading } = useRecords('visionCards');
   const { editorProps, addRecord, editRecord } = useEditor<VisionCard>();
   const [viewedCard, setViewedCard] = useState<VisionCard>();
-  const subject = cards.length > 0 ? formatCount(cards.length, 'thing') : 'Things';
+  const cardCount = cards.length;
+  const subtitle =
+    cardCount > 0
+      ? plural(cardCount, {
+          one: "# thing you're dreaming of",
+          other: "# things you're dreaming of",
+        })
+      : t`Things you're dreaming of`;
 
   function editViewedCard(card: VisionCard): void {
     setViewedCard(undefined);
@@ -26,8 +33,8 @@ export function VisionSegment({ segmentControl }: SegmentProps): ReactElement {
   return (
     <SegmentScreen
       segmentControl={segmentControl}
-      subtitle={`${subject} you're dreaming of`}
-      addAction={{ label: 'Add a card', onPress: addRecord }}
+      subtitle={subtitle}
+      addAction={{ label: t`Add a card`, onPress: addRecord }}
     >
       <SwipeList
         collection="visionCards"
@@ -39,8 +46,8 @@ export function VisionSegment({ segmentControl }: SegmentProps): ReactElement {
         emptyState={
           <EmptyState
             icon="telescope-outline"
-            message="Pin up a picture of where you're heading."
-            action={{ label: 'Add your first card', onPress: addRecord }}
+            message={t`Pin up a picture of where you're heading.`}
+            action={{ label: t`Add your first card`, onPress: addRecord }}
           />
         }
       />

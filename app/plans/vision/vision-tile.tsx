@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
@@ -68,8 +69,8 @@ export const VisionTile = memo(function VisionTile({
   const height = TILE_HEIGHT * Math.max(useWindowDimensions().fontScale, 1);
   return (
     <Tile
-      aria-label={caption ? undefined : 'Photo without a caption'}
-      accessibilityHint="Opens this card"
+      aria-label={caption ? undefined : t`Photo without a caption`}
+      accessibilityHint={t`Opens this card`}
       style={{ height }}
       onPress={() => onPress(card)}
     >

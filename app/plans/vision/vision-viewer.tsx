@@ -1,7 +1,9 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
+import { formatAttribution } from '@/components/attribution';
 import { Avatar } from '@/components/avatar';
 import { GradientCard } from '@/components/card';
 import { Row, Spacer } from '@/components/layout';
@@ -27,9 +29,9 @@ interface VisionViewerProps {
 export function VisionViewer({ card, onEdit, onClose }: VisionViewerProps): ReactElement {
   const author = usePeople().getPerson(card.authorId);
   return (
-    <Sheet title="One day" onClose={onClose}>
+    <Sheet title={t({ message: 'One day', comment: 'Some day in the future' })} onClose={onClose}>
       {card.imageKey ? (
-        <PhotoCard accessible role="img" aria-label="Photo">
+        <PhotoCard accessible role="img" aria-label={t`Photo`}>
           <Photo photoKey={card.imageKey} size="full" contentFit="contain" />
         </PhotoCard>
       ) : null}
@@ -42,9 +44,9 @@ export function VisionViewer({ card, onEdit, onClose }: VisionViewerProps): Reac
       )}
       <Row $gap="sm">
         <Avatar person={author} />
-        <Caption>Added by {author.inlineLabel}</Caption>
+        <Caption>{formatAttribution(author)}</Caption>
         <Spacer />
-        <PillButton label="Edit" icon="pencil" color="primary" onPress={onEdit} />
+        <PillButton label={t`Edit`} icon="pencil" color="primary" onPress={onEdit} />
       </Row>
     </Sheet>
   );

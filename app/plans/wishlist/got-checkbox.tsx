@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Checkbox } from 'expo-checkbox';
 import type { ReactElement } from 'react';
 import styled, { useTheme } from 'styled-components/native';
@@ -26,10 +27,11 @@ const TouchTarget = styled(Touchable)`
 `;
 
 export function GotCheckbox({ wish }: { wish: SyncedRecord<'wishItems'> }): ReactElement {
+  const { title } = wish;
   const { colors, colorScheme } = useTheme();
   const { haptics } = useAdapters();
   const { updateRecord } = useRecordWriter('wishItems');
-  const { runAction: toggleGot } = useAsyncAction(async () => {
+  const { runAction: toggleWish } = useAsyncAction(async () => {
     await updateRecord(wish, { got: !wish.got });
     haptics.playHaptic('light');
   }, useToast());
@@ -39,9 +41,9 @@ export function GotCheckbox({ wish }: { wish: SyncedRecord<'wishItems'> }): Reac
   return (
     <TouchTarget
       role="checkbox"
-      aria-label={`Got it: ${wish.title}`}
+      aria-label={t`Got it: ${title}`}
       aria-checked={wish.got}
-      onPress={() => void toggleGot()}
+      onPress={() => void toggleWish()}
     >
       <Outline aria-hidden pointerEvents="none">
         <Checkbox

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 
@@ -36,6 +37,9 @@ export const WishCard = memo(function WishCard({
 }: WishCardProps): ReactElement {
   const { system } = useAdapters();
   const owner = usePeople().getPerson(wish.ownerId);
+  const partnerName = owner.displayName;
+  const ownerLabel = owner.isViewer ? t`Your wish` : t`${partnerName}'s wish`;
+  const gotLabel = t({ message: 'Got it', context: 'fulfilled wish' });
   const details = (
     <FlexColumn $gap="xs">
       <AppText
@@ -49,10 +53,7 @@ export const WishCard = memo(function WishCard({
         {wish.price ? (
           <Badge icon="pricetag" tone={owner.tone} label={formatMoney(wish.price, format)} />
         ) : null}
-        <Caption>
-          {owner.isViewer ? 'Your wish' : `${owner.displayName}'s wish`}
-          {wish.got && ' · Got it'}
-        </Caption>
+        <Caption>{wish.got ? `${ownerLabel} · ${gotLabel}` : ownerLabel}</Caption>
         <SyncBadge status={wish.syncStatus} />
       </WrappingRow>
     </FlexColumn>
@@ -64,7 +65,7 @@ export const WishCard = memo(function WishCard({
         <Body>
           <GotCheckbox wish={wish} />
           <FlexColumn>
-            <Touchable accessibilityHint="Edits this wish" onPress={() => onEdit(wish)}>
+            <Touchable accessibilityHint={t`Edits this wish`} onPress={() => onEdit(wish)}>
               <Row>
                 {details}
                 <Icon name="chevron-forward" size={18} color="textMuted" />

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
@@ -19,7 +20,7 @@ import { WISH_MESSAGES } from '../record-messages';
 export function WishEditor({ record, onClose }: EditorProps<Wish>): ReactElement {
   const format = useMoneyFormat();
   const wishSchema = object({
-    title: buildRequiredTextSchema(TEXT_LIMITS.title, "Say what you're wishing for."),
+    title: buildRequiredTextSchema(TEXT_LIMITS.title, t`Say what you're wishing for.`),
     price: buildAmountSchema(format, record?.price),
     linkText: buildOptionalTextSchema(TEXT_LIMITS.link),
   });
@@ -48,18 +49,18 @@ export function WishEditor({ record, onClose }: EditorProps<Wish>): ReactElement
       <FormTextField
         control={form.control}
         name="title"
-        label="Title"
-        placeholder="Something you'd love"
+        label={t`Title`}
+        placeholder={t`Something you'd love`}
         characterLimit={TEXT_LIMITS.title}
       />
       <FormAmountField
         control={form.control}
         name="price"
-        label="Price"
-        placeholder="Optional"
+        label={t`Price`}
+        placeholder={t`Optional`}
         format={format}
       />
-      <FormLinkField control={form.control} name="linkText" label="Link or shop" />
+      <FormLinkField control={form.control} name="linkText" label={t`Link or shop`} />
     </RecordEditorSheet>
   );
 }

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { SectionLabel } from '@/components/app-text';
@@ -8,7 +9,6 @@ import { usePeople } from '@/hooks/use-couple';
 import { useEditor } from '@/hooks/use-editor';
 import { useMoneyFormat } from '@/hooks/use-fund';
 import { useRecords } from '@/hooks/use-records';
-import { formatCount } from '@/utils/text';
 
 import { GroupHeading } from '../card-parts';
 import { WISH_MESSAGES } from '../record-messages';
@@ -32,6 +32,7 @@ function filterWishes(wishes: Wish[], filter: WishFilter, viewerId: string): Wis
 
 export function WishlistSegment({ segmentControl }: SegmentProps): ReactElement {
   const { viewer, partner } = usePeople();
+  const partnerName = partner.displayName;
   const format = useMoneyFormat();
   const { records, isLoading } = useRecords('wishItems');
   const { editorProps, addRecord, editRecord } = useEditor<Wish>();
@@ -40,17 +41,18 @@ export function WishlistSegment({ segmentControl }: SegmentProps): ReactElement 
     () => filterWishes(records, filter, viewer.id),
     [records, filter, viewer.id],
   );
+  const wishCount = records.length;
   const filterOptions = [
-    { value: 'all', label: 'All' },
-    { value: 'viewer', label: 'Mine' },
-    { value: 'partner', label: `${partner.displayName}'s` },
-    { value: 'got', label: 'Got it' },
+    { value: 'all', label: t({ message: 'All', context: 'wish filter' }) },
+    { value: 'viewer', label: t({ message: 'Mine', context: 'wish filter' }) },
+    { value: 'partner', label: t({ message: `${partnerName}'s`, context: 'wish filter' }) },
+    { value: 'got', label: t({ message: 'Got it', context: 'wish filter' }) },
   ] as const;
   const emptyMessages: Record<WishFilter, string> = {
-    all: 'Big or small, what have you had your eye on?',
-    viewer: 'What have you had your eye on?',
-    partner: `${partner.displayName} hasn't wished for anything yet.`,
-    got: 'Wishes that come true gather here.',
+    all: t`Big or small, what have you had your eye on?`,
+    viewer: t`What have you had your eye on?`,
+    partner: t`${partnerName} hasn't wished for anything yet.`,
+    got: t`Wishes that come true gather here.`,
   };
 
   function addWish(): void {
@@ -63,7 +65,9 @@ export function WishlistSegment({ segmentControl }: SegmentProps): ReactElement 
     if (!wish.got || previousWish?.got) return null;
     return (
       <GroupHeading>
-        <SectionLabel>Came true</SectionLabel>
+        <SectionLabel>
+          {t({ message: 'Came true', comment: 'Heading above fulfilled wishes' })}
+        </SectionLabel>
       </GroupHeading>
     );
   }
@@ -72,9 +76,11 @@ export function WishlistSegment({ segmentControl }: SegmentProps): ReactElement 
     <SegmentScreen
       segmentControl={segmentControl}
       subtitle={
-        records.length > 0 ? formatCount(records.length, 'wish', 'wishes') : "Things you'd love"
+        wishCount > 0
+          ? plural(wishCount, { one: '# wish', other: '# wishes' })
+          : t`Things you'd love`
       }
-      addAction={{ label: 'Add a wish', onPress: addWish }}
+      addAction={{ label: t`Add a wish`, onPress: addWish }}
     >
       <SwipeList
         collection="wishItems"
@@ -90,7 +96,7 @@ export function WishlistSegment({ segmentControl }: SegmentProps): ReactElement 
             icon="gift-outline"
             tone="accent"
             message={emptyMessages[filter]}
-            action={{ label: 'Make a wish', onPress: addWish }}
+            action={{ label: t`Make a wish`, onPress: addWish }}
           />
         }
       />

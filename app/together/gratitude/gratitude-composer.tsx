@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
@@ -27,20 +28,20 @@ export function GratitudeComposer(): ReactElement {
 
   return (
     <GradientCard>
-      <AppText variant="serif">What are you thankful for?</AppText>
+      <AppText variant="serif">{t`What are you thankful for?`}</AppText>
       <Row $gap="sm">
         <FlexColumn>
           <TextField
             {...fieldProps}
-            label="Your thanks"
+            label={t`Your thanks`}
             lineCount={1}
-            placeholder="Thank you for…"
+            placeholder={t`Thank you for…`}
           />
         </FlexColumn>
         <ButtonSlot>
           <IconButton
             icon="arrow-up"
-            label="Add note"
+            label={t`Add note`}
             isFilled
             isDisabled={!canSend}
             onPress={sendDraft}

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
@@ -13,7 +14,7 @@ import type { Gratitude } from './gratitude-note';
 import { GRATITUDE_MESSAGES } from '../record-messages';
 
 const gratitudeSchema = object({
-  text: buildRequiredTextSchema(TEXT_LIMITS.gratitude, 'Write a few words of thanks.'),
+  text: buildRequiredTextSchema(TEXT_LIMITS.gratitude, () => t`Write a few words of thanks.`),
 });
 
 export function GratitudeEditor({ record, onClose }: EditorProps<Gratitude>): ReactElement {
@@ -31,8 +32,8 @@ export function GratitudeEditor({ record, onClose }: EditorProps<Gratitude>): Re
       <FormTextField
         control={form.control}
         name="text"
-        label="Note"
-        placeholder="Thank you for…"
+        label={t`Note`}
+        placeholder={t`Thank you for…`}
         multiline
         characterLimit={TEXT_LIMITS.gratitude}
       />

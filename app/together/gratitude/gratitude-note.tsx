@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 
@@ -55,7 +56,7 @@ export const GratitudeNote = memo(function GratitudeNote({
   return (
     <ViewerCard
       $tone={author.tone}
-      accessibilityHint="Edits this note"
+      accessibilityHint={t`Edits this note`}
       onPress={() => onEdit(note)}
     >
       {content}

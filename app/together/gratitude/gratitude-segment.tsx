@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
@@ -13,7 +14,6 @@ import { useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
 import { formatRelativeDate } from '@/utils/date-format';
 import { getLocalDate } from '@/utils/dates';
-import { formatCount } from '@/utils/text';
 
 import { GratitudeComposer } from './gratitude-composer';
 import { GratitudeEditor } from './gratitude-editor';
@@ -37,8 +37,11 @@ export function GratitudeSegment({
   const today = useToday();
   const { records: notes, isLoading } = useRecords('gratitudes');
   const { editorProps, addRecord, editRecord } = useEditor<Gratitude>();
+  const noteCount = notes.length;
   const subtitle =
-    notes.length > 0 ? `${formatCount(notes.length, 'note')} of thanks` : 'The small things count';
+    noteCount > 0
+      ? plural(noteCount, { one: '# note of thanks', other: '# notes of thanks' })
+      : t`The small things count`;
 
   function renderDayHeading(note: Gratitude, previousNote?: Gratitude): ReactElement | null {
     const date = getLocalDate(note.createdAt, user.timeZone);
@@ -56,7 +59,7 @@ export function GratitudeSegment({
     <TabScreen
       header={
         <>
-          <Header title="Together" subtitle={subtitle} />
+          <Header title={t`Together`} subtitle={subtitle} />
           {segmentControl}
         </>
       }
@@ -74,8 +77,8 @@ export function GratitudeSegment({
           <EmptyState
             icon="flower-outline"
             tone="accent"
-            message="Start with one small thing from today."
-            action={{ label: 'Write the first note', onPress: addRecord }}
+            message={t`Start with one small thing from today.`}
+            action={{ label: t`Write the first note`, onPress: addRecord }}
           />
         }
       />

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -15,7 +16,7 @@ import type { CustomQuestion } from './question-rounds';
 import { CUSTOM_QUESTION_MESSAGES } from '../record-messages';
 
 const questionSchema = object({
-  text: buildRequiredTextSchema(TEXT_LIMITS.customQuestion, 'Write your question first.'),
+  text: buildRequiredTextSchema(TEXT_LIMITS.customQuestion, () => t`Write your question first.`),
 });
 
 /** Edits `question`. Without one, it creates a question and opens it. */
@@ -47,8 +48,10 @@ export function CustomQuestionEditor({
 
   return (
     <EditorSheet
-      title={question ? 'Edit your question' : 'Your own question'}
-      saveLabel={question ? 'Save' : 'Ask'}
+      title={question ? t`Edit your question` : t`Your own question`}
+      saveLabel={
+        question ? t`Save` : t({ message: 'Ask', comment: 'Button that sends a question' })
+      }
       form={form}
       draftKey={`customQuestions/${question?.id ?? 'new'}`}
       deletion={
@@ -63,10 +66,10 @@ export function CustomQuestionEditor({
       <FormTextField
         control={form.control}
         name="text"
-        label="Your question"
+        label={t`Your question`}
         isLabelHidden
-        placeholder="What have you always wanted to ask?"
-        hint="Answers open when you have both replied."
+        placeholder={t`What have you always wanted to ask?`}
+        hint={t`Answers open when you have both replied.`}
         multiline
         autoFocus
         lineCount={3}

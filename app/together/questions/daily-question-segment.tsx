@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 
@@ -16,7 +17,7 @@ import { useDisplayedQuestion } from './use-displayed-question';
 import { useQuestionRounds } from './use-question-rounds';
 
 function SegmentBody({ rounds }: { rounds: QuestionRound[] }): ReactElement {
-  const { question, isPinned, showTodaysQuestion } = useDisplayedQuestion();
+  const { question, isOutdated, showTodaysQuestion } = useDisplayedQuestion();
   const questionKey = question && getQuestionKey(question);
   const round = rounds.find(({ id }) => id === questionKey);
   return (
@@ -24,14 +25,14 @@ function SegmentBody({ rounds }: { rounds: QuestionRound[] }): ReactElement {
       {round ? (
         <QuestionFlow round={round} />
       ) : (
-        <EmptyState icon="cloud-offline-outline" message="Connect to get today's question." />
+        <EmptyState icon="cloud-offline-outline" message={t`Connect to get today's question.`} />
       )}
-      {isPinned ? (
+      {isOutdated ? (
         <Banner
           icon="sunny-outline"
           tone="primary"
-          message="A new question is ready. This one stays open."
-          action={{ label: 'See it', onPress: showTodaysQuestion }}
+          message={t`A new question is ready. This one stays open.`}
+          action={{ label: t`See it`, onPress: showTodaysQuestion }}
         />
       ) : (
         question && <NextQuestionTime startsAt={question.endsAt} />
@@ -49,24 +50,24 @@ export function DailyQuestionSegment({
   const navigation = useNavigation();
   const { rounds, isLoading } = useQuestionRounds();
   const subtitle = useMemo(() => formatAnsweredCount(rounds), [rounds]);
-  const [isAsking, setIsAsking] = useState(false);
+  const [isEditorOpen, setIsEditorOpen] = useState(false);
   return (
     <TabScreen
       header={
         <>
           <Header
-            title="Together"
+            title={t`Together`}
             subtitle={subtitle}
             leftAction={{
               icon: 'time-outline',
-              label: 'Past questions',
+              label: t`Past questions`,
               onPress: () => navigation.navigate('QuestionHistory'),
             }}
             rightAction={{
               icon: 'add',
-              label: 'Ask your own question',
+              label: t`Ask your own question`,
               isFilled: true,
-              onPress: () => setIsAsking(true),
+              onPress: () => setIsEditorOpen(true),
             }}
           />
           {segmentControl}
@@ -74,7 +75,7 @@ export function DailyQuestionSegment({
       }
     >
       {isLoading ? <LoadingState /> : <SegmentBody rounds={rounds} />}
-      {isAsking && <CustomQuestionEditor onClose={() => setIsAsking(false)} />}
+      {isEditorOpen && <CustomQuestionEditor onClose={() => setIsEditorOpen(false)} />}
     </TabScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { useDraft } from '@/hooks/use-draft';
@@ -11,7 +12,7 @@ export function OrphanedDraft({ questionKey }: { questionKey: string }): ReactEl
   if (draft.trim() === '') return null;
   return (
     <UnsentTextCard
-      reason="You wrote this for a question that is no longer here."
+      reason={t`You wrote this for a question that is no longer here.`}
       text={draft}
       onDiscard={() => setDraft('')}
     />

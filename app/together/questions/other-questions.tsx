@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 
@@ -57,7 +58,7 @@ export function OtherQuestions({
       {orphanedKeys.map((questionKey) => (
         <OrphanedDraft key={questionKey} questionKey={questionKey} />
       ))}
-      {otherRounds.length > 0 && <SectionLabel>Whenever you like</SectionLabel>}
+      {otherRounds.length > 0 && <SectionLabel>{t`Whenever you like`}</SectionLabel>}
       {otherRounds.slice(0, MAX_ROW_COUNT).map((round) => (
         <QuestionRow
           key={round.id}
@@ -67,7 +68,7 @@ export function OtherQuestions({
       ))}
       {otherRounds.length > MAX_ROW_COUNT && (
         <Button
-          label="See all questions"
+          label={t`See all questions`}
           variant="text"
           onPress={() => navigation.navigate('QuestionHistory')}
         />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 
 import { AppText } from '@/components/app-text';
@@ -9,23 +10,25 @@ import { useCurrentQuestionDate } from '@/hooks/use-daily-questions';
 import { formatRelativeDate } from '@/utils/date-format';
 
 import { useHasDraft } from './question-drafts';
-import { CATEGORY_LABELS, formatAsker } from './question-labels';
+import { formatQuestionAuthor, getCategoryLabel } from './question-labels';
 import type { QuestionRound } from './question-rounds';
 
 export function QuestionCard({ round }: { round: QuestionRound }): ReactElement {
   const { partner, getPerson } = usePeople();
-  const asker = round.customQuestion && getPerson(round.customQuestion.authorId);
+  const partnerName = partner.displayName;
+  const author = round.customQuestion && getPerson(round.customQuestion.authorId);
   const labels = [
     formatRelativeDate(round.questionDate, useCurrentQuestionDate()),
-    round.category && CATEGORY_LABELS[round.category],
-    asker && formatAsker(asker),
+    round.category && getCategoryLabel(round.category),
+    author && formatQuestionAuthor(author),
   ];
 
   // The partner's edit of a custom question must not replace the wording under a draft.
-  const isWordingPinned = useHasDraft(round) && asker === partner;
-  const [displayedText, setDisplayedText] = useState(round.text);
-  const isReworded = displayedText !== round.text;
-  if (isReworded && !isWordingPinned) setDisplayedText(round.text);
+  const isWordingPinned = useHasDraft(round) && author === partner;
+  const questionText = round.text;
+  const [displayedText, setDisplayedText] = useState(questionText);
+  const isReworded = displayedText !== questionText;
+  if (isReworded && !isWordingPinned) setDisplayedText(questionText);
 
   return (
     <>
@@ -41,8 +44,8 @@ export function QuestionCard({ round }: { round: QuestionRound }): ReactElement 
       {isReworded && (
         <Banner
           icon="create-outline"
-          message={`${partner.displayName} has reworded this: ${round.text}`}
-          action={{ label: 'Got it', onPress: () => setDisplayedText(round.text) }}
+          message={t`${partnerName} has reworded this: ${questionText}`}
+          action={{ label: t`Got it`, onPress: () => setDisplayedText(questionText) }}
         />
       )}
     </>

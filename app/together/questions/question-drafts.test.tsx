@@ -86,6 +86,14 @@ describe('with a draft at midnight', () => {
     expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('');
   });
 
+  test('the new question shows after a visit to another tab', async () => {
+    await openTab('Home');
+
+    await openTab('Together');
+
+    expect(await screen.findByRole('heading', { name: NEXT_QUESTION })).toBeOnTheScreen();
+  });
+
   test("yesterday's draft is listed after a restart", async () => {
     await restartApp(environment);
     await openTab('Together');

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { useAnswerIndex } from '@/hooks/use-answers';
@@ -20,7 +21,7 @@ function Answers({ questionId, questionDate, text }: QuestionRound): ReactElemen
   if (!ownAnswer) {
     return (
       <>
-        {partnerAnswer && <HiddenAnswerCard caption="Hidden until you answer too" />}
+        {partnerAnswer && <HiddenAnswerCard caption={t`Hidden until you answer too`} />}
         <AnswerComposer round={round} />
       </>
     );

@@ -1,4 +1,4 @@
-import { formatNextQuestionTime } from './question-labels';
+import { formatNextQuestionTime, getCategoryLabel } from './question-labels';
 
 const AUCKLAND_MIDNIGHT = '2027-01-09T11:00:00Z';
 
@@ -8,4 +8,12 @@ test.each([
   ['America/Los_Angeles', '2027-01-09', /^Next question at 0?3:00/],
 ])('a viewer in %s on %s reads %s', (timeZone, today, expectedText) => {
   expect(formatNextQuestionTime(AUCKLAND_MIDNIGHT, today, timeZone)).toMatch(expectedText);
+});
+
+test('a known category has a label', () => {
+  expect(getCategoryLabel('home')).toBe('At home');
+});
+
+test('an unknown category has no label', () => {
+  expect(getCategoryLabel('seasons')).toBeUndefined();
 });

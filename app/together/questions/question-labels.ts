@@ -1,28 +1,38 @@
+import { i18n, type MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
+
 import type { Person } from '@/hooks/use-couple';
 import type { DailyQuestion } from '@/services/api/types';
 import { formatTime } from '@/utils/date-format';
 import { getLocalDate, getZonedInstant } from '@/utils/dates';
 
-export const CATEGORY_LABELS: Record<DailyQuestion['category'], string> = {
-  about_you: 'About you',
-  adventures: 'Adventures',
-  appreciation: 'Appreciation',
-  everyday: 'Everyday life',
-  future: 'The future',
-  home: 'At home',
-  memories: 'Memories',
-  playful: 'Playful',
+type QuestionCategory = DailyQuestion['category'];
+
+const CATEGORY_LABELS: Record<QuestionCategory, MessageDescriptor> = {
+  about_you: msg({ message: 'About you', context: 'question category' }),
+  adventures: msg({ message: 'Adventures', context: 'question category' }),
+  appreciation: msg({ message: 'Appreciation', context: 'question category' }),
+  everyday: msg({ message: 'Everyday life', context: 'question category' }),
+  future: msg({ message: 'The future', context: 'question category' }),
+  home: msg({ message: 'At home', context: 'question category' }),
+  memories: msg({ message: 'Memories', context: 'question category' }),
+  playful: msg({ message: 'Playful', context: 'question category' }),
 };
 
-export function formatAsker(asker: Person): string {
-  return `Asked by ${asker.inlineLabel}`;
+/** Returns undefined for a category that a newer server has added. */
+export function getCategoryLabel(category: QuestionCategory): string | undefined {
+  return category in CATEGORY_LABELS ? i18n._(CATEGORY_LABELS[category]) : undefined;
+}
+
+export function formatQuestionAuthor({ isViewer, displayName: partnerName }: Person): string {
+  return isViewer ? t`Asked by you` : t`Asked by ${partnerName}`;
 }
 
 /** Says when the question that starts at `startsAt` arrives, for a viewer in `timeZone`. */
 export function formatNextQuestionTime(startsAt: string, today: string, timeZone: string): string {
   const date = getLocalDate(startsAt, timeZone);
   const isMidnight = getZonedInstant(date, '00:00', timeZone).getTime() === Date.parse(startsAt);
-  if (isMidnight) return 'Next question at midnight';
+  if (isMidnight) return t`Next question at midnight`;
   const time = formatTime(startsAt, timeZone);
-  return date === today ? `Next question at ${time}` : `Next question tomorrow at ${time}`;
+  return date === today ? t`Next question at ${time}` : t`Next question tomorrow at ${time}`;
 }

@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+
 import {
   type AnswerPair,
   type FindAnswers,
@@ -88,5 +90,6 @@ export function hasUnseenReveal({ status, ownAnswer }: QuestionRound): boolean {
 
 export function formatAnsweredCount(rounds: QuestionRound[]): string | undefined {
   const answeredCount = rounds.filter(({ status }) => status === 'revealed').length;
-  return answeredCount > 0 ? `${answeredCount.toLocaleString()} answered together` : undefined;
+  if (answeredCount === 0) return undefined;
+  return plural(answeredCount, { one: '# answered together', other: '# answered together' });
 }

@@ -6,7 +6,7 @@ import { TouchableCard } from '@/components/card';
 import { SpacedRow } from '@/components/layout';
 import { usePeople } from '@/hooks/use-couple';
 
-import { formatAsker } from './question-labels';
+import { formatQuestionAuthor } from './question-labels';
 import type { QuestionRound } from './question-rounds';
 import { StatusBadge } from './status-badge';
 
@@ -29,7 +29,7 @@ export const QuestionRow = memo(function QuestionRow({
       <SpacedRow>
         <Caption>
           {dateLabel}
-          {customQuestion && ` · ${formatAsker(getPerson(customQuestion.authorId))}`}
+          {customQuestion && ` · ${formatQuestionAuthor(getPerson(customQuestion.authorId))}`}
         </Caption>
         <StatusBadge round={round} isLoved={isLoved} />
       </SpacedRow>

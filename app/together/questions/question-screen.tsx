@@ -25,13 +25,13 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactElement
   const isEditable = round?.status === 'open' && round.customQuestion?.authorId === viewerId;
   const editAction = {
     icon: 'pencil',
-    label: 'Edit question',
+    label: t`Edit question`,
     onPress: () => setEditedQuestion(round?.customQuestion),
   } as const;
 
   return (
     <Screen
-      header={<BackHeader title="Question" rightAction={isEditable ? editAction : undefined} />}
+      header={<BackHeader title={t`Question`} rightAction={isEditable ? editAction : undefined} />}
     >
       <ScrollBody key={questionKey}>
         {isLoading && <LoadingState />}
@@ -41,7 +41,7 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactElement
             <>
               <FailedWritesBanner />
               <OrphanedDraft questionKey={questionKey} />
-              <EmptyState icon="chatbubbles-outline" message="This question has been deleted." />
+              <EmptyState icon="chatbubbles-outline" message={t`This question has been deleted.`} />
             </>
           </MissingRecordState>
         )}

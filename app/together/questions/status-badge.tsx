@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/app-text';
@@ -23,23 +24,28 @@ export function StatusBadge({
   round: QuestionRound;
   isLoved?: boolean;
 }): ReactElement {
-  const { partner } = usePeople();
+  const partnerName = usePeople().partner.displayName;
   const hasDraft = useHasDraft(round);
   const syncStatus = round.ownAnswer?.syncStatus ?? round.customQuestion?.syncStatus;
 
-  if (hasUnseenReveal(round)) return <Badge label="New answer" tone="accent" icon="sparkles" />;
+  if (hasUnseenReveal(round)) return <Badge label={t`New answer`} tone="accent" icon="sparkles" />;
   if (syncStatus) return <SyncBadge status={syncStatus} />;
-  if (hasDraft) return <Badge label="Draft" tone="warning" icon="pencil" />;
+  if (hasDraft) return <Badge label={t`Draft`} tone="warning" icon="pencil" />;
   switch (round.status) {
     case 'open':
-      return <MutedStatus label="No answers yet" />;
+      return <MutedStatus label={t`No answers yet`} />;
     case 'yourTurn':
-      return <Badge label="Your turn" tone="accent" />;
+      return <Badge label={t`Your turn`} tone="accent" />;
     case 'waiting':
-      return <MutedStatus label={`Waiting for ${partner.displayName}`} />;
+      return <MutedStatus label={t`Waiting for ${partnerName}`} />;
     case 'revealPending':
       return <SyncBadge status="pending" />;
     case 'revealed':
-      return <Badge label="Revealed" icon={isLoved ? 'heart' : undefined} />;
+      return (
+        <Badge
+          label={t({ message: 'Revealed', comment: 'Both answers to a question are visible' })}
+          icon={isLoved ? 'heart' : undefined}
+        />
+      );
   }
 }

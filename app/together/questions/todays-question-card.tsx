@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
@@ -15,11 +16,13 @@ import { buildRound, hasUnseenReveal, type QuestionRound } from './question-roun
 import { StatusBadge } from './status-badge';
 
 function getActionLabel(round: QuestionRound, hasDraft: boolean, partnerName: string): string {
-  if (hasUnseenReveal(round)) return `See ${partnerName}'s answer`;
-  if (round.status === 'revealed') return 'Read your answers';
-  if (round.ownAnswer) return 'See your answer';
-  if (hasDraft) return 'Finish your answer';
-  return round.partnerAnswer ? `Answer to see ${partnerName}'s` : 'Answer';
+  if (hasUnseenReveal(round)) return t`See ${partnerName}'s answer`;
+  if (round.status === 'revealed') return t`Read your answers`;
+  if (round.ownAnswer) return t`See your answer`;
+  if (hasDraft) return t`Finish your answer`;
+  return round.partnerAnswer
+    ? t`Answer to see ${partnerName}'s`
+    : t({ message: 'Answer', context: 'verb' });
 }
 
 /** Today's question as Home shows it. */
@@ -34,8 +37,8 @@ export function TodaysQuestionCard(): ReactElement | null {
   if (!question) {
     return (
       <Card>
-        <SectionLabel>Today's question</SectionLabel>
-        <AppText color="textMuted">Connect to get today's question.</AppText>
+        <SectionLabel>{t`Today's question`}</SectionLabel>
+        <AppText color="textMuted">{t`Connect to get today's question.`}</AppText>
       </Card>
     );
   }
@@ -45,7 +48,7 @@ export function TodaysQuestionCard(): ReactElement | null {
   return (
     <Card>
       <SpacedRow>
-        <SectionLabel>Today's question</SectionLabel>
+        <SectionLabel>{t`Today's question`}</SectionLabel>
         <StatusBadge round={round} />
       </SpacedRow>
       <AppText variant="serif">{round.text}</AppText>

@@ -46,8 +46,8 @@ export function UnsentTextCard({
       <AppText selectable>{text}</AppText>
       <WrappingRow $gap="sm">
         {action && <PillButton label={action.label} isFilled onPress={mainAction.runAction} />}
-        <PillButton label="Copy" onPress={() => copyText(text)} />
-        <PillButton label="Discard" color="danger" onPress={discardAction.runAction} />
+        <PillButton label={t`Copy`} onPress={() => copyText(text)} />
+        <PillButton label={t`Discard`} color="danger" onPress={discardAction.runAction} />
       </WrappingRow>
     </Card>
   );

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useTodaysQuestion } from '@/hooks/use-daily-questions';
@@ -10,30 +10,35 @@ import { useHasDraft } from './question-drafts';
 interface DisplayedQuestion {
   question: ScheduledQuestion | undefined;
   /** True while `question` is no longer today's. */
-  isPinned: boolean;
+  isOutdated: boolean;
   showTodaysQuestion: () => void;
 }
 
 /**
  * Follows today's question, unless the day changes while the user is typing. The earlier question
- * then stays, also after its answer is sent, until the user moves on or leaves the screen.
+ * then stays, also after its answer is sent, until `showTodaysQuestion` or a loss of focus.
  */
 export function useDisplayedQuestion(): DisplayedQuestion {
   const todaysQuestion = useTodaysQuestion().question;
-  const isFocused = useIsFocused();
-  const [{ question, isPinned }, setState] = useState({
-    question: todaysQuestion,
-    isPinned: false,
-  });
+  const [pinnedQuestion, setPinnedQuestion] = useState<ScheduledQuestion>();
+  const isOutdated = pinnedQuestion !== undefined && pinnedQuestion.id !== todaysQuestion?.id;
+  const question = isOutdated ? pinnedQuestion : todaysQuestion;
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isTyping = useHasDraft(question) || isKeyboardVisible;
-  const showTodaysQuestion = (): void => setState({ question: todaysQuestion, isPinned: false });
 
-  if (question !== todaysQuestion || isPinned) {
-    const hasDayChanged = question !== undefined && question.id !== todaysQuestion?.id;
-    const shouldPin = hasDayChanged && isFocused && (isPinned || isTyping);
-    if (!shouldPin) showTodaysQuestion();
-    else if (!isPinned) setState({ question, isPinned: true });
-  }
-  return { question, isPinned, showTodaysQuestion };
+  // Today's question is pinned during typing, so the pin is already set when the day changes.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isOutdated) setPinnedQuestion(isTyping ? todaysQuestion : undefined);
+    }, [isOutdated, isTyping, todaysQuestion]),
+  );
+
+  // The cleanup runs when the screen loses focus.
+  useFocusEffect(
+    useCallback(() => {
+      return () => setPinnedQuestion(undefined);
+    }, []),
+  );
+
+  return { question, isOutdated, showTodaysQuestion: () => setPinnedQuestion(undefined) };
 }

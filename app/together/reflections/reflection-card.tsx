@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo, type ReactElement, useState } from 'react';
 import styled from 'styled-components/native';
 
@@ -29,13 +30,14 @@ const Quotation = styled(Column)<{ $tone: Tone }>`
 
 function VisibilityBadge({ reflection }: { reflection: Reflection }): ReactElement {
   const { partner } = usePeople();
+  const partnerName = partner.displayName;
   if (reflection.authorId === partner.id) {
-    return <Badge icon="heart" tone="accent" label={`Shared by ${partner.displayName}`} />;
+    return <Badge icon="heart" tone="accent" label={t`Shared by ${partnerName}`} />;
   }
   if (reflection.shared) {
-    return <Badge icon="people" tone="accent" label={`Shared with ${partner.displayName}`} />;
+    return <Badge icon="people" tone="accent" label={t`Shared with ${partnerName}`} />;
   }
-  return <Badge icon="lock-closed" label="Private" />;
+  return <Badge icon="lock-closed" label={t`Private`} />;
 }
 
 interface ReflectionCardProps {
@@ -72,13 +74,13 @@ export const ReflectionCard = memo(function ReflectionCard({
         <WrappingRow $gap="sm">
           {isLong && (
             <PillButton
-              label={isExpanded ? 'Show less' : 'Read more'}
+              label={isExpanded ? t`Show less` : t`Read more`}
               onPress={() => setIsExpanded(!isExpanded)}
             />
           )}
           {author.isViewer && <SharingButton reflection={reflection} />}
           {author.isViewer && (
-            <PillButton label="Edit" icon="pencil" onPress={() => onEdit(reflection)} />
+            <PillButton label={t`Edit`} icon="pencil" onPress={() => onEdit(reflection)} />
           )}
         </WrappingRow>
       )}

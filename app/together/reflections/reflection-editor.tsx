@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useEffect } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { boolean, object, string } from 'yup';
@@ -18,7 +19,7 @@ import { REFLECTION_MESSAGES } from '../record-messages';
 
 const reflectionSchema = object({
   promptText: string().nullable().defined(),
-  text: buildRequiredTextSchema(TEXT_LIMITS.reflection, 'Write a few words first.'),
+  text: buildRequiredTextSchema(TEXT_LIMITS.reflection, () => t`Write a few words first.`),
   shared: boolean().defined(),
 });
 
@@ -56,9 +57,9 @@ export function ReflectionEditor({
       <FormTextField
         control={control}
         name="text"
-        label="Your reflection"
+        label={t`Your reflection`}
         isLabelHidden
-        placeholder="Take your time"
+        placeholder={t`Take your time`}
         multiline
         lineCount={7}
         characterLimit={TEXT_LIMITS.reflection}
@@ -70,8 +71,8 @@ export function ReflectionEditor({
           <RowGroup>
             <SwitchRow
               icon={value ? 'people-outline' : 'lock-closed-outline'}
-              title={`Share with ${partnerName}`}
-              subtitle={value ? 'You can take it back later.' : 'Only you can see this.'}
+              title={t`Share with ${partnerName}`}
+              subtitle={value ? t`You can take it back later.` : t`Only you can see this.`}
               value={value}
               onChange={onChange}
             />

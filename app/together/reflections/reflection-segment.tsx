@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/app-text';
@@ -28,16 +29,19 @@ function PromptCard({ prompt, onWrite, onSkip }: PromptCardProps): ReactElement 
     <Card $tone="primary">
       <Row $gap="xs">
         <Icon name="moon-outline" size={16} color="primary" />
-        <AppText variant="label" color="primary">
-          A quiet minute, just for you
-        </AppText>
+        <AppText variant="label" color="primary">{t`A quiet minute, just for you`}</AppText>
       </Row>
       <AppText variant="serif" accessibilityLiveRegion="polite">
         {prompt}
       </AppText>
       <WrappingRow $gap="sm">
-        <PillButton label="Write" icon="pencil" isFilled onPress={onWrite} />
-        <PillButton label="Another prompt" icon="shuffle" color="primary" onPress={onSkip} />
+        <PillButton
+          label={t({ message: 'Write', comment: 'Button that starts a reflection' })}
+          icon="pencil"
+          isFilled
+          onPress={onWrite}
+        />
+        <PillButton label={t`Another prompt`} icon="shuffle" color="primary" onPress={onSkip} />
       </WrappingRow>
     </Card>
   );
@@ -58,7 +62,7 @@ export function ReflectionSegment({
     <TabScreen
       header={
         <>
-          <Header title="Together" subtitle="Private unless you share" />
+          <Header title={t`Together`} subtitle={t`Private unless you share`} />
           {segmentControl}
         </>
       }
@@ -74,8 +78,8 @@ export function ReflectionSegment({
         emptyState={
           <EmptyState
             icon="book-outline"
-            message="A page of your own, whenever you want it."
-            action={{ label: 'Write your first reflection', onPress: addRecord }}
+            message={t`A page of your own, whenever you want it.`}
+            action={{ label: t`Write your first reflection`, onPress: addRecord }}
           />
         }
       />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { useConfirm } from '@/components/dialog';
@@ -22,17 +23,17 @@ export function SharingButton({
   async function shareReflection(): Promise<void> {
     const isConfirmed = await confirmAction({
       icon: 'people-outline',
-      title: `Share with ${partnerName}?`,
-      message: `${partnerName} will be able to read this reflection. You can make it private again later.`,
-      confirmLabel: 'Share reflection',
-      cancelLabel: 'Keep private',
+      title: t`Share with ${partnerName}?`,
+      message: t`${partnerName} will be able to read this reflection. You can make it private again later.`,
+      confirmLabel: t`Share reflection`,
+      cancelLabel: t`Keep private`,
     });
     if (isConfirmed) await updateRecord(reflection, { shared: true });
   }
 
   async function unshareReflection(): Promise<void> {
     await updateRecord(reflection, { shared: false });
-    showToast(`It leaves ${partnerName}'s phone once you've both been online.`);
+    showToast(t`It leaves ${partnerName}'s phone once you've both been online.`);
   }
 
   const { runAction } = useAsyncAction(
@@ -41,7 +42,7 @@ export function SharingButton({
   );
   return (
     <PillButton
-      label={reflection.shared ? 'Make private' : 'Share'}
+      label={reflection.shared ? t`Make private` : t`Share`}
       icon={reflection.shared ? 'lock-closed-outline' : 'people-outline'}
       color="primary"
       onPress={runAction}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
@@ -12,7 +13,7 @@ import type { QuestionRound } from '../question-rounds';
 
 export function AnswerComposer({ round }: { round: QuestionRound }): ReactElement {
   const { questionId, questionDate, partnerAnswer } = round;
-  const { partner } = usePeople();
+  const partnerName = usePeople().partner.displayName;
   const { createRecord } = useRecordWriter('answers');
   const { fieldProps, canSend, sendDraft } = useComposer(
     getDraftKey('answer', round.id),
@@ -24,16 +25,16 @@ export function AnswerComposer({ round }: { round: QuestionRound }): ReactElemen
     <>
       <TextField
         {...fieldProps}
-        label="Your answer"
-        placeholder="Write your answer"
+        label={t`Your answer`}
+        placeholder={t`Write your answer`}
         hint={
           partnerAnswer
-            ? 'Sending opens both. No edits after that.'
-            : `Hidden until ${partner.displayName} answers too.`
+            ? t`Sending opens both. No edits after that.`
+            : t`Hidden until ${partnerName} answers too.`
         }
       />
       <Button
-        label={partnerAnswer ? 'Send and reveal' : 'Send answer'}
+        label={partnerAnswer ? t`Send and reveal` : t`Send answer`}
         isDisabled={!canSend}
         onPress={sendDraft}
       />

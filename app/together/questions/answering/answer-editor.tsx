@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
@@ -25,7 +26,7 @@ export function AnswerEditor({
   answer: Answer;
   onClose: () => void;
 }): ReactElement {
-  const { partner } = usePeople();
+  const partnerName = usePeople().partner.displayName;
   const confirmAction = useConfirm();
   const showToast = useToast();
   const { updateRecord } = useRecordWriter('answers');
@@ -48,12 +49,12 @@ export function AnswerEditor({
     onClose();
   }
 
-  const withdrawal = useAsyncAction(async () => {
+  const withdrawAction = useAsyncAction(async () => {
     const isConfirmed = await confirmAction({
       icon: 'arrow-undo-outline',
-      title: 'Withdraw your answer?',
-      message: `It goes back to being a draft, which ${partner.displayName} can't open.`,
-      confirmLabel: 'Withdraw',
+      title: t`Withdraw your answer?`,
+      message: t`It goes back to being a draft, which ${partnerName} can't open.`,
+      confirmLabel: t`Withdraw`,
       isDestructive: true,
     });
     if (isConfirmed) await withdrawAnswer();
@@ -61,12 +62,12 @@ export function AnswerEditor({
 
   return (
     <>
-      <TextField {...fieldProps} label="Your answer" autoFocus />
-      <Button label="Save changes" isDisabled={!canSend} onPress={saveChanges} />
+      <TextField {...fieldProps} label={t`Your answer`} autoFocus />
+      <Button label={t`Save changes`} isDisabled={!canSend} onPress={saveChanges} />
       <WrappingRow $gap="none">
-        <PillButton label="Cancel editing" onPress={cancelEditing} />
+        <PillButton label={t`Cancel editing`} onPress={cancelEditing} />
         <Spacer />
-        <PillButton label="Withdraw answer" color="danger" onPress={withdrawal.runAction} />
+        <PillButton label={t`Withdraw answer`} color="danger" onPress={withdrawAction.runAction} />
       </WrappingRow>
     </>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
@@ -18,10 +19,11 @@ const PlaceholderLine = styled.View<{ $widthPercent: number }>`
 /** The placeholder is the same for every answer, so it gives no hint of the length. */
 export function HiddenAnswerCard({ caption }: { caption: string }): ReactElement {
   const { partner } = usePeople();
+  const partnerName = partner.displayName;
   return (
     <AnswerCard
       author={partner}
-      title={`${partner.displayName} has answered`}
+      title={t`${partnerName} has answered`}
       caption={caption}
       trailing={<Icon name="lock-closed" color="accent" />}
     >

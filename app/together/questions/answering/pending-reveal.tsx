@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/app-text';
@@ -23,7 +24,7 @@ export function PendingReveal({
   return (
     <>
       <HiddenAnswerCard
-        caption={isOnline ? 'Opens as soon as yours arrives' : "Opens when you're back online"}
+        caption={isOnline ? t`Opens as soon as yours arrives` : t`Opens when you're back online`}
       />
       <AnswerCard author={viewer}>
         <AppText selectable>{ownAnswer.text}</AppText>

@@ -35,7 +35,7 @@ describe('when the partner answers during an edit', () => {
     }
   }
 
-  async function loseRaceWhileTyping(text: string) {
+  async function receiveRevealWhileTyping(text: string) {
     await fillField('Your answer', text);
     lockAnswer();
     await emitServerEvent(environment);
@@ -49,7 +49,7 @@ describe('when the partner answers during an edit', () => {
   });
 
   test('text still being typed can be sent as a reply', async () => {
-    await loseRaceWhileTyping('The last ferry');
+    await receiveRevealWhileTyping('The last ferry');
 
     await pressButton('Send as a reply');
 
@@ -58,7 +58,7 @@ describe('when the partner answers during an edit', () => {
 
   test('text longer than a reply is sent in parts', async () => {
     const expectedParts = ['a'.repeat(499), 'b'.repeat(500)];
-    await loseRaceWhileTyping(expectedParts.join(' '));
+    await receiveRevealWhileTyping(expectedParts.join(' '));
 
     await pressButton('Send as 2 replies');
 
@@ -66,7 +66,7 @@ describe('when the partner answers during an edit', () => {
   });
 
   test('the text survives a restart', async () => {
-    await loseRaceWhileTyping('The last ferry');
+    await receiveRevealWhileTyping('The last ferry');
 
     await restartApp(environment);
     await openTab('Together');
@@ -75,7 +75,7 @@ describe('when the partner answers during an edit', () => {
   });
 
   test('unchanged text is not offered as a reply', async () => {
-    await loseRaceWhileTyping(ownAnswer.text);
+    await receiveRevealWhileTyping(ownAnswer.text);
 
     expect(screen.queryByText('Send as a reply')).toBeNull();
   });

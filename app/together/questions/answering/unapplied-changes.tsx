@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 
@@ -36,7 +37,7 @@ export function UnappliedChanges({
   const [draft, setDraft] = useDraft(getDraftKey('answer', getQuestionKey(ownAnswer)));
   const draftText = cleanText(draft);
   const deleteDraft = (): void => setDraft('');
-  const lockedReason = `${partnerName} answered before this edit was saved.`;
+  const lockedReason = t`${partnerName} answered before this edit was saved.`;
 
   // An editor that was left open without a change leaves a copy of the answer as its draft.
   const isDraftRedundant = draftText === ownAnswer.text;
@@ -61,8 +62,9 @@ export function UnappliedChanges({
   ): UnsentTextAction | undefined {
     if (!partnerAnswer?.revealedAt) return undefined;
     const parts = splitText(text, TEXT_LIMITS.comment);
+    const replyCount = parts.length;
     return {
-      label: parts.length === 1 ? 'Send as a reply' : `Send as ${parts.length} replies`,
+      label: plural(replyCount, { one: 'Send as a reply', other: 'Send as # replies' }),
       async onPress() {
         for (const part of parts) {
           await replyWriter.createRecord({ answerId: partnerAnswer.id, text: part });
@@ -74,7 +76,7 @@ export function UnappliedChanges({
 
   function buildReplaceAction(text: string, onSent: () => Promise<void>): UnsentTextAction {
     return {
-      label: 'Use this instead',
+      label: t`Use this instead`,
       async onPress() {
         await answerWriter.updateRecord(ownAnswer, { text });
         await onSent();
@@ -91,7 +93,7 @@ export function UnappliedChanges({
           <Banner
             key={recordId}
             icon="lock-closed-outline"
-            message={`${partnerName} answered before yours could be withdrawn.`}
+            message={t`${partnerName} answered before yours could be withdrawn.`}
             onDismiss={removeEntries}
           />
         ) : (
@@ -100,7 +102,7 @@ export function UnappliedChanges({
             reason={
               recordId === ownAnswer.id
                 ? lockedReason
-                : "You had already answered, so this wasn't sent."
+                : t`You had already answered, so this wasn't sent.`
             }
             text={text}
             action={buildAction(text, removeEntries)}
@@ -110,11 +112,11 @@ export function UnappliedChanges({
       })}
       {draftText !== '' && !isDraftRedundant && (
         <UnsentTextCard
-          reason={partnerAnswer ? lockedReason : "You haven't saved this version."}
+          reason={partnerAnswer ? lockedReason : t`You haven't saved this version.`}
           text={draftText}
           action={
             onResumeEditing
-              ? { label: 'Keep editing', onPress: onResumeEditing }
+              ? { label: t`Keep editing`, onPress: onResumeEditing }
               : buildReplyAction(draftText, deleteDraft)
           }
           onDiscard={deleteDraft}

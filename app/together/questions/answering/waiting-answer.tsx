@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 
 import { AppText } from '@/components/app-text';
@@ -16,6 +17,7 @@ import { getDraftKey } from '../question-drafts';
 /** The viewer's answer while the partner has none, when it can still change. */
 export function WaitingAnswer({ ownAnswer }: { ownAnswer: Answer }): ReactElement {
   const { viewer, partner } = usePeople();
+  const partnerName = partner.displayName;
   const [draft, setDraft] = useDraft(getDraftKey('answer', getQuestionKey(ownAnswer)));
   const [isEditing, setIsEditing] = useState(false);
 
@@ -28,10 +30,10 @@ export function WaitingAnswer({ ownAnswer }: { ownAnswer: Answer }): ReactElemen
     <>
       <AnswerCard
         author={viewer}
-        caption={`You can edit until ${partner.displayName} answers`}
+        caption={t`You can edit until ${partnerName} answers`}
         trailing={
           !isEditing && (
-            <PillButton label="Edit" icon="pencil" color="primary" onPress={startEditing} />
+            <PillButton label={t`Edit`} icon="pencil" color="primary" onPress={startEditing} />
           )
         }
       >

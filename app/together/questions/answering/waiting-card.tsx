@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
@@ -19,11 +20,11 @@ const DashedCard = styled(CenteredColumn)`
 `;
 
 export function WaitingCard({ ownAnswer }: { ownAnswer: Answer }): ReactElement {
-  const { partner } = usePeople();
+  const partnerName = usePeople().partner.displayName;
   const { haptics } = useAdapters();
   const showToast = useToast();
   const { sendReminder } = useAnswerActions(ownAnswer);
-  const reminder = useAsyncAction(async () => {
+  const reminderAction = useAsyncAction(async () => {
     await sendReminder();
     haptics.playHaptic('light');
   }, showToast);
@@ -34,15 +35,15 @@ export function WaitingCard({ ownAnswer }: { ownAnswer: Answer }): ReactElement 
       <IconTile icon="hourglass-outline" tone="accent" />
       <CenteredColumn $gap="xs">
         <AppText variant="bodyStrong" isCentered>
-          Waiting for {partner.displayName}
+          {t`Waiting for ${partnerName}`}
         </AppText>
-        <Caption isCentered>No rush. This question stays open.</Caption>
+        <Caption isCentered>{t`No rush. This question stays open.`}</Caption>
         <PillButton
-          label={hasReminded ? 'Reminder sent' : 'Send a gentle reminder'}
+          label={hasReminded ? t`Reminder sent` : t`Send a gentle reminder`}
           icon={hasReminded ? 'checkmark' : 'notifications-outline'}
           color={hasReminded ? 'text' : 'primary'}
           disabled={hasReminded}
-          onPress={reminder.runAction}
+          onPress={reminderAction.runAction}
         />
       </CenteredColumn>
     </DashedCard>

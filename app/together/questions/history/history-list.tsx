@@ -1,3 +1,5 @@
+import { i18n } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import { type ReactElement, useEffect, useMemo } from 'react';
 
 import { SectionLabel } from '@/components/app-text';
@@ -15,18 +17,23 @@ import { QuestionRow } from '../question-row';
 export type HistoryFilter = 'all' | 'yourTurn' | 'revealed' | 'loved';
 
 const EMPTY_STATES = {
-  all: { icon: 'chatbubbles-outline', message: 'Your questions will gather here.' },
-  yourTurn: { icon: 'checkmark', message: "You're all caught up." },
-  revealed: { icon: 'lock-open-outline', message: 'Questions you have both answered gather here.' },
-  loved: { icon: 'heart-outline', message: 'Tap the heart on an answer to keep it here.' },
-  search: { icon: 'search-outline', message: 'Nothing matches. Try other words.' },
+  all: { icon: 'chatbubbles-outline', message: msg`Your questions will gather here.` },
+  yourTurn: { icon: 'checkmark', message: msg`You're all caught up.` },
+  revealed: {
+    icon: 'lock-open-outline',
+    message: msg`Questions you have both answered gather here.`,
+  },
+  loved: { icon: 'heart-outline', message: msg`Tap the heart on an answer to keep it here.` },
+  search: { icon: 'search-outline', message: msg`Nothing matches. Try other words.` },
 } as const;
 
 /** Returns text such as "Thu 7". A single Intl format would give "7 Thu" in American English. */
 function formatDayOfMonth(date: string): string {
   const day = new Date(date);
   const weekday = getDateFormatter({ weekday: 'short', timeZone: 'UTC' }).format(day);
-  return `${weekday} ${day.getUTCDate()}`;
+  const dayOfMonth = day.getUTCDate();
+  // eslint-disable-next-line lingui/no-single-variables-to-translate -- The order varies by language.
+  return t({ message: `${weekday} ${dayOfMonth}`, comment: 'A short date, such as "Thu 7"' });
 }
 
 /** Returns the rounds in which either partner loved the other's answer. */
@@ -79,6 +86,7 @@ export function HistoryList({ rounds, isLoading, filter, query }: HistoryListPro
     );
   }
 
+  const { icon, message } = EMPTY_STATES[query.trim() === '' ? filter : 'search'];
   return (
     <RecordList
       // Remounting scrolls to the top, and renders only the first screen of matches.
@@ -86,7 +94,7 @@ export function HistoryList({ rounds, isLoading, filter, query }: HistoryListPro
       items={matchingRounds}
       isLoading={isLoading}
       renderItem={renderRound}
-      emptyState={<EmptyState {...EMPTY_STATES[query.trim() === '' ? filter : 'search']} />}
+      emptyState={<EmptyState icon={icon} message={i18n._(message)} />}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { SearchField } from '@/components/fields/search-field';
@@ -12,10 +13,13 @@ import { useQuestionRounds } from '../use-question-rounds';
 function buildFilterOptions(rounds: QuestionRound[]): { value: HistoryFilter; label: string }[] {
   const yourTurnCount = rounds.filter(({ status }) => status === 'yourTurn').length;
   return [
-    { value: 'all', label: 'All' },
-    { value: 'yourTurn', label: yourTurnCount > 0 ? `Your turn · ${yourTurnCount}` : 'Your turn' },
-    { value: 'revealed', label: 'Revealed' },
-    { value: 'loved', label: 'Loved' },
+    { value: 'all', label: t({ message: 'All', context: 'question filter' }) },
+    {
+      value: 'yourTurn',
+      label: yourTurnCount > 0 ? t`Your turn · ${yourTurnCount}` : t`Your turn`,
+    },
+    { value: 'revealed', label: t({ message: 'Revealed', context: 'question filter' }) },
+    { value: 'loved', label: t({ message: 'Loved', context: 'question filter' }) },
   ];
 }
 
@@ -30,10 +34,10 @@ export function HistoryScreen(): ReactElement {
     <Screen
       header={
         <>
-          <BackHeader title="Past questions" subtitle={subtitle} />
+          <BackHeader title={t`Past questions`} subtitle={subtitle} />
           <Column $gap="sm">
             <SearchField
-              placeholder="Search questions and answers"
+              placeholder={t`Search questions and answers`}
               value={query}
               onChangeText={setQuery}
             />

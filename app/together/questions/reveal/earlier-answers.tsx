@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 
@@ -30,7 +31,7 @@ export function EarlierAnswers({ ownAnswer }: { ownAnswer: Answer }): ReactEleme
         <ListRow
           key={id}
           icon="time-outline"
-          title="What you both said before"
+          title={t`What you both said before`}
           subtitle={formatDate(questionDate)}
           onPress={() => navigation.push('Question', { questionId, questionDate })}
         />

@@ -1,3 +1,5 @@
+import { i18n } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import { type ReactElement, useMemo } from 'react';
 
 import { Badge } from '@/components/badge';
@@ -14,9 +16,24 @@ import type { LocalRecord } from '@/services/outbox/pending-records';
 type Reaction = LocalRecord<'answerReactions'>;
 
 const REACTION_OPTIONS = [
-  { kind: 'love', icon: 'heart', label: 'Loved', description: 'loved this' },
-  { kind: 'laugh', icon: 'happy', label: 'Laughed', description: 'laughed' },
-  { kind: 'wow', icon: 'sparkles', label: 'Amazed', description: 'was amazed' },
+  {
+    kind: 'love',
+    icon: 'heart',
+    label: msg({ message: 'Loved', context: 'reaction to an answer' }),
+    describeReaction: (partnerName: string): string => t`${partnerName} loved this`,
+  },
+  {
+    kind: 'laugh',
+    icon: 'happy',
+    label: msg({ message: 'Laughed', context: 'reaction to an answer' }),
+    describeReaction: (partnerName: string): string => t`${partnerName} laughed`,
+  },
+  {
+    kind: 'wow',
+    icon: 'sparkles',
+    label: msg({ message: 'Amazed', context: 'reaction to an answer' }),
+    describeReaction: (partnerName: string): string => t`${partnerName} was amazed`,
+  },
 ] as const;
 
 function useReaction(answerId: string): Reaction | undefined {
@@ -45,9 +62,9 @@ export function ReactionPicker({ answerId }: { answerId: string }): ReactElement
           <PillButton
             key={kind}
             role="checkbox"
-            aria-label={label}
+            aria-label={i18n._(label)}
             aria-checked={isSelected}
-            label={isSelected ? label : undefined}
+            label={isSelected ? i18n._(label) : undefined}
             icon={isSelected ? icon : `${icon}-outline`}
             color={isSelected ? 'accent' : 'text'}
             onPress={() => toggleAction.runAction(kind)}
@@ -59,17 +76,13 @@ export function ReactionPicker({ answerId }: { answerId: string }): ReactElement
   );
 }
 
-/** The partner's reaction to the viewer's answer. */
+/** The partner's reaction to the viewer's answer. A kind from a newer app is not shown. */
 export function ReceivedReaction({ answerId }: { answerId: string }): ReactElement | null {
   const { partner } = usePeople();
   const reaction = useReaction(answerId);
   const option = REACTION_OPTIONS.find(({ kind }) => kind === reaction?.kind);
   if (!option) return null;
   return (
-    <Badge
-      icon={option.icon}
-      tone="accent"
-      label={`${partner.displayName} ${option.description}`}
-    />
+    <Badge icon={option.icon} tone="accent" label={option.describeReaction(partner.displayName)} />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
@@ -40,7 +41,7 @@ export function ReplyBubble({ reply, onEdit }: { reply: Reply; onEdit: () => voi
         <SyncBadge status={reply.syncStatus} />
       </Bubble>
       {author.isViewer && (
-        <EditButton aria-label="Edit reply" onPress={onEdit}>
+        <EditButton aria-label={t`Edit reply`} onPress={onEdit}>
           <Icon name="pencil" size={16} color="textMuted" />
         </EditButton>
       )}

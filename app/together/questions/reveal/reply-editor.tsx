@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
@@ -12,7 +13,10 @@ import type { Reply } from './reply-bubble';
 import { REPLY_MESSAGES } from '../../record-messages';
 
 const replySchema = object({
-  text: buildRequiredTextSchema(TEXT_LIMITS.comment, 'Write something, or delete the reply.'),
+  text: buildRequiredTextSchema(
+    TEXT_LIMITS.comment,
+    () => t`Write something, or delete the reply.`,
+  ),
 });
 
 export function ReplyEditor({
@@ -35,7 +39,7 @@ export function ReplyEditor({
       <FormTextField
         control={form.control}
         name="text"
-        label="Reply"
+        label={t({ message: 'Reply', context: 'noun' })}
         isLabelHidden
         multiline
         autoFocus

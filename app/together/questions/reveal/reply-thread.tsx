@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { TextField } from '@/components/fields/text-field';
@@ -25,14 +26,14 @@ function ReplyComposer({ partnerAnswer }: { partnerAnswer: Answer }): ReactEleme
       <FlexColumn>
         <TextField
           {...fieldProps}
-          label="Your reply"
-          placeholder="Say something back"
+          label={t`Your reply`}
+          placeholder={t`Say something back`}
           lineCount={1}
         />
       </FlexColumn>
       <IconButton
         icon="arrow-up"
-        label="Send reply"
+        label={t`Send reply`}
         isFilled
         isDisabled={!canSend}
         onPress={sendDraft}

@@ -106,6 +106,15 @@ describe('reactions', () => {
 
     expect(await screen.findByText('Ben loved this')).toBeOnTheScreen();
   });
+
+  test('an unknown kind leaves the answer readable', async () => {
+    const { ownAnswer } = addSeenReveal(environment);
+    environment.api.addRecord('answerReactions', { answerId: ownAnswer.id, kind: 'cheer' }, BEN);
+
+    await renderTogetherTab(environment);
+
+    expect(await screen.findByText(ownAnswer.text)).toBeOnTheScreen();
+  });
 });
 
 describe('replies', () => {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, AppState } from 'react-native';
@@ -33,7 +34,7 @@ export function useFirstRevealView(ownAnswer: Answer): boolean {
   useEffect(() => {
     if (!isFirstView) return;
     haptics.playHaptic('success');
-    AccessibilityInfo.announceForAccessibility('Both answers are open');
+    AccessibilityInfo.announceForAccessibility(t`Both answers are open`);
     void markRevealSeen();
   }, [isFirstView, haptics, markRevealSeen]);
   return isFirstView;
