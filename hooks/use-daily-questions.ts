@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import type { ScheduledQuestion } from '@/services/sync/collections';
+import { findQuestionAt } from '@/utils/question-schedule';
 
 import { useToday } from './use-now';
 import { useCachedItems } from './use-records';
@@ -12,10 +13,7 @@ export function useTodaysQuestion(): {
   isLoading: boolean;
 } {
   const schedule = useCachedItems('schedule');
-  const question = useStore(useServices().device, ({ now }) => {
-    const latestQuestion = schedule?.find(({ startsAt }) => new Date(startsAt) <= now);
-    return latestQuestion && now < new Date(latestQuestion.endsAt) ? latestQuestion : undefined;
-  });
+  const question = useStore(useServices().device, ({ now }) => findQuestionAt(schedule ?? [], now));
   return { question, isLoading: !schedule };
 }
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildQuestion, COUPLE_ID } from '@/testing/fixtures';
-import { fillField, pressButton, renderApp } from '@/testing/render-app';
+import { buildQuestion, COUPLE_ID, TODAY } from '@/testing/fixtures';
+import { fillField, openTab, pressButton, renderApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 
 const QUESTION = buildQuestion('2027-01-06');
@@ -76,4 +76,29 @@ test('in the foreground, only a push for another screen is shown', async () => {
   notifications.receiveNotification(buildPushData(OTHER_QUESTION));
 
   expect(notifications.deliveredNotifications).toEqual([buildPushData(OTHER_QUESTION)]);
+});
+
+describe('on the Together tab', () => {
+  const todaysPushData = buildPushData(buildQuestion(TODAY));
+
+  beforeEach(async () => {
+    await renderHome();
+    await openTab('Together');
+    await screen.findByLabelText('Your answer');
+  });
+
+  test("only a push about another question than today's is shown", () => {
+    notifications.receiveNotification(todaysPushData);
+    notifications.receiveNotification(buildPushData(OTHER_QUESTION));
+
+    expect(notifications.deliveredNotifications).toEqual([buildPushData(OTHER_QUESTION)]);
+  });
+
+  test("a push about today's question is shown over another segment", async () => {
+    await openTab('Gratitude');
+
+    notifications.receiveNotification(todaysPushData);
+
+    expect(notifications.deliveredNotifications).toEqual([todaysPushData]);
+  });
 });
