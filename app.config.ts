@@ -2,17 +2,20 @@ import type { ExpoConfig } from 'expo/config';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
 import { findFirebaseFiles } from './plugins/firebase-files';
+import { buildPrivacyManifest } from './plugins/privacy-manifest';
 import WIDGET_NAMES from './widgets/widget-names.json';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
 const APPLICATION_ID = 'app.twinleaf';
 const FACE_ID_PURPOSE = 'Twinleaf uses Face ID to unlock the app when you turn on the app lock.';
+const QUESTION_WIDGET_DESCRIPTION = 'The question of the day. Your answers stay in the app.';
 
 const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const androidMapsKey = process.env.ANDROID_MAPS_API_KEY;
 const firebaseFiles = findFirebaseFiles();
+const hasFirebase = firebaseFiles !== null;
 
 if (apiUrl && !apiUrl.startsWith('https://') && !isDevelopmentBuild) {
   throw new Error(`EXPO_PUBLIC_API_URL=${apiUrl} must use https unless APP_VARIANT=development`);
@@ -38,7 +41,8 @@ const permissionPlugins: Plugins = [
         'Twinleaf uses your location only when you ask it to pin a memory where you are.',
       locationAlwaysAndWhenInUsePermission: false,
       locationAlwaysPermission: false,
-      motionUsagePermission: false,
+      // The library links Core Motion, so App Store Connect refuses an upload without this.
+      motionUsagePermission: 'Twinleaf uses no motion data, and never asks for it.',
     },
   ],
   ['expo-local-authentication', { faceIDPermission: FACE_ID_PURPOSE }],
@@ -54,6 +58,8 @@ const androidWidgetDefaults = {
 } as const;
 
 const widgetPlugins: Plugins = [
+  './plugins/with-widget-privacy-manifest',
+  './plugins/with-widget-refresh',
   './plugins/with-work-manager-version',
   [
     'expo-widgets',
@@ -62,7 +68,7 @@ const widgetPlugins: Plugins = [
       groupIdentifier: `group.${APPLICATION_ID}`,
       widgets: [
         {
-          name: WIDGET_NAMES.ios,
+          name: WIDGET_NAMES.ios.dayCount,
           displayName: 'Days together',
           description: 'Your days together, and your next anniversary.',
           ios: {
@@ -70,6 +76,12 @@ const widgetPlugins: Plugins = [
             // iOS 16 adds no margins, so the layout sets its own on every version.
             contentMarginsDisabled: true,
           },
+        },
+        {
+          name: WIDGET_NAMES.ios.question,
+          displayName: 'Daily question',
+          description: QUESTION_WIDGET_DESCRIPTION,
+          ios: { supportedFamilies: ['systemMedium'], contentMarginsDisabled: true },
         },
       ],
     },
@@ -84,7 +96,7 @@ const widgetPlugins: Plugins = [
       widgets: [
         {
           ...androidWidgetDefaults,
-          name: WIDGET_NAMES.androidSmall,
+          name: WIDGET_NAMES.android.small,
           label: 'Days together',
           description: 'Your days together.',
           minWidth: '110dp',
@@ -93,12 +105,21 @@ const widgetPlugins: Plugins = [
         },
         {
           ...androidWidgetDefaults,
-          name: WIDGET_NAMES.androidMedium,
+          name: WIDGET_NAMES.android.medium,
           label: 'Next anniversary',
           description: 'Your days together, and your next anniversary.',
           minWidth: '250dp',
           targetCellWidth: 4,
           previewImage: './assets/widget-preview-medium.png',
+        },
+        {
+          ...androidWidgetDefaults,
+          name: WIDGET_NAMES.android.question,
+          label: 'Daily question',
+          description: QUESTION_WIDGET_DESCRIPTION,
+          minWidth: '250dp',
+          targetCellWidth: 4,
+          previewImage: './assets/widget-preview-question.png',
         },
       ],
     } satisfies WithAndroidWidgetsParams,
@@ -109,11 +130,16 @@ const widgetPlugins: Plugins = [
 const firebasePlugins: Plugins = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
-  [
-    'expo-build-properties',
-    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
-  ],
 ];
+
+const iosBuildProperties = {
+  // An app built with the iOS 27 SDK crashes at launch without the scene lifecycle.
+  enableSceneSupport: true,
+  ...(hasFirebase && {
+    useFrameworks: 'static',
+    forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+  }),
+};
 
 const config: ExpoConfig = {
   name: 'Twinleaf',
@@ -128,8 +154,14 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
     googleServicesFile: firebaseFiles?.ios,
-    // On Android, only the debug build type's manifest allows HTTP.
-    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: isDevelopmentBuild } },
+    infoPlist: {
+      // On Android, only the debug build type's manifest allows HTTP.
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: isDevelopmentBuild },
+      // The share sheet's "Save Image" requires this.
+      NSPhotoLibraryAddUsageDescription:
+        'Twinleaf uses this to add a photo to your library when you choose to save it.',
+    },
+    privacyManifests: buildPrivacyManifest({ hasFirebase }),
   },
   android: {
     package: APPLICATION_ID,
@@ -142,10 +174,12 @@ const config: ExpoConfig = {
     },
     googleServicesFile: firebaseFiles?.android,
   },
-  extra: { hasAndroidMapsKey: Boolean(androidMapsKey), hasFirebase: firebaseFiles !== null },
+  extra: { hasAndroidMapsKey: Boolean(androidMapsKey), hasFirebase },
   plugins: [
     './plugins/with-async-storage-size',
+    './plugins/with-backup-exclusion',
     '@react-native-community/datetimepicker',
+    ['expo-build-properties', { ios: iosBuildProperties }],
     'expo-font',
     'expo-localization',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#2C6AA3' }],
@@ -161,7 +195,7 @@ const config: ExpoConfig = {
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
     ...permissionPlugins,
     ...widgetPlugins,
-    ...(firebaseFiles ? firebasePlugins : []),
+    ...(hasFirebase ? firebasePlugins : []),
   ],
 };
 

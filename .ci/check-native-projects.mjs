@@ -6,6 +6,9 @@ import { NativeProject } from './native-project.mjs';
 
 const INFO_PLIST = 'ios/Twinleaf/Info.plist';
 const ANDROID_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
+const APP_DELEGATE = 'ios/Twinleaf/AppDelegate.swift';
+const WIDGET_SOURCE_DIRECTORY = 'android/app/src/main/java/app/twinleaf/widget';
+const ANDROID_WIDGETS = ['DaysTogether', 'NextAnniversary', 'TodaysQuestion'];
 const PLATFORMS = ['ios', 'android'];
 
 function listFirebaseLibraries(project, platform) {
@@ -23,9 +26,25 @@ function readPurposeStrings(project) {
   return purposeStrings;
 }
 
+function assertSceneLifecycle(project) {
+  assert.match(project.readFile(INFO_PLIST), /UIApplicationSceneManifest.*EXExpoAppSceneDelegate/s);
+  // The scene delegate starts React Native with the app delegate's factory.
+  assert.match(project.readFile(APP_DELEGATE), /ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(project.readFile(APP_DELEGATE), /startReactNative/);
+}
+
 describe('a release build without settings', () => {
   const project = new NativeProject();
   after(() => project.removeDirectory());
+
+  test('uses the iOS scene lifecycle', () => assertSceneLifecycle(project));
+
+  test('excludes the document directory from iOS backups', () => {
+    assert.match(
+      project.readFile(APP_DELEGATE),
+      /didFinishLaunching[^}]*isExcludedFromBackup = true/,
+    );
+  });
 
   test('has an iOS widget extension target', () => {
     assert.match(
@@ -41,7 +60,28 @@ describe('a release build without settings', () => {
     );
   });
 
+  test('offers the question widget in the medium size on iOS', () => {
+    assert.match(
+      project.readFile('ios/ExpoWidgetsTarget/TodaysQuestion.swift'),
+      /\[\.systemMedium\]/,
+    );
+  });
+
   for (const target of ['Twinleaf', 'ExpoWidgetsTarget']) {
+    test(`bundles one privacy manifest with ${target}`, () => {
+      assert.deepEqual(
+        project.listIosResources(target).filter((name) => name.endsWith('.xcprivacy')),
+        ['PrivacyInfo.xcprivacy'],
+      );
+    });
+
+    test(`declares no tracking, and the App Group's UserDefaults, for ${target}`, () => {
+      const manifest = project.readFile(`ios/${target}/PrivacyInfo.xcprivacy`);
+
+      assert.match(manifest, /<key>NSPrivacyTracking<\/key>\s*<false\/>/);
+      assert.match(manifest, /<string>1C8F\.1<\/string>/);
+    });
+
     test(`puts ${target} in the App Group`, () => {
       assert.match(
         project.readFile(`ios/${target}/${target}.entitlements`),
@@ -50,19 +90,37 @@ describe('a release build without settings', () => {
     });
   }
 
-  test('has a receiver for each Android widget', async () => {
+  test('has an unexported receiver for each Android widget and for their alarm', async () => {
     const { application } = await project.readAndroidManifest();
 
     assert.deepEqual(
-      application[0].receiver.map(({ $ }) => $['android:name']),
-      ['.widget.DaysTogether', '.widget.NextAnniversary'],
+      application[0].receiver.map(({ $ }) => [$['android:name'], $['android:exported']]),
+      [...ANDROID_WIDGETS, 'WidgetRefreshReceiver'].map((name) => [`.widget.${name}`, 'false']),
     );
   });
 
-  for (const name of ['daystogether', 'nextanniversary']) {
+  test('sets an inexact alarm for the Android widgets', () => {
+    assert.match(
+      project.readFile(`${WIDGET_SOURCE_DIRECTORY}/ScheduledWidgetProvider.java`),
+      /^package app\.twinleaf\.widget;.*WidgetRefreshReceiver\.class.*\.setWindow\(/s,
+    );
+  });
+
+  for (const name of ANDROID_WIDGETS) {
+    test(`refreshes the Android widget ${name} with the alarm`, () => {
+      assert.match(
+        project.readFile(`${WIDGET_SOURCE_DIRECTORY}/${name}.java`),
+        /extends ScheduledWidgetProvider/,
+      );
+      assert.match(
+        project.readFile(`${WIDGET_SOURCE_DIRECTORY}/WidgetRefreshReceiver.java`),
+        new RegExp(`"${name}"`),
+      );
+    });
+
     test(`refreshes the Android widget ${name} every 30 minutes`, () => {
       assert.match(
-        project.readFile(`android/app/src/main/res/xml/widgetprovider_${name}.xml`),
+        project.readFile(`android/app/src/main/res/xml/widgetprovider_${name.toLowerCase()}.xml`),
         /updatePeriodMillis="1800000"/,
       );
     });
@@ -73,7 +131,9 @@ describe('a release build without settings', () => {
       'Camera',
       'FaceID',
       'LocationWhenInUse',
+      'Motion',
       'PhotoLibrary',
+      'PhotoLibraryAdd',
     ]);
   });
 
@@ -133,6 +193,18 @@ describe('a development build with Firebase and a maps key', () => {
   });
   after(() => project.removeDirectory());
 
+  test('uses the iOS scene lifecycle', () => assertSceneLifecycle(project));
+
+  test('builds static frameworks on iOS', () => {
+    const properties = JSON.parse(project.readFile('ios/Podfile.properties.json'));
+
+    assert.equal(properties['ios.useFrameworks'], 'static');
+  });
+
+  test('declares crash data in the privacy manifest', () => {
+    assert.match(project.readFile('ios/Twinleaf/PrivacyInfo.xcprivacy'), /TypeCrashData/);
+  });
+
   test('allows HTTP on the local network on iOS', () => {
     assert.match(project.readFile(INFO_PLIST), /<key>NSAllowsLocalNetworking<\/key>\s*<true\/>/);
   });
@@ -149,7 +221,7 @@ describe('a development build with Firebase and a maps key', () => {
   });
 
   test('starts Firebase on iOS', () => {
-    assert.match(project.readFile('ios/Twinleaf/AppDelegate.swift'), /FirebaseApp\.configure\(\)/);
+    assert.match(project.readFile(APP_DELEGATE), /FirebaseApp\.configure\(\)/);
   });
 
   test('applies the Crashlytics Gradle plugin', () => {

@@ -67,6 +67,15 @@ export class NativeProject {
     return Object.values(this.runAutolinking('react-native-config', platform).dependencies);
   }
 
+  listIosResources(targetName) {
+    const xcodeProject = configPlugins.IOSConfig.XcodeUtils.getPbxproj(this.directory);
+    const phases = xcodeProject.hash.project.objects.PBXResourcesBuildPhase;
+    return xcodeProject
+      .pbxTargetByName(targetName)
+      .buildPhases.flatMap(({ value }) => phases[value]?.files ?? [])
+      .map(({ comment }) => comment.replace(' in Resources', ''));
+  }
+
   async readAndroidManifest(moduleDirectory = this.getPath('android/app')) {
     const manifestPath = path.join(moduleDirectory, MANIFEST_PATH);
     if (!fs.existsSync(manifestPath)) return {};

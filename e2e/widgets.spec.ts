@@ -47,3 +47,20 @@ test('the widget is neutral after sign-out', async ({ server, openApp }) => {
 
   await expect.poll(() => getWidgetContent(app)).toBeNull();
 });
+
+test('a tap on the question widget opens the question that it shows', async ({
+  server,
+  openApp,
+}) => {
+  const { ann } = await server.createPairedUsers(TEN_DAYS_AGO);
+  const app = await openApp(ann);
+  await expect.poll(() => getWidgetContent(app)).not.toBeNull();
+  const questionText = await app.page.evaluate<string>(
+    'standIns.widgets.getQuestionContent().text',
+  );
+
+  await app.page.evaluate('standIns.widgets.tapQuestionWidget()');
+
+  await expect(app.getField('Your answer')).toBeVisible();
+  await expect(app.getText(questionText)).toBeVisible();
+});

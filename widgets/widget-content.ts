@@ -1,7 +1,8 @@
 import { i18n } from '@lingui/core';
-import { plural } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 
 import type { PaletteId } from '@/constants/palettes';
+import type { DailyQuestion } from '@/services/api/types';
 import { formatDate } from '@/utils/date-format';
 import {
   type AnniversaryFields,
@@ -17,9 +18,11 @@ export interface WidgetData {
   /** The profile's time zone, whose midnight starts a new day. */
   timeZone: string;
   paletteId: PaletteId;
+  /** The schedule from today on, latest first. It holds no custom question and no answer. */
+  questions: Pick<DailyQuestion, 'text' | 'startsAt' | 'endsAt'>[];
 }
 
-/** The text that the widgets show on one day. */
+/** The text that the day count widgets show on one day. */
 export interface WidgetContent {
   dayCount: string;
   /** Stands below `dayCount`. */
@@ -43,5 +46,14 @@ export function buildWidgetContent(data: WidgetData, today: string): WidgetConte
     anniversaryTitle: title,
     anniversaryCountdown: formatDaysLeft(daysLeft),
     anniversaryDate: formatDate(date, 'dayMonth'),
+  };
+}
+
+/** For Android, where the library's exported provider lets any app read a widget's image. */
+export function redactTypedText(data: WidgetData): WidgetData {
+  const title = t`Next anniversary`;
+  return {
+    ...data,
+    anniversaries: data.anniversaries.map((anniversary) => ({ ...anniversary, title })),
   };
 }

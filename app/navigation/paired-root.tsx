@@ -10,6 +10,7 @@ import { plansRoutes } from '@/app/plans/routes';
 import { FirstSyncScreen } from '@/app/sync/first-sync-screen';
 import { UnsentChangesScreen } from '@/app/sync/unsent-changes-screen';
 import { togetherRoutes } from '@/app/together/routes';
+import { QuestionWidgetRouter } from '@/app/widgets/question-widget-router';
 import { useCoupleSession } from '@/hooks/use-couple-session';
 
 import { Stack } from './stack';
@@ -27,7 +28,14 @@ export function PairedRoot(): ReactElement {
 
   if (!hasSynced) return <FirstSyncScreen />;
   return (
-    <StackRoot effects={<NotificationEffects />}>
+    <StackRoot
+      effects={
+        <>
+          <NotificationEffects />
+          <QuestionWidgetRouter />
+        </>
+      }
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
       {homeRoutes}

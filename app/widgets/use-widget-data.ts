@@ -3,7 +3,8 @@ import { useStore } from 'zustand';
 
 import { useUser } from '@/hooks/use-account';
 import { useCouple } from '@/hooks/use-couple';
-import { useRecords } from '@/hooks/use-records';
+import { useCurrentQuestionDate } from '@/hooks/use-daily-questions';
+import { useCachedItems, useRecords } from '@/hooks/use-records';
 import { useServices } from '@/hooks/use-services';
 import type { WidgetData } from '@/widgets/widget-content';
 
@@ -13,13 +14,18 @@ export function useWidgetData(): WidgetData | null {
   const { timeZone } = useUser();
   const paletteId = useStore(useServices().preferences.state, (state) => state.paletteId);
   const { records, isLoading } = useRecords('anniversaries');
+  const schedule = useCachedItems('schedule');
+  const currentQuestionDate = useCurrentQuestionDate();
   return useMemo(() => {
-    if (isLoading) return null;
+    if (isLoading || !schedule) return null;
     const anniversaries = records.map(({ title, date, recursYearly }) => ({
       title,
       date,
       recursYearly,
     }));
-    return { startDate, anniversaries, timeZone, paletteId };
-  }, [isLoading, records, startDate, timeZone, paletteId]);
+    const questions = schedule
+      .filter(({ questionDate }) => questionDate >= currentQuestionDate)
+      .map(({ text, startsAt, endsAt }) => ({ text, startsAt, endsAt }));
+    return { startDate, anniversaries, timeZone, paletteId, questions };
+  }, [isLoading, records, startDate, timeZone, paletteId, schedule, currentQuestionDate]);
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { buildQuestion, TODAY } from '@/testing/fixtures';
 import { openTab, pressButton, renderApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 import { WIDGET_DATA } from '@/testing/widget-fixtures';
@@ -26,4 +27,14 @@ test('the steps are those of this phone', async () => {
   const expectedStep = Platform.select({ ios: /^Tap Edit/, android: /^Tap Widgets/ });
 
   expect(await screen.findByText(expectedStep)).toBeOnTheScreen();
+});
+
+test("the question preview shows today's question", async () => {
+  expect(await screen.findByText(buildQuestion(TODAY).text)).toBeOnTheScreen();
+});
+
+test("the medium preview shows the anniversary's own title only on iOS", async () => {
+  const expectedTitle = Platform.select({ ios: 'First date', android: 'Next anniversary' });
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });

@@ -9,12 +9,13 @@ import { CenteredColumn, Column, Row } from '@/components/layout';
 import { BackHeader, Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
 import { getColor, getRadius } from '@/constants/theme';
-import { useToday } from '@/hooks/use-now';
-import { buildWidgetContent, type WidgetContent } from '@/widgets/widget-content';
+import { useNow, useToday } from '@/hooks/use-now';
+import { buildQuestionContent } from '@/widgets/question-content';
+import { buildWidgetContent, redactTypedText, type WidgetData } from '@/widgets/widget-content';
 
 import { useWidgetData } from './use-widget-data';
 import { getWidgetHelpText } from './widget-help-text';
-import { HomeScreenPreview, LockScreenPreview } from './widget-previews';
+import { HomeScreenPreview, LockScreenPreview, QuestionPreview } from './widget-previews';
 
 const PreviewRow = styled(Row)`
   justify-content: space-evenly;
@@ -29,7 +30,10 @@ const StepNumber = styled.View`
   background-color: ${getColor('primaryTint')};
 `;
 
-function PreviewCard({ content }: { content: WidgetContent }): ReactElement {
+function PreviewCard({ data }: { data: WidgetData }): ReactElement {
+  const isAndroid = Platform.OS === 'android';
+  const content = buildWidgetContent(isAndroid ? redactTypedText(data) : data, useToday());
+  const questionContent = buildQuestionContent(data, useNow());
   return (
     <Card>
       <CenteredColumn $gap="xs" accessible>
@@ -41,13 +45,17 @@ function PreviewCard({ content }: { content: WidgetContent }): ReactElement {
           <HomeScreenPreview size="small" content={content} />
           <Caption>{t({ message: 'Small', context: 'widget size' })}</Caption>
         </CenteredColumn>
-        {Platform.OS !== 'android' && (
+        {!isAndroid && (
           <CenteredColumn $gap="xs" accessible>
             <LockScreenPreview content={content} />
             <Caption maxFontSizeMultiplier={1.2}>{t`Lock Screen`}</Caption>
           </CenteredColumn>
         )}
       </PreviewRow>
+      <CenteredColumn $gap="xs" accessible>
+        <QuestionPreview content={questionContent} />
+        <Caption>{t`Daily question`}</Caption>
+      </CenteredColumn>
     </Card>
   );
 }
@@ -73,12 +81,11 @@ function StepsCard({ steps }: { steps: string[] }): ReactElement {
 
 export function WidgetHelpScreen(): ReactElement {
   const data = useWidgetData();
-  const today = useToday();
   const { sections, notes } = getWidgetHelpText();
   return (
     <Screen header={<BackHeader title={t`Widgets`} subtitle={t`Your days, at a glance`} />}>
       <ScrollBody>
-        {data && <PreviewCard content={buildWidgetContent(data, today)} />}
+        {data && <PreviewCard data={data} />}
         {sections.map(({ title, steps }) => (
           <Fragment key={title}>
             <SectionLabel>{title}</SectionLabel>

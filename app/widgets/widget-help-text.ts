@@ -25,7 +25,9 @@ function getIosHelpText(): WidgetHelpText {
         ],
       },
     ],
-    notes: [t`The numbers change at midnight, even while Twinleaf is closed.`],
+    notes: [
+      t`Widgets change each day, even while Twinleaf is closed. They never show your answers.`,
+    ],
   };
 }
 
@@ -42,7 +44,8 @@ function getAndroidHelpText(): WidgetHelpText {
       },
     ],
     notes: [
-      t`The numbers change soon after midnight, even while Twinleaf is closed. Battery saving can delay them.`,
+      t`Widgets change each day, even while Twinleaf is closed. Battery saving can delay them.`,
+      t`Other apps on this phone can see widgets, so they never show anything either of you typed.`,
     ],
   };
 }

@@ -4,9 +4,10 @@ import styled from 'styled-components/native';
 
 import { AppText } from '@/components/app-text';
 import { TintGradient } from '@/components/card';
-import { Spacer } from '@/components/layout';
+import { Row, Spacer } from '@/components/layout';
 import { Logo } from '@/components/logo';
 import { getColor, getRadius, getSpacing } from '@/constants/theme';
+import type { QuestionContent } from '@/widgets/question-content';
 import type { WidgetContent } from '@/widgets/widget-content';
 
 const SmallFrame = styled.View`
@@ -21,6 +22,16 @@ const SmallFrame = styled.View`
 const MediumFrame = styled(SmallFrame)`
   width: 100%;
   max-width: 330px;
+`;
+
+/** The launcher shrinks a long question to fit. This frame grows instead. */
+const QuestionFrame = styled(MediumFrame)`
+  height: auto;
+  min-height: 150px;
+  flex-direction: column;
+  justify-content: space-between;
+  gap: ${getSpacing('sm')};
+  padding: 20px;
 `;
 
 const DayCountColumn = styled.View`
@@ -81,6 +92,23 @@ export function HomeScreenPreview({
         </AnniversaryColumn>
       )}
     </Frame>
+  );
+}
+
+export function QuestionPreview({ content }: { content: QuestionContent }): ReactElement {
+  return (
+    <QuestionFrame>
+      <TintGradient />
+      <Row $gap="sm">
+        <Logo size={24} />
+        <AppText {...FIXED_TEXT} variant="label" color="primary">
+          {content.title}
+        </AppText>
+      </Row>
+      <AppText variant="serif" allowFontScaling={false}>
+        {content.text}
+      </AppText>
+    </QuestionFrame>
   );
 }
 

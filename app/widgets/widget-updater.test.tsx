@@ -1,5 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
 
+import { addSeenReveal } from '@/testing/questions';
 import { renderApp, renderSignedOutApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 import { WIDGET_DATA } from '@/testing/widget-fixtures';
@@ -19,7 +20,9 @@ beforeEach(() => {
   environment.api.addRecord('anniversaries', WIDGET_DATA.anniversaries[0]);
 });
 
-test('the widgets receive the dates and nothing else on launch', async () => {
+test('the widgets receive the dates and the questions, and no answer', async () => {
+  addSeenReveal(environment);
+
   await renderApp(environment);
 
   await waitFor(() => expect(widgets.data).toEqual(WIDGET_DATA));
@@ -50,7 +53,10 @@ test('the widgets are written again when the app returns on a later day', async 
   environment.now = new Date('2027-01-09T08:00:00Z');
   await act(() => environment.emitForeground());
 
-  expect(updateWidgets).toHaveBeenCalledWith(WIDGET_DATA);
+  expect(updateWidgets).toHaveBeenCalledWith({
+    ...WIDGET_DATA,
+    questions: WIDGET_DATA.questions.slice(0, -1),
+  });
 });
 
 test('the widgets become neutral when the partner unpairs', async () => {

@@ -3,12 +3,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppRegistry, NativeModules } from 'react-native';
 
 import { PALETTES } from '@/constants/palettes';
-import { NOW } from '@/testing/fixtures';
+import { buildQuestion, NOW, TODAY } from '@/testing/fixtures';
 import { WIDGET_DATA } from '@/testing/widget-fixtures';
 import WIDGET_NAMES from '@/widgets/widget-names.json';
 
-import { androidWidgets, registerAndroidWidgetTask } from './android-widgets';
+import { registerAndroidWidgetTask, updateAndroidWidgets } from './android-widgets';
 
+const mockFiles = new Map<string, string>();
+
+jest.mock('expo-file-system', () => ({
+  Paths: {},
+  File: jest.fn((_directory, name) => ({ write: (text) => mockFiles.set(name, text) })),
+}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -22,10 +28,14 @@ jest.mock('react-native-android-widget', () => {
   return jest.requireActual('react-native-android-widget');
 });
 
-const { androidSmall, androidMedium } = WIDGET_NAMES;
+const {
+  small: androidSmall,
+  medium: androidMedium,
+  question: androidQuestion,
+} = WIDGET_NAMES.android;
 
 async function updateWidgets(data) {
-  await androidWidgets.updateWidgets(data);
+  await updateAndroidWidgets(data);
   // The library does not await its drawing.
   await jest.runAllTimersAsync();
 }
@@ -60,13 +70,13 @@ test('the small widget shows the day count', async () => {
   expect(listTexts(getDrawnViews(androidSmall).light)).toEqual(['11', 'days together']);
 });
 
-test('the medium widget adds the next anniversary', async () => {
+test('the medium widget adds the next anniversary, without the title that a partner typed', async () => {
   await updateWidgets(WIDGET_DATA);
 
   expect(listTexts(getDrawnViews(androidMedium).light)).toEqual([
     '11',
     'days together',
-    'First date',
+    'Next anniversary',
     'in 37 days',
     expect.stringContaining('14'),
   ]);
@@ -76,7 +86,7 @@ test('TalkBack reads the content', async () => {
   await updateWidgets(WIDGET_DATA);
 
   expect(getDrawnViews(androidMedium).light.props.accessibilityLabel).toBe(
-    '11 days together\nFirst date\nin 37 days',
+    '11 days together\nNext anniversary\nin 37 days',
   );
 });
 
@@ -107,7 +117,7 @@ test.each([
   expect(listTexts(getDrawnViews(androidSmall).light)).toContain(expectedDayCount);
 });
 
-test.each([androidSmall, androidMedium])('null makes %s neutral', async (widgetName) => {
+test.each(Object.values(WIDGET_NAMES.android))('null makes %s neutral', async (widgetName) => {
   await updateWidgets(WIDGET_DATA);
 
   await updateWidgets(null);
@@ -119,4 +129,42 @@ test('a widget added before the first launch is neutral', async () => {
   await runPeriodicRefresh(androidMedium);
 
   expect(listTexts(getDrawnViews(androidMedium).light)).toEqual(['Twinleaf']);
+});
+
+test("the question widget shows today's question", async () => {
+  await updateWidgets(WIDGET_DATA);
+
+  expect(listTexts(getDrawnViews(androidQuestion).light)).toEqual([
+    "Today's question",
+    buildQuestion(TODAY).text,
+  ]);
+});
+
+test('a tap on the question widget opens its URL', async () => {
+  await updateWidgets(WIDGET_DATA);
+
+  expect(getDrawnViews(androidQuestion).light.props).toMatchObject({
+    clickAction: 'OPEN_URI',
+    clickActionData: { uri: 'twinleaf://question' },
+  });
+});
+
+test("a refresh stores the next alarm's time", async () => {
+  await updateWidgets(WIDGET_DATA);
+  jest.setSystemTime(new Date('2027-01-09T00:05Z'));
+
+  await runPeriodicRefresh(androidSmall);
+
+  expect(mockFiles.get('widget-refresh-time')).toBe(String(Date.parse('2027-01-10T00:00Z')));
+});
+
+test('data that version 0.1.0 stored, without questions, is drawn', async () => {
+  await AsyncStorage.setItem(
+    'widget-data',
+    JSON.stringify({ ...WIDGET_DATA, questions: undefined }),
+  );
+
+  await runPeriodicRefresh(androidSmall);
+
+  expect(listTexts(getDrawnViews(androidSmall).light)).toContain('11');
 });

@@ -1,20 +1,21 @@
 import { createWidget } from 'expo-widgets';
 
-import { buildIosTimeline } from '@/widgets/ios-timeline';
-import { IosWidget } from '@/widgets/ios-widget';
+import { IosDayCountWidget } from '@/widgets/ios-day-count-widget';
+import { IosQuestionWidget } from '@/widgets/ios-question-widget';
+import { buildDayCountTimeline, buildQuestionTimeline } from '@/widgets/ios-timeline';
+import type { WidgetData } from '@/widgets/widget-content';
 import WIDGET_NAMES from '@/widgets/widget-names.json';
 
-import type { Widgets } from '../widgets';
+const dayCountWidget = createWidget(WIDGET_NAMES.ios.dayCount, IosDayCountWidget);
+const questionWidget = createWidget(WIDGET_NAMES.ios.question, IosQuestionWidget);
 
-const widget = createWidget(WIDGET_NAMES.ios, IosWidget);
-let latestRevision = 0;
-
-export const iosWidgets: Widgets = {
-  async updateWidgets(data) {
-    const revision = ++latestRevision;
-    if (!data) return widget.updateSnapshot({});
-    const timeline = await buildIosTimeline(data, new Date());
-    // A later call, such as a sign-out's, can finish while the timeline is being built.
-    if (revision === latestRevision) widget.updateTimeline(timeline);
-  },
-};
+export async function updateIosWidgets(data: WidgetData | null): Promise<void> {
+  if (!data) {
+    dayCountWidget.updateSnapshot({});
+    questionWidget.updateSnapshot({});
+    return;
+  }
+  const now = new Date();
+  dayCountWidget.updateTimeline(buildDayCountTimeline(data, now));
+  questionWidget.updateTimeline(buildQuestionTimeline(data, now));
+}

@@ -9,34 +9,55 @@ import {
   frame,
   lineLimit,
   minimumScaleFactor,
+  multilineTextAlignment,
   padding,
   shapes,
 } from '@expo/ui/swift-ui/modifiers';
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
 
-import type { Colors, ColorScheme } from '@/constants/palettes';
-
+import type { DayCountPalette } from './ios-timeline';
 import type { WidgetContent } from './widget-content';
 
 /** Empty in the neutral state and in WidgetKit's placeholder. UserDefaults cannot store null. */
-export interface IosWidgetProps {
+export interface IosDayCountWidgetProps {
   content?: WidgetContent;
-  palette?: Record<ColorScheme, Colors>;
+  palette?: DayCountPalette;
+  /** Replaces `content` once the timeline has run out. */
+  expiryMessage?: string;
 }
 
 /**
  * Babel turns this function into a string that the widget extension evaluates, with the exports of
  * `@expo/ui` as globals. It can therefore use nothing else from outside its body.
  */
-export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment): ReactElement {
+export function IosDayCountWidget(
+  props: IosDayCountWidgetProps,
+  environment: WidgetEnvironment,
+): ReactElement {
   'widget';
-  const { content, palette } = props;
+  const { content, palette, expiryMessage } = props;
   const isLockScreen = environment.widgetFamily.startsWith('accessory');
   const systemBackground = containerBackground(
     isLockScreen ? '#00000000' : { type: 'hierarchical', style: 'quinary' },
     'widget',
   );
+
+  if (expiryMessage) {
+    return (
+      <VStack modifiers={[padding({ all: isLockScreen ? 6 : 20 }), systemBackground]}>
+        <Text
+          modifiers={[
+            font({ size: isLockScreen ? 11 : 18, weight: 'semibold', design: 'serif' }),
+            multilineTextAlignment('center'),
+            minimumScaleFactor(0.6),
+          ]}
+        >
+          {expiryMessage}
+        </Text>
+      </VStack>
+    );
+  }
 
   if (!content || !palette) {
     return (

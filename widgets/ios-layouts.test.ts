@@ -6,19 +6,21 @@ import { render, screen } from '@testing-library/react-native';
 import { jsx, jsxs } from 'react/jsx-runtime';
 
 import { PALETTES } from '@/constants/palettes';
-import { TODAY } from '@/testing/fixtures';
+import { buildQuestion, NOW, TODAY } from '@/testing/fixtures';
 import { WIDGET_DATA } from '@/testing/widget-fixtures';
 
-import { IosWidget } from './ios-widget';
-import { buildWidgetContent } from './widget-content';
+import { IosDayCountWidget } from './ios-day-count-widget';
+import { IosQuestionWidget } from './ios-question-widget';
+import { buildDayCountTimeline, buildQuestionTimeline } from './ios-timeline';
 
 const FAMILIES = ['systemSmall', 'systemMedium', 'accessoryCircular'];
-const PROPS = { content: buildWidgetContent(WIDGET_DATA, TODAY), palette: PALETTES.blossom };
+const TIMELINE = buildDayCountTimeline(WIDGET_DATA, new Date(NOW));
+const PROPS = TIMELINE[0].props;
 
 /** Evaluates the layout's source as the extension does, so a use of its outer scope throws. */
-function renderWidget(props: object, environment: object) {
+function renderWidget(props: object, environment: object, layout = IosDayCountWidget) {
   const globals = { ...swiftUi, ...modifiers, _jsx: jsx, _jsxs: jsxs };
-  return render(runInNewContext(`(${IosWidget})`, globals)(props, environment));
+  return render(runInNewContext(`(${layout})`, globals)(props, environment));
 }
 
 function listTexts() {
@@ -91,4 +93,42 @@ test('the anniversary card is transparent on a tinted Home Screen', async () => 
   await renderWidget(PROPS, { widgetFamily: 'systemMedium', widgetRenderingMode: 'accented' });
 
   expect(findModifier('background').style.color).toBe('#00000000');
+});
+
+test.each(FAMILIES)('%s shows no count in the last entry', async (widgetFamily) => {
+  await renderWidget(TIMELINE.at(-1).props, { widgetFamily });
+
+  expect(listTexts()).toEqual(['Open Twinleaf to see your days']);
+});
+
+describe('the question widget', () => {
+  const [{ props: questionProps }] = buildQuestionTimeline(WIDGET_DATA, new Date(NOW));
+
+  function renderQuestionWidget(props: object) {
+    return renderWidget(props, { widgetFamily: 'systemMedium' }, IosQuestionWidget);
+  }
+
+  test("shows today's question", async () => {
+    await renderQuestionWidget(questionProps);
+
+    expect(listTexts()).toEqual(["Today's question", buildQuestion(TODAY).text]);
+  });
+
+  test('opens its URL on a tap', async () => {
+    await renderQuestionWidget(questionProps);
+
+    expect(findModifier('widgetURL').url).toBe('twinleaf://question');
+  });
+
+  test('is neutral with empty props', async () => {
+    await renderQuestionWidget({});
+
+    expect(listTexts()).toEqual(['Twinleaf']);
+  });
+
+  test.each([questionProps, {}])('sets the container background (%#)', async (props) => {
+    await renderQuestionWidget(props);
+
+    expect(findModifier('containerBackground').container).toBe('widget');
+  });
 });

@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import {
   FlexWidget,
+  type FlexWidgetProps,
   type FlexWidgetStyle,
   type HexColor,
   SvgWidget,
@@ -12,6 +13,7 @@ import {
 import { LOGO_SVG } from '@/constants/logo';
 import type { ColorName, TextVariant, Theme } from '@/constants/theme';
 
+import { QUESTION_URL, type QuestionContent } from './question-content';
 import type { WidgetContent } from './widget-content';
 
 interface LabelProps {
@@ -28,11 +30,10 @@ interface ColumnProps {
   content: WidgetContent;
 }
 
-interface AndroidWidgetProps {
+interface FrameProps extends FlexWidgetProps {
   theme: Theme;
-  size: 'small' | 'medium';
-  /** null in the neutral state. */
-  content: WidgetContent | null;
+  /** The widget is drawn as one image, so TalkBack reads only this label. */
+  accessibilityLabel: string;
 }
 
 const COLUMN_STYLE: FlexWidgetStyle = { flex: 1, width: 0, height: 'match_parent', padding: 12 };
@@ -91,29 +92,10 @@ function AnniversaryColumn({ theme, content }: ColumnProps): ReactElement {
   );
 }
 
-function NeutralColumn({ theme }: { theme: Theme }): ReactElement {
-  return (
-    <FlexWidget style={{ ...COLUMN_STYLE, alignItems: 'center', justifyContent: 'center' }}>
-      <SvgWidget svg={LOGO_SVG} style={{ width: 44, height: 44 }} />
-      <Label theme={theme} text="Twinleaf" variant="title" color="text" />
-    </FlexWidget>
-  );
-}
-
-/** The widget is drawn as one image, so TalkBack reads only this label. */
-function buildAccessibilityLabel({ size, content }: AndroidWidgetProps): string {
-  if (!content) return 'Twinleaf';
-  const { dayCountAccessibilityLabel, anniversaryTitle, anniversaryCountdown } = content;
-  if (size === 'small') return dayCountAccessibilityLabel;
-  return [dayCountAccessibilityLabel, anniversaryTitle, anniversaryCountdown].join('\n');
-}
-
-export function AndroidWidget(props: AndroidWidgetProps): ReactElement {
-  const { theme, size, content } = props;
+function Frame({ theme, ...props }: FrameProps): ReactElement {
   return (
     <FlexWidget
       clickAction="OPEN_APP"
-      accessibilityLabel={buildAccessibilityLabel(props)}
       style={{
         width: 'match_parent',
         height: 'match_parent',
@@ -126,13 +108,72 @@ export function AndroidWidget(props: AndroidWidgetProps): ReactElement {
           orientation: 'TL_BR',
         },
       }}
+      {...props}
+    />
+  );
+}
+
+export function NeutralWidget({ theme }: { theme: Theme }): ReactElement {
+  return (
+    <Frame theme={theme} accessibilityLabel="Twinleaf">
+      <FlexWidget style={{ ...COLUMN_STYLE, alignItems: 'center', justifyContent: 'center' }}>
+        <SvgWidget svg={LOGO_SVG} style={{ width: 44, height: 44 }} />
+        <Label theme={theme} text="Twinleaf" variant="title" color="text" />
+      </FlexWidget>
+    </Frame>
+  );
+}
+
+export function DayCountWidget({
+  theme,
+  size,
+  content,
+}: ColumnProps & { size: 'small' | 'medium' }): ReactElement {
+  const labelLines = [content.dayCountAccessibilityLabel];
+  if (size === 'medium') labelLines.push(content.anniversaryTitle, content.anniversaryCountdown);
+  return (
+    <Frame theme={theme} accessibilityLabel={labelLines.join('\n')}>
+      <DayCountColumn theme={theme} content={content} />
+      {size === 'medium' && <AnniversaryColumn theme={theme} content={content} />}
+    </Frame>
+  );
+}
+
+export function QuestionWidget({
+  theme,
+  content,
+}: {
+  theme: Theme;
+  content: QuestionContent;
+}): ReactElement {
+  return (
+    <Frame
+      theme={theme}
+      accessibilityLabel={[content.title, content.text].join('\n')}
+      clickAction="OPEN_URI"
+      clickActionData={{ uri: QUESTION_URL }}
     >
-      {content ? (
-        <DayCountColumn theme={theme} content={content} />
-      ) : (
-        <NeutralColumn theme={theme} />
-      )}
-      {content && size === 'medium' && <AnniversaryColumn theme={theme} content={content} />}
-    </FlexWidget>
+      <FlexWidget style={COLUMN_STYLE}>
+        <FlexWidget
+          style={{ flexDirection: 'row', alignItems: 'center', marginBottom: theme.spacing.sm }}
+        >
+          <SvgWidget
+            svg={LOGO_SVG}
+            style={{ width: 24, height: 24, marginRight: theme.spacing.sm }}
+          />
+          <Label theme={theme} text={content.title} variant="label" color="primary" />
+        </FlexWidget>
+        <FlexWidget style={{ flex: 1, width: 'match_parent', height: 0 }}>
+          <Label
+            theme={theme}
+            text={content.text}
+            variant="serif"
+            color="text"
+            maxLines={5}
+            style={{ width: 'match_parent', height: 'match_parent', adjustsFontSizeToFit: true }}
+          />
+        </FlexWidget>
+      </FlexWidget>
+    </Frame>
   );
 }
