@@ -21,3 +21,6 @@ jest.mock('react-native-reanimated', () => ({
 i18n.loadAndActivate({ locale: 'en', messages: {} });
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// React captures a stack trace for each element, and Jest raises Node's limit of 10 frames to 100.
+Error.stackTraceLimit = 10;
