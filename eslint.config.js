@@ -106,8 +106,8 @@ module.exports = defineConfig([
             // Font names.
             '^[A-Z][a-z]+_\\d',
           ],
-          // Route names.
-          ignoreNames: ['name', 'route', 'screen', 'initialRouteName'],
+          // Route names, SVG paths and colour names.
+          ignoreNames: ['name', 'route', 'screen', 'initialRouteName', 'd', '$background'],
           ignoreFunctions: [
             // Route names.
             '*.navigate',

@@ -4,7 +4,10 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
-import { useQuestionNotice } from '@/app/together/questions/use-question-rounds';
+import {
+  type QuestionNotice,
+  useQuestionNotice,
+} from '@/app/together/questions/use-question-rounds';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
@@ -18,6 +21,11 @@ const TAB_LABELS: Record<keyof TabParamList, MessageDescriptor> = {
   Together: msg({ message: 'Together', context: 'tab' }),
   Plans: msg({ message: 'Plans', context: 'tab' }),
   Me: msg({ message: 'Me', context: 'tab' }),
+};
+
+const NOTICE_LABELS: Record<QuestionNotice, MessageDescriptor> = {
+  newAnswer: msg({ message: 'Together, new answer', context: 'tab' }),
+  yourTurn: msg({ message: 'Together, your turn', context: 'tab' }),
 };
 
 const TAB_ICONS = { Home: 'home', Memories: 'images', Plans: 'map', Me: 'person' } as const;
@@ -74,7 +82,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             key={route.key}
             role="tab"
             aria-label={
-              name === 'Together' && questionNotice ? `${label}, ${questionNotice}` : label
+              name === 'Together' && questionNotice ? i18n._(NOTICE_LABELS[questionNotice]) : label
             }
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name, route.params)}

@@ -24,11 +24,13 @@ export function useQuestionRounds(): { rounds: QuestionRound[]; isLoading: boole
   return { rounds, isLoading };
 }
 
-/** Returns the reason for the dot on the Together tab, as a screen reader says it. */
-export function useQuestionNotice(): 'new answer' | 'your turn' | null {
+export type QuestionNotice = 'newAnswer' | 'yourTurn';
+
+/** Returns the reason for the dot on the Together tab. */
+export function useQuestionNotice(): QuestionNotice | null {
   const { rounds } = useQuestionRounds();
   return useMemo(() => {
-    if (rounds.some(hasUnseenReveal)) return 'new answer';
-    return rounds.some(({ status }) => status === 'yourTurn') ? 'your turn' : null;
+    if (rounds.some(hasUnseenReveal)) return 'newAnswer';
+    return rounds.some(({ status }) => status === 'yourTurn') ? 'yourTurn' : null;
   }, [rounds]);
 }
