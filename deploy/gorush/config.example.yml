@@ -3,8 +3,10 @@ core:
   # Reports undelivered pushes in the response, which the API logs.
   sync: true
 
+# Enable only the platforms that have credentials. gorush exits if an enabled platform has none,
+# and if no platform is enabled.
 ios:
-  enabled: true
+  enabled: false
   key_type: p8
   key_path: /etc/gorush/apns-key.p8
   key_id: ''
@@ -12,7 +14,7 @@ ios:
   production: true
 
 android:
-  enabled: true
+  enabled: false
   key_path: /etc/gorush/firebase-service-account.json
 
 log:
