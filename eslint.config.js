@@ -13,6 +13,29 @@ const TEXT_PROPERTY_PATTERN =
 const WORD_PATTERN = '/^[^#]*[A-Za-z]/';
 const WORD_LITERAL = `Literal[value=${WORD_PATTERN}]`;
 
+/** What Node and Chromium have and Hermes lacks, so that only a phone would fail. */
+const HERMES_RESTRICTIONS = [
+  { property: 'toSorted' },
+  { property: 'toArray' },
+  { property: 'formatRange' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Iterator' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  {
+    object: 'Intl',
+    allowProperties: [
+      'Collator',
+      'DateTimeFormat',
+      'NumberFormat',
+      'getCanonicalLocales',
+      // From utils/intl-polyfills.ts.
+      'Locale',
+      'PluralRules',
+    ],
+  },
+].map((restriction) => ({ ...restriction, message: 'Hermes lacks this, and it has no polyfill.' }));
+
 /** Forbids imports from `higherLayers`, and from development code, in `target`. */
 function restrictLayer(target, higherLayers) {
   return { target, from: [...higherLayers, ...DEVELOPMENT_DIRECTORIES] };
@@ -46,6 +69,7 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
+      'no-restricted-properties': ['error', ...HERMES_RESTRICTIONS],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
@@ -81,7 +105,11 @@ module.exports = defineConfig([
           message: HTTP_MESSAGE,
         })),
       ],
-      'no-restricted-properties': ['error', { property: 'api', message: HTTP_MESSAGE }],
+      'no-restricted-properties': [
+        'error',
+        ...HERMES_RESTRICTIONS,
+        { property: 'api', message: HTTP_MESSAGE },
+      ],
       'no-restricted-imports': ['error', { name: '@/services/api/client', message: HTTP_MESSAGE }],
     },
   },
