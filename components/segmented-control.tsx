@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
+import { TAB_ROLE } from '@/constants/accessibility';
 import { getColor, getRadius, getSize, getSpacing } from '@/constants/theme';
 
 import { AppText } from './app-text';
@@ -42,7 +43,7 @@ export function SegmentedControl<Value extends string>({
         return (
           <Segment
             key={option.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             $isSelected={isSelected}
             onPress={() => onChange(option.value)}

@@ -1,6 +1,7 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '@/app/app';
+import { TAB_ROLE } from '@/constants/accessibility';
 
 import type { TestEnvironment } from './test-environment';
 
@@ -19,13 +20,33 @@ export async function restartApp(environment: TestEnvironment) {
   return renderSignedOutApp(environment);
 }
 
-export async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
+/** On iOS a tab has the role of a button, so only its parent tells the two apart. */
+function findControl(name: string | RegExp, { isTab }: { isTab: boolean }) {
+  return waitFor(() => {
+    const controls = screen
+      .getAllByRole(isTab ? TAB_ROLE : 'button', { name })
+      .filter(({ parent }) => (parent?.props.role === 'tablist') === isTab);
+    if (controls.length !== 1)
+      throw new Error(`Found ${controls.length} controls with name=${name}`);
+    return controls[0];
+  });
 }
 
-/** Selects a tab or a segment. Its label can continue, as in "Together, your turn". */
+export function findButton(name: string | RegExp) {
+  return findControl(name, { isTab: false });
+}
+
+/** Finds a tab or a segment. Its label can continue, as in "Together, your turn". */
+export function findTab(name: string) {
+  return findControl(new RegExp(`^${name}\\b`), { isTab: true });
+}
+
+export async function pressButton(name: string | RegExp) {
+  await fireEvent.press(await findButton(name));
+}
+
 export async function openTab(name: string) {
-  await fireEvent.press(await screen.findByRole('tab', { name: new RegExp(`^${name}\\b`) }));
+  await fireEvent.press(await findTab(name));
 }
 
 export async function fillField(label: string, text: string) {

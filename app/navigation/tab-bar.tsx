@@ -11,6 +11,7 @@ import {
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
+import { TAB_ROLE } from '@/constants/accessibility';
 import { getColor, getRadius, getSpacing } from '@/constants/theme';
 
 import type { TabParamList } from './stack';
@@ -80,7 +81,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <TabButton
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={
               name === 'Together' && questionNotice ? i18n._(NOTICE_LABELS[questionNotice]) : label
             }

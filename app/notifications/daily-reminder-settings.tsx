@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
+import { Platform } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { SelectField } from '@/components/fields/select-field';
@@ -25,7 +26,8 @@ function ReminderTimeField({ time, onChange }: ReminderTimeFieldProps): ReactEle
   const { colors, colorScheme, spacing } = useTheme();
   const { timeZone } = useUser();
   const [isOpen, setIsOpen] = useState(false);
-  const label = t`Remind me at`;
+  // Without the exact alarm permission, Android can delay a scheduled notification.
+  const label = Platform.OS === 'android' ? t`Remind me around` : t`Remind me at`;
   const city = formatTimeZone(timeZone);
   return (
     <Column $gap="xs" style={{ paddingVertical: spacing.md }}>

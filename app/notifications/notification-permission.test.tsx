@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildErrorResponse } from '@/testing/fake-api';
-import { pressButton, renderApp, restartApp } from '@/testing/render-app';
+import { findTab, pressButton, renderApp, restartApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 
 const REGISTER_DEVICE = 'PUT /me/device';
@@ -29,7 +29,7 @@ describe('before the permission is asked', () => {
     environment.api.user.coupleId = null;
 
     await renderApp(environment);
-    await screen.findByRole('tab', { name: 'Enter code' });
+    await findTab('Enter code');
 
     expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
   });

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildQuestion, COUPLE_ID, TODAY } from '@/testing/fixtures';
-import { fillField, openTab, pressButton, renderApp } from '@/testing/render-app';
+import { fillField, findTab, openTab, pressButton, renderApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 
 const QUESTION = buildQuestion('2027-01-06');
@@ -16,7 +16,7 @@ function buildPushData({ questionId, questionDate }, coupleId = COUPLE_ID) {
 
 async function renderHome() {
   await renderApp(environment);
-  await screen.findByRole('tab', { name: 'Home' });
+  await findTab('Home');
 }
 
 async function openQuestionPush(question) {
@@ -36,7 +36,7 @@ test('a tap that launches the app opens its question above the tabs', async () =
 
   await pressButton('Back');
 
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  expect(await findTab('Home')).toBeOnTheScreen();
 });
 
 test("a tap on another couple's push opens nothing", async () => {
@@ -54,7 +54,7 @@ test('a second tap for the open question adds no screen', async () => {
 
   await pressButton('Back');
 
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  expect(await findTab('Home')).toBeOnTheScreen();
 });
 
 test('a tap keeps the question that is being answered beneath the new one', async () => {

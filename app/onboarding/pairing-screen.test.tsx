@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildErrorResponse } from '@/testing/fake-api';
 import { COUPLE_ID, TODAY } from '@/testing/fixtures';
-import { fillField, openTab, pressButton, renderApp } from '@/testing/render-app';
+import { fillField, findButton, openTab, pressButton, renderApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 
 let environment;
@@ -42,7 +42,7 @@ describe('with an invite', () => {
 
     await pressButton('Cancel invite');
 
-    expect(await screen.findByRole('button', { name: 'Create invite' })).toBeOnTheScreen();
+    expect(await findButton('Create invite')).toBeOnTheScreen();
   });
 
   test('Home opens when the partner joins', async () => {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildErrorResponse } from '@/testing/fake-api';
-import { pressButton, renderApp } from '@/testing/render-app';
+import { findTab, pressButton, renderApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 
 let environment;
@@ -29,5 +29,5 @@ test('an interrupted first sync can be resumed', async () => {
 
   await pressButton('Try again');
 
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  expect(await findTab('Home')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildQuestion, TODAY } from '@/testing/fixtures';
-import { renderApp } from '@/testing/render-app';
+import { findTab, renderApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 
 let environment;
@@ -21,7 +21,7 @@ test("a tap that launches the app opens today's question", async () => {
 
 test("a tap that resumes the app on a later day opens that day's question", async () => {
   await renderApp(environment);
-  await screen.findByRole('tab', { name: 'Home' });
+  await findTab('Home');
   environment.now = new Date('2027-01-09T08:00:00Z');
 
   await act(() => environment.adapters.widgets.tapQuestionWidget());

@@ -8,7 +8,7 @@ import {
   revealAnswer,
   setOnline,
 } from '@/testing/questions';
-import { fillField, openTab, pressButton, renderApp } from '@/testing/render-app';
+import { fillField, findTab, openTab, pressButton, renderApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 
 let environment;
@@ -82,7 +82,7 @@ test('the tab bar returns to the segment that was open', async () => {
 
   await openTab('Together');
 
-  expect(screen.getByRole('tab', { name: 'Gratitude' })).toBeSelected();
+  expect(await findTab('Gratitude')).toBeSelected();
 });
 
 test('beyond the cached schedule, the card asks to connect', async () => {
