@@ -129,8 +129,10 @@ module.exports = defineConfig([
           ignore: [
             // Identifiers, paths and colours: no initial capital and no space.
             '^[^A-Z\\s]\\S*$',
-            // Codes such as GET, UTC, USD and YYYY-MM-DD.
-            '^[A-Z][A-Z -]{2,}$',
+            // Codes such as GET, UTC, OPEN_APP and YYYY-MM-DD.
+            '^[A-Z][A-Z _-]{2,}$',
+            '^HH:mm$',
+            '^Twinleaf$',
             // Font names.
             '^[A-Z][a-z]+_\\d',
           ],

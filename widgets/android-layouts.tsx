@@ -36,6 +36,7 @@ interface FrameProps extends FlexWidgetProps {
   accessibilityLabel: string;
 }
 
+const APP_NAME = 'Twinleaf';
 const COLUMN_STYLE: FlexWidgetStyle = { flex: 1, width: 0, height: 'match_parent', padding: 12 };
 
 function Label({ theme, text, variant, color, maxLines = 1, style }: LabelProps): ReactElement {
@@ -115,10 +116,10 @@ function Frame({ theme, ...props }: FrameProps): ReactElement {
 
 export function NeutralWidget({ theme }: { theme: Theme }): ReactElement {
   return (
-    <Frame theme={theme} accessibilityLabel="Twinleaf">
+    <Frame theme={theme} accessibilityLabel={APP_NAME}>
       <FlexWidget style={{ ...COLUMN_STYLE, alignItems: 'center', justifyContent: 'center' }}>
         <SvgWidget svg={LOGO_SVG} style={{ width: 44, height: 44 }} />
-        <Label theme={theme} text="Twinleaf" variant="title" color="text" />
+        <Label theme={theme} text={APP_NAME} variant="title" color="text" />
       </FlexWidget>
     </Frame>
   );

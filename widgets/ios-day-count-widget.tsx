@@ -60,12 +60,13 @@ export function IosDayCountWidget(
   }
 
   if (!content || !palette) {
+    const appName = 'Twinleaf';
     return (
-      <VStack spacing={8} modifiers={[systemBackground, accessibilityLabel('Twinleaf')]}>
+      <VStack spacing={8} modifiers={[systemBackground, accessibilityLabel(appName)]}>
         <Image systemName="leaf.fill" size={28} color="#7DB3E2" />
         {!isLockScreen && (
           <Text modifiers={[font({ size: 18, weight: 'semibold', design: 'serif' })]}>
-            Twinleaf
+            {appName}
           </Text>
         )}
       </VStack>

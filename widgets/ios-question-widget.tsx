@@ -32,6 +32,7 @@ export function IosQuestionWidget(
   const serifFont = font({ size: 20, weight: 'semibold', design: 'serif' });
 
   if (!content || !palette || !url) {
+    const appName = 'Twinleaf';
     return (
       <VStack
         modifiers={[containerBackground({ type: 'hierarchical', style: 'quinary' }, 'widget')]}
@@ -42,7 +43,7 @@ export function IosQuestionWidget(
           color="#7DB3E2"
           modifiers={[accessibilityHidden()]}
         />
-        <Text modifiers={[serifFont]}>Twinleaf</Text>
+        <Text modifiers={[serifFont]}>{appName}</Text>
       </VStack>
     );
   }

@@ -2,7 +2,6 @@ import { i18n } from '@lingui/core';
 import { plural, t } from '@lingui/core/macro';
 
 import type { PaletteId } from '@/constants/palettes';
-import type { DailyQuestion } from '@/services/api/types';
 import { formatDate } from '@/utils/date-format';
 import {
   type AnniversaryFields,
@@ -19,7 +18,7 @@ export interface WidgetData {
   timeZone: string;
   paletteId: PaletteId;
   /** The schedule from today on, latest first. It holds no custom question and no answer. */
-  questions: Pick<DailyQuestion, 'text' | 'startsAt' | 'endsAt'>[];
+  questions: { text: string; startsAt: string; endsAt: string }[];
 }
 
 /** The text that the day count widgets show on one day. */
