@@ -9,12 +9,12 @@ from fastapi.middleware.cors import CORSMiddleware
 from pydantic import AwareDatetime, SecretStr
 
 from dev.fakes import AdjustableClock, FakeMailer, FakePushGateway
-from twinleaf.api_version import API_VERSION_HEADER
 from twinleaf.app import create_app
-from twinleaf.context import ContextDep
-from twinleaf.gateways.push import PushPayload
+from twinleaf.core.api_version import API_VERSION_HEADER
+from twinleaf.core.context import ContextDep
+from twinleaf.core.push import PushPayload
+from twinleaf.core.settings import Settings
 from twinleaf.jobs import INTERVAL_SECONDS_BY_JOB
-from twinleaf.settings import Settings
 
 
 def build_dev_settings(database_url: str, media_directory: Path) -> Settings:

@@ -47,16 +47,23 @@ def migrate_database(database_url: str) -> None:
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
-    """Yield the URL of a new, migrated database, and drop it afterwards."""
+def create_empty_database() -> Iterator[str]:
+    """Yield the URL of a new database without tables, and drop it afterwards."""
     name = f"twinleaf_test_{secrets.token_hex(6)}"
     database_url = build_database_url(name)
     create_database_if_missing(database_url)
     try:
-        migrate_database(database_url)
         yield database_url
     finally:
         with connect_to_server() as connection:
             connection.execute(
                 sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(name))
             )
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Yield the URL of a new, migrated database, and drop it afterwards."""
+    with create_empty_database() as database_url:
+        migrate_database(database_url)
+        yield database_url

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from twinleaf.gateways.push import Platform, PushPayload
+from twinleaf.core.push import Platform, PushPayload
 
 
 class FakeMailer:

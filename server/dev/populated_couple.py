@@ -8,7 +8,7 @@ from PIL import Image
 
 from dev.api_client import ApiUser, JsonObject
 from twinleaf.records.models import get_collection_name
-from twinleaf.records.record_types import RECORD_TYPES
+from twinleaf.registry import RECORD_TYPES
 
 COLLECTIONS = [get_collection_name(record_type.model) for record_type in RECORD_TYPES.values()]
 

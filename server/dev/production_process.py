@@ -13,7 +13,7 @@ import httpx
 import psutil
 
 from dev.databases import SERVER_DIRECTORY
-from twinleaf.settings import Settings
+from twinleaf.core.settings import Settings
 
 START_TIMEOUT_SECONDS = 120
 

@@ -20,7 +20,7 @@ from dev.app import build_dev_settings, create_dev_app
 from dev.databases import create_temporary_database
 from dev.demo.seed import seed_demo_couple
 from dev.fakes import FakeMailer
-from twinleaf.settings import Settings
+from twinleaf.core.settings import Settings
 
 
 def serve_temporary_app(

@@ -2,8 +2,8 @@ from alembic import context
 from sqlalchemy import NullPool, create_engine
 
 import twinleaf.routers  # noqa: F401  Importing the routers registers every model.
-from twinleaf.database import Base, build_sqlalchemy_url
-from twinleaf.settings import DatabaseSettings
+from twinleaf.core.database import Base, build_sqlalchemy_url
+from twinleaf.core.settings import DatabaseSettings
 
 database_url = context.config.attributes.get("database_url") or DatabaseSettings().DATABASE_URL
 engine = create_engine(build_sqlalchemy_url(database_url), poolclass=NullPool)

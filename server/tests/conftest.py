@@ -15,7 +15,7 @@ from dev.databases import create_temporary_database
 from dev.fakes import AdjustableClock, FakeMailer, FakePushGateway
 from tests.support.workers import start_worker
 from twinleaf.app import create_app, lifespan
-from twinleaf.logs import RedactingFormatter
+from twinleaf.core.logs import RedactingFormatter
 
 hypothesis_settings.register_profile("seeded", derandomize=True, max_examples=50, deadline=None)
 hypothesis_settings.load_profile("seeded")

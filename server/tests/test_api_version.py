@@ -5,7 +5,7 @@ import pytest
 
 from tests.support.assertions import assert_error
 from tests.support.photos import JPEG, get_photo
-from twinleaf.api_version import API_VERSION, API_VERSION_HEADER, MIN_APP_API_VERSION
+from twinleaf.core.api_version import API_VERSION, API_VERSION_HEADER, MIN_APP_API_VERSION
 
 OUTDATED_HEADERS = {API_VERSION_HEADER: str(MIN_APP_API_VERSION - 1)}
 

@@ -1,7 +1,7 @@
 import pytest
 from pydantic import ValidationError
 
-from twinleaf.settings import Settings
+from twinleaf.core.settings import Settings
 
 REQUIRED_VARIABLES = {
     "DATABASE_URL": "postgresql://localhost/twinleaf",

@@ -4,27 +4,27 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
-from twinleaf.api_version import (
+from twinleaf.core.api_version import (
     API_VERSION,
     API_VERSION_HEADER,
     MinimumVersionMiddleware,
     VersionHeaderMiddleware,
 )
-from twinleaf.clock import Clock
-from twinleaf.context import AppContext
-from twinleaf.database import Database
-from twinleaf.error_handlers import register_error_handlers
-from twinleaf.errors import ErrorBody
+from twinleaf.core.clock import Clock
+from twinleaf.core.context import AppContext
+from twinleaf.core.database import Database
+from twinleaf.core.error_handlers import register_error_handlers
+from twinleaf.core.errors import ErrorBody
+from twinleaf.core.mail import Mailer
+from twinleaf.core.middleware import BodySizeMiddleware, RequestLogMiddleware
+from twinleaf.core.push import PushGateway
+from twinleaf.core.settings import Settings
+from twinleaf.core.subscriptions import SubscriptionRegistry
 from twinleaf.events.listener import listen_for_events
-from twinleaf.events.subscriptions import SubscriptionRegistry
-from twinleaf.gateways.mail import Mailer
-from twinleaf.gateways.push import PushGateway
 from twinleaf.jobs import create_scheduler
-from twinleaf.middleware import BodySizeMiddleware, RequestLogMiddleware
-from twinleaf.questions.bank import append_new_questions, read_bank_file
+from twinleaf.questions.bank import read_bank_file, store_bank
 from twinleaf.records.idempotency import ReplayedRequest, handle_replayed_request
 from twinleaf.routers import ROUTERS
-from twinleaf.settings import Settings
 
 ERROR_RESPONSE = {
     "description": "Error",
@@ -38,7 +38,7 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     context.settings.MEDIA_DIRECTORY.mkdir(parents=True, exist_ok=True)
     async with context.database.sessions.begin() as session:
-        await append_new_questions(session, read_bank_file(), context.clock.get_now().date())
+        await store_bank(session, read_bank_file(), context.clock.get_now().date())
     async with asyncio.TaskGroup() as task_group:
         is_listening = asyncio.Event()
         listener = task_group.create_task(listen_for_events(context, is_listening))

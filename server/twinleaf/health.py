@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 from sqlalchemy import select
 
-from twinleaf.context import ContextDep
+from twinleaf.core.context import ContextDep
 
 router = APIRouter(tags=["health"])
 

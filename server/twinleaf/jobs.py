@@ -7,10 +7,10 @@ from sqlalchemy import delete
 
 from twinleaf.auth.models import EmailCode, UserSession
 from twinleaf.auth.sessions import SESSION_IDLE_TIMEOUT
-from twinleaf.context import AppContext
-from twinleaf.media.cleanup import delete_unattached_photos
+from twinleaf.core.context import AppContext
 from twinleaf.memories.capsules import open_due_capsules
 from twinleaf.pairing.models import Invite
+from twinleaf.photos.cleanup import delete_unattached_photos
 from twinleaf.rate_limits.models import RateLimitAttempt
 from twinleaf.unpairing.purge import purge_dissolved_couples
 

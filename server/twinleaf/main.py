@@ -3,11 +3,11 @@
 import gc
 
 from twinleaf.app import create_app
-from twinleaf.clock import SystemClock
+from twinleaf.core.clock import SystemClock
+from twinleaf.core.logs import configure_logging
+from twinleaf.core.settings import Settings
 from twinleaf.gateways.mail import SmtpMailer
 from twinleaf.gateways.push_relay import RelayPushGateway
-from twinleaf.logs import configure_logging
-from twinleaf.settings import Settings
 
 configure_logging()
 settings = Settings()

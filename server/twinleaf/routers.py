@@ -5,7 +5,7 @@ from twinleaf.answer_reactions.router import router as answer_reactions_router
 from twinleaf.answers.router import router as answers_router
 from twinleaf.auth.router import router as auth_router
 from twinleaf.check_ins.router import router as check_ins_router
-from twinleaf.couples.router import router as couples_router
+from twinleaf.couple_details.router import router as couple_details_router
 from twinleaf.custom_questions.router import router as custom_questions_router
 from twinleaf.events.router import router as events_router
 from twinleaf.export.router import router as export_router
@@ -17,13 +17,13 @@ from twinleaf.memories.router import router as memories_router
 from twinleaf.notifications.router import router as notifications_router
 from twinleaf.pairing.router import router as pairing_router
 from twinleaf.plans.router import router as plans_router
+from twinleaf.profiles.router import router as profiles_router
 from twinleaf.questions.router import router as questions_router
 from twinleaf.reflections.router import router as reflections_router
 from twinleaf.signals.router import router as signals_router
 from twinleaf.songs.router import router as songs_router
 from twinleaf.sync.router import router as sync_router
 from twinleaf.unpairing.router import router as unpairing_router
-from twinleaf.users.router import router as users_router
 from twinleaf.vision_cards.router import router as vision_cards_router
 from twinleaf.wish_items.router import router as wish_items_router
 
@@ -37,7 +37,7 @@ ROUTERS = [
     answers_router,
     auth_router,
     check_ins_router,
-    couples_router,
+    couple_details_router,
     custom_questions_router,
     events_router,
     export_router,
@@ -49,12 +49,12 @@ ROUTERS = [
     notifications_router,
     pairing_router,
     plans_router,
+    profiles_router,
     questions_router,
     reflections_router,
     signals_router,
     songs_router,
     unpairing_router,
-    users_router,
     vision_cards_router,
     wish_items_router,
 ]

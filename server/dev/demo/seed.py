@@ -12,7 +12,7 @@ from dev.demo.plans import seed_plans
 from dev.demo.together import seed_together
 from dev.fakes import AdjustableClock, FakeMailer, FakePushGateway
 from twinleaf.app import create_app, lifespan
-from twinleaf.settings import Settings
+from twinleaf.core.settings import Settings
 from twinleaf.users.models import User
 
 DEMO_EMAILS_BY_NAME = {"Noor": "noor@example.com", "Sam": "sam@example.com"}

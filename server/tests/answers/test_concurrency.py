@@ -23,7 +23,10 @@ def run_concurrently(context, ann):
     async def run_requests(*requests):
         tasks = []
         async with context.database.sessions.begin() as session:
-            await session.execute(select(Couple).filter_by(id=ann.couple_id).with_for_update())
+            # FOR NO KEY UPDATE is the lock that a write holds.
+            await session.execute(
+                select(Couple).filter_by(id=ann.couple_id).with_for_update(key_share=True)
+            )
             for request in requests:
                 tasks.append(asyncio.create_task(request))
                 await wait_until_blocked(context, len(tasks))

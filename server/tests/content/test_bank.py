@@ -19,6 +19,12 @@ def test_bank_has_730_questions(entries):
     assert len(entries) == 730
 
 
+def test_keys_number_the_questions_consecutively(entries):
+    expected_keys = [f"daily-{number:04d}" for number in range(1, len(entries) + 1)]
+
+    assert [entry.key for entry in entries] == expected_keys
+
+
 def test_every_question_ends_with_a_question_mark(entries):
     assert [entry.text for entry in entries if not entry.text.endswith("?")] == []
 

@@ -54,7 +54,7 @@ async def test_question_has_at_most_200_code_points(ann, length, expected_status
     assert response.status_code == expected_status
 
 
-async def test_answer_is_hidden_from_the_asker_until_they_answer(ann, ben, question):
+async def test_answer_is_hidden_from_the_question_author_until_they_answer(ann, ben, question):
     await ben.answer_question(question, "The sea")
 
     assert await get_answer_texts(ann) == {ben.id: None}

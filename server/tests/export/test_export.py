@@ -9,7 +9,7 @@ import pytest
 from pydantic.alias_generators import to_camel
 
 from dev.populated_couple import COLLECTIONS, build_small_jpeg, populate_couple
-from twinleaf.media.storage import delete_photo_files, get_photo_path
+from twinleaf.photos.storage import delete_photo_files, get_photo_path
 
 MEBIBYTE = 1024 * 1024
 EXPORT_PATHS = ["/export", "/export/archive"]

@@ -6,7 +6,7 @@ from hypothesis import strategies as st
 from pydantic import TypeAdapter
 
 from tests.support.assertions import assert_error
-from twinleaf.money import Amount
+from twinleaf.core.money import Amount
 
 GOAL = {"goalName": "Japan", "goalAmount": "1000", "currency": "EUR"}
 INVALID_AMOUNTS = ["0", "-5", "0.0001", "1000000000000", "15,38", "NaN", "Infinity", "1e-999", ""]

@@ -17,7 +17,7 @@ OPENAPI_ROUTES = [
     f"{method.upper()} {path}" for path, methods in OPENAPI["paths"].items() for method in methods
 ]
 
-# These need no session. test_no_strangers.py checks what they reveal.
+# These need no session. test_information_disclosure.py checks what they reveal.
 PUBLIC_ROUTES = ["GET /health", "POST /auth/request-code", "POST /auth/verify"]
 
 # These act on the caller's own account. Each value is the JSON body.

@@ -24,9 +24,9 @@ from tests.support.assertions import assert_error
 from tests.support.stored_data import find_rows_containing
 
 RECORD_ID_ROUTES = [route for route in COUPLE_ID_ROUTES if "{id}" in route]
-UNPAIRED_OUTSIDERS = ["unpaired_user", "ex_partner"]
-PAIRED_OUTSIDERS = ["other_couple_member", "ex_partner_with_new_couple"]
-OUTSIDERS = UNPAIRED_OUTSIDERS + PAIRED_OUTSIDERS
+UNPAIRED_NON_MEMBERS = ["unpaired_user", "ex_partner"]
+PAIRED_NON_MEMBERS = ["other_couple_member", "ex_partner_with_new_couple"]
+NON_MEMBERS = UNPAIRED_NON_MEMBERS + PAIRED_NON_MEMBERS
 
 
 @pytest.fixture
@@ -40,7 +40,7 @@ async def other_couple(create_paired_users):
 
 
 @pytest.fixture
-async def outsider(request, target, ben, create_user):
+async def non_member(request, target, ben, create_user):
     """The caller that `request.param` names."""
     if request.param in ("ex_partner", "ex_partner_with_new_couple"):
         await unpair_user(ben)
@@ -115,32 +115,32 @@ async def test_revoked_session_of_a_member_is_refused_by_every_route(ann, target
     assert errors == dict.fromkeys(AUTHENTICATED_ROUTES, (401, "invalid_session"))
 
 
-@pytest.mark.parametrize("outsider", UNPAIRED_OUTSIDERS, indirect=True)
-async def test_unpaired_caller_is_refused_by_every_couple_route(outsider, target):
+@pytest.mark.parametrize("non_member", UNPAIRED_NON_MEMBERS, indirect=True)
+async def test_unpaired_caller_is_refused_by_every_couple_route(non_member, target):
     routes = [*ACTIVE_COUPLE_ROUTES, *COUPLE_ID_ROUTES, *ROW_ID_ROUTES]
 
-    assert await collect_errors(outsider, routes, target) == {
+    assert await collect_errors(non_member, routes, target) == {
         **dict.fromkeys(routes, (403, "not_paired")),
         "DELETE /me/sessions/{id}": (404, "not_found"),
     }
 
 
-@pytest.mark.parametrize("outsider", PAIRED_OUTSIDERS, indirect=True)
-async def test_member_of_another_couple_is_refused_by_every_route_with_an_id(outsider, target):
+@pytest.mark.parametrize("non_member", PAIRED_NON_MEMBERS, indirect=True)
+async def test_member_of_another_couple_is_refused_by_every_route_with_an_id(non_member, target):
     routes = [*COUPLE_ID_ROUTES, *ROW_ID_ROUTES]
 
-    assert await collect_errors(outsider, routes, target) == {
+    assert await collect_errors(non_member, routes, target) == {
         **dict.fromkeys(routes, (403, "not_member")),
         "DELETE /me/sessions/{id}": (404, "not_found"),
         "POST /signals/{id}/seen": (404, "not_found"),
     }
 
 
-@pytest.mark.parametrize("outsider", PAIRED_OUTSIDERS, indirect=True)
-async def test_foreign_record_id_under_the_callers_couple_id_is_not_found(outsider, target):
-    mixed_target = replace(target, couple_id=outsider.couple_id)
+@pytest.mark.parametrize("non_member", PAIRED_NON_MEMBERS, indirect=True)
+async def test_foreign_record_id_under_the_callers_couple_id_is_not_found(non_member, target):
+    mixed_target = replace(target, couple_id=non_member.couple_id)
 
-    errors = await collect_errors(outsider, RECORD_ID_ROUTES, mixed_target)
+    errors = await collect_errors(non_member, RECORD_ID_ROUTES, mixed_target)
 
     assert errors == dict.fromkeys(RECORD_ID_ROUTES, (404, "not_found"))
 
@@ -154,34 +154,34 @@ async def test_author_cannot_reach_their_old_records_from_a_new_couple(ann, targ
     assert errors == dict.fromkeys(RECORD_ID_ROUTES, (404, "not_found"))
 
 
-@pytest.mark.parametrize("outsider", PAIRED_OUTSIDERS, indirect=True)
-async def test_foreign_parent_id_in_a_body_is_refused(outsider, target):
+@pytest.mark.parametrize("non_member", PAIRED_NON_MEMBERS, indirect=True)
+async def test_foreign_parent_id_in_a_body_is_refused(non_member, target):
     expected_errors = {
         "POST /couples/{coupleId}/answers": (422, "question_unavailable"),
         "POST /couples/{coupleId}/answer-comments": (404, "not_found"),
         "POST /couples/{coupleId}/answer-reactions": (404, "not_found"),
     }
-    mixed_target = replace(target, couple_id=outsider.couple_id)
+    mixed_target = replace(target, couple_id=non_member.couple_id)
 
-    assert await collect_errors(outsider, expected_errors, mixed_target) == expected_errors
+    assert await collect_errors(non_member, expected_errors, mixed_target) == expected_errors
 
 
-@pytest.mark.parametrize("outsider", PAIRED_OUTSIDERS, indirect=True)
-async def test_foreign_photo_key_cannot_be_attached(outsider, target):
+@pytest.mark.parametrize("non_member", PAIRED_NON_MEMBERS, indirect=True)
+async def test_foreign_photo_key_cannot_be_attached(non_member, target):
     for photo_key in target.photo_keys.values():
         memory_fields = {**FIELDS_BY_COLLECTION["memories"], "photoKeys": [photo_key]}
         for response in [
-            await outsider.post_record("memories", **memory_fields),
-            await outsider.post_record("vision-cards", imageKey=photo_key),
-            await outsider.send_request("PATCH", "/me", json={"photoKey": photo_key}),
+            await non_member.post_record("memories", **memory_fields),
+            await non_member.post_record("vision-cards", imageKey=photo_key),
+            await non_member.send_request("PATCH", "/me", json={"photoKey": photo_key}),
         ]:
             assert_error(response, 422, "invalid_photo_key")
 
 
-@pytest.mark.parametrize("outsider", OUTSIDERS, indirect=True)
-async def test_no_kind_of_photo_is_readable(outsider, target):
+@pytest.mark.parametrize("non_member", NON_MEMBERS, indirect=True)
+async def test_no_kind_of_photo_is_readable(non_member, target):
     statuses = {
-        usage: (await outsider.send_request("GET", f"/media/{photo_key}")).status_code
+        usage: (await non_member.send_request("GET", f"/media/{photo_key}")).status_code
         for usage, photo_key in target.photo_keys.items()
     }
 
@@ -203,9 +203,9 @@ async def test_create_with_a_foreign_record_id_neither_collides_nor_overwrites(
     assert await find_rows_containing(context, target.couple_id) == rows_before
 
 
-@pytest.mark.parametrize("outsider", UNPAIRED_OUTSIDERS, indirect=True)
-async def test_account_routes_work_without_a_couple(outsider, send_every_route):
-    responses = await send_every_route(outsider)
+@pytest.mark.parametrize("non_member", UNPAIRED_NON_MEMBERS, indirect=True)
+async def test_account_routes_work_without_a_couple(non_member, send_every_route):
+    responses = await send_every_route(non_member)
 
     errors = {
         route: get_error(responses[route]) for route in ACCOUNT_ROUTES if responses[route].is_error
@@ -213,11 +213,11 @@ async def test_account_routes_work_without_a_couple(outsider, send_every_route):
     assert errors == {"POST /pair/accept": (400, "invalid_code")}
 
 
-@pytest.mark.parametrize("outsider", OUTSIDERS, indirect=True)
-async def test_no_route_returns_the_couples_data(outsider, ann, target, send_every_route):
+@pytest.mark.parametrize("non_member", NON_MEMBERS, indirect=True)
+async def test_no_route_returns_the_couples_data(non_member, ann, target, send_every_route):
     private_values = [ann.id, ann.email, *target.ids.values(), *target.photo_keys.values()]
 
-    responses = await send_every_route(outsider)
+    responses = await send_every_route(non_member)
 
     # An error message may repeat an id that the caller put in the path.
     leaks = [
@@ -229,11 +229,11 @@ async def test_no_route_returns_the_couples_data(outsider, ann, target, send_eve
     assert leaks == []
 
 
-@pytest.mark.parametrize("outsider", OUTSIDERS, indirect=True)
-async def test_no_route_changes_a_members_rows(outsider, ann, context, send_every_route):
+@pytest.mark.parametrize("non_member", NON_MEMBERS, indirect=True)
+async def test_no_route_changes_a_members_rows(non_member, ann, context, send_every_route):
     rows_before = await find_rows_containing(context, ann.id)
 
-    await send_every_route(outsider)
+    await send_every_route(non_member)
 
     rows_after = await find_rows_containing(context, ann.id)
     # An ex-partner's DELETE /me clears their own id from the couple row.

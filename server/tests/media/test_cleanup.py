@@ -4,7 +4,7 @@ import pytest
 
 from tests.support.memories import create_memory
 from tests.support.photos import JPEG, list_photo_files
-from twinleaf.media.cleanup import delete_unattached_photos
+from twinleaf.photos.cleanup import delete_unattached_photos
 from twinleaf.unpairing.purge import purge_dissolved_couples
 
 

@@ -8,9 +8,9 @@ from PIL import ExifTags, Image
 
 from tests.support.assertions import assert_error
 from tests.support.photos import JPEG, encode_image, get_photo, post_photo
-from twinleaf.errors import ApiError
-from twinleaf.media.images import convert_photo
-from twinleaf.middleware import MAX_PHOTO_BYTES
+from twinleaf.core.errors import ApiError
+from twinleaf.core.middleware import MAX_PHOTO_BYTES
+from twinleaf.photos.images import convert_photo
 
 HEIC = encode_image(image_format="HEIF")
 

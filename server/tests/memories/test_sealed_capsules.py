@@ -57,11 +57,13 @@ async def test_photo_is_refused(viewer, key, size):
     assert_error(await get_photo(viewer, key, size), 403, "capsule_sealed")
 
 
-@pytest.mark.parametrize(
-    "changes", [{"note": "New"}, {"isCapsule": False}, {"opensAt": "2020-01-01T09:00Z"}]
-)
-async def test_edit_is_refused(ann, capsule_id, changes):
-    assert_error(await ann.patch_record("memories", capsule_id, **changes), 409, "capsule_sealed")
+async def test_edit_is_refused(ann, capsule_id):
+    assert_error(await ann.patch_record("memories", capsule_id, note="New"), 409, "capsule_sealed")
+
+
+@pytest.mark.parametrize("changes", [{"isCapsule": False}, {"opensAt": "2020-01-01T09:00Z"}])
+async def test_capsule_fields_are_not_editable(ann, capsule_id, changes):
+    assert_error(await ann.patch_record("memories", capsule_id, **changes), 422, "invalid_request")
 
 
 async def test_capsule_cannot_be_overwritten_by_a_memory(viewer, key, capsule_id):

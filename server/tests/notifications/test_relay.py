@@ -7,8 +7,8 @@ from threading import Thread
 
 import pytest
 
+from twinleaf.core.push import PushPayload
 from twinleaf.gateways import push_relay
-from twinleaf.gateways.push import PushPayload
 from twinleaf.gateways.push_relay import RelayPushGateway
 
 PUSH_DATA = {"kind": "signal", "coupleId": "couple-id", "signalId": "signal-id"}

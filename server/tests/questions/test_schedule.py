@@ -5,13 +5,15 @@ import pytest
 from dev.api_client import sign_in_user
 from tests.support.assertions import assert_error
 from tests.support.questions import get_question, get_synced_answer, list_questions
-from twinleaf.questions.bank import BankEntry, append_new_questions, read_bank_file
+from twinleaf.questions.bank import BankEntry, read_bank_file, store_bank
 
 PAIRING_DATE = date(2027, 1, 8)
 BANK = read_bank_file()
 WRAP_DATE = PAIRING_DATE + timedelta(days=len(BANK))
 # More entries than cached days, so the last one is scheduled whatever the size of the bank.
-GROWN_BANK = BANK + [BankEntry(category="playful", text=f"New {index}?") for index in range(30)]
+EXTENDED_BANK = BANK + [
+    BankEntry(key=f"new-{index}", category="playful", text=f"New {index}?") for index in range(30)
+]
 
 
 @pytest.fixture
@@ -26,9 +28,9 @@ def advance_to_date(couple, clock, client, mailer):
     return set_date
 
 
-async def load_grown_bank(context):
+async def load_bank(context, entries):
     async with context.database.sessions.begin() as session:
-        await append_new_questions(session, GROWN_BANK, context.clock.get_now().date())
+        await store_bank(session, entries, context.clock.get_now().date())
 
 
 def get_date_range(questions):
@@ -93,29 +95,44 @@ async def test_answer_to_a_repeat_does_not_reveal_the_first_round(ann, ben, adva
 
 
 @pytest.mark.parametrize("time_zone", ["UTC", "Pacific/Kiritimati"])
-async def test_bank_growth_changes_no_past_or_cached_date(ann, context, advance_to_date, time_zone):
+async def test_appending_questions_changes_no_past_or_cached_date(
+    ann, context, advance_to_date, time_zone
+):
     await advance_to_date(WRAP_DATE)
     await ann.call_api("PATCH", "/me", json={"timeZone": time_zone})
     expected_questions = await list_questions(ann)
 
-    await load_grown_bank(context)
+    await load_bank(context, EXTENDED_BANK)
 
     assert await list_questions(ann) == expected_questions
 
 
 async def test_added_questions_are_scheduled_before_the_bank_wraps(ann, context, advance_to_date):
-    await load_grown_bank(context)
-    last_date = PAIRING_DATE + timedelta(days=len(GROWN_BANK) - 1)
+    await load_bank(context, EXTENDED_BANK)
+    last_date = PAIRING_DATE + timedelta(days=len(EXTENDED_BANK) - 1)
 
     await advance_to_date(last_date)
 
-    assert (await get_question(ann, last_date))["text"] == GROWN_BANK[-1].text
+    assert (await get_question(ann, last_date))["text"] == EXTENDED_BANK[-1].text
 
 
 async def test_loading_the_same_bank_again_adds_nothing(ann, context, advance_to_date):
-    await load_grown_bank(context)
-    await load_grown_bank(context)
+    await load_bank(context, EXTENDED_BANK)
+    await load_bank(context, EXTENDED_BANK)
 
-    await advance_to_date(PAIRING_DATE + timedelta(days=len(GROWN_BANK)))
+    await advance_to_date(PAIRING_DATE + timedelta(days=len(EXTENDED_BANK)))
 
     assert (await ann.get_todays_question())["text"] == BANK[0].text
+
+
+@pytest.mark.parametrize(
+    "entries",
+    [BANK[::-1], BANK[1:], [EXTENDED_BANK[-1], *BANK]],
+    ids=["reordered", "removed", "inserted"],
+)
+async def test_row_order_of_the_bank_file_changes_no_stored_question(ann, context, entries):
+    expected_questions = await list_questions(ann)
+
+    await load_bank(context, entries)
+
+    assert await list_questions(ann) == expected_questions

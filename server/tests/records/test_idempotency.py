@@ -80,3 +80,18 @@ async def test_create_that_arrives_after_its_delete_stores_nothing(ann):
     )
 
     assert (await ann.get_sync_page())["plans"] == []
+
+
+async def test_delete_of_an_unknown_record_sends_the_partner_no_event(ann, ben, second_worker):
+    async with second_worker.open_socket(ben) as websocket:
+        await ann.delete_record("plans", RECORD_ID)
+
+        assert await second_worker.drain_events(websocket, ben) == []
+
+
+async def test_delete_of_an_unknown_record_leaves_the_cursor_unchanged(ann):
+    cursor = (await ann.get_sync_page())["cursor"]
+
+    assert_error(await ann.delete_record("plans", RECORD_ID), 404, "not_found")
+
+    assert (await ann.get_sync_page())["cursor"] == cursor

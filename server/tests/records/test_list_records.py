@@ -89,17 +89,24 @@ async def test_partner_can_delete_a_shared_record(ann, ben, collection):
     assert await list_records(ann, collection) == []
 
 
-@pytest.mark.parametrize(
-    ("collection", "field_name"),
-    [
-        ("contributions", "userId"),
-        ("gratitudes", "authorId"),
-        ("songs", "addedBy"),
-        ("wish-items", "ownerId"),
-    ],
-)
+AUTHOR_FIELDS = [
+    ("contributions", "userId"),
+    ("gratitudes", "authorId"),
+    ("songs", "addedBy"),
+    ("wish-items", "ownerId"),
+]
+
+
+@pytest.mark.parametrize(("collection", "field_name"), AUTHOR_FIELDS)
+async def test_body_cannot_name_the_author(ann, ben, collection, field_name):
+    fields = FIELDS_BY_COLLECTION[collection] | {field_name: ben.id}
+
+    assert_error(await ann.post_record(collection, **fields), 422, "invalid_request")
+
+
+@pytest.mark.parametrize(("collection", "field_name"), AUTHOR_FIELDS)
 async def test_author_comes_from_the_session(ann, ben, collection, field_name):
-    await ann.create_record(collection, **FIELDS_BY_COLLECTION[collection], **{field_name: ben.id})
+    await ann.create_record(collection, **FIELDS_BY_COLLECTION[collection])
 
     [record] = await list_records(ben, collection)
 

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from PIL import Image
 
-from twinleaf.media.storage import get_photo_path
+from twinleaf.photos.storage import get_photo_path
 
 
 def encode_image(size=(64, 48), image_format="JPEG", mode="RGB", **save_options):

@@ -5,9 +5,9 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from twinleaf.database import Base
-from twinleaf.media.schemas import PhotoSize
-from twinleaf.media.storage import get_photo_path
+from twinleaf.core.database import Base
+from twinleaf.photos.schemas import PhotoSize
+from twinleaf.photos.storage import get_photo_path
 
 
 async def find_rows_containing(context, *values):

@@ -9,8 +9,8 @@ from httpx import AsyncClient
 from websockets.asyncio.client import connect
 
 from twinleaf.app import create_app
-from twinleaf.context import AppContext
-from twinleaf.events.publisher import publish_event
+from twinleaf.core.context import AppContext
+from twinleaf.core.events import publish_event
 
 EVENT_TIMEOUT_SECONDS = 10
 

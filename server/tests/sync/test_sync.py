@@ -2,13 +2,14 @@ import asyncio
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import insert, update
+from sqlalchemy import insert, text, update
 
 from tests.support.assertions import assert_error
+from tests.support.locks import wait_until_blocked
 from twinleaf.couples.models import Couple
 from twinleaf.gratitudes.models import Gratitude
 from twinleaf.records.models import CoupleRecord
-from twinleaf.records.record_types import RECORD_TYPES
+from twinleaf.registry import RECORD_TYPES
 from twinleaf.sync.schemas import RecordCollections
 
 
@@ -69,6 +70,29 @@ async def test_deletion_arrives_as_a_tombstone(ann, ben):
 @pytest.mark.parametrize("cursor", ["garbage", f"{'0' * 32}.1"])
 async def test_unknown_cursor_starts_a_full_sync(ann, cursor):
     assert (await ann.get_sync_page(cursor))["isFullSync"]
+
+
+async def test_cursor_ahead_of_the_couples_version_starts_a_full_sync(ann, context):
+    await ann.create_record("gratitudes", text="Thanks")
+    cursor = (await ann.get_sync_page())["cursor"]
+    async with context.database.engine.begin() as connection:
+        await connection.execute(update(Couple).values(version=Couple.version - 1))
+
+    assert (await ann.get_sync_page(cursor))["isFullSync"]
+
+
+@pytest.mark.parametrize("path", ["/sync", "/export"])
+async def test_read_ignores_a_write_that_commits_between_its_queries(ann, context, path):
+    await ann.create_record("gratitudes", text="Before")
+
+    async with context.database.engine.begin() as connection:
+        # The lock suspends the read after it has selected the couple.
+        await connection.execute(text("LOCK TABLE gratitudes"))
+        pending_read = asyncio.create_task(ann.call_api("GET", path))
+        await wait_until_blocked(context, transaction_count=1)
+        await connection.execute(update(Gratitude).values(text="After"))
+
+    assert [record["text"] for record in (await pending_read)["gratitudes"]] == ["Before"]
 
 
 async def test_pages_deliver_each_record_once(ann, context):

@@ -12,7 +12,7 @@ from tests.support.stored_data import (
     list_photo_files,
     list_referencing_tables,
 )
-from twinleaf.records.record_types import RECORD_TYPES
+from twinleaf.registry import RECORD_TYPES
 from twinleaf.unpairing.purge import purge_dissolved_couples
 
 

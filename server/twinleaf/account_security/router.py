@@ -9,8 +9,8 @@ from twinleaf.auth.dependencies import PrincipalDep
 from twinleaf.auth.models import UserSession
 from twinleaf.auth.passwords import hash_password
 from twinleaf.auth.sessions import SESSION_IDLE_TIMEOUT, revoke_sessions
-from twinleaf.context import ContextDep, SessionDep
-from twinleaf.errors import ApiError
+from twinleaf.core.context import ContextDep, SessionDep
+from twinleaf.core.errors import ApiError
 from twinleaf.rate_limits.dependencies import ClientAddressDep
 from twinleaf.users.models import User
 from twinleaf.users.service import lock_user

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from twinleaf.auth.schemas import Password, TypedCode
-from twinleaf.schemas import RequestModel, ResponseModel
+from twinleaf.core.schemas import RequestModel, ResponseModel
 
 
 class PasswordUpdate(RequestModel):

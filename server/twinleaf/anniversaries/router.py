@@ -18,7 +18,7 @@ async def create_anniversary(body: AnniversaryCreate, write: CoupleWriteDep) -> 
 
 @router.patch("/{id}", status_code=204)
 async def update_anniversary(id: UUID, body: AnniversaryUpdate, write: CoupleWriteDep) -> None:
-    update_record(write, await get_record(write, Anniversary, id), body)
+    await update_record(write, await get_record(write, Anniversary, id), body)
 
 
 @router.delete("/{id}", status_code=204)

@@ -2,8 +2,10 @@ import datetime
 from typing import Annotated
 from uuid import UUID
 
+from pydantic import MISSING
+
+from twinleaf.core.schemas import CalendarDate, RequestModel, constrain_text
 from twinleaf.records.schemas import RecordCreate, RecordRead
-from twinleaf.schemas import UNCHANGED, CalendarDate, RequestModel, constrain_text
 
 AnniversaryTitle = Annotated[str, constrain_text(60)]
 
@@ -15,9 +17,9 @@ class AnniversaryCreate(RecordCreate):
 
 
 class AnniversaryUpdate(RequestModel):
-    title: AnniversaryTitle = UNCHANGED
-    date: CalendarDate = UNCHANGED
-    recurs_yearly: bool = UNCHANGED
+    title: AnniversaryTitle | MISSING = MISSING
+    date: CalendarDate | MISSING = MISSING
+    recurs_yearly: bool | MISSING = MISSING
 
 
 class AnniversaryRead(RecordRead):

@@ -21,7 +21,7 @@ async def create_answer_comment(body: AnswerCommentCreate, write: CoupleWriteDep
 
 @router.patch("/{id}", status_code=204)
 async def update_answer_comment(id: UUID, body: AnswerCommentUpdate, write: CoupleWriteDep) -> None:
-    update_record(write, await get_own_record(write, AnswerComment, id), body)
+    await update_record(write, await get_own_record(write, AnswerComment, id), body)
 
 
 @router.delete("/{id}", status_code=204)

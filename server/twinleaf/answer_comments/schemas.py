@@ -1,8 +1,8 @@
 from typing import Annotated
 from uuid import UUID
 
+from twinleaf.core.schemas import RequestModel, constrain_text
 from twinleaf.records.schemas import RecordCreate, RecordRead
-from twinleaf.schemas import RequestModel, constrain_text
 
 CommentText = Annotated[str, constrain_text(500)]
 

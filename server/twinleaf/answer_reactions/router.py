@@ -6,7 +6,7 @@ from sqlalchemy import select
 from twinleaf.answer_reactions.models import AnswerReaction
 from twinleaf.answer_reactions.schemas import AnswerReactionCreate, AnswerReactionUpdate
 from twinleaf.answers.service import get_revealed_answer
-from twinleaf.errors import ApiError
+from twinleaf.core.errors import ApiError
 from twinleaf.records.schemas import RecordCreated
 from twinleaf.records.service import create_record, delete_record, get_own_record, update_record
 from twinleaf.records.writes import CoupleWriteDep
@@ -36,7 +36,7 @@ async def create_answer_reaction(
 async def update_answer_reaction(
     id: UUID, body: AnswerReactionUpdate, write: CoupleWriteDep
 ) -> None:
-    update_record(write, await get_own_record(write, AnswerReaction, id), body)
+    await update_record(write, await get_own_record(write, AnswerReaction, id), body)
 
 
 @router.delete("/{id}", status_code=204)

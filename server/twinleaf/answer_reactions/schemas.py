@@ -1,8 +1,8 @@
 from uuid import UUID
 
 from twinleaf.answer_reactions.models import ReactionKind
+from twinleaf.core.schemas import RequestModel
 from twinleaf.records.schemas import RecordCreate, RecordRead
-from twinleaf.schemas import RequestModel
 
 
 class AnswerReactionCreate(RecordCreate):

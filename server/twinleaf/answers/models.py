@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from twinleaf.database import Base
+from twinleaf.core.database import Base
 from twinleaf.records.models import CoupleRecord, build_record_table_args
 
 

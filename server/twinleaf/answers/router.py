@@ -24,7 +24,7 @@ async def create_answer(body: AnswerCreate, write: CoupleWriteDep) -> RecordCrea
 
 @router.patch("/{id}", status_code=204)
 async def update_answer(id: UUID, body: AnswerUpdate, write: CoupleWriteDep) -> None:
-    update_record(write, await get_unlocked_answer(write, id), body)
+    await update_record(write, await get_unlocked_answer(write, id), body)
 
 
 @router.delete("/{id}", status_code=204)

@@ -4,11 +4,11 @@ from sqlalchemy import select
 
 from twinleaf.answers.models import Answer, QuestionReminder
 from twinleaf.answers.schemas import AnswerCreate
-from twinleaf.clock import get_local_date
-from twinleaf.custom_questions.models import CustomQuestion
-from twinleaf.errors import ApiError
+from twinleaf.core.clock import get_local_date
+from twinleaf.core.errors import ApiError
 from twinleaf.notifications.messages import QuestionNotificationKind, build_question_notification
 from twinleaf.notifications.service import notify_partner
+from twinleaf.questions.models import CustomQuestion
 from twinleaf.questions.schedule import load_calendar, load_schedule
 from twinleaf.records.schemas import RecordCreated
 from twinleaf.records.service import create_record, get_created_at, get_own_record, get_record

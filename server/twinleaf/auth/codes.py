@@ -8,9 +8,9 @@ from sqlalchemy.dialects.postgresql import insert
 
 from twinleaf.auth.limits import build_failure_limits
 from twinleaf.auth.models import EmailCode
-from twinleaf.context import AppContext
-from twinleaf.errors import ApiError
-from twinleaf.hashing import compute_keyed_hash
+from twinleaf.core.context import AppContext
+from twinleaf.core.errors import ApiError
+from twinleaf.core.hashing import compute_keyed_hash
 from twinleaf.rate_limits.service import HOUR, RateLimit, limit_failures, record_attempt
 
 CODE_LIFETIME = timedelta(minutes=10)

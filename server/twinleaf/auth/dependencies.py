@@ -7,8 +7,8 @@ from fastapi import Depends, Path, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from twinleaf.auth.sessions import Member, Principal, authenticate_token
-from twinleaf.context import get_context
-from twinleaf.errors import ApiError
+from twinleaf.core.context import get_context
+from twinleaf.core.errors import ApiError
 
 # auto_error=False lets a missing header produce the same error body as an invalid token.
 CredentialsDep = Annotated[

@@ -3,8 +3,8 @@ from passlib.context import CryptContext
 from sqlalchemy import select
 
 from twinleaf.auth.limits import build_failure_limits
-from twinleaf.context import AppContext
-from twinleaf.errors import ApiError
+from twinleaf.core.context import AppContext
+from twinleaf.core.errors import ApiError
 from twinleaf.rate_limits.service import limit_failures
 from twinleaf.users.models import User
 

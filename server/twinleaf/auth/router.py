@@ -7,7 +7,7 @@ from twinleaf.auth.passwords import verify_password
 from twinleaf.auth.schemas import CodeRequest, CodeSignIn, PasswordSignIn, SignInResult
 from twinleaf.auth.service import create_session_token, get_or_create_user
 from twinleaf.auth.sessions import revoke_sessions
-from twinleaf.context import ContextDep, SessionDep
+from twinleaf.core.context import ContextDep, SessionDep
 from twinleaf.rate_limits.dependencies import ClientAddressDep, limit_client_address
 from twinleaf.users.schemas import UserRead
 

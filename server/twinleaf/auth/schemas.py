@@ -3,7 +3,7 @@ from typing import Annotated
 
 from pydantic import AfterValidator, EmailStr, StringConstraints
 
-from twinleaf.schemas import RequestModel, ResponseModel, constrain_text
+from twinleaf.core.schemas import RequestModel, ResponseModel, constrain_text
 from twinleaf.users.schemas import UserRead
 
 

@@ -3,7 +3,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from twinleaf.auth.models import UserSession
 from twinleaf.auth.sessions import encode_token
-from twinleaf.context import AppContext
+from twinleaf.core.context import AppContext
 from twinleaf.users.models import User
 
 

@@ -11,13 +11,13 @@ from sqlalchemy import ColumnElement, bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from twinleaf.auth.models import UserSession
-from twinleaf.context import AppContext
+from twinleaf.core.context import AppContext
+from twinleaf.core.errors import ApiError
+from twinleaf.core.events import publish_event
+from twinleaf.core.logs import user_id_var
+from twinleaf.core.settings import Settings
+from twinleaf.couples.cursor import SyncCursor
 from twinleaf.couples.models import Couple
-from twinleaf.errors import ApiError
-from twinleaf.events.publisher import publish_event
-from twinleaf.logs import user_id_var
-from twinleaf.settings import Settings
-from twinleaf.sync.cursor import SyncCursor
 from twinleaf.users.models import User
 
 TOKEN_ALGORITHM = "HS256"

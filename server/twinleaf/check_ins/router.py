@@ -21,7 +21,7 @@ async def create_check_in(body: CheckInCreate, write: CoupleWriteDep) -> RecordC
 
 @router.patch("/{id}", status_code=204)
 async def update_check_in(id: UUID, body: CheckInUpdate, write: CoupleWriteDep) -> None:
-    update_record(write, await get_own_record(write, CheckIn, id), body)
+    await update_record(write, await get_own_record(write, CheckIn, id), body)
 
 
 @router.delete("/{id}", status_code=204)

@@ -1,10 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import MISSING, Field
 
+from twinleaf.core.schemas import RequestModel, constrain_text
 from twinleaf.records.schemas import RecordCreate, RecordRead
-from twinleaf.schemas import UNCHANGED, RequestModel, constrain_text
 
 Mood = Annotated[int, Field(ge=1, le=5)]
 CheckInNote = Annotated[str, constrain_text(280, min_length=0)]
@@ -16,7 +16,7 @@ class CheckInCreate(RecordCreate):
 
 
 class CheckInUpdate(RequestModel):
-    mood: Mood = UNCHANGED
+    mood: Mood | MISSING = MISSING
     note: CheckInNote | None = None
 
 

@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, ForeignKeyConstraint, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from twinleaf.database import Base
+from twinleaf.core.database import Base
 
 CoupleStatus = Literal["active", "dissolved"]
 

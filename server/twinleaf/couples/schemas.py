@@ -3,8 +3,8 @@ from uuid import UUID
 
 from pydantic import Field
 
+from twinleaf.core.schemas import CalendarDate, RequestModel, ResponseModel
 from twinleaf.couples.models import CoupleStatus
-from twinleaf.schemas import CalendarDate, RequestModel, ResponseModel
 
 
 class CoupleRead(ResponseModel):

@@ -4,10 +4,10 @@ from uuid import UUID
 from sqlalchemy import bindparam, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from twinleaf.clock import get_local_date
+from twinleaf.core.clock import get_local_date
+from twinleaf.core.errors import ApiError
+from twinleaf.core.events import publish_event
 from twinleaf.couples.models import Couple
-from twinleaf.errors import ApiError
-from twinleaf.events.publisher import publish_event
 
 DISSOLVED_COUPLE_RETENTION = timedelta(days=30)
 

@@ -2,11 +2,11 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from twinleaf.custom_questions.models import CustomQuestion
 from twinleaf.custom_questions.schemas import CustomQuestionCreate, CustomQuestionUpdate
 from twinleaf.custom_questions.service import get_unanswered_question, resolve_question_date
 from twinleaf.notifications.messages import build_question_notification
 from twinleaf.notifications.service import notify_partner
+from twinleaf.questions.models import CustomQuestion
 from twinleaf.records.schemas import RecordCreated
 from twinleaf.records.service import create_record, delete_record, update_record
 from twinleaf.records.writes import CoupleWriteDep
@@ -29,7 +29,7 @@ async def create_custom_question(
 async def update_custom_question(
     id: UUID, body: CustomQuestionUpdate, write: CoupleWriteDep
 ) -> None:
-    update_record(write, await get_unanswered_question(write, id), body)
+    await update_record(write, await get_unanswered_question(write, id), body)
 
 
 @router.delete("/{id}", status_code=204)

@@ -4,8 +4,8 @@ from uuid import UUID
 
 from pydantic import Field
 
+from twinleaf.core.schemas import CalendarDate, RequestModel, constrain_text
 from twinleaf.records.schemas import RecordCreate, RecordRead
-from twinleaf.schemas import CalendarDate, RequestModel, constrain_text
 
 QuestionText = Annotated[str, constrain_text(200)]
 

@@ -4,8 +4,8 @@ from uuid import UUID
 from sqlalchemy import exists, select
 
 from twinleaf.answers.models import Answer
-from twinleaf.custom_questions.models import CustomQuestion
-from twinleaf.errors import ApiError
+from twinleaf.core.errors import ApiError
+from twinleaf.questions.models import CustomQuestion
 from twinleaf.questions.schedule import load_calendar
 from twinleaf.records.service import get_own_record
 from twinleaf.records.writes import CoupleWrite

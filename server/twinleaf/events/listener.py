@@ -3,9 +3,8 @@ import logging
 
 import psycopg
 
-from twinleaf.context import AppContext
-from twinleaf.events.publisher import EVENT_CHANNEL
-from twinleaf.events.schemas import WorkerEvent
+from twinleaf.core.context import AppContext
+from twinleaf.core.events import EVENT_CHANNEL, WorkerEvent
 
 logger = logging.getLogger(__name__)
 

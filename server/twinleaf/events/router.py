@@ -6,10 +6,10 @@ from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
 from twinleaf.auth.sessions import Member, authenticate_token
-from twinleaf.context import AppContext, ContextDep
-from twinleaf.errors import ApiError
+from twinleaf.core.context import AppContext, ContextDep
+from twinleaf.core.errors import ApiError
+from twinleaf.couples.cursor import encode_cursor
 from twinleaf.events.schemas import SubscribeMessage
-from twinleaf.sync.cursor import encode_cursor
 
 SUBSCRIBE_TIMEOUT_SECONDS = 10
 

@@ -1,17 +1,4 @@
-from typing import Literal
-from uuid import UUID
-
 from pydantic import BaseModel
-
-ClientEventType = Literal["records_changed", "couple_paired", "couple_dissolved"]
-EventType = Literal[ClientEventType, "sessions_revoked"]
-
-
-class WorkerEvent(BaseModel):
-    """The NOTIFY payload that reaches every worker."""
-
-    type: EventType
-    user_ids: list[UUID]
 
 
 class SubscribeMessage(BaseModel):

@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from fastapi.responses import StreamingResponse
 
 from twinleaf.auth.dependencies import PairedUserDep
-from twinleaf.context import ContextDep
+from twinleaf.core.context import ContextDep
 from twinleaf.export.schemas import DataExport
 from twinleaf.export.service import build_archive, load_export
 

@@ -5,17 +5,19 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from zipstream import ZipStream
 
 from twinleaf.auth.sessions import Member
-from twinleaf.context import AppContext
+from twinleaf.core.context import AppContext
+from twinleaf.core.settings import Settings
 from twinleaf.couples.models import Couple
 from twinleaf.couples.service import build_dissolved_error
 from twinleaf.export.schemas import DataExport
 from twinleaf.fund.models import Fund
-from twinleaf.media.storage import get_photo_path
+from twinleaf.photos.storage import get_photo_path
 from twinleaf.questions.schedule import load_calendar, load_schedule
 from twinleaf.questions.schemas import DailyQuestionRead
-from twinleaf.records.record_types import RECORD_TYPES, load_visible_rows
+from twinleaf.records.attachments import list_photo_keys
 from twinleaf.records.schemas import Viewer
-from twinleaf.settings import Settings
+from twinleaf.records.visibility import load_visible_rows
+from twinleaf.registry import RECORD_TYPES
 from twinleaf.users.models import User
 
 
@@ -54,21 +56,20 @@ async def load_questions(
     return [question for question in schedule if question.question_date in dates]
 
 
-def list_photo_keys(export: DataExport) -> list[UUID]:
+def list_exported_photo_keys(export: DataExport) -> list[UUID]:
     """Read the keys from the redacted records, so a sealed capsule contributes none."""
-    photo_keys = [
-        *(member.photo_key for member in export.members),
-        *(card["image_key"] for card in export.vision_cards),
-        *(photo_key for memory in export.memories for photo_key in memory["photo_keys"]),
-    ]
-    return [photo_key for photo_key in photo_keys if photo_key is not None]
+    photo_keys = [member.photo_key for member in export.members if member.photo_key is not None]
+    for table_name, record_type in RECORD_TYPES.items():
+        for row in getattr(export, table_name):
+            photo_keys.extend(list_photo_keys(record_type.model, row))
+    return photo_keys
 
 
 def build_archive(settings: Settings, export: DataExport) -> ZipStream:
     """Return a ZIP of known length that reads each photo only while it is streamed."""
     archive = ZipStream(sized=True)
     archive.add(export.model_dump_json(indent=2), "twinleaf.json")
-    for photo_key in list_photo_keys(export):
+    for photo_key in list_exported_photo_keys(export):
         photo_path = get_photo_path(settings, photo_key, "full")
         # A photo can be deleted after the snapshot was read.
         if photo_path.exists():

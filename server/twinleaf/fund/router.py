@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from twinleaf.errors import ApiError
+from twinleaf.core.errors import ApiError
 from twinleaf.fund.models import Contribution, Fund
 from twinleaf.fund.schemas import ContributionCreate, ContributionUpdate, FundGoal, FundUpdate
 from twinleaf.records.schemas import RecordCreated
@@ -34,7 +34,7 @@ async def create_contribution(body: ContributionCreate, write: CoupleWriteDep) -
 
 @router.patch("/contributions/{id}", status_code=204)
 async def update_contribution(id: UUID, body: ContributionUpdate, write: CoupleWriteDep) -> None:
-    update_record(write, await get_own_record(write, Contribution, id), body)
+    await update_record(write, await get_own_record(write, Contribution, id), body)
 
 
 @router.delete("/contributions/{id}", status_code=204)

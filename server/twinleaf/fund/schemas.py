@@ -1,11 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import MISSING, Field, StringConstraints
 
-from twinleaf.money import Amount
+from twinleaf.core.money import Amount
+from twinleaf.core.schemas import RequestModel, ResponseModel, ShortNote, Title
 from twinleaf.records.schemas import RecordCreate, RecordRead
-from twinleaf.schemas import UNCHANGED, RequestModel, ResponseModel, ShortNote, Title
 
 CurrencyCode = Annotated[
     str, StringConstraints(strip_whitespace=True, to_upper=True, pattern=r"^[A-Za-z]{3}$")
@@ -19,9 +19,9 @@ class FundGoal(RequestModel):
 
 
 class FundUpdate(RequestModel):
-    goal_name: Title = UNCHANGED
-    goal_amount: Amount = UNCHANGED
-    currency: CurrencyCode = UNCHANGED
+    goal_name: Title | MISSING = MISSING
+    goal_amount: Amount | MISSING = MISSING
+    currency: CurrencyCode | MISSING = MISSING
 
 
 class FundRead(ResponseModel):
@@ -37,7 +37,7 @@ class ContributionCreate(RecordCreate):
 
 
 class ContributionUpdate(RequestModel):
-    amount: Amount = UNCHANGED
+    amount: Amount | MISSING = MISSING
     note: ShortNote | None = None
 
 

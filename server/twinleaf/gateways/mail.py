@@ -1,22 +1,16 @@
 import logging
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
-from typing import Protocol
 
 import aiosmtplib
 
-from twinleaf.errors import ApiError
-from twinleaf.settings import Settings
+from twinleaf.core.errors import ApiError
+from twinleaf.core.settings import Settings
 
 logger = logging.getLogger(__name__)
 
 # Shorter than the app's 10 s request timeout.
 SMTP_TIMEOUT_SECONDS = 8
-
-
-class Mailer(Protocol):
-    async def send_code(self, email: str, code: str) -> None:
-        """Deliver a one-time `code`, or raise ApiError with status 503."""
 
 
 class SmtpMailer:

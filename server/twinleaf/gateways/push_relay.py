@@ -6,8 +6,8 @@ from uuid import UUID
 
 import httpx
 
-from twinleaf.gateways.push import Platform, PushPayload
-from twinleaf.settings import Settings
+from twinleaf.core.push import Platform, PushPayload
+from twinleaf.core.settings import Settings
 
 logger = logging.getLogger(__name__)
 

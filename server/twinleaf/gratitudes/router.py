@@ -18,7 +18,7 @@ async def create_gratitude(body: GratitudeCreate, write: CoupleWriteDep) -> Reco
 
 @router.patch("/{id}", status_code=204)
 async def update_gratitude(id: UUID, body: GratitudeUpdate, write: CoupleWriteDep) -> None:
-    update_record(write, await get_own_record(write, Gratitude, id), body)
+    await update_record(write, await get_own_record(write, Gratitude, id), body)
 
 
 @router.delete("/{id}", status_code=204)

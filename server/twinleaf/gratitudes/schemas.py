@@ -1,8 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
+from pydantic import MISSING
+
+from twinleaf.core.schemas import RequestModel, constrain_text
 from twinleaf.records.schemas import RecordCreate, RecordRead
-from twinleaf.schemas import UNCHANGED, RequestModel, constrain_text
 
 GratitudeText = Annotated[str, constrain_text(500)]
 
@@ -12,7 +14,7 @@ class GratitudeCreate(RecordCreate):
 
 
 class GratitudeUpdate(RequestModel):
-    text: GratitudeText = UNCHANGED
+    text: GratitudeText | MISSING = MISSING
 
 
 class GratitudeRead(RecordRead):

@@ -7,18 +7,18 @@ from starlette.datastructures import FormData, UploadFile
 from starlette.requests import ClientDisconnect
 
 from twinleaf.auth.dependencies import PrincipalDep
-from twinleaf.context import ContextDep, SessionDep
-from twinleaf.errors import ApiError
-from twinleaf.media.models import Photo
-from twinleaf.media.schemas import PhotoCreated, PhotoSize
-from twinleaf.media.storage import get_photo_path
+from twinleaf.core.context import ContextDep, SessionDep
+from twinleaf.core.errors import ApiError
+from twinleaf.core.middleware import MAX_PHOTO_BYTES
+from twinleaf.media.access import require_photo_access
 from twinleaf.media.uploads import store_upload
-from twinleaf.media.visibility import require_photo_access
-from twinleaf.middleware import MAX_PHOTO_BYTES
+from twinleaf.photos.models import Photo
+from twinleaf.photos.schemas import PhotoCreated, PhotoSize
+from twinleaf.photos.storage import get_photo_path
 
 UPLOAD_FORM_SCHEMA = {
     "type": "object",
-    "properties": {"file": {"type": "string", "format": "binary"}},
+    "properties": {"file": {"type": "string", "format": "binary", "maxLength": MAX_PHOTO_BYTES}},
     "required": ["file"],
 }
 UPLOAD_BODY = {"required": True, "content": {"multipart/form-data": {"schema": UPLOAD_FORM_SCHEMA}}}

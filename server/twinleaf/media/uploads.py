@@ -6,12 +6,12 @@ from anyio import CapacityLimiter, to_thread
 from sqlalchemy import and_, func, select
 
 from twinleaf.auth.sessions import Member, Principal
-from twinleaf.context import AppContext
-from twinleaf.errors import ApiError
-from twinleaf.media.cleanup import release_photos
-from twinleaf.media.images import convert_photo
-from twinleaf.media.models import Photo
-from twinleaf.media.storage import write_photo_files
+from twinleaf.core.context import AppContext
+from twinleaf.core.errors import ApiError
+from twinleaf.photos.cleanup import release_photos
+from twinleaf.photos.images import convert_photo
+from twinleaf.photos.models import Photo
+from twinleaf.photos.storage import write_photo_files
 from twinleaf.users.service import lock_user, lock_users
 
 logger = logging.getLogger(__name__)

@@ -2,12 +2,12 @@ from datetime import datetime
 
 from sqlalchemy import and_, select, update
 
-from twinleaf.clock import get_local_date
-from twinleaf.context import AppContext
+from twinleaf.core.clock import get_local_date
+from twinleaf.core.context import AppContext
+from twinleaf.core.errors import ApiError
+from twinleaf.core.events import publish_event
 from twinleaf.couples.models import Couple
 from twinleaf.couples.service import increment_couple_version
-from twinleaf.errors import ApiError
-from twinleaf.events.publisher import publish_event
 from twinleaf.memories.models import Memory
 from twinleaf.notifications.messages import build_capsule_notification
 from twinleaf.notifications.service import send_notification

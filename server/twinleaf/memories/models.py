@@ -12,6 +12,7 @@ class Memory(CoupleRecord):
     __table_args__ = build_record_table_args(
         Index(None, "opens_at", postgresql_where=text("opens_at IS NOT NULL AND opened_at IS NULL"))
     )
+    photo_columns = ("photo_keys",)
 
     title: Mapped[str]
     note: Mapped[str | None]

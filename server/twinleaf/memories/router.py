@@ -1,23 +1,25 @@
+from typing import cast
 from uuid import UUID
 
 from fastapi import APIRouter
 
 from twinleaf.auth.dependencies import CoupleMemberDep
-from twinleaf.context import ContextDep, SessionDep
-from twinleaf.errors import ApiError
-from twinleaf.media.attachments import set_record_photos
+from twinleaf.core.context import ContextDep, SessionDep
+from twinleaf.core.errors import ApiError
 from twinleaf.memories.capsules import validate_open_date
 from twinleaf.memories.models import Memory
 from twinleaf.memories.schemas import MemoryCreate, MemoryRead, MemoryUpdate
-from twinleaf.memories.service import load_visible_memory
-from twinleaf.records.schemas import RecordCreated
+from twinleaf.memories.visibility import MEMORY_RECORD_TYPE
+from twinleaf.records.schemas import RecordCreated, Viewer
 from twinleaf.records.service import (
+    build_not_found_error,
     create_record,
     delete_record,
     get_created_at,
     get_own_record,
     update_record,
 )
+from twinleaf.records.visibility import find_visible_row
 from twinleaf.records.writes import CoupleWriteDep
 
 router = APIRouter(prefix="/couples/{coupleId}/memories", tags=["memories"])
@@ -34,17 +36,19 @@ async def create_memory(body: MemoryCreate, write: CoupleWriteDep) -> RecordCrea
     created_at = get_created_at(write, body)
     if body.opens_at is not None:
         validate_open_date(body.opens_at, created_at, write.member.time_zone)
-    created = await create_record(write, Memory, body, updated_at=created_at)
-    if body.photo_keys:
-        await set_record_photos(write, "memories", body.id, body.photo_keys)
-    return created
+    return await create_record(write, Memory, body, updated_at=created_at)
 
 
 @router.get("/{id}")
 async def get_memory(
     id: UUID, member: CoupleMemberDep, session: SessionDep, context: ContextDep
 ) -> MemoryRead:
-    return await load_visible_memory(session, member, id, context.clock.get_now())
+    viewer = Viewer(member.user_id, context.clock.get_now())
+    connection = await session.connection()
+    row = await find_visible_row(connection, MEMORY_RECORD_TYPE, member.couple_id, viewer, id)
+    if row is None:
+        raise build_not_found_error(Memory, id)
+    return cast(MemoryRead, row)
 
 
 @router.patch("/{id}", status_code=204)
@@ -52,9 +56,7 @@ async def update_memory(id: UUID, body: MemoryUpdate, write: CoupleWriteDep) -> 
     memory = await get_own_record(write, Memory, id)
     if memory.is_capsule:
         raise ApiError(409, "capsule_sealed", f"id={id} is a capsule, which cannot be edited")
-    if "photo_keys" in body.model_fields_set:
-        await set_record_photos(write, "memories", id, body.photo_keys)
-    update_record(write, memory, body)
+    await update_record(write, memory, body)
     validate_coordinates(memory)
     memory.updated_at = write.now
 
@@ -62,4 +64,3 @@ async def update_memory(id: UUID, body: MemoryUpdate, write: CoupleWriteDep) -> 
 @router.delete("/{id}", status_code=204)
 async def delete_memory(id: UUID, write: CoupleWriteDep) -> None:
     await delete_record(write, await get_own_record(write, Memory, id))
-    await set_record_photos(write, "memories", id, [])

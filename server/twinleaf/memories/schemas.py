@@ -2,10 +2,10 @@ from datetime import date, datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import MISSING, Field, model_validator
 
+from twinleaf.core.schemas import CalendarDate, Instant, RequestModel, constrain_text
 from twinleaf.records.schemas import RecordCreate, RecordRead
-from twinleaf.schemas import UNCHANGED, CalendarDate, Instant, RequestModel, constrain_text
 
 MemoryTitle = Annotated[str, constrain_text(80)]
 PhotoKeys = Annotated[list[UUID], Field(max_length=10)]
@@ -33,9 +33,9 @@ class MemoryCreate(RecordCreate, OptionalMemoryFields):
 
 
 class MemoryUpdate(OptionalMemoryFields):
-    title: MemoryTitle = UNCHANGED
-    happened_on: CalendarDate = UNCHANGED
-    photo_keys: PhotoKeys = UNCHANGED
+    title: MemoryTitle | MISSING = MISSING
+    happened_on: CalendarDate | MISSING = MISSING
+    photo_keys: PhotoKeys | MISSING = MISSING
 
 
 class MemoryRead(RecordRead):

@@ -1,12 +1,21 @@
+from twinleaf.memories.models import Memory
 from twinleaf.records.schemas import RecordRow, Viewer
+from twinleaf.records.visibility import RecordType, keep_columns
 
-SEALED_VALUES: RecordRow = {
-    "note": None,
-    "photo_keys": [],
-    "lat": None,
-    "lng": None,
-    "place_name": None,
-}
+# What either partner may see of a sealed capsule.
+SEALED_CAPSULE_COLUMNS = frozenset(
+    {
+        "id",
+        "couple_id",
+        "author_id",
+        "created_at",
+        "updated_at",
+        "title",
+        "happened_on",
+        "is_capsule",
+        "opens_at",
+    }
+)
 
 
 def redact_memory(row: RecordRow, viewer: Viewer) -> RecordRow:
@@ -14,5 +23,8 @@ def redact_memory(row: RecordRow, viewer: Viewer) -> RecordRow:
     # opened_at decides when this host's clock is behind the host that ran the job.
     is_sealed = row["is_capsule"] and row["opened_at"] is None and viewer.now < row["opens_at"]
     if is_sealed:
-        return {**row, **SEALED_VALUES, "is_sealed": True}
+        return {**keep_columns(row, SEALED_CAPSULE_COLUMNS), "photo_keys": [], "is_sealed": True}
     return {**row, "is_sealed": False}
+
+
+MEMORY_RECORD_TYPE = RecordType(Memory, redact_memory, hidden_photo_error_code="capsule_sealed")

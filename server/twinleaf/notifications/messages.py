@@ -6,9 +6,9 @@ from typing import Literal
 from uuid import UUID
 
 from twinleaf.auth.sessions import Principal
-from twinleaf.signals.models import SignalKind
 
 QuestionNotificationKind = Literal["your_turn", "reveal", "reply", "custom_question", "reminder"]
+SignalNotificationKind = Literal["thinking", "heartbeat"]
 NotificationKind = Literal[QuestionNotificationKind, "signal", "check_in", "capsule"]
 
 QUESTION_TEXTS: dict[QuestionNotificationKind, tuple[str, str]] = {
@@ -18,7 +18,7 @@ QUESTION_TEXTS: dict[QuestionNotificationKind, tuple[str, str]] = {
     "custom_question": ("A question for you", "{name} would like to ask you something."),
     "reminder": ("Whenever you have a minute", "{name} would love to read your answer."),
 }
-SIGNAL_TEXTS: dict[SignalKind, tuple[str, str]] = {
+SIGNAL_TEXTS: dict[SignalNotificationKind, tuple[str, str]] = {
     "thinking": ("Thinking of you", "{name} is thinking of you."),
     "heartbeat": ("A heartbeat for you", "{name} sent a heartbeat. Open it to feel it."),
 }
@@ -45,7 +45,9 @@ def build_question_notification(
     return Notification(kind, title, body.format(name=get_sender_name(sender)), target)
 
 
-def build_signal_notification(kind: SignalKind, sender: Principal, signal_id: UUID) -> Notification:
+def build_signal_notification(
+    kind: SignalNotificationKind, sender: Principal, signal_id: UUID
+) -> Notification:
     title, body = SIGNAL_TEXTS[kind]
     target = {"signalId": str(signal_id)}
     return Notification("signal", title, body.format(name=get_sender_name(sender)), target)

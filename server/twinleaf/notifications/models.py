@@ -3,8 +3,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import ForeignKey, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from twinleaf.database import Base
-from twinleaf.gateways.push import Platform
+from twinleaf.core.database import Base
+from twinleaf.core.push import Platform
 
 
 class Device(Base):

@@ -4,8 +4,8 @@ from sqlalchemy.dialects.postgresql import insert
 
 from twinleaf.auth.dependencies import PrincipalDep
 from twinleaf.auth.models import UserSession
-from twinleaf.context import ContextDep, SessionDep
-from twinleaf.errors import ApiError
+from twinleaf.core.context import ContextDep, SessionDep
+from twinleaf.core.errors import ApiError
 from twinleaf.notifications.models import Device
 from twinleaf.notifications.schemas import DeviceRegistration, NotificationSettings
 from twinleaf.users.models import User

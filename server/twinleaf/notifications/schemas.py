@@ -1,7 +1,7 @@
 from pydantic import ConfigDict, Field
 
-from twinleaf.gateways.push import Platform
-from twinleaf.schemas import RequestModel, ResponseModel
+from twinleaf.core.push import Platform
+from twinleaf.core.schemas import RequestModel, ResponseModel
 
 
 class DeviceRegistration(RequestModel):

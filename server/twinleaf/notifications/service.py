@@ -3,8 +3,8 @@ from uuid import UUID
 
 from sqlalchemy import all_, literal, select
 
-from twinleaf.context import AppContext
-from twinleaf.gateways.push import PushPayload
+from twinleaf.core.context import AppContext
+from twinleaf.core.push import PushPayload
 from twinleaf.notifications.messages import Notification
 from twinleaf.notifications.models import Device
 from twinleaf.records.writes import CoupleWrite

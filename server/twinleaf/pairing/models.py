@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from twinleaf.database import Base
+from twinleaf.core.database import Base
 
 
 class Invite(Base):

@@ -2,7 +2,7 @@ from fastapi import APIRouter, Depends
 from sqlalchemy import select
 
 from twinleaf.auth.dependencies import PrincipalDep
-from twinleaf.context import ContextDep, SessionDep
+from twinleaf.core.context import ContextDep, SessionDep
 from twinleaf.couples.schemas import CoupleRead
 from twinleaf.couples.service import validate_start_date
 from twinleaf.pairing.models import Invite

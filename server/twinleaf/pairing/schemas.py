@@ -1,7 +1,7 @@
 from datetime import datetime
 
 from twinleaf.auth.schemas import TypedCode
-from twinleaf.schemas import CalendarDate, RequestModel, ResponseModel
+from twinleaf.core.schemas import CalendarDate, RequestModel, ResponseModel
 
 
 class InviteRead(ResponseModel):

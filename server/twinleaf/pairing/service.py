@@ -6,24 +6,19 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from twinleaf.clock import get_local_date
+from twinleaf.core.clock import get_local_date
+from twinleaf.core.errors import ApiError
+from twinleaf.core.events import publish_event
 from twinleaf.couples.models import Couple
 from twinleaf.couples.service import DISSOLVED_COUPLE_RETENTION
-from twinleaf.errors import ApiError
-from twinleaf.events.publisher import publish_event
 from twinleaf.pairing.models import Invite
 from twinleaf.users.models import User
-from twinleaf.users.service import lock_user, lock_users
+from twinleaf.users.service import lock_user, lock_users, require_unpaired
 
 # Omits 0, 1, I, L and O, which are easy to misread.
 INVITE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 INVITE_CODE_LENGTH = 6
 INVITE_LIFETIME = timedelta(hours=24)
-
-
-def require_unpaired(user: User) -> None:
-    if user.couple_id is not None:
-        raise ApiError(409, "already_paired", f"userId={user.id} has an active couple")
 
 
 async def delete_invites(session: AsyncSession, *creator_ids: UUID) -> None:

@@ -18,7 +18,7 @@ async def create_plan(body: PlanCreate, write: CoupleWriteDep) -> RecordCreated:
 
 @router.patch("/{id}", status_code=204)
 async def update_plan(id: UUID, body: PlanUpdate, write: CoupleWriteDep) -> None:
-    update_record(write, await get_record(write, Plan, id), body)
+    await update_record(write, await get_record(write, Plan, id), body)
 
 
 @router.delete("/{id}", status_code=204)

@@ -1,9 +1,11 @@
 from datetime import date
 from uuid import UUID
 
+from pydantic import MISSING
+
+from twinleaf.core.schemas import CalendarDate, RequestModel, Title
 from twinleaf.plans.models import PlanStatus
 from twinleaf.records.schemas import RecordCreate, RecordRead
-from twinleaf.schemas import UNCHANGED, CalendarDate, RequestModel, Title
 
 
 class PlanCreate(RecordCreate):
@@ -13,9 +15,9 @@ class PlanCreate(RecordCreate):
 
 
 class PlanUpdate(RequestModel):
-    title: Title = UNCHANGED
+    title: Title | MISSING = MISSING
     target_date: CalendarDate | None = None
-    status: PlanStatus = UNCHANGED
+    status: PlanStatus | MISSING = MISSING
 
 
 class PlanRead(RecordRead):

@@ -1,11 +1,12 @@
 from datetime import date
 from typing import Literal
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import Text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from twinleaf.database import Base
+from twinleaf.core.database import Base
+from twinleaf.records.models import CoupleRecord
 
 QuestionCategory = Literal[
     "everyday", "memories", "playful", "about_you", "appreciation", "home", "adventures", "future"
@@ -15,9 +16,19 @@ QuestionCategory = Literal[
 class Question(Base):
     __tablename__ = "questions"
 
-    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    # What answers and phones refer to. It is random in a database that release 0.1.0 created.
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    # The stable id from the data file, which is the same in every database.
+    key: Mapped[str] = mapped_column(unique=True)
     day_index: Mapped[int] = mapped_column(unique=True)
     text: Mapped[str]
     category: Mapped[QuestionCategory] = mapped_column(Text)
     # The first date whose question count includes this row.
     available_on: Mapped[date]
+
+
+class CustomQuestion(CoupleRecord):
+    __tablename__ = "custom_questions"
+
+    text: Mapped[str]
+    question_date: Mapped[date]

@@ -3,10 +3,10 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from twinleaf.auth.dependencies import PairedUserDep
-from twinleaf.context import ContextDep, SessionDep
+from twinleaf.core.context import ContextDep, SessionDep
+from twinleaf.core.schemas import CalendarDate
 from twinleaf.questions.schedule import SCHEDULE_HORIZON, load_calendar, load_schedule
 from twinleaf.questions.schemas import DailyQuestionRead
-from twinleaf.schemas import CalendarDate
 
 router = APIRouter(tags=["questions"])
 

@@ -8,7 +8,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from twinleaf.clock import get_local_date
+from twinleaf.core.clock import get_local_date
 from twinleaf.couples.models import Couple
 from twinleaf.questions.models import Question
 from twinleaf.questions.schemas import DailyQuestionRead

@@ -1,8 +1,8 @@
 from datetime import date, datetime
 from uuid import UUID
 
+from twinleaf.core.schemas import ResponseModel
 from twinleaf.questions.models import QuestionCategory
-from twinleaf.schemas import ResponseModel
 
 
 class DailyQuestionRead(ResponseModel):

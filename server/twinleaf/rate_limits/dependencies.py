@@ -3,7 +3,7 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 
-from twinleaf.context import ContextDep
+from twinleaf.core.context import ContextDep
 from twinleaf.rate_limits.service import HOUR, RateLimit, record_attempt
 
 

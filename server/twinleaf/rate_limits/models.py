@@ -3,7 +3,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from twinleaf.database import Base
+from twinleaf.core.database import Base
 
 
 class RateLimitAttempt(Base):

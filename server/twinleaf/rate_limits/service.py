@@ -9,9 +9,9 @@ from uuid import UUID
 
 from sqlalchemy import delete, func, select
 
-from twinleaf.context import AppContext
-from twinleaf.errors import ApiError
-from twinleaf.hashing import compute_keyed_hash
+from twinleaf.core.context import AppContext
+from twinleaf.core.errors import ApiError
+from twinleaf.core.hashing import compute_keyed_hash
 from twinleaf.rate_limits.models import RateLimitAttempt
 
 HOUR = timedelta(hours=1)

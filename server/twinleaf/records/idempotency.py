@@ -4,9 +4,9 @@ from fastapi import Request, Response
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from twinleaf.auth.sessions import Member
+from twinleaf.core.context import AppContext
 from twinleaf.records.models import IdempotencyKey
 from twinleaf.records.schemas import RecordCreated
 
@@ -20,12 +20,17 @@ def calculate_request_digest(member: Member, method: str, path: str, idempotency
     return hashlib.sha256(identity.encode()).digest()
 
 
-async def cancel_create(connection: AsyncConnection, member: Member, record_path: str) -> None:
-    """Make a later create of this record a replay, if its Idempotency-Key is the record's id."""
+async def cancel_pending_create(context: AppContext, member: Member, record_path: str) -> None:
+    """Make a later create of this record a replay, if its Idempotency-Key is the record's id.
+
+    A delete can overtake a create that timed out. The key commits before the delete begins, so it
+    stays stored when the delete finds no record and rolls back.
+    """
     collection_path, _, record_id = record_path.rpartition("/")
     digest = calculate_request_digest(member, "POST", collection_path, record_id)
     statement = insert(IdempotencyKey).values(couple_id=member.couple_id, request_digest=digest)
-    await connection.execute(statement.on_conflict_do_nothing())
+    async with context.database.autocommit_engine.connect() as connection:
+        await connection.execute(statement.on_conflict_do_nothing())
 
 
 async def handle_replayed_request(request: Request, replay: ReplayedRequest) -> Response:

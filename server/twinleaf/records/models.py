@@ -1,12 +1,12 @@
 from datetime import datetime
-from typing import Any
+from typing import Any, ClassVar
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, Index, PrimaryKeyConstraint
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 from sqlalchemy.schema import SchemaItem
 
-from twinleaf.database import Base
+from twinleaf.core.database import Base
 
 
 def build_record_table_args(*constraints: SchemaItem) -> tuple[SchemaItem, ...]:
@@ -23,6 +23,9 @@ class CoupleRecord(Base):
     """The columns of every record that belongs to a couple and reaches phones by sync."""
 
     __abstract__ = True
+    # The columns that hold a photo key or an array of them. Attachment, access, export and
+    # deletion of the photos all follow from this declaration.
+    photo_columns: ClassVar[tuple[str, ...]] = ()
 
     couple_id: Mapped[UUID] = mapped_column(ForeignKey("couples.id", ondelete="CASCADE"))
     id: Mapped[UUID]

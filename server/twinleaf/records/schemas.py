@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field, with_config
 from typing_extensions import TypedDict
 
-from twinleaf.schemas import Instant, RequestModel, ResponseModel
+from twinleaf.core.schemas import Instant, RequestModel, ResponseModel
 
 # A database row, keyed by column name.
 RecordRow = dict[str, Any]

@@ -8,11 +8,12 @@ from uuid import UUID
 from sqlalchemy import Executable
 from sqlalchemy.dialects.postgresql import insert
 
-from twinleaf.errors import ApiError
+from twinleaf.core.errors import ApiError
+from twinleaf.core.schemas import RequestModel
+from twinleaf.records.attachments import list_photo_keys, set_parent_photos
 from twinleaf.records.models import CoupleRecord, Tombstone, get_collection_name
 from twinleaf.records.schemas import RecordCreate, RecordCreated
 from twinleaf.records.writes import CoupleWrite
-from twinleaf.schemas import RequestModel
 
 RecordT = TypeVar("RecordT", bound=CoupleRecord)
 
@@ -41,6 +42,8 @@ async def create_record(
     }
     if await write.connection.scalar(build_insert_statement(model), values) is None:
         raise ApiError(409, "duplicate_id", f"id={body.id} exists in {get_collection_name(model)}")
+    if photo_keys := list_photo_keys(model, values):
+        await set_parent_photos(write, model.__tablename__, body.id, photo_keys)
     return RecordCreated(id=body.id)
 
 
@@ -60,13 +63,19 @@ async def get_own_record(write: CoupleWrite, model: type[RecordT], record_id: UU
     return record
 
 
-def update_record(write: CoupleWrite, record: CoupleRecord, body: RequestModel) -> None:
+async def update_record(write: CoupleWrite, record: CoupleRecord, body: RequestModel) -> None:
     body.apply_changes(record)
     record.version = write.version
+    if body.model_fields_set.intersection(record.photo_columns):
+        photo_values = {name: getattr(record, name) for name in record.photo_columns}
+        photo_keys = list_photo_keys(type(record), photo_values)
+        await set_parent_photos(write, record.__tablename__, record.id, photo_keys)
 
 
 async def delete_record(write: CoupleWrite, record: CoupleRecord) -> None:
     await create_tombstones(write, record, write.viewer_ids)
+    if record.photo_columns:
+        await set_parent_photos(write, record.__tablename__, record.id, [])
     await write.session.delete(record)
     await write.session.flush()
 

@@ -1,4 +1,4 @@
-"""The transaction in which every change to a couple's records runs."""
+"""The transaction in which a member changes the couple's records."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -14,11 +14,14 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from twinleaf.auth.dependencies import CoupleMemberDep
 from twinleaf.auth.sessions import Member
-from twinleaf.context import AppContext, get_context
+from twinleaf.core.context import AppContext, get_context
+from twinleaf.core.events import NOTIFY_WORKERS, encode_event, publish_event
 from twinleaf.couples.service import INCREMENT_VERSION, build_dissolved_error
-from twinleaf.errors import ApiError
-from twinleaf.events.publisher import NOTIFY_WORKERS, encode_event, publish_event
-from twinleaf.records.idempotency import ReplayedRequest, calculate_request_digest, cancel_create
+from twinleaf.records.idempotency import (
+    ReplayedRequest,
+    calculate_request_digest,
+    cancel_pending_create,
+)
 from twinleaf.records.models import IdempotencyKey
 
 
@@ -105,17 +108,13 @@ class IdempotentWriteDependency:
     ) -> AsyncIterator[CoupleWrite]:
         method, path = request.method, request.scope["path"]
         digest = calculate_request_digest(member, method, path, key) if key else None
+        context = await get_context(request)
+        if method == "DELETE":
+            await cancel_pending_create(context, member, path)
         async with begin_couple_write(
-            await get_context(request), member, background_tasks, self.is_private, digest
+            context, member, background_tasks, self.is_private, digest
         ) as write:
-            try:
-                yield write
-            except ApiError as error:
-                if method == "DELETE" and error.status_code == 404:
-                    # This delete may have overtaken its record's create, which timed out.
-                    await cancel_create(write.connection, member, path)
-                    await write.connection.commit()
-                raise
+            yield write
 
 
 # scope="function" commits before the response starts, so a failed commit is never a 2xx.

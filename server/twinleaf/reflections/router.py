@@ -23,7 +23,7 @@ async def create_reflection(body: ReflectionCreate, write: PrivateWriteDep) -> R
 async def update_reflection(id: UUID, body: ReflectionUpdate, write: PrivateWriteDep) -> None:
     reflection = await get_own_reflection(write, id)
     was_shared = reflection.shared
-    update_record(write, reflection, body)
+    await update_record(write, reflection, body)
     if was_shared or reflection.shared:
         await share_private_write(write)
     if reflection.shared != was_shared:

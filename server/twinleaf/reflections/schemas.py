@@ -1,8 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
+from pydantic import MISSING
+
+from twinleaf.core.schemas import RequestModel, ShortNote, constrain_text
 from twinleaf.records.schemas import RecordCreate, RecordRead
-from twinleaf.schemas import UNCHANGED, RequestModel, ShortNote, constrain_text
 
 ReflectionText = Annotated[str, constrain_text(5000)]
 
@@ -14,9 +16,9 @@ class ReflectionCreate(RecordCreate):
 
 
 class ReflectionUpdate(RequestModel):
-    prompt_text: ShortNote = UNCHANGED
-    text: ReflectionText = UNCHANGED
-    shared: bool = UNCHANGED
+    prompt_text: ShortNote | MISSING = MISSING
+    text: ReflectionText | MISSING = MISSING
+    shared: bool | MISSING = MISSING
 
 
 class ReflectionRead(RecordRead):

@@ -3,8 +3,8 @@ from uuid import UUID, uuid4
 from fastapi import APIRouter, BackgroundTasks
 
 from twinleaf.auth.dependencies import PairedUserDep
-from twinleaf.context import ContextDep
-from twinleaf.errors import ApiError
+from twinleaf.core.context import ContextDep
+from twinleaf.core.errors import ApiError
 from twinleaf.notifications.messages import build_signal_notification
 from twinleaf.notifications.service import notify_partner
 from twinleaf.records.service import get_record

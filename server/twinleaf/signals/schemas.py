@@ -4,8 +4,8 @@ from uuid import UUID
 
 from pydantic import Field, PositiveInt, field_validator
 
+from twinleaf.core.schemas import RequestModel
 from twinleaf.records.schemas import RecordRead
-from twinleaf.schemas import RequestModel
 from twinleaf.signals.models import SignalKind
 
 MAX_PATTERN_DURATION_MS = 5000
@@ -13,7 +13,9 @@ MAX_PATTERN_DURATION_MS = 5000
 
 class SignalCreate(RequestModel):
     kind: SignalKind
-    pattern: list[PositiveInt] = Field(default_factory=list, max_length=20)
+    pattern: list[PositiveInt] = Field(
+        default_factory=list, max_length=20, json_schema_extra={"x-maxSum": MAX_PATTERN_DURATION_MS}
+    )
 
     @field_validator("pattern")
     @classmethod

@@ -18,7 +18,7 @@ async def create_song(body: SongCreate, write: CoupleWriteDep) -> RecordCreated:
 
 @router.patch("/{id}", status_code=204)
 async def update_song(id: UUID, body: SongUpdate, write: CoupleWriteDep) -> None:
-    update_record(write, await get_record(write, Song, id), body)
+    await update_record(write, await get_record(write, Song, id), body)
 
 
 @router.delete("/{id}", status_code=204)

@@ -1,10 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import MISSING, Field
 
+from twinleaf.core.schemas import LinkText, RequestModel, ShortNote, Title
 from twinleaf.records.schemas import RecordCreate, RecordRead
-from twinleaf.schemas import UNCHANGED, LinkText, RequestModel, ShortNote, Title
 
 
 class SongCreate(RecordCreate):
@@ -15,8 +15,8 @@ class SongCreate(RecordCreate):
 
 
 class SongUpdate(RequestModel):
-    title: Title = UNCHANGED
-    artist: Title = UNCHANGED
+    title: Title | MISSING = MISSING
+    artist: Title | MISSING = MISSING
     link: LinkText | None = None
     note: ShortNote | None = None
 

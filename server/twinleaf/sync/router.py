@@ -3,8 +3,8 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from twinleaf.auth.dependencies import PairedUserDep
-from twinleaf.context import ContextDep
-from twinleaf.sync.cursor import encode_cursor, get_synced_version
+from twinleaf.core.context import ContextDep
+from twinleaf.couples.cursor import encode_cursor, get_synced_version
 from twinleaf.sync.schemas import SyncPage
 from twinleaf.sync.service import load_sync_page
 

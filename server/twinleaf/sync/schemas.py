@@ -8,6 +8,7 @@ from twinleaf.answer_comments.schemas import AnswerCommentRead
 from twinleaf.answer_reactions.schemas import AnswerReactionRead
 from twinleaf.answers.schemas import AnswerRead
 from twinleaf.check_ins.schemas import CheckInRead
+from twinleaf.core.schemas import ResponseModel
 from twinleaf.couples.schemas import CoupleRead
 from twinleaf.custom_questions.schemas import CustomQuestionRead
 from twinleaf.fund.schemas import ContributionRead, FundRead
@@ -16,7 +17,6 @@ from twinleaf.memories.schemas import MemoryRead
 from twinleaf.plans.schemas import PlanRead
 from twinleaf.records.schemas import RecordRow
 from twinleaf.reflections.schemas import ReflectionRead
-from twinleaf.schemas import ResponseModel
 from twinleaf.signals.schemas import SignalRead
 from twinleaf.songs.schemas import SongRead
 from twinleaf.users.schemas import MemberRead

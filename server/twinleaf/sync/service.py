@@ -18,13 +18,14 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from twinleaf.auth.sessions import Member
+from twinleaf.couples.cursor import SyncCursor, encode_cursor
 from twinleaf.couples.models import Couple
 from twinleaf.couples.service import build_dissolved_error
 from twinleaf.fund.models import Fund
 from twinleaf.records.models import Tombstone
-from twinleaf.records.record_types import RECORD_TYPES, load_visible_rows
 from twinleaf.records.schemas import Viewer
-from twinleaf.sync.cursor import SyncCursor, encode_cursor
+from twinleaf.records.visibility import load_visible_rows
+from twinleaf.registry import RECORD_TYPES
 from twinleaf.sync.schemas import SyncPage
 from twinleaf.users.models import User
 

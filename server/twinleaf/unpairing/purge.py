@@ -1,10 +1,10 @@
 from sqlalchemy import select
 
-from twinleaf.context import AppContext
+from twinleaf.core.context import AppContext
 from twinleaf.couples.models import Couple
 from twinleaf.couples.service import DISSOLVED_COUPLE_RETENTION
-from twinleaf.media.cleanup import delete_released_photos, release_photos
-from twinleaf.media.models import Photo
+from twinleaf.photos.cleanup import delete_released_photos, release_photos
+from twinleaf.photos.models import Photo
 
 
 async def purge_dissolved_couples(context: AppContext) -> None:

@@ -2,10 +2,10 @@ from fastapi import APIRouter
 from sqlalchemy import or_, select
 
 from twinleaf.auth.dependencies import PairedUserDep, PrincipalDep
-from twinleaf.context import ContextDep, SessionDep
+from twinleaf.core.context import ContextDep, SessionDep
+from twinleaf.core.events import publish_event
 from twinleaf.couples.models import Couple
 from twinleaf.couples.service import DISSOLVED_COUPLE_RETENTION, increment_couple_version
-from twinleaf.events.publisher import publish_event
 from twinleaf.unpairing.schemas import DissolvedCoupleRead, UnpairRequest
 from twinleaf.users.service import lock_users
 

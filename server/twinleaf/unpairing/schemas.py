@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from twinleaf.schemas import RequestModel, ResponseModel
+from twinleaf.core.schemas import RequestModel, ResponseModel
 
 
 class UnpairRequest(RequestModel):

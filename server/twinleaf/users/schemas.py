@@ -2,7 +2,9 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from twinleaf.schemas import UNCHANGED, RequestModel, ResponseModel, TimeZoneName, constrain_text
+from pydantic import MISSING
+
+from twinleaf.core.schemas import RequestModel, ResponseModel, TimeZoneName, constrain_text
 
 
 class MemberRead(ResponseModel):
@@ -22,6 +24,6 @@ class UserRead(MemberRead):
 
 
 class UserUpdate(RequestModel):
-    display_name: Annotated[str, constrain_text(40)] = UNCHANGED
-    time_zone: TimeZoneName = UNCHANGED
+    display_name: Annotated[str, constrain_text(40)] | MISSING = MISSING
+    time_zone: TimeZoneName | MISSING = MISSING
     photo_key: UUID | None = None

@@ -3,8 +3,8 @@ from uuid import UUID
 from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from twinleaf.core.errors import ApiError
 from twinleaf.couples.models import Couple
-from twinleaf.errors import ApiError
 from twinleaf.users.models import User
 
 
@@ -41,3 +41,8 @@ async def delete_user(session: AsyncSession, user: User) -> None:
     )
     # Foreign keys delete the authored records and release the uploaded photos.
     await session.delete(user)
+
+
+def require_unpaired(user: User) -> None:
+    if user.couple_id is not None:
+        raise ApiError(409, "already_paired", f"userId={user.id} has an active couple")

@@ -7,6 +7,7 @@ from twinleaf.records.models import CoupleRecord
 
 class VisionCard(CoupleRecord):
     __tablename__ = "vision_cards"
+    photo_columns = ("image_key",)
 
     image_key: Mapped[UUID | None]
     caption: Mapped[str]

@@ -1,8 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
+from pydantic import MISSING
+
+from twinleaf.core.schemas import RequestModel, constrain_text
 from twinleaf.records.schemas import RecordCreate, RecordRead
-from twinleaf.schemas import UNCHANGED, RequestModel, constrain_text
 
 Caption = Annotated[str, constrain_text(200, min_length=0)]
 
@@ -14,7 +16,7 @@ class VisionCardCreate(RecordCreate):
 
 class VisionCardUpdate(RequestModel):
     image_key: UUID | None = None
-    caption: Caption = UNCHANGED
+    caption: Caption | MISSING = MISSING
 
 
 class VisionCardRead(RecordRead):

@@ -18,7 +18,7 @@ async def create_wish_item(body: WishItemCreate, write: CoupleWriteDep) -> Recor
 
 @router.patch("/{id}", status_code=204)
 async def update_wish_item(id: UUID, body: WishItemUpdate, write: CoupleWriteDep) -> None:
-    update_record(write, await get_own_record(write, WishItem, id), body)
+    await update_record(write, await get_own_record(write, WishItem, id), body)
 
 
 @router.delete("/{id}", status_code=204)

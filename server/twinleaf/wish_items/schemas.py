@@ -1,11 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import MISSING, Field
 
-from twinleaf.money import Amount
+from twinleaf.core.money import Amount
+from twinleaf.core.schemas import LinkText, RequestModel, Title
 from twinleaf.records.schemas import RecordCreate, RecordRead
-from twinleaf.schemas import UNCHANGED, LinkText, RequestModel, Title
 
 
 class WishItemCreate(RecordCreate):
@@ -16,10 +16,10 @@ class WishItemCreate(RecordCreate):
 
 
 class WishItemUpdate(RequestModel):
-    title: Title = UNCHANGED
+    title: Title | MISSING = MISSING
     link_text: LinkText | None = None
     price: Amount | None = None
-    got: bool = UNCHANGED
+    got: bool | MISSING = MISSING
 
 
 class WishItemRead(RecordRead):

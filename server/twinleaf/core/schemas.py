@@ -1,7 +1,7 @@
 """Base models and field types that every feature's schemas share."""
 
 from datetime import UTC, date, datetime
-from typing import Annotated, Any
+from typing import Annotated
 from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
@@ -9,11 +9,10 @@ from pydantic.alias_generators import to_camel
 
 TIME_ZONES = available_timezones() - {"localtime", "Factory"}
 
-# The default of a PATCH field that may be omitted but must not be null.
-UNCHANGED: Any = Field(default_factory=lambda: None)
-
 
 class RequestModel(BaseModel):
+    """A PATCH field that may be omitted but not null is declared `T | MISSING = MISSING`."""
+
     model_config = ConfigDict(alias_generator=to_camel, extra="forbid")
 
     def apply_changes(self, row: object) -> None:

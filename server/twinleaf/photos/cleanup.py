@@ -6,9 +6,9 @@ from anyio import to_thread
 from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from twinleaf.context import AppContext
-from twinleaf.media.models import Photo
-from twinleaf.media.storage import delete_photo_files
+from twinleaf.core.context import AppContext
+from twinleaf.photos.models import Photo
+from twinleaf.photos.storage import delete_photo_files
 
 UNATTACHED_RETENTION = timedelta(days=7)
 

@@ -5,20 +5,9 @@ from uuid import UUID
 from sqlalchemy import and_, or_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from twinleaf.errors import ApiError
-from twinleaf.media.cleanup import delete_released_photos, release_photos
-from twinleaf.media.models import ParentTable, Photo
-from twinleaf.records.writes import CoupleWrite
-
-
-async def set_record_photos(
-    write: CoupleWrite, parent_table: ParentTable, parent_id: UUID, keys: list[UUID]
-) -> None:
-    member = write.member
-    await replace_photos(
-        write.session, member.user_id, member.couple_id, parent_table, parent_id, keys
-    )
-    write.background_tasks.add_task(delete_released_photos, write.context)
+from twinleaf.core.errors import ApiError
+from twinleaf.photos.cleanup import release_photos
+from twinleaf.photos.models import Photo
 
 
 async def set_profile_photo(session: AsyncSession, user_id: UUID, key: UUID | None) -> None:
@@ -29,7 +18,7 @@ async def replace_photos(
     session: AsyncSession,
     user_id: UUID,
     couple_id: UUID | None,
-    parent_table: ParentTable,
+    parent_table: str,
     parent_id: UUID,
     keys: list[UUID],
 ) -> None:

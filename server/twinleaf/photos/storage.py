@@ -5,8 +5,8 @@ from pathlib import Path
 from typing import get_args
 from uuid import UUID
 
-from twinleaf.media.schemas import PhotoSize
-from twinleaf.settings import Settings
+from twinleaf.core.settings import Settings
+from twinleaf.photos.schemas import PhotoSize
 
 
 def get_photo_path(settings: Settings, key: UUID, size: PhotoSize) -> Path:

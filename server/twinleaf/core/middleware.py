@@ -6,9 +6,9 @@ from starlette.datastructures import Headers, MutableHeaders
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from twinleaf.error_handlers import build_error_response
-from twinleaf.errors import ApiError
-from twinleaf.logs import request_id_var, user_id_var
+from twinleaf.core.error_handlers import build_error_response
+from twinleaf.core.errors import ApiError
+from twinleaf.core.logs import request_id_var, user_id_var
 
 logger = logging.getLogger(__name__)
 

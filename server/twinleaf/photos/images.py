@@ -6,8 +6,8 @@ from typing import BinaryIO
 from PIL import Image, ImageOps
 from pillow_heif import register_heif_opener
 
-from twinleaf.errors import ApiError
-from twinleaf.media.schemas import PhotoSize
+from twinleaf.core.errors import ApiError
+from twinleaf.photos.schemas import PhotoSize
 
 register_heif_opener()
 

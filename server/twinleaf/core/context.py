@@ -8,12 +8,12 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from twinleaf.clock import Clock
-from twinleaf.database import Database
-from twinleaf.events.subscriptions import SubscriptionRegistry
-from twinleaf.gateways.mail import Mailer
-from twinleaf.gateways.push import PushGateway
-from twinleaf.settings import Settings
+from twinleaf.core.clock import Clock
+from twinleaf.core.database import Database
+from twinleaf.core.mail import Mailer
+from twinleaf.core.push import PushGateway
+from twinleaf.core.settings import Settings
+from twinleaf.core.subscriptions import SubscriptionRegistry
 
 
 @dataclass(frozen=True)

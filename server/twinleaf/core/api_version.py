@@ -5,8 +5,8 @@ import re
 from starlette.datastructures import Headers, MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from twinleaf.error_handlers import build_error_response
-from twinleaf.errors import ApiError
+from twinleaf.core.error_handlers import build_error_response
+from twinleaf.core.errors import ApiError
 
 API_VERSION_HEADER = "Twinleaf-API-Version"
 # Increment it in a release that adds a route or a field on which the app depends.

@@ -3,7 +3,7 @@ from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
-from twinleaf.events.schemas import EventType
+from twinleaf.core.events import EventType
 
 
 class SubscriptionRegistry:

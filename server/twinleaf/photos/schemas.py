@@ -1,7 +1,7 @@
 from typing import Literal
 from uuid import UUID
 
-from twinleaf.schemas import ResponseModel
+from twinleaf.core.schemas import ResponseModel
 
 PhotoSize = Literal["full", "thumbnail"]
 

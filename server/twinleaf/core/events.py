@@ -1,13 +1,25 @@
+"""Publishes an event to every worker, through PostgreSQL's NOTIFY."""
+
+from typing import Literal
 from uuid import UUID
 
+from pydantic import BaseModel
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-
-from twinleaf.events.schemas import EventType, WorkerEvent
 
 EVENT_CHANNEL = "twinleaf_events"
 
 NOTIFY_WORKERS = select(func.pg_notify(EVENT_CHANNEL, bindparam("payload")))
+
+ClientEventType = Literal["records_changed", "couple_paired", "couple_dissolved"]
+EventType = Literal[ClientEventType, "sessions_revoked"]
+
+
+class WorkerEvent(BaseModel):
+    """The NOTIFY payload that reaches every worker."""
+
+    type: EventType
+    user_ids: list[UUID]
 
 
 def encode_event(event_type: EventType, user_ids: list[UUID]) -> str:

@@ -9,7 +9,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from twinleaf.errors import ApiError, ErrorCode
+from twinleaf.core.errors import ApiError, ErrorCode
 
 logger = logging.getLogger(__name__)
 

@@ -1,4 +1,4 @@
-"""The one list of record types. It drives sync, export and the isolation tests."""
+"""Reads records as one viewer may see them."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -10,27 +10,14 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, bindparam, column, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from twinleaf.anniversaries.models import Anniversary
-from twinleaf.answer_comments.models import AnswerComment
-from twinleaf.answer_reactions.models import AnswerReaction
-from twinleaf.answers.models import Answer
-from twinleaf.answers.visibility import redact_answer
-from twinleaf.check_ins.models import CheckIn
-from twinleaf.custom_questions.models import CustomQuestion
-from twinleaf.fund.models import Contribution
-from twinleaf.gratitudes.models import Gratitude
-from twinleaf.memories.models import Memory
-from twinleaf.memories.visibility import redact_memory
-from twinleaf.plans.models import Plan
+from twinleaf.core.errors import ErrorCode
 from twinleaf.records.models import CoupleRecord
 from twinleaf.records.schemas import RecordRow, Viewer
-from twinleaf.reflections.models import Reflection
-from twinleaf.reflections.visibility import redact_reflection
-from twinleaf.signals.models import Signal
-from twinleaf.signals.visibility import redact_signal
-from twinleaf.songs.models import Song
-from twinleaf.vision_cards.models import VisionCard
-from twinleaf.wish_items.models import WishItem
+
+
+def keep_columns(row: RecordRow, visible_columns: frozenset[str]) -> RecordRow:
+    """Return `row` with None in every other column, so that a new column is hidden by default."""
+    return {name: value if name in visible_columns else None for name, value in row.items()}
 
 
 def keep_row(row: RecordRow, viewer: Viewer) -> RecordRow:
@@ -44,6 +31,8 @@ class RecordType:
     redact_row: Callable[[RecordRow, Viewer], RecordRow | None] = keep_row
     # Older records are left out of sync, and stay in the export.
     max_sync_age: timedelta | None = None
+    # The code of the 403 for a photo that `redact_row` withholds.
+    hidden_photo_error_code: ErrorCode = "not_member"
 
     @cached_property
     def rows_query(self) -> Select[Any]:
@@ -55,26 +44,6 @@ class RecordType:
             .where(self.model.couple_id == bindparam("couple_id"))
             .order_by(self.model.version)
         )
-
-
-# Each key is a table name, and a field of sync.schemas.RecordCollections.
-RECORD_TYPES = {
-    "anniversaries": RecordType(Anniversary),
-    "answer_comments": RecordType(AnswerComment),
-    "answer_reactions": RecordType(AnswerReaction),
-    "answers": RecordType(Answer, redact_answer),
-    "check_ins": RecordType(CheckIn),
-    "contributions": RecordType(Contribution),
-    "custom_questions": RecordType(CustomQuestion),
-    "gratitudes": RecordType(Gratitude),
-    "memories": RecordType(Memory, redact_memory),
-    "plans": RecordType(Plan),
-    "reflections": RecordType(Reflection, redact_reflection),
-    "signals": RecordType(Signal, redact_signal, max_sync_age=timedelta(days=30)),
-    "songs": RecordType(Song),
-    "vision_cards": RecordType(VisionCard),
-    "wish_items": RecordType(WishItem),
-}
 
 
 async def load_visible_rows(
@@ -91,3 +60,16 @@ async def load_visible_rows(
     rows = (dict(zip(column_names, values, strict=True)) for values in result.all())
     redacted_rows = (record_type.redact_row(row, viewer) for row in rows)
     return [row for row in redacted_rows if row is not None]
+
+
+async def find_visible_row(
+    connection: AsyncConnection,
+    record_type: RecordType,
+    couple_id: UUID,
+    viewer: Viewer,
+    record_id: UUID,
+) -> RecordRow | None:
+    """Return None if `record_id` does not exist or `viewer` may not know of it."""
+    has_id = record_type.model.id == record_id
+    rows = await load_visible_rows(connection, record_type, couple_id, viewer, has_id)
+    return rows[0] if rows else None

@@ -2,14 +2,13 @@ from fastapi import APIRouter, BackgroundTasks
 
 from twinleaf.auth.dependencies import PrincipalDep
 from twinleaf.auth.sessions import revoke_sessions
-from twinleaf.context import ContextDep, SessionDep
+from twinleaf.core.context import ContextDep, SessionDep
 from twinleaf.couples.service import record_member_change
-from twinleaf.media.attachments import set_profile_photo
-from twinleaf.media.cleanup import delete_released_photos
-from twinleaf.pairing.service import require_unpaired
+from twinleaf.photos.attachments import set_profile_photo
+from twinleaf.photos.cleanup import delete_released_photos
 from twinleaf.users.models import User
 from twinleaf.users.schemas import UserRead, UserUpdate
-from twinleaf.users.service import delete_user, lock_user
+from twinleaf.users.service import delete_user, lock_user, require_unpaired
 
 router = APIRouter(tags=["account"])
 

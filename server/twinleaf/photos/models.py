@@ -1,13 +1,10 @@
 from datetime import datetime
-from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Text
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from twinleaf.database import Base
-
-ParentTable = Literal["users", "memories", "vision_cards"]
+from twinleaf.core.database import Base
 
 
 class Photo(Base):
@@ -23,7 +20,8 @@ class Photo(Base):
         ForeignKey("couples.id", ondelete="SET NULL"), index=True
     )
     # The one row whose visibility the photo takes. Both are NULL until it is attached.
-    parent_table: Mapped[ParentTable | None] = mapped_column(Text)
+    # The table is `users`, `couples` or that of a record type.
+    parent_table: Mapped[str | None]
     parent_id: Mapped[UUID | None] = mapped_column(index=True)
     byte_count: Mapped[int]
     created_at: Mapped[datetime]

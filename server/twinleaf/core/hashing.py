@@ -1,7 +1,7 @@
 import hashlib
 import hmac
 
-from twinleaf.settings import Settings
+from twinleaf.core.settings import Settings
 
 
 def compute_keyed_hash(settings: Settings, value: str) -> bytes:

@@ -1,0 +1,30 @@
+from uuid import UUID
+
+from twinleaf.photos.attachments import replace_photos
+from twinleaf.photos.cleanup import delete_released_photos
+from twinleaf.records.models import CoupleRecord
+from twinleaf.records.schemas import RecordRow
+from twinleaf.records.writes import CoupleWrite
+
+
+def list_photo_keys(model: type[CoupleRecord], row: RecordRow) -> list[UUID]:
+    """Return the keys in the `photo_columns` of `row`. A redacted column contributes none."""
+    keys: list[UUID] = []
+    for column_name in model.photo_columns:
+        value = row[column_name]
+        if isinstance(value, list):
+            keys.extend(value)
+        elif value is not None:
+            keys.append(value)
+    return keys
+
+
+async def set_parent_photos(
+    write: CoupleWrite, parent_table: str, parent_id: UUID, keys: list[UUID]
+) -> None:
+    """Make `keys` the photos of a record or of the couple, and delete its other photos."""
+    member = write.member
+    await replace_photos(
+        write.session, member.user_id, member.couple_id, parent_table, parent_id, keys
+    )
+    write.background_tasks.add_task(delete_released_photos, write.context)

@@ -1,0 +1,42 @@
+"""The one list of record types. It drives sync, export, photo access and the isolation tests."""
+
+from datetime import timedelta
+
+from twinleaf.anniversaries.models import Anniversary
+from twinleaf.answer_comments.models import AnswerComment
+from twinleaf.answer_reactions.models import AnswerReaction
+from twinleaf.answers.models import Answer
+from twinleaf.answers.visibility import redact_answer
+from twinleaf.check_ins.models import CheckIn
+from twinleaf.fund.models import Contribution
+from twinleaf.gratitudes.models import Gratitude
+from twinleaf.memories.visibility import MEMORY_RECORD_TYPE
+from twinleaf.plans.models import Plan
+from twinleaf.questions.models import CustomQuestion
+from twinleaf.records.visibility import RecordType
+from twinleaf.reflections.models import Reflection
+from twinleaf.reflections.visibility import redact_reflection
+from twinleaf.signals.models import Signal
+from twinleaf.signals.visibility import redact_signal
+from twinleaf.songs.models import Song
+from twinleaf.vision_cards.models import VisionCard
+from twinleaf.wish_items.models import WishItem
+
+# Each key is a table name, and a field of sync.schemas.RecordCollections.
+RECORD_TYPES = {
+    "anniversaries": RecordType(Anniversary),
+    "answer_comments": RecordType(AnswerComment),
+    "answer_reactions": RecordType(AnswerReaction),
+    "answers": RecordType(Answer, redact_answer),
+    "check_ins": RecordType(CheckIn),
+    "contributions": RecordType(Contribution),
+    "custom_questions": RecordType(CustomQuestion),
+    "gratitudes": RecordType(Gratitude),
+    "memories": MEMORY_RECORD_TYPE,
+    "plans": RecordType(Plan),
+    "reflections": RecordType(Reflection, redact_reflection),
+    "signals": RecordType(Signal, redact_signal, max_sync_age=timedelta(days=30)),
+    "songs": RecordType(Song),
+    "vision_cards": RecordType(VisionCard),
+    "wish_items": RecordType(WishItem),
+}
