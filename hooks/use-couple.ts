@@ -13,8 +13,6 @@ export interface Person extends Member {
   isViewer: boolean;
   /** "You" for the viewer, and otherwise the display name. */
   label: string;
-  /** `label` for the middle of a sentence. */
-  inlineLabel: string;
   tone: 'primary' | 'accent';
 }
 
@@ -31,7 +29,6 @@ export function buildPerson(member: Member, isViewer: boolean): Person {
     displayName,
     isViewer,
     label: isViewer ? t`You` : displayName,
-    inlineLabel: isViewer ? t`you` : displayName,
     tone: isViewer ? 'primary' : 'accent',
   };
 }

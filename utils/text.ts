@@ -32,7 +32,3 @@ export function createSearchMatcher(query: string): (normalizedText: string) => 
   const words = normalizeForSearch(query).split(/\s+/).filter(Boolean);
   return (normalizedText) => words.every((word) => normalizedText.includes(word));
 }
-
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
-}
