@@ -81,7 +81,7 @@ test('an answered question cannot be edited', async () => {
   expect(screen.queryByRole('button', { name: 'Edit question' })).toBeNull();
 });
 
-test("an edit that loses the race with the partner's answer leaves the wording", async () => {
+test("an edit refused after the partner's answer leaves the wording", async () => {
   environment.api.setHandler(`PATCH /couples/couple-id/custom-questions/${QUESTION.id}`, () =>
     buildErrorResponse(409, 'question_locked'),
   );

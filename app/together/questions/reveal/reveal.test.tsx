@@ -169,7 +169,7 @@ describe('replies', () => {
   });
 });
 
-describe('a question that comes round again', () => {
+describe('a repeated question', () => {
   beforeEach(() => {
     const question = buildQuestion(TODAY);
     const { questionId } = question;
