@@ -1,13 +1,19 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
+// The headless shell uses less CPU, because it draws no browser window around each page.
+const chromiumPath =
+  process.env.CHROMIUM_PATH ??
+  which.sync('chromium-headless-shell', { nothrow: true }) ??
+  which.sync('chromium');
+
 export default defineConfig({
   testDir: 'e2e',
   timeout: 90_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: '100%',
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
@@ -15,6 +21,6 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 20_000,
     permissions: ['clipboard-read', 'clipboard-write'],
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath: chromiumPath },
   },
 });
