@@ -39,11 +39,11 @@ test('the ZIP export has the JSON and the photos', async ({ server, openApp }) =
   const { ann } = await server.createPairedUsers();
   const app = await openApp(ann);
   const buffer = await app.page.screenshot({ type: 'jpeg' });
-  const upload = await app.page.request.post(`${server.url}/media`, {
+  const uploadResponse = await app.page.request.post(`${server.url}/media`, {
     headers: { Authorization: `Bearer ${ann.token}` },
     multipart: { file: { name: 'photo.jpg', mimeType: 'image/jpeg', buffer } },
   });
-  const { key } = await upload.json();
+  const { key } = await uploadResponse.json();
   await ann.createRecord('vision-cards', { caption: 'A porch', imageKey: key });
 
   const file = await downloadExport(app, /^Export with photos/);

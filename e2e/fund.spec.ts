@@ -79,10 +79,10 @@ test('a contribution whose response is lost is counted once after a restart', as
   await app.openTab('Fund');
   await app.page.unroute('**/contributions');
 
-  const replay = app.page.waitForResponse('**/contributions');
+  const retryResponse = app.page.waitForResponse('**/contributions');
   await app.setOffline(false);
 
-  expect((await replay).status()).toBe(201);
+  expect((await retryResponse).status()).toBe(201);
   await expect(app.getText('€700 to go')).toBeVisible();
   expect(await listAmounts(ann)).toEqual(['300']);
 });

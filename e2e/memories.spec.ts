@@ -2,7 +2,7 @@ import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
 import { drawPhoto, listImageWidths, pickFiles } from './support/photos';
 
-async function startMemory(app: AppDriver) {
+async function fillMemoryEditor(app: AppDriver) {
   await app.openTab('Memories');
   await app.pressButton('New memory');
   await app.getField('Title').fill('First snow');
@@ -11,7 +11,7 @@ async function startMemory(app: AppDriver) {
 async function saveMemoryOffline(app: AppDriver) {
   await app.openTab('Memories');
   await app.setOffline(true);
-  await startMemory(app);
+  await fillMemoryEditor(app);
   await pickFiles(app, [await drawPhoto(app)]);
   await app.pressButton('Save');
   await expect(app.getText('Waiting to sync')).toBeVisible();
@@ -57,7 +57,7 @@ test('acceptance 10: the memory and its photo survive a restart while offline', 
 
 test('bad files are refused one by one, and the good one is kept', async ({ server, openApp }) => {
   const app = await openApp((await server.createPairedUsers()).ann);
-  await startMemory(app);
+  await fillMemoryEditor(app);
   const photo = await drawPhoto(app, 'image/jpeg');
 
   await pickFiles(app, [
@@ -76,7 +76,7 @@ test('bad files are refused one by one, and the good one is kept', async ({ serv
 test('a pin placed on the map is saved', async ({ server, openApp }) => {
   const { ann } = await server.createPairedUsers();
   const app = await openApp(ann);
-  await startMemory(app);
+  await fillMemoryEditor(app);
 
   await app.pressButton('Pick on map');
   await app.page.getByLabel('Map', { exact: true }).click();
@@ -90,7 +90,7 @@ test('a pin placed on the map is saved', async ({ server, openApp }) => {
 
 test('the viewer opens on the photo that the pager shows', async ({ server, openApp }) => {
   const app = await openApp((await server.createPairedUsers()).ann);
-  await startMemory(app);
+  await fillMemoryEditor(app);
   await pickFiles(app, Array(3).fill(await drawPhoto(app, 'image/jpeg')));
   await app.pressButton('Save');
   await app.pressButton(/First snow/);

@@ -4,16 +4,16 @@ import { launchFromLatestPush, openLatestPush } from './support/pushes';
 import type { ApiUser } from './support/test-server';
 
 /** Resolves once the app has registered its own push token. */
-async function signInForPushes(app: AppDriver, user: ApiUser) {
-  const registration = app.page.waitForResponse('**/me/device');
+async function signInAndRegisterDevice(app: AppDriver, user: ApiUser) {
+  const registrationResponse = app.page.waitForResponse('**/me/device');
   await app.signIn(user.email);
-  await registration;
+  await registrationResponse;
 }
 
 test("a tap on a push opens the partner's own question", async ({ server, openApp }) => {
   const { ann, ben } = await server.createPairedUsers();
   const app = await openApp();
-  await signInForPushes(app, ben);
+  await signInAndRegisterDevice(app, ben);
   await ann.createRecord('custom-questions', { text: 'Tea or coffee on the ferry?' });
 
   await openLatestPush(app, ben);
@@ -25,7 +25,7 @@ test("a tap on a push opens the partner's own question", async ({ server, openAp
 test('a tap on a cold start opens a question that has not synced', async ({ server, openApp }) => {
   const { ann, ben } = await server.createPairedUsers();
   const app = await openApp();
-  await signInForPushes(app, ben);
+  await signInAndRegisterDevice(app, ben);
   await app.page.goto('about:blank');
   await ann.createRecord('custom-questions', { text: 'Window seat or aisle?' });
 
@@ -38,7 +38,7 @@ test('a tap on a cold start opens a question that has not synced', async ({ serv
 test("a tap on the reveal's push shows the partner's answer", async ({ server, openApp }) => {
   const { ann, ben } = await server.createPairedUsers();
   const app = await openApp();
-  await signInForPushes(app, ben);
+  await signInAndRegisterDevice(app, ben);
   const [{ questionId, questionDate }] = await ann.callApi('GET', '/daily-questions');
   await ben.createRecord('answers', { questionId, questionDate, text: 'The night train' });
   await ann.createRecord('answers', { questionId, questionDate, text: 'The noodle place' });
@@ -52,7 +52,7 @@ test("a tap on the reveal's push shows the partner's answer", async ({ server, o
 test('a switch in Me stops only its kind of push', async ({ server, openApp }) => {
   const { ann, ben } = await server.createPairedUsers();
   const app = await openApp();
-  await signInForPushes(app, ben);
+  await signInAndRegisterDevice(app, ben);
   await app.openTab('Me');
   await app.pressButton('Notifications');
 

@@ -13,24 +13,39 @@ async function listAnswerTexts(user: ApiUser) {
   return (await user.getSyncPage()).answers.map(({ text }) => text);
 }
 
-test('an answer written offline survives a restart and arrives once', async ({
-  server,
-  openApp,
-}) => {
-  const { ann } = await server.createPairedUsers();
-  const app = await openApp(ann);
-  await expect(app.getText('Ann & Ben')).toBeVisible();
-  await app.setOffline(true);
-  await sendAnswer(app, 'Written in a tunnel');
+test.describe('an answer written offline before a restart', () => {
+  let ann: ApiUser;
+  let app: AppDriver;
 
-  await app.restartApp();
-  await app.openTab('Together');
-  await expect(app.getText('Written in a tunnel')).toBeVisible();
-  expect(await listAnswerTexts(ann)).toEqual([]);
-  await app.setOffline(false);
+  test.beforeEach(async ({ server, openApp }) => {
+    ({ ann } = await server.createPairedUsers());
+    app = await openApp(ann);
+    await expect(app.getText('Ann & Ben')).toBeVisible();
+    await app.setOffline(true);
+    await sendAnswer(app, 'Written in a tunnel');
+    await app.restartApp();
+    await app.openTab('Together');
+  });
 
-  await expect.poll(() => listAnswerTexts(ann)).toEqual(['Written in a tunnel']);
-  await expect(app.getText('Waiting to sync')).toBeHidden();
+  test('is still shown', async () => {
+    await expect(app.getText('Written in a tunnel')).toBeVisible();
+  });
+
+  test('reaches the server once after reconnecting', async () => {
+    expect(await listAnswerTexts(ann)).toEqual([]);
+
+    await app.setOffline(false);
+
+    await expect.poll(() => listAnswerTexts(ann)).toEqual(['Written in a tunnel']);
+  });
+
+  test('loses its pending badge after reconnecting', async () => {
+    await expect(app.getText('Waiting to sync')).toBeVisible();
+
+    await app.setOffline(false);
+
+    await expect(app.getText('Waiting to sync')).toBeHidden();
+  });
 });
 
 test('an answer whose response is lost is stored once after a restart', async ({
@@ -50,9 +65,9 @@ test('an answer whose response is lost is stored once after a restart', async ({
   await app.openTab('Together');
   await app.page.unroute('**/answers');
 
-  const replay = app.page.waitForResponse('**/answers');
+  const retryResponse = app.page.waitForResponse('**/answers');
   await app.setOffline(false);
 
-  expect((await replay).status()).toBe(201);
+  expect((await retryResponse).status()).toBe(201);
   expect(await listAnswerTexts(ann)).toEqual(['Sent twice']);
 });

@@ -22,7 +22,7 @@ const AUTHOR_ONLY_LISTS = [
 
 test.beforeEach(({ couple: { ann } }) => ann.callApi('PUT', `/couples/${ann.coupleId}/fund`, GOAL));
 
-async function deleteBySwiping(app) {
+async function deleteRowBySwiping(app) {
   await swipeRowLeft(app, TEXT);
   await app.pressButton(/^Delete \w+$/);
   await app.pressButton('Delete');
@@ -38,7 +38,7 @@ for (const { tab, segment, collection, fields } of AUTHOR_ONLY_LISTS) {
   test(`the author deletes from ${collection}`, async ({ couple: { ann }, openSegment }) => {
     await ann.createRecord(collection, fields);
 
-    await deleteBySwiping(await openSegment(ann, tab, segment));
+    await deleteRowBySwiping(await openSegment(ann, tab, segment));
 
     await expectDeletion(ann, collection);
   });
@@ -56,7 +56,7 @@ for (const { tab, segment, collection, fields } of AUTHOR_ONLY_LISTS) {
 test('the partner deletes a plan', async ({ couple: { ann, ben }, openSegment }) => {
   await ann.createRecord('plans', { title: TEXT });
 
-  await deleteBySwiping(await openSegment(ben, 'Plans', 'Future'));
+  await deleteRowBySwiping(await openSegment(ben, 'Plans', 'Future'));
 
   await expectDeletion(ann, 'plans');
 });
@@ -66,7 +66,7 @@ test('the partner deletes a song', async ({ couple: { ann, ben }, openSegment })
   const app = await openSegment(ben, 'Plans', 'Vision');
   await app.pressButton('Our playlist');
 
-  await deleteBySwiping(app);
+  await deleteRowBySwiping(app);
 
   await expectDeletion(ann, 'songs');
 });

@@ -1,13 +1,13 @@
 import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
-import type { TestServer } from './support/test-server';
+import type { ApiUser, TestServer } from './support/test-server';
 
-const NOTE = 'Thank you for the soup';
-const NOTICE = /^It will be deleted on 7 February 2027\./;
+const NOTE_TEXT = 'Thank you for the soup';
+const DELETION_NOTICE = /^It will be deleted on 7 February 2027\./;
 
 async function createCoupleWithNote(server: TestServer) {
   const { ann, ben } = await server.createPairedUsers();
-  await ann.createRecord('gratitudes', { text: NOTE });
+  await ann.createRecord('gratitudes', { text: NOTE_TEXT });
   return { ann, ben };
 }
 
@@ -18,7 +18,7 @@ function dumpStorage(app: AppDriver) {
   });
 }
 
-async function answerOffline(app: AppDriver, text: string) {
+async function sendAnswerOffline(app: AppDriver, text: string) {
   await app.openTab('Together');
   await app.setOffline(true);
   await app.getField('Your answer').fill(text);
@@ -26,43 +26,70 @@ async function answerOffline(app: AppDriver, text: string) {
   await expect(app.getText('Waiting to sync')).toBeVisible();
 }
 
-test('acceptance 11: typing UNPAIR returns both to Pairing and the old data is unreadable', async ({
-  server,
-  openApp,
-}) => {
-  const { ann, ben } = await createCoupleWithNote(server);
-  const annApp = await openApp(ann);
-  const benApp = await openApp(ben);
-  await expect.poll(() => dumpStorage(benApp)).toContain(NOTE);
+async function submitUnpairForm(app: AppDriver) {
+  await app.openTab('Me');
+  await app.pressButton('Privacy and account');
+  await app.pressButton('Unpair');
+  await app.getField('Type UNPAIR to confirm').fill('UNPAIR');
+  await app.pressButton('Unpair now');
+}
 
-  await annApp.openTab('Me');
-  await annApp.pressButton('Privacy and account');
-  await annApp.pressButton('Unpair');
-  await annApp.getField('Type UNPAIR to confirm').fill('UNPAIR');
-  await annApp.pressButton('Unpair now');
+test.describe('acceptance 11: typing UNPAIR', () => {
+  let ann: ApiUser;
+  let ben: ApiUser;
+  let annApp: AppDriver;
 
-  for (const app of [annApp, benApp]) {
-    await expect(app.getText('Bring in your person')).toBeVisible();
-    await expect(app.getText(NOTICE)).toBeVisible();
-    expect(await dumpStorage(app)).not.toContain(NOTE);
-  }
-  for (const user of [ann, ben]) {
-    await expect(user.getSyncPage()).rejects.toThrow('not_paired');
-    await expect(user.callApi('GET', '/export')).rejects.toThrow('not_paired');
-  }
+  test.beforeEach(async ({ server, openApp }) => {
+    ({ ann, ben } = await createCoupleWithNote(server));
+    annApp = await openApp(ann);
+  });
+
+  test('returns both partners to Pairing', async ({ openApp }) => {
+    const benApp = await openApp(ben);
+    await expect(benApp.getText('Ben & Ann')).toBeVisible();
+
+    await submitUnpairForm(annApp);
+
+    for (const app of [annApp, benApp]) {
+      await expect(app.getText('Bring in your person')).toBeVisible();
+      await expect(app.getText(DELETION_NOTICE)).toBeVisible();
+    }
+  });
+
+  test("deletes the couple's records from both phones", async ({ openApp }) => {
+    const apps = [annApp, await openApp(ben)];
+    for (const app of apps) await expect.poll(() => dumpStorage(app)).toContain(NOTE_TEXT);
+
+    await submitUnpairForm(annApp);
+
+    for (const app of apps) {
+      await app.getText(DELETION_NOTICE).waitFor();
+      expect(await dumpStorage(app)).not.toContain(NOTE_TEXT);
+    }
+  });
+
+  test("makes the server refuse the couple's records to both partners", async () => {
+    await submitUnpairForm(annApp);
+    await annApp.getText(DELETION_NOTICE).waitFor();
+
+    for (const user of [ann, ben]) {
+      await expect(user.getSyncPage()).rejects.toThrow('not_paired');
+      await expect(user.callApi('GET', '/export')).rejects.toThrow('not_paired');
+    }
+  });
 });
 
 test('an offline phone clears the couple when it reconnects', async ({ server, openApp }) => {
   const { ann, ben } = await createCoupleWithNote(server);
   const app = await openApp(ben);
-  await expect.poll(() => dumpStorage(app)).toContain(NOTE);
+  await expect.poll(() => dumpStorage(app)).toContain(NOTE_TEXT);
   await app.setOffline(true);
   await ann.callApi('POST', '/unpair', { confirmation: 'UNPAIR' });
 
   await app.setOffline(false);
 
-  await expect(app.getText(NOTICE)).toBeVisible();
-  expect(await dumpStorage(app)).not.toContain(NOTE);
+  await expect(app.getText(DELETION_NOTICE)).toBeVisible();
+  expect(await dumpStorage(app)).not.toContain(NOTE_TEXT);
 });
 
 test.describe('with an answer that was waiting when the partner unpaired', () => {
@@ -72,10 +99,10 @@ test.describe('with an answer that was waiting when the partner unpaired', () =>
   test.beforeEach(async ({ server, openApp }) => {
     users = await createCoupleWithNote(server);
     app = await openApp(users.ben);
-    await answerOffline(app, 'Written in a tunnel');
+    await sendAnswerOffline(app, 'Written in a tunnel');
     await users.ann.callApi('POST', '/unpair', { confirmation: 'UNPAIR' });
     await app.setOffline(false);
-    await expect(app.getText(NOTICE)).toBeVisible();
+    await expect(app.getText(DELETION_NOTICE)).toBeVisible();
   });
 
   test('its text can be copied after a restart', async () => {
@@ -121,5 +148,5 @@ test('pairing again with the same person restores the records', async ({ server,
 
   await app.openTab('Together');
   await app.openTab('Gratitude');
-  await expect(app.getText(NOTE)).toBeVisible();
+  await expect(app.getText(NOTE_TEXT)).toBeVisible();
 });
