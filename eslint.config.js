@@ -16,7 +16,7 @@ const WORD_LITERAL = `Literal[value=${WORD_PATTERN}]`;
 /** What Node and Chromium have and Hermes lacks, so that only a phone would fail. */
 const HERMES_RESTRICTIONS = [
   { property: 'toSorted' },
-  { property: 'toArray' },
+  { property: 'toArray', allowObjects: ['Children'] },
   { property: 'formatRange' },
   { object: 'Array', property: 'fromAsync' },
   { object: 'Iterator' },
