@@ -15,10 +15,13 @@ from dev.databases import create_temporary_database
 from dev.fakes import AdjustableClock, FakeMailer, FakePushGateway
 from tests.support.workers import start_worker
 from twinleaf.app import create_app, lifespan
+from twinleaf.auth.passwords import crypt_context
 from twinleaf.core.logs import RedactingFormatter
 
 hypothesis_settings.register_profile("seeded", derandomize=True, max_examples=50, deadline=None)
 hypothesis_settings.load_profile("seeded")
+# The minimum cost makes a hash 256 times cheaper than the default of 12.
+crypt_context.update(bcrypt_sha256__default_rounds=4)
 
 TEST_START_TIME = datetime(2027, 1, 8, 12, tzinfo=UTC)
 DELETE_TEST_ROWS = """
