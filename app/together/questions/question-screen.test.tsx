@@ -7,7 +7,7 @@ import {
   renderTogetherTab,
   setOnline,
 } from '@/testing/questions';
-import { pressButton } from '@/testing/render-app';
+import { openTab, pressButton } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 
 let environment;
@@ -48,6 +48,8 @@ test('offline, a question that has not synced opens after reconnecting', async (
 });
 
 test('an answer can be edited while the Together tab shows the same question', async () => {
+  // The tab stays mounted. A push opens no screen while its question is visible.
+  await openTab('Home');
   await openPush(buildQuestionReference().questionId);
   await screen.findByRole('button', { name: 'Back' });
 
