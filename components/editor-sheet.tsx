@@ -5,6 +5,7 @@ import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-f
 
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useFormDraft } from '@/hooks/use-form-draft';
+import type { FormDraftKey } from '@/services/outbox/draft-store';
 import { useAdapters } from '@/hooks/use-services';
 
 import { Button } from './button';
@@ -22,7 +23,7 @@ interface EditorSheetProps<Values extends FieldValues, Output> extends Omit<
   onSave: (values: Output) => Promise<unknown>;
   saveLabel?: string;
   /** Keeps unsaved values across a restart, such as `plans/new` or `plans/<id>`. */
-  draftKey?: string;
+  draftKey?: FormDraftKey;
   /** Adds a delete button. */
   deletion?: { messages: DeletionMessages; onDelete: () => Promise<void> };
 }

@@ -10,6 +10,7 @@ import { AppText, Caption } from './app-text';
 import { FailedWritesBanner } from './failed-writes-banner';
 import { IconButton, type IconButtonProps } from './icon-button';
 import { Column, FlexColumn, Row } from './layout';
+import { VersionBanner } from './version-banner';
 
 const Background = styled.View`
   flex: 1;
@@ -40,13 +41,14 @@ export function Screen({ header, children }: ScreenProps): ReactElement {
   );
 }
 
-/** The root screen of a tab, which also reports writes that the server refused. */
+/** The root screen of a tab, which also reports what cannot be synced. */
 export function TabScreen({ header, children }: ScreenProps): ReactElement {
   return (
     <Screen
       header={
         <>
           {header}
+          <VersionBanner />
           <FailedWritesBanner />
         </>
       }

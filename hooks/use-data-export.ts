@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { NetworkError } from '@/services/api/errors';
+import { downloadFile } from '@/services/api/download-file';
 
 import { useAccount } from './use-account';
 import { useAsyncAction } from './use-async-action';
@@ -40,17 +40,16 @@ export function useDataExport(): DataExport {
     setProgress(0);
     setIsDownloading(true);
     try {
-      const fileUri = await fileStore.downloadFile({
+      const fileUri = await downloadFile(api, fileStore, {
         url: api.serverUrl + EXPORT_FORMATS[format].path,
         fileName: `twinleaf-${today}.${format}`,
-        headers: api.authHeaders,
         onProgress: setProgress,
         signal,
       });
       return signal.aborted ? null : fileUri;
     } catch (error) {
       if (signal.aborted) return null;
-      throw new NetworkError(`Download of format=${format} failed`, { cause: error });
+      throw error;
     } finally {
       setIsDownloading(false);
     }

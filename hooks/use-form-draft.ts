@@ -1,7 +1,7 @@
 import { useContext, useEffect, useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { FORM_DRAFT_PREFIX } from '@/services/outbox/draft-store';
+import { FORM_DRAFT_PREFIX, type FormDraftKey } from '@/services/outbox/draft-store';
 import { parseStoredJson } from '@/services/platform/storage';
 import { pickChangedFields } from '@/utils/changed-fields';
 
@@ -13,7 +13,7 @@ import { CoupleSessionContext } from './use-couple-session';
  */
 export function useFormDraft<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
-  draftKey: string | undefined,
+  draftKey: FormDraftKey | undefined,
 ): () => Promise<void> {
   const drafts = useContext(CoupleSessionContext)?.drafts;
   const storageKey = draftKey && FORM_DRAFT_PREFIX + draftKey;

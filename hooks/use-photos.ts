@@ -1,8 +1,9 @@
 import { useMemo, useState } from 'react';
 
+import { downloadFile } from '@/services/api/download-file';
 import { buildPhotoUrl, type PhotoSize } from '@/services/api/photo-url';
 import { uploadPhoto } from '@/services/api/upload-photo';
-import { isLocalPhotoKey } from '@/services/outbox/photo-queue';
+import { isLocalPhotoKey } from '@/services/outbox/photo-keys';
 
 import { useAccount } from './use-account';
 import { useAdapters } from './use-services';
@@ -14,7 +15,7 @@ export function useImageSource(
 ): { uri: string; headers: Record<string, string> } {
   const { api } = useAccount();
   return useMemo(
-    () => ({ uri: buildPhotoUrl(api, photoKey, size), headers: api.authHeaders }),
+    () => ({ uri: buildPhotoUrl(api, photoKey, size), headers: api.requestHeaders }),
     [api, photoKey, size],
   );
 }
@@ -27,9 +28,8 @@ export function useSharePhoto(photoKey: string): () => Promise<void> {
   return async () => {
     const fileUri = isLocalPhotoKey(photoKey)
       ? await fileStore.getFileUri(photoKey)
-      : await fileStore.downloadFile({
+      : await downloadFile(api, fileStore, {
           url: buildPhotoUrl(api, photoKey, 'full'),
-          headers: api.authHeaders,
           // The receiving app may read the file later, so it stays until the next share replaces it.
           fileName: 'twinleaf-photo.jpg',
         });

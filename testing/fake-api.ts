@@ -1,18 +1,27 @@
 import { randomUUID } from 'node:crypto';
 
+import { API_VERSION, API_VERSION_HEADER } from '@/services/api/api-version';
 import { buildPendingRecord } from '@/services/outbox/pending-records';
-import { COLLECTION_PATHS, COLLECTIONS } from '@/services/sync/collections';
+import { COLLECTIONS, getDefinition } from '@/services/sync/collections';
 import { addDays, countDaysBetween } from '@/utils/dates';
 
 import { ANN, BEN, buildQuestion, COUPLE, NOW, TODAY, USER } from './fixtures';
+import { listUnknownFields } from './openapi';
+
+export const API_HEADERS = { [API_VERSION_HEADER]: String(API_VERSION) };
 
 export function buildErrorResponse(status: number, code: string) {
-  return Response.json({ code, message: 'Refused by the test' }, { status });
+  return Response.json({ code, message: 'Refused by the test' }, { status, headers: API_HEADERS });
+}
+
+/** Returns what `FileStore.uploadFile` resolves to when the API answers. */
+export function buildUploadResponse(status: number, body: object) {
+  return { status, headers: API_HEADERS, body: JSON.stringify(body) };
 }
 
 /**
- * A minimal in-memory API for component and unit tests. It stores records as sent and enforces no
- * rule; the server's rules are tested in `server/tests` and `e2e`.
+ * A minimal in-memory API for component and unit tests. It stores records as sent and refuses only
+ * unknown fields; the server's rules are tested in `server/tests` and `e2e`.
  */
 export class FakeApi {
   user = { ...USER };
@@ -21,6 +30,8 @@ export class FakeApi {
   fund = null;
   /** Every request so far, with `route` such as `POST /couples/couple-id/plans`. */
   readonly requests = [];
+  /** If set, it answers every request in place of the API, as a proxy or another server does. */
+  interceptRequest?: (request: Request) => Response;
   private readonly records = Object.fromEntries(COLLECTIONS.map((name) => [name, new Map()]));
   private readonly tombstones = [];
   private readonly handlers = new Map(
@@ -38,7 +49,7 @@ export class FakeApi {
     }),
   );
 
-  /** `handler(body, query)` returns a JSON body, a Response, or undefined for 204. */
+  /** `handler(body, query)` returns a JSON body, undefined for 204, or a Response to send as it is. */
   setHandler(route: string, handler) {
     this.handlers.set(route, handler);
   }
@@ -63,7 +74,7 @@ export class FakeApi {
 
   removeRecord(collection: string, id: string) {
     this.records[collection].delete(id);
-    this.tombstones.push({ collection: COLLECTION_PATHS[collection], id });
+    this.tombstones.push({ collection: getDefinition(collection).route, id });
   }
 
   listRecords(collection: string) {
@@ -85,11 +96,16 @@ export class FakeApi {
     const route = `${request.method} ${pathname}`;
     const body = JSON.parse((await request.text()) || 'null');
     this.requests.push({ route, body, headers: request.headers, url: request.url });
+    if (this.interceptRequest) return this.interceptRequest(request);
+    const unknownFields = listUnknownFields(request.method, pathname, body);
+    if (unknownFields.length > 0) return buildErrorResponse(422, 'invalid_request');
     const handler =
       this.handlers.get(route) ?? (() => this.applyWrite(request.method, pathname, body));
     const result = await handler(body, searchParams);
     if (result instanceof Response) return result;
-    return result === undefined ? new Response(null, { status: 204 }) : Response.json(result);
+    return result === undefined
+      ? new Response(null, { status: 204, headers: API_HEADERS })
+      : Response.json(result, { headers: API_HEADERS });
   }
 
   private buildSchedule(fromDate: string) {
@@ -99,7 +115,7 @@ export class FakeApi {
 
   private applyWrite(method: string, pathname: string, body) {
     const [, root, , path, id, action] = pathname.split('/');
-    const collection = COLLECTIONS.find((name) => COLLECTION_PATHS[name] === path);
+    const collection = COLLECTIONS.find((name) => getDefinition(name).route === path);
     const record = this.records[collection]?.get(id);
     if (root !== 'couples' || (id && !record)) return buildErrorResponse(404, 'not_found');
 

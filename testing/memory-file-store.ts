@@ -2,13 +2,17 @@ import { randomUUID } from 'node:crypto';
 
 import type { FileStore } from '@/services/platform/file-store';
 
+import { API_HEADERS, buildUploadResponse } from './fake-api';
+
 export class MemoryFileStore implements FileStore {
   readonly paths = new Set<string>();
-  readonly uploadFile = jest.fn(async () => ({
-    status: 201,
-    body: JSON.stringify({ key: randomUUID() }),
+  readonly uploadFile = jest.fn(async () => buildUploadResponse(201, { key: randomUUID() }));
+  readonly downloadFile = jest.fn(async ({ fileName }) => ({
+    status: 200,
+    headers: API_HEADERS,
+    body: '',
+    uri: `file:///cache/${fileName}`,
   }));
-  readonly downloadFile = jest.fn(async ({ fileName }) => `file:///cache/${fileName}`);
   readonly deleteTemporaryFile = jest.fn(async () => {});
   readonly clearCaches = jest.fn(async () => {});
 

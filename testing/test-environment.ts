@@ -67,6 +67,11 @@ export class TestEnvironment {
   /** Launches the services signed in, and resolves after the first sync attempt. */
   async startCoupleSession() {
     await this.storeSession();
+    return this.restoreCoupleSession();
+  }
+
+  /** Like `startCoupleSession`, with the session that is already in storage. */
+  async restoreCoupleSession() {
     const services = await this.startServices();
     const { account } = services.session.state.getState();
     const { coupleSession } = account.state.getState();

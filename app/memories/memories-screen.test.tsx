@@ -55,7 +55,7 @@ describe('a cover photo', () => {
     expect((await screen.findByTestId('thumbnail-image')).props.source).toEqual([
       {
         uri: 'https://twinleaf.test/media/cover?size=thumbnail',
-        headers: { Authorization: 'Bearer token-ann-id' },
+        headers: expect.objectContaining({ Authorization: 'Bearer token-ann-id' }),
       },
     ]);
   });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildUploadResponse } from '@/testing/fake-api';
 import { mockPhotoSelection, waitForRequestBody } from '@/testing/memories';
 import { fillField, pressButton, renderApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
@@ -16,7 +17,7 @@ beforeEach(async () => {
   environment = new TestEnvironment();
   fileStore = environment.adapters.fileStore;
   Object.assign(environment.api.user, { displayName: null, coupleId: null });
-  fileStore.uploadFile.mockResolvedValue({ status: 201, body: '{"key":"portrait"}' });
+  fileStore.uploadFile.mockResolvedValue(buildUploadResponse(201, { key: 'portrait' }));
   mockPhotoSelection(environment, 1);
   await renderApp(environment);
   await fillField('Your name', 'Ann');

@@ -13,34 +13,8 @@ import { useCoupleSession } from '@/hooks/use-couple-session';
 import { describeErrorCode } from '@/services/api/error-messages';
 import { getEntryText, listTextFields, type OutboxEntry } from '@/services/outbox/outbox-entry';
 
+import { getEntryTitle } from './entry-titles';
 import { FailedEntryEditor } from './failed-entry-editor';
-
-const TARGET_NOUNS: Record<OutboxEntry['target'], string> = {
-  anniversaries: 'anniversary',
-  answerComments: 'reply',
-  answerReactions: 'reaction',
-  answers: 'answer',
-  checkIns: 'check-in',
-  contributions: 'contribution',
-  couple: 'start date',
-  customQuestions: 'question',
-  fund: 'goal',
-  gratitudes: 'gratitude note',
-  memories: 'memory',
-  plans: 'plan',
-  reflections: 'reflection',
-  songs: 'song',
-  visionCards: 'vision card',
-  wishItems: 'wish',
-};
-
-const OPERATION_PREFIXES: Record<OutboxEntry['operation'], string> = {
-  create: 'New',
-  update: 'Edited',
-  delete: 'Deleted',
-  reminder: 'Reminder about your',
-  seen: 'Opened',
-};
 
 export function FailedEntryCard({ entry }: { entry: OutboxEntry }): ReactElement {
   const navigation = useNavigation();
@@ -60,26 +34,24 @@ export function FailedEntryCard({ entry }: { entry: OutboxEntry }): ReactElement
   return (
     <Card>
       <SpacedRow>
-        <SectionLabel>
-          {OPERATION_PREFIXES[entry.operation]} {TARGET_NOUNS[entry.target]}
-        </SectionLabel>
-        <Badge label="Couldn't sync" tone="danger" />
+        <SectionLabel>{getEntryTitle(entry)}</SectionLabel>
+        <Badge label={t`Couldn't sync`} tone="danger" />
       </SpacedRow>
       {text !== '' && <AppText selectable>{text}</AppText>}
       <ErrorText message={describeErrorCode(entry.errorCode)} />
       <WrappingRow $gap="sm">
-        <PillButton label="Retry" isFilled onPress={() => outbox.retryEntry(entry.id)} />
+        <PillButton label={t`Retry`} isFilled onPress={() => outbox.retryEntry(entry.id)} />
         {isMemory && (
           <PillButton
-            label="Open"
+            label={t`Open`}
             onPress={() => navigation.navigate('Memory', { memoryId: entry.recordId })}
           />
         )}
-        {!isMemory && listTextFields(entry.fields).length > 0 && (
-          <PillButton label="Edit" onPress={() => setIsEditing(true)} />
+        {!isMemory && listTextFields(entry).length > 0 && (
+          <PillButton label={t`Edit`} onPress={() => setIsEditing(true)} />
         )}
-        {text !== '' && <PillButton label="Copy" onPress={() => copyText(text)} />}
-        <PillButton label="Discard" color="danger" onPress={discardEntry} />
+        {text !== '' && <PillButton label={t`Copy`} onPress={() => copyText(text)} />}
+        <PillButton label={t`Discard`} color="danger" onPress={discardEntry} />
       </WrappingRow>
       {isEditing && <FailedEntryEditor entry={entry} onClose={() => setIsEditing(false)} />}
     </Card>

@@ -1,3 +1,5 @@
+import { i18n, type MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,26 +10,23 @@ import { EditorSheet } from '@/components/editor-sheet';
 import { FormTextField } from '@/components/fields/text-field';
 import { useCoupleSession } from '@/hooks/use-couple-session';
 import { useMoneyFormat } from '@/hooks/use-fund';
-import {
-  listTextFields,
-  type OutboxEntry,
-  type TextFieldName,
-} from '@/services/outbox/outbox-entry';
+import { listTextFields, type OutboxEntry } from '@/services/outbox/outbox-entry';
+import type { TextFieldName } from '@/services/sync/collections';
 import { buildAmountSchema, formatAmountInput } from '@/utils/amount-input';
 
-const FIELD_LABELS: Record<TextFieldName, string> = {
-  title: 'Title',
-  goalName: 'Goal',
-  artist: 'Artist',
-  caption: 'Caption',
-  text: 'Text',
-  note: 'Note',
-  placeName: 'Place',
-  link: 'Link',
-  linkText: 'Link',
-  amount: 'Amount',
-  goalAmount: 'Goal amount',
-  price: 'Price',
+const FIELD_LABELS: Record<TextFieldName, MessageDescriptor> = {
+  title: msg`Title`,
+  goalName: msg`Goal`,
+  artist: msg`Artist`,
+  caption: msg`Caption`,
+  text: msg`Text`,
+  note: msg`Note`,
+  placeName: msg`Place`,
+  link: msg`Link`,
+  linkText: msg`Link`,
+  amount: msg`Amount`,
+  goalAmount: msg`Goal amount`,
+  price: msg`Price`,
 };
 
 const AMOUNT_FIELD_NAMES: TextFieldName[] = ['amount', 'goalAmount', 'price'];
@@ -42,12 +41,12 @@ export function FailedEntryEditor({
 }): ReactElement {
   const { outbox } = useCoupleSession();
   const format = useMoneyFormat();
-  const textFields = listTextFields(entry.fields).map(([name, value]) =>
+  const textFields = listTextFields(entry).map(([name, value]) =>
     AMOUNT_FIELD_NAMES.includes(name)
       ? {
           name,
           text: formatAmountInput(value, format),
-          schema: buildAmountSchema(format, value).required('Enter an amount.'),
+          schema: buildAmountSchema(format, value).required(t`Enter an amount.`),
         }
       : { name, text: value, schema: string().defined() },
   );
@@ -60,7 +59,7 @@ export function FailedEntryEditor({
   const { target, recordId, baseRecord } = entry;
   return (
     <EditorSheet
-      title="Edit and retry"
+      title={t`Edit and retry`}
       layout="full"
       form={form}
       onSave={(fields) =>
@@ -69,7 +68,7 @@ export function FailedEntryEditor({
       onClose={onClose}
     >
       {textFields.map(({ name }) => {
-        const fieldProps = { control: form.control, name, label: FIELD_LABELS[name] };
+        const fieldProps = { control: form.control, name, label: i18n._(FIELD_LABELS[name]) };
         return AMOUNT_FIELD_NAMES.includes(name) ? (
           <FormAmountField key={name} {...fieldProps} format={format} />
         ) : (

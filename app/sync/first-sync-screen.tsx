@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -22,14 +23,14 @@ export function FirstSyncScreen(): ReactElement {
         <Spacer />
         <Intro
           artwork={<Logo size={72} />}
-          title="Opening your space"
-          message={error ? describeError(error) : 'Bringing everything to this phone.'}
+          title={t`Opening your space`}
+          message={error ? describeError(error) : t`Bringing everything to this phone.`}
         />
-        <ProgressBar label="Sync progress" progress={progress} />
+        <ProgressBar label={t`Sync progress`} progress={progress} />
         {error !== null && (
           <>
-            <Button label="Try again" onPress={() => sync.requestSync()} />
-            <Button label="Sign out" variant="text" onPress={() => session.signOut()} />
+            <Button label={t`Try again`} onPress={() => sync.requestSync()} />
+            <Button label={t`Sign out`} variant="text" onPress={() => session.signOut()} />
           </>
         )}
         <Spacer />

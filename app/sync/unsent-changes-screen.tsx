@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/empty-state';
@@ -11,12 +12,14 @@ export function UnsentChangesScreen(): ReactElement {
   const failedEntries = useOutboxEntries(({ status }) => status === 'failed');
   return (
     <Screen
-      header={<BackHeader title="Unsent changes" subtitle="Kept on this phone until you decide" />}
+      header={
+        <BackHeader title={t`Unsent changes`} subtitle={t`Kept on this phone until you decide`} />
+      }
     >
       <RecordList
         items={failedEntries}
         renderItem={(entry) => <FailedEntryCard entry={entry} />}
-        emptyState={<EmptyState icon="checkmark" message="Nothing needs your attention." />}
+        emptyState={<EmptyState icon="checkmark" message={t`Nothing needs your attention.`} />}
       />
     </Screen>
   );

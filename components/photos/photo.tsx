@@ -12,7 +12,7 @@ import { getSpacing } from '@/constants/theme';
 import { useCoupleSession } from '@/hooks/use-couple-session';
 import { useAdapters } from '@/hooks/use-services';
 import { ApiError } from '@/services/api/errors';
-import { isLocalPhotoKey } from '@/services/outbox/photo-queue';
+import { isLocalPhotoKey } from '@/services/outbox/photo-keys';
 
 import { PhotoLayer } from './photo-layer';
 import { type PhotoProps, ServerPhoto } from './server-photo';

@@ -12,7 +12,7 @@ import { WrappingRow } from '@/components/layout';
 import { Overlay } from '@/components/overlay';
 import { PillButton } from '@/components/pill-button';
 import { useCoupleSession } from '@/hooks/use-couple-session';
-import { isLocalPhotoKey } from '@/services/outbox/photo-queue';
+import { isLocalPhotoKey } from '@/services/outbox/photo-keys';
 
 import { PhotoPermissionBanner } from './photo-permission-banner';
 import { PhotoStrip } from './photo-strip';
@@ -37,16 +37,16 @@ function ImportProgressOverlay(): ReactElement {
 
 /** Returns `importPhoto`. Unmounting deletes the editor's files that no write or draft uses. */
 function usePhotoImport(photoKeys: string[]): (temporaryUri: string) => Promise<string> {
-  const { photos, outbox, drafts } = useCoupleSession();
+  const { photos } = useCoupleSession();
   const localKeysRef = useRef(photoKeys.filter(isLocalPhotoKey));
   useEffect(() => {
     const localKeys = localKeysRef.current;
     const releaseFiles = photos.retainFiles(localKeys);
     return () => {
       releaseFiles();
-      void photos.deleteUnusedFiles(localKeys, [outbox.entries, drafts.state.getState()]);
+      void photos.deleteUnusedFiles(localKeys);
     };
-  }, [photos, outbox, drafts]);
+  }, [photos]);
 
   return async (temporaryUri) => {
     const localKey = await photos.importPhoto(temporaryUri);

@@ -1,5 +1,6 @@
 import { del, delMany, get, keys, set } from 'idb-keyval';
 
+import { readHttpResponse } from '@/services/api/response-validator';
 import type { FileStore } from '@/services/platform/file-store';
 
 async function readBlob(uri: string): Promise<Blob> {
@@ -29,15 +30,18 @@ export const browserFileStore: FileStore = {
     onProgress?.(0);
     const response = await fetch(url, { method: 'POST', headers, body, signal });
     onProgress?.(1);
-    return { status: response.status, body: await response.text() };
+    return {
+      status: response.status,
+      headers: Object.fromEntries(response.headers),
+      body: await response.text(),
+    };
   },
 
   async downloadFile({ url, headers, signal, onProgress }) {
     const response = await fetch(url, { headers, signal });
-    if (!response.ok) throw new Error(`Download failed with status=${response.status}`);
-    const blob = await response.blob();
+    const blob = await response.clone().blob();
     onProgress?.(1);
-    return URL.createObjectURL(blob);
+    return { ...(await readHttpResponse(response)), uri: URL.createObjectURL(blob) };
   },
 
   // Downloads and images live only in memory.

@@ -2,16 +2,19 @@ import createClient, { type Client } from 'openapi-fetch';
 
 import type { Network } from '@/services/platform/network';
 
-import { ApiError, hasErrorCode, NetworkError, parseApiError } from './errors';
+import { API_VERSION, API_VERSION_HEADER } from './api-version';
+import { ApiError, NetworkError } from './errors';
 import type { paths } from './generated-types';
+import { readHttpResponse, ResponseValidator } from './response-validator';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
 /** A client is bound to one token for its lifetime, so no request can use another account's. */
-export interface ApiClient extends Client<paths> {
+export interface ApiClient
+  extends Client<paths>, Pick<ResponseValidator, 'compatibility' | 'validateResponse'> {
   serverUrl: string;
   /** For uploads, downloads and images, which native libraries request. */
-  authHeaders: Record<string, string>;
+  requestHeaders: Record<string, string>;
 }
 
 interface ApiClientOptions {
@@ -27,20 +30,29 @@ export function createApiClient({
   token,
   onInvalidSession,
 }: ApiClientOptions): ApiClient {
-  const authHeaders: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};
+  const requestHeaders = {
+    [API_VERSION_HEADER]: String(API_VERSION),
+    // eslint-disable-next-line lingui/no-unlocalized-strings -- An HTTP authentication scheme.
+    ...(token && { Authorization: `Bearer ${token}` }),
+  };
+  const fetchWithTimeout = (request: Request): Promise<Response> =>
+    fetch(request, {
+      signal: AbortSignal.any([request.signal, AbortSignal.timeout(REQUEST_TIMEOUT_MS)]),
+    });
+  const { compatibility, validateResponse } = new ResponseValidator({
+    sendUnauthenticatedRequest: () => fetchWithTimeout(new Request(`${serverUrl}/me`)),
+    onInvalidSession,
+  });
   const client = createClient<paths>({
     baseUrl: serverUrl,
-    headers: authHeaders,
+    headers: requestHeaders,
     fetch: async (request) => {
-      const signal = AbortSignal.any([request.signal, AbortSignal.timeout(REQUEST_TIMEOUT_MS)]);
-      const response = await fetch(request, { signal });
-      if (response.ok) return response;
-      const error = parseApiError(response.status, await response.text());
-      if (hasErrorCode(error, 'invalid_session', 'account_deleted')) onInvalidSession?.(error);
-      throw error;
+      const response = await fetchWithTimeout(request);
+      await validateResponse(await readHttpResponse(response));
+      return response;
     },
   });
-  return { ...client, serverUrl, authHeaders };
+  return { ...client, serverUrl, requestHeaders, compatibility, validateResponse };
 }
 
 /** Resolves to the body of `request`. Rejects with an ApiError or a NetworkError. */
@@ -48,6 +60,7 @@ export async function unwrapResponse<Body>(request: Promise<{ data?: Body }>): P
   try {
     return (await request).data as Body;
   } catch (error) {
-    throw error instanceof ApiError ? error : new NetworkError('Request failed', { cause: error });
+    if (error instanceof ApiError || error instanceof NetworkError) throw error;
+    throw new NetworkError('Request failed', { cause: error });
   }
 }

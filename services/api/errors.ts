@@ -1,6 +1,6 @@
 import type { ErrorCode, Schemas } from './types';
 
-/** A response with an error status. `code` is null if it came from a proxy instead of the API. */
+/** The API's response with an error status. `code` is null if its body has none. */
 export class ApiError extends Error {
   constructor(
     readonly status: number,
@@ -11,8 +11,11 @@ export class ApiError extends Error {
   }
 }
 
-/** No complete response arrived. The server may or may not have applied the request. */
+/** No complete response arrived from the API, which may or may not have applied the request. */
 export class NetworkError extends Error {}
+
+/** The server's API is older than the app's, so its response was ignored. */
+export class ServerOutdatedError extends NetworkError {}
 
 export function parseApiError(status: number, bodyText: string): ApiError {
   try {

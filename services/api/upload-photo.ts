@@ -1,7 +1,7 @@
 import type { FileStore, UploadOptions } from '@/services/platform/file-store';
 
 import type { ApiClient } from './client';
-import { NetworkError, parseApiError } from './errors';
+import { NetworkError } from './errors';
 import type { Schemas } from './types';
 
 /** Uploads the JPEG at `options.fileUri` and returns its photo key. */
@@ -11,10 +11,10 @@ export async function uploadPhoto(
   options: Omit<UploadOptions, 'url' | 'headers'>,
 ): Promise<string> {
   const response = await fileStore
-    .uploadFile({ ...options, url: `${api.serverUrl}/media`, headers: api.authHeaders })
+    .uploadFile({ ...options, url: `${api.serverUrl}/media`, headers: api.requestHeaders })
     .catch((cause: unknown) => {
       throw new NetworkError('Upload failed', { cause });
     });
-  if (response.status !== 201) throw parseApiError(response.status, response.body);
+  await api.validateResponse(response);
   return (JSON.parse(response.body) as Schemas['PhotoCreated']).key;
 }

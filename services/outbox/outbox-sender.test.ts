@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { buildErrorResponse } from '@/testing/fake-api';
+import { API_HEADERS, buildErrorResponse, buildUploadResponse } from '@/testing/fake-api';
 import { TestEnvironment } from '@/testing/test-environment';
 
 const CREATE_PLAN = 'POST /couples/couple-id/plans';
@@ -40,7 +40,10 @@ beforeEach(async () => {
 test.each([401, 408, 429, 500, 503])(
   'status %i is retried with the same Idempotency-Key',
   async (status) => {
-    environment.api.setHandler(CREATE_PLAN, () => new Response('', { status }));
+    environment.api.setHandler(
+      CREATE_PLAN,
+      () => new Response('', { status, headers: API_HEADERS }),
+    );
     await enqueueOffline({});
 
     await attemptSending(2);
@@ -66,6 +69,22 @@ test.each([
     { status: 'failed', errorCode, fields: { title: 'Ramen' } },
   ]);
 });
+
+test.each([
+  [500, 'internal_error', ['delete']],
+  [422, 'invalid_request', []],
+])(
+  'deleting a create that failed with %i %s queues %j',
+  async (status, errorCode, expectedOperations) => {
+    environment.api.setHandler(CREATE_PLAN, () => buildErrorResponse(status, errorCode));
+    await enqueueOffline({});
+    await attemptSending(5);
+
+    await enqueueOffline({ operation: 'delete' });
+
+    expect(session.outbox.entries.map(({ operation }) => operation)).toEqual(expectedOperations);
+  },
+);
 
 test('an answer waits for the entry of its custom question', async () => {
   environment.api.setHandler('POST /couples/couple-id/custom-questions', () =>
@@ -111,10 +130,9 @@ test('a slow photo delays no other record', async () => {
 });
 
 test("a record is sent with the server's key of its photo", async () => {
-  environment.adapters.fileStore.uploadFile.mockResolvedValue({
-    status: 201,
-    body: '{"key":"server-key"}',
-  });
+  environment.adapters.fileStore.uploadFile.mockResolvedValue(
+    buildUploadResponse(201, { key: 'server-key' }),
+  );
   await enqueueOffline(await buildCardMutation());
 
   await attemptSending();

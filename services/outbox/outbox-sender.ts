@@ -3,17 +3,14 @@ import { ApiError, hasErrorCode } from '@/services/api/errors';
 import { calculateRetryDelayMs } from '@/services/sync/backoff';
 
 import type { Outbox } from './outbox';
-import { hasContent, listSendableEntries, type OutboxEntry } from './outbox-entry';
-import {
-  findPhotoToUpload,
-  listLocalPhotoKeys,
-  type PhotoQueue,
-  replaceLocalPhotoKeys,
-} from './photo-queue';
+import { hasContent, type OutboxEntry } from './outbox-entry';
+import { findPhotoToUpload, listLocalPhotoKeys, replaceLocalPhotoKeys } from './photo-keys';
+import type { PhotoQueue } from './photo-queue';
 import { sendEntry } from './send-entry';
+import { listSendableEntries } from './send-order';
 
 const MAX_INTERNAL_ERROR_COUNT = 5;
-const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 426, 429];
 
 interface OutboxSenderOptions {
   api: ApiClient;
@@ -43,9 +40,13 @@ export class OutboxSender {
   private readonly errorsByEntryId = new Map<string, unknown[]>();
   private readonly retryTimersByEntryId = new Map<string, ReturnType<typeof setTimeout>>();
   private readonly abortController = new AbortController();
+  private readonly unsubscribeFromCompatibility: () => void;
 
   constructor(private readonly options: OutboxSenderOptions) {
     options.outbox.state.subscribe(() => this.flushOutbox());
+    this.unsubscribeFromCompatibility = options.api.compatibility.subscribe(() =>
+      this.flushOutbox(),
+    );
   }
 
   /** Sends now what is waiting for a retry, and resolves when no request is in flight. */
@@ -57,12 +58,15 @@ export class OutboxSender {
 
   async stopSending(): Promise<void> {
     this.abortController.abort();
+    this.unsubscribeFromCompatibility();
     await this.waitUntilIdle();
     this.clearRetryTimers();
   }
 
   private flushOutbox(): void {
     if (this.abortController.signal.aborted || !this.options.isOnline()) return;
+    // An outdated server would store a write without the fields that it does not know.
+    if (this.options.api.compatibility.getState() !== 'compatible') return;
     for (const entry of listSendableEntries(this.options.outbox.entries)) {
       if (this.attemptsByRecordId.has(entry.recordId) || this.retryTimersByEntryId.has(entry.id))
         continue;
@@ -115,7 +119,7 @@ export class OutboxSender {
     const errors = [...(this.errorsByEntryId.get(entry.id) ?? []), error];
     this.errorsByEntryId.set(entry.id, errors);
     if (hasErrorCode(error, 'invalid_photo_key')) {
-      photos.resetUploads(listLocalPhotoKeys(entry.fields));
+      photos.resetUploads(listLocalPhotoKeys(entry));
       await outbox.updateEntry(entry.id, { uploadedKeys: {} });
     }
     if (!(error instanceof ApiError) || !isPermanentFailure(error, errors))

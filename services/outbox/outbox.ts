@@ -10,22 +10,36 @@ import {
 } from '@/services/platform/storage';
 import { buildScopePrefix, type StorageScope } from '@/services/storage-keys';
 
+import { FORMAT_VERSION, hasNewerFormat, migrateEntry, type StoredEntry } from './migrations';
 import { hasContent, type Mutation, type OutboxEntry } from './outbox-entry';
+
+async function readStoredEntries(
+  store: KeyValueStore,
+  scope: StorageScope,
+): Promise<StoredEntry[]> {
+  const items = await readItemsByPrefix(store, buildScopePrefix('outbox', scope));
+  return Array.from(items.values())
+    .flatMap((json) => parseStoredJson<StoredEntry>(json) ?? [])
+    .sort((first, second) => first.sequence - second.sequence);
+}
+
+function migrateEntries(storedEntries: StoredEntry[]): OutboxEntry[] {
+  return storedEntries.filter((entry) => !hasNewerFormat(entry)).map(migrateEntry);
+}
 
 export async function readOutboxEntries(
   store: KeyValueStore,
   scope: StorageScope,
 ): Promise<OutboxEntry[]> {
-  const items = await readItemsByPrefix(store, buildScopePrefix('outbox', scope));
-  return Array.from(items.values())
-    .flatMap((json) => parseStoredJson<OutboxEntry>(json) ?? [])
-    .sort((first, second) => first.sequence - second.sequence);
+  return migrateEntries(await readStoredEntries(store, scope));
 }
 
 /** The stored writes of one user in one couple. Each change is stored before it is visible. */
 export class Outbox {
   readonly state = createStore<{ entries: OutboxEntry[] }>(() => ({ entries: [] }));
+  hasNewerEntries = false;
   private readonly mutex = new Mutex();
+  private lastSequence = 0;
 
   constructor(
     private readonly store: KeyValueStore,
@@ -37,8 +51,12 @@ export class Outbox {
     return this.state.getState().entries;
   }
 
+  /** An entry of an older format stays so in storage until it next changes. */
   async loadEntries(): Promise<void> {
-    this.state.setState({ entries: await readOutboxEntries(this.store, this.scope) });
+    const storedEntries = await readStoredEntries(this.store, this.scope);
+    this.hasNewerEntries = storedEntries.some(hasNewerFormat);
+    this.lastSequence = storedEntries.at(-1)?.sequence ?? 0;
+    this.state.setState({ entries: migrateEntries(storedEntries) });
   }
 
   private findEntry(entryId: string): OutboxEntry | undefined {
@@ -134,9 +152,9 @@ export class Outbox {
   private buildEntry(mutation: Mutation): OutboxEntry {
     return {
       ...mutation,
-      formatVersion: 1,
+      formatVersion: FORMAT_VERSION,
       id: randomUUID(),
-      sequence: (this.entries.at(-1)?.sequence ?? 0) + 1,
+      sequence: ++this.lastSequence,
       createdAt: this.clock.getNow().toISOString(),
       status: 'queued',
       mayBeApplied: false,

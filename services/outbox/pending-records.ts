@@ -1,19 +1,12 @@
 /** Applies outbox entries on top of synced records, which is what screens show. */
 import type { StorageScope } from '@/services/storage-keys';
-import type { Collection, SyncedRecord } from '@/services/sync/collections';
+import { type Collection, getDefinition, type SyncedRecord } from '@/services/sync/collections';
 
 import { type Fields, isSealedCapsule, type OutboxEntry } from './outbox-entry';
 
 export type SyncStatus = 'pending' | 'failed';
 /** `syncStatus` is absent once the server has the record as shown. */
 export type LocalRecord<Name extends Collection> = SyncedRecord<Name> & { syncStatus?: SyncStatus };
-
-const AUTHOR_FIELD_NAMES: Partial<Record<OutboxEntry['target'], string>> = {
-  answers: 'userId',
-  contributions: 'userId',
-  songs: 'addedBy',
-  wishItems: 'ownerId',
-};
 
 const SEALED_FIELDS = {
   isSealed: true,
@@ -27,27 +20,16 @@ const SEALED_FIELDS = {
 /** Returns the record of a create entry, with the fields that the server would add. */
 export function buildPendingRecord(entry: OutboxEntry, { userId, coupleId }: StorageScope): Fields {
   const { target, recordId, createdAt, fields } = entry;
-  const record = {
+  const { authorField, buildServerFields } = getDefinition(target);
+  return {
     ...fields,
     id: recordId,
     coupleId,
     createdAt,
-    [AUTHOR_FIELD_NAMES[target] ?? 'authorId']: userId,
+    ...(authorField && { [authorField]: userId }),
+    ...buildServerFields?.(createdAt),
+    ...(isSealedCapsule(entry) && SEALED_FIELDS),
   };
-  if (target === 'answers') {
-    return {
-      ...record,
-      answeredOn: createdAt.slice(0, 10),
-      revealedAt: null,
-      revealSeenAt: null,
-      remindedAt: null,
-    };
-  }
-  if (target === 'memories') {
-    const isSealed = isSealedCapsule(entry);
-    return { ...record, updatedAt: createdAt, ...(isSealed ? SEALED_FIELDS : { isSealed }) };
-  }
-  return record;
 }
 
 /** Returns `record` after `entry`, or undefined if it no longer exists. */
@@ -57,7 +39,9 @@ function applyEntry(
   scope: StorageScope,
 ): Fields | undefined {
   // The server keeps a revealed answer and an answered question as they are, so screens must too.
-  const isLocked = Boolean(record?.revealedAt) || entry.errorCode === 'question_locked';
+  const isLocked =
+    (record && getDefinition(entry.target).isLocked?.(record)) ||
+    entry.errorCode === 'question_locked';
   switch (entry.operation) {
     case 'create':
       return record ?? buildPendingRecord(entry, scope);

@@ -5,34 +5,11 @@ import type { ApiClient } from '@/services/api/client';
 import { ApiError } from '@/services/api/errors';
 import { uploadPhoto } from '@/services/api/upload-photo';
 import type { FileStore } from '@/services/platform/file-store';
-import {
-  buildPhotoDirectory,
-  QUEUED_PHOTO_DIRECTORY,
-  type StorageScope,
-} from '@/services/storage-keys';
+import { buildPhotoDirectory, type StorageScope } from '@/services/storage-keys';
 
-import type { Fields, OutboxEntry } from './outbox-entry';
-
-/** Until it is uploaded, a photo's key is the relative path of its file. */
-export function isLocalPhotoKey(photoKey: unknown): photoKey is string {
-  return typeof photoKey === 'string' && photoKey.startsWith(`${QUEUED_PHOTO_DIRECTORY}/`);
-}
-
-export function listLocalPhotoKeys(fields: Fields): string[] {
-  return [fields.photoKeys, fields.imageKey].flat().filter(isLocalPhotoKey);
-}
-
-export function findPhotoToUpload({ fields, uploadedKeys }: OutboxEntry): string | undefined {
-  return listLocalPhotoKeys(fields).find((localKey) => !uploadedKeys[localKey]);
-}
-
-/** Returns the fields of `entry` with the server's key in place of each local key. */
-export function replaceLocalPhotoKeys({ fields, uploadedKeys }: OutboxEntry): Fields {
-  const replaceKey = (photoKey: unknown): unknown =>
-    isLocalPhotoKey(photoKey) ? uploadedKeys[photoKey] : photoKey;
-  const photoKeys = Array.isArray(fields.photoKeys) ? fields.photoKeys.map(replaceKey) : undefined;
-  return { ...fields, photoKeys, imageKey: replaceKey(fields.imageKey) };
-}
+import type { DraftStore } from './draft-store';
+import type { Outbox } from './outbox';
+import { listReferencedPhotoKeys } from './photo-keys';
 
 interface UploadState {
   /** From 0 to 1, and present only during the upload. */
@@ -53,6 +30,8 @@ export class PhotoQueue {
     private readonly api: ApiClient,
     private readonly fileStore: FileStore,
     private readonly scope: StorageScope,
+    private readonly outbox: Outbox,
+    private readonly drafts: DraftStore,
   ) {}
 
   /** Moves a temporary JPEG into durable storage and returns its local key. */
@@ -101,12 +80,17 @@ export class PhotoQueue {
     return () => void this.retainedKeyLists.delete(localKeys);
   }
 
-  /** Deletes each of `localKeys` that is not retained and occurs nowhere in `unsentWork`. */
-  async deleteUnusedFiles(localKeys: string[], unsentWork: unknown): Promise<void> {
-    if (localKeys.length === 0) return;
-    const unsentJson = JSON.stringify([unsentWork, ...this.retainedKeyLists]);
+  /** Deletes each of `localKeys` that no entry, draft or open editor refers to. */
+  async deleteUnusedFiles(localKeys: string[]): Promise<void> {
+    // The references of an entry or draft in a newer format are unknown.
+    if (localKeys.length === 0 || this.outbox.hasNewerEntries || this.drafts.hasNewerDrafts) return;
+    const usedKeys = new Set([
+      ...this.outbox.entries.flatMap(listReferencedPhotoKeys),
+      ...this.drafts.listLocalPhotoKeys(),
+      ...Array.from(this.retainedKeyLists).flat(),
+    ]);
     for (const localKey of localKeys) {
-      if (!unsentJson.includes(localKey)) await this.fileStore.deleteFile(localKey);
+      if (!usedKeys.has(localKey)) await this.fileStore.deleteFile(localKey);
     }
   }
 }

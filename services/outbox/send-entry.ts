@@ -1,5 +1,5 @@
 import { type ApiClient, unwrapResponse } from '@/services/api/client';
-import { COLLECTION_PATHS } from '@/services/sync/collections';
+import { getDefinition, isSingleton } from '@/services/sync/collections';
 
 import type { Fields, OutboxEntry } from './outbox-entry';
 
@@ -25,26 +25,27 @@ function buildRequest({
   createdAt,
   fields,
 }: OutboxEntry): WriteRequest {
-  if (target === 'couple') return { method: 'patch', path: '', body: fields };
-  if (target === 'fund')
-    return { method: operation === 'create' ? 'put' : 'patch', path: '/fund', body: fields };
-  const collectionPath = `/${COLLECTION_PATHS[target]}`;
+  const { route } = getDefinition(target);
+  const targetPath = route && `/${route}`;
+  if (isSingleton(target)) {
+    return { method: operation === 'create' ? 'put' : 'patch', path: targetPath, body: fields };
+  }
   switch (operation) {
     case 'create':
       return {
         method: 'post',
-        path: collectionPath,
+        path: targetPath,
         body: { ...fields, id: recordId, createdAt },
         // With this key, the server drops a create that arrives after the record's delete.
         idempotencyKey: recordId,
       };
     case 'update':
-      return { method: 'patch', path: `${collectionPath}/${recordId}`, body: fields };
+      return { method: 'patch', path: `${targetPath}/${recordId}`, body: fields };
     case 'delete':
-      return { method: 'delete', path: `${collectionPath}/${recordId}` };
+      return { method: 'delete', path: `${targetPath}/${recordId}` };
     case 'reminder':
     case 'seen':
-      return { method: 'post', path: `${collectionPath}/${recordId}/${operation}` };
+      return { method: 'post', path: `${targetPath}/${recordId}/${operation}` };
   }
 }
 

@@ -1,3 +1,5 @@
+import type { HttpResponse } from '@/services/api/response-validator';
+
 interface TransferOptions {
   url: string;
   headers: Record<string, string>;
@@ -10,7 +12,7 @@ export interface UploadOptions extends TransferOptions {
   fileUri: string;
 }
 
-interface DownloadOptions extends TransferOptions {
+export interface DownloadOptions extends TransferOptions {
   fileName: string;
 }
 
@@ -24,9 +26,9 @@ export interface FileStore {
   deleteTemporaryFile(uri: string): Promise<void>;
   deleteDirectory(path: string): Promise<void>;
   /** Posts a JPEG as the multipart field `file`. Rejects only if no response arrives. */
-  uploadFile(options: UploadOptions): Promise<{ status: number; body: string }>;
-  /** Resolves to the URI of a temporary file. Rejects on an error status. */
-  downloadFile(options: DownloadOptions): Promise<string>;
+  uploadFile(options: UploadOptions): Promise<HttpResponse>;
+  /** Saves the response as the temporary file `uri`. Rejects only if no response arrives. */
+  downloadFile(options: DownloadOptions): Promise<HttpResponse & { uri: string }>;
   /** Deletes downloads and cached images. */
   clearCaches(): Promise<void>;
 }

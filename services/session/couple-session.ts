@@ -4,7 +4,8 @@ import type { ApiClient } from '@/services/api/client';
 import { DraftStore } from '@/services/outbox/draft-store';
 import { Outbox } from '@/services/outbox/outbox';
 import { OutboxSender } from '@/services/outbox/outbox-sender';
-import { listLocalPhotoKeys, PhotoQueue } from '@/services/outbox/photo-queue';
+import { listReferencedPhotoKeys } from '@/services/outbox/photo-keys';
+import { PhotoQueue } from '@/services/outbox/photo-queue';
 import type { PlatformAdapters } from '@/services/platform/adapters';
 import type { StorageScope } from '@/services/storage-keys';
 import { RecordCache } from '@/services/sync/record-cache';
@@ -48,14 +49,10 @@ export async function openCoupleSession({
   const drafts = new DraftStore(keyValueStore, scope);
   await Promise.all([cache.loadSummary(), outbox.loadEntries(), drafts.loadDrafts()]);
 
-  const photos = new PhotoQueue(api, fileStore, scope);
-  const deleteUnusedPhotos = (localKeys: string[]): Promise<void> =>
-    photos.deleteUnusedFiles(localKeys, [outbox.entries, drafts.state.getState()]);
-  await deleteUnusedPhotos(await photos.listStoredKeys());
+  const photos = new PhotoQueue(api, fileStore, scope, outbox, drafts);
+  await photos.deleteUnusedFiles(await photos.listStoredKeys());
   outbox.state.subscribe((_state, previousState) => {
-    void deleteUnusedPhotos(
-      previousState.entries.flatMap(({ fields }) => listLocalPhotoKeys(fields)),
-    );
+    void photos.deleteUnusedFiles(previousState.entries.flatMap(listReferencedPhotoKeys));
   });
 
   const sender = new OutboxSender({ api, outbox, photos, coupleId, isOnline, requestSync });

@@ -9,7 +9,7 @@ const PLAN_MUTATION = {
   recordId: 'plan-id',
   fields: { title: 'Unsent' },
 };
-const CODE_PROOF = { email: 'ann@example.com', code: '123456' };
+const CODE_SIGN_IN = { email: 'ann@example.com', code: '123456' };
 
 let environment;
 let session;
@@ -39,7 +39,7 @@ beforeEach(async () => {
 });
 
 test('the token is kept out of ordinary storage', async () => {
-  await manager.signIn(CODE_PROOF);
+  await manager.signIn(CODE_SIGN_IN);
 
   expect(dumpStorage()).not.toContain('token-ann-id');
 });
@@ -102,7 +102,7 @@ test.each([401, 403])("a proxy's bare %i keeps the cache", async (status) => {
 test('a queued write is sent when the same user signs in again', async () => {
   await signOutWithQueuedWrite();
 
-  await manager.signIn(CODE_PROOF);
+  await manager.signIn(CODE_SIGN_IN);
 
   await waitFor(() =>
     expect(environment.api.listRecords('plans')).toMatchObject([{ title: 'Unsent' }]),
@@ -114,7 +114,7 @@ test("a second account sees none of the first one's records or unsent work", asy
   environment.api.user.id = 'eve-id';
   environment.api.setHandler('GET /sync', () => buildErrorResponse(503, 'service_unavailable'));
 
-  await manager.signIn(CODE_PROOF);
+  await manager.signIn(CODE_SIGN_IN);
 
   const { cache, outbox, drafts } = getCoupleSession();
   expect([await cache.listItems('gratitudes'), outbox.entries, drafts.getDraft('answer')]).toEqual([

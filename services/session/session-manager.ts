@@ -64,9 +64,9 @@ export class SessionManager {
     await unwrapResponse(this.createClient().POST('/auth/request-code', { body: { email } }));
   }
 
-  async signIn(proof: Schemas['CodeSignIn'] | Schemas['PasswordSignIn']): Promise<void> {
+  async signIn(signInFields: Schemas['CodeSignIn'] | Schemas['PasswordSignIn']): Promise<void> {
     const api = this.createClient();
-    const body = { ...proof, deviceName: this.adapters.system.deviceName };
+    const body = { ...signInFields, deviceName: this.adapters.system.deviceName };
     const { token, user } = await unwrapResponse(api.POST('/auth/verify', { body }));
     const credentials = { serverUrl: api.serverUrl, token };
     await this.mutex.runExclusive(async () => {

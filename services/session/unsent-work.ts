@@ -1,19 +1,13 @@
 /** The outbox entries, drafts and queued photos that outlive a couple session. */
 import { type ApiClient, unwrapResponse } from '@/services/api/client';
 import type { User } from '@/services/api/types';
-import { DraftStore, FORM_DRAFT_PREFIX } from '@/services/outbox/draft-store';
+import { DraftStore } from '@/services/outbox/draft-store';
 import { readOutboxEntries } from '@/services/outbox/outbox';
-import {
-  type Fields,
-  isSealedCapsule,
-  joinTextFields,
-  type OutboxEntry,
-} from '@/services/outbox/outbox-entry';
+import { isSealedCapsule, joinTextFields, type OutboxEntry } from '@/services/outbox/outbox-entry';
 import type { PlatformAdapters } from '@/services/platform/adapters';
 import {
   type KeyValueStore,
   listKeysByPrefix,
-  parseStoredJson,
   removeItemsByPrefix,
 } from '@/services/platform/storage';
 import {
@@ -79,17 +73,12 @@ function listEntryTexts(entries: OutboxEntry[]): string[] {
   const sealedIds = entries.filter(isSealedCapsule).map(({ recordId }) => recordId);
   return entries
     .filter(({ status }) => status !== 'acknowledged')
-    .map(({ recordId, fields }) =>
-      joinTextFields(sealedIds.includes(recordId) ? { title: fields.title } : fields),
+    .map(({ target, recordId, fields }) =>
+      joinTextFields({
+        target,
+        fields: sealedIds.includes(recordId) ? { title: fields.title } : fields,
+      }),
     );
-}
-
-function listDraftTexts(draftsByKey: Record<string, string>): string[] {
-  return Object.entries(draftsByKey).map(([draftKey, draft]) =>
-    draftKey.startsWith(FORM_DRAFT_PREFIX)
-      ? joinTextFields(parseStoredJson<Fields>(draft) ?? {})
-      : draft,
-  );
 }
 
 /** Returns what the user typed in `scope` and the server has not confirmed. */
@@ -99,6 +88,6 @@ export async function readUnsentTexts(
 ): Promise<string[]> {
   const drafts = new DraftStore(store, scope);
   const [entries] = await Promise.all([readOutboxEntries(store, scope), drafts.loadDrafts()]);
-  const texts = [...listEntryTexts(entries), ...listDraftTexts(drafts.state.getState())];
+  const texts = [...listEntryTexts(entries), ...drafts.listTexts()];
   return texts.filter((text) => text.trim() !== '');
 }

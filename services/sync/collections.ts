@@ -1,52 +1,51 @@
+/** The names and types that follow from the collection definitions. */
 import type { DailyQuestion, Schemas, SyncPage } from '@/services/api/types';
 
-/** Maps each field of a sync page to its name in routes and tombstones. */
-export const COLLECTION_PATHS = {
-  anniversaries: 'anniversaries',
-  answerComments: 'answer-comments',
-  answerReactions: 'answer-reactions',
-  answers: 'answers',
-  checkIns: 'check-ins',
-  contributions: 'contributions',
-  customQuestions: 'custom-questions',
-  gratitudes: 'gratitudes',
-  memories: 'memories',
-  plans: 'plans',
-  reflections: 'reflections',
-  signals: 'signals',
-  songs: 'songs',
-  visionCards: 'vision-cards',
-  wishItems: 'wish-items',
-} as const;
+import {
+  COLLECTION_DEFINITIONS,
+  type CollectionDefinition,
+  SINGLETON_DEFINITIONS,
+} from './collection-definitions';
 
-export type Collection = keyof typeof COLLECTION_PATHS;
-export const COLLECTIONS = Object.keys(COLLECTION_PATHS) as Collection[];
+const DEFINITIONS = { ...COLLECTION_DEFINITIONS, ...SINGLETON_DEFINITIONS };
+type Definitions = typeof DEFINITIONS;
+
+export type Collection = keyof typeof COLLECTION_DEFINITIONS;
+export type Singleton = keyof typeof SINGLETON_DEFINITIONS;
+export const COLLECTIONS = Object.keys(COLLECTION_DEFINITIONS) as Collection[];
 export type SyncedRecord<Name extends Collection> = SyncPage[Name][number];
+
+export function getDefinition(name: Collection | Singleton): CollectionDefinition {
+  return DEFINITIONS[name];
+}
+
+export function hasDefinition(name: string): name is Collection | Singleton {
+  return name in DEFINITIONS;
+}
+
+export function isSingleton(name: string): name is Singleton {
+  return name in SINGLETON_DEFINITIONS;
+}
 
 /** A schedule entry, cached like a record. `id` is its `questionDate`. */
 export type ScheduledQuestion = DailyQuestion & { id: string };
 
-/** The schema name prefix of each collection that the outbox writes. Signals are never queued. */
-interface SchemaNames {
-  anniversaries: 'Anniversary';
-  answerComments: 'AnswerComment';
-  answerReactions: 'AnswerReaction';
-  answers: 'Answer';
-  checkIns: 'CheckIn';
-  contributions: 'Contribution';
-  customQuestions: 'CustomQuestion';
-  gratitudes: 'Gratitude';
-  memories: 'Memory';
-  plans: 'Plan';
-  reflections: 'Reflection';
-  songs: 'Song';
-  visionCards: 'VisionCard';
-  wishItems: 'WishItem';
-}
+export type TextFieldName = Extract<
+  Definitions[keyof Definitions],
+  { textFields: unknown }
+>['textFields'][number];
 
-export type WritableCollection = keyof SchemaNames;
+/** The collections that the outbox writes. */
+export type WritableCollection = {
+  [Name in Collection]: Definitions[Name] extends { schemaName: string } ? Name : never;
+}[Collection];
+
+/** It is `never` if the API has no such schema. */
+type FindSchema<SchemaName> = SchemaName extends keyof Schemas ? Schemas[SchemaName] : never;
+
 /** Every field is required, so that a pending record is complete without server defaults. */
 export type CreateFields<Name extends WritableCollection> = Required<
-  Omit<Schemas[`${SchemaNames[Name]}Create`], 'id' | 'createdAt'>
+  Omit<FindSchema<`${Definitions[Name]['schemaName']}Create`>, 'id' | 'createdAt'>
 >;
-export type UpdateFields<Name extends WritableCollection> = Schemas[`${SchemaNames[Name]}Update`];
+export type UpdateFields<Name extends WritableCollection> =
+  FindSchema<`${Definitions[Name]['schemaName']}Update`>;

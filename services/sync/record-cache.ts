@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 
+import { API_VERSION } from '@/services/api/api-version';
 import type { Couple, DailyQuestion, Fund, Member, SyncPage } from '@/services/api/types';
 import {
   type KeyValueStore,
@@ -12,8 +13,8 @@ import { buildScopePrefix, type StorageScope } from '@/services/storage-keys';
 import { ChunkedCollection } from './chunked-collection';
 import {
   type Collection,
-  COLLECTION_PATHS,
   COLLECTIONS,
+  getDefinition,
   type ScheduledQuestion,
   type SyncedRecord,
 } from './collections';
@@ -22,8 +23,15 @@ type CachedItems = { [Name in Collection]: SyncedRecord<Name> } & { schedule: Sc
 export type CacheName = keyof CachedItems;
 export type CachedItem<Name extends CacheName = CacheName> = CachedItems[Name];
 
+/**
+ * An app skips the collections that it does not know, so its cursor is valid for no other set of
+ * collections or fields. Release 0.1.0 stored no version.
+ */
+const CACHE_VERSION = [API_VERSION, ...COLLECTIONS].join();
+
 /** The synced values that are not collections, and the position of the sync. */
 interface CacheSummary {
+  version: string;
   cursor: string | null;
   couple: Couple | null;
   members: Member[];
@@ -33,12 +41,18 @@ interface CacheSummary {
 }
 
 const EMPTY_SUMMARY: CacheSummary = {
+  version: CACHE_VERSION,
   cursor: null,
   couple: null,
   members: [],
   fund: null,
   scheduleTimeZone: null,
 };
+
+function normalizeItems(name: CacheName, items: CachedItem[]): CachedItem[] {
+  const normalizeRecord = name !== 'schedule' && getDefinition(name).normalizeRecord;
+  return normalizeRecord ? (items.map(normalizeRecord) as CachedItem[]) : items;
+}
 
 function sortNewestFirst(items: CachedItem[]): CachedItem[] {
   const getSortKey = (item: CachedItem): string => ('createdAt' in item ? item.createdAt : item.id);
@@ -68,9 +82,12 @@ export class RecordCache {
     this.keyPrefix = buildScopePrefix('cache', scope);
   }
 
+  /** A cache of another version loses its cursor, and stays readable until the full sync. */
   async loadSummary(): Promise<void> {
     const json = await this.store.getItem(`${this.keyPrefix}summary`).catch(() => null);
-    this.summary.setState(parseStoredJson<CacheSummary>(json) ?? EMPTY_SUMMARY);
+    const summary = parseStoredJson<CacheSummary>(json) ?? EMPTY_SUMMARY;
+    const cursor = summary.version === CACHE_VERSION ? summary.cursor : null;
+    this.summary.setState({ ...summary, version: CACHE_VERSION, cursor });
   }
 
   /** Returns null if the next sync must be a full one. */
@@ -85,7 +102,9 @@ export class RecordCache {
   /** Returns a collection, newest first. The first call reads it from storage. */
   async listItems<Name extends CacheName>(name: Name): Promise<CachedItem<Name>[]> {
     const collection = await this.openCollection(name);
-    return sortNewestFirst(collection?.listItems() ?? []) as CachedItem<Name>[];
+    return sortNewestFirst(
+      normalizeItems(name, collection?.listItems() ?? []),
+    ) as CachedItem<Name>[];
   }
 
   /** Stores the records of `page` before its cursor, and returns the changed collections. */
@@ -94,10 +113,12 @@ export class RecordCache {
     const changedNames: CacheName[] = [];
     for (const name of COLLECTIONS) {
       const deletedIds = page.tombstones
-        .filter(({ collection }) => collection === COLLECTION_PATHS[name])
+        .filter(({ collection }) => collection === getDefinition(name).route)
         .map(({ id }) => id);
-      if (page[name].length === 0 && deletedIds.length === 0) continue;
-      await this.storeChanges(name, page[name], deletedIds);
+      // A server of another version can lack a collection.
+      const records = page[name] ?? [];
+      if (records.length === 0 && deletedIds.length === 0) continue;
+      await this.storeChanges(name, records, deletedIds);
       changedNames.push(name);
     }
     const summary = this.summary.getState();

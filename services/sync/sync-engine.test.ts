@@ -11,6 +11,11 @@ async function listPlanTitles({ cache }) {
   return (await cache.listItems('plans')).map(({ title }) => title).sort();
 }
 
+function overridePage(fields: object) {
+  const page = { ...environment.api.buildSyncPage(), ...fields };
+  environment.api.setHandler('GET /sync', () => page);
+}
+
 beforeEach(() => {
   environment = new TestEnvironment();
   environment.api.addRecord('plans', { id: 'plan-id', title: 'Ramen' });
@@ -88,6 +93,58 @@ test('an unreadable chunk causes a full sync and leaves the outbox intact', asyn
 
   await waitFor(async () => expect(await listPlanTitles(session)).toEqual(['Ramen']));
   expect(session.outbox.entries).toMatchObject([{ recordId: 'song-id' }]);
+});
+
+test('an entry that is acknowledged during a sync outlives that sync', async () => {
+  const { outbox, sender, sync } = await environment.startCoupleSession();
+  await sender.stopSending();
+  await outbox.enqueueMutation({
+    target: 'songs',
+    operation: 'create',
+    recordId: 'id',
+    fields: {},
+  });
+  environment.api.setHandler('GET /sync', async () => {
+    await outbox.updateEntry(outbox.entries[0].id, { status: 'acknowledged' });
+    return environment.api.buildSyncPage('cursor');
+  });
+
+  await sync.requestSync();
+
+  expect(outbox.entries).toMatchObject([{ status: 'acknowledged' }]);
+});
+
+test("another couple's page is not stored", async () => {
+  const session = await environment.startCoupleSession();
+  const setItem = jest.spyOn(environment.adapters.keyValueStore, 'setItem');
+  overridePage({ coupleId: 'other-id', plans: [{ id: 'other-plan-id', title: 'Udon' }] });
+  environment.api.user.coupleId = null;
+
+  await session.sync.requestSync();
+
+  expect(setItem).not.toHaveBeenCalledWith(expect.anything(), expect.stringContaining('Udon'));
+});
+
+test.each([
+  ['lacks a collection', { anniversaries: undefined }],
+  ['has an unknown collection', { pets: [{ id: 'pet-id' }] }],
+  ['has an unknown tombstone', { tombstones: [{ collection: 'pets', id: 'plan-id' }] }],
+])('a page that %s is stored', async (_name, fields) => {
+  overridePage(fields);
+
+  expect(await listPlanTitles(await environment.startCoupleSession())).toEqual(['Ramen']);
+});
+
+test.each([
+  ['the same version', {}, 'cursor'],
+  ['another version', { version: 'other' }, null],
+])('a cache of %s, changed by %j, has the cursor %j', async (_name, changes, expectedCursor) => {
+  const { cache, services } = await environment.startCoupleSession();
+  await services.stopServices();
+  await cache.updateSummary(changes);
+  environment.network.setOnline(false);
+
+  expect((await environment.startCoupleSession()).cache.getCursor()).toBe(expectedCursor);
 });
 
 test('the schedule is not requested again while it is complete', async () => {

@@ -47,9 +47,9 @@ export class SimulatedPhone {
 
   /** Keeps storage as it is at this instant. Requests in flight still reach the server. */
   async killApp() {
-    const survivingStore = new MemoryStore();
-    for (const [key, value] of this.store.items) survivingStore.items.set(key, value);
-    this.store = survivingStore;
+    const storeSnapshot = new MemoryStore();
+    for (const [key, value] of this.store.items) storeSnapshot.items.set(key, value);
+    this.store = storeSnapshot;
     await closeCoupleSession(this.session);
   }
 
@@ -62,6 +62,8 @@ export class SimulatedPhone {
     // The first call ends any attempt that started on a failing network.
     await this.session.sender.retryImmediately();
     this.networkState = 'online';
+    // After a launch, the outbox waits for the API's first response.
+    await this.session.sync.requestSync();
     await this.session.sender.retryImmediately();
     await this.session.sync.requestSync();
   }

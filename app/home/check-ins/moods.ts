@@ -21,6 +21,12 @@ export function listMoods(): Mood[] {
 
 export function getMood(value: number): Mood {
   const mood = listMoods().find((candidate) => candidate.value === value);
-  if (!mood) throw new Error(`mood=${value} must be an integer from 1 to 5`);
-  return mood;
+  // A newer server can send a mood that this release does not know.
+  return (
+    mood ?? {
+      value,
+      label: t({ message: 'Something else', context: 'mood' }),
+      icon: 'ellipse-outline',
+    }
+  );
 }

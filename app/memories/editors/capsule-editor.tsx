@@ -96,7 +96,7 @@ export function CapsuleEditor({
       layout="full"
       saveLabel={t({ message: 'Seal', comment: 'Button that closes a time capsule' })}
       form={form}
-      draftKey={`capsules/${refusedCapsule?.id ?? 'new'}`}
+      draftKey={`memories/capsules/${refusedCapsule?.id ?? 'new'}`}
       onSave={sealCapsule}
       onClose={onClose}
     >

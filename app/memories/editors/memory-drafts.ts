@@ -1,4 +1,8 @@
-import { type DraftStore, FORM_DRAFT_PREFIX } from '@/services/outbox/draft-store';
+import {
+  type DraftStore,
+  FORM_DRAFT_PREFIX,
+  type FormDraftKey,
+} from '@/services/outbox/draft-store';
 
 import type { Memory } from '../memory';
 
@@ -8,7 +12,10 @@ const BLANK_DRAFT_KEY = 'memories/new';
 const PREFILLED_KEY_PREFIX = `${FORM_DRAFT_PREFIX}${BLANK_DRAFT_KEY}/`;
 
 /** A prefilled editor has its own draft, so it neither shows nor replaces that of a blank one. */
-export function getMemoryDraftKey(memory?: Memory, prefilledValues?: PrefilledValues): string {
+export function getMemoryDraftKey(
+  memory?: Memory,
+  prefilledValues?: PrefilledValues,
+): FormDraftKey {
   if (memory) return `memories/${memory.id}`;
   if (!prefilledValues) return BLANK_DRAFT_KEY;
   return `${BLANK_DRAFT_KEY}/${prefilledValues.happenedOn}/${prefilledValues.title}`;

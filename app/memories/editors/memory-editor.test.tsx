@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { LISBON } from '@/dev/stand-ins/location';
+import { buildUploadResponse } from '@/testing/fake-api';
 import { TODAY } from '@/testing/fixtures';
 import {
   addPhotos,
@@ -46,10 +47,9 @@ describe('photos', () => {
   beforeEach(startMemory);
 
   test('the chosen cover is saved first', async () => {
-    fileStore.uploadFile.mockImplementation(async ({ fileUri }) => ({
-      status: 201,
-      body: JSON.stringify({ key: fileUri }),
-    }));
+    fileStore.uploadFile.mockImplementation(async ({ fileUri }) =>
+      buildUploadResponse(201, { key: fileUri }),
+    );
     await addPhotos(environment, 2);
     const [firstKey, secondKey] = [...fileStore.paths].map((path) => `file:///documents/${path}`);
 
@@ -131,8 +131,8 @@ describe('photos', () => {
 
   test('after a full quota, the memory can be saved with the photo that fitted', async () => {
     fileStore.uploadFile
-      .mockResolvedValueOnce({ status: 201, body: '{"key":"first"}' })
-      .mockResolvedValue({ status: 413, body: '{"code":"quota_exceeded"}' });
+      .mockResolvedValueOnce(buildUploadResponse(201, { key: 'first' }))
+      .mockResolvedValue(buildUploadResponse(413, { code: 'quota_exceeded' }));
     await addPhotos(environment, 2);
     for (const name of ['Save', 'Review', 'Open']) await pressButton(name);
     await screen.findByText(/^Couldn't sync. Your photo storage is full/);

@@ -1,15 +1,20 @@
 import { posix } from 'node:path';
 
 import { Directory, File } from 'expo-file-system';
+import { createDownloadResumable } from 'expo-file-system/legacy';
 import { Image } from 'expo-image';
 
 import { nativeFileStore } from './file-store';
 
 jest.mock('expo-file-system', () => ({
   Directory: jest.fn(),
-  File: Object.assign(jest.fn(), { downloadFileAsync: jest.fn() }),
+  File: jest.fn(),
   Paths: { document: '/documents', cache: '/cache' },
   UploadType: { MULTIPART: 1 },
+}));
+jest.mock('expo-file-system/legacy', () => ({
+  createDownloadResumable: jest.fn(),
+  FileSystemSessionType: { FOREGROUND: 1 },
 }));
 jest.mock('expo-image', () => ({
   Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() },
@@ -51,6 +56,10 @@ class FakeEntry {
     for (const { uri } of [this, ...this.list()]) existingUris.delete(uri);
   }
 
+  async text() {
+    return 'File contents';
+  }
+
   async move(destination) {
     if (!destination.parentDirectory.exists) throw new Error('The directory does not exist');
     this.delete();
@@ -58,14 +67,20 @@ class FakeEntry {
   }
 }
 
+function downloadWithStatus(status: number) {
+  createDownloadResumable.mockImplementation((_url, uri) => ({
+    async downloadAsync() {
+      existingUris.add(uri);
+      return { uri, status, headers: { name: 'value' } };
+    },
+  }));
+  return nativeFileStore.downloadFile({ ...REQUEST, fileName: 'export.zip' });
+}
+
 beforeEach(() => {
   existingUris = new Set(['/cache/picked.jpg']);
   File.mockImplementation((...segments) => new FakeEntry(...segments));
   Directory.mockImplementation((...segments) => new FakeEntry(...segments));
-  File.downloadFileAsync.mockImplementation(async (_url, destination) => {
-    destination.create();
-    return destination;
-  });
 });
 
 test('a moved file resolves to a URI in the document directory', async () => {
@@ -114,8 +129,33 @@ test.each([
   expect(onProgress).toHaveBeenCalledWith(expectedProgress);
 });
 
+test.each([
+  [200, ''],
+  [500, 'File contents'],
+])('a download with status %i has its headers and the body %j', async (status, body) => {
+  expect(await downloadWithStatus(status)).toMatchObject({
+    status,
+    body,
+    headers: { name: 'value' },
+  });
+});
+
+test('an abort cancels the download', async () => {
+  const abortController = new AbortController();
+  const download = {
+    downloadAsync: () => new Promise((resolve) => (download.cancelAsync = resolve)),
+  };
+  createDownloadResumable.mockReturnValue(download);
+  const { signal } = abortController;
+  const response = nativeFileStore.downloadFile({ ...REQUEST, fileName: 'export.zip', signal });
+
+  abortController.abort();
+
+  await expect(response).rejects.toThrow('cancelled');
+});
+
 test('clearing the caches deletes downloads', async () => {
-  const uri = await nativeFileStore.downloadFile({ ...REQUEST, fileName: 'export.zip' });
+  const { uri } = await downloadWithStatus(200);
   expect(existingUris).toContain(uri);
 
   await nativeFileStore.clearCaches();

@@ -1,4 +1,5 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { createDownloadResumable, FileSystemSessionType } from 'expo-file-system/legacy';
 import { Image } from 'expo-image';
 
 import type { FileStore } from '../file-store';
@@ -53,14 +54,21 @@ export const nativeFileStore: FileStore = {
   async downloadFile({ url, fileName, headers, signal, onProgress }) {
     const destination = new File(Paths.cache, DOWNLOAD_DIRECTORY_NAME, fileName);
     destination.parentDirectory.create({ idempotent: true });
-    const file = await File.downloadFileAsync(url, destination, {
-      idempotent: true,
-      headers,
-      signal,
-      onProgress: ({ bytesWritten, totalBytes }) =>
-        onProgress?.(calculateProgress(bytesWritten, totalBytes)),
-    });
-    return file.uri;
+    // Only the legacy download reports the response's status and headers.
+    const download = createDownloadResumable(
+      url,
+      destination.uri,
+      { headers, sessionType: FileSystemSessionType.FOREGROUND },
+      ({ totalBytesWritten, totalBytesExpectedToWrite }) =>
+        onProgress?.(calculateProgress(totalBytesWritten, totalBytesExpectedToWrite)),
+    );
+    const cancelDownload = (): void => void download.cancelAsync();
+    signal?.addEventListener('abort', cancelDownload);
+    const response = await download
+      .downloadAsync()
+      .finally(() => signal?.removeEventListener('abort', cancelDownload));
+    if (!response) throw new Error(`Download of fileName=${fileName} was cancelled`);
+    return { ...response, body: response.status >= 400 ? await destination.text() : '' };
   },
 
   async clearCaches() {

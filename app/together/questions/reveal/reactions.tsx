@@ -76,13 +76,14 @@ export function ReactionPicker({ answerId }: { answerId: string }): ReactElement
   );
 }
 
-/** The partner's reaction to the viewer's answer. A kind from a newer app is not shown. */
+/** The partner's reaction to the viewer's answer. */
 export function ReceivedReaction({ answerId }: { answerId: string }): ReactElement | null {
   const { partner } = usePeople();
   const reaction = useReaction(answerId);
-  const option = REACTION_OPTIONS.find(({ kind }) => kind === reaction?.kind);
-  if (!option) return null;
-  return (
-    <Badge icon={option.icon} tone="accent" label={option.describeReaction(partner.displayName)} />
-  );
+  if (!reaction) return null;
+  const partnerName = partner.displayName;
+  // A newer server can send a kind that this release does not know.
+  const option = REACTION_OPTIONS.find(({ kind }) => kind === reaction.kind);
+  const label = option?.describeReaction(partnerName) ?? t`${partnerName} reacted`;
+  return <Badge icon={option?.icon} tone="accent" label={label} />;
 }

@@ -1,0 +1,67 @@
+import { i18n, type MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+
+import type { Mutation } from '@/services/outbox/outbox-entry';
+
+type TitlesByOperation = Partial<Record<Mutation['operation'], MessageDescriptor>>;
+
+const ENTRY_TITLES: Record<Mutation['target'], TitlesByOperation> = {
+  anniversaries: {
+    create: msg`New anniversary`,
+    update: msg`Edited anniversary`,
+    delete: msg`Deleted anniversary`,
+  },
+  answerComments: { create: msg`New reply`, update: msg`Edited reply`, delete: msg`Deleted reply` },
+  answerReactions: {
+    create: msg`New reaction`,
+    update: msg`Edited reaction`,
+    delete: msg`Deleted reaction`,
+  },
+  answers: {
+    create: msg`New answer`,
+    update: msg`Edited answer`,
+    delete: msg`Deleted answer`,
+    reminder: msg`Reminder about your answer`,
+    seen: msg`Opened answer`,
+  },
+  checkIns: {
+    create: msg`New check-in`,
+    update: msg`Edited check-in`,
+    delete: msg`Deleted check-in`,
+  },
+  contributions: {
+    create: msg`New contribution`,
+    update: msg`Edited contribution`,
+    delete: msg`Deleted contribution`,
+  },
+  couple: { update: msg`Edited start date` },
+  customQuestions: {
+    create: msg`New question`,
+    update: msg`Edited question`,
+    delete: msg`Deleted question`,
+  },
+  fund: { create: msg`New goal`, update: msg`Edited goal` },
+  gratitudes: {
+    create: msg`New gratitude note`,
+    update: msg`Edited gratitude note`,
+    delete: msg`Deleted gratitude note`,
+  },
+  memories: { create: msg`New memory`, update: msg`Edited memory`, delete: msg`Deleted memory` },
+  plans: { create: msg`New plan`, update: msg`Edited plan`, delete: msg`Deleted plan` },
+  reflections: {
+    create: msg`New reflection`,
+    update: msg`Edited reflection`,
+    delete: msg`Deleted reflection`,
+  },
+  songs: { create: msg`New song`, update: msg`Edited song`, delete: msg`Deleted song` },
+  visionCards: {
+    create: msg`New vision card`,
+    update: msg`Edited vision card`,
+    delete: msg`Deleted vision card`,
+  },
+  wishItems: { create: msg`New wish`, update: msg`Edited wish`, delete: msg`Deleted wish` },
+};
+
+export function getEntryTitle({ target, operation }: Mutation): string {
+  return i18n._(ENTRY_TITLES[target][operation] ?? msg`Unsent change`);
+}

@@ -1,0 +1,88 @@
+/** Compares what the app states about the API with the OpenAPI file. */
+import {
+  MAX_PASSWORD_LENGTH,
+  MAX_PATTERN_INTERVALS,
+  MAX_PHOTO_COUNT,
+  MIN_PASSWORD_LENGTH,
+  TEXT_LIMITS,
+} from '@/constants/limits';
+import { COLLECTIONS, getDefinition } from '@/services/sync/collections';
+import { API_INFO, API_SCHEMAS, findOperation, listSchemaVariants } from '@/testing/openapi';
+
+import { API_VERSION } from './api-version';
+
+const FIELDS_BY_TEXT_LIMIT = {
+  displayName: ['UserUpdate.displayName'],
+  anniversaryTitle: ['AnniversaryCreate.title'],
+  memoryTitle: ['MemoryCreate.title'],
+  title: [
+    'FundGoal.goalName',
+    'MemoryCreate.placeName',
+    'PlanCreate.title',
+    'SongCreate.artist',
+    'SongCreate.title',
+    'WishItemCreate.title',
+  ],
+  caption: ['VisionCardCreate.caption'],
+  customQuestion: ['CustomQuestionCreate.text'],
+  checkInNote: ['CheckInCreate.note'],
+  shortNote: ['ContributionCreate.note', 'SongCreate.note'],
+  comment: ['AnswerCommentCreate.text'],
+  gratitude: ['GratitudeCreate.text'],
+  answer: ['AnswerCreate.text'],
+  link: ['SongCreate.link', 'WishItemCreate.linkText'],
+  memoryNote: ['MemoryCreate.note'],
+  reflection: ['ReflectionCreate.text'],
+};
+
+/** `fieldPath` is a schema's name and one of its fields, joined by a dot. */
+function getFieldSchema(fieldPath: string) {
+  const [schemaName, fieldName] = fieldPath.split('.');
+  return listSchemaVariants(API_SCHEMAS[schemaName].properties[fieldName])[0];
+}
+
+test("API_VERSION is the API's", () => {
+  expect(String(API_VERSION)).toBe(API_INFO.version);
+});
+
+describe.each(Object.entries(TEXT_LIMITS))('TEXT_LIMITS.%s', (limitName, limit) => {
+  test.each(FIELDS_BY_TEXT_LIMIT[limitName])('is the maxLength of %s', (fieldPath) => {
+    expect(limit).toBe(getFieldSchema(fieldPath).maxLength);
+  });
+});
+
+test.each([
+  ['minLength', 'PasswordUpdate.password', MIN_PASSWORD_LENGTH],
+  ['maxLength', 'PasswordUpdate.password', MAX_PASSWORD_LENGTH],
+  ['maxItems', 'MemoryCreate.photoKeys', MAX_PHOTO_COUNT],
+  ['maxItems', 'SignalCreate.pattern', MAX_PATTERN_INTERVALS],
+])('the app has the %s of %s', (keyword, fieldPath, limit) => {
+  expect(limit).toBe(getFieldSchema(fieldPath)[keyword]);
+});
+
+test('every collection of a sync page has a definition', () => {
+  const arrayNames = Object.entries(API_SCHEMAS.SyncPage.properties)
+    .filter(([, { type }]) => type === 'array')
+    .map(([name]) => name);
+
+  expect([...COLLECTIONS, 'members', 'tombstones'].sort()).toEqual(arrayNames.sort());
+});
+
+describe.each(COLLECTIONS.map(getDefinition).filter(({ schemaName }) => schemaName))(
+  'the definition of $route',
+  ({ route, schemaName, photoFields = [] }) => {
+    test('has the route of its schema', () => {
+      const { content } = findOperation('POST', `/couples/couple-id/${route}`).requestBody;
+
+      expect(content['application/json'].schema.$ref).toBe(
+        `#/components/schemas/${schemaName}Create`,
+      );
+    });
+
+    test('lists each field that holds a photo key', () => {
+      const fieldNames = Object.keys(API_SCHEMAS[`${schemaName}Create`].properties);
+
+      expect(photoFields).toEqual(fieldNames.filter((name) => /Keys?$/.test(name)));
+    });
+  },
+);

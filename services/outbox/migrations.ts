@@ -1,0 +1,59 @@
+/**
+ * Converts the outbox entries and drafts of earlier releases. A change to their shape, or to the
+ * names and fields of a collection or a form, needs a step here. A step must be deterministic,
+ * because it runs at each launch until the item is next stored.
+ */
+import type { OutboxEntry } from './outbox-entry';
+
+/** The format of outbox entries and drafts. Release 0.1.0 stored version 1. */
+export const FORMAT_VERSION = 2;
+
+/** An entry of any version, whose `target` can be a collection that no longer exists. */
+export interface StoredEntry extends Omit<OutboxEntry, 'target'> {
+  target: string;
+}
+
+export interface StoredDraft {
+  formatVersion: number;
+  draftKey: string;
+  text: string;
+}
+
+interface MigrationStep {
+  fromVersion: number;
+  migrateEntry?: (entry: StoredEntry) => StoredEntry;
+  migrateDraft?: (draft: StoredDraft) => StoredDraft;
+}
+
+/** In ascending order. */
+const MIGRATION_STEPS: MigrationStep[] = [
+  {
+    fromVersion: 1,
+    // A form draft's key starts with the collection that the form writes.
+    migrateDraft: (draft) => ({
+      ...draft,
+      draftKey: draft.draftKey.replace(/^form\/capsules\//, 'form/memories/capsules/'),
+    }),
+  },
+];
+
+function listSteps(formatVersion: number): MigrationStep[] {
+  return MIGRATION_STEPS.filter(({ fromVersion }) => fromVersion >= formatVersion);
+}
+
+/** Such an item comes from a later release. It is kept in storage, and neither shown nor sent. */
+export function hasNewerFormat({ formatVersion }: StoredEntry | StoredDraft): boolean {
+  return formatVersion > FORMAT_VERSION;
+}
+
+export function migrateEntry(storedEntry: StoredEntry): OutboxEntry {
+  let entry = storedEntry;
+  for (const step of listSteps(entry.formatVersion)) entry = step.migrateEntry?.(entry) ?? entry;
+  return { ...entry, formatVersion: FORMAT_VERSION } as OutboxEntry;
+}
+
+export function migrateDraft(storedDraft: StoredDraft): StoredDraft {
+  let draft = storedDraft;
+  for (const step of listSteps(draft.formatVersion)) draft = step.migrateDraft?.(draft) ?? draft;
+  return { ...draft, formatVersion: FORMAT_VERSION };
+}

@@ -1,0 +1,154 @@
+/** Everything that sync and the outbox know about a particular collection. */
+import type { Schemas, SyncPage } from '@/services/api/types';
+
+export interface CollectionDefinition<Item = Record<string, unknown>> {
+  /** The name in tombstones, and the path under `/couples/{coupleId}/`. */
+  route: string;
+  /** The prefix of the OpenAPI file's `…Create` and `…Update`. Absent if nothing is queued. */
+  schemaName?: string;
+  authorField?: keyof Item & string;
+  /** Holds the id of the record, in any collection, that must reach the server first. */
+  parentField?: keyof Item & string;
+  /** Each holds a photo key, null, or an array of keys. */
+  photoFields?: readonly (keyof Item & string)[];
+  /** The fields that users type, in display order. */
+  textFields?: readonly (keyof Item & string)[];
+  /** Returns what the server adds to a new record, besides its ids, author and `createdAt`. */
+  buildServerFields?(createdAt: string): Partial<Item>;
+  /** Whether the server refuses every update and delete of `record`. */
+  isLocked?(record: Item): boolean;
+  /**
+   * Replaces what screens cannot show: a value from a newer server, or a field that a cache from an
+   * older app lacks. Returns `record` itself if nothing is replaced, so that lists do not rerender.
+   */
+  normalizeRecord?(record: Item): Item;
+}
+
+type ItemOf<Value> = Value extends (infer Item)[] ? Item : never;
+
+// As records, these fail to compile when the API gains a value.
+const KNOWN_PLAN_STATUSES: Record<Schemas['PlanRead']['status'], true> = {
+  idea: true,
+  planned: true,
+  done: true,
+};
+const KNOWN_SIGNAL_KINDS: Record<Schemas['SignalRead']['kind'], true> = {
+  thinking: true,
+  heartbeat: true,
+};
+
+/** Keyed by the collection's field in a sync page. */
+export const COLLECTION_DEFINITIONS = {
+  anniversaries: {
+    route: 'anniversaries',
+    schemaName: 'Anniversary',
+    authorField: 'authorId',
+    textFields: ['title'],
+  },
+  answerComments: {
+    route: 'answer-comments',
+    schemaName: 'AnswerComment',
+    authorField: 'authorId',
+    parentField: 'answerId',
+    textFields: ['text'],
+  },
+  answerReactions: {
+    route: 'answer-reactions',
+    schemaName: 'AnswerReaction',
+    authorField: 'authorId',
+    parentField: 'answerId',
+  },
+  answers: {
+    route: 'answers',
+    schemaName: 'Answer',
+    authorField: 'userId',
+    parentField: 'questionId',
+    textFields: ['text'],
+    buildServerFields: (createdAt) => ({
+      answeredOn: createdAt.slice(0, 10),
+      revealedAt: null,
+      revealSeenAt: null,
+      remindedAt: null,
+    }),
+    isLocked: (answer) => Boolean(answer.revealedAt),
+  },
+  checkIns: {
+    route: 'check-ins',
+    schemaName: 'CheckIn',
+    authorField: 'authorId',
+    textFields: ['note'],
+  },
+  contributions: {
+    route: 'contributions',
+    schemaName: 'Contribution',
+    authorField: 'userId',
+    textFields: ['note', 'amount'],
+  },
+  customQuestions: {
+    route: 'custom-questions',
+    schemaName: 'CustomQuestion',
+    authorField: 'authorId',
+    textFields: ['text'],
+  },
+  gratitudes: {
+    route: 'gratitudes',
+    schemaName: 'Gratitude',
+    authorField: 'authorId',
+    textFields: ['text'],
+  },
+  memories: {
+    route: 'memories',
+    schemaName: 'Memory',
+    authorField: 'authorId',
+    photoFields: ['photoKeys'],
+    textFields: ['title', 'note', 'placeName'],
+    buildServerFields: (createdAt) => ({ updatedAt: createdAt, isSealed: false }),
+  },
+  plans: {
+    route: 'plans',
+    schemaName: 'Plan',
+    authorField: 'authorId',
+    textFields: ['title'],
+    normalizeRecord: (plan) =>
+      plan.status in KNOWN_PLAN_STATUSES ? plan : { ...plan, status: 'idea' },
+  },
+  reflections: {
+    route: 'reflections',
+    schemaName: 'Reflection',
+    authorField: 'authorId',
+    textFields: ['text'],
+  },
+  signals: {
+    route: 'signals',
+    authorField: 'senderId',
+    normalizeRecord: (signal) =>
+      signal.kind in KNOWN_SIGNAL_KINDS ? signal : { ...signal, kind: 'thinking' },
+  },
+  songs: {
+    route: 'songs',
+    schemaName: 'Song',
+    authorField: 'addedBy',
+    textFields: ['title', 'artist', 'note', 'link'],
+  },
+  visionCards: {
+    route: 'vision-cards',
+    schemaName: 'VisionCard',
+    authorField: 'authorId',
+    photoFields: ['imageKey'],
+    textFields: ['caption'],
+  },
+  wishItems: {
+    route: 'wish-items',
+    schemaName: 'WishItem',
+    authorField: 'ownerId',
+    textFields: ['title', 'linkText', 'price'],
+  },
+} as const satisfies { [Name in keyof SyncPage]?: CollectionDefinition<ItemOf<SyncPage[Name]>> };
+
+/** A couple has at most one of each, so its route has no record id. */
+export const SINGLETON_DEFINITIONS = {
+  couple: { route: '' },
+  fund: { route: 'fund', textFields: ['goalName', 'goalAmount'] },
+} as const satisfies {
+  [Name in keyof SyncPage]?: CollectionDefinition<NonNullable<SyncPage[Name]>>;
+};
