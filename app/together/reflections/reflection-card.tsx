@@ -15,6 +15,7 @@ import type { LocalRecord } from '@/services/outbox/pending-records';
 import { formatRelativeDate } from '@/utils/date-format';
 import { getLocalDate } from '@/utils/dates';
 
+import { getPromptText } from './prompts';
 import { SharingButton } from './sharing-button';
 
 export type Reflection = LocalRecord<'reflections'>;
@@ -52,7 +53,8 @@ export const ReflectionCard = memo(function ReflectionCard({
   const { viewer, getPerson } = usePeople();
   const today = useToday();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { promptText, text, createdAt } = reflection;
+  const { text, createdAt } = reflection;
+  const promptText = getPromptText(reflection);
   const author = getPerson(reflection.authorId);
   const isLong =
     text.length > MAX_UNCOLLAPSED_LENGTH || text.split('\n').length > COLLAPSED_LINE_COUNT;

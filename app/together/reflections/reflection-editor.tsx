@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { t } from '@lingui/core/macro';
 import { type ReactElement, useEffect } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
-import { boolean, object, string } from 'yup';
+import { boolean, number, object, string } from 'yup';
 
 import { AppText } from '@/components/app-text';
 import { FormTextField } from '@/components/fields/text-field';
@@ -14,10 +14,12 @@ import { usePeople } from '@/hooks/use-couple';
 import type { EditorProps } from '@/hooks/use-editor';
 import { buildRequiredTextSchema } from '@/utils/validation';
 
+import { getPromptText, type PromptReference } from './prompts';
 import type { Reflection } from './reflection-card';
 import { REFLECTION_MESSAGES } from '../record-messages';
 
 const reflectionSchema = object({
+  promptId: number().nullable().defined(),
   promptText: string().nullable().defined(),
   text: buildRequiredTextSchema(TEXT_LIMITS.reflection, () => t`Write a few words first.`),
   shared: boolean().defined(),
@@ -27,23 +29,28 @@ export function ReflectionEditor({
   record,
   suggestedPrompt,
   onClose,
-}: EditorProps<Reflection> & { suggestedPrompt: string }): ReactElement {
+}: EditorProps<Reflection> & { suggestedPrompt: PromptReference }): ReactElement {
   const partnerName = usePeople().partner.displayName;
   const form = useForm({
     resolver: yupResolver(reflectionSchema),
     defaultValues: {
+      promptId: record?.promptId ?? null,
       promptText: record?.promptText ?? null,
       text: record?.text ?? '',
       shared: record?.shared ?? false,
     },
   });
   const { control, setValue } = form;
-  const promptText = useWatch({ control, name: 'promptText' }) ?? suggestedPrompt;
+  const [storedId, storedText] = useWatch({ control, name: ['promptId', 'promptText'] });
+  const { promptId, promptText } =
+    storedText === null ? suggestedPrompt : { promptId: storedId, promptText: storedText };
   const hasText = useWatch({ control, name: 'text', compute: (text) => text !== '' });
   // The prompt joins the draft with the first text, so a draft restored on a later day keeps it.
   useEffect(() => {
-    if (hasText) setValue('promptText', promptText);
-  }, [hasText, promptText, setValue]);
+    if (!hasText) return;
+    setValue('promptId', promptId);
+    setValue('promptText', promptText);
+  }, [hasText, promptId, promptText, setValue]);
 
   return (
     <RecordEditorSheet
@@ -51,9 +58,9 @@ export function ReflectionEditor({
       collection="reflections"
       messages={REFLECTION_MESSAGES}
       layout="full"
-      buildFields={(values) => ({ ...values, promptText })}
+      buildFields={(values) => ({ ...values, promptId, promptText })}
     >
-      <AppText variant="serif">{promptText}</AppText>
+      <AppText variant="serif">{getPromptText({ promptId, promptText })}</AppText>
       <FormTextField
         control={control}
         name="text"

@@ -1,10 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { i18n } from '@lingui/core';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import PROMPTS from '@/constants/reflection-prompts.json';
+import { REFLECTION_PROMPTS } from '@/constants/reflection-prompts';
 import { BEN } from '@/testing/fixtures';
 import { fillField, openTab, pressButton, restartApp } from '@/testing/render-app';
 import { renderSegment } from '@/testing/render-segment';
 import { TestEnvironment } from '@/testing/test-environment';
+
+const PROMPT_TEXTS = Object.values(REFLECTION_PROMPTS).map((message) => i18n._(message));
 
 let environment;
 
@@ -18,12 +21,20 @@ function renderReflections() {
 
 async function findPromptText() {
   await screen.findByText('Another prompt');
-  return PROMPTS.find((prompt) => screen.queryByText(prompt));
+  return PROMPT_TEXTS.find((prompt) => screen.queryByText(prompt));
 }
 
 async function typeReflection(text: string) {
   await pressButton('Write');
   await fillField('Your reflection', text);
+}
+
+async function reopenEditorOnNextDay() {
+  environment.now = new Date('2027-01-09T12:00:00Z');
+  await restartApp(environment);
+  await openTab('Together');
+  await openTab('Reflection');
+  await pressButton('Write');
 }
 
 test('a new reflection is private', async () => {
@@ -70,15 +81,33 @@ test('a draft keeps its prompt after a restart on a later day', async () => {
   await renderReflections();
   const expectedPrompt = await findPromptText();
   await typeReflection('Half a thought');
-  environment.now = new Date('2027-01-09T12:00:00Z');
 
-  await restartApp(environment);
-  await openTab('Together');
-  await openTab('Reflection');
-  await pressButton('Write');
+  await reopenEditorOnNextDay();
 
   expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
   expect(screen.getByText(expectedPrompt)).toBeOnTheScreen();
+});
+
+test("a draft saved on a later day stores its own prompt's id", async () => {
+  await renderReflections();
+  const expectedPrompt = await findPromptText();
+  await typeReflection('Half a thought');
+  await reopenEditorOnNextDay();
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(environment.api.listRecords('reflections')).toHaveLength(1));
+  const [{ promptId }] = environment.api.listRecords('reflections');
+  expect(i18n._(REFLECTION_PROMPTS[promptId])).toBe(expectedPrompt);
+});
+
+test("a reflection shows its prompt's current wording", async () => {
+  const reflection = { promptId: 1, promptText: 'Outdated?', text: 'Tea', shared: false };
+  environment.api.addRecord('reflections', reflection);
+
+  await renderReflections();
+
+  expect(await screen.findByText(i18n._(REFLECTION_PROMPTS[1]))).toBeOnTheScreen();
 });
 
 test('declining the confirmation keeps a reflection private', async () => {

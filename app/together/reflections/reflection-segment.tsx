@@ -19,12 +19,12 @@ import { useReflectionPrompt } from './use-reflection-prompt';
 import { REFLECTION_MESSAGES } from '../record-messages';
 
 interface PromptCardProps {
-  prompt: string;
+  promptText: string;
   onWrite: () => void;
   onSkip: () => void;
 }
 
-function PromptCard({ prompt, onWrite, onSkip }: PromptCardProps): ReactElement {
+function PromptCard({ promptText, onWrite, onSkip }: PromptCardProps): ReactElement {
   return (
     <Card $tone="primary">
       <Row $gap="xs">
@@ -32,7 +32,7 @@ function PromptCard({ prompt, onWrite, onSkip }: PromptCardProps): ReactElement 
         <AppText variant="label" color="primary">{t`A quiet minute, just for you`}</AppText>
       </Row>
       <AppText variant="serif" accessibilityLiveRegion="polite">
-        {prompt}
+        {promptText}
       </AppText>
       <WrappingRow $gap="sm">
         <PillButton
@@ -56,7 +56,9 @@ export function ReflectionSegment({
   const { records: reflections, isLoading } = useRecords('reflections');
   const { prompt, showNextPrompt } = useReflectionPrompt(reflections);
   const { editorProps, addRecord, editRecord } = useEditor<Reflection>();
-  const promptCard = <PromptCard prompt={prompt} onWrite={addRecord} onSkip={showNextPrompt} />;
+  const promptCard = (
+    <PromptCard promptText={prompt.promptText} onWrite={addRecord} onSkip={showNextPrompt} />
+  );
 
   return (
     <TabScreen

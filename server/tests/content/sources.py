@@ -2,7 +2,6 @@
 
 import ast
 import inspect
-import json
 import re
 from pathlib import Path
 
@@ -10,7 +9,6 @@ from twinleaf.notifications import messages
 from twinleaf.questions.bank import read_bank_file
 
 REPOSITORY_ROOT = Path(__file__).parents[3]
-REFLECTION_PROMPTS_PATH = REPOSITORY_ROOT / "constants" / "reflection-prompts.json"
 CATALOG_PATH = REPOSITORY_ROOT / "constants" / "locales" / "en.po"
 
 
@@ -19,7 +17,8 @@ def read_question_texts():
 
 
 def read_reflection_prompts():
-    return json.loads(REFLECTION_PROMPTS_PATH.read_text(encoding="utf-8"))
+    catalog = CATALOG_PATH.read_text(encoding="utf-8")
+    return re.findall(r'^#: constants/reflection-prompts\.ts\nmsgid "(.+)"$', catalog, re.MULTILINE)
 
 
 def read_local_notification_texts():

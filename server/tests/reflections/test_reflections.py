@@ -28,6 +28,15 @@ async def test_author_syncs_a_private_reflection(ann):
     assert (reflection["text"], reflection["shared"]) == ("Because", False)
 
 
+@pytest.mark.parametrize(("fields", "expected_id"), [({"promptId": 7}, 7), ({}, None)])
+async def test_sync_returns_the_optional_prompt_id(ann, fields, expected_id):
+    await create_reflection(ann, **fields)
+
+    [reflection] = (await ann.get_sync_page())["reflections"]
+
+    assert reflection["promptId"] == expected_id
+
+
 async def test_full_sync_omits_the_partners_private_reflection(ann, ben):
     await create_reflection(ann)
 

@@ -6,6 +6,8 @@ from twinleaf.records.models import CoupleRecord
 class Reflection(CoupleRecord):
     __tablename__ = "reflections"
 
+    # Null in a reflection that version 0.1 wrote.
+    prompt_id: Mapped[int | None]
     prompt_text: Mapped[str]
     text: Mapped[str]
     shared: Mapped[bool]
