@@ -8,7 +8,7 @@ import { Card } from '@/components/card';
 import { buildDiscardUnsentDialog, useConfirm } from '@/components/dialog';
 import { SpacedRow, WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
-import { useCopyText } from '@/hooks/use-copy-text';
+import { useCopyText } from '@/components/use-copy-text';
 import { useCoupleSession } from '@/hooks/use-couple-session';
 import { describeErrorCode } from '@/services/api/error-messages';
 import { getEntryText, listTextFields, type OutboxEntry } from '@/services/outbox/outbox-entry';

@@ -9,7 +9,7 @@ import { Row } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
 import { RecordList } from '@/components/record-list';
 import { BackHeader, Screen } from '@/components/screen';
-import { useCopyText } from '@/hooks/use-copy-text';
+import { useCopyText } from '@/components/use-copy-text';
 import { useUnsentTexts } from '@/hooks/use-unsent-work';
 
 export function UnsentTextScreen(): ReactElement {

@@ -7,8 +7,8 @@ import { buildDiscardUnsentDialog, useConfirm } from '@/components/dialog';
 import { WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
 import { useToast } from '@/components/toast';
+import { useCopyText } from '@/components/use-copy-text';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useCopyText } from '@/hooks/use-copy-text';
 
 export interface UnsentTextAction {
   label: string;

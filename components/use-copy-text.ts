@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
 
-import { useToast } from '@/components/toast';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useAdapters } from '@/hooks/use-services';
 
-import { useAsyncAction } from './use-async-action';
-import { useAdapters } from './use-services';
+import { useToast } from './toast';
 
 /** Returns a function that copies text to the clipboard and reports the result in a toast. */
 export function useCopyText(): (text: string) => Promise<boolean> {
