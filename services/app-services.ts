@@ -1,6 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 
+import { setUses24HourClock } from '@/utils/date-format';
+
 import type { PlatformAdapters } from './platform/adapters';
 import { PreferenceStore } from './preferences';
 import { SessionManager } from './session/session-manager';
@@ -82,6 +84,7 @@ export class AppServices {
 
   private updateCurrentTime(): void {
     const now = this.adapters.clock.getNow();
+    setUses24HourClock(this.adapters.clock.uses24HourClock());
     this.device.setState({ now });
     clearTimeout(this.clockTimer);
     this.clockTimer = setTimeout(

@@ -23,7 +23,11 @@ export class TestEnvironment {
 
   readonly adapters = {
     ...createStandInAdapters(),
-    clock: { getNow: () => this.now, getTimeZone: jest.fn(() => 'UTC') },
+    clock: {
+      getNow: () => this.now,
+      getTimeZone: jest.fn(() => 'UTC'),
+      uses24HourClock: jest.fn(() => null),
+    },
     DatePicker: FakeDatePicker,
     fileStore: new MemoryFileStore(),
     keyValueStore: new MemoryStore(),

@@ -6,6 +6,7 @@ import {
   formatTime,
   formatTimeAgo,
   formatTimeZone,
+  setUses24HourClock,
 } from './date-format';
 
 // The phone's defaults are British English and UTC-5.
@@ -58,4 +59,17 @@ test.each([
   ['UTC', 'UTC'],
 ])('the time zone %s is shown as %j', (timeZone, expected) => {
   expect(formatTimeZone(timeZone)).toBe(expected);
+});
+
+describe("with the phone's 24-hour setting", () => {
+  afterEach(() => setUses24HourClock(null));
+
+  test.each([
+    [true, /^0?0:05$/],
+    [false, /^12:05\sam$/],
+  ])('%s formats five past midnight as %s', (uses24HourClock, expectedTime) => {
+    setUses24HourClock(uses24HourClock);
+
+    expect(formatTime('2027-01-08T00:05Z', 'UTC')).toMatch(expectedTime);
+  });
 });

@@ -30,8 +30,16 @@ export function formatRelativeDate(date: string, today: string): string {
   return formatDate(date, isSameYear ? 'dayMonth' : 'full');
 }
 
+let hourCycle: 'h12' | 'h23' | undefined;
+
+/** Intl ignores the phone's 24-hour setting. null leaves the choice to the locale. */
+export function setUses24HourClock(uses24HourClock: boolean | null): void {
+  if (uses24HourClock === null) hourCycle = undefined;
+  else hourCycle = uses24HourClock ? 'h23' : 'h12';
+}
+
 export function formatTime(instant: Date | string, timeZone: string): string {
-  return getDateFormatter({ hour: 'numeric', minute: '2-digit', timeZone }).format(
+  return getDateFormatter({ hour: 'numeric', minute: '2-digit', hourCycle, timeZone }).format(
     new Date(instant),
   );
 }

@@ -157,6 +157,15 @@ describe('daily reminder', () => {
     expect(notifications.scheduledNotifications).toHaveLength(15);
   });
 
+  test("its time follows the phone's 24-hour setting", async () => {
+    environment.adapters.clock.uses24HourClock.mockReturnValue(true);
+
+    await restartApp(environment);
+    await openSettingsScreen();
+
+    expect(await screen.findByText('20:00')).toBeOnTheScreen();
+  });
+
   test('it follows the chosen time', async () => {
     await pressButton(/^Remind me/);
 

@@ -29,7 +29,7 @@ export class SimulatedPhone {
       adapters: {
         keyValueStore: this.store,
         fileStore: new MemoryFileStore(),
-        clock: { getNow: () => new Date() },
+        clock: { getNow: () => new Date(), uses24HourClock: () => null },
       },
       api: createApiClient({
         serverUrl: server.url,
