@@ -10,6 +10,7 @@ import { AppText, Caption } from './app-text';
 import { FailedWritesBanner } from './failed-writes-banner';
 import { IconButton, type IconButtonProps } from './icon-button';
 import { Column, FlexColumn, Row } from './layout';
+import { UploadBanner } from './upload-banner';
 import { VersionBanner } from './version-banner';
 
 const Background = styled.View`
@@ -41,7 +42,7 @@ export function Screen({ header, children }: ScreenProps): ReactElement {
   );
 }
 
-/** The root screen of a tab, which also reports what cannot be synced. */
+/** The root screen of a tab, which also reports uploads and what cannot be synced. */
 export function TabScreen({ header, children }: ScreenProps): ReactElement {
   return (
     <Screen
@@ -50,6 +51,7 @@ export function TabScreen({ header, children }: ScreenProps): ReactElement {
           {header}
           <VersionBanner />
           <FailedWritesBanner />
+          <UploadBanner />
         </>
       }
     >

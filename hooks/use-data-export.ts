@@ -14,11 +14,18 @@ const EXPORT_FORMATS = {
 
 type ExportFormat = keyof typeof EXPORT_FORMATS;
 
+export interface ExportFile {
+  uri: string;
+  mimeType: string;
+}
+
 interface DataExport {
   /** From 0 to 1 during a download, and otherwise null. */
   progress: number | null;
   errorMessage: string | undefined;
-  /** Downloads the export, then opens the share sheet. */
+  /** The downloaded export, on a phone where the user chooses between saving and sharing it. */
+  finishedFile: ExportFile | null;
+  /** Downloads the export, then sets `finishedFile` or opens the share sheet. */
   startExport: (format: ExportFormat) => void;
   cancelExport: () => void;
 }
@@ -31,6 +38,7 @@ export function useDataExport(): DataExport {
   const abortControllerRef = useRef<AbortController>(null);
   const [progress, setProgress] = useState(0);
   const [isDownloading, setIsDownloading] = useState(false);
+  const [finishedFile, setFinishedFile] = useState<ExportFile | null>(null);
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   /** Resolves to the URI of the file, or to null if the download was cancelled. */
@@ -56,13 +64,18 @@ export function useDataExport(): DataExport {
   }
 
   const { runAction, errorMessage } = useAsyncAction(async (format: ExportFormat) => {
-    const fileUri = await downloadExport(format);
-    if (fileUri) await sharing.shareFile(fileUri, EXPORT_FORMATS[format].mimeType);
+    setFinishedFile(null);
+    const uri = await downloadExport(format);
+    if (!uri) return;
+    const { mimeType } = EXPORT_FORMATS[format];
+    if (sharing.saveFile) setFinishedFile({ uri, mimeType });
+    else await sharing.shareFile(uri, mimeType);
   });
 
   return {
     progress: isDownloading ? progress : null,
     errorMessage,
+    finishedFile,
     startExport: runAction,
     cancelExport: () => abortControllerRef.current?.abort(),
   };

@@ -3,11 +3,12 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { openTab, pressButton, renderApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 
+let environment;
 let downloadFile;
 let shareFile;
 
 beforeEach(async () => {
-  const environment = new TestEnvironment();
+  environment = new TestEnvironment();
   downloadFile = environment.adapters.fileStore.downloadFile;
   shareFile = environment.adapters.sharing.shareFile;
   await renderApp(environment);
@@ -63,5 +64,45 @@ describe('during a download', () => {
     await pressButton('Back');
 
     await waitFor(() => expect(downloadOptions.signal.aborted).toBe(true));
+  });
+});
+
+describe('on a phone that can save to a folder', () => {
+  const FILE_URI = 'file:///cache/twinleaf-2027-01-08.zip';
+  let saveFile;
+
+  beforeEach(async () => {
+    saveFile = jest.fn(async () => true);
+    environment.adapters.sharing.saveFile = saveFile;
+    await pressButton(/Export with photos/);
+  });
+
+  test('the export can be saved', async () => {
+    await pressButton('Save to a folder');
+
+    expect(await screen.findByText('Saved to your folder')).toBeOnTheScreen();
+    expect(saveFile).toHaveBeenCalledWith(FILE_URI);
+  });
+
+  test('the export is shared only on request', async () => {
+    await pressButton('Share');
+
+    expect(shareFile.mock.calls).toEqual([[FILE_URI, 'application/zip']]);
+  });
+
+  test('cancelling the folder picker claims no save', async () => {
+    saveFile.mockResolvedValue(false);
+
+    await pressButton('Save to a folder');
+
+    expect(screen.getByText('Your export is ready')).toBeOnTheScreen();
+  });
+
+  test('a failed save is reported', async () => {
+    saveFile.mockRejectedValue(new Error('No space left on device'));
+
+    await pressButton('Save to a folder');
+
+    expect(await screen.findByText(/^Couldn't save it there/)).toBeOnTheScreen();
   });
 });

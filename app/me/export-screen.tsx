@@ -15,6 +15,8 @@ import { ScrollBody } from '@/components/scrolling';
 import { useDataExport } from '@/hooks/use-data-export';
 import { useUnsentChangeCount } from '@/hooks/use-unsent-work';
 
+import { FinishedExportCard } from './finished-export-card';
+
 function ProgressCard({
   progress,
   onCancel,
@@ -41,7 +43,7 @@ function ProgressCard({
 }
 
 export function ExportScreen(): ReactElement {
-  const { progress, errorMessage, startExport, cancelExport } = useDataExport();
+  const { progress, errorMessage, finishedFile, startExport, cancelExport } = useDataExport();
   const unsentCount = useUnsentChangeCount();
   return (
     <Screen header={<BackHeader title={t`Export my data`} />}>
@@ -60,6 +62,7 @@ export function ExportScreen(): ReactElement {
             })}
           />
         )}
+        {finishedFile && <FinishedExportCard {...finishedFile} />}
         {progress === null ? (
           <RowGroup>
             <ListRow

@@ -3,6 +3,7 @@ import { createDownloadResumable, FileSystemSessionType } from 'expo-file-system
 import { Image } from 'expo-image';
 
 import type { FileStore } from '../file-store';
+import { runTransfer } from './transfer';
 
 const DOWNLOAD_DIRECTORY_NAME = 'downloads';
 
@@ -14,6 +15,45 @@ function deleteIfPresent(entry: File | Directory): void {
 function calculateProgress(transferredBytes: number, totalBytes: number): number {
   return totalBytes > 0 ? transferredBytes / totalBytes : 0;
 }
+
+const uploadFile: FileStore['uploadFile'] = ({ fileUri, url, headers, signal, onProgress }) =>
+  new File(fileUri).upload(url, {
+    uploadType: UploadType.MULTIPART,
+    fieldName: 'file',
+    mimeType: 'image/jpeg',
+    // A background session waits for connectivity instead of failing, which hides errors.
+    sessionType: 'foreground',
+    headers,
+    signal,
+    onProgress: ({ bytesSent, totalBytes }) =>
+      onProgress?.(calculateProgress(bytesSent, totalBytes)),
+  });
+
+const downloadFile: FileStore['downloadFile'] = async ({
+  url,
+  fileName,
+  headers,
+  signal,
+  onProgress,
+}) => {
+  const destination = new File(Paths.cache, DOWNLOAD_DIRECTORY_NAME, fileName);
+  destination.parentDirectory.create({ idempotent: true });
+  // Only the legacy download reports the response's status and headers.
+  const download = createDownloadResumable(
+    url,
+    destination.uri,
+    { headers, sessionType: FileSystemSessionType.FOREGROUND },
+    ({ totalBytesWritten, totalBytesExpectedToWrite }) =>
+      onProgress?.(calculateProgress(totalBytesWritten, totalBytesExpectedToWrite)),
+  );
+  const cancelDownload = (): void => void download.cancelAsync();
+  signal?.addEventListener('abort', cancelDownload);
+  const response = await download
+    .downloadAsync()
+    .finally(() => signal?.removeEventListener('abort', cancelDownload));
+  if (!response) throw new Error(`Download of fileName=${fileName} was cancelled`);
+  return { ...response, body: response.status >= 400 ? await destination.text() : '' };
+};
 
 export const nativeFileStore: FileStore = {
   async moveFile(sourceUri, path) {
@@ -38,38 +78,9 @@ export const nativeFileStore: FileStore = {
 
   deleteDirectory: async (path) => deleteIfPresent(new Directory(Paths.document, path)),
 
-  uploadFile: ({ fileUri, url, headers, signal, onProgress }) =>
-    new File(fileUri).upload(url, {
-      uploadType: UploadType.MULTIPART,
-      fieldName: 'file',
-      mimeType: 'image/jpeg',
-      // A background session waits for connectivity instead of failing, which hides errors.
-      sessionType: 'foreground',
-      headers,
-      signal,
-      onProgress: ({ bytesSent, totalBytes }) =>
-        onProgress?.(calculateProgress(bytesSent, totalBytes)),
-    }),
+  uploadFile: (options) => runTransfer(() => uploadFile(options), options.signal),
 
-  async downloadFile({ url, fileName, headers, signal, onProgress }) {
-    const destination = new File(Paths.cache, DOWNLOAD_DIRECTORY_NAME, fileName);
-    destination.parentDirectory.create({ idempotent: true });
-    // Only the legacy download reports the response's status and headers.
-    const download = createDownloadResumable(
-      url,
-      destination.uri,
-      { headers, sessionType: FileSystemSessionType.FOREGROUND },
-      ({ totalBytesWritten, totalBytesExpectedToWrite }) =>
-        onProgress?.(calculateProgress(totalBytesWritten, totalBytesExpectedToWrite)),
-    );
-    const cancelDownload = (): void => void download.cancelAsync();
-    signal?.addEventListener('abort', cancelDownload);
-    const response = await download
-      .downloadAsync()
-      .finally(() => signal?.removeEventListener('abort', cancelDownload));
-    if (!response) throw new Error(`Download of fileName=${fileName} was cancelled`);
-    return { ...response, body: response.status >= 400 ? await destination.text() : '' };
-  },
+  downloadFile: (options) => runTransfer(() => downloadFile(options), options.signal),
 
   async clearCaches() {
     deleteIfPresent(new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME));

@@ -1,8 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import type { Sharing } from '../sharing';
+import { saveFile } from './save-file';
 
 export const nativeSharing: Sharing = {
   async copyText(text) {
@@ -14,4 +15,6 @@ export const nativeSharing: Sharing = {
   },
 
   shareFile: (fileUri, mimeType) => shareAsync(fileUri, { mimeType }),
+
+  saveFile: Platform.OS === 'android' ? saveFile : undefined,
 };
