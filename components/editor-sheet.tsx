@@ -5,8 +5,8 @@ import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-f
 
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useFormDraft } from '@/hooks/use-form-draft';
-import type { FormDraftKey } from '@/services/outbox/draft-store';
 import { useAdapters } from '@/hooks/use-services';
+import type { FormDraftKey } from '@/services/outbox/draft-store';
 
 import { Button } from './button';
 import { buildDeleteDialog, buildDiscardChangesDialog, useConfirm } from './dialog';

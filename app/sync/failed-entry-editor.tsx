@@ -1,6 +1,6 @@
+import { yupResolver } from '@hookform/resolvers/yup';
 import { i18n, type MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
-import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';

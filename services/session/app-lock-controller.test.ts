@@ -25,7 +25,7 @@ async function launchApp(preferenceChanges = {}) {
   await flushPromises();
 }
 
-async function leaveApp(durationMs: number) {
+async function backgroundApp(durationMs: number) {
   appLock.emitVisibility(false);
   nowMs += durationMs;
   appLock.emitVisibility(true);
@@ -45,7 +45,7 @@ beforeEach(() => {
 test('a disabled lock never prompts', async () => {
   await launchApp({ isAppLockEnabled: false });
 
-  await leaveApp(TIMEOUT_MS);
+  await backgroundApp(TIMEOUT_MS);
 
   expect(appLock.authenticateUser).not.toHaveBeenCalled();
 });
@@ -69,7 +69,7 @@ test.each([
     await launchApp({ appLockTimeoutMs });
     appLock.isAuthenticationAccepted = false;
 
-    await leaveApp(elapsedMs);
+    await backgroundApp(elapsedMs);
 
     expect(getStatus()).toBe(expectedStatus);
   },
@@ -79,7 +79,7 @@ test('briefly leaving a locked app does not unlock it', async () => {
   appLock.isAuthenticationAccepted = false;
   await launchApp();
 
-  await leaveApp(1);
+  await backgroundApp(1);
 
   expect(getStatus()).toBe('locked');
 });

@@ -147,6 +147,14 @@ test.each([
   expect((await environment.startCoupleSession()).cache.getCursor()).toBe(expectedCursor);
 });
 
+test('a signal of an unknown kind is listed as a known one', async () => {
+  environment.api.addRecord('signals', { kind: 'hug' });
+
+  const { cache } = await environment.startCoupleSession();
+
+  expect(await cache.listItems('signals')).toMatchObject([{ kind: 'thinking' }]);
+});
+
 test('the schedule is not requested again while it is complete', async () => {
   const session = await environment.startCoupleSession();
 
