@@ -137,7 +137,15 @@ module.exports = defineConfig([
             '^[A-Z][a-z]+_\\d',
           ],
           // Route names, SVG paths and colour names.
-          ignoreNames: ['name', 'route', 'screen', 'initialRouteName', 'd', '$background'],
+          ignoreNames: [
+            'name',
+            'route',
+            'screen',
+            'initialRouteName',
+            'schemaName',
+            'd',
+            '$background',
+          ],
           ignoreFunctions: [
             // Route names.
             '*.navigate',
