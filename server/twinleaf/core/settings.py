@@ -22,7 +22,8 @@ class Settings(DatabaseSettings):
     SMTP_PORT: PositiveInt | None = None
     SMTP_USERNAME: str | None = None
     SMTP_PASSWORD: SecretStr | None = None
-    SMTP_SECURITY: Literal["starttls", "tls", "none"] = "starttls"
+    # Unset, it is "tls" on port 465 and "starttls" on any other.
+    SMTP_SECURITY: Literal["starttls", "tls", "none"] | None = None
     MAIL_FROM: str
     MEDIA_DIRECTORY: Path
     MEDIA_QUOTA_BYTES: PositiveInt = 10 * 1024**3

@@ -1,3 +1,4 @@
+import asyncio
 import logging
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
@@ -9,8 +10,9 @@ from twinleaf.core.settings import Settings
 
 logger = logging.getLogger(__name__)
 
-# Shorter than the app's 10 s request timeout.
+# For the whole exchange. It is shorter than the app's 10 s request timeout.
 SMTP_TIMEOUT_SECONDS = 8
+IMPLICIT_TLS_PORT = 465
 
 
 class SmtpMailer:
@@ -19,21 +21,34 @@ class SmtpMailer:
 
     async def send_code(self, email: str, code: str) -> None:
         password = self.settings.SMTP_PASSWORD
+        security = get_smtp_security(self.settings)
         try:
-            await aiosmtplib.send(
-                build_code_message(self.settings.MAIL_FROM, email, code),
-                recipients=[email],
-                hostname=self.settings.SMTP_HOST,
-                port=self.settings.SMTP_PORT,
-                username=self.settings.SMTP_USERNAME,
-                password=password.get_secret_value() if password else None,
-                use_tls=self.settings.SMTP_SECURITY == "tls",
-                start_tls=self.settings.SMTP_SECURITY == "starttls",
-                timeout=SMTP_TIMEOUT_SECONDS,
-            )
+            async with asyncio.timeout(SMTP_TIMEOUT_SECONDS):
+                await aiosmtplib.send(
+                    build_code_message(self.settings.MAIL_FROM, email, code),
+                    recipients=[email],
+                    hostname=self.settings.SMTP_HOST,
+                    port=self.settings.SMTP_PORT,
+                    username=self.settings.SMTP_USERNAME,
+                    password=password.get_secret_value() if password else None,
+                    use_tls=security == "tls",
+                    start_tls=security == "starttls",
+                )
         except (aiosmtplib.SMTPException, OSError) as error:
-            logger.exception("SMTP delivery failed")
+            logger.exception("SMTP delivery failed with reply_code=%s", get_reply_code(error))
             raise ApiError(503, "mail_unavailable", "SMTP delivery failed") from error
+
+
+def get_smtp_security(settings: Settings) -> str:
+    default_security = "tls" if settings.SMTP_PORT == IMPLICIT_TLS_PORT else "starttls"
+    return settings.SMTP_SECURITY or default_security
+
+
+def get_reply_code(error: Exception) -> int | None:
+    """The reply's text is omitted, because it can quote the recipient."""
+    if isinstance(error, aiosmtplib.SMTPRecipientsRefused):
+        return error.recipients[0].code
+    return error.code if isinstance(error, aiosmtplib.SMTPResponseException) else None
 
 
 def build_code_message(sender: str, recipient: str, code: str) -> EmailMessage:
