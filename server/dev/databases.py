@@ -13,6 +13,8 @@ from alembic.config import Config
 from psycopg import sql
 from sqlalchemy import make_url
 
+from twinleaf.core.database import build_conninfo, build_sqlalchemy_url
+
 SERVER_DIRECTORY = Path(__file__).parent.parent
 DATABASE_URL = os.environ.get("DATABASE_URL") or "postgresql://localhost:5432/twinleaf_dev"
 
@@ -23,8 +25,9 @@ def build_database_url(database_name: str) -> str:
 
 
 def connect_to_server() -> psycopg.Connection:
+    conninfo = build_conninfo(build_sqlalchemy_url(build_database_url("postgres")))
     try:
-        return psycopg.connect(build_database_url("postgres"), autocommit=True, connect_timeout=5)
+        return psycopg.connect(conninfo, autocommit=True, connect_timeout=5)
     except psycopg.OperationalError as error:
         reason = str(error).splitlines()[0].rpartition(": ")[2].strip()
         address = make_url(DATABASE_URL)

@@ -2,8 +2,9 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 
+from twinleaf.auth.write_limits import limit_user_writes
 from twinleaf.core.api_version import (
     API_VERSION,
     API_VERSION_HEADER,
@@ -23,6 +24,7 @@ from twinleaf.core.subscriptions import SubscriptionRegistry
 from twinleaf.events.listener import listen_for_events
 from twinleaf.jobs import create_scheduler
 from twinleaf.questions.bank import read_bank_file, store_bank
+from twinleaf.rate_limits.write_limiter import WriteLimiter
 from twinleaf.records.idempotency import ReplayedRequest, handle_replayed_request
 from twinleaf.routers import ROUTERS
 
@@ -58,6 +60,7 @@ def create_api() -> FastAPI:
         version=str(API_VERSION),
         description=f"`info.version` is the value of the `{API_VERSION_HEADER}` header.",
         lifespan=lifespan,
+        dependencies=[Depends(limit_user_writes, scope="function")],
         # The interactive pages load scripts from a CDN.
         docs_url=None,
         redoc_url=None,
@@ -80,6 +83,7 @@ def create_app(
     settings: Settings, mailer: Mailer, push_gateway: PushGateway, clock: Clock
 ) -> FastAPI:
     app = create_api()
+    app.state.write_limiter = WriteLimiter()
     app.state.context = AppContext(
         settings=settings,
         database=Database(settings.DATABASE_URL),

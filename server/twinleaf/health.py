@@ -1,13 +1,23 @@
 from fastapi import APIRouter
-from sqlalchemy import select
+from sqlalchemy import text
 
-from twinleaf.core.context import ContextDep
+from twinleaf.core.context import AppContext, ContextDep
+from twinleaf.core.errors import ApiError
 
 router = APIRouter(tags=["health"])
 
 
 @router.get("/health")
 async def get_health(context: ContextDep) -> dict[str, str]:
-    async with context.database.autocommit_engine.connect() as connection:
-        await connection.execute(select(1))
+    await check_database(context)
     return {"status": "ok"}
+
+
+async def check_database(context: AppContext) -> None:
+    """Require a writable connection from each pool, and a connected event listener."""
+    for engine in (context.database.autocommit_engine, context.database.engine):
+        async with engine.connect() as connection:
+            if await connection.scalar(text("SHOW transaction_read_only")) == "on":
+                raise ApiError(503, "service_unavailable", "Database is read-only")
+    if context.subscriptions.is_listener_reconnecting:
+        raise ApiError(503, "service_unavailable", "Event listener has no database connection")

@@ -3,7 +3,10 @@ from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
+from twinleaf.core.errors import ApiError
 from twinleaf.core.events import EventType
+
+MAX_SOCKETS_PER_USER = 20
 
 
 class SubscriptionRegistry:
@@ -11,11 +14,16 @@ class SubscriptionRegistry:
 
     def __init__(self) -> None:
         self.queues_by_user_id: dict[UUID, set[asyncio.Queue[EventType]]] = {}
+        # While this is true, the queues receive no events.
+        self.is_listener_reconnecting = False
 
     @contextmanager
     def subscribe_user(self, user_id: UUID) -> Iterator[asyncio.Queue[EventType]]:
         queue: asyncio.Queue[EventType] = asyncio.Queue()
         user_queues = self.queues_by_user_id.setdefault(user_id, set())
+        if len(user_queues) >= MAX_SOCKETS_PER_USER:
+            message = f"userId={user_id} already has {MAX_SOCKETS_PER_USER} open sockets"
+            raise ApiError(429, "rate_limited", message)
         user_queues.add(queue)
         try:
             yield queue

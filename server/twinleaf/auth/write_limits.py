@@ -1,0 +1,36 @@
+from collections.abc import AsyncIterator
+
+from fastapi.requests import HTTPConnection
+from fastapi.security.utils import get_authorization_scheme_param
+
+from twinleaf.auth.sessions import decode_token
+from twinleaf.core.context import get_context
+from twinleaf.core.errors import ApiError
+from twinleaf.rate_limits.write_limiter import WriteLimiter
+
+WRITE_METHODS = {"POST", "PUT", "PATCH", "DELETE"}
+# Uploads and sign-in have limits of their own.
+EXEMPT_PATH_PREFIXES = ("/media", "/auth/")
+
+
+async def limit_user_writes(connection: HTTPConnection) -> AsyncIterator[None]:
+    """Runs before every route authenticates, so that a waiting write uses no connection."""
+    scope = connection.scope
+    is_write = scope.get("method") in WRITE_METHODS
+    if not is_write or scope["route"].path.startswith(EXEMPT_PATH_PREFIXES):
+        yield
+        return
+
+    context = await get_context(connection)
+    limiter: WriteLimiter = connection.app.state.write_limiter
+    _, token = get_authorization_scheme_param(connection.headers.get("Authorization"))
+    _, user_id = decode_token(context.settings.JWT_SECRET, token)
+    limiter.count_write(user_id, context.clock.get_now())
+    try:
+        async with limiter.queue_write(user_id):
+            yield
+    except ApiError as error:
+        # A revoked token must not use up the limit of its user.
+        if error.status_code == 401:
+            limiter.refund_write(user_id)
+        raise
