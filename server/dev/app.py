@@ -1,10 +1,11 @@
 """The application with stand-ins, plus `/dev/*` routes that inspect and control them."""
 
+from ipaddress import ip_address
 from pathlib import Path
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Body, FastAPI, Query
+from fastapi import APIRouter, Body, Depends, FastAPI, Query, Request
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic import AwareDatetime, SecretStr
 
@@ -12,9 +13,11 @@ from dev.fakes import AdjustableClock, FakeMailer, FakePushGateway
 from twinleaf.app import create_app
 from twinleaf.core.api_version import API_VERSION_HEADER
 from twinleaf.core.context import ContextDep
+from twinleaf.core.errors import ApiError
 from twinleaf.core.push import PushPayload
 from twinleaf.core.settings import Settings
 from twinleaf.jobs import INTERVAL_SECONDS_BY_JOB
+from twinleaf.notifications.delivery import send_due_pushes
 
 
 def build_dev_settings(database_url: str, media_directory: Path) -> Settings:
@@ -29,17 +32,28 @@ def build_dev_settings(database_url: str, media_directory: Path) -> Settings:
     )
 
 
+async def require_loopback_client(request: Request) -> None:
+    """The dev server listens on the network for phones, and `/dev/mail` returns sign-in codes."""
+    if request.client is None or not ip_address(request.client.host).is_loopback:
+        raise ApiError(404, "not_found", "/dev/* answers only on a loopback address")
+
+
 def create_dev_app(settings: Settings, mailer: FakeMailer) -> FastAPI:
     push_gateway = FakePushGateway()
     clock = AdjustableClock()
-    router = APIRouter(prefix="/dev", include_in_schema=False)
+    router = APIRouter(
+        prefix="/dev", include_in_schema=False, dependencies=[Depends(require_loopback_client)]
+    )
 
     @router.get("/mail")
     async def get_latest_code(email: str) -> dict[str, str | None]:
         return {"code": mailer.codes_by_email.get(email)}
 
     @router.get("/pushes")
-    async def list_pushes(user_id: Annotated[UUID, Query(alias="userId")]) -> list[PushPayload]:
+    async def list_pushes(
+        user_id: Annotated[UUID, Query(alias="userId")], context: ContextDep
+    ) -> list[PushPayload]:
+        await send_due_pushes(context)
         return push_gateway.list_payloads(user_id)
 
     @router.put("/clock", status_code=204)

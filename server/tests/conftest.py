@@ -17,6 +17,7 @@ from tests.support.workers import start_worker
 from twinleaf.app import create_app, lifespan
 from twinleaf.auth.passwords import crypt_context
 from twinleaf.core.logs import RedactingFormatter
+from twinleaf.notifications.delivery import send_due_pushes
 
 hypothesis_settings.register_profile("seeded", derandomize=True, max_examples=50, deadline=None)
 hypothesis_settings.load_profile("seeded")
@@ -96,9 +97,15 @@ def log_output(caplog):
 
 @pytest.fixture
 def create_client(app, context):
+    async def send_pushes_of_write(response):
+        """Replaces the paused scheduler."""
+        if response.is_success and response.request.method == "POST":
+            await send_due_pushes(context)
+
     def build_client(client_address="127.0.0.1"):
         transport = ASGITransport(app, client=(client_address, 0))
-        return AsyncClient(transport=transport, base_url="http://localhost")
+        hooks = {"response": [send_pushes_of_write]}
+        return AsyncClient(transport=transport, base_url="http://localhost", event_hooks=hooks)
 
     return build_client
 

@@ -1,14 +1,17 @@
 """Scheduled work. Every worker runs every job, so each job must tolerate concurrent runs."""
 
+import logging
 from datetime import UTC, datetime
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
-from sqlalchemy import delete
+from sqlalchemy import delete, func
 
 from twinleaf.auth.models import EmailCode, UserSession
 from twinleaf.auth.sessions import SESSION_IDLE_TIMEOUT
 from twinleaf.core.context import AppContext
 from twinleaf.memories.capsules import open_due_capsules
+from twinleaf.notifications.delivery import send_due_pushes
+from twinleaf.notifications.models import Push
 from twinleaf.pairing.models import Invite
 from twinleaf.photos.cleanup import delete_unattached_photos
 from twinleaf.rate_limits.models import RateLimitAttempt
@@ -24,9 +27,13 @@ async def delete_expired_rows(context: AppContext) -> None:
         await connection.execute(
             delete(UserSession).where(UserSession.last_used_at <= now - SESSION_IDLE_TIMEOUT)
         )
+        await connection.execute(
+            delete(Push).where(func.greatest(Push.expires_at, Push.burst_ends_at) <= now)
+        )
 
 
 INTERVAL_SECONDS_BY_JOB = {
+    send_due_pushes: 1,
     open_due_capsules: 5,
     purge_dissolved_couples: 600,
     delete_unattached_photos: 3600,
@@ -35,6 +42,8 @@ INTERVAL_SECONDS_BY_JOB = {
 
 
 def create_scheduler(context: AppContext) -> AsyncIOScheduler:
+    # A backlog makes a job outlast its interval, and APScheduler would warn of each skipped run.
+    logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
     # Without a misfire_grace_time of None, a run that starts over 1 s late is dropped.
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for job, interval_seconds in INTERVAL_SECONDS_BY_JOB.items():

@@ -7,6 +7,7 @@ from tests.support.assertions import assert_error
 from tests.support.memories import create_memory, get_memory, post_memory
 from tests.support.photos import JPEG, get_photo
 from twinleaf.memories.capsules import open_due_capsules
+from twinleaf.notifications.delivery import send_due_pushes
 
 OPENS_AT = datetime(2027, 1, 9, 9, tzinfo=UTC)
 
@@ -18,6 +19,7 @@ async def seal_capsule(author, **fields):
 async def run_job_at(context, now):
     context.clock.set_time(now)
     await open_due_capsules(context)
+    await send_due_pushes(context)
 
 
 def list_pushed_ids(context, user):
@@ -91,6 +93,7 @@ async def test_each_partner_gets_one_push(ann, ben, context, downtime):
 
     await run_job_at(context, OPENS_AT + downtime)
     await open_due_capsules(context)
+    await send_due_pushes(context)
 
     assert list_pushed_ids(context, ann) == list_pushed_ids(context, ben) == [capsule_id]
 
@@ -100,5 +103,6 @@ async def test_two_workers_push_each_capsule_once(ann, ben, context, second_work
     context.clock.set_time(OPENS_AT)
 
     await asyncio.gather(open_due_capsules(context), open_due_capsules(second_worker.context))
+    await asyncio.gather(send_due_pushes(context), send_due_pushes(second_worker.context))
 
     assert list_pushed_ids(context, ann) == list_pushed_ids(context, ben) == capsule_ids

@@ -8,10 +8,12 @@ from threading import Thread
 import pytest
 
 from twinleaf.core.push import PushPayload
-from twinleaf.gateways import push_relay
-from twinleaf.gateways.push_relay import RelayPushGateway
+from twinleaf.gateways.push_relay import PushDeliveryError, RelayPushGateway
+from twinleaf.notifications import delivery
 
 PUSH_DATA = {"kind": "signal", "coupleId": "couple-id", "signalId": "signal-id"}
+IOS_FAILURE = {"type": "failed-push", "platform": "ios", "error": "Post /3/device/apns-token: EOF"}
+IOS_FAILURE_RESPONSE = json.dumps({"success": "ok", "counts": 1, "logs": [IOS_FAILURE]})
 
 
 class MockRelayHandler(BaseHTTPRequestHandler):
@@ -125,7 +127,7 @@ async def test_path_prefix_of_relay_url_is_kept(relay, create_gateway, path_pref
 
 async def test_write_succeeds_without_a_relay(check_in_through_relay, log_output):
     assert await check_in_through_relay(None) == 201
-    assert "ERROR" not in log_output.getvalue()
+    assert "failed" not in log_output.getvalue()
 
 
 @pytest.mark.parametrize("status", [400, 401, 503])
@@ -153,7 +155,7 @@ async def test_write_succeeds_if_relay_is_down(bound_socket, check_in_through_re
 async def test_write_succeeds_if_relay_times_out(
     bound_socket, check_in_through_relay, log_output, monkeypatch
 ):
-    monkeypatch.setattr(push_relay, "REQUEST_TIMEOUT_SECONDS", 0.05)
+    monkeypatch.setattr(delivery, "SEND_TIMEOUT_SECONDS", 0.05)
     bound_socket.listen()
     _, port = bound_socket.getsockname()
 
@@ -161,11 +163,24 @@ async def test_write_succeeds_if_relay_times_out(
     assert "Timeout" in log_output.getvalue()
 
 
-async def test_undelivered_push_is_logged_without_its_token(relay, create_gateway, log_output):
-    failure = {"type": "failed-push", "platform": "ios", "error": "Post /3/device/apns-token: EOF"}
-    relay.response_body = json.dumps({"success": "ok", "counts": 1, "logs": [failure]})
+async def test_refused_request_raises_for_a_retry(relay, create_gateway):
+    relay.response_status = 503
 
-    await send_push(create_gateway(relay.url), ios="apns-token")
+    with pytest.raises(PushDeliveryError):
+        await send_push(create_gateway(relay.url), ios="apns-token")
+
+
+async def test_push_that_reaches_no_device_raises_for_a_retry(relay, create_gateway):
+    relay.response_body = IOS_FAILURE_RESPONSE
+
+    with pytest.raises(PushDeliveryError):
+        await send_push(create_gateway(relay.url), ios="apns-token")
+
+
+async def test_partial_failure_is_logged_without_its_token(relay, create_gateway, log_output):
+    relay.response_body = IOS_FAILURE_RESPONSE
+
+    await send_push(create_gateway(relay.url), ios="apns-token", android="fcm-token")
 
     assert "Push to platform=ios of userId=user-id failed" in log_output.getvalue()
     assert "apns-token" not in log_output.getvalue()

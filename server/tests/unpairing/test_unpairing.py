@@ -8,6 +8,7 @@ from dev.api_client import pair_users
 from dev.populated_couple import populate_couple, unpair_user
 from tests.support.assertions import assert_error
 from twinleaf.memories.capsules import open_due_capsules
+from twinleaf.notifications.delivery import send_due_pushes
 
 NEW_START_DATE = date(2027, 1, 1)
 
@@ -127,6 +128,7 @@ async def test_capsule_of_a_dissolved_couple_sends_no_push(ann, context, clock, 
     clock.advance_time(timedelta(days=3))
 
     await open_due_capsules(context)
+    await send_due_pushes(context)
 
     assert push_gateway.sent_pushes == []
 
@@ -138,5 +140,6 @@ async def test_overdue_capsule_opens_after_the_restore(ann, ben, context, clock,
     await pair_users(ann, ben, NEW_START_DATE)
 
     await open_due_capsules(context)
+    await send_due_pushes(context)
 
     assert {str(push.user_id) for push in push_gateway.sent_pushes} == {ann.id, ben.id}

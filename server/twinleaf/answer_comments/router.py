@@ -15,7 +15,7 @@ router = APIRouter(prefix="/couples/{coupleId}/answer-comments", tags=["answers"
 @router.post("", status_code=201)
 async def create_answer_comment(body: AnswerCommentCreate, write: CoupleWriteDep) -> RecordCreated:
     answer = await get_revealed_answer(write, body.answer_id)
-    notify_partner_of_question(write, "reply", answer)
+    await notify_partner_of_question(write, "reply", answer)
     return await create_record(write, AnswerComment, body)
 
 

@@ -35,7 +35,7 @@ async def delete_answer(id: UUID, write: CoupleWriteDep) -> None:
 @router.post("/{id}/reminder", status_code=204)
 async def send_reminder(id: UUID, write: CoupleWriteDep) -> None:
     """Does nothing if the question's reminder was already sent or the partner has answered."""
-    remind_partner_once(write, await get_own_record(write, Answer, id))
+    await remind_partner_once(write, await get_own_record(write, Answer, id))
 
 
 @router.post("/{id}/seen", status_code=204)

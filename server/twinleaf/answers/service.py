@@ -28,7 +28,7 @@ async def submit_answer(write: CoupleWrite, body: AnswerCreate) -> RecordCreated
     reminder = await write.session.get(
         QuestionReminder, (member.couple_id, body.question_date, body.question_id, member.user_id)
     )
-    notify_partner_of_question(write, "reveal" if partner_answer else "your_turn", body)
+    await notify_partner_of_question(write, "reveal" if partner_answer else "your_turn", body)
     return await create_record(
         write,
         Answer,
@@ -83,7 +83,7 @@ async def get_revealed_answer(write: CoupleWrite, answer_id: UUID) -> Answer:
     return answer
 
 
-def remind_partner_once(write: CoupleWrite, answer: Answer) -> None:
+async def remind_partner_once(write: CoupleWrite, answer: Answer) -> None:
     if answer.reminded_at is not None or answer.revealed_at is not None:
         return
     answer.reminded_at = write.now
@@ -97,13 +97,13 @@ def remind_partner_once(write: CoupleWrite, answer: Answer) -> None:
             sent_at=write.now,
         )
     )
-    notify_partner_of_question(write, "reminder", answer)
+    await notify_partner_of_question(write, "reminder", answer)
 
 
-def notify_partner_of_question(
+async def notify_partner_of_question(
     write: CoupleWrite, kind: QuestionNotificationKind, answer: Answer | AnswerCreate
 ) -> None:
-    notify_partner(
+    await notify_partner(
         write,
         build_question_notification(kind, write.member, answer.question_id, answer.question_date),
     )

@@ -15,7 +15,7 @@ router = APIRouter(prefix="/couples/{coupleId}/check-ins", tags=["check-ins"])
 
 @router.post("", status_code=201)
 async def create_check_in(body: CheckInCreate, write: CoupleWriteDep) -> RecordCreated:
-    notify_partner(write, build_check_in_notification(write.member, body.id))
+    await notify_partner(write, build_check_in_notification(write.member, body.id))
     return await create_record(write, CheckIn, body)
 
 

@@ -20,4 +20,4 @@ class PushGateway(Protocol):
         """Return the endpoint id by which `send` addresses the device."""
 
     async def send(self, user_id: UUID, payload: PushPayload) -> None:
-        """Deliver `payload` to the devices of `user_id`."""
+        """Deliver `payload` to the devices of `user_id`. Any exception causes a retry."""

@@ -19,7 +19,7 @@ async def create_custom_question(
     body: CustomQuestionCreate, write: CoupleWriteDep
 ) -> RecordCreated:
     question_date = await resolve_question_date(write, body.question_date)
-    notify_partner(
+    await notify_partner(
         write, build_question_notification("custom_question", write.member, body.id, question_date)
     )
     return await create_record(write, CustomQuestion, body, question_date=question_date)

@@ -15,15 +15,16 @@ GORUSH_PLATFORM_IOS = 1
 GORUSH_PLATFORM_ANDROID = 2
 # Equals PUSH_CHANNEL_ID in the app's services/platform/native/notifications.ts.
 ANDROID_CHANNEL_ID = "partner"
-REQUEST_TIMEOUT_SECONDS = 5
+
+
+class PushDeliveryError(Exception):
+    """The relay delivered the push to none of the user's devices."""
 
 
 class RelayPushGateway:
     def __init__(self, settings: Settings) -> None:
         self.settings = settings
-        self.client = httpx.AsyncClient(
-            base_url=str(settings.PUSH_RELAY_URL or ""), timeout=REQUEST_TIMEOUT_SECONDS
-        )
+        self.client = httpx.AsyncClient(base_url=str(settings.PUSH_RELAY_URL or ""))
 
     async def register(self, token: str, platform: Platform) -> str:
         # gorush stores no devices, so the endpoint id carries all that it needs.
@@ -38,10 +39,14 @@ class RelayPushGateway:
         response = await self.client.post("api/push", json={"notifications": notifications})
         if not response.is_success:
             logger.error("Relay returned status=%d for userId=%s", response.status_code, user_id)
-            return
+            raise PushDeliveryError
         # gorush reports undelivered pushes in a 200. Their `error` text can hold the push token.
-        for failure in response.json()["logs"]:
+        failures = response.json()["logs"]
+        for failure in failures:
             logger.warning("Push to platform=%s of userId=%s failed", failure["platform"], user_id)
+        # After a partial failure, a retry would repeat the push on the devices that have it.
+        if len(failures) >= len(notifications):
+            raise PushDeliveryError
 
     def build_notification(self, endpoint_id: str, payload: PushPayload) -> dict[str, object]:
         platform, _, token = endpoint_id.partition(":")

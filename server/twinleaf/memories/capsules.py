@@ -10,7 +10,7 @@ from twinleaf.couples.models import Couple
 from twinleaf.couples.service import increment_couple_version
 from twinleaf.memories.models import Memory
 from twinleaf.notifications.messages import build_capsule_notification
-from twinleaf.notifications.service import send_notification
+from twinleaf.notifications.service import build_push, enqueue_push
 
 
 def validate_open_date(opens_at: datetime, created_at: datetime, time_zone: str) -> None:
@@ -21,17 +21,12 @@ def validate_open_date(opens_at: datetime, created_at: datetime, time_zone: str)
 
 
 async def open_due_capsules(context: AppContext) -> None:
-    """Open every due capsule first, so that a slow push relay delays none of them."""
-    opened_capsules = []
-    while opened_capsule := await open_next_capsule(context):
-        opened_capsules.append(opened_capsule)
-    for couple, capsule in opened_capsules:
-        for user_id in couple.member_ids:
-            notification = build_capsule_notification(capsule.id)
-            await send_notification(context, couple.id, user_id, notification)
+    while await open_next_capsule(context):
+        pass
 
 
-async def open_next_capsule(context: AppContext) -> tuple[Couple, Memory] | None:
+async def open_next_capsule(context: AppContext) -> bool:
+    """Return whether a due capsule was opened."""
     now = context.clock.get_now()
     is_due = and_(Memory.opens_at <= now, Memory.opened_at.is_(None))
     async with context.database.sessions.begin() as session:
@@ -44,17 +39,20 @@ async def open_next_capsule(context: AppContext) -> tuple[Couple, Memory] | None
         )
         claimed_row = result.first()
         if claimed_row is None:
-            return None
+            return False
         couple, capsule_id = claimed_row
         version = await increment_couple_version(session, couple.id)
         # is_due is rechecked under the lock. If it fails, another worker is running this job.
-        capsule = await session.scalar(
+        opened_id = await session.scalar(
             update(Memory)
             .where(Memory.couple_id == couple.id, Memory.id == capsule_id, is_due)
             .values(opened_at=now, version=version)
-            .returning(Memory)
+            .returning(Memory.id)
         )
-        if capsule is None:
-            return None
+        if opened_id is None:
+            return False
         await publish_event(session, "records_changed", couple.member_ids)
-        return couple, capsule
+        notification = build_capsule_notification(capsule_id)
+        for user_id in couple.member_ids:
+            await enqueue_push(session, build_push(notification, couple.id, user_id, now))
+        return True

@@ -1,7 +1,7 @@
 """The text of every push. It names the sender at most, and never quotes written content."""
 
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, timedelta
 from typing import Literal
 from uuid import UUID
 
@@ -25,12 +25,24 @@ SIGNAL_TEXTS: dict[SignalNotificationKind, tuple[str, str]] = {
 
 
 @dataclass(frozen=True)
+class Burst:
+    """Notifications of one kind and `key`, each less than `idle_timeout` after the previous one.
+
+    Only the first is pushed.
+    """
+
+    idle_timeout: timedelta
+    key: str = ""
+
+
+@dataclass(frozen=True)
 class Notification:
     kind: NotificationKind
     title: str
     body: str
     # The ids with which the app opens the matching screen.
     target: dict[str, str]
+    burst: Burst | None = None
 
 
 def get_sender_name(sender: Principal) -> str:
@@ -42,7 +54,10 @@ def build_question_notification(
 ) -> Notification:
     title, body = QUESTION_TEXTS[kind]
     target = {"questionId": str(question_id), "questionDate": question_date.isoformat()}
-    return Notification(kind, title, body.format(name=get_sender_name(sender)), target)
+    # Withdrawing and resending an answer does not push again.
+    burst_key = f"{question_date}:{question_id}"
+    burst = Burst(timedelta(days=365), burst_key) if kind == "your_turn" else None
+    return Notification(kind, title, body.format(name=get_sender_name(sender)), target, burst)
 
 
 def build_signal_notification(

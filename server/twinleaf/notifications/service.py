@@ -1,45 +1,75 @@
-import logging
+"""Stores each push in the transaction that causes it. `delivery.py` sends it."""
+
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import all_, literal, select
+from sqlalchemy import func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
 
-from twinleaf.core.context import AppContext
-from twinleaf.core.push import PushPayload
-from twinleaf.notifications.messages import Notification
-from twinleaf.notifications.models import Device
+from twinleaf.core.hashing import compute_keyed_hash
+from twinleaf.notifications.messages import Notification, NotificationKind
+from twinleaf.notifications.models import Push
+from twinleaf.rate_limits.service import HOUR
 from twinleaf.records.writes import CoupleWrite
-from twinleaf.users.models import User
 
-logger = logging.getLogger(__name__)
+PUSH_LIFETIME = timedelta(hours=6)
+# Per recipient. Signals are exempt, because they have a limit of their own.
+MAX_PUSHES_PER_HOUR = 120
+# The lowest value is sent first. Capsules are last, because thousands can open at one instant.
+PRIORITIES_BY_KIND: dict[NotificationKind, int] = {"signal": 0, "capsule": 2}
+DEFAULT_PRIORITY = 1
 
 
-def notify_partner(write: CoupleWrite, notification: Notification) -> None:
-    """Send `notification` after `write` has committed and its response is sent."""
-    member = write.member
-    write.background_tasks.add_task(
-        send_notification, write.context, member.couple_id, member.partner_id, notification
+async def notify_partner(write: CoupleWrite, notification: Notification) -> None:
+    """Queue `notification`, unless it continues a burst that has had its push."""
+    couple_id, partner_id = write.member.couple_id, write.member.partner_id
+    push = build_push(notification, couple_id, partner_id, write.now)
+    if burst := notification.burst:
+        burst_key = f"{couple_id}:{notification.kind}:{burst.key}"
+        push.burst_key_hash = compute_keyed_hash(write.context.settings, burst_key)
+        push.burst_ends_at = write.now + burst.idle_timeout
+        if await extend_open_burst(write.session, push):
+            return
+    await enqueue_push(write.session, push)
+
+
+def build_push(notification: Notification, couple_id: UUID, user_id: UUID, now: datetime) -> Push:
+    data = {"kind": notification.kind, "coupleId": str(couple_id), **notification.target}
+    return Push(
+        couple_id=couple_id,
+        user_id=user_id,
+        kind=notification.kind,
+        content={"title": notification.title, "body": notification.body, "data": data},
+        priority=PRIORITIES_BY_KIND.get(notification.kind, DEFAULT_PRIORITY),
+        created_at=now,
+        next_attempt_at=now,
+        expires_at=now + PUSH_LIFETIME,
     )
 
 
-async def send_notification(
-    context: AppContext, couple_id: UUID, user_id: UUID, notification: Notification
-) -> None:
-    """Push to `user_id` unless the kind is muted or the couple is dissolved. Never raises."""
-    select_endpoint_ids = (
-        select(Device.endpoint_id)
-        .join(User, User.id == Device.user_id)
+async def extend_open_burst(session: AsyncSession, push: Push) -> bool:
+    """Return whether `push` belongs to an open burst, which then ends at `push.burst_ends_at`."""
+    first_push_id = await session.scalar(
+        update(Push)
         .where(
-            User.id == user_id,
-            User.couple_id == couple_id,
-            literal(notification.kind) != all_(User.muted_notification_kinds),
+            Push.user_id == push.user_id,
+            Push.burst_key_hash == push.burst_key_hash,
+            Push.burst_ends_at > push.created_at,
+        )
+        .values(burst_ends_at=push.burst_ends_at)
+        .returning(Push.id)
+    )
+    return first_push_id is not None
+
+
+async def enqueue_push(session: AsyncSession, push: Push) -> None:
+    """Store `push`, or drop it past the hourly limit. The caller holds the couple's lock."""
+    result = await session.execute(
+        select(func.count()).where(
+            Push.user_id == push.user_id,
+            Push.created_at > push.created_at - HOUR,
+            Push.kind != "signal",
         )
     )
-    data = {"kind": notification.kind, "coupleId": str(couple_id), **notification.target}
-    try:
-        async with context.database.autocommit_engine.connect() as connection:
-            endpoint_ids = list(await connection.scalars(select_endpoint_ids))
-        if endpoint_ids:
-            payload = PushPayload(endpoint_ids, notification.title, notification.body, data)
-            await context.push_gateway.send(user_id, payload)
-    except Exception:
-        logger.exception("Push of kind=%s to userId=%s failed", notification.kind, user_id)
+    if push.kind == "signal" or result.scalar_one() < MAX_PUSHES_PER_HOUR:
+        session.add(push)

@@ -35,7 +35,7 @@ async def send_signal(
             pattern=body.pattern,
         )
         write.session.add(signal)
-        notify_partner(write, build_signal_notification(body.kind, member, signal.id))
+        await notify_partner(write, build_signal_notification(body.kind, member, signal.id))
     return SignalRead(
         id=signal.id,
         couple_id=signal.couple_id,
