@@ -1,11 +1,13 @@
 import asyncio
 from datetime import timedelta
+from unittest.mock import AsyncMock, patch
 
 import pytest
 from sqlalchemy import func, select
 
 from dev.api_client import request_code, sign_in_user
 from tests.support.assertions import assert_error
+from twinleaf.core.errors import ApiError
 from twinleaf.users.models import User
 
 EMAIL = "ann@example.com"
@@ -18,6 +20,16 @@ async def verify_code(client, code, email=EMAIL):
 async def fail_verification(client, attempt_count):
     for _ in range(attempt_count):
         assert_error(await verify_code(client, "wrong"), 401, "invalid_code")
+
+
+async def request_codes_during_outage(client, mailer, request_count):
+    """Return the codes that could not be mailed."""
+    send_code = AsyncMock(side_effect=ApiError(503, "mail_unavailable", "SMTP delivery failed"))
+    with patch.object(mailer, "send_code", send_code):
+        for _ in range(request_count):
+            response = await client.post("/auth/request-code", json={"email": EMAIL})
+            assert_error(response, 503, "mail_unavailable")
+    return [call.args[1] for call in send_code.call_args_list]
 
 
 async def test_email_case_and_surrounding_spaces_name_one_account(client, mailer):
@@ -76,6 +88,64 @@ async def test_fifth_wrong_attempt_ends_the_code(client, mailer, failure_count, 
     await fail_verification(client, failure_count)
 
     assert (await verify_code(client, code)).status_code == expected_status
+
+
+async def test_first_code_works_after_a_second_request(client, mailer):
+    first_code = await request_code(client, mailer, EMAIL)
+    await request_code(client, mailer, EMAIL)
+
+    assert (await verify_code(client, first_code)).status_code == 200
+
+
+async def test_second_request_does_not_extend_the_first_code(client, mailer, clock):
+    first_code = await request_code(client, mailer, EMAIL)
+    clock.advance_time(timedelta(minutes=9))
+    await request_code(client, mailer, EMAIL)
+    clock.advance_time(timedelta(minutes=1))
+
+    assert_error(await verify_code(client, first_code), 401, "invalid_code")
+
+
+async def test_using_one_code_ends_the_others(client, mailer):
+    first_code = await request_code(client, mailer, EMAIL)
+    await sign_in_user(client, mailer, EMAIL)
+
+    assert_error(await verify_code(client, first_code), 401, "invalid_code")
+
+
+async def test_wrong_attempts_count_against_every_valid_code(client, mailer):
+    codes = [await request_code(client, mailer, EMAIL) for _ in range(2)]
+    await fail_verification(client, 5)
+
+    assert [(await verify_code(client, code)).status_code for code in codes] == [401, 401]
+
+
+async def test_new_code_has_its_own_five_attempts(client, mailer):
+    await request_code(client, mailer, EMAIL)
+    await fail_verification(client, 4)
+    second_code = await request_code(client, mailer, EMAIL)
+    await fail_verification(client, 4)
+
+    assert (await verify_code(client, second_code)).status_code == 200
+
+
+async def test_failed_delivery_keeps_the_earlier_code(client, mailer):
+    code = await request_code(client, mailer, EMAIL)
+    await request_codes_during_outage(client, mailer, 1)
+
+    assert (await verify_code(client, code)).status_code == 200
+
+
+async def test_code_that_was_not_mailed_is_refused(client, mailer):
+    [code] = await request_codes_during_outage(client, mailer, 1)
+
+    assert_error(await verify_code(client, code), 401, "invalid_code")
+
+
+async def test_failed_deliveries_do_not_count_as_requests(client, mailer):
+    await request_codes_during_outage(client, mailer, 10)
+
+    assert (await client.post("/auth/request-code", json={"email": EMAIL})).status_code == 204
 
 
 async def test_eleventh_code_request_in_an_hour_is_refused(client, mailer):

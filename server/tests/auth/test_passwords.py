@@ -76,3 +76,28 @@ async def test_code_failures_do_not_block_password_sign_in(client, user, mailer)
         await client.post("/auth/verify", json={"email": user.email, "code": "wrong"})
 
     assert (await verify_password(client, user.email, PASSWORD)).status_code == 200
+
+
+@pytest.fixture
+async def applied_body(user, mailer):
+    """The body of a request that has set the password."""
+    await set_password(user, mailer, PASSWORD)
+    return {"password": PASSWORD, "code": mailer.codes_by_email[user.email]}
+
+
+async def test_retry_of_an_applied_request_succeeds(user, applied_body):
+    assert (await user.send_request("PUT", "/me/password", json=applied_body)).status_code == 204
+
+
+async def test_used_code_cannot_set_another_password(user, applied_body):
+    body = {**applied_body, "password": "another long password"}
+
+    assert_error(await user.send_request("PUT", "/me/password", json=body), 401, "invalid_code")
+
+
+async def test_another_session_cannot_repeat_the_request(client, user, mailer, applied_body):
+    other_session = await sign_in_user(client, mailer, user.email)
+
+    response = await other_session.send_request("PUT", "/me/password", json=applied_body)
+
+    assert_error(response, 401, "invalid_code")

@@ -56,12 +56,14 @@ async def test_ex_partners_records_stay_until_the_purge(ann, ben, ann_data, cont
     assert set(await find_rows_containing(context, ben.id)) >= set(RECORD_TYPES)
 
 
-async def test_ex_partner_is_not_told_of_the_deletion(ann, ben, ann_data):
-    couples_before = await ben.call_api("GET", "/me/dissolved-couples")
+async def test_deletion_makes_the_couple_unrestorable(ann, ben, ann_data):
+    [couple_before] = await ben.call_api("GET", "/me/dissolved-couples")
 
     await ann.call_api("DELETE", "/me")
 
-    assert await ben.call_api("GET", "/me/dissolved-couples") == couples_before
+    [couple_after] = await ben.call_api("GET", "/me/dissolved-couples")
+    assert couple_before["isRestorable"]
+    assert couple_after == {**couple_before, "isRestorable": False}
 
 
 async def test_both_ex_partners_can_delete_at_once(couple, ann_data, context):

@@ -4,16 +4,13 @@ from fastapi import APIRouter
 from sqlalchemy import select
 
 from twinleaf.account_security.schemas import PasswordUpdate, SessionRead
-from twinleaf.auth.codes import verify_code
+from twinleaf.account_security.service import update_password
 from twinleaf.auth.dependencies import PrincipalDep
 from twinleaf.auth.models import UserSession
-from twinleaf.auth.passwords import hash_password
 from twinleaf.auth.sessions import SESSION_IDLE_TIMEOUT, revoke_sessions
 from twinleaf.core.context import ContextDep, SessionDep
 from twinleaf.core.errors import ApiError
 from twinleaf.rate_limits.dependencies import ClientAddressDep
-from twinleaf.users.models import User
-from twinleaf.users.service import lock_user
 
 router = APIRouter(prefix="/me", tags=["account"])
 
@@ -25,15 +22,8 @@ async def set_password(
     context: ContextDep,
     client_address: ClientAddressDep,
 ) -> None:
-    # Two short transactions keep a pooled connection free while the password is hashed.
-    async with context.database.sessions() as session:
-        email = (await session.get_one(User, principal.user_id)).email
-    await verify_code(context, email, body.code, client_address)
-    password_hash = await hash_password(body.password)
-    async with context.database.sessions.begin() as session:
-        user = await lock_user(session, principal.user_id)
-        user.password_hash = password_hash
-        await revoke_sessions(session, user.id, UserSession.id != principal.session_id)
+    """Repeating a request that succeeded succeeds again, although its code is used."""
+    await update_password(context, principal, body, client_address)
 
 
 @router.get("/sessions")

@@ -4,6 +4,7 @@ import hmac
 import secrets
 from datetime import timedelta
 
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from twinleaf.auth.limits import build_failure_limits
@@ -11,30 +12,49 @@ from twinleaf.auth.models import EmailCode
 from twinleaf.core.context import AppContext
 from twinleaf.core.errors import ApiError
 from twinleaf.core.hashing import compute_keyed_hash
-from twinleaf.rate_limits.service import HOUR, RateLimit, limit_failures, record_attempt
+from twinleaf.rate_limits.service import (
+    HOUR,
+    RateLimit,
+    delete_attempts,
+    limit_failures,
+    record_attempt,
+)
 
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_FAILED_ATTEMPTS_PER_CODE = 5
 MAX_CODE_REQUESTS_PER_HOUR = 10
 
 
+def hash_code(context: AppContext, email: str, code: str) -> bytes:
+    return compute_keyed_hash(context.settings, f"{email}:{code}")
+
+
 async def issue_code(context: AppContext, email: str) -> None:
-    await record_attempt(
+    """Mail a new code. Earlier codes stay valid, and a failed delivery changes nothing."""
+    attempt_ids = await record_attempt(
         context, RateLimit("code_requests", email, MAX_CODE_REQUESTS_PER_HOUR, HOUR)
     )
     code = f"{secrets.randbelow(1_000_000):06d}"
-    values = {
-        "code_hash": compute_keyed_hash(context.settings, f"{email}:{code}"),
-        "failed_attempt_count": 0,
-        "expires_at": context.clock.get_now() + CODE_LIFETIME,
+    try:
+        await context.mailer.send_code(email, code)
+    except ApiError:
+        await delete_attempts(context, attempt_ids)
+        raise
+    await store_code(context, email, code)
+
+
+async def store_code(context: AppContext, email: str, code: str) -> None:
+    key = {
+        "email_hash": compute_keyed_hash(context.settings, email),
+        "code_hash": hash_code(context, email, code),
     }
+    values = {"failed_attempt_count": 0, "expires_at": context.clock.get_now() + CODE_LIFETIME}
     async with context.database.sessions.begin() as session:
         await session.execute(
             insert(EmailCode)
-            .values(email_hash=compute_keyed_hash(context.settings, email), **values)
-            .on_conflict_do_update(index_elements=[EmailCode.email_hash], set_=values)
+            .values(**key, **values)
+            .on_conflict_do_update(index_elements=list(key), set_=values)
         )
-    await context.mailer.send_code(email, code)
 
 
 async def verify_code(context: AppContext, email: str, code: str, client_address: str) -> None:
@@ -45,16 +65,23 @@ async def verify_code(context: AppContext, email: str, code: str, client_address
 
 
 async def consume_code(context: AppContext, email: str, code: str) -> bool:
+    """A match ends every code of `email`. A mismatch is a failed attempt on each of them."""
+    code_hash = hash_code(context, email, code)
     async with context.database.sessions.begin() as session:
-        email_hash = compute_keyed_hash(context.settings, email)
-        stored_code = await session.get(EmailCode, email_hash, with_for_update=True)
-        if stored_code is None or stored_code.expires_at <= context.clock.get_now():
-            return False
-        code_hash = compute_keyed_hash(context.settings, f"{email}:{code}")
-        if hmac.compare_digest(code_hash, stored_code.code_hash):
-            await session.delete(stored_code)
-            return True
-        stored_code.failed_attempt_count += 1
-        if stored_code.failed_attempt_count >= MAX_FAILED_ATTEMPTS_PER_CODE:
-            await session.delete(stored_code)
-        return False
+        result = await session.scalars(
+            select(EmailCode)
+            .where(
+                EmailCode.email_hash == compute_keyed_hash(context.settings, email),
+                EmailCode.expires_at > context.clock.get_now(),
+            )
+            # A fixed lock order prevents deadlocks between concurrent attempts.
+            .order_by(EmailCode.code_hash)
+            .with_for_update()
+        )
+        valid_codes = result.all()
+        is_match = any(hmac.compare_digest(code_hash, row.code_hash) for row in valid_codes)
+        for row in valid_codes:
+            row.failed_attempt_count += 1
+            if is_match or row.failed_attempt_count >= MAX_FAILED_ATTEMPTS_PER_CODE:
+                await session.delete(row)
+    return is_match

@@ -8,12 +8,12 @@ from twinleaf.core.database import Base
 
 
 class EmailCode(Base):
-    """The latest one-time code of an address."""
+    """A one-time code that was mailed. An address can have several."""
 
     __tablename__ = "email_codes"
 
     email_hash: Mapped[bytes] = mapped_column(primary_key=True)
-    code_hash: Mapped[bytes]
+    code_hash: Mapped[bytes] = mapped_column(primary_key=True)
     failed_attempt_count: Mapped[int]
     expires_at: Mapped[datetime]
 
@@ -26,3 +26,5 @@ class UserSession(Base):
     device_name: Mapped[str | None]
     created_at: Mapped[datetime]
     last_used_at: Mapped[datetime]
+    # The code with which this session last set a password. It identifies a retry of that request.
+    password_code_hash: Mapped[bytes | None]

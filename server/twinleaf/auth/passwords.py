@@ -18,6 +18,13 @@ async def hash_password(password: str) -> str:
     return await to_thread.run_sync(crypt_context.hash, password, limiter=hash_limiter)
 
 
+async def is_password_match(password: str, password_hash: str | None) -> bool:
+    """With a None hash passlib verifies a dummy, so timing does not reveal an account."""
+    return await to_thread.run_sync(
+        crypt_context.verify, password, password_hash, limiter=hash_limiter
+    )
+
+
 async def verify_password(
     context: AppContext, email: str, password: str, client_address: str
 ) -> User:
@@ -25,11 +32,7 @@ async def verify_password(
     async with limit_failures(context, *build_failure_limits("password", email, client_address)):
         async with context.database.sessions() as session:
             user = await session.scalar(select(User).where(User.email == email))
-        # With a None hash passlib verifies a dummy, so timing does not reveal an account.
-        password_hash = user.password_hash if user else None
-        is_match = await to_thread.run_sync(
-            crypt_context.verify, password, password_hash, limiter=hash_limiter
-        )
+        is_match = await is_password_match(password, user.password_hash if user else None)
         if user is None or not is_match:
             raise ApiError(401, "invalid_password", "email and password do not match")
     return user

@@ -48,7 +48,8 @@ async def accept_invite(
     body: InviteAcceptance, principal: PrincipalDep, context: ContextDep
 ) -> CoupleRead:
     now = context.clock.get_now()
-    validate_start_date(body.start_date, now, principal.time_zone)
+    if body.start_date is not None:
+        validate_start_date(body.start_date, now, principal.time_zone)
     limit = RateLimit("invite_failures", str(principal.user_id), MAX_FAILED_ACCEPTS_PER_HOUR, HOUR)
     async with limit_failures(context, limit), context.database.sessions.begin() as session:
         couple = await redeem_invite(session, principal.user_id, body.code, body.start_date, now)

@@ -10,5 +10,7 @@ class InviteRead(ResponseModel):
 
 
 class InviteAcceptance(RequestModel):
+    """A new couple requires `startDate`. A restored couple keeps its own."""
+
     code: TypedCode
-    start_date: CalendarDate
+    start_date: CalendarDate | None = None

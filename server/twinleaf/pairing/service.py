@@ -42,11 +42,13 @@ async def replace_invite(session: AsyncSession, creator_id: UUID, now: datetime)
 
 
 async def redeem_invite(
-    session: AsyncSession, invitee_id: UUID, code: str, start_date: date, now: datetime
+    session: AsyncSession, invitee_id: UUID, code: str, start_date: date | None, now: datetime
 ) -> Couple:
     creator, invitee = await lock_invite_users(session, invitee_id, code, now)
     couple = await restore_couple(session, [creator.id, invitee.id], now)
     if couple is None:
+        if start_date is None:
+            raise ApiError(422, "invalid_start_date", "startDate is required for a new couple")
         couple = Couple(
             creator_id=creator.id,
             invitee_id=invitee.id,

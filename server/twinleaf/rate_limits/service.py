@@ -49,6 +49,11 @@ async def record_attempt(context: AppContext, *limits: RateLimit) -> list[UUID]:
     return [attempt.id for attempt in attempts]
 
 
+async def delete_attempts(context: AppContext, attempt_ids: list[UUID]) -> None:
+    async with context.database.sessions.begin() as session:
+        await session.execute(delete(RateLimitAttempt).where(RateLimitAttempt.id.in_(attempt_ids)))
+
+
 @asynccontextmanager
 async def limit_failures(context: AppContext, *limits: RateLimit) -> AsyncIterator[None]:
     """Count the block against `limits` only if it raises.
@@ -58,8 +63,7 @@ async def limit_failures(context: AppContext, *limits: RateLimit) -> AsyncIterat
     """
     attempt_ids = await record_attempt(context, *limits)
     yield
-    async with context.database.sessions.begin() as session:
-        await session.execute(delete(RateLimitAttempt).where(RateLimitAttempt.id.in_(attempt_ids)))
+    await delete_attempts(context, attempt_ids)
 
 
 def build_rate_limit_error(name: str, max_attempts: int, retry_after: timedelta) -> ApiError:

@@ -12,3 +12,5 @@ class UnpairRequest(RequestModel):
 class DissolvedCoupleRead(ResponseModel):
     id: UUID
     purge_at: datetime
+    # False once either account is deleted.
+    is_restorable: bool
