@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 
 import { getRadius, type TextVariant, type Tone } from '@/constants/theme';
 import type { Person } from '@/hooks/use-couple';
+import { getInitial } from '@/utils/text';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
@@ -25,7 +26,7 @@ function getInitialVariant(size: number): TextVariant {
 
 /** Shows the initial until the photo has loaded, and if there is none. */
 export function Avatar({ person, size = 30 }: { person: Person; size?: number }): ReactElement {
-  const [initial] = Array.from(person.displayName.trim().toUpperCase());
+  const initial = getInitial(person.displayName);
   return (
     <Circle
       $size={size}

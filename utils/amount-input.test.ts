@@ -38,6 +38,10 @@ describe.each(['en-US', 'de-DE'])('on a phone in %s', (locale) => {
     ['€15', 'EUR', '15'],
     ['15,38 eur', 'EUR', '15.38'],
     ['US$ 20', 'USD', '20'],
+    ['$20', 'CAD', '20'],
+    ['￥20', 'CNY', '20'],
+    ['20元', 'CNY', '20'],
+    ['20 kr.', 'DKK', '20'],
     ['$.50', 'USD', '0.50'],
     ['007.', 'USD', '7'],
     ['1000', 'JPY', '1000'],
@@ -92,22 +96,28 @@ test('the message for an amount of 10^12 names the limit', () => {
   );
 });
 
+test.each(['', '.', 'ten', '5k', '5k$', '1e5', '5²', '1½', '50¢', '10-20', '1,2,3', '12 50'])(
+  '%j is not an amount in USD',
+  (text) => {
+    expect(parseAmount(text, buildFormat('USD')).errorMessage).toMatch(/^Enter an amount in USD/);
+  },
+);
+
 test.each([
-  '',
-  '.',
-  'ten',
-  '5k',
-  '5k€',
-  '1e5',
-  '5²',
-  '1½',
-  '50¢',
-  '10-20',
-  '1,2,3',
-  '12 50',
-  '15 EUR',
-])('%j is not an amount in USD', (text) => {
-  expect(parseAmount(text, buildFormat('USD')).errorMessage).toMatch(/^Enter an amount in USD/);
+  ['€50', 'USD', 'EUR'],
+  ['50 €', 'USD', 'EUR'],
+  ['15 eur', 'USD', 'EUR'],
+  ['CA$50', 'USD', 'CAD'],
+  ['$50 CAD', 'USD', 'CAD'],
+  ['R$ 50', 'USD', 'BRL'],
+  ['50 zł', 'EUR', 'PLN'],
+  ['500円', 'CNY', 'JPY'],
+  ['$50', 'EUR', '$'],
+  ['50 kr', 'EUR', 'kr'],
+])('%j in %s gets a message that names both currencies', (text, currency, typedCurrency) => {
+  expect(parseAmount(text, buildFormat(currency)).errorMessage).toBe(
+    `That amount is in ${typedCurrency}. Enter it in ${currency} instead.`,
+  );
 });
 
 test('parsing reverses the formatting of any locale', () => {

@@ -3,6 +3,7 @@ import { i18n } from '@lingui/core';
 import { msg, plural, t } from '@lingui/core/macro';
 import { string, type StringSchema } from 'yup';
 
+import { listMarkerCurrencies } from './currency-symbols';
 import {
   countDecimalPlaces,
   formatMoney,
@@ -22,10 +23,10 @@ const DIRECTION_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 const NEGATIVE_AMOUNT = /^\D*[-−–]|\d\s*[-−–]$|^\(.*\)$/;
 /** Means "and no cents" in `15.-`, `15,–` and `500/-`. */
 const WHOLE_AMOUNT_SUFFIX = /[.,:/][-–—]$/;
-const CURRENCY_WORDS = 'kr|zł|kč|ft|lei|rs|rp|rm|r|fr|tl|руб|грн|円|元|원';
-const CURRENCY_PREFIX = new RegExp(`^([a-z]{0,3}\\p{Sc}|(${CURRENCY_WORDS})\\.?)`, 'iu');
-/** It matches neither `50¢` nor the multiplier of `5k€`, which change the value. */
-const CURRENCY_SUFFIX = new RegExp(`((?!¢)\\p{Sc}|(${CURRENCY_WORDS})\\.?)$`, 'iu');
+/** The point in `Rs.50` ends the abbreviation, whereas the one in `$.50` is a decimal point. */
+const LEADING_MARKER = /^(?:[a-z]{0,3} ?\p{Sc}|\p{L}+\.?)/iu;
+/** It leaves out the multiplier of `5k$`, which changes the value. */
+const TRAILING_MARKER = /(?:\p{Sc}|\p{L}+\.?)$/u;
 /** Groups of three, or Indian groups of two before the last, with one separator throughout. */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([., ])((\d{3}\1)*|(\d{2}\1)*)\d{3}$/;
 
@@ -45,16 +46,14 @@ function removeAffix(text: string, affix: string): string {
   return text;
 }
 
-function removeCurrency(text: string, format: MoneyFormat): string {
+/** Removes the currency's code, and its symbol as the phone's locale writes it. */
+function removeLocalCurrency(text: string, format: MoneyFormat): string {
   const localSymbol = normalizeCharacters(formatMoney('1', format)).replace('1', '').trim();
-  // The point in `Rs.50` ends the abbreviation, whereas the one in `$.50` is a decimal point.
   const abbreviations = [format.currency, localSymbol].filter((affix) => /\p{L}$/u.test(affix));
-  return [...abbreviations.map((affix) => `${affix}.`), format.currency, localSymbol]
-    .reduce(removeAffix, text)
-    .replace(CURRENCY_PREFIX, '')
-    .replace(CURRENCY_SUFFIX, '')
-    .trim()
-    .replace(WHOLE_AMOUNT_SUFFIX, '');
+  return [...abbreviations.map((affix) => `${affix}.`), format.currency, localSymbol].reduce(
+    removeAffix,
+    text,
+  );
 }
 
 /** Returns the amount that `text` means with `decimalSeparator`, if it is well formed. */
@@ -105,8 +104,7 @@ function parseAmbiguousAmount(text: string, format: MoneyFormat): ParsedAmount {
   return { errorMessage: t`That can be read two ways. Write ${groupedAmount} or ${decimalText}.` };
 }
 
-export function parseAmount(text: string, format: MoneyFormat): ParsedAmount {
-  const numberText = removeCurrency(normalizeCharacters(text), format);
+function parseNumber(numberText: string, format: MoneyFormat): ParsedAmount {
   if (NEGATIVE_AMOUNT.test(numberText)) return { errorMessage: i18n._(NOT_POSITIVE_MESSAGE) };
 
   const pointAmount = readNumber(numberText, '.');
@@ -118,6 +116,25 @@ export function parseAmount(text: string, format: MoneyFormat): ParsedAmount {
   const currencyCode = format.currency;
   if (!amount) return { errorMessage: t`Enter an amount in ${currencyCode}, like 1250.` };
   return validateAmount(amount, format);
+}
+
+/** Refuses an amount that is marked with another currency than that of `format`. */
+export function parseAmount(text: string, format: MoneyFormat): ParsedAmount {
+  const currencyCode = format.currency;
+  let numberText = removeLocalCurrency(normalizeCharacters(text), format);
+  for (const pattern of [LEADING_MARKER, TRAILING_MARKER]) {
+    const marker = pattern.exec(numberText)?.[0].replace('.', '') ?? '';
+    const [markerCurrency, ...otherCurrencies] = listMarkerCurrencies(marker);
+    if (!markerCurrency) continue;
+    if (![markerCurrency, ...otherCurrencies].includes(currencyCode)) {
+      const typedCurrency = otherCurrencies.length === 0 ? markerCurrency : marker;
+      return {
+        errorMessage: t`That amount is in ${typedCurrency}. Enter it in ${currencyCode} instead.`,
+      };
+    }
+    numberText = numberText.replace(pattern, '').trim();
+  }
+  return parseNumber(numberText.replace(WHOLE_AMOUNT_SUFFIX, ''), format);
 }
 
 /** Returns the text with which a field starts editing `amount`. */

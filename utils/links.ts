@@ -1,7 +1,9 @@
 /** Text in one of these schemes can embed a web address, and is still not a web link. */
 const NON_WEB_SCHEME = /^\s*(javascript|vbscript|data|file|blob|content|intent):/i;
-/** A URL after a host and a slash is part of another address. */
-const EXPLICIT_URL = /^(?:[^/]*?|[^.]*?)(https?:\/\/.*)/i;
+const EXPLICIT_URL = /https?:\/\/.*/i;
+/** A host and a path that ends in a delimiter. A URL that follows is part of that address. */
+const ENCLOSING_ADDRESS = /\.[a-z]{2,}(:\d+)?\/(.*[/?&=#])?$/i;
+const SPOTIFY_URI = /spotify:(?:\/\/)?(track|album|artist|playlist|episode|show)[:/]([a-z\d]+)/i;
 /** A word and a colon, as in `Listen:example.com`. */
 const LEADING_LABEL = /^\p{L}+:/u;
 /** Whitespace, quotes and CJK punctuation end an address. */
@@ -34,7 +36,9 @@ function trimPunctuation(word: string): string {
 }
 
 function readExplicitUrl(word: string): string | undefined {
-  const url = trimPunctuation(EXPLICIT_URL.exec(word)?.[1] ?? '');
+  const match = EXPLICIT_URL.exec(word);
+  if (!match || ENCLOSING_ADDRESS.test(word.slice(0, match.index))) return undefined;
+  const url = trimPunctuation(match[0]);
   const [scheme = ''] = url.split('://');
   const address = url.slice(`${scheme}://`.length);
   // Android matches schemes case-sensitively.
@@ -48,9 +52,17 @@ function readSchemelessUrl(word: string): string | undefined {
   return isAddress ? `https://${address}` : undefined;
 }
 
+/** The web address opens Spotify's app if it is installed, and works without it. */
+function readSpotifyUrl(word: string): string | undefined {
+  const [, kind, id] = SPOTIFY_URI.exec(word) ?? [];
+  return kind && `https://open.spotify.com/${kind.toLowerCase()}/${id}`;
+}
+
 /** Returns the first HTTP(S) URL in free `text`, preferring one that names its scheme. */
 export function findWebUrl(text: string): string | undefined {
   if (NON_WEB_SCHEME.test(text)) return undefined;
   const words = text.split(WORD_SEPARATOR);
-  return words.map(readExplicitUrl).find(Boolean) ?? words.map(readSchemelessUrl).find(Boolean);
+  return [readExplicitUrl, readSpotifyUrl, readSchemelessUrl]
+    .flatMap((readUrl) => words.map(readUrl))
+    .find(Boolean);
 }

@@ -1,6 +1,21 @@
-/** Removes what the server cannot store (U+0000 and lone surrogates), then trims. */
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
+/** U+2800 is the empty Braille cell. */
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+/**
+ * Removes what the server cannot store (U+0000 and lone surrogates), then trims. Text without a
+ * visible character becomes empty.
+ */
 export function cleanText(text: string): string {
-  return text.replace(/[\0\uD800-\uDFFF]/gu, '').trim();
+  const storableText = text.replace(/[\0\uD800-\uDFFF]/gu, '');
+  return VISIBLE_CHARACTER.test(storableText) ? storableText.trim() : '';
+}
+
+/** Returns the first visible grapheme of `name`, in upper case. */
+export function getInitial(name: string): string | undefined {
+  const graphemes = Array.from(splitGraphemes(name.toUpperCase()));
+  return graphemes.find((grapheme) => VISIBLE_CHARACTER.test(grapheme));
 }
 
 /** Returns the length that limits apply to: code points, not UTF-16 units. */
@@ -16,19 +31,4 @@ export function convertDigitsToAscii(text: string): string {
     while (/\p{Nd}/u.test(String.fromCodePoint(codePoint - offset - 1))) offset += 1;
     return String(offset % 10);
   });
-}
-
-/** Folds case, accents and curly apostrophes, so that search matches text as people type it. */
-export function normalizeForSearch(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[‘’]/g, "'")
-    .toLowerCase();
-}
-
-/** Returns a predicate that tests normalized text for every word of `query`. */
-export function createSearchMatcher(query: string): (normalizedText: string) => boolean {
-  const words = normalizeForSearch(query).split(/\s+/).filter(Boolean);
-  return (normalizedText) => words.every((word) => normalizedText.includes(word));
 }

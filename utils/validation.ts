@@ -31,8 +31,16 @@ export function buildRequiredTextSchema(
   return buildOptionalTextSchema(maxLength).required(emptyMessage);
 }
 
+/** Dot-separated parts, none of them empty. Letters of any script are allowed. */
+const EMAIL_ADDRESS =
+  /^[^\s@.,;:<>()[\]\\"]+(\.[^\s@.,;:<>()[\]\\"]+)*@([\p{L}\p{M}\d-]+\.)+[\p{L}\p{M}\d-]+$/u;
+
+export function getInvalidEmailMessage(): string {
+  return t`Enter an email address, like you@example.com.`;
+}
+
 export const emailSchema = string()
   .trim()
   .lowercase()
   .defined()
-  .matches(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, () => t`Enter an email address, like you@example.com.`);
+  .matches(EMAIL_ADDRESS, getInvalidEmailMessage);

@@ -10,7 +10,7 @@ import { Divider, FlexColumn } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { Sheet } from '@/components/sheet';
 import { getSpacing } from '@/constants/theme';
-import { createSearchMatcher, normalizeForSearch } from '@/utils/text';
+import { createSearchMatcher, normalizeForSearch } from '@/utils/search';
 
 import { SearchField } from './search-field';
 

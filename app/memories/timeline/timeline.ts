@@ -1,7 +1,7 @@
 import { plural } from '@lingui/core/macro';
 
 import { getOccurrenceInYear, getYear } from '@/utils/relationship-dates';
-import { createSearchMatcher, normalizeForSearch } from '@/utils/text';
+import { createSearchMatcher, normalizeForSearch } from '@/utils/search';
 
 import type { Memory } from '../memory';
 

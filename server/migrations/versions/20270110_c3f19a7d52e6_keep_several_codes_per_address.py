@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "c3f19a7d52e6"
-down_revision = "8e41c6b07f3a"
+down_revision = "3c9a7d51e2b6"
 
 
 def upgrade() -> None:

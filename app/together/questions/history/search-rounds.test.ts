@@ -23,7 +23,7 @@ test('a second search of ten years normalizes only the query', () => {
   searchRounds(rounds, 'g');
   const normalizeSpy = jest.spyOn(String.prototype, 'normalize');
 
-  searchRounds(rounds, 'ga');
+  searchRounds(rounds, 'café');
 
   expect(normalizeSpy).toHaveBeenCalledTimes(1);
 });

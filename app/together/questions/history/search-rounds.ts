@@ -1,4 +1,4 @@
-import { createSearchMatcher, normalizeForSearch } from '@/utils/text';
+import { createSearchMatcher, normalizeForSearch } from '@/utils/search';
 
 import type { QuestionRound } from '../question-rounds';
 
