@@ -13,17 +13,23 @@ WRITE_METHODS = {"POST", "PUT", "PATCH", "DELETE"}
 EXEMPT_PATH_PREFIXES = ("/media", "/auth/")
 
 
+def is_limited_write(connection: HTTPConnection) -> bool:
+    return (
+        connection.scope.get("method") in WRITE_METHODS
+        and "Authorization" in connection.headers
+        and not connection.scope["route"].path.startswith(EXEMPT_PATH_PREFIXES)
+    )
+
+
 async def limit_user_writes(connection: HTTPConnection) -> AsyncIterator[None]:
     """Runs before every route authenticates, so that a waiting write uses no connection."""
-    scope = connection.scope
-    is_write = scope.get("method") in WRITE_METHODS
-    if not is_write or scope["route"].path.startswith(EXEMPT_PATH_PREFIXES):
+    if not is_limited_write(connection):
         yield
         return
 
     context = await get_context(connection)
     limiter: WriteLimiter = connection.app.state.write_limiter
-    _, token = get_authorization_scheme_param(connection.headers.get("Authorization"))
+    _, token = get_authorization_scheme_param(connection.headers["Authorization"])
     _, user_id = decode_token(context.settings.JWT_SECRET, token)
     limiter.count_write(user_id, context.clock.get_now())
     try:
