@@ -1,3 +1,4 @@
+import asyncio
 import re
 import socket
 from email import message_from_bytes
@@ -8,7 +9,8 @@ from httpx import ASGITransport, AsyncClient
 
 from tests.support.assertions import assert_error
 from twinleaf.app import create_app
-from twinleaf.gateways.mail import SmtpMailer
+from twinleaf.gateways import mail
+from twinleaf.gateways.mail import SmtpMailer, get_smtp_security
 
 EMAIL = "ann@example.com"
 
@@ -16,8 +18,16 @@ EMAIL = "ann@example.com"
 class RecordingHandler:
     def __init__(self):
         self.envelopes = []
+        self.recipient_reply = "250 OK"
+        self.reply_delay_seconds = 0
+
+    async def handle_RCPT(self, server, session, envelope, address, options):
+        await asyncio.sleep(self.reply_delay_seconds)
+        envelope.rcpt_tos.append(address)
+        return self.recipient_reply
 
     async def handle_DATA(self, server, session, envelope):
+        await asyncio.sleep(self.reply_delay_seconds)
         self.envelopes.append(envelope)
         return "250 OK"
 
@@ -31,11 +41,16 @@ def smtp_settings(settings):
 
 
 @pytest.fixture
-def envelopes(smtp_settings):
+def smtp_handler(smtp_settings):
     controller = Controller(RecordingHandler(), "127.0.0.1", smtp_settings.SMTP_PORT)
     controller.start()
-    yield controller.handler.envelopes
+    yield controller.handler
     controller.stop()
+
+
+@pytest.fixture
+def envelopes(smtp_handler):
+    return smtp_handler.envelopes
 
 
 @pytest.fixture
@@ -67,3 +82,31 @@ async def test_unreachable_smtp_server_gives_503(smtp_client):
     response = await smtp_client.post("/auth/request-code", json={"email": EMAIL})
 
     assert_error(response, 503, "mail_unavailable")
+
+
+async def test_timeout_covers_the_whole_exchange(smtp_client, smtp_handler, monkeypatch):
+    monkeypatch.setattr(mail, "SMTP_TIMEOUT_SECONDS", 0.3)
+    smtp_handler.reply_delay_seconds = 0.2
+
+    response = await smtp_client.post("/auth/request-code", json={"email": EMAIL})
+
+    assert_error(response, 503, "mail_unavailable")
+
+
+async def test_reply_code_is_logged_without_its_text(smtp_client, smtp_handler, log_output):
+    smtp_handler.recipient_reply = f"550 {EMAIL} is unknown"
+
+    await smtp_client.post("/auth/request-code", json={"email": EMAIL})
+
+    assert "reply_code=550" in log_output.getvalue()
+    assert EMAIL not in log_output.getvalue()
+
+
+@pytest.mark.parametrize(
+    ("port", "security", "expected_security"),
+    [(None, None, "starttls"), (587, None, "starttls"), (465, None, "tls"), (2465, "tls", "tls")],
+)
+def test_default_security_follows_the_port(settings, port, security, expected_security):
+    smtp_settings = settings.model_copy(update={"SMTP_PORT": port, "SMTP_SECURITY": security})
+
+    assert get_smtp_security(smtp_settings) == expected_security

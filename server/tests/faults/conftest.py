@@ -67,13 +67,22 @@ def server(cluster_settings):
 
 
 @pytest.fixture(scope="module")
-async def couple(server, cluster_settings):
+async def create_couple(server, cluster_settings):
     """Signs in through an in-process app, whose mail can be read, and then uses `server`."""
     mailer = FakeMailer()
     app = create_app(cluster_settings, mailer, FakePushGateway(), AdjustableClock())
     setup_client = AsyncClient(transport=ASGITransport(app), base_url="http://localhost")
-    users = [await sign_in_user(setup_client, mailer, f"{name}@example.com") for name in "ab"]
-    await pair_users(*users, date(2021, 5, 7))
-    await app.state.context.database.close_pools()
+
+    async def pair_named_users(*names):
+        users = [await sign_in_user(setup_client, mailer, f"{name}@example.com") for name in names]
+        await pair_users(*users, date(2021, 5, 7))
+        await app.state.context.database.close_pools()
+        return [replace(user, client=client) for user in users]
+
     async with AsyncClient(base_url=server.url, timeout=60) as client:
-        yield [replace(user, client=client) for user in users]
+        yield pair_named_users
+
+
+@pytest.fixture(scope="module")
+async def couple(create_couple):
+    return await create_couple("ann", "ben")

@@ -2,11 +2,10 @@
 
 import json
 import socket
-from http.server import BaseHTTPRequestHandler, HTTPServer
-from threading import Thread
 
 import pytest
 
+from dev.mock_relay import start_mock_relay
 from twinleaf.core.push import PushPayload
 from twinleaf.gateways.push_relay import PushDeliveryError, RelayPushGateway
 from twinleaf.notifications import delivery
@@ -16,32 +15,10 @@ IOS_FAILURE = {"type": "failed-push", "platform": "ios", "error": "Post /3/devic
 IOS_FAILURE_RESPONSE = json.dumps({"success": "ok", "counts": 1, "logs": [IOS_FAILURE]})
 
 
-class MockRelayHandler(BaseHTTPRequestHandler):
-    def do_POST(self):
-        body = json.loads(self.rfile.read(int(self.headers["Content-Length"])))
-        self.server.request_paths.append(self.path)
-        self.server.notifications.extend(body["notifications"])
-        self.send_response(self.server.response_status)
-        self.end_headers()
-        self.wfile.write(self.server.response_body.encode())
-
-
-class MockRelay(HTTPServer):
-    def __init__(self):
-        super().__init__(("127.0.0.1", 0), MockRelayHandler)
-        self.url = f"http://127.0.0.1:{self.server_port}"
-        self.request_paths = []
-        self.notifications = []
-        self.response_status = 200
-        self.response_body = json.dumps({"success": "ok", "counts": 1, "logs": []})
-
-
 @pytest.fixture
 def relay():
-    with MockRelay() as relay:
-        Thread(target=relay.serve_forever, kwargs={"poll_interval": 0.01}).start()
+    with start_mock_relay() as relay:
         yield relay
-        relay.shutdown()
 
 
 @pytest.fixture
