@@ -20,6 +20,7 @@ from twinleaf.plans.router import router as plans_router
 from twinleaf.profiles.router import router as profiles_router
 from twinleaf.questions.router import router as questions_router
 from twinleaf.reflections.router import router as reflections_router
+from twinleaf.restore.router import router as restore_router
 from twinleaf.signals.router import router as signals_router
 from twinleaf.songs.router import router as songs_router
 from twinleaf.sync.router import router as sync_router
@@ -52,6 +53,7 @@ ROUTERS = [
     profiles_router,
     questions_router,
     reflections_router,
+    restore_router,
     signals_router,
     songs_router,
     unpairing_router,

@@ -14,6 +14,7 @@ const MESSAGES_BY_CODE: Record<ErrorCode, MessageDescriptor> = {
   app_update_required: msg`This version of Twinleaf is too old for your server. Please update the app.`,
   body_too_large: msg`This is too long to send.`,
   capsule_sealed: msg`This time capsule is sealed.`,
+  couple_suspended: msg`Your space is closed until you both choose to continue.`,
   duplicate_id: msg`This was already saved.`,
   internal_error: GENERIC_MESSAGE,
   invalid_code: msg`Code not valid`,

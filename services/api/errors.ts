@@ -6,6 +6,7 @@ export class ApiError extends Error {
     readonly status: number,
     readonly code: ErrorCode | null,
     message: string,
+    readonly reason?: Schemas['ErrorBody']['reason'],
   ) {
     super(message);
   }
@@ -20,7 +21,7 @@ export class ServerOutdatedError extends NetworkError {}
 export function parseApiError(status: number, bodyText: string): ApiError {
   try {
     const body = JSON.parse(bodyText) as Partial<Schemas['ErrorBody']>;
-    return new ApiError(status, body.code ?? null, body.message ?? `status=${status}`);
+    return new ApiError(status, body.code ?? null, body.message ?? `status=${status}`, body.reason);
   } catch {
     return new ApiError(status, null, `status=${status} without an error body`);
   }

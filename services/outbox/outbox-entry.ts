@@ -17,6 +17,8 @@ export interface Mutation {
   fields: Fields;
   /** The record before an update, which keeps the edit visible if the partner deletes it. */
   baseRecord?: object;
+  /** Defaults to now. A record that is sent again keeps its own. */
+  createdAt?: string;
 }
 
 /** This is a stored format: a change needs a step in `migrations.ts`. */

@@ -155,7 +155,7 @@ export class Outbox {
       formatVersion: FORMAT_VERSION,
       id: randomUUID(),
       sequence: ++this.lastSequence,
-      createdAt: this.clock.getNow().toISOString(),
+      createdAt: mutation.createdAt ?? this.clock.getNow().toISOString(),
       status: 'queued',
       mayBeApplied: false,
       errorCode: null,

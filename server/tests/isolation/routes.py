@@ -33,6 +33,8 @@ ACCOUNT_ROUTES = {
         OPENAPI["components"]["schemas"]["NotificationSettings"]["required"], False
     ),
     "PUT /me/password": {"password": "a long enough password"},
+    "GET /me/restore": None,
+    "POST /me/restore/continue": None,
     "GET /me/sessions": None,
     "POST /media": None,
     "GET /pair/invite": None,

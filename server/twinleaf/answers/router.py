@@ -11,7 +11,12 @@ from twinleaf.answers.service import (
     submit_answer,
 )
 from twinleaf.records.schemas import RecordCreated
-from twinleaf.records.service import delete_record, get_own_record, update_record
+from twinleaf.records.service import (
+    delete_record,
+    get_own_record,
+    mark_record_changed,
+    update_record,
+)
 from twinleaf.records.writes import CoupleWriteDep, PrivateWriteDep
 
 router = APIRouter(prefix="/couples/{coupleId}/answers", tags=["answers"])
@@ -23,7 +28,8 @@ async def create_answer(body: AnswerCreate, write: CoupleWriteDep) -> RecordCrea
 
 
 @router.patch("/{id}", status_code=204)
-async def update_answer(id: UUID, body: AnswerUpdate, write: CoupleWriteDep) -> None:
+async def update_answer(id: UUID, body: AnswerUpdate, write: PrivateWriteDep) -> None:
+    # The write is private, because the partner cannot see the text of an unlocked answer.
     await update_record(write, await get_unlocked_answer(write, id), body)
 
 
@@ -44,4 +50,4 @@ async def mark_reveal_seen(id: UUID, write: PrivateWriteDep) -> None:
     answer = await get_revealed_answer(write, id)
     if answer.reveal_seen_at is None:
         answer.reveal_seen_at = write.now
-        answer.version = write.version
+        await mark_record_changed(write, answer)

@@ -6,7 +6,7 @@ from uuid import UUID
 from fastapi import Depends, Path, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from twinleaf.auth.sessions import Member, Principal, authenticate_token
+from twinleaf.auth.sessions import Member, Principal, SuspendedMember, authenticate_token
 from twinleaf.core.context import get_context
 from twinleaf.core.errors import ApiError
 
@@ -21,10 +21,18 @@ async def require_principal(credentials: CredentialsDep, request: Request) -> Pr
     return await authenticate_token(await get_context(request), token)
 
 
-def require_active_couple(principal: Principal) -> Member:
-    if not isinstance(principal, Member):
+def require_couple(principal: Principal) -> Member | SuspendedMember:
+    if not isinstance(principal, Member | SuspendedMember):
         raise ApiError(403, "not_paired", f"userId={principal.user_id} has no active couple")
     return principal
+
+
+def require_active_couple(principal: Principal) -> Member:
+    member = require_couple(principal)
+    if isinstance(member, SuspendedMember):
+        message = f"coupleId={member.couple_id} is suspended until both partners continue"
+        raise ApiError(403, "couple_suspended", message)
+    return member
 
 
 # These dependencies call each other, because FastAPI resolves each nested one on every request.

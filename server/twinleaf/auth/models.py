@@ -28,3 +28,11 @@ class UserSession(Base):
     last_used_at: Mapped[datetime]
     # The code with which this session last set a password. It identifies a retry of that request.
     password_code_hash: Mapped[bytes | None]
+
+
+class RevokedSession(Base):
+    """A session that was ended on purpose. One that is in neither table was lost in a restore."""
+
+    __tablename__ = "revoked_sessions"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)

@@ -7,17 +7,17 @@ from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import ColumnElement, bindparam, delete, select, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import ColumnElement, bindparam, delete, insert, select, update
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
-from twinleaf.auth.models import UserSession
+from twinleaf.auth.models import RevokedSession, UserSession
 from twinleaf.core.context import AppContext
 from twinleaf.core.errors import ApiError
 from twinleaf.core.events import publish_event
 from twinleaf.core.logs import user_id_var
 from twinleaf.core.settings import Settings
-from twinleaf.couples.cursor import SyncCursor
 from twinleaf.couples.models import Couple
+from twinleaf.couples.service import select_checkpoint_id
 from twinleaf.users.models import User
 
 TOKEN_ALGORITHM = "HS256"
@@ -34,8 +34,8 @@ SELECT_PRINCIPAL = (
         User.couple_id,
         Couple.creator_id,
         Couple.invitee_id,
-        Couple.sync_epoch,
-        Couple.version,
+        Couple.status,
+        select_checkpoint_id(User.id),
     )
     .join(User, User.id == UserSession.user_id)
     .outerjoin(Couple, Couple.id == User.couple_id)
@@ -59,7 +59,16 @@ class Member(Principal):
 
     couple_id: UUID
     partner_id: UUID
-    latest_cursor: SyncCursor
+    # The checkpoint of the last write that this member can see.
+    checkpoint_id: UUID | None
+
+
+@dataclass(frozen=True)
+class SuspendedMember(Principal):
+    """A principal whose couple is suspended. It is no Member, so it has no access to the couple."""
+
+    couple_id: UUID
+    partner_id: UUID
 
 
 def load_signing_key(secret: SecretStr) -> jwt.Key:
@@ -86,36 +95,50 @@ async def authenticate_token(context: AppContext, token: str) -> Principal:
     now = context.clock.get_now()
     async with context.database.autocommit_engine.connect() as connection:
         row = (await connection.execute(SELECT_PRINCIPAL, {"session_id": session_id})).first()
-        if row is None and not await connection.scalar(select(User.id).where(User.id == user_id)):
-            raise ApiError(401, "account_deleted", f"userId={user_id} was deleted")
-        if row is None or now - row.last_used_at >= SESSION_IDLE_TIMEOUT:
-            raise ApiError(401, "invalid_session", "Session is revoked or expired")
+        if row is None:
+            raise await build_missing_session_error(connection, session_id, user_id)
+        if now - row.last_used_at >= SESSION_IDLE_TIMEOUT:
+            raise ApiError(401, "invalid_session", "Session is expired")
         if now - row.last_used_at >= LAST_USED_RESOLUTION:
             await connection.execute(
                 update(UserSession).where(UserSession.id == session_id).values(last_used_at=now)
             )
     user_id_var.set(str(row.user_id))
+    identity = (session_id, row.user_id, row.display_name, row.time_zone)
     if row.couple_id is None:
-        return Principal(session_id, row.user_id, row.display_name, row.time_zone)
-    return Member(
-        session_id=session_id,
-        user_id=row.user_id,
-        display_name=row.display_name,
-        time_zone=row.time_zone,
-        couple_id=row.couple_id,
-        partner_id=row.invitee_id if row.user_id == row.creator_id else row.creator_id,
-        latest_cursor=SyncCursor(row.sync_epoch, row.version),
+        return Principal(*identity)
+    partner_id = row.invitee_id if row.user_id == row.creator_id else row.creator_id
+    if row.status == "suspended":
+        return SuspendedMember(*identity, row.couple_id, partner_id)
+    return Member(*identity, row.couple_id, partner_id, row.checkpoint_id)
+
+
+async def build_missing_session_error(
+    connection: AsyncConnection, session_id: UUID, user_id: UUID
+) -> ApiError:
+    """A phone erases data on a revocation or a deletion, so each needs a row that proves it."""
+    if not await connection.scalar(select(RevokedSession.id).filter_by(id=session_id)):
+        error = ApiError(401, "invalid_session", "Session was lost in a restore")
+        error.body.reason = "server_restored"
+        return error
+    if not await connection.scalar(select(User.id).filter_by(id=user_id)):
+        return ApiError(401, "account_deleted", f"userId={user_id} was deleted")
+    return ApiError(401, "invalid_session", "Session is revoked or expired")
+
+
+async def delete_sessions(connection: AsyncConnection, *conditions: ColumnElement[bool]) -> int:
+    """Replace each matching session with a RevokedSession, and return their count."""
+    deleted = delete(UserSession).where(*conditions).returning(UserSession.id).cte()
+    revoked_ids = await connection.scalars(
+        insert(RevokedSession).from_select(["id"], select(deleted)).returning(RevokedSession.id)
     )
+    return len(revoked_ids.all())
 
 
 async def revoke_sessions(
     session: AsyncSession, user_id: UUID, *conditions: ColumnElement[bool]
 ) -> int:
     """Delete the matching sessions of `user_id`, close their sockets and return their count."""
-    revoked_ids = await session.scalars(
-        delete(UserSession)
-        .where(UserSession.user_id == user_id, *conditions)
-        .returning(UserSession.id)
-    )
     await publish_event(session, "sessions_revoked", [user_id])
-    return len(revoked_ids.all())
+    connection = await session.connection()
+    return await delete_sessions(connection, UserSession.user_id == user_id, *conditions)

@@ -2,7 +2,7 @@
 
 from typing import Literal
 
-from pydantic import BaseModel
+from pydantic import MISSING, BaseModel, Field
 
 ErrorCode = Literal[
     "account_deleted",
@@ -12,6 +12,7 @@ ErrorCode = Literal[
     "app_update_required",
     "body_too_large",
     "capsule_sealed",
+    "couple_suspended",
     "duplicate_id",
     "internal_error",
     "invalid_code",
@@ -42,6 +43,9 @@ ErrorCode = Literal[
 class ErrorBody(BaseModel):
     code: ErrorCode
     message: str
+    reason: Literal["server_restored"] | MISSING = Field(
+        default=MISSING, description="With `invalid_session`: the session was lost, not revoked."
+    )
 
 
 class ApiError(Exception):

@@ -7,7 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from twinleaf.core.database import Base
 
-CoupleStatus = Literal["active", "dissolved"]
+# A couple is suspended from a restore until both partners have chosen to continue.
+CoupleStatus = Literal["active", "suspended", "dissolved"]
 
 
 def build_membership_constraint(member_column: str) -> ForeignKeyConstraint:
@@ -50,8 +51,10 @@ class Couple(Base):
     # Day 0 of the question schedule. It is stored so that a time zone change cannot move it.
     created_on: Mapped[date]
     dissolved_at: Mapped[datetime | None]
-    sync_epoch: Mapped[UUID] = mapped_column(default=uuid4)
-    # Incremented by every write.
+    # The Checkpoint of the last write that each member can see. NULL before the first.
+    creator_checkpoint_id: Mapped[UUID | None]
+    invitee_checkpoint_id: Mapped[UUID | None]
+    # Incremented by every write that both members can see.
     version: Mapped[int] = mapped_column(BigInteger, default=1)
     # The version of the last change to this row or to a member's profile.
     details_version: Mapped[int] = mapped_column(BigInteger, default=1)
@@ -59,3 +62,14 @@ class Couple(Base):
     @property
     def member_ids(self) -> list[UUID]:
         return [user_id for user_id in (self.creator_id, self.invitee_id) if user_id is not None]
+
+
+class Checkpoint(Base):
+    """The random id of a committed write. A cursor that names an unknown one was rolled back."""
+
+    __tablename__ = "checkpoints"
+
+    couple_id: Mapped[UUID] = mapped_column(
+        ForeignKey("couples.id", ondelete="CASCADE"), primary_key=True
+    )
+    id: Mapped[UUID] = mapped_column(primary_key=True)

@@ -1,34 +1,83 @@
 from datetime import date, datetime, timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, update
+from sqlalchemy import (
+    Label,
+    Select,
+    SQLColumnExpression,
+    Uuid,
+    bindparam,
+    case,
+    insert,
+    select,
+    update,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from twinleaf.core.clock import get_local_date
 from twinleaf.core.errors import ApiError
 from twinleaf.core.events import publish_event
-from twinleaf.couples.models import Couple
+from twinleaf.couples.models import Checkpoint, Couple
 
 DISSOLVED_COUPLE_RETENTION = timedelta(days=30)
 
-INCREMENT_VERSION = (
-    update(Couple)
-    .where(Couple.id == bindparam("couple_id"), Couple.status == "active")
-    .values(version=Couple.version + 1)
-    .returning(Couple.version, Couple.id)
-)
+
+def build_lock_statement() -> Select[int, UUID]:
+    """Lock the couple, store `checkpoint_id` as its members' latest, and select its version.
+
+    A private write names the partner in `excluded_id`. It changes neither that member's
+    checkpoint nor the version.
+    """
+    checkpoint_id = bindparam("checkpoint_id", type_=Uuid())
+    excluded_id = bindparam("excluded_id", type_=Uuid())
+    couple = (
+        update(Couple)
+        .where(Couple.id == bindparam("couple_id"), Couple.status != "dissolved")
+        .values(
+            version=case((excluded_id.is_(None), Couple.version + 1), else_=Couple.version),
+            creator_checkpoint_id=case(
+                (Couple.creator_id == excluded_id, Couple.creator_checkpoint_id),
+                else_=checkpoint_id,
+            ),
+            invitee_checkpoint_id=case(
+                (Couple.invitee_id == excluded_id, Couple.invitee_checkpoint_id),
+                else_=checkpoint_id,
+            ),
+        )
+        .returning(Couple.version, Couple.id)
+        .cte("locked_couple")
+    )
+    checkpoint = insert(Checkpoint).from_select(
+        ["couple_id", "id"], select(couple.c.id, checkpoint_id)
+    )
+    return select(couple.c.version, couple.c.id).add_cte(checkpoint.cte("new_checkpoint"))
+
+
+LOCK_COUPLE = build_lock_statement()
+
+
+def build_lock_parameters(couple_id: UUID, excluded_id: UUID | None = None) -> dict[str, object]:
+    return {"couple_id": couple_id, "excluded_id": excluded_id, "checkpoint_id": uuid4()}
 
 
 async def increment_couple_version(session: AsyncSession, couple_id: UUID) -> int:
-    """Lock the active couple until commit and return its new version.
+    """Lock the couple until commit and return its new version. Raise 403 if it is dissolved.
 
     The row lock makes version order equal commit order.
     """
     connection = await session.connection()
-    version: int | None = await connection.scalar(INCREMENT_VERSION, {"couple_id": couple_id})
+    version: int | None = await connection.scalar(LOCK_COUPLE, build_lock_parameters(couple_id))
     if version is None:
         raise build_dissolved_error(couple_id)
     return version
+
+
+def select_checkpoint_id(member_id: SQLColumnExpression[UUID]) -> Label[UUID | None]:
+    """Return the column of Couple that holds the latest checkpoint of `member_id`."""
+    return case(
+        (Couple.creator_id == member_id, Couple.creator_checkpoint_id),
+        else_=Couple.invitee_checkpoint_id,
+    ).label("checkpoint_id")
 
 
 def build_dissolved_error(couple_id: UUID) -> ApiError:

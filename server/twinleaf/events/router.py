@@ -5,10 +5,10 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
-from twinleaf.auth.sessions import Member, authenticate_token
+from twinleaf.auth.sessions import Member, Principal, authenticate_token
 from twinleaf.core.context import AppContext, ContextDep
 from twinleaf.core.errors import ApiError
-from twinleaf.couples.cursor import encode_cursor
+from twinleaf.couples.cursor import decode_cursor
 from twinleaf.events.schemas import SubscribeMessage
 
 SUBSCRIBE_TIMEOUT_SECONDS = 10
@@ -42,8 +42,7 @@ async def forward_events(
     with context.subscriptions.subscribe_user(user_id) as queue:
         # This second read follows the subscription, so no change or revocation is missed.
         principal = await authenticate_token(context, message.token)
-        cursor = encode_cursor(principal.latest_cursor) if isinstance(principal, Member) else ""
-        if message.cursor not in (None, cursor):
+        if message.cursor is not None and not is_cursor_current(message.cursor, principal):
             queue.put_nowait("records_changed")
         while True:
             event_type = await queue.get()
@@ -51,6 +50,13 @@ async def forward_events(
                 await authenticate_token(context, message.token)
             else:
                 await websocket.send_json({"type": event_type})
+
+
+def is_cursor_current(text: str, principal: Principal) -> bool:
+    if not isinstance(principal, Member):
+        return text == ""
+    cursor = decode_cursor(text)
+    return cursor is not None and cursor.is_current(principal.checkpoint_id)
 
 
 async def receive_frame(websocket: WebSocket) -> str:

@@ -10,7 +10,7 @@ from twinleaf.core.clock import get_local_date
 from twinleaf.core.errors import ApiError
 from twinleaf.core.events import publish_event
 from twinleaf.couples.models import Couple
-from twinleaf.couples.service import DISSOLVED_COUPLE_RETENTION
+from twinleaf.couples.service import DISSOLVED_COUPLE_RETENTION, increment_couple_version
 from twinleaf.pairing.models import Invite
 from twinleaf.users.models import User
 from twinleaf.users.service import lock_user, lock_users, require_unpaired
@@ -58,7 +58,9 @@ async def redeem_invite(
         )
         session.add(couple)
         await session.flush()
-    creator.couple_id = invitee.couple_id = couple.id
+    for user in (creator, invitee):
+        user.couple_id = couple.id
+        user.pairing_count += 1
     await delete_invites(session, creator.id, invitee.id)
     await publish_event(session, "couple_paired", couple.member_ids)
     return couple
@@ -98,7 +100,7 @@ async def restore_couple(
     if couple is not None:
         couple.status = "active"
         couple.dissolved_at = None
+        await session.flush()
         # A phone that missed the unpairing keeps its cursor, and needs any profile change since.
-        couple.version += 1
-        couple.details_version = couple.version
+        couple.details_version = await increment_couple_version(session, couple.id)
     return couple

@@ -8,6 +8,9 @@ from sqlalchemy.schema import SchemaItem
 
 from twinleaf.core.database import Base
 
+# The version of a record that only its author can see. It precedes every cursor.
+UNSHARED_VERSION = 0
+
 
 def build_record_table_args(*constraints: SchemaItem) -> tuple[SchemaItem, ...]:
     """Return the key and sync index of a record table, followed by its own `constraints`."""
@@ -30,7 +33,7 @@ class CoupleRecord(Base):
     couple_id: Mapped[UUID] = mapped_column(ForeignKey("couples.id", ondelete="CASCADE"))
     id: Mapped[UUID]
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
-    # The couple's version at the last change of this row.
+    # The couple's version at the last change that both members can see, or UNSHARED_VERSION.
     version: Mapped[int] = mapped_column(BigInteger)
     created_at: Mapped[datetime]
 
@@ -55,6 +58,27 @@ class Tombstone(Base):
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
     )
     version: Mapped[int] = mapped_column(BigInteger)
+
+
+class PrivateChange(Base):
+    """A member's last change to a record that the partner may not learn of."""
+
+    __tablename__ = "private_changes"
+    __table_args__ = (Index(None, "viewer_id", "couple_id", "version"),)
+
+    couple_id: Mapped[UUID] = mapped_column(
+        ForeignKey("couples.id", ondelete="CASCADE"), primary_key=True
+    )
+    viewer_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    table_name: Mapped[str] = mapped_column(primary_key=True)
+    # The row outlives its record, and is then synced as a tombstone.
+    record_id: Mapped[UUID] = mapped_column(primary_key=True)
+    # Counts the private changes of this viewer in this couple.
+    version: Mapped[int] = mapped_column(BigInteger)
+    # True if only hidden columns of a shared record changed.
+    is_record_shared: Mapped[bool]
 
 
 class IdempotencyKey(Base):

@@ -11,7 +11,8 @@ from sqlalchemy.dialects.postgresql import insert
 from twinleaf.core.errors import ApiError
 from twinleaf.core.schemas import RequestModel
 from twinleaf.records.attachments import list_photo_keys, set_parent_photos
-from twinleaf.records.models import CoupleRecord, Tombstone, get_collection_name
+from twinleaf.records.models import UNSHARED_VERSION, CoupleRecord, Tombstone, get_collection_name
+from twinleaf.records.private_changes import store_private_change
 from twinleaf.records.schemas import RecordCreate, RecordCreated
 from twinleaf.records.writes import CoupleWrite
 
@@ -37,11 +38,13 @@ async def create_record(
         **extra_values,
         "couple_id": write.member.couple_id,
         "author_id": write.member.user_id,
-        "version": write.version,
+        "version": UNSHARED_VERSION if write.is_private else write.version,
         "created_at": get_created_at(write, body),
     }
     if await write.connection.scalar(build_insert_statement(model), values) is None:
-        raise ApiError(409, "duplicate_id", f"id={body.id} exists in {get_collection_name(model)}")
+        raise build_duplicate_error(model, body.id)
+    if write.is_private:
+        await store_private_change(write, model, body.id)
     if photo_keys := list_photo_keys(model, values):
         await set_parent_photos(write, model.__tablename__, body.id, photo_keys)
     return RecordCreated(id=body.id)
@@ -65,15 +68,27 @@ async def get_own_record(write: CoupleWrite, model: type[RecordT], record_id: UU
 
 async def update_record(write: CoupleWrite, record: CoupleRecord, body: RequestModel) -> None:
     body.apply_changes(record)
-    record.version = write.version
+    await mark_record_changed(write, record)
     if body.model_fields_set.intersection(record.photo_columns):
         photo_values = {name: getattr(record, name) for name in record.photo_columns}
         photo_keys = list_photo_keys(type(record), photo_values)
         await set_parent_photos(write, record.__tablename__, record.id, photo_keys)
 
 
+async def mark_record_changed(write: CoupleWrite, record: CoupleRecord) -> None:
+    """Make the next sync carry `record`: the writer's alone if `write` is private."""
+    if write.is_private:
+        is_record_shared = record.version != UNSHARED_VERSION
+        await store_private_change(write, type(record), record.id, is_record_shared)
+    else:
+        record.version = write.version
+
+
 async def delete_record(write: CoupleWrite, record: CoupleRecord) -> None:
-    await create_tombstones(write, record, write.viewer_ids)
+    if write.is_private:
+        await store_private_change(write, type(record), record.id)
+    else:
+        await create_tombstones(write, record, [write.member.user_id, write.member.partner_id])
     if record.photo_columns:
         await set_parent_photos(write, record.__tablename__, record.id, [])
     await write.session.delete(record)
@@ -98,3 +113,7 @@ async def create_tombstones(
 
 def build_not_found_error(model: type[CoupleRecord], record_id: UUID) -> ApiError:
     return ApiError(404, "not_found", f"id={record_id} is not in {get_collection_name(model)}")
+
+
+def build_duplicate_error(model: type[CoupleRecord], record_id: UUID) -> ApiError:
+    return ApiError(409, "duplicate_id", f"id={record_id} exists in {get_collection_name(model)}")

@@ -42,7 +42,8 @@ class RecordType:
         return (
             select(*columns)
             .where(self.model.couple_id == bindparam("couple_id"))
-            .order_by(self.model.version)
+            # A tie would show the physical order, which a private update changes.
+            .order_by(self.model.version, self.model.created_at, self.model.id)
         )
 
 

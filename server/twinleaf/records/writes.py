@@ -5,7 +5,6 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated, Any
-from uuid import UUID
 
 from fastapi import BackgroundTasks, Depends, Header, Request
 from sqlalchemy import LargeBinary, Select, bindparam, exists, select
@@ -16,7 +15,12 @@ from twinleaf.auth.dependencies import CoupleMemberDep
 from twinleaf.auth.sessions import Member
 from twinleaf.core.context import AppContext, get_context
 from twinleaf.core.events import NOTIFY_WORKERS, encode_event, publish_event
-from twinleaf.couples.service import INCREMENT_VERSION, build_dissolved_error
+from twinleaf.couples.service import (
+    LOCK_COUPLE,
+    build_dissolved_error,
+    build_lock_parameters,
+    increment_couple_version,
+)
 from twinleaf.records.idempotency import (
     ReplayedRequest,
     calculate_request_digest,
@@ -34,20 +38,28 @@ class CoupleWrite:
     # The connection of `session`, for statements that need no ORM objects.
     connection: AsyncConnection
     member: Member
-    # The value to store on every changed row.
-    version: int
+    # None in a private write, which takes no version of the couple.
+    shared_version: int | None
     now: datetime
     # Runs after the commit and the response, and not at all if the write fails.
     background_tasks: BackgroundTasks
-    # The members who receive the event and any tombstone.
-    viewer_ids: list[UUID]
+
+    @property
+    def is_private(self) -> bool:
+        return self.shared_version is None
+
+    @property
+    def version(self) -> int:
+        """The value to store on every changed row."""
+        if self.shared_version is None:
+            raise RuntimeError("A private write has no version: call mark_record_changed")
+        return self.shared_version
 
 
 def build_begin_statement() -> Select[Any]:
-    """Increment the version, store any `request_digest` and queue the event, in one round trip."""
-    couple = INCREMENT_VERSION.cte("locked_couple")
+    """Lock the couple, store any `request_digest` and queue the event, in one round trip."""
     digest = bindparam("request_digest").cast(LargeBinary)
-    key_values = select(couple.c.id, digest).where(digest.is_not(None))
+    key_values = select(LOCK_COUPLE.selected_columns.id, digest).where(digest.is_not(None))
     new_key = (
         insert(IdempotencyKey)
         .from_select(["couple_id", "request_digest"], key_values)
@@ -55,7 +67,9 @@ def build_begin_statement() -> Select[Any]:
         .returning(IdempotencyKey.couple_id)
         .cte("new_key")
     )
-    return NOTIFY_WORKERS.add_columns(couple.c.version, exists(new_key).label("is_key_new"))
+    return LOCK_COUPLE.add_columns(
+        *NOTIFY_WORKERS.selected_columns, exists(new_key).label("is_key_new")
+    )
 
 
 BEGIN_WRITE = build_begin_statement()
@@ -69,10 +83,10 @@ async def begin_couple_write(
     is_private: bool = False,
     request_digest: bytes | None = None,
 ) -> AsyncIterator[CoupleWrite]:
-    """`is_private` withholds the event and any tombstone from the partner."""
+    """With `is_private`, the partner gets no event, and nothing in their sync changes."""
     viewer_ids = [member.user_id] if is_private else [member.user_id, member.partner_id]
     parameters = {
-        "couple_id": member.couple_id,
+        **build_lock_parameters(member.couple_id, member.partner_id if is_private else None),
         "request_digest": request_digest,
         "payload": encode_event("records_changed", viewer_ids),
     }
@@ -84,14 +98,14 @@ async def begin_couple_write(
             raise ReplayedRequest
         session = AsyncSession(connection)
         now = context.clock.get_now()
-        yield CoupleWrite(
-            context, session, connection, member, row.version, now, background_tasks, viewer_ids
-        )
+        version = None if is_private else row.version
+        yield CoupleWrite(context, session, connection, member, version, now, background_tasks)
         await session.flush()
 
 
 async def share_private_write(write: CoupleWrite) -> None:
-    write.viewer_ids.append(write.member.partner_id)
+    """Make `write` visible to the partner. Call it before changing any record."""
+    write.shared_version = await increment_couple_version(write.session, write.member.couple_id)
     await publish_event(write.session, "records_changed", [write.member.partner_id])
 
 

@@ -7,13 +7,14 @@ from twinleaf.records.service import create_record, delete_record, update_record
 from twinleaf.records.writes import PrivateWriteDep, share_private_write
 from twinleaf.reflections.models import Reflection
 from twinleaf.reflections.schemas import ReflectionCreate, ReflectionUpdate
-from twinleaf.reflections.service import get_own_reflection, update_partner_tombstone
+from twinleaf.reflections.service import apply_sharing_change, get_own_reflection, require_unused_id
 
 router = APIRouter(prefix="/couples/{coupleId}/reflections", tags=["reflections"])
 
 
 @router.post("", status_code=201)
 async def create_reflection(body: ReflectionCreate, write: PrivateWriteDep) -> RecordCreated:
+    await require_unused_id(write, body.id)
     if body.shared:
         await share_private_write(write)
     return await create_record(write, Reflection, body)
@@ -23,11 +24,11 @@ async def create_reflection(body: ReflectionCreate, write: PrivateWriteDep) -> R
 async def update_reflection(id: UUID, body: ReflectionUpdate, write: PrivateWriteDep) -> None:
     reflection = await get_own_reflection(write, id)
     was_shared = reflection.shared
-    await update_record(write, reflection, body)
-    if was_shared or reflection.shared:
+    if was_shared or body.shared is True:
         await share_private_write(write)
+    await update_record(write, reflection, body)
     if reflection.shared != was_shared:
-        await update_partner_tombstone(write, reflection)
+        await apply_sharing_change(write, reflection)
 
 
 @router.delete("/{id}", status_code=204)

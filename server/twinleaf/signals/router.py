@@ -7,7 +7,7 @@ from twinleaf.core.context import ContextDep
 from twinleaf.core.errors import ApiError
 from twinleaf.notifications.messages import build_signal_notification
 from twinleaf.notifications.service import notify_partner
-from twinleaf.records.service import get_record
+from twinleaf.records.service import get_record, mark_record_changed
 from twinleaf.records.writes import begin_couple_write
 from twinleaf.signals.models import Signal
 from twinleaf.signals.schemas import SignalCreate, SignalRead
@@ -59,4 +59,4 @@ async def mark_signal_seen(
             raise ApiError(403, "not_receiver", f"id={id} was sent by the caller")
         if signal.seen_at is None:
             signal.seen_at = write.now
-            signal.version = write.version
+            await mark_record_changed(write, signal)

@@ -59,6 +59,9 @@ class SyncPage(RecordCollections):
     cursor: str
     has_more: bool = False
     is_full_sync: bool = False
+    is_rolled_back: bool = Field(
+        default=False, description="The server has lost writes that `since` includes."
+    )
     couple_id: UUID
     couple: CoupleRead | None = None
     members: list[MemberRead] = Field(default_factory=list)

@@ -1,23 +1,25 @@
 from fastapi import APIRouter
 from sqlalchemy import or_, select
 
-from twinleaf.auth.dependencies import PairedUserDep, PrincipalDep
+from twinleaf.auth.dependencies import PrincipalDep, require_couple
 from twinleaf.core.context import ContextDep, SessionDep
 from twinleaf.couples.models import Couple
 from twinleaf.couples.service import DISSOLVED_COUPLE_RETENTION
 from twinleaf.unpairing.schemas import DissolvedCoupleRead, UnpairRequest
 from twinleaf.unpairing.service import unpair_members
-from twinleaf.users.service import lock_users
+from twinleaf.users.service import clear_restore_status, lock_users
 
 router = APIRouter(tags=["pairing"])
 
 
 @router.post("/unpair", status_code=204)
 async def dissolve_couple(
-    body: UnpairRequest, member: PairedUserDep, session: SessionDep, context: ContextDep
+    body: UnpairRequest, principal: PrincipalDep, session: SessionDep, context: ContextDep
 ) -> None:
+    member = require_couple(principal)
     users = await lock_users(session, member.user_id, member.partner_id)
     await unpair_members(session, member.couple_id, users.values(), context.clock.get_now())
+    clear_restore_status(users[member.user_id])
 
 
 @router.get("/me/dissolved-couples")

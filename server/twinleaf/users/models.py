@@ -1,10 +1,15 @@
 from datetime import datetime
+from typing import Literal
 from uuid import UUID, uuid4
 
 from sqlalchemy import ARRAY, ForeignKey, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from twinleaf.core.database import Base
+
+# After a restore, a user is `unconfirmed` until they choose to continue, and then `waiting` until
+# their partner has too.
+RestoreStatus = Literal["unconfirmed", "waiting"]
 
 
 class User(Base):
@@ -23,8 +28,13 @@ class User(Base):
     couple_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("couples.id", use_alter=True), index=True
     )
+    # A phone that holds a higher count knows that its pairing was rolled back.
+    pairing_count: Mapped[int] = mapped_column(server_default="0")
     muted_notification_kinds: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     created_at: Mapped[datetime]
+    # deploy/after-restore.sql sets both.
+    restore_status: Mapped[RestoreStatus | None] = mapped_column(Text)
+    unshared_reflection_count: Mapped[int] = mapped_column(server_default="0")
 
     @property
     def has_password(self) -> bool:

@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import MISSING, AfterValidator
 
 from twinleaf.core.schemas import RequestModel, ResponseModel, TimeZoneName, constrain_text
+from twinleaf.users.models import RestoreStatus
 
 # The Hangul fillers and the empty Braille cell: letters and a symbol that draw nothing.
 BLANK_CHARACTERS = "\u115f\u1160\u3164\uffa0\u2800"
@@ -37,8 +38,10 @@ class MemberRead(ResponseModel):
 class UserRead(MemberRead):
     email: str
     couple_id: UUID | None
+    pairing_count: int
     has_password: bool
     created_at: datetime
+    restore_status: RestoreStatus | None
 
 
 class UserUpdate(RequestModel):

@@ -46,3 +46,8 @@ async def delete_user(session: AsyncSession, user: User) -> None:
 def require_unpaired(user: User) -> None:
     if user.couple_id is not None:
         raise ApiError(409, "already_paired", f"userId={user.id} has an active couple")
+
+
+def clear_restore_status(user: User) -> None:
+    user.restore_status = None
+    user.unshared_reflection_count = 0

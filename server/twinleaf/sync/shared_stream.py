@@ -1,0 +1,80 @@
+"""Finds a page's range of the changes that both partners can see."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy import (
+    BigInteger,
+    DateTime,
+    Integer,
+    Select,
+    bindparam,
+    column,
+    func,
+    literal_column,
+    select,
+    table,
+    union_all,
+)
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from twinleaf.auth.sessions import Member
+from twinleaf.fund.models import Fund
+from twinleaf.records.models import Tombstone
+from twinleaf.registry import RECORD_TYPES
+
+PAGE_SIZE = 500
+PAGE_LIMIT = literal_column(str(PAGE_SIZE), Integer)
+VERSION = column("version", BigInteger)
+CREATED_AT = column("created_at", DateTime(timezone=True))
+
+
+@dataclass(frozen=True)
+class SharedChanges:
+    table_names: set[str]
+    first_version: int
+    last_version: int
+
+
+def build_changes_query() -> Select[str, int, int]:
+    """Select each table of the next page, with its row count and last version."""
+    queries = []
+    for table_name in [*RECORD_TYPES, Tombstone.__tablename__, Fund.__tablename__]:
+        # Unqualified columns keep the statement within the 4 KB whose parsing psycopg caches.
+        query: Any = (
+            select(literal_column(f"'{table_name}'").label("table_name"), VERSION)
+            .select_from(table(table_name))
+            .where(column("couple_id") == bindparam("couple_id"), bindparam("since") < VERSION)
+        )
+        record_type = RECORD_TYPES.get(table_name)
+        if record_type and record_type.max_sync_age:
+            query = query.where(CREATED_AT + record_type.max_sync_age > bindparam("now"))
+        if table_name == Tombstone.__tablename__:
+            query = query.where(column("viewer_id") == bindparam("viewer_id"))
+        queries.append(query.order_by(VERSION).fetch(PAGE_LIMIT, with_ties=True))
+    # WITH TIES keeps the rows of one version on one page.
+    changes = union_all(*queries).order_by(VERSION).fetch(PAGE_LIMIT, with_ties=True).subquery()
+    return select(
+        changes.c.table_name,
+        func.count().label("row_count"),
+        func.max(changes.c.version).label("last_version"),
+    ).group_by(changes.c.table_name)
+
+
+SELECT_CHANGES = build_changes_query()
+
+
+async def find_shared_changes(
+    connection: AsyncConnection, member: Member, since: int, latest_version: int, now: datetime
+) -> SharedChanges:
+    result = await connection.execute(
+        SELECT_CHANGES,
+        {"couple_id": member.couple_id, "viewer_id": member.user_id, "since": since, "now": now},
+    )
+    changes = result.all()
+    is_page_full = sum(change.row_count for change in changes) >= PAGE_SIZE
+    last_version = (
+        max(change.last_version for change in changes) if is_page_full else latest_version
+    )
+    return SharedChanges({change.table_name for change in changes}, since + 1, last_version)
