@@ -10,6 +10,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { TapBlockerProvider } from '@/components/tap-blocker';
 import { ToastProvider } from '@/components/toast';
 import { ServicesContext } from '@/hooks/use-services';
 import { AppServices, type ServerConfig } from '@/services/app-services';
@@ -48,7 +49,9 @@ export function App({ adapters, serverConfig }: AppProps): ReactElement | null {
               <AppThemeProvider>
                 <ErrorBoundary crashReporter={adapters.crashReporter}>
                   <ToastProvider>
-                    <SessionRoot />
+                    <TapBlockerProvider>
+                      <SessionRoot />
+                    </TapBlockerProvider>
                   </ToastProvider>
                 </ErrorBoundary>
               </AppThemeProvider>

@@ -3,12 +3,13 @@ import {
   createContext,
   type ReactElement,
   type ReactNode,
-  useCallback,
   useContext,
+  useId,
   useState,
 } from 'react';
 import { Keyboard, ScrollView } from 'react-native';
 import styled from 'styled-components/native';
+import { createStore, useStore } from 'zustand';
 
 import { getColor, getRadius, getSpacing } from '@/constants/theme';
 
@@ -18,6 +19,7 @@ import type { IconName } from './icon';
 import { IconHalo } from './icon-halo';
 import { Column } from './layout';
 import { Overlay, OverlayHost } from './overlay';
+import { useTapBlocker } from './tap-blocker';
 
 const DialogCard = styled(Column)`
   max-height: 85%;
@@ -36,10 +38,31 @@ export interface DialogOptions {
   isDestructive?: boolean;
 }
 
-type ConfirmAction = (options: DialogOptions) => Promise<boolean>;
 type DialogRequest = DialogOptions & { onResult: (isConfirmed: boolean) => void };
 
-const DialogContext = createContext<ConfirmAction | null>(null);
+/** Dialogs that are requested at the same time show one after another. */
+class DialogQueue {
+  readonly requests = createStore<DialogRequest[]>(() => []);
+
+  readonly confirmAction = (options: DialogOptions): Promise<boolean> =>
+    new Promise((resolve) => {
+      const request: DialogRequest = {
+        ...options,
+        onResult: (isConfirmed) => {
+          this.requests.setState((requests) => requests.filter((other) => other !== request), true);
+          resolve(isConfirmed);
+        },
+      };
+      Keyboard.dismiss();
+      this.requests.setState((requests) => [...requests, request], true);
+    });
+
+  readonly cancelDialogs = (): void => {
+    for (const request of this.requests.getState()) request.onResult(false);
+  };
+}
+
+const DialogContext = createContext<DialogQueue | null>(null);
 
 function Dialog({
   icon,
@@ -50,8 +73,15 @@ function Dialog({
   isDestructive,
   onResult,
 }: DialogRequest): ReactElement {
+  const blockTaps = useTapBlocker();
+
+  function closeDialog(isConfirmed: boolean): void {
+    blockTaps();
+    onResult(isConfirmed);
+  }
+
   return (
-    <Overlay isVisible placement="center" onRequestClose={() => onResult(false)}>
+    <Overlay isVisible placement="center" onRequestClose={() => closeDialog(false)}>
       <DialogCard $gap="lg" role="alertdialog" aria-label={title} aria-modal>
         <ScrollView bounces={false}>
           <Column>
@@ -68,9 +98,9 @@ function Dialog({
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'filled'}
-            onPress={() => onResult(true)}
+            onPress={() => closeDialog(true)}
           />
-          <Button label={cancelLabel} variant="text" onPress={() => onResult(false)} />
+          <Button label={cancelLabel} variant="text" onPress={() => closeDialog(false)} />
         </Column>
       </DialogCard>
     </Overlay>
@@ -78,36 +108,38 @@ function Dialog({
 }
 
 export function DialogProvider({ children }: { children: ReactNode }): ReactElement {
-  // Dialogs that are requested at the same time show one after another.
-  const [requests, setRequests] = useState<DialogRequest[]>([]);
-  const confirmAction = useCallback<ConfirmAction>((options) => {
-    Keyboard.dismiss();
-    return new Promise((resolve) => {
-      const onResult = (isConfirmed: boolean): void => {
-        setRequests((openRequests) =>
-          openRequests.filter((request) => request.onResult !== onResult),
-        );
-        resolve(isConfirmed);
-      };
-      setRequests((openRequests) => [...openRequests, { ...options, onResult }]);
-    });
-  }, []);
-
+  const [queue] = useState(() => new DialogQueue());
+  const [request] = useStore(queue.requests);
   return (
-    <DialogContext value={confirmAction}>
-      <OverlayHost>
+    <DialogContext value={queue}>
+      <OverlayHost hostName={useId()} isFocused>
         {children}
-        {requests[0] && <Dialog {...requests[0]} />}
+        {request && <Dialog {...request} />}
       </OverlayHost>
     </DialogContext>
   );
 }
 
+function useDialogQueue(): DialogQueue {
+  const queue = useContext(DialogContext);
+  if (!queue) throw new Error('useDialogQueue requires a DialogProvider');
+  return queue;
+}
+
 /** Returns a function that shows a dialog and resolves to whether the user confirmed. */
-export function useConfirm(): ConfirmAction {
-  const confirmAction = useContext(DialogContext);
-  if (!confirmAction) throw new Error('useConfirm requires a DialogProvider');
-  return confirmAction;
+export function useConfirm(): DialogQueue['confirmAction'] {
+  return useDialogQueue().confirmAction;
+}
+
+/** Returns a function that answers every open dialog with "Cancel". */
+export function useCancelDialogs(): () => void {
+  return useDialogQueue().cancelDialogs;
+}
+
+/** Returns a function that resolves to whether to discard. It asks only if `hasChanges`. */
+export function useConfirmDiscard(): (hasChanges: boolean) => Promise<boolean> {
+  const confirmAction = useConfirm();
+  return async (hasChanges) => !hasChanges || confirmAction(buildDiscardChangesDialog());
 }
 
 export function buildDiscardUnsentDialog(title: string): DialogOptions {
@@ -130,7 +162,7 @@ export function buildDeleteDialog(title: string): DialogOptions {
   };
 }
 
-export function buildDiscardChangesDialog(): DialogOptions {
+function buildDiscardChangesDialog(): DialogOptions {
   return {
     icon: 'create-outline',
     title: t`Discard your changes?`,

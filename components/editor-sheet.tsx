@@ -1,15 +1,17 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { FieldTasks, FieldTasksContext } from '@/hooks/use-field-tasks';
 import { useFormDraft } from '@/hooks/use-form-draft';
 import { useAdapters } from '@/hooks/use-services';
 import type { FormDraftKey } from '@/services/outbox/draft-store';
 
+import { Banner } from './banner';
 import { Button } from './button';
-import { buildDeleteDialog, buildDiscardChangesDialog, useConfirm } from './dialog';
+import { buildDeleteDialog, useConfirm, useConfirmDiscard } from './dialog';
 import type { DeletionMessages } from './record-messages';
 import { Sheet, type SheetProps } from './sheet';
 import { useToast } from './toast';
@@ -28,7 +30,10 @@ interface EditorSheetProps<Values extends FieldValues, Output> extends Omit<
   deletion?: { messages: DeletionMessages; onDelete: () => Promise<void> };
 }
 
-/** A form in a sheet. It saves once per double tap, and asks before discarding or deleting. */
+/**
+ * A form in a sheet. It saves once per double tap and after the tasks of its fields, announces a
+ * restored draft, and asks before discarding or deleting.
+ */
 export function EditorSheet<Values extends FieldValues, Output>({
   form,
   onSave,
@@ -40,13 +45,28 @@ export function EditorSheet<Values extends FieldValues, Output>({
 }: EditorSheetProps<Values, Output>): ReactElement {
   const { haptics } = useAdapters();
   const confirmAction = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const showToast = useToast();
   const { isDirty } = useFormState({ control: form.control });
-  const deleteDraft = useFormDraft(form, draftKey);
+  const { isRestored, resetForm, deleteDraft } = useFormDraft(form, draftKey);
+  const [fieldTasks] = useState(() => new FieldTasks());
+  const [isWaitingForTasks, setIsWaitingForTasks] = useState(false);
+  // Any other decision about the form cancels a save that is waiting for `fieldTasks`.
+  const isSaveCancelledRef = useRef(false);
   // The save button stays on screen during the exit animation.
   const isSavedRef = useRef(false);
 
+  /** Resolves to whether the save may continue. */
+  async function waitForFieldTasks(): Promise<boolean> {
+    isSaveCancelledRef.current = false;
+    setIsWaitingForTasks(true);
+    const hasSucceeded = await fieldTasks.waitForTasks();
+    setIsWaitingForTasks(false);
+    return hasSucceeded && !isSaveCancelledRef.current;
+  }
+
   const submitAction = useAsyncAction(async () => {
+    if (fieldTasks.hasPendingTasks && !(await waitForFieldTasks())) return;
     await form.handleSubmit(async (values) => {
       if (isSavedRef.current || (await onSave(values)) === false) return;
       isSavedRef.current = true;
@@ -57,6 +77,7 @@ export function EditorSheet<Values extends FieldValues, Output>({
 
   const deleteAction = useAsyncAction(async () => {
     if (!deletion) return;
+    isSaveCancelledRef.current = true;
     if (!(await confirmAction(buildDeleteDialog(i18n._(deletion.messages.deleteQuestion))))) return;
     await deletion.onDelete();
     await deleteDraft();
@@ -68,8 +89,14 @@ export function EditorSheet<Values extends FieldValues, Output>({
     return isSavedRef.current;
   }
 
-  async function confirmDiscard(): Promise<boolean> {
-    if (isDirty && !(await confirmAction(buildDiscardChangesDialog()))) return false;
+  async function discardRestoredDraft(): Promise<void> {
+    isSaveCancelledRef.current = true;
+    if (await confirmDiscard(isDirty)) resetForm();
+  }
+
+  async function confirmClose(): Promise<boolean> {
+    isSaveCancelledRef.current = true;
+    if (!(await confirmDiscard(isDirty || fieldTasks.hasPendingTasks))) return false;
     await deleteDraft();
     return true;
   }
@@ -77,10 +104,23 @@ export function EditorSheet<Values extends FieldValues, Output>({
   return (
     <Sheet
       {...sheetProps}
-      confirmClose={confirmDiscard}
-      action={{ label: saveLabel, onPress: saveForm, isDisabled: submitAction.isPending }}
+      confirmClose={confirmClose}
+      action={{
+        label: saveLabel,
+        onPress: saveForm,
+        isDisabled: submitAction.isPending,
+        isBusy: isWaitingForTasks,
+      }}
     >
-      {children}
+      {isRestored && (
+        <Banner
+          icon="create-outline"
+          tone="primary"
+          message={t`Draft restored`}
+          action={{ label: t`Discard`, onPress: discardRestoredDraft }}
+        />
+      )}
+      <FieldTasksContext value={fieldTasks}>{children}</FieldTasksContext>
       {deletion && (
         <Button
           label={i18n._(deletion.messages.deleteLabel)}

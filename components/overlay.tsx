@@ -7,44 +7,70 @@ import {
   useEffect,
   useId,
   useMemo,
-  useState,
 } from 'react';
 import { Keyboard } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
+import { createStore, useStore } from 'zustand';
 
 import { FlexColumn } from './layout';
+import { useTapBlocker } from './tap-blocker';
 
-interface OverlayHostHandle {
-  hostName: string;
-  /** Returns the function that unregisters. */
-  registerOverlay: () => () => void;
+/** The mounted overlays of all hosts, in the order in which they opened. */
+const overlayStore = createStore<{ overlayId: string; hostName: string }[]>(() => []);
+
+/** Returns the function that unregisters. */
+function registerOverlay(overlayId: string, hostName: string): () => void {
+  const overlay = { overlayId, hostName };
+  overlayStore.setState((overlays) => [...overlays, overlay], true);
+  return () =>
+    overlayStore.setState((overlays) => overlays.filter((other) => other !== overlay), true);
 }
 
-const OverlayHostContext = createContext<OverlayHostHandle | null>(null);
+function getTopOverlayId(hostName: string): string | undefined {
+  return overlayStore.getState().findLast((overlay) => overlay.hostName === hostName)?.overlayId;
+}
+
+export function hasOverlay(hostName: string): boolean {
+  return getTopOverlayId(hostName) !== undefined;
+}
+
+interface OverlayHostState {
+  hostName: string;
+  /** False while another screen is above the host. */
+  isFocused: boolean;
+}
+
+const OverlayHostContext = createContext<OverlayHostState | null>(null);
+
+function useOverlayHost(): OverlayHostState {
+  const host = useContext(OverlayHostContext);
+  if (!host) throw new Error('useOverlayHost requires an OverlayHost');
+  return host;
+}
+
+/** Returns whether a sheet or viewer is open on the caller's screen. */
+export function useIsCovered(): boolean {
+  const { hostName } = useOverlayHost();
+  return useStore(overlayStore, () => hasOverlay(hostName));
+}
 
 /**
  * Draws the overlays of `children` above them. Unlike native modals, these stack in any order on
- * iOS and stay beneath toasts and the app lock.
+ * iOS and stay beneath later screens, toasts and the app lock.
  */
-export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
-  const hostName = useId();
-  const [overlayCount, setOverlayCount] = useState(0);
-  const handle = useMemo<OverlayHostHandle>(
-    () => ({
-      hostName,
-      registerOverlay() {
-        setOverlayCount((count) => count + 1);
-        return () => setOverlayCount((count) => count - 1);
-      },
-    }),
-    [hostName],
-  );
+export function OverlayHost({
+  hostName,
+  isFocused,
+  children,
+}: OverlayHostState & { children: ReactNode }): ReactElement {
+  const host = useMemo(() => ({ hostName, isFocused }), [hostName, isFocused]);
+  const isCovered = useStore(overlayStore, () => hasOverlay(hostName));
   return (
-    <OverlayHostContext value={handle}>
-      <FlexColumn $gap="none" collapsable={false} aria-hidden={overlayCount > 0}>
+    <OverlayHostContext value={host}>
+      <FlexColumn $gap="none" collapsable={false} aria-hidden={isCovered}>
         {children}
       </FlexColumn>
       <PortalHost name={hostName} />
@@ -71,19 +97,24 @@ export function Overlay({
   onHidden,
   children,
 }: OverlayProps): ReactElement {
-  const host = useContext(OverlayHostContext);
+  const { hostName, isFocused } = useOverlayHost();
   const overlayId = useId();
+  const isOnTop = useStore(overlayStore, () => getTopOverlayId(hostName) === overlayId);
+  const blockTaps = useTapBlocker();
   const { motionDurationMs } = useTheme();
   const isSliding = !useReducedMotion() && placement === 'bottom';
-  useEffect(() => host?.registerOverlay(), [host]);
+  useEffect(() => registerOverlay(overlayId, hostName), [overlayId, hostName]);
+  // A second tap on the opening button would land on the backdrop, or confirm a dialog.
+  useEffect(() => blockTaps(), [blockTaps]);
   // Pressing a button does not blur the field that this overlay covers.
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Portal name={overlayId} hostName={host?.hostName}>
+    <Portal name={overlayId} hostName={hostName}>
       <Modal
         key={overlayId}
         isVisible={isVisible}
+        aria-hidden={!isOnTop}
         coverScreen={false}
         deviceHeight={useSafeAreaFrame().height}
         backdropOpacity={0.5}
@@ -95,7 +126,8 @@ export function Overlay({
         backdropTransitionOutTiming={motionDurationMs}
         useNativeDriver
         onBackdropPress={onRequestClose}
-        onBackButtonPress={onRequestClose}
+        // Only null passes the press on: undefined selects a default handler, which consumes it.
+        onBackButtonPress={isFocused ? onRequestClose : (null as never)}
         onAccessibilityEscape={onRequestClose}
         onModalHide={onHidden}
         style={{ margin: 0, justifyContent: placement === 'bottom' ? 'flex-end' : 'center' }}

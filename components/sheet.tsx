@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Keyboard, ScrollView } from 'react-native';
+import { ActivityIndicator, Keyboard, ScrollView } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
@@ -44,7 +44,12 @@ export interface SheetProps {
   /** Resolves to whether the user may dismiss the sheet. */
   confirmClose?: () => Promise<boolean>;
   /** The sheet closes if `onPress` resolves to true. */
-  action?: { label: string; onPress: () => Promise<boolean>; isDisabled?: boolean };
+  action?: {
+    label: string;
+    onPress: () => Promise<boolean>;
+    isDisabled?: boolean;
+    isBusy?: boolean;
+  };
   /**
    * `compact` fits its content above the keyboard, and suits one or two fields. `full` is a tall
    * form that scrolls to the focused field. `custom` is tall, with no padding or scrolling.
@@ -83,7 +88,8 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const [isVisible, setIsVisible] = useState(true);
-  const marginTop = useSafeAreaInsets().top + useTheme().spacing.sm;
+  const { colors, spacing } = useTheme();
+  const marginTop = useSafeAreaInsets().top + spacing.sm;
 
   async function closeSheetIfAllowed(checkIsAllowed?: () => Promise<boolean>): Promise<void> {
     if (!isVisible || (checkIsAllowed && !(await checkIsAllowed()))) return;
@@ -133,12 +139,18 @@ export function Sheet({
             <ActionSlot>
               {action && (
                 <ActionPill
+                  aria-label={action.label}
+                  aria-busy={action.isBusy}
                   disabled={action.isDisabled}
                   onPress={() => void closeSheetIfAllowed(action.onPress)}
                 >
-                  <AppText variant="label" color="onPrimary" isCentered>
-                    {action.label}
-                  </AppText>
+                  {action.isBusy ? (
+                    <ActivityIndicator color={colors.onPrimary} />
+                  ) : (
+                    <AppText variant="label" color="onPrimary" isCentered>
+                      {action.label}
+                    </AppText>
+                  )}
                 </ActionPill>
               )}
             </ActionSlot>

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { cleanText } from '@/utils/text';
 import { getLengthError } from '@/utils/validation';
 
@@ -19,15 +21,22 @@ interface Composer {
   sendDraft: () => Promise<boolean>;
 }
 
-/** Binds a text field to a draft, which is cleared once `onSend` has stored its text. */
+/**
+ * Binds a text field to a draft, which is cleared once `onSend` has stored its text. An edit starts
+ * from `savedText`, and has a draft only while it differs from that.
+ */
 export function useComposer(
   draftKey: string,
   characterLimit: number,
   onSend: (text: string) => Promise<unknown>,
+  savedText = '',
 ): Composer {
   const { haptics } = useAdapters();
   const [draft, setDraft] = useDraft(draftKey);
-  const text = cleanText(draft);
+  // The store cannot tell an emptied field from a missing draft.
+  const [isEmptied, setIsEmptied] = useState(false);
+  const value = draft || (isEmptied ? '' : savedText);
+  const text = cleanText(value);
   const lengthError = getLengthError(text, characterLimit);
   const submission = useAsyncAction(async () => {
     await onSend(text);
@@ -35,10 +44,15 @@ export function useComposer(
     haptics.playHaptic('light');
   });
 
+  function changeText(newText: string): void {
+    setIsEmptied(newText === '');
+    setDraft(newText === savedText ? '' : newText);
+  }
+
   return {
     fieldProps: {
-      value: draft,
-      onChangeText: setDraft,
+      value,
+      onChangeText: changeText,
       characterLimit,
       errorMessage: lengthError ?? submission.errorMessage,
       isLabelHidden: true,

@@ -1,4 +1,4 @@
-import { useContext, useEffect, useRef } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { FORM_DRAFT_PREFIX, type FormDraftKey } from '@/services/outbox/draft-store';
@@ -7,22 +7,36 @@ import { pickChangedFields } from '@/utils/changed-fields';
 
 import { CoupleSessionContext } from './use-couple-session';
 
+interface FormDraft {
+  /** Whether the form opened with the values of a draft, and still has them. */
+  isRestored: boolean;
+  /** Returns the form to its default values. Later changes start a new draft. */
+  resetForm: () => void;
+  /** For a form that is closing. Later changes start no draft. */
+  deleteDraft: () => Promise<void>;
+}
+
 /**
- * Stores the changed values of `form` under `draftKey`, and restores them when the form mounts
- * again. Returns the function that deletes the draft. Without a `draftKey` it does nothing.
+ * Stores the changes of `form` under `draftKey`, and restores them when the form mounts again.
+ * Without a `draftKey` it does nothing.
+ *
+ * A key with the segment `new` also stores the unchanged values, because a default such as today's
+ * date differs later. An edit stores only its changes, so that it reverts nobody else's.
  */
 export function useFormDraft<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   draftKey: FormDraftKey | undefined,
-): () => Promise<void> {
+): FormDraft {
   const drafts = useContext(CoupleSessionContext)?.drafts;
   const storageKey = draftKey && FORM_DRAFT_PREFIX + draftKey;
   const { getValues, reset, subscribe } = form;
+  const [isRestored, setIsRestored] = useState(Boolean(storageKey && drafts?.getDraft(storageKey)));
   // Autocorrect can change a field while its saved editor closes, which must not start a new draft.
   const isDeletedRef = useRef(false);
 
   useEffect(() => {
     if (!drafts || !storageKey) return;
+    const isNewRecord = storageKey.split('/').includes('new');
     const initialValues = structuredClone(getValues());
     const draftValues = parseStoredJson<Partial<Values>>(drafts.getDraft(storageKey));
     if (draftValues) reset({ ...initialValues, ...draftValues }, { keepDefaultValues: true });
@@ -31,14 +45,21 @@ export function useFormDraft<Values extends FieldValues, Output>(
       callback: ({ values }) => {
         if (isDeletedRef.current) return;
         const changedValues = pickChangedFields(initialValues, values);
-        const hasChanges = Object.keys(changedValues).length > 0;
-        void drafts.saveDraft(storageKey, hasChanges ? JSON.stringify(changedValues) : '');
+        const draft = JSON.stringify(isNewRecord ? values : changedValues);
+        void drafts.saveDraft(storageKey, Object.keys(changedValues).length > 0 ? draft : '');
       },
     });
   }, [drafts, storageKey, getValues, reset, subscribe]);
 
-  return async () => {
-    isDeletedRef.current = true;
-    if (storageKey) await drafts?.saveDraft(storageKey, '');
+  return {
+    isRestored,
+    resetForm() {
+      reset();
+      setIsRestored(false);
+    },
+    async deleteDraft() {
+      isDeletedRef.current = true;
+      if (storageKey) await drafts?.saveDraft(storageKey, '');
+    },
   };
 }

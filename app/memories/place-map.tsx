@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 
 import { Caption } from '@/components/app-text';
+import { useConfirmDiscard } from '@/components/dialog';
 import { FlexColumn } from '@/components/layout';
 import { Sheet } from '@/components/sheet';
 import { Touchable } from '@/components/touchable';
@@ -99,7 +100,9 @@ export function PinPickerSheet({
   onPick: (pin: Coordinates | null) => void;
   onClose: () => void;
 }): ReactElement {
-  const [pin, setPin] = useState(initialPin);
+  const confirmDiscard = useConfirmDiscard();
+  const [pickedPin, setPickedPin] = useState<Coordinates>();
+  const pin = pickedPin ?? initialPin;
 
   async function confirmPin(): Promise<boolean> {
     onPick(pin);
@@ -111,10 +114,11 @@ export function PinPickerSheet({
       title={t`Pick a place`}
       layout="custom"
       action={{ label: t`Done`, onPress: confirmPin, isDisabled: pin === null }}
+      confirmClose={() => confirmDiscard(pickedPin !== undefined)}
       onClose={onClose}
     >
       <Caption isCentered>{t`Tap the map to place the pin.`}</Caption>
-      <SheetMap pin={pin} onPinChange={setPin} />
+      <SheetMap pin={pin} onPinChange={setPickedPin} />
     </Sheet>
   );
 }

@@ -1,10 +1,41 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTheme } from 'styled-components/native';
 
-import { OverlayHost } from '@/components/overlay';
+import { OverlayHost, useIsCovered } from '@/components/overlay';
 
 import { Stack } from './stack';
+
+/** iOS's back swipe would close a screen together with its open sheet. */
+function BackGestureLock(): null {
+  const navigation = useNavigation();
+  const isCovered = useIsCovered();
+  useEffect(() => {
+    if (!isCovered) return;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation, isCovered]);
+  return null;
+}
+
+/**
+ * Each screen hosts its own sheets, under its route's key. A screen that a notification pushes is
+ * therefore above them, and they are as the user left them after going back.
+ */
+function ScreenLayout({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <OverlayHost hostName={useRoute().key} isFocused={useIsFocused()}>
+      <BackGestureLock />
+      {children}
+    </OverlayHost>
+  );
+}
 
 interface StackRootProps {
   children: ReactNode;
@@ -12,7 +43,7 @@ interface StackRootProps {
   effects?: ReactNode;
 }
 
-/** A navigator over the `children` routes, with the layer in which their sheets open. */
+/** A navigator over the `children` routes. */
 export function StackRoot({ children, effects }: StackRootProps): ReactElement {
   const [isReady, setIsReady] = useState(false);
   const { colors, colorScheme } = useTheme();
@@ -23,9 +54,12 @@ export function StackRoot({ children, effects }: StackRootProps): ReactElement {
   };
   return (
     <NavigationContainer theme={navigationTheme} onReady={() => setIsReady(true)}>
-      <OverlayHost>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
-      </OverlayHost>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={(screen) => <ScreenLayout>{screen.children}</ScreenLayout>}
+      >
+        {children}
+      </Stack.Navigator>
       {isReady && effects}
     </NavigationContainer>
   );

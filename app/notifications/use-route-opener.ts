@@ -1,9 +1,12 @@
 import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
 import { use, useMemo } from 'react';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import type { TabParamList } from '@/app/navigation/stack';
+import { useCancelDialogs } from '@/components/dialog';
+import { hasOverlay } from '@/components/overlay';
 import { getQuestionKey } from '@/hooks/use-answers';
 import { useAppLock } from '@/hooks/use-app-lock';
 import { useTodaysQuestion } from '@/hooks/use-daily-questions';
@@ -12,7 +15,7 @@ import type { NotificationRoute } from './notification-route';
 
 interface RouteOpener {
   isRouteVisible(route: NotificationRoute): boolean;
-  /** Does nothing if `route` is visible. */
+  /** Brings `route` to the front. Open sheets stay beneath it, and dialogs are cancelled. */
   openRoute(route: NotificationRoute): void;
 }
 
@@ -23,6 +26,7 @@ interface RouteOpener {
 export function useRouteOpener(): RouteOpener | null {
   const navigation = use(NavigationContainerRefContext);
   const isUnlocked = useStore(useAppLock().state, ({ status }) => status === 'unlocked');
+  const cancelDialogs = useCancelDialogs();
   const { question } = useTodaysQuestion();
   const todaysQuestionKey = question && getQuestionKey(question);
 
@@ -30,6 +34,8 @@ export function useRouteOpener(): RouteOpener | null {
     if (!navigation || !isUnlocked) return null;
 
     const isRouteVisible = ({ name, params }: NotificationRoute): boolean => {
+      const topRoute = navigation.getRootState()?.routes.at(-1);
+      if (topRoute && hasOverlay(topRoute.key)) return false;
       const currentRoute = navigation.getCurrentRoute();
       if (currentRoute?.name === 'Together' && name === 'Question') {
         const segment = (currentRoute.params as TabParamList['Together'])?.segment ?? 'question';
@@ -41,10 +47,12 @@ export function useRouteOpener(): RouteOpener | null {
     return {
       isRouteVisible,
       openRoute(route) {
+        cancelDialogs();
         if (isRouteVisible(route)) return;
+        Keyboard.dismiss();
         // `navigate` would replace the params of an open screen, in which the user may be typing.
         navigation.dispatch(StackActions.push(route.name, route.params));
       },
     };
-  }, [navigation, isUnlocked, todaysQuestionKey]);
+  }, [navigation, isUnlocked, todaysQuestionKey, cancelDialogs]);
 }

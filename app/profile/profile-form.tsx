@@ -9,6 +9,7 @@ import { Button } from '@/components/button';
 import { FormTextField } from '@/components/fields/text-field';
 import { FormTimeZoneField } from '@/components/fields/time-zone-field';
 import { Column } from '@/components/layout';
+import { useDiscardGuard } from '@/components/use-discard-guard';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { useAccount, useUser } from '@/hooks/use-account';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -48,8 +49,12 @@ export function ProfileForm({
     name: ['displayName', 'photoKey'],
   });
   const photoPicker = useProfilePhotoPicker((key) => form.setValue('photoKey', key));
+  const endDiscardGuard = useDiscardGuard(
+    form.formState.isDirty || photoKey !== user.photoKey || photoPicker.isPending,
+  );
   const profileUpdate = useAsyncAction(async (values: InferType<typeof schema>) => {
     await account.updateProfile(values);
+    endDiscardGuard();
     onSaved?.();
   });
 

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,8 +32,8 @@ function SharePhotoButton({ photoKey }: { photoKey: string }): ReactElement {
   const sharePhoto = useSharePhoto(photoKey);
   const showToast = useToast();
 
-  const { runAction, isPending } = useAsyncAction(sharePhoto, () =>
-    showToast(t`Couldn't share this photo. Check your connection and try again.`),
+  const { runAction, isPending } = useAsyncAction(sharePhoto, (errorMessage) =>
+    showToast(t`Couldn't share this photo. ${errorMessage}`),
   );
   return (
     <IconButton
@@ -52,6 +53,7 @@ interface PhotoViewerProps {
 
 function ViewerContent({ photoKeys, initialIndex, onClose }: PhotoViewerProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const [scale, setScale] = useState(1);
   const currentKey = photoKeys[currentIndex];
@@ -68,7 +70,7 @@ function ViewerContent({ photoKeys, initialIndex, onClose }: PhotoViewerProps): 
       aria-modal
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <Toolbar $gap="sm">
         <IconButton icon="close" label={t`Close`} onPress={onClose} />
         <Spacer />

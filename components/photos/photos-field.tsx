@@ -1,37 +1,32 @@
 import { t } from '@lingui/core/macro';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import styled from 'styled-components/native';
 
-import { AppText, Caption } from '@/components/app-text';
-import { Card } from '@/components/card';
-import { Spinner } from '@/components/empty-state';
+import { Caption } from '@/components/app-text';
 import { FieldFrame } from '@/components/fields/field-frame';
 import type { FormFieldProps } from '@/components/fields/text-field';
-import { WrappingRow } from '@/components/layout';
-import { Overlay } from '@/components/overlay';
+import { Column, WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
+import { ProgressBar } from '@/components/progress-bar';
+import { useTapBlocker } from '@/components/tap-blocker';
 import { useCoupleSession } from '@/hooks/use-couple-session';
 import { isLocalPhotoKey } from '@/services/outbox/photo-keys';
+import type { ConversionProgress } from '@/services/platform/photo-picker';
 
 import { PhotoPermissionBanner } from './photo-permission-banner';
 import { PhotoStrip } from './photo-strip';
 import { usePhotoPicker } from './use-photo-picker';
 
-const ProgressCard = styled(Card)`
-  align-self: center;
-`;
-
-/** Covers the editor, so that it is not saved without the photos that are being converted. */
-function ImportProgressOverlay(): ReactElement {
-  const [isVisible, setIsVisible] = useState(true);
+/** `progress` is null while the system's picker is still handing over the files. */
+function ImportProgress({ progress }: { progress: ConversionProgress | null }): ReactElement {
+  const { convertedCount = 0, totalCount = 1 } = progress ?? {};
+  const photoNumber = convertedCount + 1;
+  const label = progress ? t`Adding photo ${photoNumber} of ${totalCount}…` : t`Adding photos…`;
   return (
-    <Overlay isVisible={isVisible} placement="center" onRequestClose={() => setIsVisible(false)}>
-      <ProgressCard role="status" aria-modal>
-        <Spinner />
-        <AppText variant="bodyStrong">{t`Adding photos…`}</AppText>
-      </ProgressCard>
-    </Overlay>
+    <Column $gap="xs">
+      <ProgressBar progress={convertedCount / totalCount} label={label} />
+      <Caption aria-hidden>{label}</Caption>
+    </Column>
   );
 }
 
@@ -65,16 +60,24 @@ export function FormPhotosField<Values extends FieldValues, Output>({
   const photoKeys: string[] = field.value;
   const importPhoto = usePhotoImport(photoKeys);
   const isSingle = maxCount === 1;
-  const keptKeys = isSingle ? [] : photoKeys;
+  const keptCount = isSingle ? 0 : photoKeys.length;
+  const blockTaps = useTapBlocker();
+  // The user can remove or reorder photos while others are being converted.
+  const latestKeysRef = useRef(photoKeys);
+  useEffect(() => {
+    latestKeysRef.current = photoKeys;
+  });
   const picker = usePhotoPicker({
     maxCount,
-    remainingCount: maxCount - keptKeys.length,
+    remainingCount: maxCount - keptCount,
     async onPicked(uris) {
-      field.onChange([...keptKeys, ...(await Promise.all(uris.map(importPhoto)))]);
+      const newKeys = await Promise.all(uris.map(importPhoto));
+      field.onChange(isSingle ? newKeys : [...latestKeysRef.current, ...newKeys]);
     },
   });
 
   function handleStripChange(newPhotoKeys: string[]): void {
+    blockTaps();
     picker.clearRejections();
     field.onChange(newPhotoKeys);
   }
@@ -85,27 +88,29 @@ export function FormPhotosField<Values extends FieldValues, Output>({
       errorMessage={picker.errorMessage ?? fieldState.error?.message}
     >
       {photoKeys.length > 0 && <PhotoStrip photoKeys={photoKeys} onChange={handleStripChange} />}
+      {picker.isPending && <ImportProgress progress={picker.progress} />}
       <WrappingRow $gap="sm">
         <PillButton
           icon="images-outline"
           label={isSingle ? t`Choose a photo` : t`Add photos`}
           color="primary"
+          disabled={picker.isPending}
           onPress={() => picker.pickPhotos('library')}
         />
         <PillButton
           icon="camera-outline"
           label={t`Camera`}
           color="primary"
+          disabled={picker.isPending}
           onPress={() => picker.pickPhotos('camera')}
         />
-        {keptKeys.length > 0 && (
+        {keptCount > 0 && (
           <Caption>
-            {keptKeys.length} / {maxCount}
+            {keptCount} / {maxCount}
           </Caption>
         )}
       </WrappingRow>
       {picker.deniedSource && <PhotoPermissionBanner source={picker.deniedSource} />}
-      {picker.isPending && <ImportProgressOverlay />}
     </FieldFrame>
   );
 }

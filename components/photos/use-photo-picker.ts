@@ -2,9 +2,13 @@ import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useAsyncAction } from '@/hooks/use-async-action';
+import { useFieldTask } from '@/hooks/use-field-tasks';
 import { useAdapters } from '@/hooks/use-services';
-import type { PhotoRejection, PhotoSource } from '@/services/platform/photo-picker';
+import type {
+  ConversionProgress,
+  PhotoRejection,
+  PhotoSource,
+} from '@/services/platform/photo-picker';
 
 interface PhotoPickerOptions {
   maxCount: number;
@@ -15,8 +19,11 @@ interface PhotoPickerOptions {
 }
 
 export interface PhotoPickerState {
-  pickPhotos: (source: PhotoSource) => Promise<boolean>;
+  /** Inside an `EditorSheet`, Save waits until `onPicked` has finished. */
+  pickPhotos: (source: PhotoSource) => void;
   isPending: boolean;
+  /** Null unless picked files are being converted. */
+  progress: ConversionProgress | null;
   deniedSource: PhotoSource | null;
   /** One line for each file that the last selection left out. */
   errorMessage: string | undefined;
@@ -53,24 +60,35 @@ export function usePhotoPicker({
   const { photoPicker } = useAdapters();
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
   const [rejections, setRejections] = useState<PhotoRejection[]>([]);
+  const [progress, setProgress] = useState<ConversionProgress | null>(null);
 
-  const pickAction = useAsyncAction(async (source: PhotoSource) => {
-    if (remainingCount === 0) return setRejections([{ fileName: null, reason: 'too_many' }]);
+  const pickTask = useFieldTask(async (source: PhotoSource) => {
     Keyboard.dismiss();
     setRejections([]);
     setDeniedSource(null);
-    const selection = await photoPicker.pickPhotos(source, remainingCount);
-    if (selection === 'denied') return setDeniedSource(source);
+    setProgress(null);
+    const selection = await photoPicker.pickPhotos(source, remainingCount, setProgress);
+    if (selection === 'denied') {
+      setDeniedSource(source);
+      return false;
+    }
     setRejections(selection.rejections);
     if (selection.uris.length > 0) await onPicked(selection.uris);
+    return selection.rejections.length === 0;
   });
+
+  function pickPhotos(source: PhotoSource): void {
+    if (remainingCount > 0) pickTask.startTask(source);
+    else setRejections([{ fileName: null, reason: 'too_many' }]);
+  }
 
   const messages = new Set(rejections.map((rejection) => describeRejection(rejection, maxCount)));
   return {
-    pickPhotos: pickAction.runAction,
-    isPending: pickAction.isPending,
+    pickPhotos,
+    isPending: pickTask.isPending,
+    progress: pickTask.isPending ? progress : null,
     deniedSource,
-    errorMessage: pickAction.errorMessage ?? ([...messages].join('\n') || undefined),
+    errorMessage: pickTask.errorMessage ?? ([...messages].join('\n') || undefined),
     clearRejections: () => setRejections([]),
   };
 }

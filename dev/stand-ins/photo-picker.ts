@@ -1,5 +1,6 @@
 import {
   calculateUploadDimensions,
+  type ConversionListener,
   convertPickedFiles,
   JPEG_QUALITY,
   type PhotoPicker,
@@ -54,9 +55,13 @@ async function inspectFile(file: File): Promise<PickedFile> {
 export class BrowserPhotoPicker implements PhotoPicker {
   isPermissionDenied = false;
 
-  async pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoSelection | 'denied'> {
+  async pickPhotos(
+    source: PhotoSource,
+    maxCount: number,
+    onProgress?: ConversionListener,
+  ): Promise<PhotoSelection | 'denied'> {
     if (this.isPermissionDenied) return 'denied';
     const files = await chooseFiles(source === 'library' && maxCount > 1);
-    return convertPickedFiles(await Promise.all(files.map(inspectFile)), maxCount);
+    return convertPickedFiles(await Promise.all(files.map(inspectFile)), maxCount, onProgress);
   }
 }

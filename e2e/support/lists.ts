@@ -30,6 +30,8 @@ export async function saveEditor(app: AppDriver, textsByLabel: Record<string, st
 
 /** Sends touch events, because a mouse drag ends in a click. */
 export async function swipeRowLeft(app: AppDriver, text: string) {
+  // Unlike raw touch events, this waits until nothing covers the row.
+  await app.getText(text).hover();
   const { x, y } = await app.getText(text).boundingBox();
   const devTools = await app.page.context().newCDPSession(app.page);
   const dispatchTouch = (type, touchPoints) =>

@@ -16,9 +16,21 @@ export interface PhotoSelection {
   rejections: PhotoRejection[];
 }
 
+export interface ConversionProgress {
+  convertedCount: number;
+  totalCount: number;
+}
+
+/** Called before each picked file is converted. */
+export type ConversionListener = (progress: ConversionProgress) => void;
+
 export interface PhotoPicker {
   /** Asks for permission if `source` needs it. The selection is empty if the user cancels. */
-  pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoSelection | 'denied'>;
+  pickPhotos(
+    source: PhotoSource,
+    maxCount: number,
+    onProgress?: ConversionListener,
+  ): Promise<PhotoSelection | 'denied'>;
 }
 
 interface Dimensions {
@@ -56,10 +68,12 @@ function findExceededLimit(
 export async function convertPickedFiles(
   files: PickedFile[],
   maxCount: number,
+  onProgress?: ConversionListener,
 ): Promise<PhotoSelection> {
   const uris: string[] = [];
   const rejections: PhotoRejection[] = [];
-  for (const file of files) {
+  for (const [index, file] of files.entries()) {
+    onProgress?.({ convertedCount: index, totalCount: files.length });
     const exceededLimit = findExceededLimit(file, maxCount - uris.length);
     const uri = exceededLimit ? null : await file.convertToJpeg().catch(() => null);
     if (uri) uris.push(uri);

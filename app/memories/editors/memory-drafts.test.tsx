@@ -1,9 +1,11 @@
 import { act, screen, waitFor, fireEvent } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
+import { TODAY } from '@/testing/fixtures';
 import {
   addPhotos,
   CREATE_MEMORY,
+  MEMORY,
   mockPhotoSelection,
   openMemories,
   waitForRequestBody,
@@ -69,4 +71,46 @@ test('a draft keeps a queued photo whose memory synced while the editor was open
 
   const body = await waitForRequestBody(environment, `PATCH /couples/couple-id/memories/${id}`);
   expect(body.photoKeys).toHaveLength(2);
+});
+
+describe('the draft of a new memory', () => {
+  beforeEach(async () => {
+    await openMemories(environment, 'New memory');
+    await fillField('Title', 'Beach');
+  });
+
+  test('is not announced while it is first written', () => {
+    expect(screen.queryByText('Draft restored')).toBeNull();
+  });
+
+  test('is announced when it returns', async () => {
+    await restartOnMemories('New memory');
+
+    expect(await screen.findByText('Draft restored')).toBeOnTheScreen();
+  });
+
+  test('keeps its date on a later day', async () => {
+    environment.now = new Date('2027-01-09T12:00:00Z');
+
+    await restartOnMemories('New memory', 'Save');
+
+    expect((await waitForRequestBody(environment, CREATE_MEMORY)).happenedOn).toBe(TODAY);
+  });
+
+  test('does not return once it is discarded', async () => {
+    await restartOnMemories('New memory', 'Discard', 'Discard');
+
+    await restartOnMemories('New memory');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+  });
+});
+
+test('discarding a restored edit brings back the photo that it removed', async () => {
+  environment.api.addRecord('memories', { ...MEMORY, photoKeys: ['cover'] });
+  await openMemories(environment, /First snow/, 'Edit memory', 'Remove photo 1');
+
+  await restartOnMemories(/First snow/, 'Edit memory', 'Discard', 'Discard');
+
+  expect(await screen.findByLabelText('Remove photo 1')).toBeOnTheScreen();
 });

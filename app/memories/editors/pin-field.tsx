@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -8,7 +8,7 @@ import { Banner } from '@/components/banner';
 import type { FormFieldProps } from '@/components/fields/text-field';
 import { Column, WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
-import { useAsyncAction } from '@/hooks/use-async-action';
+import { useFieldTask } from '@/hooks/use-field-tasks';
 import { useAdapters } from '@/hooks/use-services';
 import type { Coordinates, LocationFailure } from '@/services/platform/location';
 
@@ -38,8 +38,11 @@ export function FormPinField<Values extends FieldValues, Output>({
   const pin: Coordinates | null = field.value;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [failure, setFailure] = useState<LocationFailure | null>(null);
+  const cancelLookupRef = useRef<() => void>(null);
 
+  /** The latest choice holds, so it cancels a lookup that is still running. */
   function setPin(newPin: Coordinates | null): void {
+    cancelLookupRef.current?.();
     setFailure(null);
     field.onChange(newPin);
   }
@@ -49,10 +52,15 @@ export function FormPinField<Values extends FieldValues, Output>({
     setIsPickerOpen(true);
   }
 
-  const locateAction = useAsyncAction(async () => {
-    const result = await location.getCurrentPosition();
-    if (typeof result === 'string') setFailure(result);
-    else setPin(result);
+  const lookupTask = useFieldTask(async () => {
+    const cancellation = new Promise<null>((resolve) => {
+      cancelLookupRef.current = () => resolve(null);
+    });
+    const result = await Promise.race([location.getCurrentPosition(), cancellation]);
+    const hasFailed = typeof result === 'string';
+    if (hasFailed) setFailure(result);
+    else if (result) setPin(result);
+    return !hasFailed;
   });
 
   return (
@@ -61,10 +69,10 @@ export function FormPinField<Values extends FieldValues, Output>({
       <WrappingRow $gap="sm">
         <PillButton
           icon="navigate-outline"
-          label={locateAction.isPending ? t`Finding you…` : t`Use my location`}
+          label={lookupTask.isPending ? t`Finding you…` : t`Use my location`}
           color="primary"
-          disabled={locateAction.isPending}
-          onPress={locateAction.runAction}
+          disabled={lookupTask.isPending}
+          onPress={lookupTask.startTask}
         />
         {MapView && !pin && (
           <PillButton
@@ -77,7 +85,7 @@ export function FormPinField<Values extends FieldValues, Output>({
         {pin && <PillButton icon="close" label={t`Remove pin`} onPress={() => setPin(null)} />}
       </WrappingRow>
       {failure && <LocationFailureBanner failure={failure} />}
-      <ErrorText message={locateAction.errorMessage} />
+      <ErrorText message={lookupTask.errorMessage} />
       {isPickerOpen && (
         <PinPickerSheet initialPin={pin} onPick={setPin} onClose={() => setIsPickerOpen(false)} />
       )}

@@ -1,3 +1,4 @@
+import { useTapBlocker } from '@/components/tap-blocker';
 import { useToast } from '@/components/toast';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useRecordWriter } from '@/hooks/use-records';
@@ -11,8 +12,10 @@ export function useStatusChange(plan: Plan): (status: PlanStatus) => Promise<boo
   const { haptics } = useAdapters();
   const { updateRecord } = useRecordWriter('plans');
   const offerMemory = useMemoryOffer();
+  const blockTaps = useTapBlocker();
   return useAsyncAction(async (status: PlanStatus) => {
     if (status === plan.status) return;
+    blockTaps();
     await updateRecord(plan, { status });
     haptics.playHaptic('light');
     if (status === 'done') await offerMemory(plan);

@@ -3,6 +3,7 @@ import { Checkbox } from 'expo-checkbox';
 import type { ReactElement } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 
+import { useTapBlocker } from '@/components/tap-blocker';
 import { useToast } from '@/components/toast';
 import { Touchable } from '@/components/touchable';
 import { getColor, getSize } from '@/constants/theme';
@@ -31,7 +32,9 @@ export function GotCheckbox({ wish }: { wish: SyncedRecord<'wishItems'> }): Reac
   const { colors, colorScheme } = useTheme();
   const { haptics } = useAdapters();
   const { updateRecord } = useRecordWriter('wishItems');
+  const blockTaps = useTapBlocker();
   const { runAction: toggleWish } = useAsyncAction(async () => {
+    blockTaps();
     await updateRecord(wish, { got: !wish.got });
     haptics.playHaptic('light');
   }, useToast());

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { useIsCovered } from '@/components/overlay';
 import { useTodaysQuestion } from '@/hooks/use-daily-questions';
 import type { ScheduledQuestion } from '@/services/sync/collections';
 
@@ -24,7 +25,8 @@ export function useDisplayedQuestion(): DisplayedQuestion {
   const isOutdated = pinnedQuestion !== undefined && pinnedQuestion.id !== todaysQuestion?.id;
   const question = isOutdated ? pinnedQuestion : todaysQuestion;
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const isTyping = useHasDraft(question) || isKeyboardVisible;
+  const isEditorOpen = useIsCovered();
+  const isTyping = useHasDraft(question) || isKeyboardVisible || isEditorOpen;
 
   // Today's question is pinned during typing, so the pin is already set when the day changes.
   useFocusEffect(

@@ -47,7 +47,7 @@ async function launchPicker(
 }
 
 export const nativePhotoPicker: PhotoPicker = {
-  async pickPhotos(source, maxCount) {
+  async pickPhotos(source, maxCount, onProgress) {
     const result = await launchPicker(source, maxCount);
     if (result === 'denied') return result;
     const assets = result.assets ?? [];
@@ -59,6 +59,7 @@ export const nativePhotoPicker: PhotoPicker = {
         convertToJpeg: () => convertToJpeg(asset.uri),
       })),
       maxCount,
+      onProgress,
     );
     // Each asset is the picker's copy in the cache directory, with its location metadata.
     await Promise.allSettled(assets.map(({ uri }) => nativeFileStore.deleteTemporaryFile(uri)));

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
-import { buildDiscardChangesDialog, useConfirm } from '@/components/dialog';
+import { useConfirm, useConfirmDiscard } from '@/components/dialog';
 import { TextField } from '@/components/fields/text-field';
 import { Spacer, WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
@@ -18,7 +18,6 @@ import { cleanText } from '@/utils/text';
 
 import { getDraftKey } from '../question-drafts';
 
-/** Edits the question's answer draft, which the caller fills before opening this. */
 export function AnswerEditor({
   answer,
   onClose,
@@ -28,13 +27,19 @@ export function AnswerEditor({
 }): ReactElement {
   const partnerName = usePeople().partner.displayName;
   const confirmAction = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const showToast = useToast();
   const { updateRecord } = useRecordWriter('answers');
   const { withdrawAnswer } = useAnswerActions(answer);
   const draftKey = getDraftKey('answer', getQuestionKey(answer));
   const [draft, setDraft] = useDraft(draftKey);
-  const { fieldProps, canSend, sendDraft } = useComposer(draftKey, TEXT_LIMITS.answer, (text) =>
-    updateRecord(answer, { text }),
+  const draftText = cleanText(draft);
+  const savedText = answer.text ?? '';
+  const { fieldProps, canSend, sendDraft } = useComposer(
+    draftKey,
+    TEXT_LIMITS.answer,
+    (text) => updateRecord(answer, { text }),
+    savedText,
   );
 
   async function saveChanges(): Promise<void> {
@@ -42,9 +47,7 @@ export function AnswerEditor({
   }
 
   async function cancelEditing(): Promise<void> {
-    const text = cleanText(draft);
-    const hasNewText = text !== '' && text !== answer.text;
-    if (hasNewText && !(await confirmAction(buildDiscardChangesDialog()))) return;
+    if (!(await confirmDiscard(draftText !== '' && draftText !== savedText))) return;
     setDraft('');
     onClose();
   }
@@ -57,7 +60,9 @@ export function AnswerEditor({
       confirmLabel: t`Withdraw`,
       isDestructive: true,
     });
-    if (isConfirmed) await withdrawAnswer();
+    if (!isConfirmed) return;
+    if (draftText === '') setDraft(savedText);
+    await withdrawAnswer();
   }, showToast);
 
   return (

@@ -39,11 +39,11 @@ export function UnappliedChanges({
   const deleteDraft = (): void => setDraft('');
   const lockedReason = t`${partnerName} answered before this edit was saved.`;
 
-  // An editor that was left open without a change leaves a copy of the answer as its draft.
+  // A draft equals the answer if only its spacing changed, or if another phone sent the same text.
   const isDraftRedundant = draftText === ownAnswer.text;
   const isFocused = useIsFocused();
   useEffect(() => {
-    // A screen above this one can have the same draft open in its editor.
+    // A screen above this one can be withdrawing the answer, which copies it into the draft first.
     if (isDraftRedundant && isFocused) setDraft('');
   }, [isDraftRedundant, isFocused, setDraft]);
 

@@ -4,27 +4,20 @@ import { type ReactElement, useState } from 'react';
 import { AppText } from '@/components/app-text';
 import { PillButton } from '@/components/pill-button';
 import { SyncBadge } from '@/components/sync-badge';
-import { type Answer, getQuestionKey } from '@/hooks/use-answers';
+import type { Answer } from '@/hooks/use-answers';
 import { usePeople } from '@/hooks/use-couple';
-import { useDraft } from '@/hooks/use-draft';
 
 import { AnswerEditor } from './answer-editor';
 import { UnappliedChanges } from './unapplied-changes';
 import { WaitingCard } from './waiting-card';
 import { AnswerCard } from '../answer-card';
-import { getDraftKey } from '../question-drafts';
 
 /** The viewer's answer while the partner has none, when it can still change. */
 export function WaitingAnswer({ ownAnswer }: { ownAnswer: Answer }): ReactElement {
   const { viewer, partner } = usePeople();
   const partnerName = partner.displayName;
-  const [draft, setDraft] = useDraft(getDraftKey('answer', getQuestionKey(ownAnswer)));
   const [isEditing, setIsEditing] = useState(false);
-
-  function startEditing(): void {
-    if (draft.trim() === '') setDraft(ownAnswer.text ?? '');
-    setIsEditing(true);
-  }
+  const startEditing = (): void => setIsEditing(true);
 
   return (
     <>

@@ -6,6 +6,7 @@ import { Badge } from '@/components/badge';
 import { WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
 import { SyncBadge } from '@/components/sync-badge';
+import { useTapBlocker } from '@/components/tap-blocker';
 import { useToast } from '@/components/toast';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { usePeople } from '@/hooks/use-couple';
@@ -44,10 +45,12 @@ function useReaction(answerId: string): Reaction | undefined {
 /** Sets, changes or removes the viewer's one reaction to the partner's answer. */
 export function ReactionPicker({ answerId }: { answerId: string }): ReactElement {
   const { haptics } = useAdapters();
+  const blockTaps = useTapBlocker();
   const showToast = useToast();
   const reaction = useReaction(answerId);
   const { createRecord, updateRecord, deleteRecord } = useRecordWriter('answerReactions');
   const toggleAction = useAsyncAction(async (kind: Reaction['kind']) => {
+    blockTaps();
     haptics.playHaptic('light');
     if (!reaction) await createRecord({ answerId, kind });
     else if (reaction.kind === kind) await deleteRecord(reaction.id);

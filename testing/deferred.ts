@@ -1,0 +1,6 @@
+/** `Promise.withResolvers`, which Node 20 lacks. */
+export function createDeferred() {
+  let resolve;
+  const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}
