@@ -36,6 +36,8 @@ export interface DialogOptions {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Makes cancelling the main button. Dismissing the dialog cancels either way. */
+  isCancelPrimary?: boolean;
 }
 
 type DialogRequest = DialogOptions & { onResult: (isConfirmed: boolean) => void };
@@ -71,6 +73,7 @@ function Dialog({
   confirmLabel,
   cancelLabel = t`Cancel`,
   isDestructive,
+  isCancelPrimary = false,
   onResult,
 }: DialogRequest): ReactElement {
   const blockTaps = useTapBlocker();
@@ -96,11 +99,15 @@ function Dialog({
         </ScrollView>
         <Column $gap="xs">
           <Button
-            label={confirmLabel}
+            label={isCancelPrimary ? cancelLabel : confirmLabel}
             variant={isDestructive ? 'danger' : 'filled'}
-            onPress={() => closeDialog(true)}
+            onPress={() => closeDialog(!isCancelPrimary)}
           />
-          <Button label={cancelLabel} variant="text" onPress={() => closeDialog(false)} />
+          <Button
+            label={isCancelPrimary ? confirmLabel : cancelLabel}
+            variant="text"
+            onPress={() => closeDialog(isCancelPrimary)}
+          />
         </Column>
       </DialogCard>
     </Overlay>

@@ -20,7 +20,6 @@ export const CODE_LENGTH = 6;
 export const MIN_PASSWORD_LENGTH = 12;
 export const MAX_PASSWORD_LENGTH = 128;
 export const MAX_PHOTO_COUNT = 10;
-export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 64_000_000;
 export const MAX_PATTERN_INTERVALS = 20;
 export const MAX_PATTERN_DURATION_MS = 5000;

@@ -11,6 +11,7 @@ async function createAccount(app: AppDriver, name: string) {
 async function enterInviteCode(app: AppDriver, code: string) {
   await app.openTab('Enter code');
   await app.getField("Your partner's code").fill(code);
+  await app.pressButton('Today');
   await app.pressButton('Pair up');
 }
 

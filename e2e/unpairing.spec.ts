@@ -141,11 +141,12 @@ test('pairing again with the same person restores the records', async ({ server,
   await ann.callApi('POST', '/unpair', { confirmation: 'UNPAIR' });
   const { code } = await ann.callApi('POST', '/pair/invite');
 
+  await app.getText(DELETION_NOTICE).waitFor();
   await app.openTab('Enter code');
   await app.getField("Your partner's code").fill(code);
   await app.pressButton('Pair up');
-  await app.pressButton('Keep 7 May 2021');
 
+  await expect(app.getText('Day 2,073')).toBeVisible();
   await app.openTab('Together');
   await app.openTab('Gratitude');
   await expect(app.getText(NOTE_TEXT)).toBeVisible();

@@ -2,15 +2,20 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { unwrapResponse } from '@/services/api/client';
 import type { Schemas } from '@/services/api/types';
+import { buildUserPrefix } from '@/services/storage-keys';
 
-import { useAccount } from './use-account';
+import { useAccount, useUser } from './use-account';
 import { useNow } from './use-now';
+import { useIsOnline } from './use-services';
+import { useStoredJson } from './use-stored-value';
 
 const INVITE_QUERY_KEY = ['invite'];
 
+type Invite = Schemas['InviteRead'];
+
 interface InviteState {
-  /** The user's unexpired invite. */
-  invite: Schemas['InviteRead'] | null;
+  /** The user's last known invite, until it expires. */
+  invite: Invite | null;
   isLoading: boolean;
   createInvite: () => Promise<void>;
   cancelInvite: () => Promise<void>;
@@ -20,20 +25,36 @@ export function useInvite(): InviteState {
   const { api } = useAccount();
   const queryClient = useQueryClient();
   const now = useNow();
-  const { data, isLoading } = useQuery({
+  const storageKey = `${buildUserPrefix('cache', useUser().id)}invite`;
+  const [storedInvite, storeInvite] = useStoredJson<Invite>(storageKey);
+  const query = useQuery({
     queryKey: INVITE_QUERY_KEY,
-    queryFn: () => unwrapResponse(api.GET('/pair/invite')),
+    enabled: useIsOnline(),
+    async queryFn({ signal }) {
+      const serverInvite = await unwrapResponse(api.GET('/pair/invite', { signal }));
+      await storeInvite(serverInvite);
+      return serverInvite;
+    },
   });
+  const invite = storedInvite && new Date(storedInvite.expiresAt) > now ? storedInvite : null;
+
+  /** Cancelling the query keeps an older response from replacing `newInvite`. */
+  async function replaceInvite(newInvite: Invite | null): Promise<void> {
+    await queryClient.cancelQueries({ queryKey: INVITE_QUERY_KEY });
+    await storeInvite(newInvite);
+  }
 
   return {
-    invite: data && new Date(data.expiresAt) > now ? data : null,
-    isLoading,
+    invite,
+    isLoading: !invite && (storedInvite === undefined || query.isLoading),
     async createInvite() {
-      queryClient.setQueryData(INVITE_QUERY_KEY, await unwrapResponse(api.POST('/pair/invite')));
+      // A POST would cancel a live invite that this phone does not know, but that may be shared.
+      const liveInvite = await unwrapResponse(api.GET('/pair/invite'));
+      await replaceInvite(liveInvite ?? (await unwrapResponse(api.POST('/pair/invite'))));
     },
     async cancelInvite() {
       await unwrapResponse(api.DELETE('/pair/invite'));
-      queryClient.setQueryData(INVITE_QUERY_KEY, null);
+      await replaceInvite(null);
     },
   };
 }

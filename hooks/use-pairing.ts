@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { unwrapResponse } from '@/services/api/client';
-import type { Couple } from '@/services/api/types';
+import type { Couple, Schemas } from '@/services/api/types';
 
 import { useAccount } from './use-account';
 import { useNow } from './use-now';
@@ -10,9 +10,12 @@ import { useIsOnline } from './use-services';
 /** The API requires this exact word in every language. */
 export const UNPAIR_CONFIRMATION = 'UNPAIR';
 
+/** No event announces that an ex-partner has deleted their account. */
+const DISSOLVED_COUPLES_REFETCH_INTERVAL_MS = 60_000;
+
 interface PairingActions {
   /** A restored couple keeps its start date, which can differ from `startDate`. */
-  acceptInvite: (body: { code: string; startDate: string }) => Promise<Couple>;
+  acceptInvite: (body: Schemas['InviteAcceptance']) => Promise<Couple>;
   dissolveCouple: () => Promise<void>;
 }
 
@@ -40,14 +43,16 @@ export function usePairingActions(): PairingActions {
   };
 }
 
-/** Returns the instant at which the most recently dissolved couple is purged, until it passes. */
-export function usePurgeInstant(): string | undefined {
+/** Returns the user's dissolved couples that are not yet purged, newest first. */
+export function useDissolvedCouples(): Schemas['DissolvedCoupleRead'][] {
   const { api } = useAccount();
   const now = useNow();
-  const { data: couples } = useQuery({
+  const { data: couples = [] } = useQuery({
     queryKey: ['dissolved-couples'],
     queryFn: () => unwrapResponse(api.GET('/me/dissolved-couples')),
     enabled: useIsOnline(),
+    refetchInterval: ({ state }) =>
+      state.data?.length !== 0 && DISSOLVED_COUPLES_REFETCH_INTERVAL_MS,
   });
-  return couples?.find(({ purgeAt }) => new Date(purgeAt) > now)?.purgeAt;
+  return couples.filter(({ purgeAt }) => new Date(purgeAt) > now);
 }

@@ -17,7 +17,13 @@ export function usePasswordActions(): PasswordActions {
       await unwrapResponse(account.api.POST('/auth/request-code', { body: { email } }));
     },
     async savePassword(password, code) {
-      await unwrapResponse(account.api.PUT('/me/password', { body: { password, code } }));
+      try {
+        await unwrapResponse(account.api.PUT('/me/password', { body: { password, code } }));
+      } catch (error) {
+        // The password is saved anyway if only the response was lost.
+        void account.reloadUser();
+        throw error;
+      }
       await account.applyUserChanges({ hasPassword: true });
     },
   };

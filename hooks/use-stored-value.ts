@@ -1,8 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { parseStoredJson } from '@/services/platform/storage';
+import { buildSettingKey } from '@/services/session/user-settings';
 import { buildScopePrefix } from '@/services/storage-keys';
 
+import { useUser } from './use-account';
 import { useCoupleSession } from './use-couple-session';
 import { useAdapters } from './use-services';
 
@@ -12,11 +14,9 @@ export type StoredValue<Value> = [
   storeValue: (value: Value | null) => Promise<void>,
 ];
 
-/** Keeps a value on this phone until `clearLocalData` runs, on sign-out or unpairing. */
-export function useStoredValue<Value>(name: string): StoredValue<Value> {
+export function useStoredJson<Value>(storageKey: string): StoredValue<Value> {
   const { keyValueStore } = useAdapters();
   const queryClient = useQueryClient();
-  const storageKey = buildScopePrefix('cache', useCoupleSession().scope) + name;
   const { data } = useQuery({
     queryKey: [storageKey],
     queryFn: async () => parseStoredJson<Value>(await keyValueStore.getItem(storageKey)),
@@ -31,4 +31,14 @@ export function useStoredValue<Value>(name: string): StoredValue<Value> {
   }
 
   return [data, storeValue];
+}
+
+/** Keeps a value on this phone until `clearLocalData` runs, on sign-out or unpairing. */
+export function useStoredValue<Value>(name: string): StoredValue<Value> {
+  return useStoredJson(buildScopePrefix('cache', useCoupleSession().scope) + name);
+}
+
+/** Keeps a value on this phone until the user's account is deleted. It must hold no content. */
+export function useUserSetting<Value>(name: string): StoredValue<Value> {
+  return useStoredJson(buildSettingKey(useUser().id, name));
 }

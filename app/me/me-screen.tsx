@@ -8,6 +8,7 @@ import { ScrollBody } from '@/components/scrolling';
 import { usePeople } from '@/hooks/use-couple';
 
 import { NavigationRow } from './navigation-row';
+import { PrivacyPolicyRow } from './privacy-policy-row';
 import { ProfileCard } from './profile-card';
 
 export function MeScreen(): ReactElement {
@@ -27,6 +28,7 @@ export function MeScreen(): ReactElement {
           <NavigationRow route="Privacy" />
           <NavigationRow route="Export" />
           <NavigationRow route="About" />
+          <PrivacyPolicyRow />
         </RowGroup>
         <Caption isCentered>{t`Twinleaf is not a dating, therapy or medical product.`}</Caption>
       </ScrollBody>

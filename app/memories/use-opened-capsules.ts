@@ -1,4 +1,4 @@
-import { useStoredValue } from '@/hooks/use-stored-value';
+import { useUserSetting } from '@/hooks/use-stored-value';
 
 interface OpenedCapsules {
   openedIds: string[];
@@ -8,7 +8,7 @@ interface OpenedCapsules {
 
 /** The capsules that the viewer has opened on this phone. The partner never learns of it. */
 export function useOpenedCapsules(): OpenedCapsules {
-  const [storedIds, storeIds] = useStoredValue<string[]>('opened-capsules');
+  const [storedIds, storeIds] = useUserSetting<string[]>('opened-capsules');
   const openedIds = storedIds ?? [];
   return {
     openedIds,

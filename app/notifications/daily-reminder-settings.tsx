@@ -12,9 +12,7 @@ import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useAdapters } from '@/hooks/use-services';
 import { formatTime, formatTimeZone } from '@/utils/date-format';
 
-import { useDailyReminderTime } from './use-daily-reminder';
-
-const DEFAULT_TIME = '20:00';
+import { useDailyReminderSetting } from './use-daily-reminder';
 
 interface ReminderTimeFieldProps {
   time: string;
@@ -57,11 +55,11 @@ function ReminderTimeField({ time, onChange }: ReminderTimeFieldProps): ReactEle
 }
 
 export function DailyReminderSettings(): ReactElement {
-  const [time, storeTime] = useDailyReminderTime();
+  const [setting, updateSetting] = useDailyReminderSetting();
   const { permission, requestPermission } = useNotificationPermission();
 
   async function setIsEnabled(isEnabled: boolean): Promise<void> {
-    await storeTime(isEnabled ? DEFAULT_TIME : null);
+    await updateSetting({ isEnabled });
     if (isEnabled && permission === 'undetermined') await requestPermission();
   }
 
@@ -71,10 +69,12 @@ export function DailyReminderSettings(): ReactElement {
         icon="alarm-outline"
         title={t`Daily reminder`}
         subtitle={t`Only if you haven't answered yet`}
-        value={Boolean(time)}
+        value={setting?.isEnabled ?? false}
         onChange={setIsEnabled}
       />
-      {time ? <ReminderTimeField time={time} onChange={storeTime} /> : null}
+      {setting?.isEnabled && (
+        <ReminderTimeField time={setting.time} onChange={(time) => updateSetting({ time })} />
+      )}
     </RowGroup>
   );
 }

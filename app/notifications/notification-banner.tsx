@@ -5,7 +5,7 @@ import { Banner } from '@/components/banner';
 import { usePeople } from '@/hooks/use-couple';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useAdapters } from '@/hooks/use-services';
-import { useStoredValue } from '@/hooks/use-stored-value';
+import { useUserSetting } from '@/hooks/use-stored-value';
 import type { NotificationPermission } from '@/services/platform/notifications';
 
 /** Leads to the system's prompt, or to Settings once the permission is denied. */
@@ -41,7 +41,7 @@ export function PermissionBanner({ onDismiss }: { onDismiss?: () => void }): Rea
 /** Shown on Home. Once dismissed, it returns only if the permission changes. */
 export function NotificationBanner(): ReactElement | null {
   const { permission } = useNotificationPermission();
-  const [dismissedPermission, storeDismissedPermission] = useStoredValue<NotificationPermission>(
+  const [dismissedPermission, storeDismissedPermission] = useUserSetting<NotificationPermission>(
     'notification-banner-dismissed',
   );
   const isLoading = permission === undefined || dismissedPermission === undefined;

@@ -6,7 +6,7 @@ import { useCoupleSession } from '@/hooks/use-couple-session';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useCachedItems } from '@/hooks/use-records';
 import { useAdapters } from '@/hooks/use-services';
-import { type StoredValue, useStoredValue } from '@/hooks/use-stored-value';
+import { useUserSetting } from '@/hooks/use-stored-value';
 
 import { buildDailyReminders } from './daily-reminders';
 import { getNotificationRoute } from './notification-route';
@@ -19,9 +19,24 @@ const ANSWER_REQUEST_KINDS = new Set<unknown>([
   'daily_reminder',
 ]);
 
-/** `HH:mm` in the profile's time zone, or null while the reminder is off. */
-export function useDailyReminderTime(): StoredValue<string> {
-  return useStoredValue('daily-reminder-time');
+interface ReminderSetting {
+  isEnabled: boolean;
+  /** `HH:mm` in the profile's time zone. It is kept while the reminder is off. */
+  time: string;
+}
+
+const DEFAULT_SETTING: ReminderSetting = { isEnabled: false, time: '20:00' };
+
+/** The setting is undefined while it is read. */
+export function useDailyReminderSetting(): [
+  setting: ReminderSetting | undefined,
+  updateSetting: (changes: Partial<ReminderSetting>) => Promise<void>,
+] {
+  const [storedSetting, storeSetting] = useUserSetting<ReminderSetting>('daily-reminder');
+  return [
+    storedSetting === null ? DEFAULT_SETTING : storedSetting,
+    (changes) => storeSetting({ ...DEFAULT_SETTING, ...storedSetting, ...changes }),
+  ];
 }
 
 /**
@@ -33,13 +48,14 @@ export function useDailyReminder(): void {
   const { coupleId } = useCoupleSession().scope;
   const { timeZone } = useUser();
   const { permission } = useNotificationPermission();
-  const [time] = useDailyReminderTime();
+  const [setting] = useDailyReminderSetting();
   const schedule = useCachedItems('schedule');
   const { findAnswers, isLoading } = useAnswerIndex();
 
   useEffect(() => {
-    if (time === undefined || !permission || !schedule || isLoading) return;
-    if (time === null || permission !== 'granted') {
+    if (!setting || !permission || !schedule || isLoading) return;
+    const { isEnabled, time } = setting;
+    if (!isEnabled || permission !== 'granted') {
       void notifications.replaceScheduledNotifications([]);
       return;
     }
@@ -53,7 +69,7 @@ export function useDailyReminder(): void {
     coupleId,
     timeZone,
     permission,
-    time,
+    setting,
     schedule,
     findAnswers,
     isLoading,

@@ -4,14 +4,14 @@ import { useEffect, useEffectEvent } from 'react';
 import { useConfirm } from '@/components/dialog';
 import { usePeople } from '@/hooks/use-couple';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
-import { useStoredValue } from '@/hooks/use-stored-value';
+import { useUserSetting } from '@/hooks/use-stored-value';
 
 /** Gives the reason once after pairing, before the system's prompt, which iOS never repeats. */
 export function usePermissionPrompt(): void {
   const partnerName = usePeople().partner.displayName;
   const confirmAction = useConfirm();
   const { permission, requestPermission } = useNotificationPermission();
-  const [wasShown, storeWasShown] = useStoredValue<true>('notification-prompt-shown');
+  const [wasShown, storeWasShown] = useUserSetting<true>('notification-prompt-shown');
 
   const showPrompt = useEffectEvent(async () => {
     void storeWasShown(true);

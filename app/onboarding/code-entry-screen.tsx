@@ -3,16 +3,15 @@ import { type ReactElement, useEffect, useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { Button } from '@/components/button';
-import { CodeField } from '@/components/fields/code-field';
+import { EmailedCodeField } from '@/components/fields/emailed-code-field';
 import { IconHalo } from '@/components/icon-halo';
 import { Intro } from '@/components/intro';
 import { BackHeader, Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
 import { useToast } from '@/components/toast';
-import { CODE_LENGTH } from '@/constants/limits';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useEmailedCode } from '@/hooks/use-emailed-code';
 import { useServices } from '@/hooks/use-services';
-import { parseSignInCode } from '@/utils/codes';
 
 const RESEND_COOLDOWN_SECONDS = 30;
 
@@ -20,11 +19,11 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactEleme
   const { email } = route.params;
   const { session } = useServices();
   const showToast = useToast();
-  const [code, setCode] = useState('');
+  const { code, setCode, isRefused, canSubmitCode, trackAttempt } = useEmailedCode();
   const [cooldownSeconds, setCooldownSeconds] = useState(RESEND_COOLDOWN_SECONDS);
 
   const signIn = useAsyncAction((completeCode: string) =>
-    session.signIn({ email, code: completeCode }),
+    trackAttempt(completeCode, session.signIn({ email, code: completeCode })),
   );
   const resend = useAsyncAction(async () => {
     await session.requestCode(email);
@@ -40,12 +39,11 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactEleme
     return () => clearTimeout(timer);
   }, [cooldownSeconds]);
 
-  function changeCode(text: string): void {
-    const newCode = parseSignInCode(text, code);
+  function changeCode(newCode: string): void {
     if (newCode === code) return;
     setCode(newCode);
     signIn.clearError();
-    if (newCode.length === CODE_LENGTH) void signIn.runAction(newCode);
+    if (canSubmitCode(newCode)) void signIn.runAction(newCode);
   }
 
   return (
@@ -56,19 +54,17 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactEleme
           title={t`Check your email`}
           message={t`We sent a 6-digit code to ${email}. It works for 10 minutes.`}
         />
-        <CodeField
+        <EmailedCodeField
           label={t`Sign-in code`}
-          value={code}
-          onChangeText={changeCode}
+          code={code}
+          isRefused={isRefused}
+          onChange={changeCode}
           errorMessage={signIn.errorMessage}
-          inputMode="numeric"
-          autoComplete="one-time-code"
-          autoFocus
         />
         <Button
           label={t`Continue`}
           isBusy={signIn.isPending}
-          isDisabled={code.length < CODE_LENGTH}
+          isDisabled={!canSubmitCode(code)}
           onPress={() => signIn.runAction(code)}
         />
         <Button

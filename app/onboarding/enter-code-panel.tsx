@@ -14,7 +14,8 @@ import { CODE_LENGTH } from '@/constants/limits';
 import { useAccount } from '@/hooks/use-account';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useToday } from '@/hooks/use-now';
-import { usePairingActions } from '@/hooks/use-pairing';
+import { useDissolvedCouples, usePairingActions } from '@/hooks/use-pairing';
+import { hasErrorCode } from '@/services/api/errors';
 import { buildStartDateMutation } from '@/services/outbox/outbox-entry';
 import { parseInviteCode } from '@/utils/codes';
 import { formatDate } from '@/utils/date-format';
@@ -23,7 +24,7 @@ const schema = object({
   code: string()
     .defined()
     .length(CODE_LENGTH, () => t`Enter all 6 characters of the code.`),
-  startDate: string().required(),
+  startDate: string().nullable().defined(),
 });
 
 export function EnterCodePanel(): ReactElement {
@@ -31,9 +32,10 @@ export function EnterCodePanel(): ReactElement {
   const { acceptInvite } = usePairingActions();
   const confirmAction = useConfirm();
   const today = useToday();
+  const canRestore = useDissolvedCouples().some(({ isRestorable }) => isRestorable);
   const form = useForm({
     resolver: yupResolver(schema),
-    defaultValues: { code: '', startDate: today },
+    defaultValues: { code: '', startDate: null },
   });
 
   /** A restored couple keeps its start date unless the user prefers the one just entered. */
@@ -47,6 +49,7 @@ export function EnterCodePanel(): ReactElement {
       message: t`Everything is as you left it, including your start date of ${startDate}.`,
       confirmLabel: t`Change to ${newDate}`,
       cancelLabel: t`Keep ${oldDate}`,
+      isCancelPrimary: true,
     });
     if (isConfirmed)
       await account.state
@@ -54,9 +57,21 @@ export function EnterCodePanel(): ReactElement {
         .coupleSession?.outbox.enqueueMutation(buildStartDateMutation(enteredDate));
   }
 
-  const pairing = useAsyncAction(async (body: InferType<typeof schema>) => {
-    const couple = await acceptInvite(body);
-    if (couple.startDate !== body.startDate) await offerStartDate(couple.startDate, body.startDate);
+  function showMissingDateError(): void {
+    form.setError('startDate', { message: t`Choose the day you got together, or tap Today.` });
+  }
+
+  const pairing = useAsyncAction(async ({ code, startDate }: InferType<typeof schema>) => {
+    if (!startDate && !canRestore) return showMissingDateError();
+    try {
+      const couple = await acceptInvite({ code, startDate });
+      if (startDate && startDate !== couple.startDate)
+        await offerStartDate(couple.startDate, startDate);
+    } catch (error) {
+      // Only the server knows whether `code` restores a couple or starts one, which needs a date.
+      if (startDate || !hasErrorCode(error, 'invalid_start_date')) throw error;
+      showMissingDateError();
+    }
   });
 
   return (
@@ -84,8 +99,13 @@ export function EnterCodePanel(): ReactElement {
           control={form.control}
           name="startDate"
           label={t`Together since`}
-          hint={t`Either of you can change this later.`}
+          hint={
+            canRestore
+              ? t`Pairing with each other again? Leave this empty to keep your date.`
+              : t`Either of you can change this later.`
+          }
           maxDate={today}
+          hasTodayButton
         />
         <Button
           label={t`Pair up`}

@@ -35,6 +35,40 @@ describe('signed out', () => {
     expect(await screen.findByText(/Enter an email address/)).toBeOnTheScreen();
   });
 
+  test('an email that only the server refuses gets the same message', async () => {
+    environment.api.setHandler('POST /auth/request-code', () =>
+      buildErrorResponse(422, 'invalid_request'),
+    );
+
+    await requestCode('ann@example.invalid');
+
+    expect(await screen.findByText(/Enter an email address/)).toBeOnTheScreen();
+  });
+
+  test("the privacy policy opens from the server's address", async () => {
+    await pressButton('Privacy policy');
+
+    expect(environment.adapters.system.openBrowser).toHaveBeenCalledWith(
+      expect.stringMatching(/^https:.+\/privacy$/),
+    );
+  });
+
+  test.each([
+    ['20', '1 minute'],
+    ['3540', '59 minutes'],
+    ['86000', '24 hours'],
+  ])('a lockout of %s seconds is shown as %s', async (retryAfter, expectedDuration) => {
+    const response = buildErrorResponse(429, 'rate_limited');
+    response.headers.set('Retry-After', retryAfter);
+    environment.api.setHandler('POST /auth/request-code', () => response);
+
+    await requestCode();
+
+    expect(
+      await screen.findByText(`Too many tries. Please try again in ${expectedDuration}.`),
+    ).toBeOnTheScreen();
+  });
+
   test('an unreachable server shows a retry message and keeps the email', async () => {
     environment.api.setHandler('POST /auth/request-code', () =>
       Promise.reject(new Error('Timeout')),
@@ -54,6 +88,42 @@ describe('signed out', () => {
 
     expect(await screen.findByText('Code not valid')).toBeOnTheScreen();
     expect(environment.adapters.secureStorage.items.size).toBe(0);
+  });
+
+  describe('after a refused code', () => {
+    beforeEach(async () => {
+      environment.api.setHandler('POST /auth/verify', () =>
+        buildErrorResponse(401, 'invalid_code'),
+      );
+      await requestCode();
+      await fillField('Sign-in code', '000000');
+      await screen.findByText('Code not valid');
+    });
+
+    test('a new code is suggested', () => {
+      expect(screen.getByText(/or send a new code/)).toBeOnTheScreen();
+    });
+
+    test('the same digits are not sent again, by Continue or by retyping', async () => {
+      await pressButton('Continue');
+      for (const text of ['00000', '000000', '000001']) await fillField('Sign-in code', text);
+
+      await screen.findByText('Code not valid');
+      expect(environment.api.listRequestBodies('POST /auth/verify')).toMatchObject([
+        { code: '000000' },
+        { code: '000001' },
+      ]);
+    });
+  });
+
+  test('a code that met a network error can be sent again', async () => {
+    environment.api.setHandler('POST /auth/verify', () => Promise.reject(new Error('Timeout')));
+    await requestCode();
+
+    await fillField('Sign-in code', '123456');
+
+    await screen.findByText(/try again/);
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeEnabled();
   });
 
   test('a password signs in', async () => {

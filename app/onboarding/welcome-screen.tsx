@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 import { useStore } from 'zustand';
 
+import { usePrivacyPolicy } from '@/app/me/use-privacy-policy';
 import type { ScreenProps } from '@/app/navigation/stack';
 import { AppText, ErrorText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
@@ -17,7 +18,8 @@ import { Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useServices } from '@/hooks/use-services';
-import { emailSchema } from '@/utils/validation';
+import { hasErrorCode } from '@/services/api/errors';
+import { emailSchema, getInvalidEmailMessage } from '@/utils/validation';
 
 import { FormEmailField } from './email-field';
 import { ServerAddressSheet } from './server-address-sheet';
@@ -28,12 +30,19 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const { session } = useServices();
   const { serverUrl, wasRevoked } = useStore(session.state);
   const [isEditingServer, setIsEditingServer] = useState(false);
+  const openPrivacyPolicy = usePrivacyPolicy(serverUrl);
   const form = useForm({ resolver: yupResolver(schema), defaultValues: { email: '' } });
 
   const codeRequest = useAsyncAction(async ({ email }: { email: string }) => {
     if (!serverUrl) return setIsEditingServer(true);
-    await session.requestCode(email);
-    navigation.navigate('CodeEntry', { email });
+    try {
+      await session.requestCode(email);
+      navigation.navigate('CodeEntry', { email });
+    } catch (error) {
+      // The server's check of an address is stricter than `emailSchema`.
+      if (!hasErrorCode(error, 'invalid_request')) throw error;
+      form.setError('email', { message: getInvalidEmailMessage() });
+    }
   });
   const submitForm = form.handleSubmit(codeRequest.runAction);
 
@@ -98,6 +107,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         <Column $gap="xs">
           <Button label={t`Email me a code`} isBusy={codeRequest.isPending} onPress={submitForm} />
           <Button label={t`Use a password instead`} variant="text" onPress={openPasswordSignIn} />
+          <Button
+            label={t`Privacy policy`}
+            variant="text"
+            onPress={serverUrl ? openPrivacyPolicy : () => setIsEditingServer(true)}
+          />
         </Column>
       </ScrollBody>
       {isEditingServer && (

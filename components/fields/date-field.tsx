@@ -4,6 +4,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { useTheme } from 'styled-components/native';
 
 import { CenteredColumn, Column } from '@/components/layout';
+import { PillButton } from '@/components/pill-button';
 import { useToday } from '@/hooks/use-now';
 import { useAdapters } from '@/hooks/use-services';
 import { formatDate } from '@/utils/date-format';
@@ -23,6 +24,8 @@ interface DateFieldProps {
   maxDate?: string;
   /** Adds a button that sets the value to null. */
   isOptional?: boolean;
+  /** Adds a button that sets the value to today, while there is none. */
+  hasTodayButton?: boolean;
 }
 
 /** The value is `YYYY-MM-DD`. */
@@ -34,6 +37,7 @@ export function FormDateField<Values extends FieldValues, Output>({
   minDate = MIN_DATE,
   maxDate = MAX_DATE,
   isOptional,
+  hasTodayButton,
 }: FormFieldProps<Values, Output> & DateFieldProps): ReactElement {
   const { DatePicker } = useAdapters();
   const { colors, colorScheme } = useTheme();
@@ -64,9 +68,13 @@ export function FormDateField<Values extends FieldValues, Output>({
         errorMessage={fieldState.error?.message}
         onPress={togglePicker}
         trailing={
-          isOptional && value ? (
-            <FieldButton icon="close-circle" label={t`Clear date`} onPress={clearDate} />
-          ) : null
+          value
+            ? isOptional && (
+                <FieldButton icon="close-circle" label={t`Clear date`} onPress={clearDate} />
+              )
+            : hasTodayButton && (
+                <PillButton label={t`Today`} color="primary" onPress={() => onChange(today)} />
+              )
         }
       />
       {isOpen && (

@@ -37,10 +37,6 @@ function describeRejection({ fileName, reason }: PhotoRejection, maxCount: numbe
         one: "There's room for # photo. Remove one to add another.",
         other: "There's room for # photos. Remove one to add another.",
       });
-    case 'too_many_bytes':
-      return fileName
-        ? t`${fileName} is over the limit of 15 MB.`
-        : t`That photo is over the limit of 15 MB.`;
     case 'too_many_pixels':
       return fileName
         ? t`${fileName} is over the limit of 64 megapixels.`

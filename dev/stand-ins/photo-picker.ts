@@ -36,7 +36,11 @@ async function convertToJpeg(file: File): Promise<string> {
   const bitmap = await createImageBitmap(file);
   const { width, height } = calculateUploadDimensions(bitmap);
   const canvas = new OffscreenCanvas(width, height);
-  canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('OffscreenCanvas has no 2d context');
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  context.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
   return URL.createObjectURL(jpeg);
@@ -45,7 +49,6 @@ async function convertToJpeg(file: File): Promise<string> {
 async function inspectFile(file: File): Promise<PickedFile> {
   return {
     fileName: file.name,
-    byteCount: file.size,
     pixelCount: await readPixelCount(file),
     convertToJpeg: () => convertToJpeg(file),
   };

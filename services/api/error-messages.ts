@@ -1,5 +1,5 @@
 import { i18n, type MessageDescriptor } from '@lingui/core';
-import { msg, t } from '@lingui/core/macro';
+import { msg, plural, t } from '@lingui/core/macro';
 
 import { ApiError, NetworkError, ServerOutdatedError } from './errors';
 import type { ErrorCode } from './types';
@@ -46,6 +46,21 @@ export function describeErrorCode(code: ErrorCode | null): string {
   return i18n._((code && MESSAGES_BY_CODE[code]) ?? GENERIC_MESSAGE);
 }
 
+function describeRateLimit(retryAfterSeconds: number): string {
+  const minuteCount = Math.ceil(retryAfterSeconds / 60);
+  if (minuteCount <= 60) {
+    return plural(minuteCount, {
+      one: 'Too many tries. Please try again in # minute.',
+      other: 'Too many tries. Please try again in # minutes.',
+    });
+  }
+  const hourCount = Math.ceil(minuteCount / 60);
+  return plural(hourCount, {
+    one: 'Too many tries. Please try again in # hour.',
+    other: 'Too many tries. Please try again in # hours.',
+  });
+}
+
 /** Returns the text to show for any thrown value. */
 export function describeError(error: unknown): string {
   if (error instanceof ServerOutdatedError) {
@@ -53,6 +68,9 @@ export function describeError(error: unknown): string {
   }
   if (error instanceof NetworkError) {
     return t`Couldn't reach Twinleaf. Check your connection and try again.`;
+  }
+  if (error instanceof ApiError && error.code === 'rate_limited' && error.retryAfterSeconds) {
+    return describeRateLimit(error.retryAfterSeconds);
   }
   return describeErrorCode(error instanceof ApiError ? error.code : null);
 }

@@ -7,6 +7,7 @@ export class ApiError extends Error {
     readonly code: ErrorCode | null,
     message: string,
     readonly reason?: Schemas['ErrorBody']['reason'],
+    readonly retryAfterSeconds?: number,
   ) {
     super(message);
   }
@@ -18,10 +19,16 @@ export class NetworkError extends Error {}
 /** The server's API is older than the app's, so its response was ignored. */
 export class ServerOutdatedError extends NetworkError {}
 
-export function parseApiError(status: number, bodyText: string): ApiError {
+export function parseApiError(
+  status: number,
+  bodyText: string,
+  headers: Record<string, string> = {},
+): ApiError {
   try {
     const body = JSON.parse(bodyText) as Partial<Schemas['ErrorBody']>;
-    return new ApiError(status, body.code ?? null, body.message ?? `status=${status}`, body.reason);
+    const message = body.message ?? `status=${status}`;
+    const retryAfterSeconds = Number(headers['retry-after']) || undefined;
+    return new ApiError(status, body.code ?? null, message, body.reason, retryAfterSeconds);
   } catch {
     return new ApiError(status, null, `status=${status} without an error body`);
   }

@@ -48,7 +48,7 @@ export class ResponseValidator {
     }
     if (status >= 200 && status < 300) return this.compatibility.setState('compatible');
 
-    const error = parseApiError(status, body);
+    const error = parseApiError(status, body, headers);
     const isAppOutdated = hasErrorCode(error, 'app_update_required');
     this.compatibility.setState(isAppOutdated ? 'app_outdated' : 'compatible');
     if (hasErrorCode(error, 'invalid_session', 'account_deleted')) {

@@ -1,4 +1,4 @@
-import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS } from '@/constants/limits';
+import { MAX_PHOTO_PIXELS } from '@/constants/limits';
 
 const MAX_EDGE_PIXELS = 2048;
 export const JPEG_QUALITY = 0.9;
@@ -7,7 +7,7 @@ export type PhotoSource = 'library' | 'camera';
 
 export interface PhotoRejection {
   fileName: string | null;
-  reason: 'too_many' | 'too_many_bytes' | 'too_many_pixels' | 'unreadable';
+  reason: 'too_many' | 'too_many_pixels' | 'unreadable';
 }
 
 export interface PhotoSelection {
@@ -40,9 +40,11 @@ interface Dimensions {
 
 export interface PickedFile {
   fileName: string | null;
-  byteCount: number;
   pixelCount: number;
-  /** Resolves to the URI of a temporary file. Rejects if the file cannot be decoded. */
+  /**
+   * Resolves to the URI of a temporary file, in which transparent areas are white. Rejects if the
+   * file cannot be decoded.
+   */
   convertToJpeg: () => Promise<string>;
 }
 
@@ -60,7 +62,6 @@ function findExceededLimit(
   remainingCount: number,
 ): PhotoRejection['reason'] | null {
   if (remainingCount === 0) return 'too_many';
-  if (file.byteCount > MAX_PHOTO_BYTES) return 'too_many_bytes';
   return file.pixelCount > MAX_PHOTO_PIXELS ? 'too_many_pixels' : null;
 }
 

@@ -11,6 +11,7 @@ import { AccountSession } from './account-session';
 import { clearLocalData } from './clear-local-data';
 import { type Credentials, SessionStorage } from './session-storage';
 import { deleteUnsentWork, listUnsentScopes } from './unsent-work';
+import { deleteUserSettings, migrateUserSettings } from './user-settings';
 
 interface SessionState {
   /** The server that the next sign-in uses. */
@@ -118,6 +119,7 @@ export class SessionManager {
             : this.closeAccount(account, { wasRevoked: true }),
         ),
     });
+    await migrateUserSettings(this.adapters.keyValueStore, user);
     await account.openSession();
     this.state.setState({ account, wasRevoked: false });
   }
@@ -135,8 +137,9 @@ export class SessionManager {
 
   private async closeDeletedAccount(account: AccountSession): Promise<void> {
     await this.closeAccount(account, { wasRevoked: false });
-    const scopes = await listUnsentScopes(this.adapters, account.state.getState().user.id);
-    await deleteUnsentWork(this.adapters, scopes);
+    const userId = account.state.getState().user.id;
+    await deleteUnsentWork(this.adapters, await listUnsentScopes(this.adapters, userId));
+    await deleteUserSettings(this.adapters.keyValueStore, userId);
   }
 
   private async sendPendingLogouts(): Promise<void> {

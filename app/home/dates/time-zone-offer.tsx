@@ -11,7 +11,7 @@ import { useToast } from '@/components/toast';
 import { useAccount, useUser } from '@/hooks/use-account';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useAdapters, useServices } from '@/hooks/use-services';
-import { useStoredValue } from '@/hooks/use-stored-value';
+import { useUserSetting } from '@/hooks/use-stored-value';
 import { formatTimeZone } from '@/utils/date-format';
 import { areTimeZonesEquivalent } from '@/utils/dates';
 import { isSupportedTimeZone } from '@/utils/time-zones';
@@ -30,7 +30,7 @@ export function TimeZoneOffer(): ReactElement | null {
       !areTimeZonesEquivalent(phoneZone, profileZone, clock.getNow()),
     [phoneZone, profileZone, clock],
   );
-  const [dismissedZones, storeDismissedZones] = useStoredValue<string[]>('dismissed-time-zones');
+  const [dismissedZones, storeDismissedZones] = useUserSetting<string[]>('dismissed-time-zones');
   const timeZoneUpdate = useAsyncAction(
     () => account.updateProfile({ timeZone: phoneZone }),
     showToast,

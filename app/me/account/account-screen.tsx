@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { NavigationRow } from '@/app/me/navigation-row';
+import { PrivacyPolicyRow } from '@/app/me/privacy-policy-row';
 import { ProfileCard } from '@/app/me/profile-card';
 import type { ScreenProps } from '@/app/navigation/stack';
 import { ListRow, RowGroup } from '@/components/list-row';
@@ -21,6 +22,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
         <RowGroup>
           <NavigationRow route="Appearance" />
           <NavigationRow route="About" />
+          <PrivacyPolicyRow />
         </RowGroup>
         <RowGroup>
           <SignOutRow />

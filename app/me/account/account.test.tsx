@@ -39,6 +39,23 @@ test('an unpaired user reaches their profile', async () => {
   expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Ann');
 });
 
+test('the deletion screen says that it ends the chance to restore a space', async () => {
+  await openUnpairedSetting('Delete account');
+
+  expect(await screen.findByText(/ends the chance to get it back/)).toBeOnTheScreen();
+});
+
+test('Me links to the privacy policy', async () => {
+  await renderApp(environment);
+  await openTab('Me');
+
+  await pressButton('Privacy policy');
+
+  expect(environment.adapters.system.openBrowser).toHaveBeenCalledWith(
+    expect.stringMatching(/^https:.+\/privacy$/),
+  );
+});
+
 describe('sign-out', () => {
   test('returns to Welcome', async () => {
     await openUnpairedSetting('Sign out');
@@ -92,6 +109,17 @@ describe('password', () => {
     expect(environment.api.listRequestBodies('PUT /me/password')).toEqual([
       { password: PASSWORD, code: '123456' },
     ]);
+  });
+
+  test('is known to be set although its response was lost', async () => {
+    environment.api.setHandler('PUT /me/password', () => {
+      environment.api.user.hasPassword = true;
+      throw new Error('Connection reset');
+    });
+
+    await submitPassword();
+
+    expect(await screen.findByRole('heading', { name: 'Change password' })).toBeOnTheScreen();
   });
 
   test('stays in its field after a wrong code', async () => {

@@ -24,12 +24,12 @@ function buildConsequenceRows(): InfoRow[] {
     {
       icon: 'create-outline',
       title: t`So does what you added`,
-      subtitle: t`Your notes, answers and photos can't come back, even if you pair again.`,
+      subtitle: t`Your notes, answers and photos can't come back.`,
     },
     {
       icon: 'hourglass-outline',
-      title: t`The rest follows`,
-      subtitle: t`What's left of a closed space is deleted when its 30 days are up.`,
+      title: t`A closed space can't be restored`,
+      subtitle: t`This ends the chance to get it back by pairing again, for both of you. What's left is deleted when its 30 days are up.`,
     },
   ];
 }

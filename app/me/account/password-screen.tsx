@@ -7,18 +7,18 @@ import { object, string } from 'yup';
 import type { ScreenProps } from '@/app/navigation/stack';
 import { ErrorText } from '@/components/app-text';
 import { Button } from '@/components/button';
-import { CodeField } from '@/components/fields/code-field';
+import { EmailedCodeField } from '@/components/fields/emailed-code-field';
 import { FormPasswordField } from '@/components/fields/password-field';
 import { IconHalo } from '@/components/icon-halo';
 import { Intro } from '@/components/intro';
 import { BackHeader, Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
 import { useToast } from '@/components/toast';
-import { CODE_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@/constants/limits';
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@/constants/limits';
 import { useUser } from '@/hooks/use-account';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useEmailedCode } from '@/hooks/use-emailed-code';
 import { usePasswordActions } from '@/hooks/use-password';
-import { parseSignInCode } from '@/utils/codes';
 
 /** Counts code points as the server does. A password is never trimmed. */
 function hasValidLength(password: string): boolean {
@@ -42,10 +42,10 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>): ReactEl
   const showToast = useToast();
   const form = useForm({ resolver: yupResolver(schema), defaultValues: { password: '' } });
   const [isCodeSent, setIsCodeSent] = useState(false);
-  const [code, setCode] = useState('');
+  const { code, setCode, isRefused, canSubmitCode, trackAttempt } = useEmailedCode();
 
   const passwordUpdate = useAsyncAction(async ({ password }: { password: string }) => {
-    await savePassword(password, code);
+    await trackAttempt(code, savePassword(password, code));
     showToast(t`Password saved`);
     if (navigation.isFocused()) navigation.goBack();
   });
@@ -82,20 +82,18 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>): ReactEl
         />
         {isCodeSent && (
           <>
-            <CodeField
+            <EmailedCodeField
               label={t`Emailed code`}
               hint={t`We sent it to ${email}, to check that it's you.`}
-              value={code}
-              onChangeText={(text) => changeCode(parseSignInCode(text, code))}
+              code={code}
+              isRefused={isRefused}
+              onChange={changeCode}
               errorMessage={passwordUpdate.errorMessage}
-              inputMode="numeric"
-              autoComplete="one-time-code"
-              autoFocus
             />
             <Button
               label={t`Save password`}
               isBusy={passwordUpdate.isPending}
-              isDisabled={code.length < CODE_LENGTH}
+              isDisabled={!canSubmitCode(code)}
               onPress={form.handleSubmit(passwordUpdate.runAction)}
             />
           </>

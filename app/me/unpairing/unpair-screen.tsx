@@ -25,7 +25,7 @@ function buildConsequenceRows(): InfoRow[] {
     {
       icon: 'hourglass-outline',
       title: t`It's kept for 30 days`,
-      subtitle: t`Pair with each other again in that time, and everything comes back.`,
+      subtitle: t`Pair with each other again in that time, and everything comes back, unless one of you has deleted their account.`,
     },
     {
       icon: 'trash-outline',

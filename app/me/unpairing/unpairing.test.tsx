@@ -8,15 +8,26 @@ import { formatDate } from '@/utils/date-format';
 
 let environment;
 
-function dissolveCouple() {
+function dissolveCouple({ isRestorable = true } = {}) {
   environment.api.user.coupleId = null;
   environment.api.setHandler('GET /me/dissolved-couples', () => [
-    { id: COUPLE_ID, purgeAt: '2027-02-07T12:00:00Z' },
+    { id: COUPLE_ID, purgeAt: '2027-02-07T12:00:00Z', isRestorable },
   ]);
 }
 
 beforeEach(() => {
   environment = new TestEnvironment();
+});
+
+test.each([
+  [true, /everything comes back/],
+  [false, /can no longer be restored/],
+])('the notice for isRestorable=%s matches %s', async (isRestorable, expectedText) => {
+  dissolveCouple({ isRestorable });
+
+  await renderApp(environment);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 describe('while paired', () => {

@@ -5,6 +5,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { decode, encode, toRGBA8 } from 'upng-js';
 
 import { nativePhotoPicker } from './photo-picker';
 
@@ -19,7 +20,10 @@ jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
 }));
 
-let deletedUris;
+const OPAQUE_PIXEL = [10, 20, 30, 255];
+
+/** Each image has dimensions, and one RGBA `pixel` that stands for all of them. */
+let imagesByUri;
 let unreleasedObjects;
 
 function buildAsset(fileName, fields = {}) {
@@ -33,38 +37,53 @@ function createNativeObject(members) {
 }
 
 /** A saved file is named after its dimensions and format. */
-function createContext(asset) {
-  let { width, height } = asset;
-  const context = createNativeObject({
-    resize(dimensions) {
-      ({ width, height } = dimensions);
-      return context;
-    },
+function createContext(source) {
+  const image = { pixel: OPAQUE_PIXEL, ...(imagesByUri.get(source) ?? source) };
+  return createNativeObject({
+    resize: (dimensions) => Object.assign(image, dimensions),
     async renderAsync() {
-      if (asset.isDamaged) throw new Error('Decoding failed');
-      const name = `${width}x${height}`;
-      const saveAsync = async ({ format }) => ({ uri: `${name}.${format}` });
-      return createNativeObject({ width, height, saveAsync });
+      if (image.isDamaged) throw new Error('Decoding failed');
+      async function saveAsync({ format }) {
+        const uri = `${image.width}x${image.height}.${format}`;
+        imagesByUri.set(uri, { ...image });
+        return { uri };
+      }
+      return createNativeObject({ ...image, saveAsync });
     },
   });
-  return context;
+}
+
+/** Its content is a real PNG. */
+function createFile(uri) {
+  const image = imagesByUri.get(uri);
+  return {
+    uri,
+    exists: true,
+    delete: () => imagesByUri.delete(uri),
+    async arrayBuffer() {
+      const { width, height, pixel } = image;
+      const pixels = new Uint8Array(width * height * 4).map((_, index) => pixel[index % 4]);
+      return encode([pixels.buffer], width, height, 0);
+    },
+    write(bytes) {
+      image.pixel = [...new Uint8Array(toRGBA8(decode(bytes.buffer))[0], 0, 4)];
+    },
+  };
 }
 
 function pickAssets(assets, { source = 'library', maxCount = 10 } = {}) {
   const launchPicker = source === 'library' ? launchImageLibraryAsync : launchCameraAsync;
   launchPicker.mockResolvedValue({ canceled: assets === null, assets });
-  ImageManipulator.manipulate.mockImplementation((uri) =>
-    createContext(assets.find((asset) => asset.uri === uri)),
-  );
+  imagesByUri = new Map(assets?.map((asset) => [asset.uri, asset]));
   return nativePhotoPicker.pickPhotos(source, maxCount);
 }
 
 beforeEach(() => {
   launchCameraAsync.mockReset();
   launchImageLibraryAsync.mockReset();
-  deletedUris = [];
   unreleasedObjects = new Set();
-  File.mockImplementation((uri) => ({ exists: true, delete: () => deletedUris.push(uri) }));
+  ImageManipulator.manipulate.mockImplementation(createContext);
+  File.mockImplementation(createFile);
 });
 
 test.each([
@@ -79,7 +98,6 @@ test.each([
 });
 
 test.each([
-  ['too_many_bytes', { fileSize: 15 * 1024 * 1024 + 1 }],
   ['too_many_pixels', { width: 8001, height: 8000 }],
   ['unreadable', { isDamaged: true }],
 ])('a file rejected as %s does not affect the next', async (reason, fields) => {
@@ -91,6 +109,22 @@ test.each([
   });
 });
 
+test('a 17 MB camera JPEG is resized and added', async () => {
+  const asset = buildAsset('a.jpg', { fileSize: 17_000_000, width: 8000, height: 6000 });
+
+  expect(await pickAssets([asset])).toEqual({ uris: ['2048x1536.jpeg'], rejections: [] });
+});
+
+test.each([
+  { pixel: [0, 0, 0, 0], expectedPixel: [255, 255, 255, 255] },
+  { pixel: [0, 0, 0, 204], expectedPixel: [51, 51, 51, 255] },
+  { pixel: OPAQUE_PIXEL, expectedPixel: OPAQUE_PIXEL },
+])('the pixel $pixel is saved as $expectedPixel', async ({ pixel, expectedPixel }) => {
+  const { uris } = await pickAssets([buildAsset('a.png', { pixel })]);
+
+  expect(imagesByUri.get(uris[0]).pixel).toEqual(expectedPixel);
+});
+
 test('maxCount holds when the picker ignores its selection limit', async () => {
   const { rejections } = await pickAssets([buildAsset('a.jpg'), buildAsset('b.jpg')], {
     maxCount: 1,
@@ -99,10 +133,13 @@ test('maxCount holds when the picker ignores its selection limit', async () => {
   expect(rejections).toEqual([{ fileName: 'b.jpg', reason: 'too_many' }]);
 });
 
-test("the picker's copies of accepted and rejected files are deleted", async () => {
-  await pickAssets([buildAsset('a.jpg'), buildAsset('b.jpg', { isDamaged: true })]);
+test("the picker's copies and every intermediate file are deleted", async () => {
+  await pickAssets([
+    buildAsset('a.png', { pixel: [0, 0, 0, 0] }),
+    buildAsset('b.jpg', { isDamaged: true }),
+  ]);
 
-  expect(deletedUris).toEqual(['picked/a.jpg', 'picked/b.jpg']);
+  expect([...imagesByUri.keys()]).toEqual(['800x600.jpeg']);
 });
 
 test('every bitmap is released', async () => {

@@ -1,4 +1,3 @@
-import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import {
   type ImagePickerResult,
   launchCameraAsync,
@@ -6,29 +5,9 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
-import {
-  calculateUploadDimensions,
-  convertPickedFiles,
-  JPEG_QUALITY,
-  type PhotoPicker,
-  type PhotoSource,
-} from '../photo-picker';
+import { convertPickedFiles, type PhotoPicker, type PhotoSource } from '../photo-picker';
 import { nativeFileStore } from './file-store';
-
-async function convertToJpeg(sourceUri: string): Promise<string> {
-  const context = ImageManipulator.manipulate(sourceUri);
-  let original: ImageRef | undefined;
-  let resized: ImageRef | undefined;
-  try {
-    // The decoded image is upright, so its dimensions account for the EXIF orientation.
-    original = await context.renderAsync();
-    resized = await context.resize(calculateUploadDimensions(original)).renderAsync();
-    return (await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
-  } finally {
-    // Garbage collection would keep several full-size bitmaps in memory at once.
-    for (const nativeObject of [original, resized, context]) nativeObject?.release();
-  }
-}
+import { convertToJpeg } from './jpeg-conversion';
 
 async function launchPicker(
   source: PhotoSource,
@@ -54,7 +33,6 @@ export const nativePhotoPicker: PhotoPicker = {
     const selection = await convertPickedFiles(
       assets.map((asset) => ({
         fileName: asset.fileName ?? null,
-        byteCount: asset.fileSize ?? 0,
         pixelCount: asset.width * asset.height,
         convertToJpeg: () => convertToJpeg(asset.uri),
       })),
