@@ -5,9 +5,12 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.memories import create_memory
 from twinleaf.check_ins import router as check_ins_router
 from twinleaf.jobs import delete_expired_rows
+from twinleaf.memories.capsules import open_due_capsules
 from twinleaf.notifications import service
+from twinleaf.notifications.delivery import send_due_pushes
 from twinleaf.notifications.messages import Burst, build_check_in_notification
 
 IDLE_TIMEOUT = timedelta(minutes=10)
@@ -94,3 +97,14 @@ async def test_signal_is_pushed_past_the_hourly_limit(context, ann, ben, hourly_
     await ann.call_api("POST", "/signals", json={"kind": "thinking"})
 
     assert list_pushed_kinds(context, ben)[-1] == "signal"
+
+
+async def test_hourly_limit_covers_capsules_that_open_together(context, ann, hourly_limit_of_two):
+    for _ in range(3):
+        await create_memory(ann, isCapsule=True, opensAt="2027-01-09T09:00Z")
+    context.clock.advance_time(timedelta(days=1))
+
+    await open_due_capsules(context)
+    await send_due_pushes(context)
+
+    assert list_pushed_kinds(context, ann) == ["capsule"] * 2

@@ -24,7 +24,11 @@ class PushDeliveryError(Exception):
 class RelayPushGateway:
     def __init__(self, settings: Settings) -> None:
         self.settings = settings
-        self.client = httpx.AsyncClient(base_url=str(settings.PUSH_RELAY_URL or ""))
+        self.client = httpx.AsyncClient(
+            base_url=str(settings.PUSH_RELAY_URL or ""),
+            # httpx scans its idle connections for each request, which costs more than connecting.
+            limits=httpx.Limits(max_keepalive_connections=0),
+        )
 
     async def register(self, token: str, platform: Platform) -> str:
         # gorush stores no devices, so the endpoint id carries all that it needs.

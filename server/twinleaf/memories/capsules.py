@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import and_, select, update
+from sqlalchemy import and_, select
 
 from twinleaf.core.clock import get_local_date
 from twinleaf.core.context import AppContext
@@ -10,7 +10,10 @@ from twinleaf.couples.models import Couple
 from twinleaf.couples.service import increment_couple_version
 from twinleaf.memories.models import Memory
 from twinleaf.notifications.messages import build_capsule_notification
-from twinleaf.notifications.service import build_push, enqueue_push
+from twinleaf.notifications.service import build_push, enqueue_pushes
+
+# Each of their couples stays locked until the transaction commits.
+CAPSULES_PER_TRANSACTION = 10
 
 
 def validate_open_date(opens_at: datetime, created_at: datetime, time_zone: str) -> None:
@@ -21,38 +24,30 @@ def validate_open_date(opens_at: datetime, created_at: datetime, time_zone: str)
 
 
 async def open_due_capsules(context: AppContext) -> None:
-    while await open_next_capsule(context):
+    while await open_next_capsules(context):
         pass
 
 
-async def open_next_capsule(context: AppContext) -> bool:
-    """Return whether a due capsule was opened."""
+async def open_next_capsules(context: AppContext) -> bool:
+    """Return whether any due capsule was opened."""
     now = context.clock.get_now()
     is_due = and_(Memory.opens_at <= now, Memory.opened_at.is_(None))
     async with context.database.sessions.begin() as session:
-        result = await session.execute(
-            select(Couple, Memory.id)
+        # Locking the memory makes PostgreSQL recheck is_due if another worker just opened it.
+        rows = await session.execute(
+            select(Couple, Memory)
             .join(Memory, Memory.couple_id == Couple.id)
             .where(Couple.status == "active", is_due)
-            .limit(1)
-            .with_for_update(of=Couple, skip_locked=True)
+            .limit(CAPSULES_PER_TRANSACTION)
+            .with_for_update(skip_locked=True)
         )
-        claimed_row = result.first()
-        if claimed_row is None:
-            return False
-        couple, capsule_id = claimed_row
-        version = await increment_couple_version(session, couple.id)
-        # is_due is rechecked under the lock. If it fails, another worker is running this job.
-        opened_id = await session.scalar(
-            update(Memory)
-            .where(Memory.couple_id == couple.id, Memory.id == capsule_id, is_due)
-            .values(opened_at=now, version=version)
-            .returning(Memory.id)
-        )
-        if opened_id is None:
-            return False
-        await publish_event(session, "records_changed", couple.member_ids)
-        notification = build_capsule_notification(capsule_id)
-        for user_id in couple.member_ids:
-            await enqueue_push(session, build_push(notification, couple.id, user_id, now))
-        return True
+        pushes = []
+        for couple, capsule in rows.all():
+            capsule.version = await increment_couple_version(session, couple.id)
+            capsule.opened_at = now
+            await publish_event(session, "records_changed", couple.member_ids)
+            notification = build_capsule_notification(capsule.id)
+            for user_id in couple.member_ids:
+                pushes.append(build_push(notification, couple.id, user_id, now))
+        await enqueue_pushes(session, pushes, now)
+    return bool(pushes)

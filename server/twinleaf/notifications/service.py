@@ -1,9 +1,10 @@
 """Stores each push in the transaction that causes it. `delivery.py` sends it."""
 
+from collections import Counter
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from twinleaf.core.hashing import compute_keyed_hash
@@ -30,7 +31,7 @@ async def notify_partner(write: CoupleWrite, notification: Notification) -> None
         push.burst_ends_at = write.now + burst.idle_timeout
         if await extend_open_burst(write.session, push):
             return
-    await enqueue_push(write.session, push)
+    await enqueue_pushes(write.session, [push], write.now)
 
 
 def build_push(notification: Notification, couple_id: UUID, user_id: UUID, now: datetime) -> Push:
@@ -62,14 +63,17 @@ async def extend_open_burst(session: AsyncSession, push: Push) -> bool:
     return first_push_id is not None
 
 
-async def enqueue_push(session: AsyncSession, push: Push) -> None:
-    """Store `push`, or drop it past the hourly limit. The caller holds the couple's lock."""
-    result = await session.execute(
-        select(func.count()).where(
-            Push.user_id == push.user_id,
-            Push.created_at > push.created_at - HOUR,
+async def enqueue_pushes(session: AsyncSession, pushes: list[Push], now: datetime) -> None:
+    """Store `pushes`, except those past the hourly limit. The caller holds their couples' locks."""
+    recent_recipient_ids = await session.scalars(
+        select(Push.user_id).where(
+            Push.user_id.in_({push.user_id for push in pushes}),
+            Push.created_at > now - HOUR,
             Push.kind != "signal",
         )
     )
-    if push.kind == "signal" or result.scalar_one() < MAX_PUSHES_PER_HOUR:
-        session.add(push)
+    push_counts_by_user_id = Counter(recent_recipient_ids)
+    for push in pushes:
+        if push.kind == "signal" or push_counts_by_user_id[push.user_id] < MAX_PUSHES_PER_HOUR:
+            push_counts_by_user_id[push.user_id] += 1
+            session.add(push)
