@@ -10,7 +10,7 @@ import { CoupleSessionContext } from './use-couple-session';
 interface FormDraft {
   /** Whether the form opened with the values of a draft, and still has them. */
   isRestored: boolean;
-  /** Returns the form to its default values. Later changes start a new draft. */
+  /** Restores the defaults, none of which may be undefined. Later changes start a new draft. */
   resetForm: () => void;
   /** For a form that is closing. Later changes start no draft. */
   deleteDraft: () => Promise<void>;

@@ -1,4 +1,5 @@
-import { useEffect, useMemo } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 
 import { unwrapResponse } from '@/services/api/client';
 import type { SyncedRecord } from '@/services/sync/collections';
@@ -8,12 +9,16 @@ import { useAccount, useUser } from './use-account';
 import { useCoupleSession } from './use-couple-session';
 import { useToday } from './use-now';
 import { useRecords } from './use-records';
-import { useIsOnline } from './use-services';
+import { useAdapters, useIsOnline } from './use-services';
+import { type StoredValue, useStoredValue } from './use-stored-value';
 
 type Signal = SyncedRecord<'signals'>;
 
 /** Sync carries this many days of signals, but the cache keeps those that have since aged. */
 export const RECENT_DAY_COUNT = 30;
+
+/** After this time, a tap means a new signal and not another try of an unconfirmed one. */
+const RETRY_WINDOW_MS = 5 * 60_000;
 
 /** Returns both partners' recent signals, newest first. */
 export function useRecentSignals(): { signals: Signal[]; isLoading: boolean } {
@@ -26,27 +31,83 @@ export function useRecentSignals(): { signals: Signal[]; isLoading: boolean } {
   return { signals, isLoading };
 }
 
-/** A signal means "now", so it bypasses the outbox and is never retried. */
+/**
+ * A signal means "now", so it bypasses the outbox. A failed request may have been applied, so the
+ * user's next try of the same signal repeats its `Idempotency-Key`.
+ */
 export function useCreateSignal(): (kind: Signal['kind'], pattern: number[]) => Promise<void> {
   const { api } = useAccount();
   const { sync } = useCoupleSession();
+  const { clock } = useAdapters();
+  const unconfirmedRef = useRef<{ key: string; bodyJson: string; expiresAtMs: number }>(null);
 
   return async (kind, pattern) => {
-    await unwrapResponse(api.POST('/signals', { body: { kind, pattern } }));
+    const body = { kind, pattern };
+    const bodyJson = JSON.stringify(body);
+    const nowMs = clock.getNow().getTime();
+    if (
+      unconfirmedRef.current?.bodyJson !== bodyJson ||
+      unconfirmedRef.current.expiresAtMs < nowMs
+    ) {
+      unconfirmedRef.current = {
+        key: randomUUID(),
+        bodyJson,
+        expiresAtMs: nowMs + RETRY_WINDOW_MS,
+      };
+    }
+    const headers = { 'Idempotency-Key': unconfirmedRef.current.key };
+    await unwrapResponse(api.POST('/signals', { body, headers }));
+    unconfirmedRef.current = null;
     void sync.requestSync();
   };
 }
 
-/** Marks a received `signal` as seen. After a failure it stays new until it is opened again. */
-export function useMarkSignalSeen({ id, senderId, seenAt }: Signal): void {
+/** The signals that have played on this phone, of which the server may not know yet. */
+function usePlayedIds(): StoredValue<string[]> {
+  return useStoredValue('played-signals');
+}
+
+/** Returns the received signals that the server has as unseen. */
+function useUnseenIds(): string[] {
+  const userId = useUser().id;
+  const { records } = useRecords('signals');
+  return useMemo(
+    () =>
+      records.filter(({ senderId, seenAt }) => senderId !== userId && !seenAt).map(({ id }) => id),
+    [records, userId],
+  );
+}
+
+export function useIsSignalNew({ id, senderId, seenAt }: Signal): boolean {
+  const [playedIds] = usePlayedIds();
+  const isUnseen = senderId !== useUser().id && seenAt === null;
+  return isUnseen && playedIds !== undefined && !playedIds?.includes(id);
+}
+
+/** Marks a received `signal` as seen on this phone once `isVisible`. */
+export function useMarkSignalSeen(signal: Signal, isVisible: boolean): void {
+  const [playedIds, storePlayedIds] = usePlayedIds();
+  const unseenIds = useUnseenIds();
+  const isNew = useIsSignalNew(signal);
+  const markSignalSeen = useEffectEvent(() =>
+    storePlayedIds(unseenIds.filter((id) => id === signal.id || playedIds?.includes(id))),
+  );
+  useEffect(() => {
+    if (isNew && isVisible) void markSignalSeen();
+  }, [isNew, isVisible]);
+}
+
+/** Tells the server which signals have played. A failure is retried on reconnecting or at launch. */
+export function useReportSeenSignals(): void {
   const { api } = useAccount();
   const { sync } = useCoupleSession();
   const isOnline = useIsOnline();
-  const isNew = senderId !== useUser().id && seenAt === null;
+  const [playedIds] = usePlayedIds();
+  const id = useUnseenIds().find((unseenId) => playedIds?.includes(unseenId));
   useEffect(() => {
-    if (!isNew || !isOnline) return;
+    if (!id || !isOnline) return;
     unwrapResponse(api.POST('/signals/{id}/seen', { params: { path: { id } } }))
       .then(() => sync.requestSync())
       .catch(() => undefined);
-  }, [api, sync, id, isNew, isOnline]);
+  }, [api, sync, id, isOnline]);
 }

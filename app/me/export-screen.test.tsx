@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { API_HEADERS } from '@/testing/fake-api';
 import { openTab, pressButton, renderApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 
@@ -33,6 +34,18 @@ test('a failed download is reported', async () => {
   await pressButton(/Export with photos/);
 
   expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
+});
+
+test("the server's failure is not blamed on the connection", async () => {
+  downloadFile.mockResolvedValueOnce({
+    status: 500,
+    headers: API_HEADERS,
+    body: '{"code":"internal_error"}',
+  });
+
+  await pressButton(/Export with photos/);
+
+  expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
 });
 
 describe('during a download', () => {

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MEMORY, openMemories } from '@/testing/memories';
-import { fillField } from '@/testing/render-app';
+import { emitServerEvent } from '@/testing/questions';
+import { fillField, findButton, pressButton } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 
 let environment;
@@ -35,6 +36,34 @@ test('search hides the memories that do not match', async () => {
 
   expect(screen.getByText('The ferry')).toBeOnTheScreen();
   expect(screen.queryByText(MEMORY.title)).toBeNull();
+});
+
+describe('an earlier search', () => {
+  beforeEach(async () => {
+    environment.api.addRecord('memories', { ...MEMORY, id: 'memory-id' });
+    await openMemories(environment);
+    await fillField('Search titles, notes and places', 'snow');
+  });
+
+  test('ends when its field disappears with the last memory', async () => {
+    environment.api.removeRecord('memories', 'memory-id');
+    await emitServerEvent(environment);
+    await findButton('Add your first memory');
+
+    environment.api.addRecord('memories', { ...MEMORY, title: 'The ferry' });
+    await emitServerEvent(environment);
+
+    expect(await screen.findByText('The ferry')).toBeOnTheScreen();
+  });
+
+  test('does not hide the memory that the user adds', async () => {
+    await pressButton('New memory');
+    await fillField('Title', 'The ferry');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('The ferry')).toBeOnTheScreen();
+  });
 });
 
 test('"On this day" opens a memory of an earlier year', async () => {

@@ -15,12 +15,12 @@ import { getYear } from '@/utils/relationship-dates';
 import { CapsuleEditor } from './editors/capsule-editor';
 import { findPrefilledDraft } from './editors/memory-drafts';
 import { MemoryEditor } from './editors/memory-editor';
-import { getCapsuleState, type Memory } from './memory';
+import type { Memory } from './memory';
 import { MemoryCard } from './timeline/memory-card';
 import { OnThisDayCard } from './timeline/on-this-day-card';
 import { formatMemoryCounts, searchMemories, sortMemories } from './timeline/timeline';
 import { TimelineRow } from './timeline/timeline-row';
-import { useOpenedCapsules } from './use-opened-capsules';
+import { useCapsuleStates } from './use-capsule-states';
 
 function CreateCapsuleRow({ onPress }: { onPress: () => void }): ReactElement {
   return (
@@ -42,9 +42,13 @@ export function MemoriesScreen({
 }: BottomTabScreenProps<TabParamList, 'Memories'>): ReactElement {
   const { records, isLoading } = useRecords('memories');
   const { drafts } = useCoupleSession();
-  const { openedIds } = useOpenedCapsules();
+  const { getCapsuleState } = useCapsuleStates();
   const [openEditor, setOpenEditor] = useState<'memory' | 'capsule' | null>(null);
   const [query, setQuery] = useState('');
+  const hasSearchField = records.length > 0;
+  const isAdding = openEditor !== null || route.params?.newMemory !== undefined;
+  // A search that stayed active would hide the next memory.
+  if (query !== '' && (isAdding || !hasSearchField)) setQuery('');
   const deferredQuery = useDeferredValue(query);
   const memories = useMemo(() => sortMemories(records), [records]);
   const matches = useMemo(() => searchMemories(memories, deferredQuery), [memories, deferredQuery]);
@@ -64,7 +68,7 @@ export function MemoriesScreen({
     const isFirstOfYear = !previousMemory || getYear(previousMemory.happenedOn) !== year;
     return (
       <TimelineRow year={isFirstOfYear ? year : undefined}>
-        <MemoryCard memory={memory} capsuleState={getCapsuleState(memory, openedIds)} />
+        <MemoryCard memory={memory} capsuleState={getCapsuleState(memory)} />
       </TimelineRow>
     );
   }
@@ -86,7 +90,7 @@ export function MemoriesScreen({
           onPress: openMemoryEditor,
         }}
       />
-      {memories.length > 0 && (
+      {hasSearchField && (
         <SearchField
           placeholder={t`Search titles, notes and places`}
           value={query}

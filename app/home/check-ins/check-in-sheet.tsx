@@ -9,10 +9,10 @@ import { FormTextField } from '@/components/fields/text-field';
 import type { DeletionMessages } from '@/components/record-messages';
 import { useToast } from '@/components/toast';
 import { TEXT_LIMITS } from '@/constants/limits';
+import { useWaitForAcceptance } from '@/hooks/use-accepted-writes';
 import { usePeople } from '@/hooks/use-couple';
 import type { EditorProps } from '@/hooks/use-editor';
 import { useRecordWriter } from '@/hooks/use-records';
-import { useIsOnline } from '@/hooks/use-services';
 import { buildOptionalTextSchema } from '@/utils/validation';
 
 import type { CheckIn } from './check-in-card';
@@ -23,31 +23,37 @@ const CHECK_IN_MESSAGES: DeletionMessages = {
   deleteQuestion: msg`Delete this check-in?`,
 };
 
+const NO_MOOD = 0;
+
 const schema = object({
-  mood: number().required(() => t`Pick the one that feels closest.`),
+  mood: number()
+    .required()
+    .moreThan(NO_MOOD, () => t`Pick the one that feels closest.`),
   note: buildOptionalTextSchema(TEXT_LIMITS.checkInNote),
 });
 type CheckInValues = InferType<typeof schema>;
 
 export function CheckInSheet({ record: checkIn, onClose }: EditorProps<CheckIn>): ReactElement {
   const partnerName = usePeople().partner.displayName;
-  const isOnline = useIsOnline();
+  const waitForAcceptance = useWaitForAcceptance();
   const showToast = useToast();
   const { createRecord, updateRecord, deleteRecord } = useRecordWriter('checkIns');
   const form = useForm<CheckInValues>({
     resolver: yupResolver(schema),
-    defaultValues: { mood: checkIn?.mood, note: checkIn?.note ?? '' },
+    defaultValues: { mood: checkIn?.mood ?? NO_MOOD, note: checkIn?.note ?? '' },
   });
+
+  /** `FailedWritesBanner` reports a refusal. */
+  async function reportDelivery(checkInId: string): Promise<void> {
+    const status = await waitForAcceptance(checkInId);
+    if (status === 'accepted') showToast(t`Shared with ${partnerName}`);
+    if (status === 'pending') showToast(t`Saved. ${partnerName} will see it once it syncs.`);
+  }
 
   async function saveCheckIn({ mood, note }: CheckInValues): Promise<void> {
     const fields = { mood, note: note || null };
     if (checkIn) return updateRecord(checkIn, fields);
-    await createRecord(fields);
-    showToast(
-      isOnline
-        ? t`Shared with ${partnerName}`
-        : t`${partnerName} will see it once you're back online`,
-    );
+    void reportDelivery(await createRecord(fields));
   }
 
   return (

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { buildErrorResponse } from '@/testing/fake-api';
 import { ANN, BEN } from '@/testing/fixtures';
 import { fillField, pressButton, renderApp, restartApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
@@ -68,6 +69,36 @@ describe('the check-in sheet', () => {
 
     expect(await screen.findByDisplayValue('Long day')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Low' })).toBeChecked();
+  });
+
+  test('clears the mood when a restored draft is discarded', async () => {
+    await pickMood('Low');
+    await restartApp(environment);
+
+    for (const name of ['Check in', 'Discard', 'Discard']) await pressButton(name);
+
+    expect(await screen.findByRole('radio', { name: 'Low' })).not.toBeChecked();
+  });
+
+  test('says "Shared" once the server has accepted the check-in', async () => {
+    await pickMood('Good');
+
+    await pressButton('Share');
+
+    expect(await screen.findByText('Shared with Ben')).toBeOnTheScreen();
+  });
+
+  test('says only "Saved" while the server is down', async () => {
+    environment.api.setHandler('POST /couples/couple-id/check-ins', () =>
+      buildErrorResponse(503, 'service_unavailable'),
+    );
+    await pickMood('Good');
+
+    await pressButton('Share');
+
+    expect(await screen.findByText(/^(Saved|Shared)/)).toHaveTextContent(
+      'Saved. Ben will see it once it syncs.',
+    );
   });
 
   test('shows an offline check-in on Home as waiting to sync', async () => {

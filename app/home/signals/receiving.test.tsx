@@ -24,11 +24,11 @@ function addSignal(fields = {}) {
   });
 }
 
-function openPush() {
+function openPush(signalId = 'signal-id') {
   environment.adapters.notifications.openNotification({
     kind: 'signal',
     coupleId: COUPLE.id,
-    signalId: 'signal-id',
+    signalId,
   });
 }
 
@@ -90,15 +90,42 @@ describe('a heartbeat opened from Home', () => {
     await waitFor(() => expect(screen.queryByText('New')).toBeNull());
   });
 
+  test('is no longer new after playing offline', async () => {
+    await act(() => environment.network.setOnline(false));
+    await pressButton('Feel it');
+
+    await pressButton('Back');
+
+    await screen.findByText('Ann & Ben');
+    await waitFor(() => expect(screen.queryByText('New')).toBeNull());
+  });
+
   test('plays offline, and is marked seen after reconnecting', async () => {
     await act(() => environment.network.setOnline(false));
     await pressButton('Feel it');
     await waitForHapticCount(3);
+    await pressButton('Back');
 
     await act(() => environment.network.setOnline(true));
 
     await waitFor(() => expect(environment.api.listRequestBodies(MARK_SEEN)).toHaveLength(1));
   });
+});
+
+test('opening a second heartbeat stops the first', async () => {
+  addSignal({ pattern: [2000, 2000] });
+  addSignal({ id: 'second-id' });
+  await renderApp(environment);
+  await screen.findByText('New');
+  jest.useFakeTimers();
+  await act(() => openPush());
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  await act(() => openPush('second-id'));
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+
+  jest.useRealTimers();
+  expect(environment.adapters.haptics.playedHaptics).toHaveLength(1 + 3);
 });
 
 describe('a push that starts the app', () => {

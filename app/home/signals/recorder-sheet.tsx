@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
+import { useConfirmDiscard } from '@/components/dialog';
 import { CenteredColumn, FlexColumn, Row } from '@/components/layout';
 import { Sheet } from '@/components/sheet';
 import { MAX_PATTERN_DURATION_MS } from '@/constants/limits';
@@ -19,15 +20,15 @@ function describeRecording(status: RecordingStatus, pattern: number[]): string {
   const beatCount = pattern.length + 1;
   if (status === 'idle') return t`Tap the heart to start`;
   if (status === 'recording') return plural(beatCount, { one: '# beat', other: '# beats' });
-  return pattern.length > 0
-    ? plural(beatCount, { one: '# beat recorded', other: '# beats recorded' })
-    : t`Tap at least twice`;
+  if (status === 'tooShort') return t`Tap at least twice`;
+  return plural(beatCount, { one: '# beat recorded', other: '# beats recorded' });
 }
 
 export function RecorderSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { status, pattern, recordTap, stopRecording, resetRecording } = useTapRecorder();
   const { intensity, playBeat, playPattern, stopPlayback } = usePatternPlayer('heartbeat');
   const { sendSignal, isSending } = useSignalSender('heartbeat');
+  const confirmDiscard = useConfirmDiscard();
   const hasPattern = pattern.length > 0;
   const maxSeconds = MAX_PATTERN_DURATION_MS / 1000;
 
@@ -56,6 +57,7 @@ export function RecorderSheet({ onClose }: { onClose: () => void }): ReactElemen
     <Sheet
       title={t`Your heartbeat`}
       action={{ label: t`Send`, onPress: sendRecording, isDisabled: !hasPattern || isSending }}
+      confirmClose={() => confirmDiscard(hasPattern)}
       onClose={onClose}
     >
       <CenteredColumn>

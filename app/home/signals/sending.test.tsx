@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { MAX_PATTERN_DURATION_MS } from '@/constants/limits';
 import { buildErrorResponse } from '@/testing/fake-api';
 import { NOW } from '@/testing/fixtures';
 import { pressButton, renderApp, restartApp } from '@/testing/render-app';
@@ -12,6 +13,11 @@ let environment;
 
 function listSentSignals() {
   return environment.api.listRequestBodies(SEND_SIGNAL);
+}
+
+function countIdempotencyKeys() {
+  const requests = environment.api.requests.filter(({ route }) => route === SEND_SIGNAL);
+  return new Set(requests.map(({ headers }) => headers.get('Idempotency-Key'))).size;
 }
 
 function listHapticKinds() {
@@ -75,12 +81,35 @@ test('a rate-limited signal shows "Slow down a little"', async () => {
   expect(await screen.findByText('Slow down a little')).toBeOnTheScreen();
 });
 
-test('an unreachable server is reported', async () => {
-  environment.api.setHandler(SEND_SIGNAL, () => Promise.reject(new Error('Connection refused')));
+test('each delivered signal has its own idempotency key', async () => {
+  await sendSignal('Heartbeat');
 
-  await pressButton('Heartbeat');
+  await sendSignal('Heartbeat');
 
-  expect(await screen.findByText(/^Couldn't reach Twinleaf/)).toBeOnTheScreen();
+  await waitFor(() => expect(countIdempotencyKeys()).toBe(2));
+});
+
+describe('a signal without a response', () => {
+  beforeEach(async () => {
+    const handler = jest.fn(async () => ({})).mockRejectedValueOnce(new Error('Timed out'));
+    environment.api.setHandler(SEND_SIGNAL, handler);
+    await pressButton('Heartbeat');
+    await screen.findByText(/^Couldn't tell whether it arrived/);
+  });
+
+  test('is tried again with the same idempotency key', async () => {
+    await sendSignal('Heartbeat');
+
+    expect(countIdempotencyKeys()).toBe(1);
+  });
+
+  test('does not absorb a signal that is sent an hour later', async () => {
+    environment.now = new Date('2027-01-08T13:00:00Z');
+
+    await sendSignal('Heartbeat');
+
+    expect(countIdempotencyKeys()).toBe(2);
+  });
 });
 
 test('a signal tapped offline is not sent after reconnecting', async () => {
@@ -148,6 +177,27 @@ describe('the recorder', () => {
     await sendSignal('Send');
 
     expect(listSentSignals()).toEqual([{ kind: 'heartbeat', pattern: [300] }]);
+  });
+
+  test('asks before closing on a recording', async () => {
+    await tapBeats([0, 200]);
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('starts again at the next tap if the time ran out after one', async () => {
+    const pad = await screen.findByRole('button', { name: 'Tap a beat' });
+    jest.useFakeTimers();
+    await fireEvent.press(pad);
+    await act(() => jest.advanceTimersByTime(MAX_PATTERN_DURATION_MS));
+    jest.useRealTimers();
+    await screen.findByText('Tap at least twice');
+
+    await tapBeats([9000, 9300]);
+
+    expect(screen.getByText('2 beats')).toBeOnTheScreen();
   });
 
   test('keeps the recording if sending fails', async () => {

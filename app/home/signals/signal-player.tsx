@@ -1,11 +1,12 @@
 import { t } from '@lingui/core/macro';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import styled from 'styled-components/native';
 
 import { AppText, SectionLabel } from '@/components/app-text';
 import { CenteredColumn } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
 import { ScrollBody } from '@/components/scrolling';
+import { useIsScreenVisible } from '@/components/use-is-screen-visible';
 import { usePeople } from '@/hooks/use-couple';
 import { useMarkSignalSeen } from '@/hooks/use-signals';
 
@@ -23,22 +24,31 @@ const PlayerArea = styled(CenteredColumn)`
   justify-content: center;
 `;
 
-/** Plays `signal` once after mounting, and marks it seen. */
+/** Plays `signal` and marks it seen when it is first visible. Covering it stops the playback. */
 export function SignalPlayer({ signal }: { signal: Signal }): ReactElement {
   const { partner } = usePeople();
   const { tone, defaultPattern } = SIGNAL_KINDS[signal.kind];
-  const { intensity, playPattern } = usePatternPlayer(signal.kind);
-  useMarkSignalSeen(signal);
+  const { intensity, playPattern, stopPlayback } = usePatternPlayer(signal.kind);
+  const isVisible = useIsScreenVisible();
+  const hasPlayedRef = useRef(false);
+  useMarkSignalSeen(signal, isVisible);
 
   function playSignal(): void {
+    hasPlayedRef.current = true;
     playPattern(signal.pattern.length > 0 ? signal.pattern : defaultPattern);
   }
 
-  const autoplaySignal = useEffectEvent(playSignal);
+  const autoplaySignal = useEffectEvent(() => {
+    if (!hasPlayedRef.current) playSignal();
+  });
   useEffect(() => {
+    if (!isVisible) return;
     const timer = setTimeout(() => autoplaySignal(), AUTOPLAY_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+    return () => {
+      clearTimeout(timer);
+      stopPlayback();
+    };
+  }, [isVisible, stopPlayback]);
 
   return (
     <ScrollBody>

@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { useAdapters } from '@/hooks/use-services';
@@ -15,7 +16,7 @@ interface PatternPlayer {
   stopPlayback: () => void;
 }
 
-/** Plays each beat as a haptic and a pulse together. Playback stops on unmount. */
+/** Plays each beat as a haptic and a pulse together. Playback stops when the screen loses focus. */
 export function usePatternPlayer(kind: SignalKind): PatternPlayer {
   const { haptics } = useAdapters();
   const { intensity, startPulse } = usePulse();
@@ -23,7 +24,7 @@ export function usePatternPlayer(kind: SignalKind): PatternPlayer {
   const stopPlayback = useCallback(() => {
     for (const timer of timersRef.current) clearTimeout(timer);
   }, []);
-  useEffect(() => stopPlayback, [stopPlayback]);
+  useFocusEffect(useCallback(() => stopPlayback, [stopPlayback]));
 
   function playBeat(): void {
     haptics.playHaptic(SIGNAL_KINDS[kind].hapticKind);

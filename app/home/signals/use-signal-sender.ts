@@ -1,12 +1,13 @@
 import { t } from '@lingui/core/macro';
 
+import { useTapBlocker } from '@/components/tap-blocker';
 import { useToast } from '@/components/toast';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { usePeople } from '@/hooks/use-couple';
 import { useAdapters, useIsOnline } from '@/hooks/use-services';
 import { useCreateSignal } from '@/hooks/use-signals';
 import { describeError } from '@/services/api/error-messages';
-import { hasErrorCode } from '@/services/api/errors';
+import { hasErrorCode, NetworkError, ServerOutdatedError } from '@/services/api/errors';
 
 import type { SignalKind } from './signal-kinds';
 
@@ -22,23 +23,28 @@ export function useSignalSender(kind: SignalKind): SignalSender {
   const partnerName = usePeople().partner.displayName;
   const isOnline = useIsOnline();
   const showToast = useToast();
+  const blockTaps = useTapBlocker();
 
-  const request = useAsyncAction(async (pattern: number[]) => {
+  function describeFailure(error: unknown): string {
+    if (hasErrorCode(error, 'rate_limited')) return t`Slow down a little`;
+    if (!(error instanceof NetworkError) || error instanceof ServerOutdatedError)
+      return describeError(error);
+    return isOnline
+      ? t`Couldn't tell whether it arrived. Trying again won't send it twice.`
+      : t`You're offline`;
+  }
+
+  const { runAction, isPending } = useAsyncAction(async (pattern: number[]) => {
+    blockTaps();
     try {
       await createSignal(kind, pattern);
     } catch (error) {
-      showToast(hasErrorCode(error, 'rate_limited') ? t`Slow down a little` : describeError(error));
+      showToast(describeFailure(error));
       throw error;
     }
     haptics.playHaptic('light');
     showToast(t`Sent to ${partnerName}`);
   });
 
-  async function sendSignal(pattern: number[]): Promise<boolean> {
-    if (isOnline) return request.runAction(pattern);
-    showToast(t`You're offline`);
-    return false;
-  }
-
-  return { sendSignal, isSending: request.isPending };
+  return { sendSignal: runAction, isSending: isPending };
 }

@@ -4,7 +4,8 @@ import { MAX_PATTERN_DURATION_MS } from '@/constants/limits';
 import { useAdapters } from '@/hooks/use-services';
 import { buildPattern, canAddTap, MAX_TAP_COUNT } from '@/utils/heartbeat-pattern';
 
-export type RecordingStatus = 'idle' | 'recording' | 'finished';
+/** `tooShort` means that the time ran out after one tap. The next tap starts again. */
+export type RecordingStatus = 'idle' | 'recording' | 'tooShort' | 'finished';
 
 interface TapRecorder {
   status: RecordingStatus;
@@ -15,6 +16,7 @@ interface TapRecorder {
 }
 
 function getStatus(tapCount: number, isStopped: boolean): RecordingStatus {
+  if (isStopped && tapCount === 1) return 'tooShort';
   if (isStopped || tapCount === MAX_TAP_COUNT) return 'finished';
   return tapCount === 0 ? 'idle' : 'recording';
 }
@@ -32,17 +34,20 @@ export function useTapRecorder(): TapRecorder {
     return () => clearTimeout(timer);
   }, [status]);
 
+  function resetRecording(): void {
+    setTapTimesMs([]);
+    setIsStopped(false);
+  }
+
   return {
     status,
     pattern: buildPattern(tapTimesMs),
     recordTap() {
+      if (status === 'tooShort') resetRecording();
       const timeMs = clock.getNow().getTime();
       setTapTimesMs((timesMs) => (canAddTap(timesMs, timeMs) ? [...timesMs, timeMs] : timesMs));
     },
     stopRecording: () => setIsStopped(true),
-    resetRecording() {
-      setTapTimesMs([]);
-      setIsStopped(false);
-    },
+    resetRecording,
   };
 }

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { buildDeleteDialog, useConfirm } from '@/components/dialog';
+import { UploadStatus } from '@/components/photos/upload-status';
 import { BackHeader, Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
 import { SyncBadge } from '@/components/sync-badge';
@@ -18,7 +19,6 @@ import { describeErrorCode } from '@/services/api/error-messages';
 
 import type { CapsuleState, Memory } from '../memory';
 import { CAPSULE_MESSAGES, MEMORY_MESSAGES } from '../record-messages';
-import { UploadProgress } from '../upload-progress';
 import { ReadyCapsule, SealedCapsule } from './closed-capsule';
 import { MemoryContents } from './memory-contents';
 
@@ -89,7 +89,7 @@ export function MemoryDetail({
     >
       <ScrollBody>
         <SyncNotice {...memoryProps} />
-        <UploadProgress memoryId={memory.id} />
+        <UploadStatus recordId={memory.id} />
         <MemoryBody {...memoryProps} />
         {isAuthor && (
           <Button

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { API_HEADERS, buildErrorResponse } from '@/testing/fake-api';
 import { BEN, COUPLE_ID } from '@/testing/fixtures';
 import { MEMORY, openMemories, waitForRequestBody } from '@/testing/memories';
 import { fillField, pressButton } from '@/testing/render-app';
@@ -33,6 +34,18 @@ test.each([
   await openMemories(environment, /First snow/, `Delete ${noun}`, 'Delete');
 
   await waitFor(() => expect(environment.api.listRecords('memories')).toEqual([]));
+});
+
+test('a capsule whose delete failed can still be opened', async () => {
+  environment.api.addRecord('memories', { ...CAPSULE, isSealed: false });
+  environment.api.setHandler('DELETE /couples/couple-id/memories/capsule-id', () =>
+    buildErrorResponse(422, 'invalid_request'),
+  );
+  await openMemories(environment, /First snow/, 'Delete time capsule', 'Delete');
+
+  await pressButton(/First snow.*Couldn't sync/);
+
+  expect(await screen.findByRole('button', { name: 'Open capsule' })).toBeOnTheScreen();
 });
 
 test('the partner can neither edit nor delete', async () => {
@@ -70,6 +83,15 @@ describe('the photo viewer', () => {
       'file:///cache/twinleaf-photo.jpg',
       'image/jpeg',
     );
+  });
+
+  test("does not blame the connection for the server's failure", async () => {
+    const response = { status: 500, headers: API_HEADERS, body: '{"code":"internal_error"}' };
+    environment.adapters.fileStore.downloadFile.mockResolvedValue(response);
+
+    await pressButton('Share photo');
+
+    expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
   });
 
   test('reports a failed download', async () => {

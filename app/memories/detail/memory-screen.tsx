@@ -9,17 +9,17 @@ import { useRecords } from '@/hooks/use-records';
 
 import { CapsuleEditor } from '../editors/capsule-editor';
 import { MemoryEditor } from '../editors/memory-editor';
-import { getCapsuleState, type Memory } from '../memory';
-import { useOpenedCapsules } from '../use-opened-capsules';
+import type { Memory } from '../memory';
+import { useCapsuleStates } from '../use-capsule-states';
 import { MemoryDetail } from './memory-detail';
 
 export function MemoryScreen({ navigation, route }: ScreenProps<'Memory'>): ReactElement {
   const { memoryId } = route.params;
   const { records, isLoading } = useRecords('memories');
-  const openedCapsules = useOpenedCapsules();
+  const capsuleStates = useCapsuleStates();
   const [editedMemory, setEditedMemory] = useState<Memory | null>(null);
   const memory = records.find(({ id }) => id === memoryId);
-  const isReadingStorage = isLoading || openedCapsules.isLoading;
+  const isReadingStorage = isLoading || capsuleStates.isLoading;
 
   return (
     <>
@@ -27,7 +27,7 @@ export function MemoryScreen({ navigation, route }: ScreenProps<'Memory'>): Reac
         <MemoryDetail
           key={memoryId}
           memory={memory}
-          capsuleState={getCapsuleState(memory, openedCapsules.openedIds)}
+          capsuleState={capsuleStates.getCapsuleState(memory)}
           onEdit={() => setEditedMemory(memory)}
         />
       ) : (

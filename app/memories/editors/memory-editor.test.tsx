@@ -129,6 +129,17 @@ describe('photos', () => {
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
   });
 
+  test('an upload that the server cannot store says why', async () => {
+    fileStore.uploadFile.mockResolvedValue(
+      buildUploadResponse(507, { code: 'storage_unavailable' }),
+    );
+    await addPhotos(environment, 1);
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/^Photos can't be stored right now/)).toBeOnTheScreen();
+  });
+
   test('after a full quota, the memory can be saved with the photo that fitted', async () => {
     fileStore.uploadFile
       .mockResolvedValueOnce(buildUploadResponse(201, { key: 'first' }))

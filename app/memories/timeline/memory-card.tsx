@@ -8,6 +8,7 @@ import { Avatar } from '@/components/avatar';
 import { Badge } from '@/components/badge';
 import { TouchableCard } from '@/components/card';
 import { FlexColumn } from '@/components/layout';
+import { UploadStatus } from '@/components/photos/upload-status';
 import { SyncBadge } from '@/components/sync-badge';
 import { getSpacing } from '@/constants/theme';
 import { usePeople } from '@/hooks/use-couple';
@@ -15,7 +16,6 @@ import { formatDate } from '@/utils/date-format';
 import { getLocalDate } from '@/utils/dates';
 
 import type { CapsuleState, Memory } from '../memory';
-import { UploadProgress } from '../upload-progress';
 import { MemoryThumbnail } from './memory-thumbnail';
 
 const Container = styled(TouchableCard)`
@@ -42,7 +42,7 @@ function formatSubtitle({ memory, capsuleState }: MemoryCardProps, timeZone: str
 function StatusBadge({ memory, capsuleState }: MemoryCardProps): ReactElement {
   if (capsuleState === 'refused')
     return <Badge label={t`Not sealed`} tone="danger" icon="alert-circle-outline" />;
-  if (capsuleState === 'ready')
+  if (capsuleState === 'ready' && !memory.syncStatus)
     return <Badge label={t`Ready to open`} tone="accent" icon="sparkles" />;
   return <SyncBadge status={memory.syncStatus} />;
 }
@@ -60,7 +60,7 @@ export const MemoryCard = memo(function MemoryCard(props: MemoryCardProps): Reac
         </AppText>
         <Caption numberOfLines={2}>{formatSubtitle(props, viewer.timeZone)}</Caption>
         <StatusBadge {...props} />
-        {memory.syncStatus === 'pending' && <UploadProgress memoryId={memory.id} />}
+        {memory.syncStatus === 'pending' && <UploadStatus recordId={memory.id} />}
       </FlexColumn>
       {!capsuleState && !memory.syncStatus && <Avatar person={getPerson(memory.authorId)} />}
     </Container>

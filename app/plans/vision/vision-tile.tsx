@@ -6,6 +6,7 @@ import styled from 'styled-components/native';
 import { AppText } from '@/components/app-text';
 import { TintGradient, TouchableCard } from '@/components/card';
 import { Photo } from '@/components/photos/photo';
+import { UploadStatus } from '@/components/photos/upload-status';
 import { SyncBadge } from '@/components/sync-badge';
 import { getRadius, getSpacing } from '@/constants/theme';
 import type { LocalRecord } from '@/services/outbox/pending-records';
@@ -93,7 +94,12 @@ export const VisionTile = memo(function VisionTile({
           <StandaloneCaption caption={caption} />
         </>
       )}
-      <SyncBadge status={syncStatus} />
+      {syncStatus && (
+        <CaptionArea>
+          <SyncBadge status={syncStatus} />
+          <UploadStatus recordId={card.id} />
+        </CaptionArea>
+      )}
     </Tile>
   );
 });

@@ -9,6 +9,7 @@ import { Column, SpacedRow, WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
 import { SyncBadge } from '@/components/sync-badge';
 import { getSpacing, type Tone } from '@/constants/theme';
+import { useAcceptedRecord } from '@/hooks/use-accepted-writes';
 import { usePeople } from '@/hooks/use-couple';
 import { useToday } from '@/hooks/use-now';
 import type { LocalRecord } from '@/services/outbox/pending-records';
@@ -32,12 +33,17 @@ const Quotation = styled(Column)<{ $tone: Tone }>`
 function VisibilityBadge({ reflection }: { reflection: Reflection }): ReactElement {
   const { partner } = usePeople();
   const partnerName = partner.displayName;
+  const isSharedOnServer = useAcceptedRecord('reflections', reflection.id)?.shared;
   if (reflection.authorId === partner.id) {
     return <Badge icon="heart" tone="accent" label={t`Shared by ${partnerName}`} />;
   }
-  if (reflection.shared) {
-    return <Badge icon="people" tone="accent" label={t`Shared with ${partnerName}`} />;
+  if (isSharedOnServer) {
+    const label = reflection.shared
+      ? t`Shared with ${partnerName}`
+      : t`Still shared with ${partnerName}`;
+    return <Badge icon="people" tone="accent" label={label} />;
   }
+  if (reflection.shared) return <Badge icon="time-outline" label={t`Waiting to share`} />;
   return <Badge icon="lock-closed" label={t`Private`} />;
 }
 

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { REFLECTION_PROMPTS } from '@/constants/reflection-prompts';
 import { BEN } from '@/testing/fixtures';
+import { setOnline } from '@/testing/questions';
 import { fillField, openTab, pressButton, restartApp } from '@/testing/render-app';
 import { renderSegment } from '@/testing/render-segment';
 import { TestEnvironment } from '@/testing/test-environment';
@@ -118,6 +119,19 @@ test('declining the confirmation keeps a reflection private', async () => {
   await pressButton('Keep private');
 
   expect(await screen.findByText('Private')).toBeOnTheScreen();
+});
+
+test.each([
+  [false, ['Share', 'Share reflection'], 'Waiting to share'],
+  [true, ['Make private'], 'Still shared with Ben'],
+])('offline, with shared=%s, pressing %j shows %j', async (shared, buttonNames, expectedLabel) => {
+  environment.api.addRecord('reflections', { promptText: 'Why?', text: 'Because', shared });
+  await renderReflections();
+  await setOnline(environment, false);
+
+  for (const name of buttonNames) await pressButton(name);
+
+  expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
 });
 
 test("the partner's shared reflection has no controls", async () => {

@@ -107,6 +107,14 @@ describe('while waiting for the partner', () => {
     await waitFor(() =>
       expect(environment.api.listRecords('answers')[0].remindedAt).not.toBeNull(),
     );
-    expect(screen.getByRole('button', { name: 'Reminder sent' })).toBeDisabled();
+    expect(await screen.findByRole('button', { name: 'Reminder sent' })).toBeDisabled();
+  });
+
+  test('an offline reminder is not called sent', async () => {
+    await setOnline(environment, false);
+
+    await pressButton('Send a gentle reminder');
+
+    expect(await screen.findByText('Reminder not sent yet')).toBeOnTheScreen();
   });
 });

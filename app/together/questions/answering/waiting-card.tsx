@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
-import { IconTile } from '@/components/icon';
+import { type IconName, IconTile } from '@/components/icon';
 import { CenteredColumn } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
 import { useToast } from '@/components/toast';
 import { getColor, getRadius, getSpacing } from '@/constants/theme';
+import { useAcceptedRecord } from '@/hooks/use-accepted-writes';
 import { type Answer, useAnswerActions } from '@/hooks/use-answers';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { usePeople } from '@/hooks/use-couple';
@@ -19,6 +20,15 @@ const DashedCard = styled(CenteredColumn)`
   border-radius: ${getRadius('card')};
 `;
 
+function getReminderAppearance(
+  isRequested: boolean,
+  isAccepted: boolean,
+): { label: string; icon: IconName } {
+  if (isAccepted) return { label: t`Reminder sent`, icon: 'checkmark' };
+  if (isRequested) return { label: t`Reminder not sent yet`, icon: 'time-outline' };
+  return { label: t`Send a gentle reminder`, icon: 'notifications-outline' };
+}
+
 export function WaitingCard({ ownAnswer }: { ownAnswer: Answer }): ReactElement {
   const partnerName = usePeople().partner.displayName;
   const { haptics } = useAdapters();
@@ -29,6 +39,7 @@ export function WaitingCard({ ownAnswer }: { ownAnswer: Answer }): ReactElement 
     haptics.playHaptic('light');
   }, showToast);
   const hasReminded = ownAnswer.remindedAt !== null;
+  const isReminderAccepted = Boolean(useAcceptedRecord('answers', ownAnswer.id)?.remindedAt);
 
   return (
     <DashedCard $gap="sm">
@@ -39,8 +50,7 @@ export function WaitingCard({ ownAnswer }: { ownAnswer: Answer }): ReactElement 
         </AppText>
         <Caption isCentered>{t`No rush. This question stays open.`}</Caption>
         <PillButton
-          label={hasReminded ? t`Reminder sent` : t`Send a gentle reminder`}
-          icon={hasReminded ? 'checkmark' : 'notifications-outline'}
+          {...getReminderAppearance(hasReminded, isReminderAccepted)}
           color={hasReminded ? 'text' : 'primary'}
           disabled={hasReminded}
           onPress={reminderAction.runAction}

@@ -18,7 +18,10 @@ export type HistoryFilter = 'all' | 'yourTurn' | 'revealed' | 'loved';
 
 const EMPTY_STATES = {
   all: { icon: 'chatbubbles-outline', message: msg`Your questions will gather here.` },
-  yourTurn: { icon: 'checkmark', message: msg`You're all caught up.` },
+  yourTurn: {
+    icon: 'chatbubble-ellipses-outline',
+    message: msg`Questions that your partner asks or answers first gather here.`,
+  },
   revealed: {
     icon: 'lock-open-outline',
     message: msg`Questions you have both answered gather here.`,

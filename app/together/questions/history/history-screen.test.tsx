@@ -76,3 +76,12 @@ test('each month has one heading', async () => {
   const headings = screen.getAllByRole('heading', { name: /\d{4}$/ });
   expect(headings.map(({ props }) => props.children)).toEqual(['January 2027', 'December 2026']);
 });
+
+test('an empty "Your turn" does not claim that every day is answered', async () => {
+  environment = new TestEnvironment();
+  await openHistory();
+
+  await fireEvent.press(screen.getByRole('radio', { name: 'Your turn' }));
+
+  expect(screen.getByText(/^Questions that your partner asks or answers first/)).toBeOnTheScreen();
+});

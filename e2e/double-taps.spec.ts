@@ -1,0 +1,58 @@
+import type { Locator } from '@playwright/test';
+
+import type { AppDriver } from './support/app-driver';
+import { expect } from './support/fixtures';
+import { test } from './support/lists';
+
+/** Taps the same point twice, 150 ms apart on the page's clock, and after `firstResult` shows. */
+async function doubleTap({ page }: AppDriver, control: Locator, firstResult: Locator) {
+  await control.hover();
+  await page.clock.pauseAt('2027-01-08T12:10:00Z');
+  await control.click();
+  await page.clock.runFor(150);
+  await firstResult.waitFor();
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.resume();
+  await expect(page.getByTestId('tap-blocker')).toBeHidden();
+}
+
+test('a double tap on "got it" ticks one wish', async ({ couple: { ann }, openSegment }) => {
+  for (const title of ['Knife', 'Socks']) await ann.createRecord('wish-items', { title });
+  const app = await openSegment(ann, 'Plans', 'Wishlist');
+
+  await doubleTap(app, app.page.getByRole('checkbox').first(), app.getText('Came true'));
+
+  await expect(app.page.getByRole('checkbox', { checked: true })).toHaveCount(1);
+});
+
+test('a double tap on a status moves one plan', async ({ couple: { ann }, openSegment }) => {
+  for (const title of ['Ramen', 'Udon']) await ann.createRecord('plans', { title });
+  const app = await openSegment(ann, 'Plans', 'Future');
+  const plannedOption = app.page.getByRole('radio', { name: 'Planned' }).first();
+
+  await doubleTap(app, plannedOption, app.getText('Planned · 1'));
+
+  await expect(app.page.getByRole('radio', { name: 'Planned', checked: true })).toHaveCount(1);
+});
+
+test('a double tap sends one signal', async ({ couple: { ann, ben }, openApp }) => {
+  const app = await openApp(ann);
+
+  await doubleTap(app, app.getButton('Thinking of you'), app.getText('Sent to Ben'));
+
+  await expect(app.getText('Sending…')).toBeHidden();
+  expect((await ben.getSyncPage()).signals).toHaveLength(1);
+});
+
+test('a double tap on "Make private" does not offer to share', async ({
+  couple: { ann },
+  openSegment,
+}) => {
+  await ann.createRecord('reflections', { promptText: 'Why?', text: 'Because', shared: true });
+  const app = await openSegment(ann, 'Together', 'Reflection');
+
+  await doubleTap(app, app.getButton('Make private'), app.getButton('Share'));
+
+  await expect(app.getText('Share with Ben?')).toBeHidden();
+});
