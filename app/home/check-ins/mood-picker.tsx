@@ -19,7 +19,7 @@ const MoodTile = styled(TouchableCard)`
 `;
 
 interface MoodPickerProps {
-  value: number | undefined;
+  value: number;
   errorMessage?: string;
   onChange: (value: number) => void;
 }

@@ -20,6 +20,11 @@ async def send_signals(sender, signal_count):
         await send_signal(sender)
 
 
+def post_signal_with_key(sender):
+    headers = {"Idempotency-Key": "first-tap"}
+    return sender.send_request("POST", "/signals", json={"kind": "thinking"}, headers=headers)
+
+
 def post_seen(user, signal_id):
     return user.send_request("POST", f"/signals/{signal_id}/seen")
 
@@ -177,3 +182,40 @@ async def test_signal_older_than_thirty_days_is_only_exported(ann, clock, path, 
     clock.advance_time(timedelta(days=31))
 
     assert len((await ann.call_api("GET", path))["signals"]) == expected_count
+
+
+async def test_replayed_signal_gets_the_first_response(ann):
+    first_response = await post_signal_with_key(ann)
+
+    response = await post_signal_with_key(ann)
+
+    assert (response.status_code, response.json()) == (201, first_response.json())
+
+
+async def test_concurrent_replays_store_one_signal(ann, ben):
+    await asyncio.gather(*(post_signal_with_key(ann) for _ in range(3)))
+
+    assert len(await list_signals(ben)) == 1
+
+
+async def test_replayed_signal_is_pushed_once(ann, push_gateway):
+    await post_signal_with_key(ann)
+
+    await post_signal_with_key(ann)
+
+    assert len(push_gateway.sent_pushes) == 1
+
+
+async def test_replay_of_the_last_allowed_signal_succeeds(ann):
+    await send_signals(ann, 29)
+    await post_signal_with_key(ann)
+
+    assert (await post_signal_with_key(ann)).status_code == 201
+
+
+async def test_partners_can_use_the_same_idempotency_key(ann, ben):
+    await post_signal_with_key(ann)
+
+    await post_signal_with_key(ben)
+
+    assert len(await list_signals(ben)) == 2

@@ -109,6 +109,9 @@ async def share_private_write(write: CoupleWrite) -> None:
     await publish_event(write.session, "records_changed", [write.member.partner_id])
 
 
+IdempotencyKeyHeader = Annotated[str | None, Header(alias="Idempotency-Key", max_length=200)]
+
+
 @dataclass(frozen=True)
 class IdempotentWriteDependency:
     is_private: bool
@@ -118,7 +121,7 @@ class IdempotentWriteDependency:
         request: Request,
         member: CoupleMemberDep,
         background_tasks: BackgroundTasks,
-        key: Annotated[str | None, Header(alias="Idempotency-Key", max_length=200)] = None,
+        key: IdempotencyKeyHeader = None,
     ) -> AsyncIterator[CoupleWrite]:
         method, path = request.method, request.scope["path"]
         digest = calculate_request_digest(member, method, path, key) if key else None

@@ -5,13 +5,12 @@ from fastapi import APIRouter, BackgroundTasks
 from twinleaf.auth.dependencies import PairedUserDep
 from twinleaf.core.context import ContextDep
 from twinleaf.core.errors import ApiError
-from twinleaf.notifications.messages import build_signal_notification
-from twinleaf.notifications.service import notify_partner
+from twinleaf.records.idempotency import ReplayedRequest, calculate_request_digest
 from twinleaf.records.service import get_record, mark_record_changed
-from twinleaf.records.writes import begin_couple_write
+from twinleaf.records.writes import IdempotencyKeyHeader, begin_couple_write
 from twinleaf.signals.models import Signal
 from twinleaf.signals.schemas import SignalCreate, SignalRead
-from twinleaf.signals.service import enforce_signal_limit
+from twinleaf.signals.service import create_signal
 
 router = APIRouter(prefix="/signals", tags=["signals"])
 
@@ -22,20 +21,19 @@ async def send_signal(
     member: PairedUserDep,
     context: ContextDep,
     background_tasks: BackgroundTasks,
+    key: IdempotencyKeyHeader = None,
 ) -> SignalRead:
-    async with begin_couple_write(context, member, background_tasks) as write:
-        await enforce_signal_limit(write)
-        signal = Signal(
-            id=uuid4(),
-            couple_id=member.couple_id,
-            author_id=member.user_id,
-            version=write.version,
-            created_at=write.now,
-            kind=body.kind,
-            pattern=body.pattern,
-        )
-        write.session.add(signal)
-        await notify_partner(write, build_signal_notification(body.kind, member, signal.id))
+    digest = calculate_request_digest(member, "POST", router.prefix, key) if key else None
+    # The body has no id, so a replay finds the first signal by one that follows from the key.
+    signal_id = UUID(bytes=digest[:16], version=4) if digest else uuid4()
+    try:
+        async with begin_couple_write(
+            context, member, background_tasks, request_digest=digest
+        ) as write:
+            signal = await create_signal(write, signal_id, body)
+    except ReplayedRequest:
+        async with context.database.sessions() as session:
+            signal = await session.get_one(Signal, {"couple_id": member.couple_id, "id": signal_id})
     return SignalRead(
         id=signal.id,
         couple_id=signal.couple_id,

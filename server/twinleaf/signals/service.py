@@ -1,8 +1,13 @@
+from uuid import UUID
+
 from sqlalchemy import func, select
 
+from twinleaf.notifications.messages import build_signal_notification
+from twinleaf.notifications.service import notify_partner
 from twinleaf.rate_limits.service import HOUR, build_rate_limit_error
 from twinleaf.records.writes import CoupleWrite
 from twinleaf.signals.models import Signal
+from twinleaf.signals.schemas import SignalCreate
 
 MAX_SIGNALS_PER_HOUR = 30
 
@@ -20,3 +25,19 @@ async def enforce_signal_limit(write: CoupleWrite) -> None:
     if signal_count >= MAX_SIGNALS_PER_HOUR:
         retry_after = first_sent_at + HOUR - write.now
         raise build_rate_limit_error("signals", MAX_SIGNALS_PER_HOUR, retry_after)
+
+
+async def create_signal(write: CoupleWrite, signal_id: UUID, body: SignalCreate) -> Signal:
+    await enforce_signal_limit(write)
+    signal = Signal(
+        id=signal_id,
+        couple_id=write.member.couple_id,
+        author_id=write.member.user_id,
+        version=write.version,
+        created_at=write.now,
+        kind=body.kind,
+        pattern=body.pattern,
+    )
+    write.session.add(signal)
+    await notify_partner(write, build_signal_notification(body.kind, write.member, signal_id))
+    return signal
