@@ -1,17 +1,12 @@
 /** Text may say "shared" or "sent" only about what these hooks report. */
 import { useMemo } from 'react';
 
-import {
-  applyPendingEntries,
-  getSyncStatus,
-  type SyncStatus,
-} from '@/services/outbox/pending-records';
+import { hasContent } from '@/services/outbox/outbox-entry';
+import { applyPendingEntries, getSyncStatus } from '@/services/outbox/pending-records';
 import type { Collection, SyncedRecord } from '@/services/sync/collections';
 
 import { useCoupleSession, useOutboxEntries } from './use-couple-session';
 import { useCachedItems } from './use-records';
-
-const ACCEPTANCE_TIMEOUT_MS = 2000;
 
 /** Returns the record without its unsent writes, or undefined if the server does not have it. */
 export function useAcceptedRecord<Name extends Collection>(
@@ -30,26 +25,20 @@ export function useAcceptedRecord<Name extends Collection>(
 }
 
 /**
- * Returns a function that waits briefly for the server's answer to the writes of one record. It
- * resolves to `pending` if there is none by then.
+ * Returns a function that resolves, once the record has no queued write, to whether the server
+ * accepted its writes. That can take as long as the phone is offline.
  */
-export function useWaitForAcceptance(): (recordId: string) => Promise<SyncStatus | 'accepted'> {
+export function useWaitForAcceptance(): (recordId: string) => Promise<boolean> {
   const { outbox } = useCoupleSession();
   return (recordId) =>
     new Promise((resolve) => {
-      const timer = setTimeout(() => stopWaiting('pending'), ACCEPTANCE_TIMEOUT_MS);
-      const unsubscribe = outbox.state.subscribe(checkStatus);
-      checkStatus();
-
-      function checkStatus(): void {
-        const status = getSyncStatus(outbox.entries.filter((entry) => entry.recordId === recordId));
-        if (status !== 'pending') stopWaiting(status ?? 'accepted');
-      }
-
-      function stopWaiting(status: SyncStatus | 'accepted'): void {
-        clearTimeout(timer);
+      const unsubscribe = outbox.state.subscribe(({ entries }) => {
+        const recordEntries = entries.filter((entry) => entry.recordId === recordId);
+        const status = getSyncStatus(recordEntries);
+        if (status === 'pending') return;
         unsubscribe();
-        resolve(status);
-      }
+        // Deleting an unsent record removes its entries, or replaces them with the delete.
+        resolve(status !== 'failed' && recordEntries.some(hasContent));
+      });
     });
 }

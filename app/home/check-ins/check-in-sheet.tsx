@@ -43,17 +43,15 @@ export function CheckInSheet({ record: checkIn, onClose }: EditorProps<CheckIn>)
     defaultValues: { mood: checkIn?.mood ?? NO_MOOD, note: checkIn?.note ?? '' },
   });
 
-  /** `FailedWritesBanner` reports a refusal. */
-  async function reportDelivery(checkInId: string): Promise<void> {
-    const status = await waitForAcceptance(checkInId);
-    if (status === 'accepted') showToast(t`Shared with ${partnerName}`);
-    if (status === 'pending') showToast(t`Saved. ${partnerName} will see it once it syncs.`);
+  /** Until the server answers, the check-in's card shows its sync status. */
+  async function confirmDelivery(checkInId: string): Promise<void> {
+    if (await waitForAcceptance(checkInId)) showToast(t`Check-in shared with ${partnerName}`);
   }
 
   async function saveCheckIn({ mood, note }: CheckInValues): Promise<void> {
     const fields = { mood, note: note || null };
     if (checkIn) return updateRecord(checkIn, fields);
-    void reportDelivery(await createRecord(fields));
+    void confirmDelivery(await createRecord(fields));
   }
 
   return (
