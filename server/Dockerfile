@@ -16,5 +16,7 @@ ENV PATH=/app/.venv/bin:$PATH MEDIA_DIRECTORY=/var/lib/twinleaf/media
 USER twinleaf
 EXPOSE 8000
 # A socket carries only a token and short events, so it needs neither large frames nor compression.
+# Without a shutdown timeout, uvicorn waits for ever for a stalled download.
 CMD ["uvicorn", "twinleaf.main:app", "--host", "0.0.0.0", \
-     "--ws-max-size", "4096", "--ws-per-message-deflate", "false"]
+     "--ws-max-size", "4096", "--ws-per-message-deflate", "false", \
+     "--timeout-graceful-shutdown", "5"]

@@ -43,6 +43,19 @@ def find_free_port() -> int:
         return int(listener.getsockname()[1])
 
 
+def build_environment(settings: Settings) -> dict[str, str]:
+    return {
+        **os.environ,
+        "DATABASE_URL": settings.DATABASE_URL,
+        "JWT_SECRET": settings.JWT_SECRET.get_secret_value(),
+        "MAIL_FROM": settings.MAIL_FROM,
+        "MEDIA_DIRECTORY": str(settings.MEDIA_DIRECTORY),
+        "MEDIA_S3_URL": settings.MEDIA_S3_URL or "",
+        "IP_RATE_LIMIT_PER_HOUR": str(settings.IP_RATE_LIMIT_PER_HOUR),
+        "SMTP_HOST": "127.0.0.1",
+    }
+
+
 @contextmanager
 def start_server_process(
     settings: Settings, worker_count: int = 1, app_name: str = "twinleaf.main:app"
@@ -50,19 +63,13 @@ def start_server_process(
     """The SMTP server and the push relay are a closed loopback port."""
     port, closed_port = find_free_port(), find_free_port()
     environment = {
-        **os.environ,
-        "DATABASE_URL": settings.DATABASE_URL,
-        "JWT_SECRET": settings.JWT_SECRET.get_secret_value(),
-        "MAIL_FROM": settings.MAIL_FROM,
-        "MEDIA_DIRECTORY": str(settings.MEDIA_DIRECTORY),
-        "IP_RATE_LIMIT_PER_HOUR": str(settings.IP_RATE_LIMIT_PER_HOUR),
-        "SMTP_HOST": "127.0.0.1",
+        **build_environment(settings),
         "SMTP_PORT": str(closed_port),
         "PUSH_RELAY_URL": f"http://127.0.0.1:{closed_port}",
         "WEB_CONCURRENCY": str(worker_count),
     }
     command = [sys.executable, "-m", "uvicorn", app_name, "--port", str(port)]
-    command += ["--ws-per-message-deflate", "false"]
+    command += ["--ws-per-message-deflate", "false", "--timeout-graceful-shutdown", "5"]
     with subprocess.Popen(
         command,
         cwd=SERVER_DIRECTORY,

@@ -8,7 +8,6 @@ REQUIRED_VARIABLES = {
     "JWT_SECRET": "s" * 32,
     "SMTP_HOST": "localhost",
     "MAIL_FROM": "twinleaf@example.com",
-    "MEDIA_DIRECTORY": "media",
 }
 
 

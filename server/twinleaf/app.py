@@ -22,6 +22,7 @@ from twinleaf.core.push import PushGateway
 from twinleaf.core.settings import Settings
 from twinleaf.core.subscriptions import SubscriptionRegistry
 from twinleaf.events.listener import listen_for_events
+from twinleaf.gateways.blob_store import create_blob_store
 from twinleaf.jobs import create_scheduler
 from twinleaf.questions.bank import read_bank_file, store_bank
 from twinleaf.rate_limits.write_limiter import WriteLimiter
@@ -38,7 +39,6 @@ ERROR_RESPONSE = {
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
-    context.settings.MEDIA_DIRECTORY.mkdir(parents=True, exist_ok=True)
     async with context.database.sessions.begin() as session:
         await store_bank(session, read_bank_file(), context.clock.get_now().date())
     async with asyncio.TaskGroup() as task_group:
@@ -87,6 +87,7 @@ def create_app(
     app.state.context = AppContext(
         settings=settings,
         database=Database(settings.DATABASE_URL),
+        blob_store=create_blob_store(settings),
         mailer=mailer,
         push_gateway=push_gateway,
         clock=clock,

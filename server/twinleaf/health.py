@@ -3,6 +3,7 @@ from sqlalchemy import text
 
 from twinleaf.core.context import AppContext, ContextDep
 from twinleaf.core.errors import ApiError
+from twinleaf.photos.storage import require_photo_storage
 
 router = APIRouter(tags=["health"])
 
@@ -10,6 +11,7 @@ router = APIRouter(tags=["health"])
 @router.get("/health")
 async def get_health(context: ContextDep) -> dict[str, str]:
     await check_database(context)
+    await require_photo_storage(context)
     return {"status": "ok"}
 
 

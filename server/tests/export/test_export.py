@@ -2,14 +2,14 @@ import json
 import tracemalloc
 from datetime import timedelta
 from io import BytesIO
-from uuid import UUID
 from zipfile import ZipFile
 
 import pytest
 from pydantic.alias_generators import to_camel
 
 from dev.populated_couple import COLLECTIONS, build_small_jpeg, populate_couple
-from twinleaf.photos.storage import delete_photo_files, get_photo_path
+from tests.support.photos import get_photo_path
+from twinleaf.export import document
 
 MEBIBYTE = 1024 * 1024
 EXPORT_PATHS = ["/export", "/export/archive"]
@@ -142,15 +142,30 @@ async def test_archive_declares_its_exact_length(ann):
     assert int(response.headers["Content-Length"]) == len(response.content)
 
 
-async def test_archive_skips_a_photo_whose_file_is_missing(ann, settings):
-    delete_photo_files(settings, UUID(await create_memory(ann)))
+async def test_archive_names_a_photo_whose_file_is_missing(ann, settings):
+    photo_key = await create_memory(ann)
+    get_photo_path(settings, photo_key).unlink()
 
-    assert (await download_archive(ann)).namelist() == ["twinleaf.json"]
+    assert photo_key in (await download_archive(ann)).read("missing-photos.txt").decode()
+
+
+async def test_records_of_several_batches_are_exported_in_order(ann, ben, monkeypatch):
+    monkeypatch.setattr(document, "BATCH_SIZE", 2)
+    # Ann's first batch is empty, because it has only Ben's private reflections.
+    record_ids = [
+        await user.create_record("reflections", promptText="A prompt?", text="One\nTwo")
+        for user in (ben, ben, ann, ann, ann)
+    ]
+
+    export = await ann.call_api("GET", "/export")
+
+    exported = [(record["id"], record["text"]) for record in export["reflections"]]
+    assert exported == [(record_id, "One\nTwo") for record_id in record_ids[2:]]
 
 
 async def test_archive_streams_with_bounded_memory(ann, settings, second_worker):
     for _ in range(16):
-        photo_path = get_photo_path(settings, UUID(await create_memory(ann)), "full")
+        photo_path = get_photo_path(settings, await create_memory(ann))
         photo_path.write_bytes(bytes(2 * MEBIBYTE))
     headers = {"Authorization": f"Bearer {ann.token}"}
 

@@ -26,7 +26,7 @@ async def test_removing_a_photo_deletes_only_its_files(ann, key, settings):
     await ann.patch_record("memories", memory_id, photoKeys=[kept_key])
 
     assert list_photo_files(settings, key) == []
-    assert len(list_photo_files(settings, kept_key)) == 2
+    assert len(list_photo_files(settings, kept_key)) == 3
 
 
 async def test_editing_the_title_keeps_the_files(ann, key, settings):
@@ -34,7 +34,7 @@ async def test_editing_the_title_keeps_the_files(ann, key, settings):
 
     await ann.patch_record("memories", memory_id, title="Second snow")
 
-    assert len(list_photo_files(settings, key)) == 2
+    assert len(list_photo_files(settings, key)) == 3
 
 
 async def test_replacing_a_profile_photo_deletes_its_files(ann, key, settings):
@@ -45,7 +45,7 @@ async def test_replacing_a_profile_photo_deletes_its_files(ann, key, settings):
     assert list_photo_files(settings, key) == []
 
 
-@pytest.mark.parametrize(("age_days", "expected_file_count"), [(6, 2), (7, 0)])
+@pytest.mark.parametrize(("age_days", "expected_file_count"), [(6, 3), (7, 0)])
 async def test_unattached_upload_is_kept_for_7_days(key, context, age_days, expected_file_count):
     context.clock.advance_time(timedelta(days=age_days))
 
@@ -60,7 +60,7 @@ async def test_attached_photo_is_kept_after_7_days(ann, key, context):
 
     await delete_unattached_photos(context)
 
-    assert len(list_photo_files(context.settings, key)) == 2
+    assert len(list_photo_files(context.settings, key)) == 3
 
 
 class TestSealedCapsuleOfDissolvedCouple:
@@ -69,7 +69,7 @@ class TestSealedCapsuleOfDissolvedCouple:
         await create_memory(ann, photoKeys=[key], isCapsule=True, opensAt="2030-01-01T09:00Z")
         await ann.call_api("POST", "/unpair", json={"confirmation": "UNPAIR"})
 
-    @pytest.mark.parametrize(("age_days", "expected_file_count"), [(29, 2), (30, 0)])
+    @pytest.mark.parametrize(("age_days", "expected_file_count"), [(29, 3), (30, 0)])
     async def test_files_are_kept_for_30_days(self, key, context, age_days, expected_file_count):
         context.clock.advance_time(timedelta(days=age_days))
 
@@ -85,4 +85,4 @@ class TestSealedCapsuleOfDissolvedCouple:
     async def test_deleting_the_partners_account_keeps_the_files(self, ben, key, settings):
         await ben.call_api("DELETE", "/me")
 
-        assert len(list_photo_files(settings, key)) == 2
+        assert len(list_photo_files(settings, key)) == 3

@@ -54,6 +54,8 @@ async def test_supported_photo_is_stored_as_an_rgb_jpeg(ann, content):
         ((4096, 3072), "full", (2048, 1536)),
         ((3072, 4096), "full", (1536, 2048)),
         ((20000, 1), "full", (2048, 1)),
+        ((4096, 4096), "full", (2048, 2048)),
+        ((4096, 3072), "medium", (1080, 810)),
         ((4096, 3072), "thumbnail", (480, 360)),
     ],
 )
@@ -73,7 +75,7 @@ async def test_orientation_6_is_rotated_clockwise(ann):
     assert image.getpixel((0, 32)) > image.getpixel((47, 32))
 
 
-@pytest.mark.parametrize("size", ["full", "thumbnail"])
+@pytest.mark.parametrize("size", ["full", "medium", "thumbnail"])
 async def test_metadata_is_removed(ann, size):
     exif = Image.Exif()
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (38.0, 42.0, 20.0)}
@@ -109,12 +111,12 @@ async def test_photo_over_15_mb_is_refused(ann, excess_byte_count):
     assert_error(response, 413, "photo_too_large")
 
 
-@pytest.mark.parametrize("size", [(8001, 8000), (65000, 65000)])
-async def test_photo_over_64_megapixels_is_refused_from_its_header(ann, size):
+@pytest.mark.parametrize("size", [(4097, 4096), (65000, 65000)])
+async def test_photo_over_16_megapixels_is_refused_from_its_header(ann, size):
     assert_error(await post_photo(ann, set_declared_size(JPEG, *size)), 413, "photo_too_large")
 
 
 @given(st.integers(0, len(JPEG) - 10))
 def test_jpeg_truncated_at_any_length_is_refused(length):
     with pytest.raises(ApiError, match="not a complete JPEG"):
-        convert_photo(BytesIO(JPEG[:length]))
+        convert_photo(JPEG[:length])

@@ -2,6 +2,7 @@ import asyncio
 import errno
 import os
 from unittest.mock import Mock
+from uuid import UUID
 
 import pytest
 from starlette.requests import ClientDisconnect
@@ -9,7 +10,7 @@ from starlette.requests import ClientDisconnect
 from tests.support.assertions import assert_error
 from tests.support.memories import create_memory
 from tests.support.photos import JPEG, list_photo_files, post_photo
-from twinleaf.media import uploads
+from twinleaf.media import router, uploads
 
 
 @pytest.fixture
@@ -99,3 +100,38 @@ async def test_failed_write_leaves_no_partial_jpeg(ann, settings, full_disk):
     await post_photo(ann, JPEG)
 
     assert set(settings.MEDIA_DIRECTORY.rglob("*.jpg")) == expected_paths
+
+
+async def test_upload_over_the_concurrency_limit_is_refused(ann, monkeypatch):
+    monkeypatch.setattr(uploads.upload_queue, "max_requests_per_user", 1)
+
+    with uploads.upload_queue.admit_request(UUID(ann.id)):
+        assert_error(await post_photo(ann, JPEG), 429, "rate_limited")
+
+
+async def test_upload_over_the_unattached_limit_is_refused(ann, monkeypatch):
+    monkeypatch.setattr(uploads, "MAX_UNATTACHED_UPLOADS", 1)
+    await ann.upload_photo(JPEG)
+
+    assert_error(await post_photo(ann, JPEG), 429, "rate_limited")
+
+
+async def test_attached_photo_does_not_count_against_the_unattached_limit(ann, monkeypatch):
+    monkeypatch.setattr(uploads, "MAX_UNATTACHED_UPLOADS", 1)
+    await create_memory(ann, photoKeys=[await ann.upload_photo(JPEG)])
+
+    assert (await post_photo(ann, JPEG)).status_code == 201
+
+
+async def test_stalled_upload_times_out(ann, monkeypatch):
+    monkeypatch.setattr(router, "UPLOAD_TIMEOUT_SECONDS", 0.01)
+
+    async def stream_body():
+        yield b"--boundary\r\n"
+        await asyncio.Event().wait()
+
+    headers = {"Content-Type": "multipart/form-data; boundary=boundary"}
+
+    response = await ann.send_request("POST", "/media", headers=headers, content=stream_body())
+
+    assert_error(response, 408, "invalid_request")

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from PIL import Image
 
-from twinleaf.photos.storage import get_photo_path
+from twinleaf.photos.storage import get_blob_name
 
 
 def encode_image(size=(64, 48), image_format="JPEG", mode="RGB", **save_options):
@@ -25,5 +25,9 @@ async def get_photo(user, key, size="full"):
     return await user.send_request("GET", f"/media/{key}", params={"size": size})
 
 
+def get_photo_path(settings, key, size="full"):
+    return settings.MEDIA_DIRECTORY / get_blob_name(UUID(key), size)
+
+
 def list_photo_files(settings, key):
-    return list(get_photo_path(settings, UUID(key), "full").parent.glob(f"{key}*"))
+    return list(get_photo_path(settings, key).parent.glob(f"{key}*"))

@@ -1,13 +1,12 @@
 """Reads what the server stores, without going through the API."""
 
 from typing import get_args
-from uuid import UUID
 
 from sqlalchemy import select
 
+from tests.support.photos import get_photo_path
 from twinleaf.core.database import Base
 from twinleaf.photos.schemas import PhotoSize
-from twinleaf.photos.storage import get_photo_path
 
 
 async def find_rows_containing(context, *values):
@@ -32,7 +31,7 @@ def list_referencing_tables(table_name):
 
 def list_photo_files(settings, photo_keys):
     paths = [
-        get_photo_path(settings, UUID(photo_key), size)
+        get_photo_path(settings, photo_key, size)
         for photo_key in photo_keys
         for size in get_args(PhotoSize)
     ]

@@ -8,6 +8,7 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from twinleaf.core.blob_store import BlobStore
 from twinleaf.core.clock import Clock
 from twinleaf.core.database import Database
 from twinleaf.core.mail import Mailer
@@ -17,12 +18,19 @@ from twinleaf.core.subscriptions import SubscriptionRegistry
 
 
 @dataclass(frozen=True)
-class AppContext:
-    settings: Settings
+class StorageContext:
+    """The subset that the backup commands need."""
+
     database: Database
+    blob_store: BlobStore
+    clock: Clock
+
+
+@dataclass(frozen=True)
+class AppContext(StorageContext):
+    settings: Settings
     mailer: Mailer
     push_gateway: PushGateway
-    clock: Clock
     subscriptions: SubscriptionRegistry
 
 

@@ -7,11 +7,22 @@ from pydantic import Field, HttpUrl, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
-class DatabaseSettings(BaseSettings):
-    """The subset of the settings that migrations need."""
-
+class EnvironmentSettings(BaseSettings):
     # hide_input_in_errors keeps secrets out of the message that stops the start.
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+
+class S3Settings(EnvironmentSettings):
+    """Read only if MEDIA_S3_URL is set."""
+
+    AWS_ACCESS_KEY_ID: str
+    AWS_SECRET_ACCESS_KEY: SecretStr
+    AWS_REGION: str = "us-east-1"
+    AWS_ENDPOINT_URL: HttpUrl | None = None
+
+
+class DatabaseSettings(EnvironmentSettings):
+    """The subset of the settings that migrations need."""
 
     DATABASE_URL: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
 
@@ -25,7 +36,8 @@ class Settings(DatabaseSettings):
     # Unset, it is "tls" on port 465 and "starttls" on any other.
     SMTP_SECURITY: Literal["starttls", "tls", "none"] | None = None
     MAIL_FROM: str
-    MEDIA_DIRECTORY: Path
+    MEDIA_DIRECTORY: Path | None = None
+    MEDIA_S3_URL: str | None = Field(default=None, pattern=r"^s3://[^/]+")
     MEDIA_QUOTA_BYTES: PositiveInt = 10 * 1024**3
     PUSH_RELAY_URL: HttpUrl | None = None
     # The bundle identifier of the iOS app.

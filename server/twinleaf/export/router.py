@@ -1,30 +1,29 @@
-from anyio import to_thread
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 from fastapi.responses import StreamingResponse
+from starlette.concurrency import iterate_in_threadpool
 
-from twinleaf.auth.dependencies import PairedUserDep
 from twinleaf.core.context import ContextDep
+from twinleaf.export.archive import build_archive
+from twinleaf.export.dependencies import DocumentDep, hold_photos
+from twinleaf.export.download import Download, DownloadResponse
 from twinleaf.export.schemas import DataExport
-from twinleaf.export.service import build_archive, load_export
 
 router = APIRouter(prefix="/export", tags=["export"])
 
 
-@router.get("")
-async def export_data(member: PairedUserDep, context: ContextDep) -> DataExport:
-    return await load_export(context, member)
+@router.get("", response_model=DataExport)
+async def export_data(document: DocumentDep) -> DownloadResponse:
+    download = Download(iterate_in_threadpool(document.read_chunks()), document.byte_count)
+    return DownloadResponse(download, "application/json", "twinleaf.json")
 
 
 @router.get(
     "/archive",
+    # These are resolved before the dependencies of the parameters.
+    dependencies=[Depends(hold_photos)],
     response_class=StreamingResponse,
     responses={200: {"content": {"application/zip": {}}}},
 )
-async def export_archive(member: PairedUserDep, context: ContextDep) -> StreamingResponse:
-    export = await load_export(context, member)
-    archive = await to_thread.run_sync(build_archive, context.settings, export)
-    headers = {
-        "Content-Length": str(len(archive)),
-        "Content-Disposition": 'attachment; filename="twinleaf.zip"',
-    }
-    return StreamingResponse(archive, media_type="application/zip", headers=headers)
+async def export_archive(document: DocumentDep, context: ContextDep) -> DownloadResponse:
+    archive = await build_archive(context.blob_store, document)
+    return DownloadResponse(archive, "application/zip", "twinleaf.zip")

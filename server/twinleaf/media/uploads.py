@@ -1,48 +1,57 @@
-import logging
-from typing import BinaryIO
+from datetime import timedelta
 from uuid import UUID, uuid4
 
-from anyio import CapacityLimiter, to_thread
+from anyio import to_thread
 from sqlalchemy import and_, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from starlette.datastructures import UploadFile
 
 from twinleaf.auth.sessions import Member, Principal
+from twinleaf.core.blob_store import StorageError
 from twinleaf.core.context import AppContext
 from twinleaf.core.errors import ApiError
+from twinleaf.core.fair_queue import FairQueue
 from twinleaf.photos.cleanup import release_photos
-from twinleaf.photos.images import convert_photo
+from twinleaf.photos.images import ConvertedPhoto, convert_photo
 from twinleaf.photos.models import Photo
-from twinleaf.photos.storage import write_photo_files
+from twinleaf.photos.storage import require_photo_storage, write_photo_files
+from twinleaf.rate_limits.service import build_rate_limit_error
 from twinleaf.users.service import lock_user, lock_users
-
-logger = logging.getLogger(__name__)
 
 # An unpaired user needs room for profile photos only.
 UNPAIRED_QUOTA_BYTES = 20 * 1024 * 1024
-# One decode at a time bounds a worker's memory and leaves CPU for other requests.
-decode_limiter = CapacityLimiter(1)
+MAX_UNATTACHED_UPLOADS = 2000
+upload_queue = FairQueue("uploads", max_requests_per_user=16)
 
 
-async def store_upload(context: AppContext, uploader: Principal, source: BinaryIO) -> UUID:
-    jpegs = await to_thread.run_sync(convert_photo, source, limiter=decode_limiter)
+async def store_upload(context: AppContext, uploader: Principal, file: UploadFile) -> UUID:
+    await require_photo_storage(context)
+    async with upload_queue.acquire_slot(uploader.user_id):
+        converted = await to_thread.run_sync(convert_photo, await file.read())
     # The row is committed first, so that a crash leaves no file that cleanup cannot find.
-    key = await reserve_quota(context, uploader, sum(map(len, jpegs.values())))
+    key = await reserve_quota(context, uploader, converted)
     try:
-        await to_thread.run_sync(write_photo_files, context.settings, key, jpegs)
-    except OSError as error:
-        logger.exception("Writing to MEDIA_DIRECTORY failed with errno=%s", error.errno)
+        await write_photo_files(context.blob_store, key, converted.jpegs)
+    except StorageError:
         async with context.database.sessions.begin() as session:
             await release_photos(session, Photo.key == key)
-        raise ApiError(507, "storage_unavailable", "MEDIA_DIRECTORY is not writable") from error
+        raise
     return key
 
 
-async def reserve_quota(context: AppContext, uploader: Principal, byte_count: int) -> UUID:
+async def reserve_quota(
+    context: AppContext, uploader: Principal, converted: ConvertedPhoto
+) -> UUID:
     """Insert the row of a new photo and return its key, or raise 413 `quota_exceeded`."""
+    byte_count = sum(map(len, converted.jpegs.values()))
     photo = Photo(
         key=uuid4(),
         uploader_id=uploader.user_id,
         byte_count=byte_count,
         created_at=context.clock.get_now(),
+        width=converted.width,
+        height=converted.height,
+        blurhash=converted.blurhash,
     )
     async with context.database.sessions.begin() as session:
         if isinstance(uploader, Member):
@@ -58,5 +67,15 @@ async def reserve_quota(context: AppContext, uploader: Principal, byte_count: in
         if (used_bytes or 0) + byte_count > quota_bytes:
             message = f"{byte_count} more bytes would exceed the quota of {quota_bytes} bytes"
             raise ApiError(413, "quota_exceeded", message)
+        await limit_unattached_uploads(session, uploader.user_id)
         session.add(photo)
     return photo.key
+
+
+async def limit_unattached_uploads(session: AsyncSession, user_id: UUID) -> None:
+    result = await session.execute(
+        select(func.count()).where(Photo.uploader_id == user_id, Photo.parent_id.is_(None))
+    )
+    if result.scalar_one() >= MAX_UNATTACHED_UPLOADS:
+        retry_after = timedelta(minutes=1)
+        raise build_rate_limit_error("unattached_uploads", MAX_UNATTACHED_UPLOADS, retry_after)

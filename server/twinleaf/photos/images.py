@@ -1,8 +1,9 @@
 """Turns an uploaded file into upright JPEGs without metadata."""
 
+from dataclasses import dataclass
 from io import BytesIO
-from typing import BinaryIO
 
+import blurhash
 from PIL import Image, ImageOps
 from pillow_heif import register_heif_opener
 
@@ -11,17 +12,28 @@ from twinleaf.photos.schemas import PhotoSize
 
 register_heif_opener()
 
-MAX_PIXEL_COUNT = 64_000_000
+# A progressive JPEG or a HEIC takes about 8 bytes per pixel to decode.
+MAX_PIXEL_COUNT = 4096 * 4096
 FULL_EDGE_PIXELS = 2048
+MEDIUM_EDGE_PIXELS = 1080
 THUMBNAIL_EDGE_PIXELS = 480
+BLURHASH_EDGE_PIXELS = 16
 JPEG_QUALITY = 85
 # The JPEG decoder also opens multi-picture (MPO) files.
 ACCEPTED_FORMATS = ["JPEG", "HEIF"]
 
 
-def convert_photo(source: BinaryIO) -> dict[PhotoSize, bytes]:
+@dataclass(frozen=True)
+class ConvertedPhoto:
+    jpegs: dict[PhotoSize, bytes]
+    width: int
+    height: int
+    blurhash: str
+
+
+def convert_photo(content: bytes) -> ConvertedPhoto:
     try:
-        image = decode_photo(source)
+        image = decode_photo(content)
     except Image.DecompressionBombError as error:
         message = f"file exceeds the limit of {MAX_PIXEL_COUNT} pixels"
         raise ApiError(413, "photo_too_large", message) from error
@@ -29,8 +41,14 @@ def convert_photo(source: BinaryIO) -> dict[PhotoSize, bytes]:
     except (OSError, ValueError, EOFError, SyntaxError, RuntimeError) as error:
         message = "file is not a complete JPEG or HEIC image"
         raise ApiError(415, "unsupported_photo", message) from error
-    thumbnail = image.resize(calculate_scaled_size(image, THUMBNAIL_EDGE_PIXELS))
-    return {"full": encode_jpeg(image), "thumbnail": encode_jpeg(thumbnail)}
+    medium = image.resize(calculate_scaled_size(image, MEDIUM_EDGE_PIXELS))
+    thumbnail = medium.resize(calculate_scaled_size(image, THUMBNAIL_EDGE_PIXELS))
+    jpegs: dict[PhotoSize, bytes] = {
+        "full": encode_jpeg(image),
+        "medium": encode_jpeg(medium),
+        "thumbnail": encode_jpeg(thumbnail),
+    }
+    return ConvertedPhoto(jpegs, image.width, image.height, encode_blurhash(thumbnail))
 
 
 def calculate_scaled_size(image: Image.Image, max_edge_pixels: int) -> tuple[int, int]:
@@ -39,8 +57,8 @@ def calculate_scaled_size(image: Image.Image, max_edge_pixels: int) -> tuple[int
     return max(1, round(image.width * scale)), max(1, round(image.height * scale))
 
 
-def decode_photo(source: BinaryIO) -> Image.Image:
-    with Image.open(source, formats=ACCEPTED_FORMATS) as original:
+def decode_photo(content: bytes) -> Image.Image:
+    with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as original:
         if original.width * original.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
         full_size = calculate_scaled_size(original, FULL_EDGE_PIXELS)
@@ -57,3 +75,10 @@ def encode_jpeg(image: Image.Image) -> bytes:
     output = BytesIO()
     image.save(output, "JPEG", quality=JPEG_QUALITY, icc_profile=image.info["icc_profile"])
     return output.getvalue()
+
+
+def encode_blurhash(image: Image.Image) -> str:
+    sample = image.resize((BLURHASH_EDGE_PIXELS, BLURHASH_EDGE_PIXELS))
+    pixels = [[sample.getpixel((x, y)) for x in range(sample.width)] for y in range(sample.height)]
+    components_x, components_y = (4, 3) if image.width >= image.height else (3, 4)
+    return str(blurhash.encode(pixels, components_x, components_y))

@@ -1,0 +1,24 @@
+from uuid import UUID
+
+from sqlalchemy import Text, any_, bindparam, cast, select
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from twinleaf.photos.models import Photo
+from twinleaf.photos.schemas import PhotoPreview
+
+# The key is read as text, because building UUID objects would take longer than the query.
+SELECT_PREVIEWS = select(cast(Photo.key, Text), Photo.width, Photo.height, Photo.blurhash).where(
+    Photo.key == any_(bindparam("keys"))
+)
+
+
+async def load_previews(connection: AsyncConnection, keys: list[UUID]) -> list[PhotoPreview]:
+    """A placeholder shows a photo's content, so `keys` must be visible to the viewer."""
+    if not keys:
+        return []
+    result = await connection.execute(SELECT_PREVIEWS, {"keys": keys})
+    return [
+        {"key": key, "width": width, "height": height, "blurhash": blurhash}
+        for key, width, height, blurhash in result.all()
+        if width and height and blurhash
+    ]

@@ -1,0 +1,28 @@
+"""The photos that a sync page or an export refers to."""
+
+from uuid import UUID
+
+from twinleaf.couples.schemas import CoupleRead
+from twinleaf.records.attachments import list_photo_keys
+from twinleaf.records.schemas import RecordRow
+from twinleaf.registry import RECORD_TYPES
+from twinleaf.users.schemas import MemberRead
+
+COUPLE_PHOTO_FIELDS = [name for name in CoupleRead.model_fields if name.endswith("photo_key")]
+
+
+def list_detail_photo_keys(couple: CoupleRead | None, members: list[MemberRead]) -> list[UUID]:
+    keys = [member.photo_key for member in members]
+    if couple:
+        keys += [getattr(couple, column_name) for column_name in COUPLE_PHOTO_FIELDS]
+    return [key for key in keys if key is not None]
+
+
+def list_record_photo_keys(rows_by_table: dict[str, list[RecordRow]]) -> list[UUID]:
+    """The rows must be redacted, so that a sealed capsule contributes no key."""
+    keys = []
+    for table_name, rows in rows_by_table.items():
+        model = RECORD_TYPES[table_name].model
+        if model.photo_columns:
+            keys += [key for row in rows for key in list_photo_keys(model, row)]
+    return keys
