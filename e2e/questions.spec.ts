@@ -68,7 +68,7 @@ test('a custom question has hidden answers too', async ({ openApp }) => {
   await annApp.pressButton('Ask your own question');
   await annApp.getField('Your question').fill('Where should we swim?');
   await annApp.pressButton('Ask');
-  await expect(annApp.getButton('Edit question')).toBeVisible();
+  await expect(annApp.getButton('Delete question')).toBeVisible();
   await sendAnswer(annApp, 'The lake');
   const benApp = await openApp(ben);
   await benApp.openTab('Together');

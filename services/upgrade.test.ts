@@ -80,7 +80,7 @@ describe('an established couple', () => {
     ],
     ['checkIns', 'note', ['Edited check-in', 'Queued check-in']],
     ['contributions', 'amount', ['25.5', '350']],
-    ['customQuestions', 'text', ['Answered question?', 'Edited question?', 'Queued question?']],
+    ['customQuestions', 'text', ['Answered question?', 'Queued question?', 'Synced question?']],
     [
       'gratitudes',
       'text',
@@ -126,6 +126,7 @@ describe('an established couple', () => {
       ['Refused rewording?', 'question_locked'],
       ['Refused capsule\nRefused capsule note', 'invalid_open_date'],
       ['Failed reply', 'internal_error'],
+      ['Edited question?', 'question_locked'],
     ]);
   });
 
@@ -174,7 +175,7 @@ describe('an established couple', () => {
     });
 
     test('each queued entry is sent once', () => {
-      expect([queuedCount, listWrites().length]).toEqual([49, 49]);
+      expect([queuedCount, listWrites().length]).toEqual([48, 48]);
     });
 
     test('each write has a route and fields that the API knows', () => {

@@ -1,6 +1,6 @@
 import { msg } from '@lingui/core/macro';
 
-import type { DeletionMessages, RecordMessages } from '@/components/record-messages';
+import type { RecordMessages } from '@/components/record-messages';
 
 export const GRATITUDE_MESSAGES: RecordMessages = {
   createTitle: msg`New note`,
@@ -21,9 +21,4 @@ export const REFLECTION_MESSAGES: RecordMessages = {
   editTitle: msg`Edit reflection`,
   deleteLabel: msg`Delete reflection`,
   deleteQuestion: msg`Delete this reflection?`,
-};
-
-export const CUSTOM_QUESTION_MESSAGES: DeletionMessages = {
-  deleteLabel: msg`Delete question`,
-  deleteQuestion: msg`Delete this question?`,
 };

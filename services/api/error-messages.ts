@@ -16,6 +16,7 @@ const MESSAGES_BY_CODE: Record<ErrorCode, MessageDescriptor> = {
   capsule_sealed: msg`This time capsule is sealed.`,
   couple_suspended: msg`Your space is closed until you both choose to continue.`,
   duplicate_id: msg`This was already saved.`,
+  edit_conflict: msg`This was changed on another phone before your edit arrived.`,
   internal_error: GENERIC_MESSAGE,
   invalid_code: msg`Code not valid`,
   invalid_open_date: msg`A time capsule has to open on a later day than it was sealed.`,

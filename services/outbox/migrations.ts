@@ -25,10 +25,18 @@ interface MigrationStep {
   migrateDraft?: (draft: StoredDraft) => StoredDraft;
 }
 
+/** The API no longer rewords a custom question. As a failed entry, the text can be asked as new. */
+function refuseRewording(entry: StoredEntry): StoredEntry {
+  const isRewording = entry.target === 'customQuestions' && entry.operation === 'update';
+  if (!isRewording || entry.status === 'acknowledged') return entry;
+  return { ...entry, status: 'failed', errorCode: 'question_locked' };
+}
+
 /** In ascending order. */
 const MIGRATION_STEPS: MigrationStep[] = [
   {
     fromVersion: 1,
+    migrateEntry: refuseRewording,
     // A form draft's key starts with the collection that the form writes.
     migrateDraft: (draft) => ({
       ...draft,

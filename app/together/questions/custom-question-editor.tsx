@@ -12,54 +12,31 @@ import { useCurrentQuestionDate } from '@/hooks/use-daily-questions';
 import { useRecordWriter } from '@/hooks/use-records';
 import { buildRequiredTextSchema } from '@/utils/validation';
 
-import type { CustomQuestion } from './question-rounds';
-import { CUSTOM_QUESTION_MESSAGES } from '../record-messages';
-
 const questionSchema = object({
   text: buildRequiredTextSchema(TEXT_LIMITS.customQuestion, () => t`Write your question first.`),
 });
 
-/** Edits `question`. Without one, it creates a question and opens it. */
-export function CustomQuestionEditor({
-  question,
-  onClose,
-}: {
-  question?: CustomQuestion;
-  onClose: () => void;
-}): ReactElement {
+/** Asks a question and opens it. Its wording cannot change, as an answer may be on its way. */
+export function CustomQuestionEditor({ onClose }: { onClose: () => void }): ReactElement {
   const navigation = useNavigation();
   const questionDate = useCurrentQuestionDate();
-  const { createRecord, updateRecord, deleteRecord } = useRecordWriter('customQuestions');
+  const { createRecord } = useRecordWriter('customQuestions');
   const form = useForm({
     resolver: yupResolver(questionSchema),
-    defaultValues: { text: question?.text ?? '' },
+    defaultValues: { text: '' },
   });
 
   async function saveQuestion({ text }: { text: string }): Promise<void> {
-    if (question) return updateRecord(question, { text });
     const questionId = await createRecord({ text, questionDate });
     navigation.navigate('Question', { questionId, questionDate });
   }
 
-  async function deleteQuestion(questionId: string): Promise<void> {
-    await deleteRecord(questionId);
-    navigation.goBack();
-  }
-
   return (
     <EditorSheet
-      title={question ? t`Edit your question` : t`Your own question`}
-      saveLabel={
-        question ? t`Save` : t({ message: 'Ask', comment: 'Button that sends a question' })
-      }
+      title={t`Your own question`}
+      saveLabel={t({ message: 'Ask', comment: 'Button that sends a question' })}
       form={form}
-      draftKey={`customQuestions/${question?.id ?? 'new'}`}
-      deletion={
-        question && {
-          messages: CUSTOM_QUESTION_MESSAGES,
-          onDelete: () => deleteQuestion(question.id),
-        }
-      }
+      draftKey="customQuestions/new"
       onSave={saveQuestion}
       onClose={onClose}
     >

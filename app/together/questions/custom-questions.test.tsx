@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildErrorResponse } from '@/testing/fake-api';
 import { ANN, BEN, TODAY } from '@/testing/fixtures';
 import {
   addPartnerAnswer,
@@ -51,21 +50,8 @@ test('an empty question is refused', async () => {
   expect(await screen.findByText('Write your question first.')).toBeOnTheScreen();
 });
 
-test('an unanswered question can be edited', async () => {
-  await openQuestionBy(ANN);
-  await pressButton('Edit question');
-  await fillField('Your question', 'Where next?');
-
-  await pressButton('Save');
-
-  await waitFor(() =>
-    expect(listStoredTexts(environment, 'customQuestions')).toEqual(['Where next?']),
-  );
-});
-
 test('an unanswered question can be deleted', async () => {
   await openQuestionBy(ANN);
-  await pressButton('Edit question');
 
   await pressButton('Delete question');
   await pressButton('Delete');
@@ -73,26 +59,12 @@ test('an unanswered question can be deleted', async () => {
   await waitFor(() => expect(listStoredTexts(environment, 'customQuestions')).toEqual([]));
 });
 
-test('an answered question cannot be edited', async () => {
+test('an answered question cannot be deleted', async () => {
   addPartnerAnswer(environment, { questionId: QUESTION.id });
 
   await openQuestionBy(ANN);
 
-  expect(screen.queryByRole('button', { name: 'Edit question' })).toBeNull();
-});
-
-test("an edit refused after the partner's answer leaves the wording", async () => {
-  environment.api.setHandler(`PATCH /couples/couple-id/custom-questions/${QUESTION.id}`, () =>
-    buildErrorResponse(409, 'question_locked'),
-  );
-  await openQuestionBy(ANN);
-  await pressButton('Edit question');
-  await fillField('Your question', 'Where next?');
-
-  await pressButton('Save');
-
-  await screen.findByText("Couldn't sync");
-  expect(screen.getByRole('heading', { name: 'Where to?' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Delete question' })).toBeNull();
 });
 
 describe("with a draft for the partner's question", () => {
@@ -107,17 +79,8 @@ describe("with a draft for the partner's question", () => {
     await fillField('Your answer', 'The sea');
   });
 
-  test('the question cannot be edited', () => {
-    expect(screen.queryByRole('button', { name: 'Edit question' })).toBeNull();
-  });
-
-  test('new wording is shown beside the original', async () => {
-    environment.api.addRecord('customQuestions', { ...QUESTION, text: 'Where next?' }, BEN);
-
-    await emitServerEvent(environment);
-
-    expect(await screen.findByText('Ben has reworded this: Where next?')).toBeOnTheScreen();
-    expect(screen.getByRole('heading', { name: 'Where to?' })).toBeOnTheScreen();
+  test('the question cannot be deleted', () => {
+    expect(screen.queryByRole('button', { name: 'Delete question' })).toBeNull();
   });
 
   test('the draft stays on screen when the question is deleted', async () => {

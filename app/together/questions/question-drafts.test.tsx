@@ -103,3 +103,15 @@ describe('with a draft at midnight', () => {
     expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
   });
 });
+
+test('a draft keeps its question after the creating partner moves west', async () => {
+  environment.api.couple.shownUntil = '2027-01-08';
+  environment.now = new Date('2027-01-07T23:00:00Z');
+  await act(async () => environment.emitForeground());
+  await restartApp(environment);
+  await openTab('Together');
+
+  await pressButton(/Draft/);
+
+  expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+});

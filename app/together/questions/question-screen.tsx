@@ -1,7 +1,11 @@
 import { t } from '@lingui/core/macro';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/stack';
+import { buildDeleteDialog, useConfirm } from '@/components/dialog';
+import { useToast } from '@/components/toast';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useRecordWriter } from '@/hooks/use-records';
 import { EmptyState, LoadingState } from '@/components/empty-state';
 import { FailedWritesBanner } from '@/components/failed-writes-banner';
 import { MissingRecordState } from '@/components/missing-record-state';
@@ -10,28 +14,34 @@ import { ScrollBody } from '@/components/scrolling';
 import { useUser } from '@/hooks/use-account';
 import { getQuestionKey } from '@/hooks/use-answers';
 
-import { CustomQuestionEditor } from './custom-question-editor';
 import { OrphanedDraft } from './orphaned-draft';
 import { QuestionFlow } from './question-flow';
-import type { CustomQuestion } from './question-rounds';
 import { useQuestionRounds } from './use-question-rounds';
 
-export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactElement {
+export function QuestionScreen({ route, navigation }: ScreenProps<'Question'>): ReactElement {
   const viewerId = useUser().id;
   const { rounds, isLoading } = useQuestionRounds();
-  const [editedQuestion, setEditedQuestion] = useState<CustomQuestion>();
+  const { deleteRecord } = useRecordWriter('customQuestions');
+  const confirmAction = useConfirm();
   const questionKey = getQuestionKey(route.params);
   const round = useMemo(() => rounds.find(({ id }) => id === questionKey), [rounds, questionKey]);
-  const isEditable = round?.status === 'open' && round.customQuestion?.authorId === viewerId;
-  const editAction = {
-    icon: 'pencil',
-    label: t`Edit question`,
-    onPress: () => setEditedQuestion(round?.customQuestion),
+  const isDeletable = round?.status === 'open' && round.customQuestion?.authorId === viewerId;
+  const deletion = useAsyncAction(async () => {
+    if (!(await confirmAction(buildDeleteDialog(t`Delete this question?`)))) return;
+    await deleteRecord(route.params.questionId);
+    navigation.goBack();
+  }, useToast());
+  const deleteAction = {
+    icon: 'trash-outline',
+    label: t`Delete question`,
+    onPress: deletion.runAction,
   } as const;
 
   return (
     <Screen
-      header={<BackHeader title={t`Question`} rightAction={isEditable ? editAction : undefined} />}
+      header={
+        <BackHeader title={t`Question`} rightAction={isDeletable ? deleteAction : undefined} />
+      }
     >
       <ScrollBody key={questionKey}>
         {isLoading && <LoadingState />}
@@ -46,12 +56,6 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactElement
           </MissingRecordState>
         )}
       </ScrollBody>
-      {editedQuestion && (
-        <CustomQuestionEditor
-          question={editedQuestion}
-          onClose={() => setEditedQuestion(undefined)}
-        />
-      )}
     </Screen>
   );
 }

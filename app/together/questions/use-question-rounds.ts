@@ -2,6 +2,7 @@ import { useDeferredValue, useMemo } from 'react';
 
 import { useUser } from '@/hooks/use-account';
 import { useAnswerIndex } from '@/hooks/use-answers';
+import { useCouple } from '@/hooks/use-couple';
 import { useCurrentQuestionDate } from '@/hooks/use-daily-questions';
 import { useCachedItems, useRecords } from '@/hooks/use-records';
 
@@ -10,7 +11,10 @@ import { buildRounds, hasUnseenReveal, type QuestionRound } from './question-rou
 /** Returns every round since pairing, newest first. A changed answer arrives one render late. */
 export function useQuestionRounds(): { rounds: QuestionRound[]; isLoading: boolean } {
   const viewerId = useUser().id;
-  const currentDate = useCurrentQuestionDate();
+  const questionDate = useCurrentQuestionDate();
+  // After a move west, the latest day that was shown can be ahead of today.
+  const { shownUntil } = useCouple();
+  const currentDate = shownUntil && shownUntil > questionDate ? shownUntil : questionDate;
   const schedule = useCachedItems('schedule');
   const { records: customQuestions, isLoading: areQuestionsLoading } =
     useRecords('customQuestions');

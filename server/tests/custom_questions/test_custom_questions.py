@@ -83,24 +83,16 @@ async def test_another_couple_cannot_answer_the_question(question, create_paired
     assert_error(await post_answer(cam, question), 422, "question_unavailable")
 
 
-async def test_unanswered_question_can_be_edited(ann, ben, question_id):
-    await ann.patch_record("custom-questions", question_id, text="Where next?")
+async def test_question_cannot_be_reworded(ann, question_id):
+    response = await ann.patch_record("custom-questions", question_id, text="Where next?")
 
-    assert await list_field_values(ben, "text") == ["Where next?"]
+    assert response.status_code == 405
 
 
 async def test_deleted_question_cannot_be_answered(ann, ben, question, question_id):
     await ann.delete_record("custom-questions", question_id)
 
     assert_error(await post_answer(ben, question), 422, "question_unavailable")
-
-
-async def test_answered_question_cannot_be_edited(ann, ben, question, question_id):
-    await ben.answer_question(question, "The sea")
-
-    response = await ann.patch_record("custom-questions", question_id, text="Where next?")
-
-    assert_error(response, 409, "question_locked")
 
 
 async def test_answered_question_cannot_be_deleted(ann, ben, question, question_id):
@@ -113,12 +105,6 @@ async def test_withdrawing_the_only_answer_unlocks_the_question(ann, question, q
     await ann.delete_record("answers", await ann.answer_question(question, "The hills"))
 
     assert (await ann.delete_record("custom-questions", question_id)).status_code == 204
-
-
-async def test_partner_cannot_edit_the_question(ben, question_id):
-    response = await ben.patch_record("custom-questions", question_id, text="Where next?")
-
-    assert_error(response, 403, "not_author")
 
 
 async def test_partner_cannot_delete_the_question(ben, question_id):

@@ -67,6 +67,7 @@ for collection, fields in FIELDS_BY_COLLECTION.items():
     COUPLE_ID_ROUTES[f"POST {collection_path}"] = fields
     COUPLE_ID_ROUTES[f"PATCH {collection_path}/{{id}}"] = fields
     COUPLE_ID_ROUTES[f"DELETE {collection_path}/{{id}}"] = None
+del COUPLE_ID_ROUTES["PATCH /couples/{coupleId}/custom-questions/{id}"]
 
 # These name a row in their path, and no couple.
 ROW_ID_ROUTES = {

@@ -116,13 +116,22 @@ async def test_answered_question_stays_answerable_after_a_move_west(ann, ben):
     assert (await post_answer(ben, question)).status_code == 201
 
 
-async def test_unanswered_question_is_in_the_future_again_after_a_move_west(ann, ben):
+async def test_shown_question_stays_answerable_after_a_move_west(ann, ben):
     await set_time_zone(ann, AUCKLAND)
     question = await ann.get_todays_question()
 
     await set_time_zone(ann, LOS_ANGELES)
 
-    assert_error(await post_answer(ben, question), 422, "question_unavailable")
+    assert (await post_answer(ben, question)).status_code == 201
+
+
+async def test_invitees_move_west_opens_no_future_question(ann, ben):
+    await set_time_zone(ben, AUCKLAND)
+    await set_time_zone(ben, LOS_ANGELES)
+
+    response = await post_answer(ben, await get_question(ann, "2027-01-09"))
+
+    assert_error(response, 422, "question_unavailable")
 
 
 async def test_move_west_on_the_first_day_leaves_a_current_question(create_paired_users, clock):

@@ -4,7 +4,8 @@ from uuid import UUID
 
 from pydantic import MISSING
 
-from twinleaf.core.schemas import CalendarDate, RequestModel, constrain_text
+from twinleaf.core.schemas import CalendarDate, constrain_text
+from twinleaf.core.updates import RecordUpdate
 from twinleaf.records.schemas import RecordCreate, RecordRead
 
 AnniversaryTitle = Annotated[str, constrain_text(60)]
@@ -16,7 +17,7 @@ class AnniversaryCreate(RecordCreate):
     recurs_yearly: bool = True
 
 
-class AnniversaryUpdate(RequestModel):
+class AnniversaryUpdate(RecordUpdate):
     title: AnniversaryTitle | MISSING = MISSING
     date: CalendarDate | MISSING = MISSING
     recurs_yearly: bool | MISSING = MISSING

@@ -1,7 +1,8 @@
 from typing import Annotated
 from uuid import UUID
 
-from twinleaf.core.schemas import RequestModel, constrain_text
+from twinleaf.core.schemas import constrain_text
+from twinleaf.core.updates import RecordUpdate
 from twinleaf.records.schemas import RecordCreate, RecordRead
 
 CommentText = Annotated[str, constrain_text(500)]
@@ -12,7 +13,7 @@ class AnswerCommentCreate(RecordCreate):
     text: CommentText
 
 
-class AnswerCommentUpdate(RequestModel):
+class AnswerCommentUpdate(RecordUpdate):
     text: CommentText
 
 

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from twinleaf.answer_reactions.models import ReactionKind
-from twinleaf.core.schemas import RequestModel
+from twinleaf.core.updates import RecordUpdate
 from twinleaf.records.schemas import RecordCreate, RecordRead
 
 
@@ -10,7 +10,7 @@ class AnswerReactionCreate(RecordCreate):
     kind: ReactionKind
 
 
-class AnswerReactionUpdate(RequestModel):
+class AnswerReactionUpdate(RecordUpdate):
     kind: ReactionKind
 
 

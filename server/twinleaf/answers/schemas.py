@@ -4,7 +4,8 @@ from uuid import UUID
 
 from pydantic import Field
 
-from twinleaf.core.schemas import CalendarDate, RequestModel, constrain_text
+from twinleaf.core.schemas import CalendarDate, constrain_text
+from twinleaf.core.updates import RecordUpdate
 from twinleaf.records.schemas import RecordCreate, RecordRead
 
 AnswerText = Annotated[str, constrain_text(1000)]
@@ -16,7 +17,7 @@ class AnswerCreate(RecordCreate):
     text: AnswerText
 
 
-class AnswerUpdate(RequestModel):
+class AnswerUpdate(RecordUpdate):
     text: AnswerText
 
 

@@ -61,7 +61,7 @@ async def require_answerable_question(write: CoupleWrite, body: AnswerCreate) ->
     if custom_question is not None and custom_question.question_date == question_date:
         return
     calendar = await load_calendar(write.session, couple_id)
-    if calendar.created_on <= question_date <= calendar.get_today(write.now):
+    if calendar.created_on <= question_date <= calendar.get_last_answerable_date(write.now):
         [question] = await load_schedule(write.session, calendar, question_date, question_date)
         if question.question_id == body.question_id:
             return

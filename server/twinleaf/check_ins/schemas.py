@@ -3,7 +3,8 @@ from uuid import UUID
 
 from pydantic import MISSING, Field
 
-from twinleaf.core.schemas import RequestModel, constrain_text
+from twinleaf.core.schemas import constrain_text
+from twinleaf.core.updates import RecordUpdate
 from twinleaf.records.schemas import RecordCreate, RecordRead
 
 Mood = Annotated[int, Field(ge=1, le=5)]
@@ -15,7 +16,7 @@ class CheckInCreate(RecordCreate):
     note: CheckInNote | None = None
 
 
-class CheckInUpdate(RequestModel):
+class CheckInUpdate(RecordUpdate):
     mood: Mood | MISSING = MISSING
     note: CheckInNote | None = None
 

@@ -14,6 +14,7 @@ ErrorCode = Literal[
     "capsule_sealed",
     "couple_suspended",
     "duplicate_id",
+    "edit_conflict",
     "internal_error",
     "invalid_code",
     "invalid_open_date",

@@ -12,5 +12,5 @@ router = APIRouter(tags=["couples"])
 async def update_couple(body: CoupleUpdate, write: CoupleWriteDep) -> None:
     validate_start_date(body.start_date, write.now, write.member.time_zone)
     couple = await write.session.get_one(Couple, write.member.couple_id)
-    couple.start_date = body.start_date
+    body.apply_changes(couple)
     couple.details_version = write.version

@@ -50,6 +50,8 @@ class Couple(Base):
     created_at: Mapped[datetime]
     # Day 0 of the question schedule. It is stored so that a time zone change cannot move it.
     created_on: Mapped[date]
+    # The latest day that was current before a change of the creator's time zone.
+    shown_until: Mapped[date | None]
     dissolved_at: Mapped[datetime | None]
     # The Checkpoint of the last write that each member can see. NULL before the first.
     creator_checkpoint_id: Mapped[UUID | None]

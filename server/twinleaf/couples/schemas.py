@@ -3,7 +3,8 @@ from uuid import UUID
 
 from pydantic import Field
 
-from twinleaf.core.schemas import CalendarDate, RequestModel, ResponseModel
+from twinleaf.core.schemas import CalendarDate, ResponseModel
+from twinleaf.core.updates import RecordUpdate
 from twinleaf.couples.models import CoupleStatus
 
 
@@ -13,8 +14,11 @@ class CoupleRead(ResponseModel):
     start_date: date
     created_at: datetime
     created_on: date = Field(description="The date of the first daily question.")
+    shown_until: date | None = Field(
+        description="Daily questions up to this date stay answerable after a move west."
+    )
     status: CoupleStatus
 
 
-class CoupleUpdate(RequestModel):
+class CoupleUpdate(RecordUpdate):
     start_date: CalendarDate

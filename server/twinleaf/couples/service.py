@@ -8,6 +8,7 @@ from sqlalchemy import (
     Uuid,
     bindparam,
     case,
+    func,
     insert,
     select,
     update,
@@ -90,6 +91,17 @@ async def record_member_change(session: AsyncSession, couple_id: UUID) -> None:
     couple = await session.get_one(Couple, couple_id)
     couple.details_version = version
     await publish_event(session, "records_changed", couple.member_ids)
+
+
+async def keep_current_question_open(
+    session: AsyncSession, couple_id: UUID, user_id: UUID, user_date: date
+) -> None:
+    """Call before the user's time zone changes. Only the creator's sets the couple's day."""
+    await session.execute(
+        update(Couple)
+        .where(Couple.id == couple_id, Couple.creator_id == user_id)
+        .values(shown_until=func.greatest(Couple.shown_until, user_date))
+    )
 
 
 def validate_start_date(start_date: date, now: datetime, time_zone: str) -> None:

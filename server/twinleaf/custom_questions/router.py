@@ -2,13 +2,13 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from twinleaf.custom_questions.schemas import CustomQuestionCreate, CustomQuestionUpdate
+from twinleaf.custom_questions.schemas import CustomQuestionCreate
 from twinleaf.custom_questions.service import get_unanswered_question, resolve_question_date
 from twinleaf.notifications.messages import build_question_notification
 from twinleaf.notifications.service import notify_partner
 from twinleaf.questions.models import CustomQuestion
 from twinleaf.records.schemas import RecordCreated
-from twinleaf.records.service import create_record, delete_record, update_record
+from twinleaf.records.service import create_record, delete_record
 from twinleaf.records.writes import CoupleWriteDep
 
 router = APIRouter(prefix="/couples/{coupleId}/custom-questions", tags=["questions"])
@@ -23,13 +23,6 @@ async def create_custom_question(
         write, build_question_notification("custom_question", write.member, body.id, question_date)
     )
     return await create_record(write, CustomQuestion, body, question_date=question_date)
-
-
-@router.patch("/{id}", status_code=204)
-async def update_custom_question(
-    id: UUID, body: CustomQuestionUpdate, write: CoupleWriteDep
-) -> None:
-    await update_record(write, await get_unanswered_question(write, id), body)
 
 
 @router.delete("/{id}", status_code=204)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from twinleaf.core.schemas import CalendarDate, RequestModel, constrain_text
+from twinleaf.core.schemas import CalendarDate, constrain_text
 from twinleaf.records.schemas import RecordCreate, RecordRead
 
 QuestionText = Annotated[str, constrain_text(200)]
@@ -15,10 +15,6 @@ class CustomQuestionCreate(RecordCreate):
     question_date: CalendarDate | None = Field(
         default=None, description="Defaults to the couple's current date."
     )
-
-
-class CustomQuestionUpdate(RequestModel):
-    text: QuestionText
 
 
 class CustomQuestionRead(RecordRead):

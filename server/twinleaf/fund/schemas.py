@@ -5,6 +5,7 @@ from pydantic import MISSING, Field, StringConstraints
 
 from twinleaf.core.money import Amount
 from twinleaf.core.schemas import RequestModel, ResponseModel, ShortNote, Title
+from twinleaf.core.updates import RecordUpdate
 from twinleaf.records.schemas import RecordCreate, RecordRead
 
 CurrencyCode = Annotated[
@@ -18,7 +19,7 @@ class FundGoal(RequestModel):
     currency: CurrencyCode
 
 
-class FundUpdate(RequestModel):
+class FundUpdate(RecordUpdate):
     goal_name: Title | MISSING = MISSING
     goal_amount: Amount | MISSING = MISSING
     currency: CurrencyCode | MISSING = MISSING
@@ -36,7 +37,7 @@ class ContributionCreate(RecordCreate):
     note: ShortNote | None = None
 
 
-class ContributionUpdate(RequestModel):
+class ContributionUpdate(RecordUpdate):
     amount: Amount | MISSING = MISSING
     note: ShortNote | None = None
 

@@ -3,7 +3,8 @@ from uuid import UUID
 
 from pydantic import MISSING
 
-from twinleaf.core.schemas import RequestModel, constrain_text
+from twinleaf.core.schemas import constrain_text
+from twinleaf.core.updates import RecordUpdate
 from twinleaf.records.schemas import RecordCreate, RecordRead
 
 GratitudeText = Annotated[str, constrain_text(500)]
@@ -13,7 +14,7 @@ class GratitudeCreate(RecordCreate):
     text: GratitudeText
 
 
-class GratitudeUpdate(RequestModel):
+class GratitudeUpdate(RecordUpdate):
     text: GratitudeText | MISSING = MISSING
 
 

@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import MISSING, Field, model_validator
 
 from twinleaf.core.schemas import CalendarDate, Instant, RequestModel, constrain_text
+from twinleaf.core.updates import RecordUpdate
 from twinleaf.records.schemas import RecordCreate, RecordRead
 
 MemoryTitle = Annotated[str, constrain_text(80)]
@@ -32,7 +33,7 @@ class MemoryCreate(RecordCreate, OptionalMemoryFields):
         return self
 
 
-class MemoryUpdate(OptionalMemoryFields):
+class MemoryUpdate(RecordUpdate, OptionalMemoryFields):
     title: MemoryTitle | MISSING = MISSING
     happened_on: CalendarDate | MISSING = MISSING
     photo_keys: PhotoKeys | MISSING = MISSING

@@ -3,7 +3,8 @@ from uuid import UUID
 
 from pydantic import MISSING
 
-from twinleaf.core.schemas import CalendarDate, RequestModel, Title
+from twinleaf.core.schemas import CalendarDate, Title
+from twinleaf.core.updates import RecordUpdate
 from twinleaf.plans.models import PlanStatus
 from twinleaf.records.schemas import RecordCreate, RecordRead
 
@@ -14,7 +15,7 @@ class PlanCreate(RecordCreate):
     status: PlanStatus = "idea"
 
 
-class PlanUpdate(RequestModel):
+class PlanUpdate(RecordUpdate):
     title: Title | MISSING = MISSING
     target_date: CalendarDate | None = None
     status: PlanStatus | MISSING = MISSING

@@ -25,10 +25,14 @@ class CoupleCalendar:
     created_on: date
     created_at: datetime
     time_zone: str
+    shown_until: date | None = None
 
     def get_today(self, now: datetime) -> date:
         # A move west on the first day can put the local date before created_on.
         return max(get_local_date(now, self.time_zone), self.created_on)
+
+    def get_last_answerable_date(self, now: datetime) -> date:
+        return max(self.get_today(now), self.shown_until or self.created_on)
 
     def get_day_start(self, day: date) -> datetime:
         midnight = datetime.combine(day, time.min, ZoneInfo(self.time_zone)).astimezone(UTC)
@@ -37,7 +41,7 @@ class CoupleCalendar:
 
 async def load_calendar(session: AsyncSession, couple_id: UUID) -> CoupleCalendar:
     result = await session.execute(
-        select(Couple.created_on, Couple.created_at, User.time_zone)
+        select(Couple.created_on, Couple.created_at, User.time_zone, Couple.shown_until)
         .join(User, User.id == Couple.creator_id)
         .where(Couple.id == couple_id)
     )

@@ -9,7 +9,7 @@ from sqlalchemy import Executable
 from sqlalchemy.dialects.postgresql import insert
 
 from twinleaf.core.errors import ApiError
-from twinleaf.core.schemas import RequestModel
+from twinleaf.core.updates import RecordUpdate
 from twinleaf.records.attachments import list_photo_keys, set_parent_photos
 from twinleaf.records.models import UNSHARED_VERSION, CoupleRecord, Tombstone, get_collection_name
 from twinleaf.records.private_changes import store_private_change
@@ -66,7 +66,7 @@ async def get_own_record(write: CoupleWrite, model: type[RecordT], record_id: UU
     return record
 
 
-async def update_record(write: CoupleWrite, record: CoupleRecord, body: RequestModel) -> None:
+async def update_record(write: CoupleWrite, record: CoupleRecord, body: RecordUpdate) -> None:
     body.apply_changes(record)
     await mark_record_changed(write, record)
     if body.model_fields_set.intersection(record.photo_columns):

@@ -3,7 +3,8 @@ from uuid import UUID
 
 from pydantic import MISSING, Field
 
-from twinleaf.core.schemas import RequestModel, ShortNote, constrain_text
+from twinleaf.core.schemas import ShortNote, constrain_text
+from twinleaf.core.updates import RecordUpdate
 from twinleaf.records.schemas import RecordCreate, RecordRead
 
 ReflectionText = Annotated[str, constrain_text(5000)]
@@ -18,7 +19,7 @@ class ReflectionCreate(RecordCreate):
     shared: bool = False
 
 
-class ReflectionUpdate(RequestModel):
+class ReflectionUpdate(RecordUpdate):
     prompt_id: PromptId | MISSING | None = MISSING
     prompt_text: ShortNote | MISSING = MISSING
     text: ReflectionText | MISSING = MISSING

@@ -3,7 +3,8 @@ from uuid import UUID
 
 from pydantic import MISSING, Field
 
-from twinleaf.core.schemas import LinkText, RequestModel, ShortNote, Title
+from twinleaf.core.schemas import LinkText, ShortNote, Title
+from twinleaf.core.updates import RecordUpdate
 from twinleaf.records.schemas import RecordCreate, RecordRead
 
 
@@ -14,7 +15,7 @@ class SongCreate(RecordCreate):
     note: ShortNote | None = None
 
 
-class SongUpdate(RequestModel):
+class SongUpdate(RecordUpdate):
     title: Title | MISSING = MISSING
     artist: Title | MISSING = MISSING
     link: LinkText | None = None

@@ -3,7 +3,8 @@ from uuid import UUID
 
 from pydantic import MISSING
 
-from twinleaf.core.schemas import RequestModel, constrain_text
+from twinleaf.core.schemas import constrain_text
+from twinleaf.core.updates import RecordUpdate
 from twinleaf.records.schemas import RecordCreate, RecordRead
 
 Caption = Annotated[str, constrain_text(200, min_length=0)]
@@ -14,7 +15,7 @@ class VisionCardCreate(RecordCreate):
     caption: Caption = ""
 
 
-class VisionCardUpdate(RequestModel):
+class VisionCardUpdate(RecordUpdate):
     image_key: UUID | None = None
     caption: Caption | MISSING = MISSING
 

@@ -4,7 +4,8 @@ from uuid import UUID
 from pydantic import MISSING, Field
 
 from twinleaf.core.money import Amount
-from twinleaf.core.schemas import LinkText, RequestModel, Title
+from twinleaf.core.schemas import LinkText, Title
+from twinleaf.core.updates import RecordUpdate
 from twinleaf.records.schemas import RecordCreate, RecordRead
 
 
@@ -15,7 +16,7 @@ class WishItemCreate(RecordCreate):
     got: bool = False
 
 
-class WishItemUpdate(RequestModel):
+class WishItemUpdate(RecordUpdate):
     title: Title | MISSING = MISSING
     link_text: LinkText | None = None
     price: Amount | None = None
