@@ -10,6 +10,7 @@ import { AppText, Caption } from './app-text';
 import { FailedWritesBanner } from './failed-writes-banner';
 import { IconButton, type IconButtonProps } from './icon-button';
 import { Column, FlexColumn, Row } from './layout';
+import { RecoveryBanner } from './recovery-banner';
 import { UploadBanner } from './upload-banner';
 import { VersionBanner } from './version-banner';
 
@@ -51,6 +52,7 @@ export function TabScreen({ header, children }: ScreenProps): ReactElement {
           {header}
           <VersionBanner />
           <FailedWritesBanner />
+          <RecoveryBanner />
           <UploadBanner />
         </>
       }

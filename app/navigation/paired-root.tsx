@@ -8,6 +8,7 @@ import { memoriesRoutes } from '@/app/memories/routes';
 import { NotificationEffects } from '@/app/notifications/notification-effects';
 import { notificationsRoutes } from '@/app/notifications/routes';
 import { plansRoutes } from '@/app/plans/routes';
+import { LostChangesScreen } from '@/app/restore/lost-changes-screen';
 import { FirstSyncScreen } from '@/app/sync/first-sync-screen';
 import { UnsentChangesScreen } from '@/app/sync/unsent-changes-screen';
 import { togetherRoutes } from '@/app/together/routes';
@@ -40,6 +41,7 @@ export function PairedRoot(): ReactElement {
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
+      <Stack.Screen name="LostChanges" component={LostChangesScreen} />
       {homeRoutes}
       {memoriesRoutes}
       {togetherRoutes}

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { AppLockProvider } from '@/app/me/app-lock/app-lock-provider';
 import { accountRoutes, publicRoutes, unpairedRoutes } from '@/app/me/routes';
 import { pairingRoutes, profileSetupRoutes, signInRoutes } from '@/app/onboarding/routes';
+import { RestoreScreen } from '@/app/restore/restore-screen';
 import { DialogProvider } from '@/components/dialog';
 import { LoadingState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
@@ -16,6 +17,7 @@ import { StackRoot } from './stack-root';
 
 function SignedInRoot(): ReactElement {
   const { user, coupleSession } = useStore(useAccount().state);
+  if (user.restoreStatus) return <RestoreScreen />;
   if (user.displayName === null) return <StackRoot>{profileSetupRoutes}</StackRoot>;
   if (user.coupleId === null) {
     return (

@@ -16,6 +16,7 @@ export type TabParamList = {
 type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   UnsentChanges: undefined;
+  LostChanges: undefined;
 
   Welcome: undefined;
   CodeEntry: { email: string };

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { DissolvedCoupleNotice } from '@/app/me/unpairing/dissolved-couple-notice';
 import { UnsentTextLink } from '@/app/me/unpairing/unsent-text-link';
 import type { ScreenProps } from '@/app/navigation/stack';
+import { MissingCoupleNotice } from '@/app/restore/missing-couple-notice';
 import { Intro } from '@/components/intro';
 import { Logo } from '@/components/logo';
 import { Header, Screen } from '@/components/screen';
@@ -38,6 +39,7 @@ export function PairingScreen({ navigation }: ScreenProps<'Pairing'>): ReactElem
       }
     >
       <ScrollBody>
+        <MissingCoupleNotice />
         <DissolvedCoupleNotice />
         <UnsentTextLink />
         <Intro

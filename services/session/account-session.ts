@@ -6,6 +6,7 @@ import { type ApiClient, createApiClient, unwrapResponse } from '@/services/api/
 import type { ApiError } from '@/services/api/errors';
 import type { Schemas, User } from '@/services/api/types';
 import type { PlatformAdapters } from '@/services/platform/adapters';
+import type { SnapshotOwner } from '@/services/recovery/snapshot';
 import { EventSocket } from '@/services/sync/event-socket';
 
 import { clearLocalData } from './clear-local-data';
@@ -23,19 +24,31 @@ interface AccountSessionOptions {
 
 interface AccountState {
   user: User;
-  /** null while unpaired, and briefly while the couple changes. */
+  /** null while unpaired or suspended by a restore, and briefly while the couple changes. */
   coupleSession: CoupleSession | null;
+}
+
+function getOpenCoupleId({ coupleId, restoreStatus }: User): string | null {
+  return restoreStatus ? null : coupleId;
+}
+
+/** Whether a rollback, and not an unpairing, took the couple of `previousUser` away. */
+function isRolledBack(previousUser: User, user: User): boolean {
+  return Boolean(user.restoreStatus) || user.pairingCount < previousUser.pairingCount;
 }
 
 /** One signed-in user. It keeps `coupleSession` in step with the user's couple on the server. */
 export class AccountSession {
   readonly state: StoreApi<AccountState>;
   readonly api: ApiClient;
+  readonly snapshotOwner: SnapshotOwner;
   private readonly socket: EventSocket;
   private readonly mutex = new Mutex();
   /** Incremented by each change and reload of the user, to detect an outdated response. */
   private userRevision = 0;
   private isClosed = false;
+  /** Whether a restore ended the session. A revocation must leave no records on the phone. */
+  private isLostInRestore = false;
 
   constructor(
     readonly credentials: Credentials,
@@ -47,7 +60,15 @@ export class AccountSession {
       onInvalidSession,
     } = options;
     this.state = createStore<AccountState>(() => ({ user, coupleSession: null }));
-    this.api = createApiClient({ ...credentials, fetch: network.fetch, onInvalidSession });
+    this.api = createApiClient({
+      ...credentials,
+      fetch: network.fetch,
+      onInvalidSession: (error) => {
+        this.isLostInRestore = error.reason === 'server_restored';
+        onInvalidSession(error);
+      },
+    });
+    this.snapshotOwner = { serverUrl: credentials.serverUrl, email: user.email };
     this.socket = new EventSocket({
       ...credentials,
       network,
@@ -65,7 +86,9 @@ export class AccountSession {
   async closeSession(): Promise<void> {
     this.isClosed = true;
     this.socket.closeSocket();
-    await this.mutex.runExclusive(() => this.closeCouple());
+    await this.mutex.runExclusive(() =>
+      this.closeCouple({ shouldRetainRecords: this.isLostInRestore }),
+    );
   }
 
   /** Runs on launch, foreground and reconnect. */
@@ -94,7 +117,7 @@ export class AccountSession {
     this.startCoupleRequests();
   }
 
-  /** Stores what the server has reported. A changed `coupleId` replaces the couple session. */
+  /** Stores what the server has reported. A change of couple replaces the couple session. */
   applyUserChanges(changes: Partial<User>): Promise<void> {
     this.userRevision += 1;
     return this.mutex.runExclusive(async () => {
@@ -103,11 +126,11 @@ export class AccountSession {
       const previousUser = this.state.getState().user;
       const user = { ...previousUser, ...changes };
       if (JSON.stringify(user) === JSON.stringify(previousUser)) return;
-      if (user.coupleId === previousUser.coupleId) {
+      if (getOpenCoupleId(user) === getOpenCoupleId(previousUser)) {
         await storage.writeUser(user);
         return this.state.setState({ user });
       }
-      await this.closeCouple();
+      await this.closeCouple({ shouldRetainRecords: isRolledBack(previousUser, user) });
       this.state.setState({ coupleSession: null });
       await clearLocalData(adapters, queryClient);
       await storage.writeUser(user);
@@ -124,20 +147,23 @@ export class AccountSession {
   }
 
   private async openCouple(): Promise<void> {
-    const { id: userId, coupleId } = this.state.getState().user;
+    const { user } = this.state.getState();
+    const coupleId = getOpenCoupleId(user);
     if (!coupleId) return;
     const coupleSession = await openCoupleSession({
       ...this.options,
       api: this.api,
-      scope: { userId, coupleId },
-      onCoupleChanged: () =>
-        void this.applyUserChanges({ coupleId: null }).then(() => this.reloadUser()),
+      scope: { userId: user.id, coupleId },
+      owner: this.snapshotOwner,
+      onCoupleChanged: () => void this.reloadUser(),
     });
     this.state.setState({ coupleSession });
   }
 
-  private async closeCouple(): Promise<void> {
+  private async closeCouple(options: { shouldRetainRecords: boolean }): Promise<void> {
     const { coupleSession } = this.state.getState();
-    if (coupleSession) await closeCoupleSession(coupleSession);
+    if (!coupleSession) return;
+    await closeCoupleSession(coupleSession);
+    if (options.shouldRetainRecords) await coupleSession.recovery.takeSnapshot();
   }
 }

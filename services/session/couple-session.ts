@@ -7,6 +7,8 @@ import { OutboxSender } from '@/services/outbox/outbox-sender';
 import { listReferencedPhotoKeys } from '@/services/outbox/photo-keys';
 import { PhotoQueue } from '@/services/outbox/photo-queue';
 import type { PlatformAdapters } from '@/services/platform/adapters';
+import { Recovery } from '@/services/recovery/recovery';
+import type { SnapshotOwner } from '@/services/recovery/snapshot';
 import type { StorageScope } from '@/services/storage-keys';
 import { RecordCache } from '@/services/sync/record-cache';
 import { SyncEngine } from '@/services/sync/sync-engine';
@@ -20,6 +22,7 @@ export interface CoupleSession {
   photos: PhotoQueue;
   sender: OutboxSender;
   sync: SyncEngine;
+  recovery: Recovery;
 }
 
 interface CoupleSessionOptions {
@@ -27,6 +30,7 @@ interface CoupleSessionOptions {
   api: ApiClient;
   queryClient: QueryClient;
   scope: StorageScope;
+  owner: SnapshotOwner;
   isOnline: () => boolean;
   onCoupleChanged: () => void;
 }
@@ -37,6 +41,7 @@ export async function openCoupleSession({
   api,
   queryClient,
   scope,
+  owner,
   isOnline,
   onCoupleChanged,
 }: CoupleSessionOptions): Promise<CoupleSession> {
@@ -56,8 +61,9 @@ export async function openCoupleSession({
   });
 
   const sender = new OutboxSender({ api, outbox, photos, coupleId, isOnline, requestSync });
-  const sync = new SyncEngine({ api, cache, outbox, clock, coupleId, onCoupleChanged });
-  return { scope, cache, outbox, drafts, photos, sender, sync };
+  const recovery = new Recovery({ adapters, api, owner, scope, cache, outbox, drafts, photos });
+  const sync = new SyncEngine({ api, cache, outbox, recovery, clock, coupleId, onCoupleChanged });
+  return { scope, cache, outbox, drafts, photos, sender, sync, recovery };
 }
 
 export async function closeCoupleSession({ sender, sync }: CoupleSession): Promise<void> {

@@ -1,4 +1,4 @@
-/** The outbox entries, drafts and queued photos that outlive a couple session. */
+/** The outbox entries, drafts, queued photos and snapshots that outlive a couple session. */
 import { type ApiClient, unwrapResponse } from '@/services/api/client';
 import type { User } from '@/services/api/types';
 import { DraftStore } from '@/services/outbox/draft-store';
@@ -10,6 +10,7 @@ import {
   listKeysByPrefix,
   removeItemsByPrefix,
 } from '@/services/platform/storage';
+import { listSnapshots, type SnapshotOwner } from '@/services/recovery/snapshot';
 import {
   buildPhotoDirectory,
   buildScopePrefix,
@@ -29,6 +30,7 @@ export async function listUnsentScopes(
   const keyLists = await Promise.all([
     listKeysByPrefix(keyValueStore, buildUserPrefix('outbox', userId)),
     listKeysByPrefix(keyValueStore, buildUserPrefix('drafts', userId)),
+    listKeysByPrefix(keyValueStore, buildUserPrefix('recovery', userId)),
     fileStore.listFilePaths(`${QUEUED_PHOTO_DIRECTORY}/${userId}`),
   ]);
   const coupleIds = new Set(keyLists.flat().map(parseCoupleId));
@@ -42,11 +44,24 @@ export async function deleteUnsentWork(
   for (const scope of scopes) {
     await removeItemsByPrefix(keyValueStore, buildScopePrefix('outbox', scope));
     await removeItemsByPrefix(keyValueStore, buildScopePrefix('drafts', scope));
+    await removeItemsByPrefix(keyValueStore, buildScopePrefix('recovery', scope));
     await fileStore.deleteDirectory(buildPhotoDirectory(scope));
   }
 }
 
-/** A couple is purged if the server reports it as neither active nor dissolved. */
+/** Includes what `owner` left under a user id that a restore removed. */
+export async function deleteRetainedWork(
+  adapters: StorageAdapters,
+  owner: SnapshotOwner,
+): Promise<void> {
+  const snapshots = await listSnapshots(adapters.keyValueStore, owner);
+  await deleteUnsentWork(
+    adapters,
+    snapshots.map(({ summary }) => summary.scope),
+  );
+}
+
+/** A couple is purged if it is neither active nor dissolved, and no restore removed it. */
 export async function deleteWorkOfPurgedCouples(
   adapters: StorageAdapters,
   api: ApiClient,
@@ -54,7 +69,10 @@ export async function deleteWorkOfPurgedCouples(
 ): Promise<void> {
   const scopes = await listUnsentScopes(adapters, user.id);
   const inactiveScopes = scopes.filter(({ coupleId }) => coupleId !== user.coupleId);
-  if (inactiveScopes.length === 0) return;
+  const owner = { serverUrl: api.serverUrl, email: user.email };
+  const snapshots = await listSnapshots(adapters.keyValueStore, owner);
+  const unmatchedSnapshots = snapshots.filter(({ summary }) => summary.isCoupleMissing);
+  if (inactiveScopes.length === 0 && unmatchedSnapshots.length === 0) return;
   // The user is read twice, because a couple can be dissolved or restored between two requests.
   const userBefore = await unwrapResponse(api.GET('/me'));
   const dissolvedCouples = await unwrapResponse(api.GET('/me/dissolved-couples'));
@@ -64,7 +82,13 @@ export async function deleteWorkOfPurgedCouples(
     ...dissolvedCouples.map(({ id }) => id),
     userAfter.coupleId,
   ];
-  const purgedScopes = inactiveScopes.filter(({ coupleId }) => !existingIds.includes(coupleId));
+  const keptIds = new Set(existingIds);
+  for (const snapshot of unmatchedSnapshots) {
+    const { coupleId } = snapshot.summary.scope;
+    if (existingIds.includes(coupleId)) await snapshot.updateSummary({ isCoupleMissing: false });
+    keptIds.add(coupleId);
+  }
+  const purgedScopes = inactiveScopes.filter(({ coupleId }) => !keptIds.has(coupleId));
   await deleteUnsentWork(adapters, purgedScopes);
 }
 

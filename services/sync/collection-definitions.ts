@@ -1,4 +1,4 @@
-/** Everything that sync and the outbox know about a particular collection. */
+/** Everything that sync, the outbox and recovery know about a particular collection. */
 import type { Schemas, SyncPage } from '@/services/api/types';
 
 export interface CollectionDefinition<Item = Record<string, unknown>> {
@@ -17,6 +17,14 @@ export interface CollectionDefinition<Item = Record<string, unknown>> {
   buildServerFields?(createdAt: string): Partial<Item>;
   /** Whether the server refuses every update and delete of `record`. */
   isLocked?(record: Item): boolean;
+  /** Whether the server accepts a record whose `parentField` names `record`. Defaults to true. */
+  acceptsChildren?(record: Item): boolean;
+  /** Whether the server withholds contents of `record` from its author, who then cannot resend it. */
+  isRedacted?(record: Item): boolean;
+  /** The values with which only its author sees a record. A resent record always has them. */
+  privateValues?: Partial<Item>;
+  /** Defaults to every field except the ids, author, `createdAt` and `buildServerFields`. */
+  writableFields?: readonly (keyof Item & string)[];
   /**
    * Replaces what screens cannot show: a value from a newer server, or a field that a cache from an
    * older app lacks. Returns `record` itself if nothing is replaced, so that lists do not rerender.
@@ -71,6 +79,7 @@ export const COLLECTION_DEFINITIONS = {
       remindedAt: null,
     }),
     isLocked: (answer) => Boolean(answer.revealedAt),
+    acceptsChildren: (answer) => Boolean(answer.revealedAt),
   },
   checkIns: {
     route: 'check-ins',
@@ -103,6 +112,7 @@ export const COLLECTION_DEFINITIONS = {
     photoFields: ['photoKeys'],
     textFields: ['title', 'note', 'placeName'],
     buildServerFields: (createdAt) => ({ updatedAt: createdAt, isSealed: false }),
+    isRedacted: (memory) => memory.isSealed,
   },
   plans: {
     route: 'plans',
@@ -116,6 +126,7 @@ export const COLLECTION_DEFINITIONS = {
     route: 'reflections',
     schemaName: 'Reflection',
     authorField: 'authorId',
+    privateValues: { shared: false },
     textFields: ['text'],
   },
   signals: {
@@ -147,7 +158,7 @@ export const COLLECTION_DEFINITIONS = {
 
 /** A couple has at most one of each, so its route has no record id. */
 export const SINGLETON_DEFINITIONS = {
-  couple: { route: '' },
+  couple: { route: '', writableFields: ['startDate'] },
   fund: { route: 'fund', textFields: ['goalName', 'goalAmount'] },
 } as const satisfies {
   [Name in keyof SyncPage]?: CollectionDefinition<NonNullable<SyncPage[Name]>>;

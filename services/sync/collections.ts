@@ -13,6 +13,7 @@ type Definitions = typeof DEFINITIONS;
 export type Collection = keyof typeof COLLECTION_DEFINITIONS;
 export type Singleton = keyof typeof SINGLETON_DEFINITIONS;
 export const COLLECTIONS = Object.keys(COLLECTION_DEFINITIONS) as Collection[];
+export const SINGLETONS = Object.keys(SINGLETON_DEFINITIONS) as Singleton[];
 export type SyncedRecord<Name extends Collection> = SyncPage[Name][number];
 
 export function getDefinition(name: Collection | Singleton): CollectionDefinition {
@@ -25,6 +26,25 @@ export function hasDefinition(name: string): name is Collection | Singleton {
 
 export function isSingleton(name: string): name is Singleton {
   return name in SINGLETON_DEFINITIONS;
+}
+
+export function isWritable(name: Collection): name is WritableCollection {
+  return getDefinition(name).schemaName !== undefined;
+}
+
+/** Returns the fields of a synced `record` that a create or an update can send. */
+export function pickWritableFields(
+  name: Collection | Singleton,
+  record: Record<string, unknown>,
+): Record<string, unknown> {
+  const { authorField, buildServerFields, writableFields } = getDefinition(name);
+  const addedFields = Object.keys(buildServerFields?.(String(record.createdAt)) ?? {});
+  const serverFields = ['id', 'coupleId', 'createdAt', authorField, ...addedFields];
+  return Object.fromEntries(
+    Object.entries(record).filter(
+      ([field]) => writableFields?.includes(field) ?? !serverFields.includes(field),
+    ),
+  );
 }
 
 /** A schedule entry, cached like a record. `id` is its `questionDate`. */

@@ -15,11 +15,16 @@ import {
   type Collection,
   COLLECTIONS,
   getDefinition,
+  hasDefinition,
   type ScheduledQuestion,
   type SyncedRecord,
 } from './collections';
 
-type CachedItems = { [Name in Collection]: SyncedRecord<Name> } & { schedule: ScheduledQuestion };
+type CachedItems = { [Name in Collection]: SyncedRecord<Name> } & {
+  schedule: ScheduledQuestion;
+  /** Kept so that recovery from a restore never brings a deleted record back. */
+  tombstones: SyncPage['tombstones'][number];
+};
 export type CacheName = keyof CachedItems;
 export type CachedItem<Name extends CacheName = CacheName> = CachedItems[Name];
 
@@ -50,7 +55,7 @@ const EMPTY_SUMMARY: CacheSummary = {
 };
 
 function normalizeItems(name: CacheName, items: CachedItem[]): CachedItem[] {
-  const normalizeRecord = name !== 'schedule' && getDefinition(name).normalizeRecord;
+  const normalizeRecord = hasDefinition(name) && getDefinition(name).normalizeRecord;
   return normalizeRecord ? (items.map(normalizeRecord) as CachedItem[]) : items;
 }
 
@@ -121,6 +126,7 @@ export class RecordCache {
       await this.storeChanges(name, records, deletedIds);
       changedNames.push(name);
     }
+    if (page.tombstones.length > 0) await this.storeChanges('tombstones', page.tombstones, []);
     const summary = this.summary.getState();
     await this.updateSummary({
       cursor: page.cursor,

@@ -6,6 +6,7 @@ import { ApiError, hasErrorCode } from '@/services/api/errors';
 import type { SyncPage } from '@/services/api/types';
 import type { Outbox } from '@/services/outbox/outbox';
 import type { Clock } from '@/services/platform/clock';
+import type { Recovery } from '@/services/recovery/recovery';
 
 import { calculateRetryDelayMs } from './backoff';
 import type { CacheName, RecordCache } from './record-cache';
@@ -15,9 +16,10 @@ interface SyncEngineOptions {
   api: ApiClient;
   cache: RecordCache;
   outbox: Outbox;
+  recovery: Recovery;
   clock: Clock;
   coupleId: string;
-  /** Called when the server reports no couple, or another one. */
+  /** Called when the server reports no open couple, or another one. */
   onCoupleChanged: () => void;
 }
 
@@ -56,7 +58,7 @@ export class SyncEngine {
   }
 
   private async runSync(): Promise<void> {
-    const { api, cache, outbox, clock, onCoupleChanged } = this.options;
+    const { api, cache, outbox, recovery, clock, onCoupleChanged } = this.options;
     const { signal } = this.abortController;
     if (signal.aborted) return;
     clearTimeout(this.retryTimer);
@@ -66,6 +68,7 @@ export class SyncEngine {
       await this.syncRecords();
       await outbox.removeEntries(acknowledgedIds);
       await syncSchedule(api, cache, clock.getNow(), signal);
+      await recovery.compareWithServer();
       this.failureCount = 0;
       this.status.setState({ error: null });
     } catch (error) {
@@ -76,17 +79,18 @@ export class SyncEngine {
         () => void this.requestSync(),
         calculateRetryDelayMs(this.failureCount),
       );
-      if (hasErrorCode(error, 'not_paired', 'not_member')) onCoupleChanged();
+      if (hasErrorCode(error, 'not_paired', 'not_member', 'couple_suspended')) onCoupleChanged();
     }
   }
 
   private async syncRecords(): Promise<void> {
-    const { cache } = this.options;
+    const { cache, recovery } = this.options;
     const changedNames = new Set<CacheName>();
     try {
       let page: SyncPage;
       do {
         page = await this.fetchPage();
+        if (page.isRolledBack) await recovery.takeSnapshot();
         for (const name of await cache.storePage(page)) changedNames.add(name);
         this.status.setState({ progress: page.progress });
       } while (page.hasMore);

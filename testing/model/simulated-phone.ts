@@ -21,7 +21,7 @@ export class SimulatedPhone {
   constructor(readonly user) {}
 
   async launchApp() {
-    const { id: userId, coupleId, token, server } = this.user;
+    const { id: userId, coupleId, email, token, server } = this.user;
     this.queryClient = new QueryClient({
       defaultOptions: { queries: { gcTime: Infinity, staleTime: Infinity } },
     });
@@ -38,6 +38,7 @@ export class SimulatedPhone {
       }),
       queryClient: this.queryClient,
       scope: { userId, coupleId },
+      owner: { serverUrl: server.url, email },
       isOnline: () => this.networkState !== 'offline',
       onCoupleChanged: jest.fn(),
     });

@@ -1,0 +1,79 @@
+/** Selects what a phone keeps when its server has lost writes. */
+import type { Fields, Mutation, OutboxEntry } from '@/services/outbox/outbox-entry';
+import { COLLECTIONS, getDefinition, isWritable, SINGLETONS } from '@/services/sync/collections';
+import type { RecordCache } from '@/services/sync/record-cache';
+
+export interface RecordState {
+  /** For a singleton, this is the target's name. */
+  id: string;
+  target: Mutation['target'];
+  /** null for a deleted record. */
+  record: Fields | null;
+}
+
+/** This is a stored format. */
+export interface RetainedRecord extends RecordState {
+  /** The id in `parentField`, if it names a record and not, for example, a bank question. */
+  parentId?: string;
+  /** True if only an unsent outbox entry holds the record. */
+  isOnlyQueued: boolean;
+}
+
+/** A singleton has no author, and belongs to both partners. */
+export function isOwnRecord({ target, record }: RecordState, userId: string): boolean {
+  const { authorField } = getDefinition(target);
+  return !authorField || record?.[authorField] === userId;
+}
+
+/** Returns every record and tombstone of `cache` that the outbox could write, keyed by id. */
+export async function readRecordStates(cache: RecordCache): Promise<Map<string, RecordState>> {
+  const states = new Map<string, RecordState>();
+  const tombstones = await cache.listItems('tombstones');
+  for (const target of COLLECTIONS.filter(isWritable)) {
+    for (const { collection, id } of tombstones) {
+      if (collection === getDefinition(target).route) states.set(id, { id, target, record: null });
+    }
+    for (const record of await cache.listItems(target)) {
+      states.set(record.id, { id: record.id, target, record });
+    }
+  }
+  for (const target of SINGLETONS) {
+    const record = cache.summary.getState()[target];
+    if (record) states.set(target, { id: target, target, record });
+  }
+  return states;
+}
+
+function applyEntry(record: Fields | null | undefined, entry: OutboxEntry): Fields | null {
+  if (entry.operation === 'delete') return null;
+  return { createdAt: entry.createdAt, ...(record ?? entry.baseRecord), ...entry.fields };
+}
+
+/** Returns the records of `userId` with `entries` applied, and the ids of deleted records. */
+export function selectRetainedRecords(
+  cachedStates: Map<string, RecordState>,
+  entries: OutboxEntry[],
+  userId: string,
+): RetainedRecord[] {
+  const retainedById = new Map<string, RetainedRecord>();
+  for (const state of cachedStates.values()) {
+    if (state.record && !isOwnRecord(state, userId)) continue;
+    retainedById.set(state.id, { ...state, isOnlyQueued: false });
+  }
+  for (const entry of entries) {
+    if (!['create', 'update', 'delete'].includes(entry.operation)) continue;
+    const previous = retainedById.get(entry.recordId);
+    retainedById.set(entry.recordId, {
+      id: entry.recordId,
+      target: entry.target,
+      // An edit of a deleted record must not bring it back.
+      record: previous?.record === null ? null : applyEntry(previous?.record, entry),
+      isOnlyQueued: previous?.isOnlyQueued ?? entry.status !== 'acknowledged',
+    });
+  }
+  return Array.from(retainedById.values(), (retained) => {
+    const parentId = String(retained.record?.[getDefinition(retained.target).parentField ?? '']);
+    const isParentRecord = cachedStates.has(parentId) || retainedById.has(parentId);
+    return isParentRecord ? { ...retained, parentId } : retained;
+  });
+}
