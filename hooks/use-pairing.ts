@@ -24,8 +24,9 @@ export function usePairingActions(): PairingActions {
 
   return {
     async acceptInvite(body) {
+      const pairingCount = account.state.getState().user.pairingCount + 1;
       const couple = await unwrapResponse(account.api.POST('/pair/accept', { body }));
-      await account.applyUserChanges({ coupleId: couple.id });
+      await account.applyUserChanges({ coupleId: couple.id, pairingCount });
       return couple;
     },
     async dissolveCouple() {
@@ -33,7 +34,7 @@ export function usePairingActions(): PairingActions {
         await unwrapResponse(
           account.api.POST('/unpair', { body: { confirmation: UNPAIR_CONFIRMATION } }),
         );
-        await account.applyUserChanges({ coupleId: null });
+        await account.applyUserChanges({ coupleId: null, restoreStatus: null });
       } catch (error) {
         // The couple is dissolved anyway if the response was lost or the partner was first.
         void account.reloadUser();

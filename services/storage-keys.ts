@@ -4,7 +4,7 @@ export interface StorageScope {
   coupleId: string;
 }
 
-type StorageArea = 'cache' | 'outbox' | 'drafts' | 'settings';
+type StorageArea = 'cache' | 'outbox' | 'drafts' | 'settings' | 'recovery';
 
 export const QUEUED_PHOTO_DIRECTORY = 'queued-photos';
 

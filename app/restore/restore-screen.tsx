@@ -47,7 +47,9 @@ function RestoreChoice({ notice }: { notice: RestoreNotice }): ReactElement {
       )}
       <InfoList rows={buildRestoreRows(notice)} />
       <Spacer />
-      <ErrorText message={continuing.errorMessage ?? unpairing.errorMessage} />
+      <ErrorText
+        message={unpairing.errorMessage ?? (isWaiting ? undefined : continuing.errorMessage)}
+      />
       {!isWaiting && (
         <Button
           label={partnerName === null ? t`Continue` : t`Continue with ${partnerName}`}

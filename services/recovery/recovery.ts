@@ -11,7 +11,12 @@ import { buildPhotoDirectory, buildScopePrefix, type StorageScope } from '@/serv
 import type { RecordCache } from '@/services/sync/record-cache';
 
 import { listLostChanges, type LostChange } from './lost-changes';
-import { readRecordStates, selectRetainedRecords } from './retained-records';
+import {
+  applyOpenUpdates,
+  listOpenUpdates,
+  readRecordStates,
+  selectRetainedRecords,
+} from './retained-records';
 import { listSnapshots, type Snapshot, type SnapshotOwner, storeSnapshot } from './snapshot';
 
 interface RecoveryOptions {
@@ -149,7 +154,9 @@ export class Recovery {
     const statesById = await readRecordStates(cache);
     const isSameCouple = this.isSameCouple(snapshot);
     const changes = listLostChanges(
-      records.filter(({ isOnlyQueued }) => !(isOnlyQueued && isSameCouple)),
+      records
+        .filter(({ isOnlyQueued }) => !(isOnlyQueued && isSameCouple))
+        .map((retained) => applyOpenUpdates(retained, outbox.entries)),
       { userId: scope.userId, statesById, storedPhotoKeys: await this.listPhotoKeys(snapshot) },
     );
     for (const { id, target, record } of records) {
@@ -166,12 +173,10 @@ export class Recovery {
     const { outbox } = this.options;
     const sendableChanges = changes.filter(({ blocker }) => !blocker);
     for (const { id, mutation } of sendableChanges) {
-      // The snapshot includes these edits, which failed because the server lacked their record.
-      const supersededIds = outbox.entries
-        .filter(({ recordId, errorCode }) => recordId === id && errorCode === 'not_found')
-        .map((entry) => entry.id);
+      // A create includes the record's edits, which the server cannot apply without the record.
+      const edits = mutation.operation === 'create' ? listOpenUpdates(outbox.entries, id) : [];
       await outbox.enqueueMutation(mutation);
-      await outbox.removeEntries(supersededIds);
+      await outbox.removeEntries(edits.map((entry) => entry.id));
     }
     await snapshot.removeRecords(sendableChanges.map(({ id }) => id));
   }

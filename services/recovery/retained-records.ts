@@ -77,3 +77,21 @@ export function selectRetainedRecords(
     return isParentRecord ? { ...retained, parentId } : retained;
   });
 }
+
+/** Returns the edits of `recordId` that the server has not accepted. */
+export function listOpenUpdates(entries: OutboxEntry[], recordId: string): OutboxEntry[] {
+  return entries.filter(
+    (entry) =>
+      entry.recordId === recordId &&
+      entry.operation === 'update' &&
+      entry.status !== 'acknowledged',
+  );
+}
+
+/** An edit that waits in the outbox can have changed since the snapshot. */
+export function applyOpenUpdates(retained: RetainedRecord, entries: OutboxEntry[]): RetainedRecord {
+  const updates = listOpenUpdates(entries, retained.id);
+  return retained.record
+    ? { ...retained, record: updates.reduce<Fields | null>(applyEntry, retained.record) }
+    : retained;
+}

@@ -10,7 +10,7 @@ import type { PlatformAdapters } from '@/services/platform/adapters';
 import { AccountSession } from './account-session';
 import { clearLocalData } from './clear-local-data';
 import { type Credentials, SessionStorage } from './session-storage';
-import { deleteUnsentWork, listUnsentScopes } from './unsent-work';
+import { deleteRetainedWork, deleteUnsentWork, listUnsentScopes } from './unsent-work';
 import { deleteUserSettings, migrateUserSettings } from './user-settings';
 
 interface SessionState {
@@ -139,6 +139,7 @@ export class SessionManager {
     await this.closeAccount(account, { wasRevoked: false });
     const userId = account.state.getState().user.id;
     await deleteUnsentWork(this.adapters, await listUnsentScopes(this.adapters, userId));
+    await deleteRetainedWork(this.adapters, account.snapshotOwner);
     await deleteUserSettings(this.adapters.keyValueStore, userId);
   }
 
