@@ -58,14 +58,17 @@ def build_environment(settings: Settings) -> dict[str, str]:
 
 @contextmanager
 def start_server_process(
-    settings: Settings, worker_count: int = 1, app_name: str = "twinleaf.main:app"
+    settings: Settings,
+    worker_count: int = 1,
+    app_name: str = "twinleaf.main:app",
+    relay_url: str | None = None,
 ) -> Iterator[ServerProcess]:
-    """The SMTP server and the push relay are a closed loopback port."""
+    """The SMTP server is a closed loopback port, as is the push relay without `relay_url`."""
     port, closed_port = find_free_port(), find_free_port()
     environment = {
         **build_environment(settings),
         "SMTP_PORT": str(closed_port),
-        "PUSH_RELAY_URL": f"http://127.0.0.1:{closed_port}",
+        "PUSH_RELAY_URL": relay_url or f"http://127.0.0.1:{closed_port}",
         "WEB_CONCURRENCY": str(worker_count),
     }
     command = [sys.executable, "-m", "uvicorn", app_name, "--port", str(port)]
