@@ -9,6 +9,7 @@ from sqlalchemy import delete, func
 from twinleaf.auth.models import EmailCode, UserSession
 from twinleaf.auth.sessions import SESSION_IDLE_TIMEOUT
 from twinleaf.core.context import AppContext
+from twinleaf.media.backfill import backfill_photos
 from twinleaf.memories.capsules import open_due_capsules
 from twinleaf.notifications.delivery import send_due_pushes
 from twinleaf.notifications.models import Push
@@ -37,6 +38,7 @@ INTERVAL_SECONDS_BY_JOB = {
     open_due_capsules: 5,
     purge_dissolved_couples: 600,
     delete_unattached_photos: 3600,
+    backfill_photos: 3600,
     delete_expired_rows: 3600,
 }
 

@@ -1,5 +1,5 @@
 from datetime import date, datetime
-from typing import Literal
+from typing import ClassVar, Literal
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, ForeignKeyConstraint, Text
@@ -33,6 +33,8 @@ class Couple(Base):
         build_membership_constraint("creator_id"),
         build_membership_constraint("invitee_id"),
     )
+    # The columns that hold a photo key. Sync and the archive include their photos.
+    photo_columns: ClassVar[tuple[str, ...]] = ()
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     # A member column is NULL only in a dissolved couple, after that account is deleted.

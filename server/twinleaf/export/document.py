@@ -23,7 +23,7 @@ from twinleaf.questions.schemas import DailyQuestionRead
 from twinleaf.records.schemas import RecordRow, Viewer
 from twinleaf.records.visibility import RecordType, load_visible_rows
 from twinleaf.registry import RECORD_TYPES
-from twinleaf.sync.photo_keys import list_detail_photo_keys, list_record_photo_keys
+from twinleaf.sync.photo_keys import list_couple_photo_keys, list_record_photo_keys
 from twinleaf.users.models import User
 
 BATCH_SIZE = 250
@@ -48,7 +48,8 @@ async def write_document(
     viewer = Viewer(member.user_id, context.clock.get_now())
     async with AsyncSession(context.database.snapshot_engine) as session, session.begin():
         details = await load_details(session, member.couple_id, viewer)
-        photo_keys = list_detail_photo_keys(details.couple, details.members)
+        photo_keys = [profile.photo_key for profile in details.members if profile.photo_key]
+        photo_keys += list_couple_photo_keys(details.couple)
         answered_dates: set[date] = set()
 
         async def collect_references(table_name: str) -> AsyncIterator[list[RecordRow]]:

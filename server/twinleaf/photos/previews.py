@@ -7,8 +7,10 @@ from twinleaf.photos.models import Photo
 from twinleaf.photos.schemas import PhotoPreview
 
 # The key is read as text, because building UUID objects would take longer than the query.
-SELECT_PREVIEWS = select(cast(Photo.key, Text), Photo.width, Photo.height, Photo.blurhash).where(
-    Photo.key == any_(bindparam("keys"))
+SELECT_PREVIEWS = (
+    select(cast(Photo.key, Text), Photo.width, Photo.height, Photo.blurhash)
+    .where(Photo.key == any_(bindparam("keys")))
+    .order_by(Photo.key)
 )
 
 

@@ -2,19 +2,15 @@
 
 from uuid import UUID
 
+from twinleaf.couples.models import Couple
 from twinleaf.couples.schemas import CoupleRead
 from twinleaf.records.attachments import list_photo_keys
 from twinleaf.records.schemas import RecordRow
 from twinleaf.registry import RECORD_TYPES
-from twinleaf.users.schemas import MemberRead
-
-COUPLE_PHOTO_FIELDS = [name for name in CoupleRead.model_fields if name.endswith("photo_key")]
 
 
-def list_detail_photo_keys(couple: CoupleRead | None, members: list[MemberRead]) -> list[UUID]:
-    keys = [member.photo_key for member in members]
-    if couple:
-        keys += [getattr(couple, column_name) for column_name in COUPLE_PHOTO_FIELDS]
+def list_couple_photo_keys(couple: CoupleRead) -> list[UUID]:
+    keys = [getattr(couple, column_name) for column_name in Couple.photo_columns]
     return [key for key in keys if key is not None]
 
 
