@@ -1,7 +1,7 @@
 import asyncio
 
 import pytest
-from sqlalchemy import text, update
+from sqlalchemy import Engine, event, text, update
 
 from tests.support.assertions import assert_error
 from tests.support.locks import wait_until_blocked
@@ -32,6 +32,21 @@ async def test_unchanged_sync_is_empty(ann):
     page = await ann.get_sync_page(cursor)
 
     assert {key for key, value in page.items() if value} == {"cursor", "coupleId", "progress"}
+
+
+async def test_unchanged_sync_runs_one_statement(ann):
+    await ann.create_record("reflections", promptText="Why?", text="Rest")
+    cursor = (await ann.get_sync_page())["cursor"]
+    statements = []
+
+    def record_statement(connection, database_cursor, statement, *details):
+        statements.append(statement)
+
+    event.listen(Engine, "before_cursor_execute", record_statement)
+    await ann.get_sync_page(cursor)
+    event.remove(Engine, "before_cursor_execute", record_statement)
+
+    assert len(statements) == 1
 
 
 async def test_incremental_sync_carries_only_later_changes(ann, ben):
