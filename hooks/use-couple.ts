@@ -3,7 +3,11 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { Couple, Member } from '@/services/api/types';
-import { getSyncStatus, type SyncStatus } from '@/services/outbox/pending-records';
+import {
+  getSyncStatus,
+  listAcceptedEntries,
+  type SyncStatus,
+} from '@/services/outbox/pending-records';
 
 import { useUser } from './use-account';
 import { useCoupleSession, useOutboxEntries } from './use-couple-session';
@@ -38,7 +42,11 @@ export function useCouple(): Couple & { syncStatus?: SyncStatus } {
   const couple = useStore(useCoupleSession().cache.summary, (summary) => summary.couple);
   const entries = useOutboxEntries(({ target }) => target === 'couple');
   if (!couple) throw new Error('useCouple requires a completed first sync');
-  return { ...couple, ...entries.at(-1)?.fields, syncStatus: getSyncStatus(entries) };
+  return {
+    ...couple,
+    ...listAcceptedEntries(entries).at(-1)?.fields,
+    syncStatus: getSyncStatus(entries),
+  };
 }
 
 export function usePeople(): People {

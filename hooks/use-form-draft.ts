@@ -1,3 +1,5 @@
+import omit from 'lodash/omit';
+import pick from 'lodash/pick';
 import { useContext, useEffect, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
@@ -39,13 +41,19 @@ export function useFormDraft<Values extends FieldValues, Output>(
     const isNewRecord = storageKey.split('/').includes('new');
     const initialValues = structuredClone(getValues());
     const draftValues = parseStoredJson<Partial<Values>>(drafts.getDraft(storageKey));
-    if (draftValues) reset({ ...initialValues, ...draftValues }, { keepDefaultValues: true });
+    if (draftValues)
+      reset(
+        { ...initialValues, ...omit(draftValues, 'originalValues') },
+        { keepDefaultValues: true },
+      );
     return subscribe({
       formState: { values: true },
       callback: ({ values }) => {
         if (isDeletedRef.current) return;
         const changedValues = pickChangedFields(initialValues, values);
-        const draft = JSON.stringify(isNewRecord ? values : changedValues);
+        // They tell the user's words from the partner's, see `getDraftText`.
+        const originalValues = pick(initialValues, Object.keys(changedValues));
+        const draft = JSON.stringify(isNewRecord ? values : { ...changedValues, originalValues });
         void drafts.saveDraft(storageKey, Object.keys(changedValues).length > 0 ? draft : '');
       },
     });

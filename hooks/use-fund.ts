@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { Schemas } from '@/services/api/types';
+import { isConflict } from '@/services/outbox/outbox-entry';
 import { getSyncStatus, type SyncStatus } from '@/services/outbox/pending-records';
 import { pickChangedFields } from '@/utils/changed-fields';
 import type { MoneyFormat } from '@/utils/money';
@@ -20,7 +21,8 @@ export function useFund(): LocalFund | undefined {
   const syncedFund = useStore(useCoupleSession().cache.summary, (summary) => summary.fund);
   const entries = useOutboxEntries(({ target }) => target === 'fund');
   if (!syncedFund && !entries.some(({ operation }) => operation === 'create')) return undefined;
-  const fund: FundGoal = Object.assign({}, syncedFund, ...entries.map(({ fields }) => fields));
+  const edits = entries.filter((entry) => !isConflict(entry)).map(({ fields }) => fields);
+  const fund: FundGoal = Object.assign({}, syncedFund, ...edits);
   return { ...fund, syncStatus: getSyncStatus(entries) };
 }
 

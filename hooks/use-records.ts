@@ -2,7 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 
-import { applyPendingEntries, type LocalRecord } from '@/services/outbox/pending-records';
+import type { OutboxEntry } from '@/services/outbox/outbox-entry';
+import {
+  applyPendingEntries,
+  listAcceptedEntries,
+  type LocalRecord,
+} from '@/services/outbox/pending-records';
 import type {
   Collection,
   CreateFields,
@@ -29,13 +34,31 @@ export function useCachedItems<Name extends CacheName>(name: Name): CachedItem<N
   }).data;
 }
 
-/** Returns the synced records with the outbox applied on top, newest first. */
-export function useRecords<Name extends Collection>(
+interface LocalRecords<Name extends Collection> {
+  /** Newest first. */
+  records: LocalRecord<Name>[];
+  isLoading: boolean;
+}
+
+/** Returns the synced records with the outbox applied on top. */
+export function useRecords<Name extends Collection>(name: Name): LocalRecords<Name> {
+  const entries = useOutboxEntries(({ target }) => target === name);
+  return useRecordsWithEntries(name, entries);
+}
+
+/** Leaves out what the server refused. It is for countdowns and totals, which show no badge. */
+export function useAcceptedRecords<Name extends Collection>(name: Name): LocalRecords<Name> {
+  const entries = useOutboxEntries(({ target }) => target === name);
+  const acceptedEntries = useMemo(() => listAcceptedEntries(entries), [entries]);
+  return useRecordsWithEntries(name, acceptedEntries);
+}
+
+function useRecordsWithEntries<Name extends Collection>(
   name: Name,
-): { records: LocalRecord<Name>[]; isLoading: boolean } {
+  entries: OutboxEntry[],
+): LocalRecords<Name> {
   const { scope } = useCoupleSession();
   const syncedRecords = useCachedItems(name) as SyncedRecord<Name>[] | undefined;
-  const entries = useOutboxEntries(({ target }) => target === name);
   return useMemo(
     () => ({
       records: syncedRecords ? applyPendingEntries<Name>(syncedRecords, entries, scope) : [],
@@ -51,7 +74,7 @@ interface RecordWriter<Name extends WritableCollection> {
   createRecord: (fields: CreateFields<Name>) => Promise<string>;
   /**
    * Sends only the `values` that differ from `original`. Pass the record as it was when the editor
-   * opened, so that the partner's concurrent edit of another field is kept.
+   * opened, so that an edit from another phone is merged or reported as a conflict.
    */
   updateRecord: (original: SyncedRecord<Name>, values: UpdateFields<Name>) => Promise<void>;
   deleteRecord: (recordId: string) => Promise<void>;

@@ -3,8 +3,10 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { setUses24HourClock } from '@/utils/date-format';
 
+import { MonitoredNetwork } from './monitored-network';
 import type { PlatformAdapters } from './platform/adapters';
 import { PreferenceStore } from './preferences';
+import { ServerClock } from './server-clock';
 import { SessionManager } from './session/session-manager';
 
 const MINUTE_MS = 60_000;
@@ -17,7 +19,7 @@ export interface ServerConfig {
 
 interface DeviceState {
   isOnline: boolean;
-  /** Updated at the start of each minute and on foreground. */
+  /** The server's time. It is updated at the start of each minute and on foreground. */
   now: Date;
 }
 
@@ -30,16 +32,24 @@ export class AppServices {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  /** The platform's adapters, with `clock` and `network` corrected by the API's responses. */
+  readonly adapters: PlatformAdapters;
   readonly device: StoreApi<DeviceState>;
   readonly preferences: PreferenceStore;
   readonly session: SessionManager;
+  private readonly clock: ServerClock;
+  private startup?: Promise<void>;
   private unsubscribers: (() => void)[] = [];
   private clockTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
-    readonly adapters: PlatformAdapters,
+    platformAdapters: PlatformAdapters,
     readonly serverConfig: ServerConfig,
   ) {
+    this.clock = new ServerClock(platformAdapters.clock, platformAdapters.keyValueStore);
+    const network = new MonitoredNetwork(platformAdapters.network, this.clock);
+    const adapters = { ...platformAdapters, clock: this.clock, network };
+    this.adapters = adapters;
     this.device = createStore<DeviceState>(() => ({
       isOnline: true,
       now: adapters.clock.getNow(),
@@ -53,9 +63,10 @@ export class AppServices {
   }
 
   /** Resolves once the stored state is loaded, without waiting for the network. */
-  async startServices(): Promise<void> {
+  startServices(): Promise<void> {
     this.updateCurrentTime();
     this.unsubscribers = [
+      this.clock.offsetMs.subscribe(() => this.updateCurrentTime()),
       this.session.state.subscribe(({ account }) =>
         this.adapters.crashReporter.setUserId(account?.state.getState().user.id ?? null),
       ),
@@ -69,17 +80,25 @@ export class AppServices {
         this.session.resumeNetworking();
       }),
     ];
-    await Promise.all([
-      this.preferences.loadPreferences(),
-      this.session.restoreSession(this.serverConfig.defaultUrl),
-    ]);
+    this.startup = this.loadStoredState();
+    return this.startup;
   }
 
   async stopServices(): Promise<void> {
+    // A start in progress would otherwise open its session after this call.
+    await Promise.allSettled([this.startup]);
     clearTimeout(this.clockTimer);
     for (const unsubscribe of this.unsubscribers) unsubscribe();
     await this.session.state.getState().account?.closeSession();
     this.queryClient.clear();
+  }
+
+  private async loadStoredState(): Promise<void> {
+    await this.clock.loadOffset();
+    await Promise.all([
+      this.preferences.loadPreferences(),
+      this.session.restoreSession(this.serverConfig.defaultUrl),
+    ]);
   }
 
   private updateCurrentTime(): void {

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import isEqual from 'lodash/isEqual';
+
 import { API_VERSION, API_VERSION_HEADER } from '@/services/api/api-version';
 import { buildPendingRecord } from '@/services/outbox/pending-records';
 import { COLLECTIONS, getDefinition } from '@/services/sync/collections';
@@ -19,9 +21,16 @@ export function buildUploadResponse(status: number, body: object) {
   return { status, headers: API_HEADERS, body: JSON.stringify(body) };
 }
 
+function hasConflict(storedValues, expectedValues, newValues) {
+  return Object.keys(expectedValues).some(
+    (name) =>
+      ![expectedValues, newValues].some((values) => isEqual(values[name], storedValues[name])),
+  );
+}
+
 /**
  * A minimal in-memory API for component and unit tests. It stores records as sent and refuses only
- * unknown fields; the server's rules are tested in `server/tests` and `e2e`.
+ * unknown fields and conflicting edits; other rules are tested in `server/tests` and `e2e`.
  */
 export class FakeApi {
   user = { ...USER };
@@ -113,11 +122,15 @@ export class FakeApi {
     return Array.from({ length }, (_, offset) => buildQuestion(addDays(fromDate, offset)));
   }
 
-  private applyWrite(method: string, pathname: string, body) {
+  private applyWrite(method: string, pathname: string, requestBody) {
+    const { expectedValues = {}, ...body } = requestBody ?? {};
     const [, root, , path, id, action] = pathname.split('/');
     const collection = COLLECTIONS.find((name) => getDefinition(name).route === path);
     const record = this.records[collection]?.get(id);
     if (root !== 'couples' || (id && !record)) return buildErrorResponse(404, 'not_found');
+    const storedValues = record ?? (path ? this.fund : this.couple);
+    if (hasConflict(storedValues ?? {}, expectedValues, body))
+      return buildErrorResponse(409, 'edit_conflict');
 
     if (!path) Object.assign(this.couple, body);
     else if (path === 'fund') this.fund = { coupleId: this.couple.id, ...this.fund, ...body };

@@ -5,7 +5,8 @@ import type { FakeApi } from './fake-api';
 export class FakeNetwork implements Network {
   /** Every socket opened so far. Tests call their `on…` handlers. */
   readonly sockets = [];
-  private isOnline = true;
+  /** Setting it directly changes the connection without a report to the listeners. */
+  isOnline = true;
   private readonly listeners = new Set<(isOnline: boolean) => void>();
 
   constructor(private readonly api: FakeApi) {}

@@ -1,4 +1,5 @@
 import { Stack } from '@/app/navigation/stack';
+import { UnsentChangesScreen } from '@/app/sync/unsent-changes-screen';
 
 import { AboutScreen } from './about-screen';
 import { AccountScreen } from './account/account-screen';
@@ -10,7 +11,6 @@ import { AppearanceScreen } from './appearance-screen';
 import { EditProfileScreen } from './edit-profile-screen';
 import { ExportScreen } from './export-screen';
 import { UnpairScreen } from './unpairing/unpair-screen';
-import { UnsentTextScreen } from './unpairing/unsent-text-screen';
 
 export const publicRoutes = <Stack.Screen name="About" component={AboutScreen} />;
 
@@ -21,7 +21,7 @@ export const accountRoutes = (
     <Stack.Screen name="Devices" component={DevicesScreen} />
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />
     <Stack.Screen name="Password" component={PasswordScreen} />
-    <Stack.Screen name="UnsentText" component={UnsentTextScreen} />
+    <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
   </>
 );
 

@@ -10,7 +10,6 @@ import { notificationsRoutes } from '@/app/notifications/routes';
 import { plansRoutes } from '@/app/plans/routes';
 import { LostChangesScreen } from '@/app/restore/lost-changes-screen';
 import { FirstSyncScreen } from '@/app/sync/first-sync-screen';
-import { UnsentChangesScreen } from '@/app/sync/unsent-changes-screen';
 import { togetherRoutes } from '@/app/together/routes';
 import { QuestionWidgetRouter } from '@/app/widgets/question-widget-router';
 import { useCoupleSession } from '@/hooks/use-couple-session';
@@ -40,7 +39,6 @@ export function PairedRoot(): ReactElement {
       }
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
       <Stack.Screen name="LostChanges" component={LostChangesScreen} />
       {homeRoutes}
       {memoriesRoutes}

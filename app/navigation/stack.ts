@@ -47,7 +47,6 @@ type StackParamList = {
   Password: undefined;
   Privacy: undefined;
   Unpair: undefined;
-  UnsentText: undefined;
 
   NotificationSettings: undefined;
 };

@@ -54,7 +54,7 @@ export function EnterCodePanel(): ReactElement {
     if (isConfirmed)
       await account.state
         .getState()
-        .coupleSession?.outbox.enqueueMutation(buildStartDateMutation(enteredDate));
+        .coupleSession?.outbox.enqueueMutation(buildStartDateMutation(enteredDate, restoredDate));
   }
 
   function showMissingDateError(): void {

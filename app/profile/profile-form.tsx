@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
+import pick from 'lodash/pick';
+import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { type InferType, object, string } from 'yup';
 
@@ -14,6 +15,7 @@ import { TEXT_LIMITS } from '@/constants/limits';
 import { useAccount, useUser } from '@/hooks/use-account';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { buildPerson } from '@/hooks/use-couple';
+import { pickChangedFields } from '@/utils/changed-fields';
 import { buildRequiredTextSchema } from '@/utils/validation';
 
 import { ProfilePhotoField } from './profile-photo-field';
@@ -40,6 +42,8 @@ export function ProfileForm({
 }: ProfileFormProps): ReactElement {
   const account = useAccount();
   const user = useUser();
+  // Only changes are sent, because another phone may have changed the other fields.
+  const [originalProfile] = useState(pick(user, 'displayName', 'timeZone'));
   const form = useForm({
     resolver: yupResolver(schema),
     defaultValues: { displayName: user.displayName ?? '', timeZone: initialTimeZone },
@@ -53,7 +57,7 @@ export function ProfileForm({
     form.formState.isDirty || photoKey !== user.photoKey || photoPicker.isPending,
   );
   const profileUpdate = useAsyncAction(async (values: InferType<typeof schema>) => {
-    await account.updateProfile(values);
+    await account.updateProfile(pickChangedFields(originalProfile, values));
     endDiscardGuard();
     onSaved?.();
   });

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { i18n, type MessageDescriptor } from '@lingui/core';
-import { msg, t } from '@lingui/core/macro';
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
@@ -14,20 +14,7 @@ import { listTextFields, type OutboxEntry } from '@/services/outbox/outbox-entry
 import type { TextFieldName } from '@/services/sync/collections';
 import { buildAmountSchema, formatAmountInput } from '@/utils/amount-input';
 
-const FIELD_LABELS: Record<TextFieldName, MessageDescriptor> = {
-  title: msg`Title`,
-  goalName: msg`Goal`,
-  artist: msg`Artist`,
-  caption: msg`Caption`,
-  text: msg`Text`,
-  note: msg`Note`,
-  placeName: msg`Place`,
-  link: msg`Link`,
-  linkText: msg`Link`,
-  amount: msg`Amount`,
-  goalAmount: msg`Goal amount`,
-  price: msg`Price`,
-};
+import { FIELD_DISPLAYS } from './field-displays';
 
 const AMOUNT_FIELD_NAMES: TextFieldName[] = ['amount', 'goalAmount', 'price'];
 
@@ -68,7 +55,11 @@ export function FailedEntryEditor({
       onClose={onClose}
     >
       {textFields.map(({ name }) => {
-        const fieldProps = { control: form.control, name, label: i18n._(FIELD_LABELS[name]) };
+        const fieldProps = {
+          control: form.control,
+          name,
+          label: i18n._(FIELD_DISPLAYS[name].label),
+        };
         return AMOUNT_FIELD_NAMES.includes(name) ? (
           <FormAmountField key={name} {...fieldProps} format={format} />
         ) : (

@@ -1,5 +1,5 @@
 /** Shows the storage of release 0.1.0 on the current screens, before any sync. */
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { createUpgradedEnvironment, ESTABLISHED_COUPLE } from '@/testing/release-storage';
 import { openTab, pressButton, renderSignedOutApp } from '@/testing/render-app';
@@ -32,4 +32,12 @@ test('a refused edit can still be reviewed', async () => {
   await pressButton('Review');
 
   expect(await screen.findByText('Refused answer edit')).toBeOnTheScreen();
+});
+
+test('an unsent rewording can be asked as a new question', async () => {
+  await pressButton('Review');
+
+  const card = (await screen.findByText('Refused rewording?')).parent;
+
+  expect(within(card).getByRole('button', { name: 'Add as new' })).toBeOnTheScreen();
 });

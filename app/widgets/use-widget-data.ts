@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useUser } from '@/hooks/use-account';
 import { useCouple } from '@/hooks/use-couple';
 import { useCurrentQuestionDate } from '@/hooks/use-daily-questions';
-import { useCachedItems, useRecords } from '@/hooks/use-records';
+import { useCachedItems, useAcceptedRecords } from '@/hooks/use-records';
 import { useServices } from '@/hooks/use-services';
 import type { WidgetData } from '@/widgets/widget-content';
 
@@ -13,7 +13,7 @@ export function useWidgetData(): WidgetData | null {
   const { startDate } = useCouple();
   const { timeZone } = useUser();
   const paletteId = useStore(useServices().preferences.state, (state) => state.paletteId);
-  const { records, isLoading } = useRecords('anniversaries');
+  const { records, isLoading } = useAcceptedRecords('anniversaries');
   const schedule = useCachedItems('schedule');
   const currentQuestionDate = useCurrentQuestionDate();
   return useMemo(() => {

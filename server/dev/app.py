@@ -15,6 +15,7 @@ from twinleaf.core.api_version import API_VERSION_HEADER
 from twinleaf.core.context import ContextDep
 from twinleaf.core.errors import ApiError
 from twinleaf.core.push import PushPayload
+from twinleaf.core.server_time import SERVER_TIME_HEADER
 from twinleaf.core.settings import Settings
 from twinleaf.jobs import INTERVAL_SECONDS_BY_JOB
 from twinleaf.notifications.delivery import send_due_pushes
@@ -73,6 +74,6 @@ def create_dev_app(settings: Settings, mailer: FakeMailer) -> FastAPI:
         allow_origin_regex=r"http://(localhost|[\d.]+)(:\d+)?",
         allow_methods=["*"],
         allow_headers=["*"],
-        expose_headers=["Retry-After", "Date", API_VERSION_HEADER],
+        expose_headers=["Retry-After", API_VERSION_HEADER, SERVER_TIME_HEADER],
     )
     return app

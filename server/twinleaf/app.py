@@ -19,6 +19,7 @@ from twinleaf.core.errors import ErrorBody
 from twinleaf.core.mail import Mailer
 from twinleaf.core.middleware import BodySizeMiddleware, RequestLogMiddleware
 from twinleaf.core.push import PushGateway
+from twinleaf.core.server_time import ServerTimeMiddleware
 from twinleaf.core.settings import Settings
 from twinleaf.core.subscriptions import SubscriptionRegistry
 from twinleaf.events.listener import listen_for_events
@@ -83,6 +84,7 @@ def create_app(
     settings: Settings, mailer: Mailer, push_gateway: PushGateway, clock: Clock
 ) -> FastAPI:
     app = create_api()
+    app.add_middleware(ServerTimeMiddleware, clock=clock)
     app.state.write_limiter = WriteLimiter()
     app.state.context = AppContext(
         settings=settings,

@@ -1,20 +1,38 @@
+import debounce from 'lodash/debounce';
+
 import type { FileStore, UploadOptions } from '@/services/platform/file-store';
 
 import type { ApiClient } from './client';
 import { NetworkError } from './errors';
 import type { Schemas } from './types';
 
-/** Uploads the JPEG at `options.fileUri` and returns its photo key. */
+/** A slow upload may take any time, as long as it makes progress. */
+export const UPLOAD_STALL_TIMEOUT_MS = 30_000;
+
+/** Uploads the JPEG at `fileUri` and returns its photo key. */
 export async function uploadPhoto(
   api: ApiClient,
   fileStore: FileStore,
-  options: Omit<UploadOptions, 'url' | 'headers'>,
+  { fileUri, signal, onProgress }: Omit<UploadOptions, 'url' | 'headers'>,
 ): Promise<string> {
+  const stallController = new AbortController();
+  const restartStallTimer = debounce(() => stallController.abort(), UPLOAD_STALL_TIMEOUT_MS);
+  restartStallTimer();
   const response = await fileStore
-    .uploadFile({ ...options, url: `${api.serverUrl}/media`, headers: api.requestHeaders })
+    .uploadFile({
+      fileUri,
+      url: `${api.serverUrl}/media`,
+      headers: api.requestHeaders,
+      signal: signal ? AbortSignal.any([signal, stallController.signal]) : stallController.signal,
+      onProgress(progress) {
+        restartStallTimer();
+        onProgress?.(progress);
+      },
+    })
     .catch((cause: unknown) => {
       throw new NetworkError('Upload failed', { cause });
-    });
+    })
+    .finally(restartStallTimer.cancel);
   await api.validateResponse(response);
   return (JSON.parse(response.body) as Schemas['PhotoCreated']).key;
 }

@@ -10,7 +10,8 @@ import { buildScopePrefix, type StorageScope } from '@/services/storage-keys';
 import { hasDefinition } from '@/services/sync/collections';
 
 import { FORMAT_VERSION, hasNewerFormat, migrateDraft, type StoredDraft } from './migrations';
-import { type Fields, joinTextFields, type Mutation } from './outbox-entry';
+import type { Fields, Mutation } from './outbox-entry';
+import { getOwnText } from './own-text';
 import { isLocalPhotoKey } from './photo-keys';
 
 /** A draft under this key prefix is the JSON of a form's values. Any other is plain text. */
@@ -20,6 +21,14 @@ export type FormDraftKey = `${Mutation['target']}/${string}`;
 
 function parseFormValues(draftKey: string, draft: string): Fields | null {
   return draftKey.startsWith(FORM_DRAFT_PREFIX) ? (parseStoredJson<Fields>(draft) ?? {}) : null;
+}
+
+/** Returns what the user typed. The draft of an edit has what it replaces in `originalValues`. */
+export function getDraftText(draftKey: string, draft: string): string {
+  const values = parseFormValues(draftKey, draft);
+  const [, target = ''] = draftKey.split('/');
+  if (!values || !hasDefinition(target)) return draft;
+  return getOwnText(target, values, values.originalValues as Fields | undefined);
 }
 
 /** The version is in the key, because a plain draft can be any text. Version 1 had none there. */
@@ -79,11 +88,9 @@ export class DraftStore {
 
   /** Returns what the user typed in each draft. */
   listTexts(): string[] {
-    return Object.entries(this.state.getState()).map(([draftKey, draft]) => {
-      const fields = parseFormValues(draftKey, draft);
-      const [, target = ''] = draftKey.split('/');
-      return fields && hasDefinition(target) ? joinTextFields({ target, fields }) : draft;
-    });
+    return Object.entries(this.state.getState()).map(([draftKey, draft]) =>
+      getDraftText(draftKey, draft),
+    );
   }
 
   /** A form names its photo field freely, so each of its values is checked. */

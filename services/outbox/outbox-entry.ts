@@ -15,7 +15,7 @@ export interface Mutation {
   /** For a singleton, this is the target's name. */
   recordId: string;
   fields: Fields;
-  /** The record before an update, which keeps the edit visible if the partner deletes it. */
+  /** The record as the user saw it before an update. Without it, the update never conflicts. */
   baseRecord?: object;
   /** Defaults to now. A record that is sent again keeps its own. */
   createdAt?: string;
@@ -33,10 +33,23 @@ export interface OutboxEntry extends Mutation {
   errorCode: ErrorCode | null;
   /** The server's key for each local photo that has been uploaded. */
   uploadedKeys: Record<string, string>;
+  /** Former values of `fields`, which an earlier entry of the record may have written. */
+  replacedFields?: Fields[];
 }
 
-export function buildStartDateMutation(startDate: string): Mutation {
-  return { target: 'couple', operation: 'update', recordId: 'couple', fields: { startDate } };
+export function buildStartDateMutation(startDate: string, originalDate: string): Mutation {
+  return {
+    target: 'couple',
+    operation: 'update',
+    recordId: 'couple',
+    fields: { startDate },
+    baseRecord: { startDate: originalDate },
+  };
+}
+
+/** Such an entry waits for the user's choice. Until then it has no effect on its record. */
+export function isConflict({ status, errorCode }: OutboxEntry): boolean {
+  return status === 'failed' && errorCode === 'edit_conflict';
 }
 
 interface TargetFields {

@@ -3,6 +3,8 @@ import { waitFor } from '@testing-library/react-native';
 import { API_HEADERS, buildErrorResponse, buildUploadResponse } from '@/testing/fake-api';
 import { TestEnvironment } from '@/testing/test-environment';
 
+import { MAX_CONCURRENT_WRITES } from './outbox-sender';
+
 const CREATE_PLAN = 'POST /couples/couple-id/plans';
 const CREATE_CARD = 'POST /couples/couple-id/vision-cards';
 
@@ -175,4 +177,74 @@ test('a reflection that is taken back during an outage is not shared afterwards'
   await attemptSending();
 
   expect(appliedBodies).toEqual([{ shared: false }, { shared: false }]);
+});
+
+test.each([
+  ['a scheduled question whose day has not started', 'question-2027-01-09', 'queued'],
+  ['a deleted custom question', 'custom-id', 'failed'],
+])('a refused answer to %s (%s) is %s', async (_name, questionId, status) => {
+  environment.api.setHandler('POST /couples/couple-id/answers', () =>
+    buildErrorResponse(422, 'question_unavailable'),
+  );
+  await enqueueOffline({ target: 'answers', fields: { questionId, questionDate: '2027-01-09' } });
+
+  await attemptSending();
+
+  expect(session.outbox.entries).toMatchObject([{ status }]);
+});
+
+describe('with a backlog', () => {
+  beforeEach(() =>
+    enqueueOffline(...Array.from({ length: 100 }, (_, index) => ({ recordId: `plan-${index}` }))),
+  );
+
+  test('every entry is sent', async () => {
+    await attemptSending();
+
+    expect(environment.api.listRecords('plans')).toHaveLength(100);
+  });
+
+  test('screens are not updated for each entry', async () => {
+    const listener = jest.fn();
+    session.outbox.state.subscribe(listener);
+
+    await attemptSending();
+
+    expect(listener.mock.calls.length).toBeLessThan(25);
+  });
+
+  describe('and a slow server', () => {
+    let responseResolvers;
+
+    beforeEach(async () => {
+      responseResolvers = [];
+      environment.api.setHandler(
+        CREATE_PLAN,
+        () => new Promise((resolve) => responseResolvers.push(resolve)),
+      );
+      environment.network.setOnline(true);
+      await waitFor(() =>
+        expect(responseResolvers.length).toBeGreaterThanOrEqual(MAX_CONCURRENT_WRITES),
+      );
+    });
+
+    test('the number of concurrent writes is bounded', () => {
+      expect(responseResolvers).toHaveLength(MAX_CONCURRENT_WRITES);
+    });
+
+    test('a new save takes the next free slot', async () => {
+      await session.outbox.enqueueMutation({
+        target: 'plans',
+        operation: 'create',
+        recordId: 'new-id',
+        fields: {},
+      });
+
+      responseResolvers[0]();
+
+      await waitFor(() =>
+        expect(environment.api.listRequestBodies(CREATE_PLAN).at(-1).id).toBe('new-id'),
+      );
+    });
+  });
 });

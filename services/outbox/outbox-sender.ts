@@ -1,52 +1,47 @@
-import type { ApiClient } from '@/services/api/client';
-import { ApiError, hasErrorCode } from '@/services/api/errors';
+import partition from 'lodash/partition';
+
 import { calculateRetryDelayMs } from '@/services/sync/backoff';
 
-import type { Outbox } from './outbox';
-import { hasContent, type OutboxEntry } from './outbox-entry';
-import { findPhotoToUpload, listLocalPhotoKeys, replaceLocalPhotoKeys } from './photo-keys';
-import type { PhotoQueue } from './photo-queue';
-import { sendEntry } from './send-entry';
+import { EntryProcessor, type EntryProcessorOptions } from './entry-processor';
+import type { OutboxEntry } from './outbox-entry';
+import { findPhotoToUpload } from './photo-keys';
 import { listSendableEntries } from './send-order';
 
-const MAX_INTERNAL_ERROR_COUNT = 5;
-const RETRYABLE_CLIENT_STATUSES = [401, 408, 426, 429];
+export const MAX_CONCURRENT_WRITES = 4;
+export const MAX_CONCURRENT_UPLOADS = 2;
+const PROGRESS_INTERVAL_MS = 1000;
 
-interface OutboxSenderOptions {
-  api: ApiClient;
-  outbox: Outbox;
-  photos: PhotoQueue;
-  coupleId: string;
+interface OutboxSenderOptions extends EntryProcessorOptions {
   isOnline: () => boolean;
-  requestSync: () => void;
 }
 
-/** Whether the last of an entry's `errors` ends its automatic retries. */
-function isPermanentFailure(error: ApiError, errors: unknown[]): boolean {
-  const repeatCount = errors.filter(
-    (other) => other instanceof ApiError && other.status === error.status,
-  ).length;
-  if (error.status === 500) return repeatCount >= MAX_INTERNAL_ERROR_COUNT;
-  // The server deletes unattached uploads after 7 days, so one more attempt uploads again.
-  if (error.code === 'invalid_photo_key') return repeatCount > 1;
-  // The entry is kept for the case that the couple is restored.
-  if (hasErrorCode(error, 'not_paired', 'not_member')) return false;
-  return error.status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(error.status);
+interface SendQueue {
+  /** Oldest first. */
+  entries: OutboxEntry[];
+  freeSlotCount: number;
 }
 
-/** Sends outbox entries: in order for one record, and concurrently across records. */
+/** Decides when each entry is sent: in order for one record, and concurrently across records. */
 export class OutboxSender {
+  // Uploads have slots of their own, so that slow photos delay no text.
+  private readonly uploads: SendQueue = { entries: [], freeSlotCount: MAX_CONCURRENT_UPLOADS };
+  private readonly writes: SendQueue = { entries: [], freeSlotCount: MAX_CONCURRENT_WRITES };
   private readonly attemptsByRecordId = new Map<string, Promise<void>>();
-  private readonly errorsByEntryId = new Map<string, unknown[]>();
   private readonly retryTimersByEntryId = new Map<string, ReturnType<typeof setTimeout>>();
   private readonly abortController = new AbortController();
+  private readonly processor: EntryProcessor;
   private readonly unsubscribeFromCompatibility: () => void;
+  private progressTimer?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly options: OutboxSenderOptions) {
-    options.outbox.state.subscribe(() => this.flushOutbox());
-    this.unsubscribeFromCompatibility = options.api.compatibility.subscribe(() =>
-      this.flushOutbox(),
-    );
+    const { api, outbox, sync, isOnline } = options;
+    this.processor = new EntryProcessor(options, this.abortController.signal);
+    outbox.state.subscribe(({ entries }, { entries: previousEntries }) => {
+      // `isOnline` can be outdated. A sync tests it without making an entry `mayBeApplied`.
+      if (!isOnline() && entries.length >= previousEntries.length) void sync.requestSync();
+      this.flushOutbox();
+    });
+    this.unsubscribeFromCompatibility = api.compatibility.subscribe(() => this.flushOutbox());
   }
 
   /** Sends now what is waiting for a retry, and resolves when no request is in flight. */
@@ -61,87 +56,65 @@ export class OutboxSender {
     this.unsubscribeFromCompatibility();
     await this.waitUntilIdle();
     this.clearRetryTimers();
+    clearTimeout(this.progressTimer);
   }
 
-  private flushOutbox(): void {
-    if (this.abortController.signal.aborted || !this.options.isOnline()) return;
+  private canSend(): boolean {
+    const { api, isOnline } = this.options;
     // An outdated server would store a write without the fields that it does not know.
-    if (this.options.api.compatibility.getState() !== 'compatible') return;
-    for (const entry of listSendableEntries(this.options.outbox.entries)) {
-      if (this.attemptsByRecordId.has(entry.recordId) || this.retryTimersByEntryId.has(entry.id))
-        continue;
-      const attempt = this.advanceEntry(entry)
-        .catch((error: unknown) => this.handleFailure(entry, error))
-        // Storing the failure can itself fail, on a full disk.
-        .catch(() => this.scheduleRetry(entry.id))
-        .finally(() => {
-          this.attemptsByRecordId.delete(entry.recordId);
-          this.flushOutbox();
-        });
-      this.attemptsByRecordId.set(entry.recordId, attempt);
+    const isCompatible = api.compatibility.getState() === 'compatible';
+    return isCompatible && isOnline() && !this.abortController.signal.aborted;
+  }
+
+  /** Refills both queues, which reads the whole outbox. */
+  private flushOutbox(): void {
+    const sendableEntries = this.canSend() ? listSendableEntries(this.options.outbox.entries) : [];
+    const idleEntries = sendableEntries.filter(
+      ({ id, recordId }) =>
+        !this.attemptsByRecordId.has(recordId) && !this.retryTimersByEntryId.has(id),
+    );
+    [this.uploads.entries, this.writes.entries] = partition(idleEntries, findPhotoToUpload);
+    this.startAttempts(this.uploads);
+    this.startAttempts(this.writes);
+  }
+
+  /** Starts the newest entries, so that a new save does not wait behind a backlog. */
+  private startAttempts(queue: SendQueue): void {
+    const startIndex = Math.max(0, queue.entries.length - queue.freeSlotCount);
+    for (const entry of queue.entries.splice(startIndex)) {
+      this.attemptsByRecordId.set(entry.recordId, this.runAttempt(queue, entry));
     }
   }
 
-  /** Performs one step: uploads the entry's next photo, or sends it if none is left. */
-  private async advanceEntry(entry: OutboxEntry): Promise<void> {
-    const { outbox, photos } = this.options;
-    const localKey = findPhotoToUpload(entry);
-    if (localKey) {
-      const serverKey = await photos.resolveServerKey(localKey, this.abortController.signal);
-      await outbox.updateEntry(entry.id, {
-        uploadedKeys: { ...entry.uploadedKeys, [localKey]: serverKey },
-      });
-    } else if (await outbox.markEntrySent(entry)) {
-      await this.sendWrite(entry);
-      await outbox.updateEntry(entry.id, { status: 'acknowledged' });
-      this.errorsByEntryId.delete(entry.id);
-      this.options.requestSync();
-    }
+  private async runAttempt(queue: SendQueue, entry: OutboxEntry): Promise<void> {
+    queue.freeSlotCount -= 1;
+    const outcome = await this.processor.runNextStep(entry);
+    queue.freeSlotCount += 1;
+    this.attemptsByRecordId.delete(entry.recordId);
+    if (outcome === 'retry') this.scheduleRetry(entry.id);
+    if (outcome === 'settled')
+      this.progressTimer ??= setTimeout(() => this.reportProgress(), PROGRESS_INTERVAL_MS);
+    if (this.progressTimer && queue.entries.length === 0) this.reportProgress();
+
+    const isQueueCurrent = queue.entries.length > 0 && outcome !== 'advanced' && this.canSend();
+    if (isQueueCurrent) this.startAttempts(queue);
+    else this.flushOutbox();
   }
 
-  private async sendWrite(entry: OutboxEntry): Promise<void> {
-    const { api, coupleId } = this.options;
-    try {
-      await sendEntry(
-        api,
-        coupleId,
-        { ...entry, fields: replaceLocalPhotoKeys(entry) },
-        this.abortController.signal,
-      );
-    } catch (error) {
-      // An operation without content has nothing left to do on a deleted record.
-      if (hasContent(entry) || !hasErrorCode(error, 'not_found')) throw error;
-    }
-  }
-
-  private async handleFailure(entry: OutboxEntry, error: unknown): Promise<void> {
-    const { outbox, photos, requestSync } = this.options;
-    const errors = [...(this.errorsByEntryId.get(entry.id) ?? []), error];
-    this.errorsByEntryId.set(entry.id, errors);
-    if (hasErrorCode(error, 'invalid_photo_key')) {
-      photos.resetUploads(listLocalPhotoKeys(entry));
-      await outbox.updateEntry(entry.id, { uploadedKeys: {} });
-    }
-    if (!(error instanceof ApiError) || !isPermanentFailure(error, errors))
-      return this.scheduleRetry(entry.id);
-
-    // The API answers a replay with success, so its refusal proves that no attempt was applied.
-    const isRefusal = error.code !== null && error.status < 500;
-    await outbox.updateEntry(entry.id, {
-      status: 'failed',
-      errorCode: error.code,
-      ...(isRefusal && { mayBeApplied: false }),
-    });
-    this.errorsByEntryId.delete(entry.id);
-    requestSync();
+  /** Rendering and syncing read the whole outbox, so a backlog causes them once per interval. */
+  private reportProgress(): void {
+    clearTimeout(this.progressTimer);
+    this.progressTimer = undefined;
+    this.options.outbox.publishEntries();
+    void this.options.sync.requestSync();
   }
 
   private scheduleRetry(entryId: string): void {
-    const failureCount = this.errorsByEntryId.get(entryId)?.length ?? 1;
+    const delayMs = calculateRetryDelayMs(this.processor.countFailures(entryId));
     const timer = setTimeout(() => {
       this.retryTimersByEntryId.delete(entryId);
       this.flushOutbox();
-    }, calculateRetryDelayMs(failureCount));
+    }, delayMs);
     this.retryTimersByEntryId.set(entryId, timer);
   }
 

@@ -1,66 +1,67 @@
 import { Mutex } from 'async-mutex';
 import { randomUUID } from 'expo-crypto';
+import isEmpty from 'lodash/isEmpty';
+import pick from 'lodash/pick';
 import { createStore } from 'zustand';
 
 import type { Clock } from '@/services/platform/clock';
+import type { KeyValueStore } from '@/services/platform/storage';
+import type { StorageScope } from '@/services/storage-keys';
+
+import { mergeLaterEdit, rebaseEdit } from './edit-merging';
+import { EntryStore } from './entry-store';
+import { FORMAT_VERSION } from './migrations';
 import {
-  type KeyValueStore,
-  parseStoredJson,
-  readItemsByPrefix,
-} from '@/services/platform/storage';
-import { buildScopePrefix, type StorageScope } from '@/services/storage-keys';
-
-import { FORMAT_VERSION, hasNewerFormat, migrateEntry, type StoredEntry } from './migrations';
-import { hasContent, type Mutation, type OutboxEntry } from './outbox-entry';
-
-async function readStoredEntries(
-  store: KeyValueStore,
-  scope: StorageScope,
-): Promise<StoredEntry[]> {
-  const items = await readItemsByPrefix(store, buildScopePrefix('outbox', scope));
-  return Array.from(items.values())
-    .flatMap((json) => parseStoredJson<StoredEntry>(json) ?? [])
-    .sort((first, second) => first.sequence - second.sequence);
-}
-
-function migrateEntries(storedEntries: StoredEntry[]): OutboxEntry[] {
-  return storedEntries.filter((entry) => !hasNewerFormat(entry)).map(migrateEntry);
-}
+  type Fields,
+  hasContent,
+  isConflict,
+  type Mutation,
+  type OutboxEntry,
+} from './outbox-entry';
+import { listBasePhotoKeys, listLocalPhotoKeys } from './photo-keys';
 
 export async function readOutboxEntries(
   store: KeyValueStore,
   scope: StorageScope,
 ): Promise<OutboxEntry[]> {
-  return migrateEntries(await readStoredEntries(store, scope));
+  const entryStore = new EntryStore(store, scope);
+  await entryStore.loadEntries();
+  return entryStore.listEntries();
 }
 
 /** The stored writes of one user in one couple. Each change is stored before it is visible. */
 export class Outbox {
+  /** The two `markEntry…` methods reach it with the next other change or `publishEntries`. */
   readonly state = createStore<{ entries: OutboxEntry[] }>(() => ({ entries: [] }));
   hasNewerEntries = false;
+  private readonly store: EntryStore;
   private readonly mutex = new Mutex();
+  /** Outlives the entries, because an open editor can still hold their local keys. */
+  private readonly uploadedKeys: Record<string, string> = {};
   private lastSequence = 0;
 
   constructor(
-    private readonly store: KeyValueStore,
-    private readonly scope: StorageScope,
+    store: KeyValueStore,
+    scope: StorageScope,
     private readonly clock: Clock,
-  ) {}
+  ) {
+    this.store = new EntryStore(store, scope);
+  }
 
   get entries(): OutboxEntry[] {
-    return this.state.getState().entries;
+    return this.store.listEntries();
   }
 
-  /** An entry of an older format stays so in storage until it next changes. */
   async loadEntries(): Promise<void> {
-    const storedEntries = await readStoredEntries(this.store, this.scope);
-    this.hasNewerEntries = storedEntries.some(hasNewerFormat);
-    this.lastSequence = storedEntries.at(-1)?.sequence ?? 0;
-    this.state.setState({ entries: migrateEntries(storedEntries) });
+    const { hasNewerEntries, lastSequence } = await this.store.loadEntries();
+    this.hasNewerEntries = hasNewerEntries;
+    this.lastSequence = lastSequence;
+    for (const entry of this.entries) Object.assign(this.uploadedKeys, entry.uploadedKeys);
+    this.publishEntries();
   }
 
-  private findEntry(entryId: string): OutboxEntry | undefined {
-    return this.entries.find(({ id }) => id === entryId);
+  publishEntries(): void {
+    this.state.setState({ entries: this.entries });
   }
 
   listAcknowledgedIds(): string[] {
@@ -79,7 +80,7 @@ export class Outbox {
   /** Does nothing if the entry has been removed. */
   updateEntry(entryId: string, changes: Partial<OutboxEntry>): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      const entry = this.findEntry(entryId);
+      const entry = this.store.findEntry(entryId);
       if (entry) await this.commitChanges([{ ...entry, ...changes }]);
     });
   }
@@ -87,21 +88,69 @@ export class Outbox {
   /** Resolves to false if `entry` was edited or cancelled since it was read. */
   markEntrySent(entry: OutboxEntry): Promise<boolean> {
     return this.mutex.runExclusive(async () => {
-      if (this.findEntry(entry.id) !== entry) return false;
-      if (!entry.mayBeApplied) await this.commitChanges([{ ...entry, mayBeApplied: true }]);
+      if (this.store.findEntry(entry.id) !== entry) return false;
+      if (!entry.mayBeApplied) await this.store.saveEntry({ ...entry, mayBeApplied: true });
       return true;
     });
   }
 
+  markEntryAcknowledged(entryId: string): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const entry = this.store.findEntry(entryId);
+      if (entry) await this.store.saveEntry({ ...entry, status: 'acknowledged' });
+    });
+  }
+
+  /** Every open write of the record gets `serverKey`, so that all of them send the same key. */
+  storeUploadedKey(entry: OutboxEntry, localKey: string, serverKey: string): Promise<void> {
+    this.uploadedKeys[localKey] = serverKey;
+    return this.mutex.runExclusive(() =>
+      this.commitChanges(
+        this.listOpenWrites(entry).map((write) => ({
+          ...write,
+          uploadedKeys: { ...write.uploadedKeys, [localKey]: serverKey },
+        })),
+      ),
+    );
+  }
+
+  /** Keeps in the update what merges with `serverRecord`, and moves the rest to a conflict. */
+  rebaseEntry(entryId: string, serverRecord: Fields): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const entry = this.store.findEntry(entryId);
+      if (!entry) return;
+      const { mergedFields, conflictingFields } = rebaseEdit(entry, serverRecord);
+      const conflict: OutboxEntry = {
+        ...this.buildEntry({ ...entry, fields: conflictingFields }),
+        status: 'failed',
+        errorCode: 'edit_conflict',
+      };
+      const update: OutboxEntry = {
+        ...entry,
+        fields: mergedFields,
+        baseRecord: serverRecord,
+        replacedFields: [],
+        mayBeApplied: false,
+      };
+      const savedEntries = [conflict, update].filter(({ fields }) => !isEmpty(fields));
+      // The record's later updates have been merged into `entry`.
+      const removedIds = this.listOpenWrites(entry)
+        .map(({ id }) => id)
+        .filter((id) => id !== entryId || isEmpty(mergedFields));
+      await this.commitChanges(savedEntries, removedIds);
+    });
+  }
+
   async retryEntry(entryId: string): Promise<void> {
-    await this.updateEntry(entryId, { status: 'queued' });
+    const entry = this.store.findEntry(entryId);
+    if (entry && !isConflict(entry)) await this.updateEntry(entryId, { status: 'queued' });
   }
 
   /** Also discards the later entries that depend on `entry` or were merged into it. */
   discardEntry(entry: OutboxEntry): Promise<void> {
     let entries = [entry];
-    if (entry.operation === 'create') entries = this.listRecordEntries(entry);
-    if (entry.operation === 'update') entries = this.listOpenWrites(entry);
+    if (entry.operation === 'create') entries = this.store.listRecordEntries(entry.recordId);
+    if (entry.operation === 'update' && !isConflict(entry)) entries = this.listOpenWrites(entry);
     return this.removeEntries(entries.map(({ id }) => id));
   }
 
@@ -114,22 +163,20 @@ export class Outbox {
    * ignores a replay, so a write that may have been applied is also followed by a new entry.
    */
   private enqueueUpdate(mutation: Mutation): Promise<void> {
-    const mergedWrites = this.listOpenWrites(mutation).map((entry): OutboxEntry => ({
-      ...entry,
-      fields: { ...entry.fields, ...mutation.fields },
-      status: 'queued',
+    const mergedWrites = this.listOpenWrites(mutation).map((entry, index) => ({
+      ...mergeLaterEdit(entry, mutation),
+      ...(index > 0 && { replacedFields: [...(entry.replacedFields ?? []), entry.fields] }),
     }));
     const isNewEntryNeeded = mergedWrites.at(-1)?.mayBeApplied ?? true;
-    return this.commitChanges(
-      isNewEntryNeeded ? [this.buildEntry(mutation), ...mergedWrites] : mergedWrites,
-    );
+    const writes = isNewEntryNeeded ? [this.buildEntry(mutation), ...mergedWrites] : mergedWrites;
+    return this.commitChanges(writes.map((write) => this.addUploadedKeys(write)));
   }
 
   /** Cancels the record's open entries, and sends the delete only if the server may have it. */
   private enqueueDelete(mutation: Mutation): Promise<void> {
-    const openEntries = this.listRecordEntries(mutation).filter(
-      ({ status }) => status !== 'acknowledged',
-    );
+    const openEntries = this.store
+      .listRecordEntries(mutation.recordId)
+      .filter(({ status }) => status !== 'acknowledged');
     const isLocalOnly = openEntries.some(
       (entry) => entry.operation === 'create' && !entry.mayBeApplied,
     );
@@ -139,14 +186,17 @@ export class Outbox {
     );
   }
 
-  private listRecordEntries({ recordId }: Mutation): OutboxEntry[] {
-    return this.entries.filter((entry) => entry.recordId === recordId);
+  private listOpenWrites({ recordId }: Mutation): OutboxEntry[] {
+    return this.store
+      .listRecordEntries(recordId)
+      .filter(
+        (entry) => hasContent(entry) && entry.status !== 'acknowledged' && !isConflict(entry),
+      );
   }
 
-  private listOpenWrites(mutation: Mutation): OutboxEntry[] {
-    return this.listRecordEntries(mutation).filter(
-      (entry) => hasContent(entry) && entry.status !== 'acknowledged',
-    );
+  private addUploadedKeys(entry: OutboxEntry): OutboxEntry {
+    const knownKeys = pick(this.uploadedKeys, listLocalPhotoKeys(entry), listBasePhotoKeys(entry));
+    return { ...entry, uploadedKeys: { ...entry.uploadedKeys, ...knownKeys } };
   }
 
   private buildEntry(mutation: Mutation): OutboxEntry {
@@ -167,16 +217,8 @@ export class Outbox {
     savedEntries: OutboxEntry[],
     removedIds: string[] = [],
   ): Promise<void> {
-    const keyPrefix = buildScopePrefix('outbox', this.scope);
-    const entriesById = new Map(this.entries.map((entry) => [entry.id, entry]));
-    for (const entry of savedEntries) {
-      await this.store.setItem(keyPrefix + entry.id, JSON.stringify(entry));
-      entriesById.set(entry.id, entry);
-    }
-    for (const entryId of removedIds) {
-      await this.store.removeItem(keyPrefix + entryId);
-      entriesById.delete(entryId);
-    }
-    this.state.setState({ entries: Array.from(entriesById.values()) });
+    for (const entry of savedEntries) await this.store.saveEntry(entry);
+    await this.store.removeEntries(removedIds);
+    this.publishEntries();
   }
 }

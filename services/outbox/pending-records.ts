@@ -1,8 +1,11 @@
 /** Applies outbox entries on top of synced records, which is what screens show. */
+import groupBy from 'lodash/groupBy';
+
 import type { StorageScope } from '@/services/storage-keys';
 import { type Collection, getDefinition, type SyncedRecord } from '@/services/sync/collections';
 
-import { type Fields, isSealedCapsule, type OutboxEntry } from './outbox-entry';
+import { getWrittenFields } from './edit-merging';
+import { type Fields, isConflict, isSealedCapsule, type OutboxEntry } from './outbox-entry';
 
 export type SyncStatus = 'pending' | 'failed';
 /** `syncStatus` is absent once the server has the record as shown. */
@@ -46,8 +49,9 @@ function applyEntry(
     case 'create':
       return record ?? buildPendingRecord(entry, scope);
     case 'update':
-      if (isLocked || (!record && entry.status === 'acknowledged')) return record;
-      return { ...(record ?? entry.baseRecord), ...entry.fields };
+      if (isLocked || isConflict(entry) || (!record && entry.status === 'acknowledged'))
+        return record;
+      return { ...(record ?? entry.baseRecord), ...getWrittenFields(entry) };
     case 'delete':
       return isLocked || entry.status === 'failed' ? record : undefined;
     case 'reminder':
@@ -73,16 +77,32 @@ export function applyPendingEntries<Name extends Collection>(
   scope: StorageScope,
 ): LocalRecord<Name>[] {
   if (entries.length === 0) return records;
-  const localRecords: Fields[] = [...records];
-  for (const recordId of new Set(entries.map((entry) => entry.recordId))) {
-    const recordEntries = entries.filter((entry) => entry.recordId === recordId);
-    const index = localRecords.findIndex(({ id }) => id === recordId);
-    let record = localRecords[index];
+  const entriesByRecordId = new Map(Object.entries(groupBy(entries, 'recordId')));
+  const applyEntries = (recordEntries: OutboxEntry[], syncedRecord?: Fields): Fields[] => {
+    let record = syncedRecord;
     for (const entry of recordEntries) record = applyEntry(record, entry, scope);
+    return record ? [{ ...record, syncStatus: getSyncStatus(recordEntries) }] : [];
+  };
 
-    const replacements = record ? [{ ...record, syncStatus: getSyncStatus(recordEntries) }] : [];
-    if (index === -1) localRecords.unshift(...replacements);
-    else localRecords.splice(index, 1, ...replacements);
-  }
-  return localRecords as unknown as LocalRecord<Name>[];
+  const syncedRecords = records.flatMap((record): Fields[] => {
+    const recordEntries = entriesByRecordId.get(record.id);
+    entriesByRecordId.delete(record.id);
+    return recordEntries ? applyEntries(recordEntries, record) : [record];
+  });
+  const unsyncedRecords = Array.from(entriesByRecordId.values())
+    .flatMap((recordEntries) => applyEntries(recordEntries))
+    .reverse();
+  return [...unsyncedRecords, ...syncedRecords] as unknown as LocalRecord<Name>[];
+}
+
+/** Leaves out the entries that the server refused, and those that wait behind one. */
+export function listAcceptedEntries(entries: OutboxEntry[]): OutboxEntry[] {
+  const blockingEntries = entries.filter(
+    (entry) => entry.status === 'failed' && !isConflict(entry),
+  );
+  const blockedIds = new Set(blockingEntries.map(({ recordId }) => recordId));
+  return entries.filter(
+    ({ status, recordId }) =>
+      status === 'acknowledged' || (status === 'queued' && !blockedIds.has(recordId)),
+  );
 }

@@ -17,6 +17,10 @@ export function listLocalPhotoKeys({
   return photoFields.flatMap((name) => fields[name]).filter(isLocalPhotoKey);
 }
 
+export function listBasePhotoKeys({ target, baseRecord }: Mutation): string[] {
+  return listLocalPhotoKeys({ target, fields: { ...baseRecord } });
+}
+
 /** Includes the photos of `baseRecord`, which screens show if the partner deletes the record. */
 export function listReferencedPhotoKeys({ target, fields, baseRecord }: Mutation): string[] {
   return listLocalPhotoKeys({ target, fields: { ...baseRecord, ...fields } });
@@ -26,10 +30,13 @@ export function findPhotoToUpload(entry: OutboxEntry): string | undefined {
   return listLocalPhotoKeys(entry).find((localKey) => !entry.uploadedKeys[localKey]);
 }
 
-/** Returns the fields of `entry` with the server's key in place of each local key. */
-export function replaceLocalPhotoKeys({ target, fields, uploadedKeys }: OutboxEntry): Fields {
+/** Returns `fields` with the server's key in place of each local key that has been uploaded. */
+export function replaceLocalPhotoKeys(
+  { target, uploadedKeys }: OutboxEntry,
+  fields: Fields,
+): Fields {
   const replaceKey = (photoKey: unknown): unknown =>
-    isLocalPhotoKey(photoKey) ? uploadedKeys[photoKey] : photoKey;
+    isLocalPhotoKey(photoKey) ? (uploadedKeys[photoKey] ?? photoKey) : photoKey;
   const replacedFields = { ...fields };
   for (const name of getDefinition(target).photoFields ?? []) {
     const value = fields[name];

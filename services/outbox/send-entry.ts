@@ -1,7 +1,9 @@
 import { type ApiClient, unwrapResponse } from '@/services/api/client';
 import { getDefinition, isSingleton } from '@/services/sync/collections';
 
+import { getExpectedValues, getWrittenFields } from './edit-merging';
 import type { Fields, OutboxEntry } from './outbox-entry';
+import { replaceLocalPhotoKeys } from './photo-keys';
 
 interface WriteRequest {
   method: 'post' | 'put' | 'patch' | 'delete';
@@ -18,29 +20,31 @@ type UntypedRequest = (
   options: object,
 ) => Promise<{ data?: unknown }>;
 
-function buildRequest({
-  target,
-  operation,
-  recordId,
-  createdAt,
-  fields,
-}: OutboxEntry): WriteRequest {
+function buildBody(entry: OutboxEntry): Fields {
+  const fields = replaceLocalPhotoKeys(entry, getWrittenFields(entry));
+  const expectedValues = replaceLocalPhotoKeys(entry, getExpectedValues(entry));
+  return Object.keys(expectedValues).length > 0 ? { ...fields, expectedValues } : fields;
+}
+
+function buildRequest(entry: OutboxEntry): WriteRequest {
+  const { target, operation, recordId, createdAt } = entry;
+  const body = buildBody(entry);
   const { route } = getDefinition(target);
   const targetPath = route && `/${route}`;
   if (isSingleton(target)) {
-    return { method: operation === 'create' ? 'put' : 'patch', path: targetPath, body: fields };
+    return { method: operation === 'create' ? 'put' : 'patch', path: targetPath, body };
   }
   switch (operation) {
     case 'create':
       return {
         method: 'post',
         path: targetPath,
-        body: { ...fields, id: recordId, createdAt },
+        body: { ...body, id: recordId, createdAt },
         // With this key, the server drops a create that arrives after the record's delete.
         idempotencyKey: recordId,
       };
     case 'update':
-      return { method: 'patch', path: `${targetPath}/${recordId}`, body: fields };
+      return { method: 'patch', path: `${targetPath}/${recordId}`, body };
     case 'delete':
       return { method: 'delete', path: `${targetPath}/${recordId}` };
     case 'reminder':

@@ -1,6 +1,6 @@
 import { getDefinition } from '@/services/sync/collections';
 
-import type { OutboxEntry } from './outbox-entry';
+import { isConflict, type OutboxEntry } from './outbox-entry';
 
 function getParentId({ target, fields }: OutboxEntry): string | undefined {
   const { parentField } = getDefinition(target);
@@ -23,14 +23,17 @@ export function listSendableEntries(entries: OutboxEntry[]): OutboxEntry[] {
   // Lists the entries of each record and its children, so that unrelated ones are never compared.
   const earlierEntriesById = new Map<string, OutboxEntry[]>();
   const sendableEntries = [];
-  for (const entry of entries.filter(({ status }) => status !== 'acknowledged')) {
+  for (const entry of entries) {
+    if (entry.status === 'acknowledged' || isConflict(entry)) continue;
     const relatedIds = [entry.recordId, getParentId(entry)].filter((id) => id !== undefined);
     const isBlocked = relatedIds.some((id) =>
       earlierEntriesById.get(id)?.some((earlierEntry) => isBlockedBy(entry, earlierEntry)),
     );
     if (entry.status === 'queued' && !isBlocked) sendableEntries.push(entry);
     for (const id of relatedIds) {
-      earlierEntriesById.set(id, [...(earlierEntriesById.get(id) ?? []), entry]);
+      const earlierEntries = earlierEntriesById.get(id);
+      if (earlierEntries) earlierEntries.push(entry);
+      else earlierEntriesById.set(id, [entry]);
     }
   }
   return sendableEntries;

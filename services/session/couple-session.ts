@@ -60,9 +60,9 @@ export async function openCoupleSession({
     void photos.deleteUnusedFiles(previousState.entries.flatMap(listReferencedPhotoKeys));
   });
 
-  const sender = new OutboxSender({ api, outbox, photos, coupleId, isOnline, requestSync });
   const recovery = new Recovery({ adapters, api, owner, scope, cache, outbox, drafts, photos });
   const sync = new SyncEngine({ api, cache, outbox, recovery, clock, coupleId, onCoupleChanged });
+  const sender = new OutboxSender({ api, cache, outbox, photos, sync, coupleId, isOnline });
   return { scope, cache, outbox, drafts, photos, sender, sync, recovery };
 }
 

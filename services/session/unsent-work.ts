@@ -3,7 +3,8 @@ import { type ApiClient, unwrapResponse } from '@/services/api/client';
 import type { User } from '@/services/api/types';
 import { DraftStore } from '@/services/outbox/draft-store';
 import { readOutboxEntries } from '@/services/outbox/outbox';
-import { isSealedCapsule, joinTextFields, type OutboxEntry } from '@/services/outbox/outbox-entry';
+import { isSealedCapsule, type OutboxEntry } from '@/services/outbox/outbox-entry';
+import { getOwnText } from '@/services/outbox/own-text';
 import type { PlatformAdapters } from '@/services/platform/adapters';
 import {
   type KeyValueStore,
@@ -97,12 +98,10 @@ function listEntryTexts(entries: OutboxEntry[]): string[] {
   const sealedIds = entries.filter(isSealedCapsule).map(({ recordId }) => recordId);
   return entries
     .filter(({ status }) => status !== 'acknowledged')
-    .map(({ target, recordId, fields }) =>
-      joinTextFields({
-        target,
-        fields: sealedIds.includes(recordId) ? { title: fields.title } : fields,
-      }),
-    );
+    .map(({ target, recordId, fields, baseRecord }) => {
+      const visibleFields = sealedIds.includes(recordId) ? { title: fields.title } : fields;
+      return getOwnText(target, visibleFields, { ...baseRecord });
+    });
 }
 
 /** Returns what the user typed in `scope` and the server has not confirmed. */

@@ -13,6 +13,12 @@ export interface CollectionDefinition<Item = Record<string, unknown>> {
   photoFields?: readonly (keyof Item & string)[];
   /** The fields that users type, in display order. */
   textFields?: readonly (keyof Item & string)[];
+  /** An edit of one field of a group writes the whole group, and conflicts as one. */
+  fieldGroups?: readonly (readonly (keyof Item & string)[])[];
+  /** An edit of exactly these values applies whatever other phones have changed. */
+  unconditionalEdit?: Partial<Item>;
+  /** Either partner may edit a record, so its text can be the other's. */
+  isEditableByBoth?: boolean;
   /** Returns what the server adds to a new record, besides its ids, author and `createdAt`. */
   buildServerFields?(createdAt: string): Partial<Item>;
   /** Whether the server refuses every update and delete of `record`. */
@@ -50,6 +56,7 @@ export const COLLECTION_DEFINITIONS = {
   anniversaries: {
     route: 'anniversaries',
     schemaName: 'Anniversary',
+    isEditableByBoth: true,
     authorField: 'authorId',
     textFields: ['title'],
   },
@@ -111,12 +118,14 @@ export const COLLECTION_DEFINITIONS = {
     authorField: 'authorId',
     photoFields: ['photoKeys'],
     textFields: ['title', 'note', 'placeName'],
+    fieldGroups: [['lat', 'lng']],
     buildServerFields: (createdAt) => ({ updatedAt: createdAt, isSealed: false }),
     isRedacted: (memory) => memory.isSealed,
   },
   plans: {
     route: 'plans',
     schemaName: 'Plan',
+    isEditableByBoth: true,
     authorField: 'authorId',
     textFields: ['title'],
     normalizeRecord: (plan) =>
@@ -128,6 +137,9 @@ export const COLLECTION_DEFINITIONS = {
     authorField: 'authorId',
     privateValues: { shared: false },
     textFields: ['text'],
+    // A text is shared only by a phone that has shown it as shared.
+    fieldGroups: [['text', 'shared']],
+    unconditionalEdit: { shared: false },
   },
   signals: {
     route: 'signals',
@@ -138,12 +150,14 @@ export const COLLECTION_DEFINITIONS = {
   songs: {
     route: 'songs',
     schemaName: 'Song',
+    isEditableByBoth: true,
     authorField: 'addedBy',
     textFields: ['title', 'artist', 'note', 'link'],
   },
   visionCards: {
     route: 'vision-cards',
     schemaName: 'VisionCard',
+    isEditableByBoth: true,
     authorField: 'authorId',
     photoFields: ['imageKey'],
     textFields: ['caption'],
@@ -159,7 +173,7 @@ export const COLLECTION_DEFINITIONS = {
 /** A couple has at most one of each, so its route has no record id. */
 export const SINGLETON_DEFINITIONS = {
   couple: { route: '', writableFields: ['startDate'] },
-  fund: { route: 'fund', textFields: ['goalName', 'goalAmount'] },
+  fund: { route: 'fund', isEditableByBoth: true, textFields: ['goalName', 'goalAmount'] },
 } as const satisfies {
   [Name in keyof SyncPage]?: CollectionDefinition<NonNullable<SyncPage[Name]>>;
 };

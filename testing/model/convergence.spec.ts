@@ -1,14 +1,15 @@
 /**
- * Drives two real sync clients against the real server through random writes, lost messages,
- * restarts and offline periods. SEED_COUNT and FIRST_SEED select other seeds.
+ * Drives three real sync clients, two of them one user's, against the real server through random
+ * writes, lost messages, restarts and offline periods. SEED_COUNT and FIRST_SEED select the seeds.
  */
 import fc from 'fast-check';
 
 import { TestServer } from '@/e2e/support/test-server';
 import { startTemporaryServer } from '@/testing/temporary-server';
 
+import { findViolations, readPhoneRecords, readServerRecords } from './invariants';
 import { SimulatedPhone } from './simulated-phone';
-import { stepArbitrary, SyncModel } from './sync-model';
+import { stepArbitrary, SyncModel, TARGETS } from './sync-model';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 
@@ -27,9 +28,9 @@ beforeAll(async () => {
 
 beforeEach(async () => {
   const { ann, ben } = await new TestServer(temporaryServer.url).createPairedUsers();
-  phones = [new SimulatedPhone(ann), new SimulatedPhone(ben)];
+  phones = [ann, ann, ben].map((user) => new SimulatedPhone(user));
   for (const phone of phones) await phone.launchApp();
-  for (const phone of phones) await phone.waitUntilSynced();
+  await phones[0].waitUntilSynced();
 });
 
 afterEach(() => Promise.all(phones.map((phone) => phone.killApp())));
@@ -37,9 +38,12 @@ afterEach(() => Promise.all(phones.map((phone) => phone.killApp())));
 afterAll(() => temporaryServer.stopServer());
 
 test.each(SEEDS)(
-  'both phones converge on exactly what each may see, with seed %i',
+  'all phones converge, and nothing is lost or leaked, with seed %i',
   async (seed) => {
     const model = new SyncModel();
+    // Records that every phone has from the start make conflicting edits frequent.
+    for (const target of TARGETS) await model.applyStep(phones[0], { action: 'create', target });
+    for (const phone of phones) await phone.waitUntilSynced();
 
     for (const step of fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT, unbiased: true })) {
       await model.applyStep(phones[step.phoneIndex], step);
@@ -47,7 +51,10 @@ test.each(SEEDS)(
     for (const phone of [...phones, ...phones]) await phone.waitUntilSynced();
 
     for (const phone of phones) {
-      expect(await model.readActualState(phone)).toEqual(model.getExpectedState(phone));
+      const records = await readServerRecords(phone.user);
+      const violations = Object.entries(findViolations(model, phone, records));
+      expect(await readPhoneRecords(phone)).toEqual(records);
+      expect(violations.filter(([, items]) => items.length > 0)).toEqual([]);
     }
   },
 );

@@ -1,13 +1,20 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { QueryClient } from '@tanstack/react-query';
 
 import { createApiClient } from '@/services/api/client';
-import { applyPendingEntries } from '@/services/outbox/pending-records';
+import { applyPendingEntries, listAcceptedEntries } from '@/services/outbox/pending-records';
 import { closeCoupleSession, openCoupleSession } from '@/services/session/couple-session';
 
 import { MemoryFileStore } from '../memory-file-store';
 import { MemoryStore } from '../memory-store';
 
 export const NETWORK_STATES = ['online', 'offline', 'losing-requests', 'losing-responses'] as const;
+
+const PHOTO = new Blob([readFileSync(path.join(__dirname, 'photo.jpg'))]);
+/** Shared by all phones, to recognize a photo under each of its keys. */
+const localKeysByServerKey = new Map<string, string>();
 
 /** The real cache, outbox and sync of one user, on a network that the test controls. */
 export class SimulatedPhone {
@@ -16,6 +23,7 @@ export class SimulatedPhone {
   readonly receivedBodies: string[] = [];
   private networkState: (typeof NETWORK_STATES)[number] = 'online';
   private store = new MemoryStore();
+  private fileStore = new MemoryFileStore();
   private queryClient: QueryClient;
 
   constructor(readonly user) {}
@@ -25,10 +33,11 @@ export class SimulatedPhone {
     this.queryClient = new QueryClient({
       defaultOptions: { queries: { gcTime: Infinity, staleTime: Infinity } },
     });
+    this.fileStore.uploadFile.mockImplementation((options) => this.uploadPhoto(options));
     this.session = await openCoupleSession({
       adapters: {
         keyValueStore: this.store,
-        fileStore: new MemoryFileStore(),
+        fileStore: this.fileStore,
         clock: { getNow: () => new Date(), uses24HourClock: () => null },
       },
       api: createApiClient({
@@ -51,6 +60,9 @@ export class SimulatedPhone {
     const storeSnapshot = new MemoryStore();
     for (const [key, value] of this.store.items) storeSnapshot.items.set(key, value);
     this.store = storeSnapshot;
+    const { paths } = this.fileStore;
+    this.fileStore = new MemoryFileStore();
+    for (const filePath of paths) this.fileStore.paths.add(filePath);
     await closeCoupleSession(this.session);
   }
 
@@ -69,7 +81,7 @@ export class SimulatedPhone {
     await this.session.sync.requestSync();
   }
 
-  /** Returns what a screen would show. */
+  /** Returns what a screen would show, without the writes that the server refused. */
   async listRecords(name: string) {
     const { cache, outbox, scope } = this.session;
     const records = await this.queryClient.fetchQuery({
@@ -78,9 +90,29 @@ export class SimulatedPhone {
     });
     return applyPendingEntries(
       records,
-      outbox.entries.filter(({ target }) => target === name),
+      listAcceptedEntries(outbox.entries.filter(({ target }) => target === name)),
       scope,
     );
+  }
+
+  getFirstDate() {
+    return this.session.cache.summary.getState().couple.createdOn;
+  }
+
+  /** Returns any value that is not the key of an upload unchanged. */
+  getLocalKey(value) {
+    return localKeysByServerKey.get(value) ?? value;
+  }
+
+  private async uploadPhoto({ url, headers, fileUri }) {
+    const form = new FormData();
+    form.set('file', PHOTO, 'photo.jpg');
+    const response = await this.sendRequest(
+      new Request(url, { method: 'POST', headers, body: form }),
+    );
+    const body = await response.text();
+    localKeysByServerKey.set(JSON.parse(body).key, fileUri.replace('file:///documents/', ''));
+    return { status: response.status, headers: Object.fromEntries(response.headers), body };
   }
 
   private async sendRequest(request: Request) {

@@ -10,7 +10,7 @@ import { PillButton } from '@/components/pill-button';
 import { getSize } from '@/constants/theme';
 import { useCouple } from '@/hooks/use-couple';
 import { useToday } from '@/hooks/use-now';
-import { useRecords } from '@/hooks/use-records';
+import { useAcceptedRecords } from '@/hooks/use-records';
 import { formatDate } from '@/utils/date-format';
 import {
   calculateDaysTogether,
@@ -32,7 +32,7 @@ export function DayCountCard(): ReactElement {
   const navigation = useNavigation();
   const { startDate } = useCouple();
   const today = useToday();
-  const { records: anniversaries, isLoading } = useRecords('anniversaries');
+  const { records: anniversaries, isLoading } = useAcceptedRecords('anniversaries');
   const nextAnniversary = findNextAnniversary(startDate, anniversaries, today);
   const celebrations = listCelebrations(startDate, anniversaries, today);
   const dayNumber = calculateDaysTogether(startDate, today).toLocaleString();

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
 
@@ -12,13 +12,15 @@ import { describeErrorCode } from '@/services/api/error-messages';
 import { buildStartDateMutation } from '@/services/outbox/outbox-entry';
 
 export function StartDateSheet({
-  startDate,
+  startDate: currentStartDate,
   onClose,
 }: {
   startDate: string;
   onClose: () => void;
 }): ReactElement {
   const { outbox } = useCoupleSession();
+  // The partner can change the date while the sheet is open.
+  const [startDate] = useState(currentStartDate);
   const today = useToday();
   const schema = object({
     // An unchanged date can be after `today` if the partner set it in another time zone.
@@ -33,7 +35,7 @@ export function StartDateSheet({
   const form = useForm({ resolver: yupResolver(schema), defaultValues: { date: startDate } });
 
   async function saveStartDate({ date }: { date: string }): Promise<void> {
-    if (date !== startDate) await outbox.enqueueMutation(buildStartDateMutation(date));
+    if (date !== startDate) await outbox.enqueueMutation(buildStartDateMutation(date, startDate));
   }
 
   return (

@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ListRow, RowGroup } from '@/components/list-row';
-import { useUnsentTexts } from '@/hooks/use-unsent-work';
+import { useUnsentItems } from '@/hooks/use-unsent-work';
 
 export function UnsentTextLink(): ReactElement | null {
   const navigation = useNavigation();
-  const textCount = useUnsentTexts().length;
+  const textCount = useUnsentItems().filter(({ text }) => text !== '').length;
   if (textCount === 0) return null;
   return (
     <RowGroup>
@@ -16,10 +16,10 @@ export function UnsentTextLink(): ReactElement | null {
         tone="accent"
         title={t`Copy your unsent text`}
         subtitle={plural(textCount, {
-          one: '# note from your closed space',
-          other: '# notes from your closed space',
+          one: '# note is only on this phone',
+          other: '# notes are only on this phone',
         })}
-        onPress={() => navigation.navigate('UnsentText')}
+        onPress={() => navigation.navigate('UnsentChanges')}
       />
     </RowGroup>
   );

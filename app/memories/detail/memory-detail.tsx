@@ -32,7 +32,9 @@ function SyncNotice({ memory, capsuleState }: MemoryProps): ReactElement {
   const [failedEntry] = useOutboxEntries(
     ({ recordId, status }) => recordId === memory.id && status === 'failed',
   );
-  if (!failedEntry) return <SyncBadge status={memory.syncStatus} />;
+  // No retry resolves these two. The badge leads to the screen that does.
+  const needsDecision = ['edit_conflict', 'not_found'].includes(failedEntry?.errorCode ?? '');
+  if (!failedEntry || needsDecision) return <SyncBadge status={memory.syncStatus} />;
   const errorMessage = describeErrorCode(failedEntry.errorCode);
   return (
     <Banner

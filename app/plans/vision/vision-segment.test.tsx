@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { BEN } from '@/testing/fixtures';
+import { emitServerEvent } from '@/testing/questions';
 import { fillField, pressButton } from '@/testing/render-app';
 import { renderSegment } from '@/testing/render-segment';
 import { TestEnvironment } from '@/testing/test-environment';
@@ -40,4 +41,16 @@ test("the partner's card can be edited", async () => {
   await pressButton('Save');
 
   expect(await screen.findByRole('button', { name: 'A garden' })).toBeOnTheScreen();
+});
+
+test("an open card shows the partner's edit", async () => {
+  const card = environment.api.addRecord('visionCards', { caption: 'A porch', imageKey: null });
+  await renderSegment(environment, 'Plans', 'Vision');
+  await pressButton('A porch');
+
+  environment.api.addRecord('visionCards', { ...card, caption: 'A garden' });
+  await emitServerEvent(environment);
+
+  await screen.findAllByText('A garden');
+  expect(screen.queryByText('A porch')).toBeNull();
 });

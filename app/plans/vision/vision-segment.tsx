@@ -1,5 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 
 import { EmptyState } from '@/components/empty-state';
 import { SwipeList } from '@/components/swipe-list';
@@ -15,7 +15,9 @@ import { VisionViewer } from './vision-viewer';
 export function VisionSegment({ segmentControl }: SegmentProps): ReactElement {
   const { records: cards, isLoading } = useRecords('visionCards');
   const { editorProps, addRecord, editRecord } = useEditor<VisionCard>();
-  const [viewedCard, setViewedCard] = useState<VisionCard>();
+  const [viewedId, setViewedId] = useState<string>();
+  const viewedCard = cards.find(({ id }) => id === viewedId);
+  const viewCard = useCallback(({ id }: VisionCard) => setViewedId(id), []);
   const cardCount = cards.length;
   const subtitle =
     cardCount > 0
@@ -26,7 +28,7 @@ export function VisionSegment({ segmentControl }: SegmentProps): ReactElement {
       : t`Things you're dreaming of`;
 
   function editViewedCard(card: VisionCard): void {
-    setViewedCard(undefined);
+    setViewedId(undefined);
     editRecord(card);
   }
 
@@ -42,7 +44,7 @@ export function VisionSegment({ segmentControl }: SegmentProps): ReactElement {
         items={cards}
         isLoading={isLoading}
         columnCount={2}
-        renderItem={(card) => <VisionTile card={card} onPress={setViewedCard} />}
+        renderItem={(card) => <VisionTile card={card} onPress={viewCard} />}
         emptyState={
           <EmptyState
             icon="telescope-outline"
@@ -55,7 +57,7 @@ export function VisionSegment({ segmentControl }: SegmentProps): ReactElement {
         <VisionViewer
           card={viewedCard}
           onEdit={() => editViewedCard(viewedCard)}
-          onClose={() => setViewedCard(undefined)}
+          onClose={() => setViewedId(undefined)}
         />
       )}
       {editorProps && <VisionEditor {...editorProps} />}

@@ -1,0 +1,71 @@
+import { i18n, type MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
+
+import { getMood } from '@/app/home/check-ins/moods';
+import { type PlanStatus, STATUS_LABELS } from '@/app/plans/future/plan-status';
+import type { TextFieldName } from '@/services/sync/collections';
+import { formatDate } from '@/utils/date-format';
+import { formatMoney, type MoneyFormat } from '@/utils/money';
+
+interface FieldDisplay {
+  label: MessageDescriptor;
+  /** Defaults to `String`. It is not called with an empty value. */
+  formatValue?(value: unknown, moneyFormat: MoneyFormat): string;
+}
+
+const REACTION_LABELS: Record<string, MessageDescriptor> = {
+  love: msg({ message: 'Loved', context: 'reaction to an answer' }),
+  laugh: msg({ message: 'Laughed', context: 'reaction to an answer' }),
+  wow: msg({ message: 'Amazed', context: 'reaction to an answer' }),
+};
+
+const DATE_DISPLAY = { label: msg`Date`, formatValue: (date: string) => formatDate(date) };
+
+function formatBoolean(isTrue: boolean): string {
+  return isTrue ? t`Yes` : t`No`;
+}
+
+/** How an editable field of any collection is shown. A definition's `photoFields` need no entry. */
+export const FIELD_DISPLAYS: Record<TextFieldName, FieldDisplay> & Record<string, FieldDisplay> = {
+  title: { label: msg`Title` },
+  goalName: { label: msg`Goal` },
+  artist: { label: msg`Artist` },
+  caption: { label: msg`Caption` },
+  text: { label: msg`Text` },
+  note: { label: msg`Note` },
+  placeName: { label: msg`Place` },
+  link: { label: msg`Link` },
+  linkText: { label: msg`Link` },
+  amount: { label: msg`Amount`, formatValue: formatMoney },
+  goalAmount: { label: msg`Goal amount`, formatValue: formatMoney },
+  price: { label: msg`Price`, formatValue: formatMoney },
+  currency: { label: msg`Currency` },
+  date: DATE_DISPLAY,
+  happenedOn: DATE_DISPLAY,
+  startDate: DATE_DISPLAY,
+  targetDate: DATE_DISPLAY,
+  lat: { label: msg`Latitude`, formatValue: (degrees: number) => degrees.toLocaleString() },
+  lng: { label: msg`Longitude`, formatValue: (degrees: number) => degrees.toLocaleString() },
+  got: { label: msg`Got it`, formatValue: formatBoolean },
+  recursYearly: { label: msg`Repeats every year`, formatValue: formatBoolean },
+  mood: { label: msg`Mood`, formatValue: (value: number) => getMood(value).label },
+  status: {
+    label: msg`Status`,
+    formatValue: (status: PlanStatus) => i18n._(STATUS_LABELS[status]),
+  },
+  kind: {
+    label: msg`Reaction`,
+    formatValue: (kind: string) => i18n._(REACTION_LABELS[kind] ?? msg`Reaction`),
+  },
+  choiceIndex: {
+    label: msg`Answer`,
+    formatValue(choiceIndex: number) {
+      const choiceNumber = choiceIndex + 1;
+      return t`Choice ${choiceNumber}`;
+    },
+  },
+  shared: {
+    label: msg`Who can read it`,
+    formatValue: (isShared: boolean) => (isShared ? t`Both of you` : t`Only you`),
+  },
+};
