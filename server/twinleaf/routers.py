@@ -15,6 +15,7 @@ from twinleaf.health import router as health_router
 from twinleaf.media.router import router as media_router
 from twinleaf.memories.router import router as memories_router
 from twinleaf.notifications.router import router as notifications_router
+from twinleaf.pages.router import router as pages_router
 from twinleaf.pairing.router import router as pairing_router
 from twinleaf.plans.router import router as plans_router
 from twinleaf.profiles.router import router as profiles_router
@@ -48,6 +49,7 @@ ROUTERS = [
     media_router,
     memories_router,
     notifications_router,
+    pages_router,
     pairing_router,
     plans_router,
     profiles_router,

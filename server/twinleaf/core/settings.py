@@ -43,3 +43,6 @@ class Settings(DatabaseSettings):
     # The bundle identifier of the iOS app.
     PUSH_APNS_TOPIC: str = "app.twinleaf"
     IP_RATE_LIMIT_PER_HOUR: PositiveInt = 120
+    # Shown on the public privacy page.
+    OPERATOR_NAME: str | None = None
+    OPERATOR_CONTACT: str | None = None

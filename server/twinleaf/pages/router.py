@@ -1,0 +1,91 @@
+"""The public HTML pages, which app stores require."""
+
+import math
+from pathlib import Path
+from typing import Annotated
+
+from fastapi import APIRouter, BackgroundTasks, Form
+from fastapi.responses import FileResponse, HTMLResponse
+
+from twinleaf.auth.codes import issue_code, verify_code
+from twinleaf.auth.schemas import normalize_code
+from twinleaf.core.context import ContextDep
+from twinleaf.core.errors import ApiError
+from twinleaf.pages.rendering import render_page
+from twinleaf.pages.schemas import DELETE_CONFIRMATION, DeletionForm
+from twinleaf.pages.service import unpair_and_delete_account
+from twinleaf.photos.cleanup import delete_released_photos
+from twinleaf.rate_limits.dependencies import ClientAddressDep, limit_client_address
+
+ASSET_PATHS_BY_NAME = {path.name: path for path in (Path(__file__).parent / "assets").iterdir()}
+
+router = APIRouter(include_in_schema=False)
+
+
+@router.get("/page-assets/{name}")
+async def get_page_asset(name: str) -> FileResponse:
+    if name not in ASSET_PATHS_BY_NAME:
+        raise ApiError(404, "not_found", "name is not a page asset")
+    return FileResponse(ASSET_PATHS_BY_NAME[name], headers={"Cache-Control": "max-age=3600"})
+
+
+@router.get("/privacy")
+async def get_privacy_page(context: ContextDep) -> HTMLResponse:
+    return render_page(
+        "privacy.html",
+        operator_name=context.settings.OPERATOR_NAME,
+        operator_contact=context.settings.OPERATOR_CONTACT,
+    )
+
+
+@router.get("/delete-account")
+async def get_deletion_page() -> HTMLResponse:
+    return render_page("deletion_request.html", email="", error=None)
+
+
+@router.post("/delete-account")
+async def submit_deletion_form(
+    form: Annotated[DeletionForm, Form()],
+    context: ContextDep,
+    client_address: ClientAddressDep,
+    background_tasks: BackgroundTasks,
+) -> HTMLResponse:
+    """No response depends on whether the address has an account."""
+    email = form.parse_email()
+    if email is None:
+        return render_page("deletion_request.html", 422, email=form.email, error="invalid_email")
+    if form.step == "confirmation" and not form.is_confirmed:
+        return render_form_error(form, 422, "not_confirmed")
+
+    try:
+        await limit_client_address(context, client_address)
+        if form.step == "request":
+            await issue_code(context, email)
+            return render_page(
+                "deletion_confirmation.html",
+                email=email,
+                code="",
+                word=DELETE_CONFIRMATION,
+                error=None,
+            )
+        await verify_code(context, email, normalize_code(form.code), client_address)
+        await unpair_and_delete_account(context, email)
+    except ApiError as error:
+        retry_after_seconds = int((error.headers or {}).get("Retry-After", 0))
+        return render_form_error(form, error.status_code, error.body.code, retry_after_seconds)
+    background_tasks.add_task(delete_released_photos, context)
+    return render_page("deletion_result.html", email=email)
+
+
+def render_form_error(
+    form: DeletionForm, status_code: int, error: str, retry_after_seconds: int = 0
+) -> HTMLResponse:
+    return render_page(
+        f"deletion_{form.step}.html",
+        status_code,
+        email=form.email,
+        code=form.code,
+        word=DELETE_CONFIRMATION,
+        error=error,
+        retry_after_minutes=math.ceil(retry_after_seconds / 60),
+    )
