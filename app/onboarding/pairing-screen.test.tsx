@@ -112,6 +112,12 @@ describe('entering a code', () => {
     expect(environment.api.listRequestBodies('POST /pair/accept')).toEqual([]);
   });
 
+  test('opening the date picker chooses no date', async () => {
+    await pressButton(/^Together since/);
+
+    expect(await findButton('Together since: No date')).toBeOnTheScreen();
+  });
+
   test('"Today" chooses the start date in one tap', async () => {
     await pressButton('Today');
 

@@ -49,8 +49,9 @@ export function FormDateField<Values extends FieldValues, Output>({
   const [isOpen, setIsOpen] = useState(false);
 
   function togglePicker(): void {
-    // The inline picker reports no change when its initial date is the chosen one.
-    if (!value) onChange(today < minDate ? minDate : today);
+    // The inline picker reports no change when its initial date is the chosen one, so without
+    // the Today button that date could not be chosen.
+    if (!value && !hasTodayButton) onChange(today < minDate ? minDate : today);
     setIsOpen(!isOpen);
   }
 
@@ -80,7 +81,8 @@ export function FormDateField<Values extends FieldValues, Output>({
       {isOpen && (
         <CenteredColumn>
           <DatePicker
-            {...{ label, value, minDate, maxDate, colorScheme, onChange }}
+            {...{ label, minDate, maxDate, colorScheme, onChange }}
+            value={value ?? today}
             mode="date"
             accentColor={colors.primary}
             onClose={() => setIsOpen(false)}
