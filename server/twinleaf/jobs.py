@@ -7,7 +7,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import delete, func
 
 from twinleaf.auth.models import EmailCode, UserSession
-from twinleaf.auth.sessions import SESSION_IDLE_TIMEOUT
+from twinleaf.auth.sessions import SESSION_IDLE_TIMEOUT, delete_sessions
 from twinleaf.core.context import AppContext
 from twinleaf.media.backfill import backfill_photos
 from twinleaf.memories.capsules import open_due_capsules
@@ -25,9 +25,7 @@ async def delete_expired_rows(context: AppContext) -> None:
         await connection.execute(delete(EmailCode).where(EmailCode.expires_at <= now))
         await connection.execute(delete(Invite).where(Invite.expires_at <= now))
         await connection.execute(delete(RateLimitAttempt).where(RateLimitAttempt.expires_at <= now))
-        await connection.execute(
-            delete(UserSession).where(UserSession.last_used_at <= now - SESSION_IDLE_TIMEOUT)
-        )
+        await delete_sessions(connection, UserSession.last_used_at <= now - SESSION_IDLE_TIMEOUT)
         await connection.execute(
             delete(Push).where(func.greatest(Push.expires_at, Push.burst_ends_at) <= now)
         )

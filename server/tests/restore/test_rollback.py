@@ -8,6 +8,8 @@ from dev.api_client import pair_users, sign_in_user
 from dev.snapshots import roll_back_to_snapshot, take_snapshot
 from tests.support.assertions import assert_error
 from tests.support.sync import insert_gratitudes
+from twinleaf.auth.sessions import SESSION_IDLE_TIMEOUT
+from twinleaf.jobs import delete_expired_rows
 
 REFLECTION = {"promptText": "What do I need?", "text": "Rest"}
 
@@ -79,6 +81,15 @@ async def test_session_revoked_before_the_snapshot_stays_revoked(ann, context, c
     await roll_back_to_snapshot(context)
 
     response = await old_phone.send_request("GET", "/me")
+
+    assert response.json().keys() == {"code", "message"}
+
+
+async def test_expired_session_is_not_reported_as_lost(ann, context, clock):
+    clock.set_time(clock.get_now() + SESSION_IDLE_TIMEOUT)
+    await delete_expired_rows(context)
+
+    response = await ann.send_request("GET", "/me")
 
     assert response.json().keys() == {"code", "message"}
 
