@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
@@ -22,9 +22,17 @@ interface EmptyStateProps {
   message: string;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
+  /** Shown below the action, such as `Starters`. */
+  children?: ReactNode;
 }
 
-export function EmptyState({ icon, message, tone, action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  message,
+  tone,
+  action,
+  children,
+}: EmptyStateProps): ReactElement {
   return (
     <Container $gap="lg">
       <IconHalo icon={icon} tone={tone} />
@@ -32,6 +40,7 @@ export function EmptyState({ icon, message, tone, action }: EmptyStateProps): Re
         {message}
       </AppText>
       {action && <Button {...action} variant="tinted" />}
+      {children}
     </Container>
   );
 }

@@ -4,6 +4,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import type { EditorProps } from '@/hooks/use-editor';
 import { useRecordWriter } from '@/hooks/use-records';
+import type { FormDraftKey } from '@/services/outbox/draft-store';
 import type {
   CreateFields,
   SyncedRecord,
@@ -23,6 +24,8 @@ interface RecordEditorSheetProps<Name extends WritableCollection, Values extends
   /** Maps the validated form values to the record's fields. */
   buildFields: (values: Values) => CreateFields<Name> & UpdateFields<Name>;
   onSaved?: (values: Values) => void;
+  draftKey?: FormDraftKey;
+  isDeletable?: boolean;
 }
 
 /** An editor that creates a record of `collection`, or updates or deletes `record`. */
@@ -32,6 +35,9 @@ export function RecordEditorSheet<Name extends WritableCollection, Values extend
   record,
   buildFields,
   onSaved,
+  onDeleted,
+  draftKey = `${collection}/${record?.id ?? 'new'}`,
+  isDeletable = true,
   ...sheetProps
 }: RecordEditorSheetProps<Name, Values>): ReactElement {
   const { createRecord, updateRecord, deleteRecord } = useRecordWriter(collection);
@@ -42,12 +48,21 @@ export function RecordEditorSheet<Name extends WritableCollection, Values extend
     onSaved?.(values);
   }
 
+  async function deleteEditedRecord(recordId: string): Promise<void> {
+    await deleteRecord(recordId);
+    onDeleted?.();
+  }
+
   return (
     <EditorSheet
       {...sheetProps}
       title={i18n._(record ? messages.editTitle : messages.createTitle)}
-      draftKey={`${collection}/${record?.id ?? 'new'}`}
-      deletion={record && { messages, onDelete: () => deleteRecord(record.id) }}
+      draftKey={draftKey}
+      deletion={
+        record && isDeletable
+          ? { messages, onDelete: () => deleteEditedRecord(record.id) }
+          : undefined
+      }
       onSave={saveRecord}
     />
   );

@@ -66,13 +66,21 @@ interface HeaderProps {
   title: string;
   subtitle?: string;
   leftAction?: IconButtonProps;
+  /** Replaces `leftAction`. */
+  leading?: ReactNode;
   rightAction?: IconButtonProps;
 }
 
-export function Header({ title, subtitle, leftAction, rightAction }: HeaderProps): ReactElement {
+export function Header({
+  title,
+  subtitle,
+  leftAction,
+  leading,
+  rightAction,
+}: HeaderProps): ReactElement {
   return (
     <Row $gap="sm">
-      <ActionSlot>{leftAction && <IconButton {...leftAction} />}</ActionSlot>
+      <ActionSlot>{leading ?? (leftAction && <IconButton {...leftAction} />)}</ActionSlot>
       <FlexColumn $gap="none">
         <AppText
           variant="title"

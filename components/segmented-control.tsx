@@ -35,16 +35,21 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactElement {
+  radioGroupLabel,
+}: ChoiceProps<Value> & {
+  /** Makes it a radio group, for segments that set a value rather than switch views. */
+  radioGroupLabel?: string;
+}): ReactElement {
   return (
-    <Track role="tablist">
+    <Track role={radioGroupLabel ? 'radiogroup' : 'tablist'} aria-label={radioGroupLabel}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
           <Segment
             key={option.value}
-            role={TAB_ROLE}
-            aria-selected={isSelected}
+            {...(radioGroupLabel
+              ? { role: 'radio', 'aria-checked': isSelected }
+              : { role: TAB_ROLE, 'aria-selected': isSelected })}
             $isSelected={isSelected}
             onPress={() => onChange(option.value)}
           >

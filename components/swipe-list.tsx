@@ -37,10 +37,13 @@ function Cell({ heading, isDeletable, cellStyle, ...swipeProps }: CellProps): Re
 
 interface SwipeListProps<Item extends { id: string }> extends Pick<
   ComponentProps<typeof RecordList<Item>>,
-  'items' | 'renderItem' | 'emptyState' | 'isLoading' | 'header' | 'columnCount' | 'hasRowGaps'
+  'items' | 'renderItem' | 'isLoading' | 'header' | 'columnCount' | 'hasRowGaps'
 > {
   collection: WritableCollection;
   messages: DeletionMessages;
+  emptyState?: ReactElement;
+  /** Scrolls with the rows. */
+  footer?: ReactElement;
   /** By default, either partner may delete any item. */
   canDelete?: (item: Item) => boolean;
   /** Returns the heading above `item` if it starts a group. It runs for visible rows only. */
@@ -58,6 +61,7 @@ export function SwipeList<Item extends { id: string }>({
   emptyState,
   isLoading,
   header,
+  footer,
   columnCount = 1,
   hasRowGaps = true,
 }: SwipeListProps<Item>): ReactElement {
@@ -101,8 +105,9 @@ export function SwipeList<Item extends { id: string }>({
       columnWrapperStyle={isGrid ? { marginHorizontal: -gap / 2 } : undefined}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={{ gap, marginBottom: gap }}
+      ListFooterComponent={footer}
       ListEmptyComponent={isLoading ? <LoadingState /> : emptyState}
-      // Keeps a field in `header` above the keyboard.
+      // Keeps a field in `header` or `footer` above the keyboard.
       renderScrollComponent={(props) => (
         <KeyboardAwareScrollView {...props} bottomOffset={sizes.control} />
       )}

@@ -26,14 +26,44 @@ test('a double tap on "got it" ticks one wish', async ({ couple: { ann }, openSe
   await expect(app.page.getByRole('checkbox', { checked: true })).toHaveCount(1);
 });
 
-test('a double tap on a status moves one plan', async ({ couple: { ann }, openSegment }) => {
-  for (const title of ['Ramen', 'Udon']) await ann.createRecord('plans', { title });
-  const app = await openSegment(ann, 'Plans', 'Future');
-  const plannedOption = app.page.getByRole('radio', { name: 'Planned' }).first();
+test(`a double tap on "I'll get this" adds one gift idea`, async ({
+  couple: { ann, ben },
+  openSegment,
+}) => {
+  await ben.createRecord('wish-items', { title: 'Camera' });
+  const app = await openSegment(ann, 'Plans', 'Wishlist');
 
-  await doubleTap(app, plannedOption, app.getText('Planned · 1'));
+  await doubleTap(app, app.getText("I'll get this"), app.getText("You're getting this"));
 
-  await expect(app.page.getByRole('radio', { name: 'Planned', checked: true })).toHaveCount(1);
+  await expect(app.getText("You're getting this")).toBeVisible();
+  await expect.poll(async () => (await ann.getSyncPage()).giftIdeas).toHaveLength(1);
+});
+
+test.describe('in a plan with two steps', () => {
+  let app: AppDriver;
+
+  test.beforeEach(async ({ couple: { ann }, openSegment }) => {
+    const planId = await ann.createRecord('plans', { title: 'Ramen' });
+    for (const text of ['Broth', 'Noodles']) await ann.createRecord('plan-steps', { planId, text });
+    app = await openSegment(ann, 'Plans', 'Future');
+    await app.pressButton(/^Ramen/);
+  });
+
+  test('a double tap on a step ticks that step only', async () => {
+    const checkedSteps = app.page.getByRole('checkbox', { checked: true });
+
+    await doubleTap(app, app.page.getByRole('checkbox', { name: 'Broth' }), checkedSteps);
+
+    await expect(checkedSteps).toHaveAccessibleName('Broth');
+  });
+
+  test('a double tap on "Done" changes the status only', async () => {
+    const doneOption = app.page.getByRole('radio', { name: 'Done' });
+
+    await doubleTap(app, doneOption, app.getButton('Keep as a memory'));
+
+    await expect(app.page.locator('[aria-checked=true]:visible')).toHaveText(['Done']);
+  });
 });
 
 test('a double tap sends one signal', async ({ couple: { ann, ben }, openApp }) => {

@@ -1,6 +1,7 @@
 import type { AppDriver } from './support/app-driver';
 import { expect } from './support/fixtures';
 import { saveEditor, test } from './support/lists';
+import { selectCurrency } from './support/money';
 import type { ApiUser } from './support/test-server';
 
 async function addContribution(app: AppDriver, amount: string) {
@@ -9,18 +10,11 @@ async function addContribution(app: AppDriver, amount: string) {
 }
 
 function createFund(user: ApiUser) {
-  const goal = { goalName: 'Japan', goalAmount: '1000', currency: 'EUR' };
-  return user.callApi('PUT', `/couples/${user.coupleId}/fund`, goal);
+  return user.createRecord('funds', { goalName: 'Japan', goalAmount: '1000', currency: 'EUR' });
 }
 
 async function listAmounts(user: ApiUser) {
   return (await user.getSyncPage()).contributions.map(({ amount }) => amount);
-}
-
-async function selectCurrency(app: AppDriver, name: string) {
-  await app.pressButton(/^Currency:/);
-  await app.page.getByPlaceholder('Search currencies').fill(name);
-  await app.getText(name).click();
 }
 
 test('acceptance 9: contributions of 300 and 950 to a goal of 1000 show 100% and 1250', async ({
@@ -43,22 +37,44 @@ test('acceptance 9: contributions of 300 and 950 to a goal of 1000 show 100% and
   }
 });
 
-test("a currency change relabels the partner's total without converting it", async ({
+test("a goal set offline in yen leaves the partner's goal and money in euros", async ({
   couple: { ann, ben },
   openSegment,
 }) => {
-  await createFund(ann);
-  await ann.createRecord('contributions', { amount: '0.10' });
-  await ben.createRecord('contributions', { amount: '0.20' });
   const annApp = await openSegment(ann, 'Plans', 'Fund');
   const benApp = await openSegment(ben, 'Plans', 'Fund');
-  await benApp.pressButton('Edit goal');
-  await selectCurrency(benApp, 'British Pound');
+  await benApp.setOffline(true);
+  await benApp.pressButton('Set a goal');
+  await selectCurrency(benApp, 'Japanese Yen');
+  await saveEditor(benApp, { 'Saving for': 'Kyoto', 'Goal amount': '600000' });
+  await annApp.pressButton('Set a goal');
+  await selectCurrency(annApp, 'Euro');
+  await saveEditor(annApp, { 'Saving for': 'Sofa', 'Goal amount': '2000' });
+  await addContribution(annApp, '1500');
 
-  await benApp.pressButton('Save');
-  await benApp.pressButton('Change currency');
+  await benApp.setOffline(false);
 
-  await expect(annApp.getText('£0.30')).toBeVisible();
+  for (const app of [annApp, benApp]) {
+    await expect(app.getText('JP¥600,000 to go')).toBeVisible();
+    await expect(app.getText('€1,500')).toBeVisible();
+  }
+});
+
+test('a contribution made offline joins the goal that the partner has finished', async ({
+  couple: { ann, ben },
+  openSegment,
+}) => {
+  const fundId = await createFund(ann);
+  const app = await openSegment(ann, 'Plans', 'Fund');
+  await app.setOffline(true);
+  await addContribution(app, '300');
+  await ben.callApi('PATCH', `/couples/${ben.coupleId}/funds/${fundId}`, { isFinished: true });
+  await ben.createRecord('funds', { goalName: 'Sofa', goalAmount: '900', currency: 'GBP' });
+
+  await app.setOffline(false);
+
+  await expect(app.getText('€300 · finished in January 2027')).toBeVisible();
+  await expect(app.getText('£900 to go')).toBeVisible();
 });
 
 test('a contribution whose response is lost is counted once after a restart', async ({

@@ -10,6 +10,7 @@ test('offline edits of different fields of one plan are both kept', async ({
   const benApp = await openSegment(ben, 'Plans', 'Future');
   for (const app of [annApp, benApp]) {
     await app.pressButton(/^Ramen/);
+    await app.pressButton('Edit plan');
     await app.setOffline(true);
   }
   await saveEditor(annApp, { Title: 'Udon' });
@@ -21,7 +22,7 @@ test('offline edits of different fields of one plan are both kept', async ({
 
   for (const app of [annApp, benApp]) {
     await expect(app.getText('Udon')).toBeVisible();
-    await expect(app.getText('18 Jan 2027 · in 10 days')).toBeVisible();
+    await expect(app.getText('18 January · in 10 days')).toBeVisible();
   }
 });
 
@@ -32,6 +33,7 @@ test(`an edit of a plan that the partner deleted shows "Couldn't sync" with its 
   const planId = await ann.createRecord('plans', { title: 'Ramen' });
   const app = await openSegment(ann, 'Plans', 'Future');
   await app.pressButton(/^Ramen/);
+  await app.pressButton('Edit plan');
   await app.setOffline(true);
   await saveEditor(app, { Title: 'Ramen from scratch' });
   await ben.callApi('DELETE', `/couples/${ben.coupleId}/plans/${planId}`);
@@ -49,11 +51,80 @@ test('completing a plan opens the memory editor with its title', async ({
 }) => {
   await ben.createRecord('plans', { title: 'Ramen', status: 'planned' });
   const app = await openSegment(ann, 'Plans', 'Future');
+  await app.pressButton(/^Ramen/);
 
   await app.page.getByRole('radio', { name: 'Done' }).click();
-  await app.pressButton('Start a memory');
+  await app.pressButton('Keep as a memory');
 
   await expect(app.getField('Title')).toHaveValue('Ramen');
+});
+
+test('giving an idea a date makes it planned for the partner', async ({
+  couple: { ann, ben },
+  openSegment,
+}) => {
+  await ben.createRecord('plans', { title: 'Ramen' });
+  const app = await openSegment(ann, 'Plans', 'Future');
+  await app.pressButton(/^Ramen/);
+  await app.pressButton('Edit plan');
+
+  await app.pickDate('Target date', '2027-01-18');
+  await saveEditor(app);
+
+  await expect.poll(async () => (await ben.getSyncPage()).plans[0].status).toBe('planned');
+});
+
+test('both partners complete steps offline, including the same one', async ({
+  couple: { ann, ben },
+  openSegment,
+}) => {
+  const planId = await ann.createRecord('plans', { title: 'Japan' });
+  for (const text of ['Flights', 'Passport', 'Rail pass', 'Hakone']) {
+    await ann.createRecord('plan-steps', { planId, text });
+  }
+  const apps = [
+    await openSegment(ann, 'Plans', 'Future'),
+    await openSegment(ben, 'Plans', 'Future'),
+  ];
+  for (const [index, app] of apps.entries()) {
+    await app.setOffline(true);
+    await app.pressButton(/^Japan/);
+    await app.page.getByRole('checkbox', { name: 'Flights' }).click();
+    await app.page.getByRole('checkbox', { name: ['Passport', 'Rail pass'][index] }).click();
+  }
+
+  for (const app of apps) await app.setOffline(false);
+
+  for (const app of apps) {
+    await expect(app.page.getByRole('checkbox', { checked: true })).toHaveCount(3);
+    await expect(app.getText(/sync/)).toHaveCount(0);
+  }
+});
+
+test('a plan that is added with a step and deleted offline leaves no unsent change', async ({
+  couple: { ann },
+  openSegment,
+}) => {
+  const app = await openSegment(ann, 'Plans', 'Future');
+  await app.setOffline(true);
+  await app.pressButton('Next visit');
+  await saveEditor(app);
+  await app.pressButton(/^Next visit/);
+  await app.pressButton('Add a step');
+  await app.getField('New step').fill('Flights');
+  await app.pressButton('Add step');
+  await app.pressButton('Edit plan');
+  await app.pressButton('Delete plan');
+  await app.pressButton('Delete');
+  await app.pressButton('A weekend away');
+  await saveEditor(app);
+  const requestUrls: string[] = [];
+  app.page.on('request', (request) => requestUrls.push(request.url()));
+
+  await app.setOffline(false);
+
+  await expect(app.getText('Waiting to sync')).toBeHidden();
+  expect(requestUrls.filter((url) => url.includes('plan-steps'))).toEqual([]);
 });
 
 test('a vision card with a photo, added offline, reaches the partner', async ({
@@ -92,21 +163,6 @@ test("swiping deletes the partner's vision card on both phones", async ({
   await expect(annApp.getButton('Add your first card')).toBeVisible();
 });
 
-test('the partner sees a new wish, and that its owner got it', async ({
-  couple: { ann, ben },
-  openSegment,
-}) => {
-  const annApp = await openSegment(ann, 'Plans', 'Wishlist');
-  const benApp = await openSegment(ben, 'Plans', 'Wishlist');
-  await annApp.pressButton('Add a wish');
-  await saveEditor(annApp, { Title: 'Wool socks', Price: '15,38' });
-  await expect(benApp.getText('US$15.38')).toBeVisible();
-
-  await annApp.page.getByRole('checkbox', { name: 'Got it: Wool socks' }).click();
-
-  await expect(benApp.getText("Ann's wish · Got it")).toBeVisible();
-});
-
 test("the partner opens a new song's link outside the app", async ({
   couple: { ann, ben },
   openSegment,
@@ -122,7 +178,7 @@ test("the partner opens a new song's link outside the app", async ({
   const link = 'Listen: https://example.com/t/1';
   await saveEditor(annApp, { Title: 'Arabesque', Artist: 'Debussy', Link: link });
 
-  await benApp.page.getByRole('link', { name: link }).click();
+  await benApp.page.getByRole('link', { name: 'Listen' }).click();
 
   await expect.poll(() => openedUrls).toEqual(['https://example.com/t/1']);
 });

@@ -3,7 +3,8 @@ import { expect } from '@playwright/test';
 import { swipeRowLeft, test } from './support/lists';
 
 const TEXT = 'Swipe this row';
-const GOAL = { goalName: 'Japan', goalAmount: '1000', currency: 'EUR' };
+const FUND_ID = '7d0c9c1e-52f4-4a7b-9d55-0f6a3c1b2e84';
+const GOAL = { id: FUND_ID, goalName: 'Japan', goalAmount: '1000', currency: 'EUR' };
 const AUTHOR_ONLY_LISTS = [
   {
     tab: 'Together',
@@ -16,11 +17,11 @@ const AUTHOR_ONLY_LISTS = [
     tab: 'Plans',
     segment: 'Fund',
     collection: 'contributions',
-    fields: { amount: '5', note: TEXT },
+    fields: { fundId: FUND_ID, amount: '5', note: TEXT },
   },
 ];
 
-test.beforeEach(({ couple: { ann } }) => ann.callApi('PUT', `/couples/${ann.coupleId}/fund`, GOAL));
+test.beforeEach(({ couple: { ann } }) => ann.createRecord('funds', GOAL));
 
 async function deleteRowBySwiping(app) {
   await swipeRowLeft(app, TEXT);

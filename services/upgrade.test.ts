@@ -104,16 +104,16 @@ describe('an established couple', () => {
     ['signals', 'pattern', [[300, 600]]],
     ['songs', 'title', ['Edited song', 'Queued song']],
     ['visionCards', 'caption', ['Edited card', 'Queued card']],
+    ['wishItems', 'currency', ['EUR', 'EUR']],
     ['wishItems', 'price', ['45.5', '89.99']],
   ])('%s keep their %s offline', async (name, fieldName, expectedValues) => {
     expect(await listValues(name, fieldName)).toEqual(expectedValues);
   });
 
-  test('the cached fund is readable offline', () => {
-    expect(session.cache.summary.getState().fund).toMatchObject({
-      goalName: 'Synced goal',
-      currency: 'EUR',
-    });
+  test('the cached fund is readable offline', async () => {
+    expect(await session.cache.listItems('funds')).toMatchObject([
+      { id: session.scope.coupleId, goalName: 'Synced goal', currency: 'EUR' },
+    ]);
   });
 
   test('failed entries keep their text and reason', () => {
@@ -220,16 +220,14 @@ describe('a new couple', () => {
   test('the queued fund reaches the server with its edit', async () => {
     await sendOutbox();
 
-    expect(environment.api.fund).toMatchObject({
-      goalName: 'Queued goal',
-      goalAmount: '600000',
-      currency: 'JPY',
-    });
+    expect(environment.api.listRecords('funds')).toMatchObject([
+      { goalName: 'Queued goal', goalAmount: '600000', currency: 'JPY' },
+    ]);
   });
 
   test.each([
     ['contributions', { amount: '15000' }],
-    ['wishItems', { price: '12000' }],
+    ['wishItems', { price: '12000', currency: 'JPY' }],
   ])('%s reach the server with %j', async (name, expectedFields) => {
     await sendOutbox();
 

@@ -36,7 +36,6 @@ export class FakeApi {
   user = { ...USER };
   partner = { ...BEN };
   couple = { ...COUPLE };
-  fund = null;
   /** Every request so far, with `route` such as `POST /couples/couple-id/plans`. */
   readonly requests = [];
   /** If set, it answers every request in place of the API, as a proxy or another server does. */
@@ -92,10 +91,10 @@ export class FakeApi {
 
   buildSyncPage(since: string | null = null) {
     if (!this.user.coupleId) return buildErrorResponse(403, 'not_paired');
-    const { couple, fund, tombstones } = this;
+    const { couple, tombstones } = this;
     return {
       ...Object.fromEntries(COLLECTIONS.map((name) => [name, this.listRecords(name)])),
-      ...{ couple, fund, tombstones, coupleId: couple.id, members: [this.user, this.partner] },
+      ...{ couple, tombstones, coupleId: couple.id, members: [this.user, this.partner] },
       ...{ cursor: 'cursor', hasMore: false, isFullSync: !since, progress: 1 },
     };
   }
@@ -128,12 +127,11 @@ export class FakeApi {
     const collection = COLLECTIONS.find((name) => getDefinition(name).route === path);
     const record = this.records[collection]?.get(id);
     if (root !== 'couples' || (id && !record)) return buildErrorResponse(404, 'not_found');
-    const storedValues = record ?? (path ? this.fund : this.couple);
+    const storedValues = record ?? this.couple;
     if (hasConflict(storedValues ?? {}, expectedValues, body))
       return buildErrorResponse(409, 'edit_conflict');
 
     if (!path) Object.assign(this.couple, body);
-    else if (path === 'fund') this.fund = { coupleId: this.couple.id, ...this.fund, ...body };
     else if (action) record[action === 'seen' ? 'revealSeenAt' : 'remindedAt'] = NOW;
     else if (method === 'POST') this.addRecord(collection, body, this.user);
     else if (method === 'PATCH') Object.assign(record, body);

@@ -1,6 +1,9 @@
 /** An amount is a decimal string, as in the API. Arithmetic uses whole thousandths. */
 
-/** The most that any currency uses, so amounts stay exact after a change of currency. */
+/** ISO 4217's code for no currency. Its amounts are shown as bare numbers. */
+export const NO_CURRENCY = 'XXX';
+
+/** The most that any currency uses. */
 const MAX_DECIMAL_PLACES = 3;
 const THOUSANDTHS_PER_UNIT = 1000n;
 
@@ -70,7 +73,7 @@ function formatDecimalPlaces(amount: string, format: MoneyFormat, decimalPlaces:
   const formatter =
     formatterCache.get(cacheKey) ??
     new Intl.NumberFormat(format.locale, {
-      style: 'currency',
+      style: format.currency === NO_CURRENCY ? 'decimal' : 'currency',
       currency: format.currency,
       minimumFractionDigits: decimalPlaces,
       maximumFractionDigits: decimalPlaces,

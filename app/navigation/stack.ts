@@ -9,7 +9,7 @@ export type TabParamList = {
   /** `newMemory` opens the editor with these values. */
   Memories: { newMemory: { title: string; happenedOn: string } } | undefined;
   Together: { segment: 'question' | 'gratitude' | 'reflection' } | undefined;
-  Plans: undefined;
+  Plans: { segment: 'vision' | 'wishlist' | 'fund' | 'future' } | undefined;
   Me: undefined;
 };
 
@@ -35,7 +35,11 @@ type StackParamList = {
   Question: { questionId: string; questionDate: string };
   QuestionHistory: undefined;
 
+  Goal: { fundId: string };
+  Plan: { planId: string };
   Playlist: undefined;
+  Song: { songId: string };
+  Wish: { wishId: string };
 
   About: undefined;
   Account: undefined;

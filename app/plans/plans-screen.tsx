@@ -1,6 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { type ReactElement, useState } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
 
+import type { TabParamList } from '@/app/navigation/stack';
 import { SegmentedControl } from '@/components/segmented-control';
 
 import { FundSegment } from './fund/fund-segment';
@@ -15,19 +17,26 @@ const SEGMENT_COMPONENTS = {
   future: FutureSegment,
 };
 
-export function PlansScreen(): ReactElement {
-  const [segment, setSegment] = useState<keyof typeof SEGMENT_COMPONENTS>('vision');
+export function PlansScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParamList, 'Plans'>): ReactElement {
+  const selectedSegment = route.params?.segment ?? 'vision';
   const segmentOptions = [
     { value: 'vision', label: t({ message: 'Vision', comment: 'Short for vision board' }) },
     { value: 'wishlist', label: t`Wishlist` },
     { value: 'fund', label: t({ message: 'Fund', comment: 'Noun: shared savings' }) },
     { value: 'future', label: t({ message: 'Future', comment: 'Short for future plans' }) },
   ] as const;
-  const Segment = SEGMENT_COMPONENTS[segment];
+  const Segment = SEGMENT_COMPONENTS[selectedSegment];
   return (
     <Segment
       segmentControl={
-        <SegmentedControl options={segmentOptions} value={segment} onChange={setSegment} />
+        <SegmentedControl
+          options={segmentOptions}
+          value={selectedSegment}
+          onChange={(segment) => navigation.setParams({ segment })}
+        />
       }
     />
   );

@@ -36,3 +36,24 @@ export const WISH_MESSAGES: RecordMessages = {
   deleteLabel: msg`Delete wish`,
   deleteQuestion: msg`Delete this wish?`,
 };
+
+export const GIFT_IDEA_MESSAGES: RecordMessages = {
+  createTitle: msg`New gift idea`,
+  editTitle: msg`Edit gift idea`,
+  deleteLabel: msg`Delete gift idea`,
+  deleteQuestion: msg`Delete this gift idea?`,
+};
+
+export const GOAL_MESSAGES: RecordMessages = {
+  createTitle: msg`New goal`,
+  editTitle: msg`Edit goal`,
+  deleteLabel: msg`Delete goal`,
+  deleteQuestion: msg`Delete this goal and its contributions?`,
+};
+
+export const STEP_MESSAGES: RecordMessages = {
+  createTitle: msg`New step`,
+  editTitle: msg`Edit step`,
+  deleteLabel: msg`Delete step`,
+  deleteQuestion: msg`Delete this step?`,
+};

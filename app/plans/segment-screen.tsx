@@ -1,8 +1,9 @@
 import { t } from '@lingui/core/macro';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Header, TabScreen } from '@/components/screen';
+
+import { PlaylistButton } from './playlist/playlist-button';
 
 export interface SegmentProps {
   segmentControl: ReactElement;
@@ -22,7 +23,6 @@ export function SegmentScreen({
   addAction,
   children,
 }: SegmentScreenProps): ReactElement {
-  const navigation = useNavigation();
   return (
     <TabScreen
       header={
@@ -30,11 +30,7 @@ export function SegmentScreen({
           <Header
             title={t`Plans`}
             subtitle={subtitle}
-            leftAction={{
-              icon: 'musical-notes-outline',
-              label: t`Our playlist`,
-              onPress: () => navigation.navigate('Playlist'),
-            }}
+            leading={<PlaylistButton />}
             rightAction={{ ...addAction, icon: 'add', isFilled: true }}
           />
           {segmentControl}

@@ -9,7 +9,6 @@ import { SpacedRow, WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
 import { useCopyText } from '@/components/use-copy-text';
 import { useCouple } from '@/hooks/use-couple';
-import { useFund } from '@/hooks/use-fund';
 import { useAcceptedRecords } from '@/hooks/use-records';
 import {
   type Fields,
@@ -19,7 +18,7 @@ import {
 } from '@/services/outbox/outbox-entry';
 import { listLocalPhotoKeys } from '@/services/outbox/photo-keys';
 import { buildCopyMutation } from '@/services/outbox/record-copy';
-import { isSingleton, type Singleton, type WritableCollection } from '@/services/sync/collections';
+import { isSingleton, type WritableCollection } from '@/services/sync/collections';
 
 import { getEntryTitle } from './entry-titles';
 import { FailedEntryCard } from './failed-entry-card';
@@ -43,7 +42,7 @@ function Version({ entry, values, isOwn, children }: VersionProps): ReactElement
         {isOwn ? t`Your version` : t`Current version`}
       </AppText>
       {Object.keys(entry.fields).map((name) => (
-        <FieldValue key={name} target={entry.target} name={name} value={values[name]} />
+        <FieldValue key={name} target={entry.target} name={name} record={values} />
       ))}
       <WrappingRow $gap="sm">{children}</WrappingRow>
     </Card>
@@ -72,7 +71,7 @@ function VersionChoice({ entry, record }: ConflictProps & { record: Fields }): R
         </AppText>
       )}
       <Caption>{t`This was changed on another phone before your edit arrived.`}</Caption>
-      <Version entry={entry} values={fields} isOwn>
+      <Version entry={entry} values={{ ...record, ...fields }} isOwn>
         <PillButton label={t`Use mine`} color="primary" onPress={() => replaceEntry(edit)} />
         {canKeepBoth && (
           <PillButton
@@ -100,15 +99,15 @@ function RecordConflict({
   return <VersionChoice entry={entry} record={{ ...record }} />;
 }
 
-function SingletonConflict({ entry, name }: ConflictProps & { name: Singleton }): ReactElement {
-  const singletons = { couple: useCouple(), fund: useFund() };
-  return <VersionChoice entry={entry} record={{ ...singletons[name] }} />;
+function CoupleConflict({ entry }: ConflictProps): ReactElement {
+  const couple = useCouple();
+  return <VersionChoice entry={entry} record={{ ...couple }} />;
 }
 
 /** Shows an edit beside the record as another phone left it, and lets the user choose. */
 export function ConflictCard({ entry }: ConflictProps): ReactElement {
   return isSingleton(entry.target) ? (
-    <SingletonConflict entry={entry} name={entry.target} />
+    <CoupleConflict entry={entry} />
   ) : (
     <RecordConflict entry={entry} collection={entry.target} />
   );

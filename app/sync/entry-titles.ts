@@ -40,13 +40,19 @@ const ENTRY_TITLES: Record<Mutation['target'], TitlesByOperation> = {
     update: msg`Edited question`,
     delete: msg`Deleted question`,
   },
-  fund: { create: msg`New goal`, update: msg`Edited goal` },
+  funds: { create: msg`New goal`, update: msg`Edited goal`, delete: msg`Deleted goal` },
+  giftIdeas: {
+    create: msg`New gift idea`,
+    update: msg`Edited gift idea`,
+    delete: msg`Deleted gift idea`,
+  },
   gratitudes: {
     create: msg`New gratitude note`,
     update: msg`Edited gratitude note`,
     delete: msg`Deleted gratitude note`,
   },
   memories: { create: msg`New memory`, update: msg`Edited memory`, delete: msg`Deleted memory` },
+  planSteps: { create: msg`New step`, update: msg`Edited step`, delete: msg`Deleted step` },
   plans: { create: msg`New plan`, update: msg`Edited plan`, delete: msg`Deleted plan` },
   reflections: {
     create: msg`New reflection`,

@@ -9,7 +9,7 @@ import { FormAmountField } from '@/app/plans/amount-field';
 import { EditorSheet } from '@/components/editor-sheet';
 import { FormTextField } from '@/components/fields/text-field';
 import { useCoupleSession } from '@/hooks/use-couple-session';
-import { useMoneyFormat } from '@/hooks/use-fund';
+import { useRecordMoneyFormat } from '@/hooks/use-money-format';
 import { listTextFields, type OutboxEntry } from '@/services/outbox/outbox-entry';
 import type { TextFieldName } from '@/services/sync/collections';
 import { buildAmountSchema, formatAmountInput } from '@/utils/amount-input';
@@ -27,7 +27,7 @@ export function FailedEntryEditor({
   onClose: () => void;
 }): ReactElement {
   const { outbox } = useCoupleSession();
-  const format = useMoneyFormat();
+  const format = useRecordMoneyFormat({ ...entry.baseRecord, ...entry.fields });
   const textFields = listTextFields(entry).map(([name, value]) =>
     AMOUNT_FIELD_NAMES.includes(name)
       ? {

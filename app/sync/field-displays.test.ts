@@ -4,7 +4,7 @@ import { API_SCHEMAS } from '@/testing/openapi';
 import { FIELD_DISPLAYS } from './field-displays';
 
 /** No editor changes these. */
-const UNEDITED_FIELDS = ['expectedValues', 'promptId', 'promptText'];
+const UNEDITED_FIELDS = ['expectedValues', 'promptId', 'promptText', 'wishItemId'];
 
 test.each(COLLECTIONS)('a conflict can show every editable field of %s', (collection) => {
   const { schemaName, photoFields = [] } = getDefinition(collection);

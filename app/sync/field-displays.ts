@@ -2,7 +2,7 @@ import { i18n, type MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
 
 import { getMood } from '@/app/home/check-ins/moods';
-import { type PlanStatus, STATUS_LABELS } from '@/app/plans/future/plan-status';
+import { type PlanStatus, STATUS_STYLES } from '@/app/plans/future/plan-status';
 import type { TextFieldName } from '@/services/sync/collections';
 import { formatDate } from '@/utils/date-format';
 import { formatMoney, type MoneyFormat } from '@/utils/money';
@@ -47,11 +47,16 @@ export const FIELD_DISPLAYS: Record<TextFieldName, FieldDisplay> & Record<string
   lat: { label: msg`Latitude`, formatValue: (degrees: number) => degrees.toLocaleString() },
   lng: { label: msg`Longitude`, formatValue: (degrees: number) => degrees.toLocaleString() },
   got: { label: msg`Got it`, formatValue: formatBoolean },
+  isDone: {
+    label: msg({ message: 'Done', context: 'step of a plan' }),
+    formatValue: formatBoolean,
+  },
+  isFinished: { label: msg({ message: 'Finished', context: 'goal' }), formatValue: formatBoolean },
   recursYearly: { label: msg`Repeats every year`, formatValue: formatBoolean },
   mood: { label: msg`Mood`, formatValue: (value: number) => getMood(value).label },
   status: {
     label: msg`Status`,
-    formatValue: (status: PlanStatus) => i18n._(STATUS_LABELS[status]),
+    formatValue: (status: PlanStatus) => i18n._(STATUS_STYLES[status].label),
   },
   kind: {
     label: msg`Reaction`,

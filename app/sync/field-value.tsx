@@ -6,8 +6,8 @@ import { AppText, Caption } from '@/components/app-text';
 import { Column, WrappingRow } from '@/components/layout';
 import { Photo } from '@/components/photos/photo';
 import { PhotoFrame } from '@/components/photos/photo-frame';
-import { useMoneyFormat } from '@/hooks/use-fund';
-import type { Mutation } from '@/services/outbox/outbox-entry';
+import { useRecordMoneyFormat } from '@/hooks/use-money-format';
+import type { Fields, Mutation } from '@/services/outbox/outbox-entry';
 import { getDefinition } from '@/services/sync/collections';
 
 import { FIELD_DISPLAYS } from './field-displays';
@@ -36,12 +36,13 @@ function Thumbnails({ photoKeys }: { photoKeys: string[] }): ReactElement {
 interface FieldValueProps {
   target: Mutation['target'];
   name: string;
-  value: unknown;
+  record: Fields;
 }
 
 /** One field of a record of any collection, read-only. */
-export function FieldValue({ target, name, value }: FieldValueProps): ReactElement | null {
-  const moneyFormat = useMoneyFormat();
+export function FieldValue({ target, name, record }: FieldValueProps): ReactElement | null {
+  const value = record[name];
+  const moneyFormat = useRecordMoneyFormat(record);
   if (getDefinition(target).photoFields?.includes(name))
     return <Thumbnails photoKeys={[value ?? []].flat() as string[]} />;
 

@@ -21,15 +21,17 @@ FIELDS_BY_COLLECTION: dict[str, JsonObject] = {
     "check-ins": {"mood": 4},
     "contributions": {"amount": "300"},
     "custom-questions": {"text": "A question?"},
+    "funds": {"goalName": "Japan", "goalAmount": "1000"},
+    "gift-ideas": {"title": "A scarf"},
     "gratitudes": {"text": "Thank you"},
     "memories": {"title": "First snow", "happenedOn": "2027-01-03"},
+    "plan-steps": {"text": "Book the tickets"},
     "plans": {"title": "Night train"},
     "reflections": {"promptText": "A prompt?", "text": "A reflection", "shared": True},
     "songs": {"title": "A song", "artist": "An artist"},
     "vision-cards": {"caption": "A porch"},
     "wish-items": {"title": "A teapot"},
 }
-FUND_FIELDS = {"goalName": "Japan", "goalAmount": "1000", "currency": "EUR"}
 
 
 @dataclass
@@ -56,7 +58,7 @@ async def populate_couple(
     second_answer_id = await second_user.answer_question(question, "Second answer")
     headers = {"Idempotency-Key": str(uuid4())}
     await first_user.call_api(
-        "PUT", f"{first_user.couple_path}/fund", json=FUND_FIELDS, headers=headers
+        "PATCH", first_user.couple_path, json={"startDate": "2021-05-07"}, headers=headers
     )
     deleted_id = await first_user.create_record("plans", title="Leaves a tombstone")
     await first_user.delete_record("plans", deleted_id)
@@ -76,10 +78,16 @@ async def create_authored_data(
     await user.call_api("PATCH", "/me", json={"photoKey": photo_keys["profile"]})
     signal = await user.call_api("POST", "/signals", json={"kind": "thinking"})
     record_ids = {"answers": answer_id, "signals": signal["id"]}
+    record_ids["funds"] = await user.create_record(
+        "funds", **FIELDS_BY_COLLECTION["funds"], currency="EUR"
+    )
+    record_ids["plans"] = await user.create_record("plans", **FIELDS_BY_COLLECTION["plans"])
     references_by_collection: dict[str, JsonObject] = {
         "answer-comments": {"answerId": partner_answer_id},
         "answer-reactions": {"answerId": partner_answer_id},
+        "contributions": {"fundId": record_ids["funds"]},
         "memories": {"photoKeys": [photo_keys["memory"]]},
+        "plan-steps": {"planId": record_ids["plans"]},
         "vision-cards": {"imageKey": photo_keys["vision_card"]},
     }
     for collection in COLLECTIONS:

@@ -8,10 +8,12 @@ from twinleaf.answer_reactions.models import AnswerReaction
 from twinleaf.answers.models import Answer
 from twinleaf.answers.visibility import redact_answer
 from twinleaf.check_ins.models import CheckIn
-from twinleaf.fund.models import Contribution
+from twinleaf.fund.models import Contribution, Fund
+from twinleaf.gift_ideas.models import GiftIdea
+from twinleaf.gift_ideas.visibility import redact_gift_idea
 from twinleaf.gratitudes.models import Gratitude
 from twinleaf.memories.visibility import MEMORY_RECORD_TYPE
-from twinleaf.plans.models import Plan
+from twinleaf.plans.models import Plan, PlanStep
 from twinleaf.questions.models import CustomQuestion
 from twinleaf.records.visibility import RecordType
 from twinleaf.reflections.models import Reflection
@@ -31,8 +33,11 @@ RECORD_TYPES = {
     "check_ins": RecordType(CheckIn),
     "contributions": RecordType(Contribution),
     "custom_questions": RecordType(CustomQuestion),
+    "funds": RecordType(Fund),
+    "gift_ideas": RecordType(GiftIdea, redact_gift_idea),
     "gratitudes": RecordType(Gratitude),
     "memories": MEMORY_RECORD_TYPE,
+    "plan_steps": RecordType(PlanStep),
     "plans": RecordType(Plan),
     "reflections": RecordType(Reflection, redact_reflection),
     "signals": RecordType(Signal, redact_signal, max_sync_age=timedelta(days=30)),

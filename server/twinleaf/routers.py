@@ -10,6 +10,7 @@ from twinleaf.custom_questions.router import router as custom_questions_router
 from twinleaf.events.router import router as events_router
 from twinleaf.export.router import router as export_router
 from twinleaf.fund.router import router as fund_router
+from twinleaf.gift_ideas.router import router as gift_ideas_router
 from twinleaf.gratitudes.router import router as gratitudes_router
 from twinleaf.health import router as health_router
 from twinleaf.media.router import router as media_router
@@ -44,6 +45,7 @@ ROUTERS = [
     events_router,
     export_router,
     fund_router,
+    gift_ideas_router,
     gratitudes_router,
     health_router,
     media_router,

@@ -17,6 +17,7 @@ const MESSAGES_BY_CODE: Record<ErrorCode, MessageDescriptor> = {
   couple_suspended: msg`Your space is closed until you both choose to continue.`,
   duplicate_id: msg`This was already saved.`,
   edit_conflict: msg`This was changed on another phone before your edit arrived.`,
+  fund_in_use: msg`Your partner has added to this goal, so it can be finished but not deleted.`,
   internal_error: GENERIC_MESSAGE,
   invalid_code: msg`Code not valid`,
   invalid_open_date: msg`A time capsule has to open on a later day than it was sealed.`,

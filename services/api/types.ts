@@ -5,7 +5,6 @@ export type Schemas = components['schemas'];
 export type Couple = Schemas['CoupleRead'];
 export type DailyQuestion = Schemas['DailyQuestionRead'];
 export type ErrorCode = Schemas['ErrorBody']['code'];
-export type Fund = Schemas['FundRead'];
 export type Member = Schemas['MemberRead'];
 export type SyncPage = Schemas['SyncPage'];
 export type User = Schemas['UserRead'];

@@ -76,6 +76,14 @@ export function hasContent({ operation }: Mutation): boolean {
   return operation === 'create' || operation === 'update';
 }
 
+/** Whether `entry` is an unsent write of a record that is deleted with the record `parentId`. */
+export function isOpenChildWrite(entry: OutboxEntry, parentId: string): boolean {
+  const { parentField, isDeletedWithParent } = getDefinition(entry.target);
+  if (!parentField || !isDeletedWithParent || entry.status === 'acknowledged') return false;
+  const record: Fields = { ...entry.baseRecord, ...entry.fields };
+  return hasContent(entry) && record[parentField] === parentId;
+}
+
 /** A capsule is sealed from the moment it is saved, unless the server refuses it. */
 export function isSealedCapsule({ target, fields, status, mayBeApplied }: OutboxEntry): boolean {
   const isCapsule = target === 'memories' && fields.isCapsule === true;

@@ -15,6 +15,7 @@ import {
   type Fields,
   hasContent,
   isConflict,
+  isOpenChildWrite,
   type Mutation,
   type OutboxEntry,
 } from './outbox-entry';
@@ -177,12 +178,13 @@ export class Outbox {
     const openEntries = this.store
       .listRecordEntries(mutation.recordId)
       .filter(({ status }) => status !== 'acknowledged');
+    const childWrites = this.entries.filter((entry) => isOpenChildWrite(entry, mutation.recordId));
     const isLocalOnly = openEntries.some(
       (entry) => entry.operation === 'create' && !entry.mayBeApplied,
     );
     return this.commitChanges(
       isLocalOnly ? [] : [this.buildEntry(mutation)],
-      openEntries.map(({ id }) => id),
+      [...openEntries, ...childWrites].map(({ id }) => id),
     );
   }
 

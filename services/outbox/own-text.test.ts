@@ -17,7 +17,7 @@ test("an edit of the user's own record is kept whole", () => {
 });
 
 test('an amount is kept whole', () => {
-  expect(getOwnText('fund', { goalAmount: '1500' }, { goalAmount: '500' })).toBe('1500');
+  expect(getOwnText('funds', { goalAmount: '1500' }, { goalAmount: '500' })).toBe('1500');
 });
 
 test("the draft of a shared note has only the user's text", () => {

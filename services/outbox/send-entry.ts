@@ -6,7 +6,7 @@ import type { Fields, OutboxEntry } from './outbox-entry';
 import { replaceLocalPhotoKeys } from './photo-keys';
 
 interface WriteRequest {
-  method: 'post' | 'put' | 'patch' | 'delete';
+  method: 'post' | 'patch' | 'delete';
   /** Relative to `/couples/{coupleId}`. */
   path: string;
   body?: Fields;
@@ -32,7 +32,7 @@ function buildRequest(entry: OutboxEntry): WriteRequest {
   const { route } = getDefinition(target);
   const targetPath = route && `/${route}`;
   if (isSingleton(target)) {
-    return { method: operation === 'create' ? 'put' : 'patch', path: targetPath, body };
+    return { method: 'patch', path: targetPath, body };
   }
   switch (operation) {
     case 'create':

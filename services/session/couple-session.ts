@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/services/api/client';
+import { migrateSingleFund } from '@/services/fund-migration/storage';
 import { DraftStore } from '@/services/outbox/draft-store';
 import { Outbox } from '@/services/outbox/outbox';
 import { OutboxSender } from '@/services/outbox/outbox-sender';
@@ -49,6 +50,7 @@ export async function openCoupleSession({
   const { coupleId } = scope;
   const requestSync = (): void => void sync.requestSync();
 
+  await migrateSingleFund(keyValueStore, scope);
   const cache = new RecordCache(keyValueStore, queryClient, scope, requestSync);
   const outbox = new Outbox(keyValueStore, scope, clock);
   const drafts = new DraftStore(keyValueStore, scope);

@@ -1,6 +1,7 @@
 /** The outbox entries, drafts, queued photos and snapshots that outlive a couple session. */
 import { type ApiClient, unwrapResponse } from '@/services/api/client';
 import type { User } from '@/services/api/types';
+import { migrateSingleFund } from '@/services/fund-migration/storage';
 import { DraftStore } from '@/services/outbox/draft-store';
 import { readOutboxEntries } from '@/services/outbox/outbox';
 import { isSealedCapsule, type OutboxEntry } from '@/services/outbox/outbox-entry';
@@ -109,6 +110,7 @@ export async function readUnsentTexts(
   store: KeyValueStore,
   scope: StorageScope,
 ): Promise<string[]> {
+  await migrateSingleFund(store, scope);
   const drafts = new DraftStore(store, scope);
   const [entries] = await Promise.all([readOutboxEntries(store, scope), drafts.loadDrafts()]);
   const texts = [...listEntryTexts(entries), ...drafts.listTexts()];

@@ -9,6 +9,8 @@ export interface CollectionDefinition<Item = Record<string, unknown>> {
   authorField?: keyof Item & string;
   /** Holds the id of the record, in any collection, that must reach the server first. */
   parentField?: keyof Item & string;
+  /** Deleting the parent also cancels the unsent writes of its children. */
+  isDeletedWithParent?: boolean;
   /** Each holds a photo key, null, or an array of keys. */
   photoFields?: readonly (keyof Item & string)[];
   /** The fields that users type, in display order. */
@@ -98,6 +100,8 @@ export const COLLECTION_DEFINITIONS = {
     route: 'contributions',
     schemaName: 'Contribution',
     authorField: 'userId',
+    parentField: 'fundId',
+    isDeletedWithParent: true,
     textFields: ['note', 'amount'],
   },
   customQuestions: {
@@ -105,6 +109,21 @@ export const COLLECTION_DEFINITIONS = {
     schemaName: 'CustomQuestion',
     authorField: 'authorId',
     textFields: ['text'],
+  },
+  funds: {
+    route: 'funds',
+    schemaName: 'Fund',
+    isEditableByBoth: true,
+    authorField: 'authorId',
+    textFields: ['goalName', 'goalAmount'],
+    buildServerFields: () => ({ finishedAt: null }),
+  },
+  giftIdeas: {
+    route: 'gift-ideas',
+    schemaName: 'GiftIdea',
+    authorField: 'authorId',
+    textFields: ['title', 'note', 'linkText', 'price'],
+    fieldGroups: [['price', 'currency']],
   },
   gratitudes: {
     route: 'gratitudes',
@@ -122,12 +141,21 @@ export const COLLECTION_DEFINITIONS = {
     buildServerFields: (createdAt) => ({ updatedAt: createdAt, isSealed: false }),
     isRedacted: (memory) => memory.isSealed,
   },
+  planSteps: {
+    route: 'plan-steps',
+    schemaName: 'PlanStep',
+    isEditableByBoth: true,
+    authorField: 'authorId',
+    parentField: 'planId',
+    isDeletedWithParent: true,
+    textFields: ['text'],
+  },
   plans: {
     route: 'plans',
     schemaName: 'Plan',
     isEditableByBoth: true,
     authorField: 'authorId',
-    textFields: ['title'],
+    textFields: ['title', 'note'],
     normalizeRecord: (plan) =>
       plan.status in KNOWN_PLAN_STATUSES ? plan : { ...plan, status: 'idea' },
   },
@@ -167,13 +195,13 @@ export const COLLECTION_DEFINITIONS = {
     schemaName: 'WishItem',
     authorField: 'ownerId',
     textFields: ['title', 'linkText', 'price'],
+    fieldGroups: [['price', 'currency']],
   },
 } as const satisfies { [Name in keyof SyncPage]?: CollectionDefinition<ItemOf<SyncPage[Name]>> };
 
 /** A couple has at most one of each, so its route has no record id. */
 export const SINGLETON_DEFINITIONS = {
   couple: { route: '', writableFields: ['startDate'] },
-  fund: { route: 'fund', isEditableByBoth: true, textFields: ['goalName', 'goalAmount'] },
 } as const satisfies {
   [Name in keyof SyncPage]?: CollectionDefinition<NonNullable<SyncPage[Name]>>;
 };

@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 
 import { API_VERSION } from '@/services/api/api-version';
-import type { Couple, DailyQuestion, Fund, Member, SyncPage } from '@/services/api/types';
+import type { Couple, DailyQuestion, Member, SyncPage } from '@/services/api/types';
 import {
   type KeyValueStore,
   parseStoredJson,
@@ -40,7 +40,6 @@ interface CacheSummary {
   cursor: string | null;
   couple: Couple | null;
   members: Member[];
-  fund: Fund | null;
   /** The time zone of the cached schedule. It is null until a first sync completes. */
   scheduleTimeZone: string | null;
 }
@@ -50,7 +49,6 @@ const EMPTY_SUMMARY: CacheSummary = {
   cursor: null,
   couple: null,
   members: [],
-  fund: null,
   scheduleTimeZone: null,
 };
 
@@ -132,7 +130,6 @@ export class RecordCache {
       cursor: page.cursor,
       couple: page.couple ?? summary.couple,
       members: page.members.length > 0 ? page.members : summary.members,
-      fund: page.fund ?? summary.fund,
     });
     return page.isFullSync ? COLLECTIONS : changedNames;
   }
@@ -174,7 +171,7 @@ export class RecordCache {
   }
 
   private async clearCollections(): Promise<void> {
-    await this.updateSummary({ cursor: null, fund: null, scheduleTimeZone: null });
+    await this.updateSummary({ cursor: null, scheduleTimeZone: null });
     await removeItemsByPrefix(this.store, `${this.keyPrefix}chunks/`);
     this.collections.clear();
     this.isUnreadable = false;

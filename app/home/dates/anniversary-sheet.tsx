@@ -30,14 +30,18 @@ const schema = object({
   recursYearly: boolean().required(),
 });
 
-export function AnniversarySheet({ record, onClose }: EditorProps<Anniversary>): ReactElement {
+export function AnniversarySheet({
+  record,
+  initialValues,
+  onClose,
+}: EditorProps<Anniversary>): ReactElement {
   const today = useToday();
   const form = useForm({
     resolver: yupResolver(schema),
     defaultValues: {
-      title: record?.title ?? '',
+      title: record?.title ?? initialValues?.title ?? '',
       date: record?.date ?? today,
-      recursYearly: record?.recursYearly ?? true,
+      recursYearly: record?.recursYearly ?? initialValues?.recursYearly ?? true,
     },
   });
 
@@ -46,7 +50,6 @@ export function AnniversarySheet({ record, onClose }: EditorProps<Anniversary>):
       {...{ form, record, onClose }}
       collection="anniversaries"
       messages={ANNIVERSARY_MESSAGES}
-      layout="full"
       buildFields={(values) => values}
     >
       <FormTextField

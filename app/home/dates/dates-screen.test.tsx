@@ -29,6 +29,20 @@ beforeEach(() => {
   environment = new TestEnvironment();
 });
 
+test.each([
+  ["Ben's birthday", true],
+  ['Next visit', false],
+])('the starter "%s" has recursYearly=%s', async (title, recursYearly) => {
+  await openDates();
+  await pressButton(title);
+
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(environment.api.listRecords('anniversaries')).toMatchObject([{ title, recursYearly }]),
+  );
+});
+
 test('a one-time anniversary can be added', async () => {
   await openDates();
   await pressButton('Add your first anniversary');

@@ -5,6 +5,8 @@ import { SectionLabel } from '@/components/app-text';
 import { EmptyState } from '@/components/empty-state';
 import { RecordList } from '@/components/record-list';
 import { BackHeader, Screen } from '@/components/screen';
+import { Starters } from '@/components/starters';
+import { usePeople } from '@/hooks/use-couple';
 import { useEditor } from '@/hooks/use-editor';
 import { useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
@@ -16,9 +18,10 @@ import { StartDateCard } from './start-date-card';
 
 export function DatesScreen(): ReactElement {
   const today = useToday();
+  const partnerName = usePeople().partner.displayName;
   const { records, isLoading } = useRecords('anniversaries');
   const anniversaries = useMemo(() => sortByNextOccurrence(records, today), [records, today]);
-  const { editorProps, addRecord, editRecord } = useEditor<Anniversary>();
+  const { editorProps, addRecord, prefillRecord, editRecord } = useEditor<Anniversary>();
   const anniversaryCount = records.length;
   const hasAnniversaries = anniversaryCount > 0;
 
@@ -59,7 +62,16 @@ export function DatesScreen(): ReactElement {
             tone="accent"
             message={t`Add a day you'd both like to count down to.`}
             action={{ label: t`Add your first anniversary`, onPress: addRecord }}
-          />
+          >
+            <Starters
+              starters={[
+                { title: t`${partnerName}'s birthday`, icon: 'gift-outline', recursYearly: true },
+                { title: t`Our first date`, icon: 'heart-outline', recursYearly: true },
+                { title: t`Next visit`, icon: 'airplane-outline', recursYearly: false },
+              ]}
+              onSelect={({ title, recursYearly }) => prefillRecord({ title, recursYearly })}
+            />
+          </EmptyState>
         }
       />
       {editorProps && <AnniversarySheet {...editorProps} />}

@@ -8,16 +8,20 @@ import { FormTextField } from '@/components/fields/text-field';
 import { RecordEditorSheet } from '@/components/record-editor-sheet';
 import { TEXT_LIMITS } from '@/constants/limits';
 import type { EditorProps } from '@/hooks/use-editor';
-import { useMoneyFormat } from '@/hooks/use-fund';
+import type { Contribution, Fund } from '@/hooks/use-goals';
+import { useMoneyFormat } from '@/hooks/use-money-format';
 import { buildAmountSchema, formatAmountInput } from '@/utils/amount-input';
 import { buildOptionalTextSchema } from '@/utils/validation';
 
 import { FormAmountField } from '../amount-field';
-import type { Contribution } from './contribution-row';
 import { CONTRIBUTION_MESSAGES } from '../record-messages';
 
-export function ContributionEditor({ record, onClose }: EditorProps<Contribution>): ReactElement {
-  const format = useMoneyFormat();
+export function ContributionEditor({
+  fund,
+  record,
+  onClose,
+}: EditorProps<Contribution> & { fund: Fund }): ReactElement {
+  const format = useMoneyFormat(fund.currency);
   const contributionSchema = object({
     amount: buildAmountSchema(format, record?.amount).required(t`Enter an amount.`),
     note: buildOptionalTextSchema(TEXT_LIMITS.shortNote),
@@ -32,7 +36,9 @@ export function ContributionEditor({ record, onClose }: EditorProps<Contribution
       {...{ form, record, onClose }}
       collection="contributions"
       messages={CONTRIBUTION_MESSAGES}
-      buildFields={({ amount, note }) => ({ amount, note: note || null })}
+      // A draft belongs to one goal, because its amount is in that goal's currency.
+      draftKey={`contributions/${record?.id ?? `${fund.id}/new`}`}
+      buildFields={({ amount, note }) => ({ fundId: fund.id, amount, note: note || null })}
     >
       <FormAmountField control={form.control} name="amount" label={t`Amount`} format={format} />
       <FormTextField

@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
-import styled from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
 import { Avatar } from '@/components/avatar';
@@ -8,44 +7,26 @@ import { Icon } from '@/components/icon';
 import { Divider, FlexColumn, Row } from '@/components/layout';
 import { SyncBadge } from '@/components/sync-badge';
 import { Touchable } from '@/components/touchable';
-import { getColor, getSpacing } from '@/constants/theme';
 import { usePeople } from '@/hooks/use-couple';
+import type { Contribution, Fund } from '@/hooks/use-goals';
 import { useToday } from '@/hooks/use-now';
-import type { LocalRecord } from '@/services/outbox/pending-records';
 import { formatRelativeDate } from '@/utils/date-format';
 import { getLocalDate } from '@/utils/dates';
-import { formatMoney, type MoneyFormat } from '@/utils/money';
 
-export type Contribution = LocalRecord<'contributions'>;
-
-/** The rows of the virtualized list join up into one card. */
-const CardSection = styled.View<{ $isFirst: boolean; $isLast: boolean }>`
-  padding: 0 ${getSpacing('lg')};
-  background-color: ${getColor('surface')};
-  border: 1px solid ${getColor('border')};
-  border-top-width: ${({ $isFirst }) => ($isFirst ? 1 : 0)}px;
-  border-bottom-width: ${({ $isLast }) => ($isLast ? 1 : 0)}px;
-  border-top-left-radius: ${({ theme, $isFirst }) => ($isFirst ? theme.radii.card : 0)}px;
-  border-top-right-radius: ${({ theme, $isFirst }) => ($isFirst ? theme.radii.card : 0)}px;
-  border-bottom-left-radius: ${({ theme, $isLast }) => ($isLast ? theme.radii.card : 0)}px;
-  border-bottom-right-radius: ${({ theme, $isLast }) => ($isLast ? theme.radii.card : 0)}px;
-`;
-
-const PaddedRow = styled(Row)`
-  padding: ${getSpacing('md')} 0;
-`;
+import { AmountText } from '../amount-text';
+import { CardSection, SectionRow } from '../card-parts';
 
 interface ContributionRowProps {
+  fund: Fund;
   contribution: Contribution;
-  format: MoneyFormat;
   isFirst: boolean;
   isLast: boolean;
-  onEdit: (contribution: Contribution) => void;
+  onEdit: (fund: Fund, contribution: Contribution) => void;
 }
 
 export const ContributionRow = memo(function ContributionRow({
+  fund,
   contribution,
-  format,
   isFirst,
   isLast,
   onEdit,
@@ -55,7 +36,7 @@ export const ContributionRow = memo(function ContributionRow({
   const author = getPerson(contribution.userId);
   const date = getLocalDate(contribution.createdAt, viewer.timeZone);
   const content = (
-    <PaddedRow>
+    <SectionRow>
       <Avatar person={author} />
       <FlexColumn $gap="none">
         <AppText variant="bodyStrong">
@@ -70,10 +51,8 @@ export const ContributionRow = memo(function ContributionRow({
         </Row>
         <SyncBadge status={contribution.syncStatus} />
       </FlexColumn>
-      <AppText variant="bodyStrong" style={{ maxWidth: '50%' }}>
-        {formatMoney(contribution.amount, format)}
-      </AppText>
-    </PaddedRow>
+      <AmountText amount={contribution.amount} currency={fund.currency} />
+    </SectionRow>
   );
 
   return (
@@ -81,7 +60,7 @@ export const ContributionRow = memo(function ContributionRow({
       {author.isViewer ? (
         <Touchable
           accessibilityHint={t`Edits this contribution`}
-          onPress={() => onEdit(contribution)}
+          onPress={() => onEdit(fund, contribution)}
         >
           {content}
         </Touchable>

@@ -1,82 +1,79 @@
 import { t } from '@lingui/core/macro';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 
-import { SectionLabel } from '@/components/app-text';
-import { EmptyState } from '@/components/empty-state';
+import { Button } from '@/components/button';
+import { EmptyState, LoadingState } from '@/components/empty-state';
+import { Column } from '@/components/layout';
 import { ScrollBody } from '@/components/scrolling';
-import { SwipeList } from '@/components/swipe-list';
-import { useUser } from '@/hooks/use-account';
-import { useEditor } from '@/hooks/use-editor';
-import { type FundGoal, useFund, useMoneyFormat } from '@/hooks/use-fund';
-import { useRecords } from '@/hooks/use-records';
-import { sumAmounts } from '@/utils/money';
+import { Starters } from '@/components/starters';
+import { getSpacing } from '@/constants/theme';
+import { useGoals } from '@/hooks/use-goals';
 
-import { CONTRIBUTION_MESSAGES } from '../record-messages';
 import { type SegmentProps, SegmentScreen } from '../segment-screen';
-import { ContributionEditor } from './contribution-editor';
-import { type Contribution, ContributionRow } from './contribution-row';
-import { GoalCard } from './goal-card';
-import { GoalEditor } from './goal-editor';
+import { EarlierGoals } from './earlier-goals';
+import { GoalDetail } from './goal-detail';
+import { GoalSummary } from './goal-summary';
+import { type GoalEditors, useGoalEditors } from './use-goal-editors';
+
+const Footer = styled(Column)`
+  padding-top: ${getSpacing('md')};
+`;
+
+function NoGoalState({ editors }: { editors: GoalEditors }): ReactElement {
+  return (
+    <EmptyState
+      icon="wallet-outline"
+      message={t`What would you like to save for together?`}
+      action={{ label: t`Set a goal`, onPress: () => editors.addGoal() }}
+    >
+      <Starters
+        starters={[
+          { title: t`Next visit`, icon: 'airplane-outline' },
+          { title: t`A place of our own`, icon: 'home-outline' },
+        ]}
+        onSelect={({ title }) => editors.addGoal(title)}
+      />
+    </EmptyState>
+  );
+}
 
 export function FundSegment({ segmentControl }: SegmentProps): ReactElement {
-  const userId = useUser().id;
-  const fund = useFund();
-  const format = useMoneyFormat();
-  const { records: contributions, isLoading } = useRecords('contributions');
-  const total = useMemo(
-    () => sumAmounts(contributions.map(({ amount }) => amount)),
-    [contributions],
-  );
-  const goalEditor = useEditor<FundGoal>();
-  const contributionEditor = useEditor<Contribution>();
-  const addAction = fund
-    ? { label: t`Add a contribution`, onPress: contributionEditor.addRecord }
-    : { label: t`Add a goal`, onPress: goalEditor.addRecord };
-  const listHeader = fund && (
-    <>
-      <GoalCard {...{ fund, total, format }} onEdit={() => goalEditor.editRecord(fund)} />
-      {contributions.length > 0 && <SectionLabel>{t`Contributions`}</SectionLabel>}
-    </>
-  );
+  const { goals, isLoading } = useGoals();
+  const editors = useGoalEditors();
+  const openGoals = goals.filter(({ fund }) => !fund.isFinished);
+  const onlyGoal = openGoals.length === 1 ? openGoals[0] : undefined;
+  const addAction = onlyGoal
+    ? { label: t`Add a contribution`, onPress: () => editors.openContribution(onlyGoal.fund) }
+    : { label: t`Add a goal`, onPress: () => editors.addGoal() };
+
+  function renderGoals(): ReactElement {
+    if (isLoading) return <LoadingState />;
+    const earlierGoals = <EarlierGoals goals={goals.filter(({ fund }) => fund.isFinished)} />;
+    if (onlyGoal) {
+      const footer = (
+        <Footer>
+          {earlierGoals}
+          <Button label={t`Add another goal`} variant="text" onPress={() => editors.addGoal()} />
+        </Footer>
+      );
+      return <GoalDetail key={onlyGoal.fund.id} goal={onlyGoal} {...{ editors, footer }} />;
+    }
+    return (
+      <ScrollBody>
+        {openGoals.length === 0 && <NoGoalState editors={editors} />}
+        {openGoals.map((goal) => (
+          <GoalSummary key={goal.fund.id} {...{ goal, editors }} />
+        ))}
+        {earlierGoals}
+      </ScrollBody>
+    );
+  }
 
   return (
     <SegmentScreen {...{ segmentControl, addAction }} subtitle={t`Tracks savings. No money moves.`}>
-      {fund ? (
-        <SwipeList
-          collection="contributions"
-          messages={CONTRIBUTION_MESSAGES}
-          items={contributions}
-          isLoading={isLoading}
-          hasRowGaps={false}
-          header={isLoading ? undefined : listHeader}
-          canDelete={(contribution) => contribution.userId === userId}
-          renderItem={(contribution, index) => (
-            <ContributionRow
-              {...{ contribution, format }}
-              isFirst={index === 0}
-              isLast={index === contributions.length - 1}
-              onEdit={contributionEditor.editRecord}
-            />
-          )}
-          emptyState={
-            <EmptyState
-              icon="leaf-outline"
-              message={t`Note down what you've put aside so far.`}
-              action={{ label: t`Add the first contribution`, onPress: addAction.onPress }}
-            />
-          }
-        />
-      ) : (
-        <ScrollBody>
-          <EmptyState
-            icon="wallet-outline"
-            message={t`What would you like to save for together?`}
-            action={{ label: t`Set a goal`, onPress: goalEditor.addRecord }}
-          />
-        </ScrollBody>
-      )}
-      {goalEditor.editorProps && <GoalEditor {...goalEditor.editorProps} />}
-      {contributionEditor.editorProps && <ContributionEditor {...contributionEditor.editorProps} />}
+      {renderGoals()}
+      {editors.sheet}
     </SegmentScreen>
   );
 }

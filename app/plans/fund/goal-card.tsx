@@ -1,45 +1,101 @@
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { AppText, Caption } from '@/components/app-text';
-import { Card, TintGradient } from '@/components/card';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { useConfirm } from '@/components/dialog';
 import { IconTile } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
-import { FlexColumn, Row } from '@/components/layout';
+import { FlexColumn, Row, SpacedRow } from '@/components/layout';
+import { PillButton } from '@/components/pill-button';
 import { ProgressBar } from '@/components/progress-bar';
 import { SyncBadge } from '@/components/sync-badge';
-import type { LocalFund } from '@/hooks/use-fund';
-import { calculateProgress, formatMoney, type MoneyFormat } from '@/utils/money';
+import type { Goal } from '@/hooks/use-goals';
+import { useMoneyFormat } from '@/hooks/use-money-format';
+import { useRecordWriter } from '@/hooks/use-records';
+import { calculateProgress, formatMoney } from '@/utils/money';
+
+import { useToggleAction } from '../use-toggle-action';
+import type { GoalEditors } from './use-goal-editors';
 
 /** A longer total does not fit a narrow phone in the display size. */
 const MAX_DISPLAY_LENGTH = 10;
 
 interface GoalCardProps {
-  fund: LocalFund;
-  total: string;
-  format: MoneyFormat;
-  onEdit: () => void;
+  goal: Goal;
+  editors: GoalEditors;
+  children?: ReactNode;
 }
 
-export function GoalCard({ fund, total, format, onEdit }: GoalCardProps): ReactElement {
-  const { percent, isReached, difference } = calculateProgress(total, fund.goalAmount);
+/** Says how far the goal is, and finishes or reopens it. */
+function GoalStatus({ goal: { fund, total }, editors }: GoalCardProps): ReactElement {
+  const confirmAction = useConfirm();
+  const { updateRecord } = useRecordWriter('funds');
+  const setIsFinished = useToggleAction((isFinished: boolean) =>
+    updateRecord(fund, { isFinished }),
+  );
+  const { isReached, difference } = calculateProgress(total, fund.goalAmount);
+  const differenceAmount = formatMoney(difference, useMoneyFormat(fund.currency));
+
+  async function finishEarly(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      icon: 'checkmark-done',
+      title: t`Finish this goal?`,
+      message: t`It stays under "Earlier goals" with its contributions.`,
+      confirmLabel: t`Finish`,
+    });
+    if (isConfirmed) await setIsFinished(true);
+  }
+
+  async function startNextGoal(): Promise<void> {
+    if (await setIsFinished(true)) editors.addGoal();
+  }
+
+  if (fund.isFinished) {
+    return (
+      <SpacedRow>
+        <Caption>{t`This goal is finished.`}</Caption>
+        <PillButton label={t`Reopen goal`} color="primary" onPress={() => setIsFinished(false)} />
+      </SpacedRow>
+    );
+  }
+  if (!isReached) {
+    return (
+      <SpacedRow>
+        <Caption>{t`${differenceAmount} to go`}</Caption>
+        <PillButton label={t`Finish goal`} color="primary" onPress={finishEarly} />
+      </SpacedRow>
+    );
+  }
+  return (
+    <>
+      <AppText variant="label" color="accent">
+        {difference === '0'
+          ? t`You reached your goal.`
+          : t`You reached your goal, with ${differenceAmount} to spare.`}
+      </AppText>
+      <Button label={t`Finish, and start a new goal`} onPress={startNextGoal} />
+    </>
+  );
+}
+
+export function GoalCard({ goal, editors, children }: GoalCardProps): ReactElement {
+  const { fund, total } = goal;
+  const format = useMoneyFormat(fund.currency);
+  const { percent } = calculateProgress(total, fund.goalAmount);
   const totalText = formatMoney(total, format);
   const goalAmount = formatMoney(fund.goalAmount, format);
-  const differenceAmount = formatMoney(difference, format);
 
   return (
-    <Card style={{ overflow: 'hidden' }}>
-      {isReached && <TintGradient />}
+    <Card>
       <Row>
-        <IconTile
-          icon={isReached ? 'sparkles' : 'flag-outline'}
-          tone={isReached ? 'accent' : 'primary'}
-        />
+        <IconTile icon={fund.isFinished ? 'checkmark-done' : 'flag-outline'} />
         <FlexColumn $gap="none">
           <AppText variant="bodyStrong">{fund.goalName}</AppText>
           <Caption>{t`Goal ${goalAmount}`}</Caption>
         </FlexColumn>
-        <IconButton icon="pencil" label={t`Edit goal`} onPress={onEdit} />
+        <IconButton icon="pencil" label={t`Edit goal`} onPress={() => editors.editGoal(fund)} />
       </Row>
       <Row>
         <FlexColumn>
@@ -50,19 +106,12 @@ export function GoalCard({ fund, total, format, onEdit }: GoalCardProps): ReactE
             {totalText}
           </AppText>
         </FlexColumn>
-        <AppText variant="title">{t`${percent}%`}</AppText>
+        <AppText variant="bodyStrong">{t`${percent}%`}</AppText>
       </Row>
       <ProgressBar progress={percent / 100} label={t`Saved so far`} />
-      {isReached ? (
-        <AppText variant="bodyStrong" color="accent">
-          {difference === '0'
-            ? t`You reached your goal.`
-            : t`You reached your goal, with ${differenceAmount} to spare.`}
-        </AppText>
-      ) : (
-        <Caption>{t`${differenceAmount} to go`}</Caption>
-      )}
+      <GoalStatus {...{ goal, editors }} />
       <SyncBadge status={fund.syncStatus} />
+      {children}
     </Card>
   );
 }

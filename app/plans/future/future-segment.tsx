@@ -4,8 +4,10 @@ import { type ReactElement, useMemo } from 'react';
 
 import { SectionLabel } from '@/components/app-text';
 import { EmptyState } from '@/components/empty-state';
+import { Starters } from '@/components/starters';
 import { SwipeList } from '@/components/swipe-list';
 import { useEditor } from '@/hooks/use-editor';
+import { usePlanSteps } from '@/hooks/use-plan-steps';
 import { useRecords } from '@/hooks/use-records';
 
 import { GroupHeading } from '../card-parts';
@@ -13,26 +15,23 @@ import { PLAN_MESSAGES } from '../record-messages';
 import { type SegmentProps, SegmentScreen } from '../segment-screen';
 import { PlanCard } from './plan-card';
 import { PlanEditor } from './plan-editor';
-import { getPlanGroup, GROUP_STYLES, groupPlans, type Plan, PLAN_GROUPS } from './plan-status';
+import { type Plan, sortPlans, STATUS_STYLES } from './plan-status';
+
+function renderGroupHeading(plan: Plan, previousPlan?: Plan): ReactElement | null {
+  if (previousPlan?.status === plan.status) return null;
+  return (
+    <GroupHeading>
+      <SectionLabel>{i18n._(STATUS_STYLES[plan.status].heading)}</SectionLabel>
+    </GroupHeading>
+  );
+}
 
 export function FutureSegment({ segmentControl }: SegmentProps): ReactElement {
   const { records, isLoading } = useRecords('plans');
-  const { editorProps, addRecord, editRecord } = useEditor<Plan>();
-  const groups = useMemo(() => groupPlans(records), [records]);
-  const plans = useMemo(() => PLAN_GROUPS.flatMap((group) => groups[group]), [groups]);
-  const openCount = groups.idea.length + groups.planned.length;
-
-  function renderGroupHeading(plan: Plan, previousPlan?: Plan): ReactElement | null {
-    const group = getPlanGroup(plan);
-    if (previousPlan && getPlanGroup(previousPlan) === group) return null;
-    return (
-      <GroupHeading>
-        <SectionLabel>
-          {i18n._(GROUP_STYLES[group].heading)} · {groups[group].length}
-        </SectionLabel>
-      </GroupHeading>
-    );
-  }
+  const { stepsByPlanId } = usePlanSteps();
+  const { editorProps, addRecord, prefillRecord } = useEditor<Plan>();
+  const plans = useMemo(() => sortPlans(records), [records]);
+  const openCount = plans.filter(({ status }) => status !== 'done').length;
 
   return (
     <SegmentScreen
@@ -53,13 +52,22 @@ export function FutureSegment({ segmentControl }: SegmentProps): ReactElement {
         items={plans}
         isLoading={isLoading}
         renderHeading={renderGroupHeading}
-        renderItem={(plan) => <PlanCard plan={plan} onEdit={editRecord} />}
+        renderItem={(plan) => <PlanCard plan={plan} steps={stepsByPlanId.get(plan.id)} />}
         emptyState={
           <EmptyState
             icon="compass-outline"
             message={t`What would you love to do together one day?`}
             action={{ label: t`Add your first plan`, onPress: addRecord }}
-          />
+          >
+            <Starters
+              starters={[
+                { title: t`Next visit`, icon: 'airplane-outline' },
+                { title: t`A weekend away`, icon: 'map-outline' },
+                { title: t`Cook something new`, icon: 'restaurant-outline' },
+              ]}
+              onSelect={({ title }) => prefillRecord({ title })}
+            />
+          </EmptyState>
         }
       />
       {editorProps && <PlanEditor {...editorProps} />}

@@ -1,91 +1,126 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
+import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
-import { Icon } from '@/components/icon';
-import { Divider, FlexColumn } from '@/components/layout';
+import { Badge } from '@/components/badge';
+import { Card, TouchableCard } from '@/components/card';
+import { Icon, IconTile } from '@/components/icon';
+import { Column, FlexColumn, Row } from '@/components/layout';
+import { PillButton } from '@/components/pill-button';
+import { ProgressBar } from '@/components/progress-bar';
 import { SyncBadge } from '@/components/sync-badge';
 import { Touchable } from '@/components/touchable';
-import { getRadius, getSpacing, type Tone } from '@/constants/theme';
+import { getSize, getSpacing } from '@/constants/theme';
 import { useToday } from '@/hooks/use-now';
-import { formatDate } from '@/utils/date-format';
-import { countDaysBetween, getDateFormatter } from '@/utils/dates';
-import { formatDaysLeft } from '@/utils/relationship-dates';
+import type { PlanStep } from '@/hooks/use-plan-steps';
 
-import { useStatusChange } from './use-status-change';
-import { UnpaddedCard } from '../card-parts';
-import { getPlanGroup, GROUP_STYLES, type Plan } from './plan-status';
-import { StatusPicker } from './status-picker';
+import { countDaysLeft, formatTargetDate } from './plan-dates';
+import { type Plan, STATUS_STYLES } from './plan-status';
+import { useStartMemory } from './use-start-memory';
 
-const EditButton = styled(Touchable)`
-  padding: ${getSpacing('md')};
+/** What follows the summary moves below it where the title would have too little room. */
+const WrappingLine = styled.View`
   flex-direction: row;
+  flex-wrap: wrap;
   align-items: center;
-  gap: ${getSpacing('md')};
+  justify-content: flex-end;
+  gap: ${getSpacing('xs')} ${getSpacing('sm')};
 `;
 
-const Tile = styled.View<{ $tone: Tone }>`
-  min-width: 52px;
-  min-height: 52px;
-  align-items: center;
+const SummarySlot = styled.View`
+  flex: 1 1 150px;
+  min-height: ${getSize('touchTarget')};
   justify-content: center;
-  border-radius: ${getRadius('control')};
-  background-color: ${({ theme, $tone }) => theme.colors[`${$tone}Tint`]};
 `;
 
-/** Shows the month and day, or the status icon for a plan without a date. */
-function DateTile({ plan }: { plan: Plan }): ReactElement {
-  const { targetDate } = plan;
-  const { icon, tone } = GROUP_STYLES[getPlanGroup(plan)];
+function PlanSummary({ plan }: { plan: Plan }): ReactElement {
+  const today = useToday();
+  const { icon, tone } = STATUS_STYLES[plan.status];
   return (
-    <Tile $tone={tone} aria-hidden>
-      {targetDate ? (
-        <>
-          <AppText variant="tab" color={tone}>
-            {getDateFormatter({ month: 'short', timeZone: 'UTC' }).format(new Date(targetDate))}
-          </AppText>
-          <AppText variant="serif" color={tone} allowFontScaling={false}>
-            {getDateFormatter({ day: 'numeric', timeZone: 'UTC' }).format(new Date(targetDate))}
-          </AppText>
-        </>
-      ) : (
-        <Icon name={icon} size={24} color={tone} />
-      )}
-    </Tile>
+    <Row>
+      <IconTile {...{ icon, tone }} />
+      <FlexColumn $gap="none">
+        <AppText variant="bodyStrong" numberOfLines={3}>
+          {plan.title}
+        </AppText>
+        {plan.targetDate ? <Caption>{formatTargetDate(plan.targetDate, today)}</Caption> : null}
+      </FlexColumn>
+    </Row>
   );
 }
 
-function describeTargetDate({ status, targetDate }: Plan, today: string): string {
-  if (!targetDate) return status === 'done' ? t`You did it` : t`No date yet`;
-  const dateText = formatDate(targetDate, 'short');
-  const dayCount = countDaysBetween(today, targetDate);
-  if (status === 'done' || dayCount < 0) return dateText;
-  return `${dateText} · ${formatDaysLeft(dayCount)}`;
+function StepProgress({ steps }: { steps: PlanStep[] }): ReactElement {
+  const stepCount = steps.length;
+  const doneCount = steps.filter(({ isDone }) => isDone).length;
+  return (
+    <Row>
+      <FlexColumn>
+        <ProgressBar progress={doneCount / stepCount} label={t`Steps done`} />
+      </FlexColumn>
+      <Caption>{t`${doneCount} of ${stepCount}`}</Caption>
+    </Row>
+  );
+}
+
+function formatCountdown(daysLeft: number): string {
+  if (daysLeft === 0) return t`Today`;
+  if (daysLeft === 1) return t`Tomorrow`;
+  return plural(daysLeft, { one: 'In # day', other: 'In # days' });
+}
+
+/** Its two controls are siblings, because screen readers skip a nested one. */
+function DonePlanCard({ plan, onOpen }: { plan: Plan; onOpen: () => void }): ReactElement {
+  const { title } = plan;
+  const startMemory = useStartMemory(plan);
+  return (
+    <Card>
+      <WrappingLine>
+        <SummarySlot>
+          <Touchable accessibilityHint={t`Opens this plan`} hitSlop={12} onPress={onOpen}>
+            <PlanSummary plan={plan} />
+          </Touchable>
+        </SummarySlot>
+        <PillButton
+          label={t`Keep as a memory`}
+          aria-label={t`Keep as a memory: ${title}`}
+          color="primary"
+          onPress={startMemory}
+        />
+      </WrappingLine>
+      <SyncBadge status={plan.syncStatus} />
+    </Card>
+  );
 }
 
 interface PlanCardProps {
   plan: Plan;
-  onEdit: (plan: Plan) => void;
+  /** Undefined if the plan has none. */
+  steps: PlanStep[] | undefined;
 }
 
-export const PlanCard = memo(function PlanCard({ plan, onEdit }: PlanCardProps): ReactElement {
-  const { title } = plan;
-  const today = useToday();
-  const changeStatus = useStatusChange(plan);
+export const PlanCard = memo(function PlanCard({ plan, steps }: PlanCardProps): ReactElement {
+  const navigation = useNavigation();
+  const daysLeft = countDaysLeft(plan, useToday());
+  const openPlan = (): void => navigation.navigate('Plan', { planId: plan.id });
+  if (plan.status === 'done') return <DonePlanCard plan={plan} onOpen={openPlan} />;
   return (
-    <UnpaddedCard>
-      <EditButton accessibilityHint={t`Edits this plan`} onPress={() => onEdit(plan)}>
-        <DateTile plan={plan} />
-        <FlexColumn $gap="xs">
-          <AppText variant="bodyStrong">{title}</AppText>
-          <Caption>{describeTargetDate(plan, today)}</Caption>
-          <SyncBadge status={plan.syncStatus} />
-        </FlexColumn>
-        <Icon name="chevron-forward" size={18} color="textMuted" />
-      </EditButton>
-      <Divider />
-      <StatusPicker label={t`Status of ${title}`} value={plan.status} onChange={changeStatus} />
-    </UnpaddedCard>
+    <TouchableCard accessibilityHint={t`Opens this plan`} onPress={openPlan}>
+      <WrappingLine>
+        <SummarySlot>
+          <PlanSummary plan={plan} />
+        </SummarySlot>
+        <Column>
+          {daysLeft === undefined ? (
+            <Icon name="chevron-forward" size={18} color="textMuted" />
+          ) : (
+            <Badge label={formatCountdown(daysLeft)} />
+          )}
+        </Column>
+      </WrappingLine>
+      {steps && <StepProgress steps={steps} />}
+      <SyncBadge status={plan.syncStatus} />
+    </TouchableCard>
   );
 });

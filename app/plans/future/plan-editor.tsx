@@ -1,51 +1,48 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
 
 import { FormDateField } from '@/components/fields/date-field';
-import { FieldFrame } from '@/components/fields/field-frame';
 import { FormTextField } from '@/components/fields/text-field';
 import { RecordEditorSheet } from '@/components/record-editor-sheet';
 import { TEXT_LIMITS } from '@/constants/limits';
 import type { EditorProps } from '@/hooks/use-editor';
-import { buildRequiredTextSchema } from '@/utils/validation';
+import { buildOptionalTextSchema, buildRequiredTextSchema } from '@/utils/validation';
 
-import { UnpaddedCard } from '../card-parts';
-import { type Plan, type PlanStatus } from './plan-status';
-import { StatusPicker } from './status-picker';
-import { useMemoryOffer } from './use-memory-offer';
 import { PLAN_MESSAGES } from '../record-messages';
+import { getStatusForDate, type Plan } from './plan-status';
 
 const planSchema = object({
   title: buildRequiredTextSchema(TEXT_LIMITS.title, () => t`Give your plan a title.`),
+  note: buildOptionalTextSchema(TEXT_LIMITS.shortNote),
   targetDate: string().nullable().defined(),
-  // Accepts a status from a newer app, so that the plan's other fields stay editable.
-  status: string<PlanStatus>().required(),
 });
 
-export function PlanEditor({ record, onClose }: EditorProps<Plan>): ReactElement {
-  const offerMemory = useMemoryOffer();
+export function PlanEditor({ initialValues, ...editorProps }: EditorProps<Plan>): ReactElement {
+  const { record } = editorProps;
   const form = useForm({
     resolver: yupResolver(planSchema),
     defaultValues: {
-      title: record?.title ?? '',
+      title: record?.title ?? initialValues?.title ?? '',
+      note: record?.note ?? '',
       targetDate: record?.targetDate ?? null,
-      status: record?.status ?? 'idea',
     },
   });
 
   return (
     <RecordEditorSheet
-      {...{ form, record, onClose }}
+      {...editorProps}
+      form={form}
       collection="plans"
       messages={PLAN_MESSAGES}
-      layout="full"
-      buildFields={(values) => values}
-      onSaved={(plan) => {
-        if (plan.status === 'done' && record?.status !== 'done') void offerMemory(plan);
-      }}
+      buildFields={({ title, note, targetDate }) => ({
+        title,
+        note: note || null,
+        targetDate,
+        status: getStatusForDate(record, targetDate),
+      })}
     >
       <FormTextField
         control={form.control}
@@ -54,17 +51,15 @@ export function PlanEditor({ record, onClose }: EditorProps<Plan>): ReactElement
         placeholder={t`Something to do together`}
         characterLimit={TEXT_LIMITS.title}
       />
-      <FieldFrame label={t`Status`}>
-        <UnpaddedCard>
-          <Controller
-            control={form.control}
-            name="status"
-            render={({ field: { value, onChange } }) => (
-              <StatusPicker label={t`Status`} value={value} onChange={onChange} />
-            )}
-          />
-        </UnpaddedCard>
-      </FieldFrame>
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t`Note`}
+        placeholder={t`Optional`}
+        characterLimit={TEXT_LIMITS.shortNote}
+        multiline
+        lineCount={2}
+      />
       <FormDateField control={form.control} name="targetDate" label={t`Target date`} isOptional />
     </RecordEditorSheet>
   );

@@ -4,6 +4,7 @@ import styled from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
 import { formatAttribution } from '@/components/attribution';
+import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { FlexColumn, Row } from '@/components/layout';
 import { SyncBadge } from '@/components/sync-badge';
@@ -13,14 +14,13 @@ import { usePeople } from '@/hooks/use-couple';
 import { useAdapters } from '@/hooks/use-services';
 import type { LocalRecord } from '@/services/outbox/pending-records';
 
-import { UnpaddedCard } from '../card-parts';
-import { LinkText } from '../link-text';
+import { CardActions } from '../card-parts';
+import { LinkButton } from '../link-button';
 import { SongArtwork } from './song-artwork';
 
 export type Song = LocalRecord<'songs'>;
 
 const EditButton = styled(Touchable)`
-  padding: ${getSpacing('lg')};
   gap: ${getSpacing('md')};
 `;
 
@@ -34,7 +34,7 @@ export const SongCard = memo(function SongCard({
   const { system } = useAdapters();
   const author = usePeople().getPerson(song.addedBy);
   return (
-    <UnpaddedCard>
+    <Card>
       <EditButton accessibilityHint={t`Edits this song`} onPress={() => onEdit(song)}>
         <Row>
           <SongArtwork tone={author.tone} />
@@ -50,7 +50,16 @@ export const SongCard = memo(function SongCard({
         {song.note ? <AppText>{song.note}</AppText> : null}
         <SyncBadge status={song.syncStatus} />
       </EditButton>
-      {song.link ? <LinkText text={song.link} onOpen={(url) => system.openUrl(url)} /> : null}
-    </UnpaddedCard>
+      {song.link ? (
+        <CardActions>
+          <LinkButton
+            text={song.link}
+            label={t`Listen`}
+            icon="play"
+            onOpen={(url) => system.openUrl(url)}
+          />
+        </CardActions>
+      ) : null}
+    </Card>
   );
 });

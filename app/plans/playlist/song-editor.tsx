@@ -21,7 +21,7 @@ const songSchema = object({
   note: buildOptionalTextSchema(TEXT_LIMITS.shortNote),
 });
 
-export function SongEditor({ record, onClose }: EditorProps<Song>): ReactElement {
+export function SongEditor({ record, onClose, onDeleted }: EditorProps<Song>): ReactElement {
   const form = useForm({
     resolver: yupResolver(songSchema),
     defaultValues: {
@@ -34,7 +34,7 @@ export function SongEditor({ record, onClose }: EditorProps<Song>): ReactElement
 
   return (
     <RecordEditorSheet
-      {...{ form, record, onClose }}
+      {...{ form, record, onClose, onDeleted }}
       collection="songs"
       messages={SONG_MESSAGES}
       layout="full"

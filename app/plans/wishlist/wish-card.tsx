@@ -3,85 +3,117 @@ import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
-import { Badge } from '@/components/badge';
-import { Icon, IconTile } from '@/components/icon';
-import { FlexColumn, Row, WrappingRow } from '@/components/layout';
+import { Card } from '@/components/card';
+import { IconTile } from '@/components/icon';
+import { FlexColumn, Row } from '@/components/layout';
+import { PillButton } from '@/components/pill-button';
 import { SyncBadge } from '@/components/sync-badge';
 import { Touchable } from '@/components/touchable';
-import { getSpacing } from '@/constants/theme';
+import { getSize } from '@/constants/theme';
 import { usePeople } from '@/hooks/use-couple';
+import { useRecordWriter } from '@/hooks/use-records';
 import { useAdapters } from '@/hooks/use-services';
-import type { LocalRecord } from '@/services/outbox/pending-records';
-import { formatMoney, type MoneyFormat } from '@/utils/money';
+import { NO_CURRENCY } from '@/utils/money';
 
-import { UnpaddedCard } from '../card-parts';
-import { LinkText } from '../link-text';
-import { GotCheckbox } from './got-checkbox';
+import { AmountText } from '../amount-text';
+import { CardActions } from '../card-parts';
+import { CheckboxMark } from '../checkbox-mark';
+import { LinkButton } from '../link-button';
+import { useToggleAction } from '../use-toggle-action';
+import { GiftButton } from './gift-button';
+import type { Wish } from './wish';
 
-export type Wish = LocalRecord<'wishItems'>;
-
-const Body = styled(Row)`
-  padding: ${getSpacing('md')};
+const CheckboxTarget = styled(Touchable)`
+  width: ${getSize('touchTarget')};
+  height: ${getSize('touchTarget')};
+  align-items: center;
+  justify-content: center;
 `;
+
+const DetailsRow = styled(Row)`
+  min-height: ${getSize('touchTarget')};
+`;
+
+function GotCheckbox({ wish }: { wish: Wish }): ReactElement {
+  const { title } = wish;
+  const { updateRecord } = useRecordWriter('wishItems');
+  const toggleWish = useToggleAction(() => updateRecord(wish, { got: !wish.got }));
+  return (
+    <CheckboxTarget
+      role="checkbox"
+      aria-label={t`Got it: ${title}`}
+      aria-checked={wish.got}
+      onPress={() => void toggleWish()}
+    >
+      <CheckboxMark isChecked={wish.got} />
+    </CheckboxTarget>
+  );
+}
 
 interface WishCardProps {
   wish: Wish;
-  format: MoneyFormat;
   onEdit: (wish: Wish) => void;
 }
 
-export const WishCard = memo(function WishCard({
-  wish,
-  format,
-  onEdit,
-}: WishCardProps): ReactElement {
+export const WishCard = memo(function WishCard({ wish, onEdit }: WishCardProps): ReactElement {
   const { system } = useAdapters();
   const owner = usePeople().getPerson(wish.ownerId);
   const partnerName = owner.displayName;
   const ownerLabel = owner.isViewer ? t`Your wish` : t`${partnerName}'s wish`;
   const gotLabel = t({ message: 'Got it', context: 'fulfilled wish' });
+  const canGive = !owner.isViewer && !wish.got;
+  const needsCurrency =
+    owner.isViewer && Boolean(wish.price) && (wish.currency ?? NO_CURRENCY) === NO_CURRENCY;
   const details = (
-    <FlexColumn $gap="xs">
-      <AppText
-        variant="bodyStrong"
-        color={wish.got ? 'textMuted' : 'text'}
-        style={wish.got && { textDecorationLine: 'line-through' }}
-      >
-        {wish.title}
-      </AppText>
-      <WrappingRow $gap="sm">
-        {wish.price ? (
-          <Badge icon="pricetag" tone={owner.tone} label={formatMoney(wish.price, format)} />
-        ) : null}
+    <DetailsRow>
+      <FlexColumn $gap="none">
+        <AppText
+          variant="bodyStrong"
+          color={wish.got ? 'textMuted' : 'text'}
+          style={wish.got && { textDecorationLine: 'line-through' }}
+        >
+          {wish.title}
+        </AppText>
         <Caption>{wish.got ? `${ownerLabel} · ${gotLabel}` : ownerLabel}</Caption>
-        <SyncBadge status={wish.syncStatus} />
-      </WrappingRow>
-    </FlexColumn>
+      </FlexColumn>
+      <AmountText amount={wish.price} currency={wish.currency} />
+    </DetailsRow>
   );
 
   return (
-    <UnpaddedCard>
+    <Card>
       {owner.isViewer ? (
-        <Body>
+        <Row>
           <GotCheckbox wish={wish} />
           <FlexColumn>
             <Touchable accessibilityHint={t`Edits this wish`} onPress={() => onEdit(wish)}>
-              <Row>
-                {details}
-                <Icon name="chevron-forward" size={18} color="textMuted" />
-              </Row>
+              {details}
             </Touchable>
           </FlexColumn>
-        </Body>
+        </Row>
       ) : (
-        <Body>
+        <Row>
           <IconTile icon={wish.got ? 'checkmark' : 'gift-outline'} tone={owner.tone} />
-          {details}
-        </Body>
+          <FlexColumn>{details}</FlexColumn>
+        </Row>
       )}
-      {wish.linkText ? (
-        <LinkText text={wish.linkText} onOpen={(url) => system.openBrowser(url)} />
-      ) : null}
-    </UnpaddedCard>
+      {(canGive || needsCurrency || Boolean(wish.linkText)) && (
+        <CardActions>
+          {canGive && <GiftButton wish={wish} />}
+          {needsCurrency && (
+            <PillButton
+              icon="cash-outline"
+              color="primary"
+              label={t`Choose a currency`}
+              onPress={() => onEdit(wish)}
+            />
+          )}
+          {wish.linkText ? (
+            <LinkButton text={wish.linkText} onOpen={(url) => system.openBrowser(url)} />
+          ) : null}
+        </CardActions>
+      )}
+      <SyncBadge status={wish.syncStatus} />
+    </Card>
   );
 });

@@ -8,41 +8,48 @@ import { FormTextField } from '@/components/fields/text-field';
 import { RecordEditorSheet } from '@/components/record-editor-sheet';
 import { TEXT_LIMITS } from '@/constants/limits';
 import type { EditorProps } from '@/hooks/use-editor';
-import { useMoneyFormat } from '@/hooks/use-fund';
-import { buildAmountSchema, formatAmountInput } from '@/utils/amount-input';
 import { buildOptionalTextSchema, buildRequiredTextSchema } from '@/utils/validation';
 
-import { FormAmountField } from '../amount-field';
+import { FormMoneyField } from '../amount-field';
 import { FormLinkField } from '../link-field';
-import type { Wish } from './wish-card';
 import { WISH_MESSAGES } from '../record-messages';
+import { type PriceValues, usePriceForm } from './use-price-form';
+import type { Wish } from './wish';
 
-export function WishEditor({ record, onClose }: EditorProps<Wish>): ReactElement {
-  const format = useMoneyFormat();
-  const wishSchema = object({
-    title: buildRequiredTextSchema(TEXT_LIMITS.title, t`Say what you're wishing for.`),
-    price: buildAmountSchema(format, record?.price),
-    linkText: buildOptionalTextSchema(TEXT_LIMITS.link),
-  });
-  const form = useForm({
-    resolver: yupResolver(wishSchema),
+interface WishValues extends PriceValues {
+  title: string;
+  linkText: string;
+}
+
+export function WishEditor(editorProps: EditorProps<Wish>): ReactElement {
+  const { record } = editorProps;
+  const priceForm = usePriceForm(record);
+  const form = useForm<WishValues>({
+    resolver: (values, context, options) => {
+      const schema = object({
+        title: buildRequiredTextSchema(TEXT_LIMITS.title, t`Say what you're wishing for.`),
+        linkText: buildOptionalTextSchema(TEXT_LIMITS.link),
+        ...priceForm.buildSchemas(values.currency),
+      });
+      return yupResolver(schema)(values, context, options);
+    },
     defaultValues: {
       title: record?.title ?? '',
-      price: formatAmountInput(record?.price, format),
       linkText: record?.linkText ?? '',
+      ...priceForm.defaultValues,
     },
   });
 
   return (
     <RecordEditorSheet
-      {...{ form, record, onClose }}
+      {...editorProps}
+      form={form}
       collection="wishItems"
       messages={WISH_MESSAGES}
-      layout="full"
-      buildFields={({ title, price, linkText }) => ({
-        title,
-        price: price || null,
-        linkText: linkText || null,
+      buildFields={(values) => ({
+        title: values.title,
+        linkText: values.linkText || null,
+        ...priceForm.buildFields(values),
         got: record?.got ?? false,
       })}
     >
@@ -53,12 +60,12 @@ export function WishEditor({ record, onClose }: EditorProps<Wish>): ReactElement
         placeholder={t`Something you'd love`}
         characterLimit={TEXT_LIMITS.title}
       />
-      <FormAmountField
+      <FormMoneyField
         control={form.control}
         name="price"
+        currencyFieldName="currency"
         label={t`Price`}
         placeholder={t`Optional`}
-        format={format}
       />
       <FormLinkField control={form.control} name="linkText" label={t`Link or shop`} />
     </RecordEditorSheet>

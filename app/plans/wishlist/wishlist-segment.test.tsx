@@ -11,8 +11,9 @@ beforeEach(() => {
   environment = new TestEnvironment();
 });
 
-async function renderWishlist() {
-  environment.api.addRecord('wishItems', { title: 'Knife', price: '40', got: false });
+async function renderWishlist(knifeFields = {}) {
+  const knife = { title: 'Knife', price: '40', currency: 'EUR', got: false, ...knifeFields };
+  environment.api.addRecord('wishItems', knife);
   environment.api.addRecord('wishItems', { title: 'Socks', got: true });
   environment.api.addRecord('wishItems', { title: 'Camera', got: false }, BEN);
   await renderSegment(environment, 'Plans', 'Wishlist');
@@ -21,7 +22,7 @@ async function renderWishlist() {
 
 test.each([
   ['Mine', ['Knife', 'Socks']],
-  ["Ben's", ['Camera']],
+  ['For Ben', ['Camera']],
   ['Got it', ['Socks']],
 ])('the %s filter shows %j', async (name, expectedTitles) => {
   await renderWishlist();
@@ -32,18 +33,79 @@ test.each([
   expect(titles).toEqual(expectedTitles);
 });
 
-test("prices use the phone's currency until there is a fund", async () => {
+async function selectYen(buttonName: string) {
+  await pressButton(buttonName);
+  await fireEvent.changeText(await screen.findByPlaceholderText('Search currencies'), 'yen');
+  await pressButton(/Japanese Yen/);
+}
+
+test("a price shows in its own currency, not the phone's or a goal's", async () => {
+  environment.api.addRecord('funds', { goalName: 'Japan', goalAmount: '1000', currency: 'JPY' });
+
   await renderWishlist();
 
-  expect(screen.getByText('$40')).toBeOnTheScreen();
+  expect(screen.getByText('€40')).toBeOnTheScreen();
 });
 
-test("prices use the fund's currency", async () => {
-  environment.api.fund = { goalName: 'Japan', goalAmount: '1000', currency: 'JPY' };
+test('a price is checked again in a newly chosen currency', async () => {
+  await renderWishlist({ price: '89.99' });
+  await pressButton(/Knife/);
+  await selectYen('Currency: Euro');
 
-  await renderWishlist();
+  await pressButton('Save');
 
-  expect(screen.getByText('¥40')).toBeOnTheScreen();
+  expect(await screen.findByText('Use a whole number for this currency.')).toBeOnTheScreen();
+});
+
+describe('a price without a currency', () => {
+  beforeEach(() => renderWishlist({ currency: null }));
+
+  test('shows as a bare number', () => {
+    expect(screen.getByText('40')).toBeOnTheScreen();
+  });
+
+  test('takes the currency that its owner chooses', async () => {
+    await pressButton('Choose a currency');
+    await selectYen('Currency');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('¥40')).toBeOnTheScreen();
+  });
+
+  test('stays so when the title is edited', async () => {
+    await pressButton(/Knife/);
+    await fillField('Title', 'Bread knife');
+
+    await pressButton('Save');
+
+    await waitFor(() =>
+      expect(environment.api.listRecords('wishItems')[0]).toMatchObject({
+        title: 'Bread knife',
+        price: '40',
+        currency: null,
+      }),
+    );
+  });
+
+  test('needs a currency once it changes', async () => {
+    await pressButton(/Knife/);
+    await fillField('Price', '45');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Choose a currency for this price.')).toBeOnTheScreen();
+  });
+});
+
+test("a link is a button with the site's name", async () => {
+  await renderWishlist({ linkText: 'https://www.example.com/knives/1' });
+
+  await fireEvent.press(screen.getByRole('link', { name: 'example.com' }));
+
+  expect(environment.adapters.system.openBrowser).toHaveBeenCalledWith(
+    'https://www.example.com/knives/1',
+  );
 });
 
 test('the checkbox marks a wish as got', async () => {
@@ -54,11 +116,13 @@ test('the checkbox marks a wish as got', async () => {
   await waitFor(() => expect(environment.api.listRecords('wishItems')[0].got).toBe(true));
 });
 
-test("the partner's wish has no controls", async () => {
+test("the partner's wish can be neither edited nor marked as got", async () => {
   await renderWishlist();
 
   expect(screen.queryByRole('checkbox', { name: /Camera/ })).toBeNull();
-  expect(screen.queryByRole('button', { name: /Camera/ })).toBeNull();
+  expect(screen.getByRole('button', { name: /Camera/ })).toHaveAccessibleName(
+    "I'll get this: Camera",
+  );
 });
 
 test('emptying the price removes it', async () => {

@@ -1,74 +1,100 @@
 import { plural, t } from '@lingui/core/macro';
 import { type ReactElement, useMemo, useState } from 'react';
+import styled from 'styled-components/native';
 
 import { SectionLabel } from '@/components/app-text';
 import { EmptyState } from '@/components/empty-state';
 import { FilterChips } from '@/components/filter-chips';
+import { Icon } from '@/components/icon';
 import { SwipeList } from '@/components/swipe-list';
+import { getSpacing } from '@/constants/theme';
 import { usePeople } from '@/hooks/use-couple';
 import { useEditor } from '@/hooks/use-editor';
-import { useMoneyFormat } from '@/hooks/use-fund';
 import { useRecords } from '@/hooks/use-records';
 
 import { GroupHeading } from '../card-parts';
 import { WISH_MESSAGES } from '../record-messages';
 import { type SegmentProps, SegmentScreen } from '../segment-screen';
-import { type Wish, WishCard } from './wish-card';
+import { GiftIdeaEditor } from './gift-idea-editor';
+import { GiftIdeaRow, NewGiftIdeaRow } from './gift-idea-rows';
+import {
+  buildWishlistRows,
+  getWishChange,
+  type GiftIdea,
+  type Wish,
+  type WishFilter,
+  type WishlistRow,
+} from './wish';
+import { WishCard } from './wish-card';
+import { WishChangeNotice } from './wish-change-notice';
 import { WishEditor } from './wish-editor';
 
-type WishFilter = 'all' | 'viewer' | 'partner' | 'got';
+const CardGap = styled.View`
+  height: ${getSpacing('md')};
+`;
 
-/** Returns the wishes that match `filter`, with the open ones first. */
-function filterWishes(wishes: Wish[], filter: WishFilter, viewerId: string): Wish[] {
-  const predicates: Record<WishFilter, (wish: Wish) => boolean> = {
-    all: () => true,
-    viewer: ({ ownerId }) => ownerId === viewerId,
-    partner: ({ ownerId }) => ownerId !== viewerId,
-    got: ({ got }) => got,
-  };
-  const matches = wishes.filter(predicates[filter]);
-  return [...matches.filter(({ got }) => !got), ...matches.filter(({ got }) => got)];
+/** Returns the gap and any heading above the card that `row` starts. Gift ideas share one card. */
+function renderHeading(row: WishlistRow, previousRow?: WishlistRow): ReactElement | null {
+  const isGiftIdea = (item?: WishlistRow): boolean => item !== undefined && item.kind !== 'wish';
+  const isGot = (item?: WishlistRow): boolean => item?.kind === 'wish' && item.wish.got;
+  if (isGiftIdea(row) && isGiftIdea(previousRow)) return null;
+  return (
+    <>
+      {previousRow && <CardGap />}
+      {isGiftIdea(row) && (
+        <GroupHeading $gap="xs">
+          <Icon name="lock-closed" size={14} color="textMuted" />
+          <SectionLabel>{t`Gift ideas · only you see these`}</SectionLabel>
+        </GroupHeading>
+      )}
+      {isGot(row) && !isGot(previousRow) && (
+        <GroupHeading>
+          <SectionLabel>
+            {t({ message: 'Came true', comment: 'Heading above fulfilled wishes' })}
+          </SectionLabel>
+        </GroupHeading>
+      )}
+    </>
+  );
 }
 
 export function WishlistSegment({ segmentControl }: SegmentProps): ReactElement {
   const { viewer, partner } = usePeople();
   const partnerName = partner.displayName;
-  const format = useMoneyFormat();
-  const { records, isLoading } = useRecords('wishItems');
-  const { editorProps, addRecord, editRecord } = useEditor<Wish>();
+  const { records: wishes, isLoading } = useRecords('wishItems');
+  const { records: giftIdeas } = useRecords('giftIdeas');
+  const wishEditor = useEditor<Wish>();
+  const giftIdeaEditor = useEditor<GiftIdea>();
   const [filter, setFilter] = useState<WishFilter>('all');
-  const wishes = useMemo(
-    () => filterWishes(records, filter, viewer.id),
-    [records, filter, viewer.id],
+  const rows = useMemo(
+    () => buildWishlistRows(wishes, giftIdeas, filter, viewer.id),
+    [wishes, giftIdeas, filter, viewer.id],
   );
-  const wishCount = records.length;
+  const wishCount = wishes.length;
   const filterOptions = [
     { value: 'all', label: t({ message: 'All', context: 'wish filter' }) },
     { value: 'viewer', label: t({ message: 'Mine', context: 'wish filter' }) },
-    { value: 'partner', label: t({ message: `${partnerName}'s`, context: 'wish filter' }) },
+    { value: 'partner', label: t({ message: `For ${partnerName}`, context: 'wish filter' }) },
     { value: 'got', label: t({ message: 'Got it', context: 'wish filter' }) },
   ] as const;
-  const emptyMessages: Record<WishFilter, string> = {
-    all: t`Big or small, what have you had your eye on?`,
-    viewer: t`What have you had your eye on?`,
-    partner: t`${partnerName} hasn't wished for anything yet.`,
-    got: t`Wishes that come true gather here.`,
-  };
+  const notices = giftIdeas.map((giftIdea) => {
+    const change = getWishChange(giftIdea, wishes);
+    return change && <WishChangeNotice key={giftIdea.id} {...{ giftIdea, change }} />;
+  });
 
   function addWish(): void {
-    // These filters would hide the new wish.
-    if (filter === 'partner' || filter === 'got') setFilter('all');
-    addRecord();
+    // This filter would hide the new wish.
+    if (filter === 'got') setFilter('all');
+    wishEditor.addRecord();
   }
 
-  function renderGotHeading(wish: Wish, previousWish?: Wish): ReactElement | null {
-    if (!wish.got || previousWish?.got) return null;
-    return (
-      <GroupHeading>
-        <SectionLabel>
-          {t({ message: 'Came true', comment: 'Heading above fulfilled wishes' })}
-        </SectionLabel>
-      </GroupHeading>
+  function renderRow(row: WishlistRow, index: number): ReactElement {
+    if (row.kind === 'wish') return <WishCard wish={row.wish} onEdit={wishEditor.editRecord} />;
+    const isFirst = rows[index - 1]?.kind !== 'giftIdea';
+    return row.kind === 'giftIdea' ? (
+      <GiftIdeaRow giftIdea={row.giftIdea} isFirst={isFirst} onEdit={giftIdeaEditor.editRecord} />
+    ) : (
+      <NewGiftIdeaRow isFirst={isFirst} onPress={giftIdeaEditor.addRecord} />
     );
   }
 
@@ -80,27 +106,43 @@ export function WishlistSegment({ segmentControl }: SegmentProps): ReactElement 
           ? plural(wishCount, { one: '# wish', other: '# wishes' })
           : t`Things you'd love`
       }
-      addAction={{ label: t`Add a wish`, onPress: addWish }}
+      addAction={
+        // Something added "for the partner" must not become a wish that the partner sees.
+        filter === 'partner'
+          ? { label: t`Add a gift idea`, onPress: giftIdeaEditor.addRecord }
+          : { label: t`Add a wish`, onPress: addWish }
+      }
     >
       <SwipeList
         collection="wishItems"
         messages={WISH_MESSAGES}
-        items={wishes}
+        items={rows}
         isLoading={isLoading}
-        header={<FilterChips options={filterOptions} value={filter} onChange={setFilter} />}
-        canDelete={(wish) => wish.ownerId === viewer.id}
-        renderHeading={renderGotHeading}
-        renderItem={(wish) => <WishCard {...{ wish, format }} onEdit={editRecord} />}
+        hasRowGaps={false}
+        header={
+          <>
+            <FilterChips options={filterOptions} value={filter} onChange={setFilter} />
+            {!isLoading && notices}
+          </>
+        }
+        canDelete={(row) => row.kind === 'wish' && row.wish.ownerId === viewer.id}
+        renderHeading={renderHeading}
+        renderItem={renderRow}
         emptyState={
           <EmptyState
             icon="gift-outline"
             tone="accent"
-            message={emptyMessages[filter]}
+            message={
+              filter === 'got'
+                ? t`Wishes that come true gather here.`
+                : t`Big or small, what have you had your eye on?`
+            }
             action={{ label: t`Make a wish`, onPress: addWish }}
           />
         }
       />
-      {editorProps && <WishEditor {...editorProps} />}
+      {wishEditor.editorProps && <WishEditor {...wishEditor.editorProps} />}
+      {giftIdeaEditor.editorProps && <GiftIdeaEditor {...giftIdeaEditor.editorProps} />}
     </SegmentScreen>
   );
 }

@@ -6,6 +6,14 @@ from dev.demo.pictures import draw_landscape
 
 
 async def seed_plans(noor: ApiUser, sam: ApiUser, now: datetime) -> None:
+    await seed_vision_board(noor, sam)
+    await seed_wishlist(noor, sam)
+    await seed_goals(noor, sam, now)
+    await seed_future_plans(noor, sam, now)
+    await seed_playlist(noor, sam)
+
+
+async def seed_vision_board(noor: ApiUser, sam: ApiUser) -> None:
     for author, caption, scene in [
         (sam, "Tomatoes we grew ourselves", "meadow"),
         (noor, "Slow Sundays, phones off", None),
@@ -15,32 +23,82 @@ async def seed_plans(noor: ApiUser, sam: ApiUser, now: datetime) -> None:
         image_key = await author.upload_photo(draw_landscape(scene)) if scene else None
         await author.create_record("vision-cards", caption=caption, imageKey=image_key)
 
-    await noor.create_record("wish-items", title="Wool socks", price="14.50", got=True)
-    await sam.create_record("wish-items", title="A pottery class for two", price="90")
-    await noor.create_record("wish-items", title="A proper bread knife", linkText="the corner shop")
-    await sam.create_record(
-        "wish-items", title="Film camera", price="120", linkText="https://example.com/camera"
-    )
 
-    goal = {"goalName": "Japan in spring", "goalAmount": "4000", "currency": "EUR"}
-    await noor.call_api("PUT", f"{noor.couple_path}/fund", json=goal)
-    for author, amount, note, day_offset in [
-        (noor, "950", "Getting us started", -68),
-        (sam, "1050", "Year-end bonus", -19),
-        (noor, "300", "This month", -6),
-        (sam, "180", "Sold the old bike", -2),
+async def seed_wishlist(noor: ApiUser, sam: ApiUser) -> None:
+    await noor.create_record(
+        "wish-items", title="Wool socks", price="14.50", currency="EUR", got=True
+    )
+    await noor.create_record("wish-items", title="A proper bread knife", linkText="the corner shop")
+    await sam.create_record("wish-items", title="Cast-iron teapot", price="12000", currency="JPY")
+    camera = {
+        "title": "Film camera",
+        "price": "120",
+        "currency": "EUR",
+        "linkText": "https://example.com/camera",
+    }
+    camera_id = await sam.create_record("wish-items", **camera)
+    await noor.create_record("gift-ideas", **camera, wishItemId=camera_id)
+    await noor.create_record(
+        "gift-ideas",
+        title="The green scarf",
+        note="Mentioned twice now",
+        price="45",
+        currency="EUR",
+    )
+    await sam.create_record("gift-ideas", title="A pottery class for two")
+
+
+async def seed_goals(noor: ApiUser, sam: ApiUser, now: datetime) -> None:
+    sofa_id = await sam.create_record(
+        "funds",
+        goalName="The good sofa",
+        goalAmount="900",
+        currency="GBP",
+        isFinished=True,
+        createdAt=format_instant(now, -230),
+    )
+    japan_id = await noor.create_record(
+        "funds", goalName="Japan in spring", goalAmount="4000", currency="EUR"
+    )
+    for author, fund_id, amount, note, day_offset in [
+        (noor, sofa_id, "400", "Birthday money", -300),
+        (sam, sofa_id, "500", "Tax refund", -240),
+        (noor, japan_id, "950", "Getting us started", -68),
+        (sam, japan_id, "1050", "Year-end bonus", -19),
+        (noor, japan_id, "300", "This month", -6),
+        (sam, japan_id, "180", "Sold the old bike", -2),
     ]:
         created_at = format_instant(now, day_offset)
-        await author.create_record("contributions", amount=amount, note=note, createdAt=created_at)
+        await author.create_record(
+            "contributions", fundId=fund_id, amount=amount, note=note, createdAt=created_at
+        )
 
-    await sam.create_record("plans", title="Learn to make ramen", status="idea")
+
+async def seed_future_plans(noor: ApiUser, sam: ApiUser, now: datetime) -> None:
+    await sam.create_record("plans", title="Learn one dance properly", status="idea")
     await sam.create_record(
-        "plans", title="Paint the hallway", status="done", targetDate=format_date(now, -12)
+        "plans", title="Night train", status="done", targetDate=format_date(now, -204)
     )
     await noor.create_record(
-        "plans", title="Walk the coast path", status="planned", targetDate=format_date(now, 50)
+        "plans", title="Walk the coast path", status="planned", targetDate=format_date(now, 12)
     )
+    japan_id = await noor.create_record(
+        "plans",
+        title="Japan in spring",
+        note="Kyoto first, then wherever the trains go.",
+        status="planned",
+        targetDate=format_date(now, 79),
+    )
+    for author, text, is_done in [
+        (noor, "Book flights", True),
+        (sam, "Renew passport", True),
+        (noor, "Rail pass", False),
+        (sam, "A night in Hakone", False),
+    ]:
+        await author.create_record("plan-steps", planId=japan_id, text=text, isDone=is_done)
 
+
+async def seed_playlist(noor: ApiUser, sam: ApiUser) -> None:
     await noor.create_record(
         "songs",
         title="Clair de lune",

@@ -1,19 +1,12 @@
 """Ann's answers hold a marker, which must be in nothing that Ben can obtain before he answers."""
 
 import json
-from io import BytesIO
-from pathlib import Path
-from zipfile import ZipFile
 
 import pytest
-from PIL import Image
 
+from tests.support.leaks import GET_ROUTES, MARKER, create_path_parameters, get_response_text
 from tests.support.questions import post_answer, post_answer_action
 from twinleaf.answers import service
-
-MARKER = "marker-7f3a9c"
-OPENAPI_PATHS = json.loads((Path(__file__).parents[2] / "openapi.json").read_bytes())["paths"]
-GET_ROUTES = [route for route, operations in OPENAPI_PATHS.items() if "get" in operations]
 
 
 async def write_marked_answers(user):
@@ -28,32 +21,11 @@ async def write_marked_answers(user):
     return answer_id
 
 
-def get_response_text(response):
-    """Return the headers and the body, with an archive's files decompressed."""
-    parts = [str(response.headers), response.text]
-    if response.headers["Content-Type"] == "application/zip":
-        with ZipFile(BytesIO(response.content)) as archive:
-            parts += [archive.read(name).decode(errors="replace") for name in archive.namelist()]
-    return "\n".join(parts)
-
-
-@pytest.fixture
-async def path_parameters(ann):
-    """A valid value for each path parameter of the GET routes."""
-    jpeg = BytesIO()
-    Image.new("RGB", (8, 8)).save(jpeg, "JPEG")
-    photo_key = await ann.upload_photo(jpeg.getvalue())
-    memory_id = await ann.create_record(
-        "memories", title="Ferry", happenedOn="2027-01-08", photoKeys=[photo_key]
-    )
-    return {"coupleId": ann.couple_id, "id": memory_id, "key": photo_key}
-
-
 @pytest.mark.parametrize("route", GET_ROUTES)
-async def test_get_route_omits_the_marker(ann, ben, path_parameters, route):
+async def test_get_route_omits_the_marker(ann, ben, route):
     await write_marked_answers(ann)
 
-    response = await ben.send_request("GET", route.format(**path_parameters))
+    response = await ben.send_request("GET", route.format(**await create_path_parameters(ann)))
 
     assert response.is_success
     assert MARKER not in get_response_text(response)

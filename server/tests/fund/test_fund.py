@@ -1,3 +1,4 @@
+from datetime import timedelta
 from decimal import Decimal
 
 import pytest
@@ -12,88 +13,150 @@ GOAL = {"goalName": "Japan", "goalAmount": "1000", "currency": "EUR"}
 INVALID_AMOUNTS = ["0", "-5", "0.0001", "1000000000000", "15,38", "NaN", "Infinity", "1e-999", ""]
 
 
-async def write_fund(user, method, **fields):
-    return await user.send_request(method, f"{user.couple_path}/fund", json=fields)
+@pytest.fixture
+async def fund_id(ann):
+    return await ann.create_record("funds", **GOAL)
 
 
-async def test_goal_reaches_the_partner(ann, ben):
-    cursor = (await ben.get_sync_page())["cursor"]
-
-    await write_fund(ann, "PUT", **GOAL)
-
-    assert (await ben.get_sync_page(cursor))["fund"] == {"coupleId": ann.couple_id, **GOAL}
+async def load_fund(user):
+    [fund] = (await user.get_sync_page())["funds"]
+    return fund
 
 
-async def test_goal_edit_reaches_the_partner(ann, ben):
-    await write_fund(ann, "PUT", **GOAL)
-    cursor = (await ann.get_sync_page())["cursor"]
-
-    await write_fund(ben, "PATCH", goalName="Peru")
-
-    assert (await ann.get_sync_page(cursor))["fund"]["goalName"] == "Peru"
+async def test_goal_reaches_the_partner(ben, fund_id):
+    assert (await load_fund(ben)).items() >= {**GOAL, "isFinished": False}.items()
 
 
-async def test_second_put_replaces_the_goal(ann, ben):
-    await write_fund(ann, "PUT", **GOAL)
+async def test_second_first_goal_keeps_the_earlier_goal_and_its_money(ann, ben, fund_id):
+    await ann.create_record("contributions", fundId=fund_id, amount="1500")
 
-    await write_fund(ben, "PUT", **GOAL | {"goalName": "Peru"})
+    yen_fund_id = await ben.create_record("funds", **GOAL | {"currency": "JPY"})
 
-    assert (await ann.get_sync_page())["fund"]["goalName"] == "Peru"
+    page = await ann.get_sync_page()
+    currencies = {fund["id"]: fund["currency"] for fund in page["funds"]}
+    assert currencies == {fund_id: "EUR", yen_fund_id: "JPY"}
+    assert page["contributions"][0]["fundId"] == fund_id
 
 
-async def test_edits_of_different_goal_fields_are_both_kept(ann, ben):
-    await write_fund(ann, "PUT", **GOAL)
+async def test_edits_of_different_goal_fields_are_both_kept(ann, ben, fund_id):
+    await ann.patch_record("funds", fund_id, goalName="Peru")
+    await ben.patch_record("funds", fund_id, goalAmount="2500.50")
 
-    await write_fund(ann, "PATCH", goalName="Peru")
-    await write_fund(ben, "PATCH", goalAmount="2500.50")
-
-    fund = (await ann.get_sync_page())["fund"]
+    fund = await load_fund(ann)
     assert (fund["goalName"], fund["goalAmount"]) == ("Peru", "2500.50")
 
 
-async def test_edit_without_a_fund_is_not_found(ann):
-    assert_error(await write_fund(ann, "PATCH", goalName="Peru"), 404, "not_found")
-
-
 async def test_currency_is_stored_in_upper_case(ann):
-    await write_fund(ann, "PUT", **GOAL | {"currency": "jpy"})
+    await ann.create_record("funds", **GOAL | {"currency": "jpy"})
 
-    assert (await ann.get_sync_page())["fund"]["currency"] == "JPY"
+    assert (await load_fund(ann))["currency"] == "JPY"
 
 
 @pytest.mark.parametrize("currency", ["", "EU", "EURO", "€€€", "123", None])
 async def test_invalid_currency_is_refused(ann, currency):
-    response = await write_fund(ann, "PUT", **GOAL | {"currency": currency})
+    response = await ann.post_record("funds", **GOAL | {"currency": currency})
 
     assert_error(response, 422, "invalid_request")
 
 
-async def test_currency_change_converts_no_amount(ann):
-    await write_fund(ann, "PUT", **GOAL)
-    await ann.create_record("contributions", amount="15.38")
+async def test_currency_cannot_change(ann, fund_id):
+    assert_error(await ann.patch_record("funds", fund_id, currency="JPY"), 422, "invalid_request")
 
-    await write_fund(ann, "PATCH", currency="JPY")
+
+async def test_finished_goal_keeps_its_contributions(ann, ben, fund_id):
+    await ann.create_record("contributions", fundId=fund_id, amount="300")
+
+    await ben.patch_record("funds", fund_id, isFinished=True)
 
     page = await ann.get_sync_page()
-    assert (page["fund"]["goalAmount"], page["contributions"][0]["amount"]) == ("1000", "15.38")
+    assert (page["funds"][0]["isFinished"], page["contributions"][0]["amount"]) == (True, "300")
+
+
+async def test_finished_at_is_the_time_of_the_first_finish(ann, ben, fund_id, clock):
+    expected_date = clock.get_now().date().isoformat()
+    await ann.patch_record("funds", fund_id, isFinished=True)
+    clock.advance_time(timedelta(days=2))
+
+    await ben.patch_record("funds", fund_id, isFinished=True)
+
+    assert (await load_fund(ann))["finishedAt"].startswith(expected_date)
+
+
+async def test_reopening_clears_finished_at(ann, fund_id):
+    await ann.patch_record("funds", fund_id, isFinished=True)
+
+    await ann.patch_record("funds", fund_id, isFinished=False)
+
+    assert (await load_fund(ann))["finishedAt"] is None
+
+
+async def test_finished_goal_accepts_a_late_contribution(ann, ben, fund_id):
+    await ann.patch_record("funds", fund_id, isFinished=True)
+
+    response = await ben.post_record("contributions", fundId=fund_id, amount="300")
+
+    assert response.status_code == 201
+
+
+async def test_contribution_requires_a_fund_id(ann, fund_id):
+    assert_error(await ann.post_record("contributions", amount="300"), 422, "invalid_request")
+
+
+async def test_contribution_to_a_deleted_goal_is_not_found(ann, ben, fund_id):
+    await ann.delete_record("funds", fund_id)
+
+    response = await ben.post_record("contributions", fundId=fund_id, amount="300")
+
+    assert_error(response, 404, "not_found")
+
+
+async def test_contribution_cannot_move_to_another_goal(ann, fund_id):
+    contribution_id = await ann.create_record("contributions", fundId=fund_id, amount="300")
+    other_fund_id = await ann.create_record("funds", **GOAL)
+
+    response = await ann.patch_record("contributions", contribution_id, fundId=other_fund_id)
+
+    assert_error(response, 422, "invalid_request")
+
+
+async def test_goal_with_the_partners_contribution_cannot_be_deleted(ann, ben, fund_id):
+    await ann.create_record("contributions", fundId=fund_id, amount="300")
+    await ben.create_record("contributions", fundId=fund_id, amount="950")
+
+    assert_error(await ann.delete_record("funds", fund_id), 409, "fund_in_use")
+
+    assert len((await ann.get_sync_page())["contributions"]) == 2
+
+
+async def test_deleting_a_goal_deletes_only_its_contributions(ann, ben, fund_id):
+    contribution_id = await ben.create_record("contributions", fundId=fund_id, amount="300")
+    other_fund_id = await ann.create_record("funds", **GOAL)
+    await ann.create_record("contributions", fundId=other_fund_id, amount="950")
+    cursor = (await ann.get_sync_page())["cursor"]
+
+    await ben.delete_record("funds", fund_id)
+
+    tombstones = (await ann.get_sync_page(cursor))["tombstones"]
+    assert {tombstone["id"] for tombstone in tombstones} == {fund_id, contribution_id}
 
 
 @pytest.mark.parametrize("amount", ["0.001", "0.10", "1250", "999999999999.999"])
-async def test_contribution_amount_is_stored_exactly(ann, ben, amount):
-    await ann.create_record("contributions", amount=amount)
+async def test_contribution_amount_is_stored_exactly(ann, ben, fund_id, amount):
+    await ann.create_record("contributions", fundId=fund_id, amount=amount)
 
     assert (await ben.get_sync_page())["contributions"][0]["amount"] == amount
 
 
 @pytest.mark.parametrize("amount", INVALID_AMOUNTS)
-async def test_invalid_amount_is_refused_in_every_money_field(ann, amount):
+async def test_invalid_amount_is_refused_in_every_money_field(ann, fund_id, amount):
     responses = [
-        await write_fund(ann, "PUT", **GOAL | {"goalAmount": amount}),
-        await ann.post_record("contributions", amount=amount),
-        await ann.post_record("wish-items", title="Camera", price=amount),
+        await ann.post_record("funds", **GOAL | {"goalAmount": amount}),
+        await ann.post_record("contributions", fundId=fund_id, amount=amount),
+        await ann.post_record("wish-items", title="Camera", price=amount, currency="EUR"),
+        await ann.post_record("gift-ideas", title="Scarf", price=amount, currency="EUR"),
     ]
 
-    assert [response.status_code for response in responses] == [422, 422, 422]
+    assert [response.status_code for response in responses] == [422, 422, 422, 422]
 
 
 @given(st.decimals(min_value="0.001", max_value="999999999999.999", places=3))

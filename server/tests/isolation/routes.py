@@ -5,12 +5,7 @@ from dataclasses import dataclass
 from pathlib import Path
 from uuid import uuid4
 
-from dev.populated_couple import (
-    FIELDS_BY_COLLECTION,
-    FUND_FIELDS,
-    build_small_jpeg,
-    populate_couple,
-)
+from dev.populated_couple import FIELDS_BY_COLLECTION, build_small_jpeg, populate_couple
 
 OPENAPI = json.loads((Path(__file__).parents[2] / "openapi.json").read_text())
 OPENAPI_ROUTES = [
@@ -56,8 +51,6 @@ ACTIVE_COUPLE_ROUTES = {
 # These name a couple in their path.
 COUPLE_ID_ROUTES = {
     "PATCH /couples/{coupleId}": {"startDate": "2020-02-02"},
-    "PUT /couples/{coupleId}/fund": FUND_FIELDS,
-    "PATCH /couples/{coupleId}/fund": {"goalName": "Changed"},
     "POST /couples/{coupleId}/answers/{id}/reminder": None,
     "POST /couples/{coupleId}/answers/{id}/seen": None,
     "GET /couples/{coupleId}/memories/{id}": None,
@@ -136,6 +129,9 @@ def build_body(route, target):
         "answers": target.unanswered_question,
         "answer-comments": {"answerId": target.partner_answer_id},
         "answer-reactions": {"answerId": target.partner_answer_id},
+        "contributions": {"fundId": target.ids["funds"]},
+        "funds": {"currency": "EUR"},
+        "plan-steps": {"planId": target.ids["plans"]},
     }
     return {"id": str(uuid4()), **body, **references_by_collection.get(collection, {})}
 

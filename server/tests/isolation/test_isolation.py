@@ -160,6 +160,8 @@ async def test_foreign_parent_id_in_a_body_is_refused(non_member, target):
         "POST /couples/{coupleId}/answers": (422, "question_unavailable"),
         "POST /couples/{coupleId}/answer-comments": (404, "not_found"),
         "POST /couples/{coupleId}/answer-reactions": (404, "not_found"),
+        "POST /couples/{coupleId}/contributions": (404, "not_found"),
+        "POST /couples/{coupleId}/plan-steps": (404, "not_found"),
     }
     mixed_target = replace(target, couple_id=non_member.couple_id)
 

@@ -5,14 +5,15 @@ from pydantic.alias_generators import to_camel
 
 from tests.support.assertions import assert_error
 
+FUND_ID = "7d0c9c1e-52f4-4a7b-9d55-0f6a3c1b2e84"
 FIELDS_BY_COLLECTION = {
-    "contributions": {"amount": "300", "note": "Bonus"},
+    "contributions": {"fundId": FUND_ID, "amount": "300", "note": "Bonus"},
     "gratitudes": {"text": "Thanks"},
-    "plans": {"title": "Ramen", "targetDate": "2027-03-01"},
+    "plans": {"title": "Ramen", "note": "From scratch", "targetDate": "2027-03-01"},
     "reflections": {"promptText": "Why?", "text": "Because", "shared": True},
     "songs": {"title": "Arabesque", "artist": "Debussy", "link": "example.com", "note": "Ours"},
     "vision-cards": {"caption": "A porch"},
-    "wish-items": {"title": "Camera", "price": "120", "linkText": "the corner shop"},
+    "wish-items": {"title": "Camera", "price": "120", "currency": "EUR", "linkText": "the shop"},
 }
 AUTHOR_ONLY_EDITS = {
     "contributions": {"amount": "950"},
@@ -25,6 +26,11 @@ SHARED_EDITS = {
     "songs": {"artist": "Edited"},
     "vision-cards": {"caption": "Edited"},
 }
+
+
+@pytest.fixture(autouse=True)
+async def fund(ann):
+    await ann.create_record("funds", id=FUND_ID, goalName="Japan", goalAmount="900", currency="EUR")
 
 
 async def create_record(author, collection):
@@ -117,6 +123,7 @@ async def test_author_comes_from_the_session(ann, ben, collection, field_name):
     ("collection", "field_name"),
     [
         ("contributions", "note"),
+        ("plans", "note"),
         ("plans", "targetDate"),
         ("songs", "link"),
         ("songs", "note"),
@@ -137,6 +144,7 @@ async def test_null_clears_an_optional_field(ann, collection, field_name):
     ("collection", "field_name", "max_length"),
     [
         ("contributions", "note", 300),
+        ("plans", "note", 300),
         ("plans", "title", 120),
         ("reflections", "text", 5000),
         ("songs", "artist", 120),

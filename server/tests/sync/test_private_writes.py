@@ -36,6 +36,21 @@ async def prepare_unshared_reflection_delete(ann, ben):
     return lambda: ann.delete_record("reflections", reflection_id)
 
 
+async def prepare_gift_for_wish(ann, ben):
+    wish_id = await ben.create_record("wish-items", title="Camera")
+    return lambda: ann.post_record("gift-ideas", title="Camera", wishItemId=wish_id)
+
+
+async def prepare_gift_idea_edit(ann, ben):
+    gift_idea_id = await ann.create_record("gift-ideas", title="Scarf")
+    return lambda: ann.patch_record("gift-ideas", gift_idea_id, note="Green")
+
+
+async def prepare_gift_idea_delete(ann, ben):
+    gift_idea_id = await ann.create_record("gift-ideas", title="Scarf")
+    return lambda: ann.delete_record("gift-ideas", gift_idea_id)
+
+
 async def prepare_signal_seen(ann, ben):
     signal = await ben.call_api("POST", "/signals", json={"kind": "thinking"})
     await ben.call_api("POST", "/signals", json={"kind": "thinking"})
@@ -59,6 +74,9 @@ async def prepare_hidden_answer_edit(ann, ben):
         prepare_reflection_create,
         prepare_reflection_edit,
         prepare_unshared_reflection_delete,
+        prepare_gift_for_wish,
+        prepare_gift_idea_edit,
+        prepare_gift_idea_delete,
         prepare_signal_seen,
         prepare_reveal_seen,
         prepare_hidden_answer_edit,

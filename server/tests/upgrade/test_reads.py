@@ -29,6 +29,9 @@ def convert_release_response(path, release_body):
     body = deepcopy(release_body)
     if path == "/sync":
         del body["cursor"]
+    if "fund" in body:
+        fund = body.pop("fund")
+        body["funds"] = [fund] if fund else []
     if path.startswith("/daily-questions"):
         for question in body:
             del question["text"], question["category"]

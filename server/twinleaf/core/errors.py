@@ -15,6 +15,7 @@ ErrorCode = Literal[
     "couple_suspended",
     "duplicate_id",
     "edit_conflict",
+    "fund_in_use",
     "internal_error",
     "invalid_code",
     "invalid_open_date",

@@ -1,7 +1,9 @@
 from decimal import Decimal
 from typing import Annotated
 
-from pydantic import AfterValidator, Field, WithJsonSchema
+from pydantic import AfterValidator, Field, StringConstraints, WithJsonSchema
+
+from twinleaf.core.errors import ApiError
 
 # The most that any circulating currency uses. The app applies each currency's own precision.
 MAX_DECIMAL_PLACES = 3
@@ -19,3 +21,11 @@ Amount = Annotated[
     AfterValidator(normalize_scale),
     WithJsonSchema({"type": "string", "pattern": r"^[0-9]{1,12}(\.[0-9]{1,3})?$"}),
 ]
+CurrencyCode = Annotated[
+    str, StringConstraints(strip_whitespace=True, to_upper=True, pattern=r"^[A-Za-z]{3}$")
+]
+
+
+def require_currency(price: Decimal | None, currency: str | None) -> None:
+    if price is not None and currency is None:
+        raise ApiError(422, "invalid_request", "body.currency is required with a price")

@@ -17,7 +17,6 @@ from twinleaf.core.context import AppContext
 from twinleaf.couples.models import Couple
 from twinleaf.couples.service import build_dissolved_error
 from twinleaf.export.schemas import DataExport
-from twinleaf.fund.models import Fund
 from twinleaf.questions.schedule import load_calendar, load_schedule
 from twinleaf.questions.schemas import DailyQuestionRead
 from twinleaf.records.schemas import RecordRow, Viewer
@@ -82,7 +81,6 @@ async def load_details(session: AsyncSession, couple_id: UUID, viewer: Viewer) -
             "user": await session.get_one(User, viewer.user_id),
             "couple": couple,
             "members": [await session.get_one(User, user_id) for user_id in couple.member_ids],
-            "fund": await session.get(Fund, couple.id),
             "daily_questions": [],
         }
     )

@@ -1,7 +1,6 @@
 from datetime import datetime
 
 from twinleaf.couples.schemas import CoupleRead
-from twinleaf.fund.schemas import FundRead
 from twinleaf.questions.schemas import DailyQuestionRead
 from twinleaf.sync.schemas import RecordCollections
 from twinleaf.users.schemas import MemberRead, UserRead
@@ -14,6 +13,5 @@ class DataExport(RecordCollections):
     user: UserRead
     couple: CoupleRead
     members: list[MemberRead]
-    fund: FundRead | None
     # The daily questions that `answers` refers to.
     daily_questions: list[DailyQuestionRead]

@@ -2,33 +2,47 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from twinleaf.core.errors import ApiError
 from twinleaf.fund.models import Contribution, Fund
-from twinleaf.fund.schemas import ContributionCreate, ContributionUpdate, FundGoal, FundUpdate
+from twinleaf.fund.schemas import ContributionCreate, ContributionUpdate, FundCreate, FundUpdate
+from twinleaf.fund.service import delete_contributions
 from twinleaf.records.schemas import RecordCreated
-from twinleaf.records.service import create_record, delete_record, get_own_record, update_record
+from twinleaf.records.service import (
+    create_record,
+    delete_record,
+    get_created_at,
+    get_own_record,
+    get_record,
+    update_record,
+)
 from twinleaf.records.writes import CoupleWriteDep
 
 router = APIRouter(prefix="/couples/{coupleId}", tags=["fund"])
 
 
-@router.put("/fund", status_code=204)
-async def set_fund(body: FundGoal, write: CoupleWriteDep) -> None:
-    fund = Fund(couple_id=write.member.couple_id, version=write.version, **body.model_dump())
-    await write.session.merge(fund)
+@router.post("/funds", status_code=201)
+async def create_fund(body: FundCreate, write: CoupleWriteDep) -> RecordCreated:
+    finished_at = get_created_at(write, body) if body.is_finished else None
+    return await create_record(write, Fund, body, finished_at=finished_at)
 
 
-@router.patch("/fund", status_code=204)
-async def update_fund(body: FundUpdate, write: CoupleWriteDep) -> None:
-    fund = await write.session.get(Fund, write.member.couple_id)
-    if fund is None:
-        raise ApiError(404, "not_found", f"coupleId={write.member.couple_id} has no fund")
-    body.apply_changes(fund)
-    fund.version = write.version
+@router.patch("/funds/{id}", status_code=204)
+async def update_fund(id: UUID, body: FundUpdate, write: CoupleWriteDep) -> None:
+    fund = await get_record(write, Fund, id)
+    await update_record(write, fund, body)
+    fund.finished_at = (fund.finished_at or write.now) if fund.is_finished else None
+
+
+@router.delete("/funds/{id}", status_code=204)
+async def delete_fund(id: UUID, write: CoupleWriteDep) -> None:
+    fund = await get_record(write, Fund, id)
+    await delete_contributions(write, fund)
+    await delete_record(write, fund)
 
 
 @router.post("/contributions", status_code=201)
 async def create_contribution(body: ContributionCreate, write: CoupleWriteDep) -> RecordCreated:
+    # A finished fund accepts it too: the phone may have been offline when the partner finished it.
+    await get_record(write, Fund, body.fund_id)
     return await create_record(write, Contribution, body)
 
 

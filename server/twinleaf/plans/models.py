@@ -1,5 +1,6 @@
 from datetime import date
 from typing import Literal
+from uuid import UUID
 
 from sqlalchemy import Text
 from sqlalchemy.orm import Mapped, mapped_column
@@ -13,5 +14,17 @@ class Plan(CoupleRecord):
     __tablename__ = "plans"
 
     title: Mapped[str]
+    note: Mapped[str | None]
     target_date: Mapped[date | None]
     status: Mapped[PlanStatus] = mapped_column(Text)
+
+
+class PlanStep(CoupleRecord):
+    """One item of a plan's checklist."""
+
+    __tablename__ = "plan_steps"
+
+    # Not a foreign key: deleting the account of the plan's author keeps the partner's records.
+    plan_id: Mapped[UUID]
+    text: Mapped[str]
+    is_done: Mapped[bool]

@@ -2,25 +2,44 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from twinleaf.plans.models import Plan
-from twinleaf.plans.schemas import PlanCreate, PlanUpdate
+from twinleaf.plans.models import Plan, PlanStep
+from twinleaf.plans.schemas import PlanCreate, PlanStepCreate, PlanStepUpdate, PlanUpdate
+from twinleaf.plans.service import delete_steps
 from twinleaf.records.schemas import RecordCreated
 from twinleaf.records.service import create_record, delete_record, get_record, update_record
 from twinleaf.records.writes import CoupleWriteDep
 
-router = APIRouter(prefix="/couples/{coupleId}/plans", tags=["plans"])
+router = APIRouter(prefix="/couples/{coupleId}", tags=["plans"])
 
 
-@router.post("", status_code=201)
+@router.post("/plans", status_code=201)
 async def create_plan(body: PlanCreate, write: CoupleWriteDep) -> RecordCreated:
     return await create_record(write, Plan, body)
 
 
-@router.patch("/{id}", status_code=204)
+@router.patch("/plans/{id}", status_code=204)
 async def update_plan(id: UUID, body: PlanUpdate, write: CoupleWriteDep) -> None:
     await update_record(write, await get_record(write, Plan, id), body)
 
 
-@router.delete("/{id}", status_code=204)
+@router.delete("/plans/{id}", status_code=204)
 async def delete_plan(id: UUID, write: CoupleWriteDep) -> None:
-    await delete_record(write, await get_record(write, Plan, id))
+    plan = await get_record(write, Plan, id)
+    await delete_steps(write, plan)
+    await delete_record(write, plan)
+
+
+@router.post("/plan-steps", status_code=201)
+async def create_plan_step(body: PlanStepCreate, write: CoupleWriteDep) -> RecordCreated:
+    await get_record(write, Plan, body.plan_id)
+    return await create_record(write, PlanStep, body)
+
+
+@router.patch("/plan-steps/{id}", status_code=204)
+async def update_plan_step(id: UUID, body: PlanStepUpdate, write: CoupleWriteDep) -> None:
+    await update_record(write, await get_record(write, PlanStep, id), body)
+
+
+@router.delete("/plan-steps/{id}", status_code=204)
+async def delete_plan_step(id: UUID, write: CoupleWriteDep) -> None:
+    await delete_record(write, await get_record(write, PlanStep, id))

@@ -12,9 +12,10 @@ from twinleaf.core.schemas import ResponseModel
 from twinleaf.couples.schemas import CoupleRead
 from twinleaf.custom_questions.schemas import CustomQuestionRead
 from twinleaf.fund.schemas import ContributionRead, FundRead
+from twinleaf.gift_ideas.schemas import GiftIdeaRead
 from twinleaf.gratitudes.schemas import GratitudeRead
 from twinleaf.memories.schemas import MemoryRead
-from twinleaf.plans.schemas import PlanRead
+from twinleaf.plans.schemas import PlanRead, PlanStepRead
 from twinleaf.records.schemas import RecordRow
 from twinleaf.reflections.schemas import ReflectionRead
 from twinleaf.signals.schemas import SignalRead
@@ -34,8 +35,11 @@ class RecordCollections(ResponseModel):
     check_ins: list[CheckInRead] = Field(default_factory=list)
     contributions: list[ContributionRead] = Field(default_factory=list)
     custom_questions: list[CustomQuestionRead] = Field(default_factory=list)
+    funds: list[FundRead] = Field(default_factory=list)
+    gift_ideas: list[GiftIdeaRead] = Field(default_factory=list)
     gratitudes: list[GratitudeRead] = Field(default_factory=list)
     memories: list[MemoryRead] = Field(default_factory=list)
+    plan_steps: list[PlanStepRead] = Field(default_factory=list)
     plans: list[PlanRead] = Field(default_factory=list)
     reflections: list[ReflectionRead] = Field(default_factory=list)
     signals: list[SignalRead] = Field(default_factory=list)
@@ -65,6 +69,5 @@ class SyncPage(RecordCollections):
     couple_id: UUID
     couple: CoupleRead | None = None
     members: list[MemberRead] = Field(default_factory=list)
-    fund: FundRead | None = None
     tombstones: list[TombstoneRead] = Field(default_factory=list)
     progress: float = Field(default=1, description="The share of all versions up to `cursor`.")

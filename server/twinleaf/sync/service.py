@@ -9,7 +9,6 @@ from twinleaf.auth.sessions import Member
 from twinleaf.couples.cursor import SyncCursor, encode_cursor
 from twinleaf.couples.models import Checkpoint, Couple
 from twinleaf.couples.service import build_dissolved_error, select_checkpoint_id
-from twinleaf.fund.models import Fund
 from twinleaf.records.models import PrivateChange, Tombstone, get_collection_name
 from twinleaf.records.schemas import RecordRow, Viewer
 from twinleaf.records.visibility import load_visible_rows
@@ -80,9 +79,6 @@ async def load_sync_page(
         page["couple"] = {**couple._asdict(), "member_ids": [couple.creator_id, couple.invitee_id]}
         members = await connection.execute(SELECT_MEMBERS, {"couple_id": couple.id})
         page["members"] = members.all()
-    if "funds" in shared.table_names:
-        funds = await connection.execute(select(Fund).where(Fund.couple_id == couple.id))
-        page["fund"] = funds.first()
     return SyncPage.model_validate(page).attach_records(rows_by_table)
 
 

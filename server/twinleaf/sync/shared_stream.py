@@ -20,7 +20,6 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from twinleaf.auth.sessions import Member
-from twinleaf.fund.models import Fund
 from twinleaf.records.models import Tombstone
 from twinleaf.registry import RECORD_TYPES
 
@@ -40,7 +39,7 @@ class SharedChanges:
 def build_changes_query() -> Select[str, int, int]:
     """Select each table of the next page, with its row count and last version."""
     queries = []
-    for table_name in [*RECORD_TYPES, Tombstone.__tablename__, Fund.__tablename__]:
+    for table_name in [*RECORD_TYPES, Tombstone.__tablename__]:
         # Unqualified columns keep the statement within the 4 KB whose parsing psycopg caches.
         query: Any = (
             select(literal_column(f"'{table_name}'").label("table_name"), VERSION)

@@ -11,4 +11,6 @@ class WishItem(CoupleRecord):
     title: Mapped[str]
     link_text: Mapped[str | None]
     price: Mapped[Decimal | None]
+    # Null beside a price only in a wish that version 0.1 stored for a couple without a fund.
+    currency: Mapped[str | None]
     got: Mapped[bool]

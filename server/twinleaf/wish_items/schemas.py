@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import MISSING, Field
 
-from twinleaf.core.money import Amount
+from twinleaf.core.money import Amount, CurrencyCode
 from twinleaf.core.schemas import LinkText, Title
 from twinleaf.core.updates import RecordUpdate
 from twinleaf.records.schemas import RecordCreate, RecordRead
@@ -13,6 +13,7 @@ class WishItemCreate(RecordCreate):
     title: Title
     link_text: LinkText | None = None
     price: Amount | None = None
+    currency: CurrencyCode | None = None
     got: bool = False
 
 
@@ -20,6 +21,7 @@ class WishItemUpdate(RecordUpdate):
     title: Title | MISSING = MISSING
     link_text: LinkText | None = None
     price: Amount | None = None
+    currency: CurrencyCode | None = None
     got: bool | MISSING = MISSING
 
 
@@ -28,4 +30,5 @@ class WishItemRead(RecordRead):
     title: str
     link_text: str | None
     price: Amount | None
+    currency: str | None
     got: bool

@@ -1,22 +1,44 @@
 import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import styled from 'styled-components/native';
 
+import { AppText } from '@/components/app-text';
 import { type Option, OptionSheet } from '@/components/fields/option-sheet';
-import { SelectField } from '@/components/fields/select-field';
 import type { FormFieldProps } from '@/components/fields/text-field';
+import { Icon } from '@/components/icon';
+import { Touchable } from '@/components/touchable';
 import CURRENCY_NAMES from '@/constants/currency-names.json';
+import { getSize, getSpacing } from '@/constants/theme';
+import { NO_CURRENCY } from '@/utils/money';
 
 /** The names come from Unicode CLDR. They are bundled because Hermes has no Intl.DisplayNames. */
 const CURRENCY_OPTIONS: Option[] = Object.entries(CURRENCY_NAMES)
   .map(([currency, currencyName]) => ({ id: currency, title: currencyName, subtitle: currency }))
   .sort((first, second) => (first.title < second.title ? -1 : 1));
 
-export function FormCurrencyField<Values extends FieldValues, Output>(
+const TouchTarget = styled(Touchable)`
+  min-height: ${getSize('touchTarget')};
+  padding-left: ${getSpacing('md')};
+  flex-direction: row;
+  align-items: center;
+  gap: ${getSpacing('xs')};
+`;
+
+/** Chooses a currency, at the end of an amount field. */
+export function FormCurrencyButton<Values extends FieldValues, Output>(
   props: FormFieldProps<Values, Output>,
 ): ReactElement {
   const { value, onChange } = useController(props).field;
   const [isOpen, setIsOpen] = useState(false);
+  const hasCurrency = value !== NO_CURRENCY;
+  const currencyName = CURRENCY_OPTIONS.find(({ id }) => id === value)?.title ?? value;
+
+  function openOptions(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
 
   function selectCurrency(currency: string): void {
     onChange(currency);
@@ -25,13 +47,15 @@ export function FormCurrencyField<Values extends FieldValues, Output>(
 
   return (
     <>
-      <SelectField
-        label={t`Currency`}
-        hint={t`Wishlist prices use it too.`}
-        icon="cash-outline"
-        valueText={CURRENCY_OPTIONS.find(({ id }) => id === value)?.title ?? value}
-        onPress={() => setIsOpen(true)}
-      />
+      <TouchTarget
+        aria-label={hasCurrency ? t`Currency: ${currencyName}` : t`Currency`}
+        onPress={openOptions}
+      >
+        <AppText variant="label" color="primary">
+          {hasCurrency ? value : t`Currency`}
+        </AppText>
+        <Icon name="chevron-down" size={16} color="primary" />
+      </TouchTarget>
       {isOpen && (
         <OptionSheet
           title={t`Currency`}

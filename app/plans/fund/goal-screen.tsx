@@ -1,0 +1,36 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+
+import type { ScreenProps } from '@/app/navigation/stack';
+import { useGoals } from '@/hooks/use-goals';
+
+import { RecordScreen } from '../record-screen';
+import { GoalDetail } from './goal-detail';
+import { useGoalEditors } from './use-goal-editors';
+
+export function GoalScreen({ navigation, route }: ScreenProps<'Goal'>): ReactElement {
+  const { goals, isLoading } = useGoals();
+  const editors = useGoalEditors(navigation.goBack);
+  const goal = goals.find(({ fund }) => fund.id === route.params.fundId);
+  return (
+    <>
+      <RecordScreen
+        title={t`Goal`}
+        isLoading={isLoading}
+        rightAction={
+          goal && !goal.fund.isFinished
+            ? {
+                icon: 'add',
+                label: t`Add a contribution`,
+                isFilled: true,
+                onPress: () => editors.openContribution(goal.fund),
+              }
+            : undefined
+        }
+      >
+        {goal && <GoalDetail {...{ goal, editors }} />}
+      </RecordScreen>
+      {editors.sheet}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+
+import type { ScreenProps } from '@/app/navigation/stack';
+import { Button } from '@/components/button';
+import { ScrollBody } from '@/components/scrolling';
+import { useEditor } from '@/hooks/use-editor';
+import { useRecords } from '@/hooks/use-records';
+
+import { RecordScreen } from '../record-screen';
+import { type Song, SongCard } from './song-card';
+import { SongEditor } from './song-editor';
+
+export function SongScreen({ navigation, route }: ScreenProps<'Song'>): ReactElement {
+  const { records, isLoading } = useRecords('songs');
+  const { editorProps, editRecord } = useEditor<Song>();
+  const song = records.find(({ id }) => id === route.params.songId);
+  return (
+    <>
+      <RecordScreen title={t`Song`} isLoading={isLoading}>
+        {song && (
+          <ScrollBody>
+            <SongCard song={song} onEdit={editRecord} />
+            <Button
+              label={t`See the whole playlist`}
+              variant="text"
+              onPress={() => navigation.navigate('Playlist')}
+            />
+          </ScrollBody>
+        )}
+      </RecordScreen>
+      {editorProps && <SongEditor {...editorProps} onDeleted={navigation.goBack} />}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+
+import type { ScreenProps } from '@/app/navigation/stack';
+import { Button } from '@/components/button';
+import { ScrollBody } from '@/components/scrolling';
+import { useEditor } from '@/hooks/use-editor';
+import { useRecords } from '@/hooks/use-records';
+
+import { RecordScreen } from '../record-screen';
+import type { Wish } from './wish';
+import { WishCard } from './wish-card';
+import { WishEditor } from './wish-editor';
+
+export function WishScreen({ navigation, route }: ScreenProps<'Wish'>): ReactElement {
+  const { records, isLoading } = useRecords('wishItems');
+  const { editorProps, editRecord } = useEditor<Wish>();
+  const wish = records.find(({ id }) => id === route.params.wishId);
+  return (
+    <>
+      <RecordScreen title={t({ message: 'Wish', comment: 'Noun' })} isLoading={isLoading}>
+        {wish && (
+          <ScrollBody>
+            <WishCard wish={wish} onEdit={editRecord} />
+            <Button
+              label={t`See the whole wishlist`}
+              variant="text"
+              onPress={() =>
+                navigation.popTo('Tabs', { screen: 'Plans', params: { segment: 'wishlist' } })
+              }
+            />
+          </ScrollBody>
+        )}
+      </RecordScreen>
+      {editorProps && <WishEditor {...editorProps} onDeleted={navigation.goBack} />}
+    </>
+  );
+}

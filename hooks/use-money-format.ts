@@ -1,0 +1,32 @@
+import { useLocales } from 'expo-localization';
+import { useMemo } from 'react';
+
+import { type MoneyFormat, NO_CURRENCY } from '@/utils/money';
+
+import { useRecords } from './use-records';
+
+/** For a phone whose region has no currency. */
+const FALLBACK_CURRENCY = 'USD';
+
+/** Returns how this phone writes amounts in `currency`. Without one, they are bare numbers. */
+export function useMoneyFormat(currency: string | null | undefined): MoneyFormat {
+  const [{ languageTag, decimalSeparator }] = useLocales();
+  return useMemo(
+    () => ({
+      currency: currency ?? NO_CURRENCY,
+      locale: languageTag,
+      decimalSeparator: decimalSeparator === ',' ? ',' : '.',
+    }),
+    [currency, languageTag, decimalSeparator],
+  );
+}
+
+/** Returns the format of the amounts in a record of any kind. A contribution has its fund's currency. */
+export function useRecordMoneyFormat(record: { currency?: string; fundId?: string }): MoneyFormat {
+  const fund = useRecords('funds').records.find(({ id }) => id === record.fundId);
+  return useMoneyFormat(fund?.currency ?? record.currency);
+}
+
+export function usePhoneCurrency(): string {
+  return useLocales()[0].currencyCode ?? FALLBACK_CURRENCY;
+}
