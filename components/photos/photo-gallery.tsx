@@ -34,7 +34,7 @@ export function PhotoGallery({ photoKeys }: { photoKeys: string[] }): ReactEleme
               aria-label={t`View photo ${photoNumber}`}
               onPress={() => setViewedIndex(index)}
             >
-              <Photo photoKey={photoKey} size="full" />
+              <Photo photoKey={photoKey} size="medium" />
             </PhotoButton>
           );
         }}

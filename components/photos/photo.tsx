@@ -46,7 +46,7 @@ function LocalPhoto({ photoKey, size, contentFit }: PhotoProps): ReactElement {
           contentFit={contentFit}
           // A cached copy would keep a capsule's photo on the phone after it is sealed.
           cachePolicy="none"
-          allowDownscaling={size === 'thumbnail'}
+          allowDownscaling={size !== 'full'}
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />

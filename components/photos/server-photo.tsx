@@ -3,11 +3,13 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/icon';
+import { usePhotoPreview } from '@/hooks/use-photo-previews';
 import { useImageSource } from '@/hooks/use-photos';
 import { useServices } from '@/hooks/use-services';
 import type { PhotoSize } from '@/services/api/photo-url';
 
 import { PhotoLayer } from './photo-layer';
+import { PhotoPlaceholder } from './photo-placeholder';
 
 export interface PhotoProps {
   photoKey: string;
@@ -39,7 +41,7 @@ export function ServerImage({
       contentFit={contentFit}
       cachePolicy={size === 'thumbnail' ? 'memory-disk' : 'disk'}
       // A bitmap that is downscaled to its view blurs when it is zoomed.
-      allowDownscaling={size === 'thumbnail'}
+      allowDownscaling={size !== 'full'}
       accessibilityLabel=""
       onError={() => setFailedUri(source.uri)}
       style={StyleSheet.absoluteFill}
@@ -47,16 +49,22 @@ export function ServerImage({
   );
 }
 
-/** The thumbnail lies beneath the full size, for as long as that is loading or unavailable. */
+/** The placeholder and thumbnail lie beneath a larger size, which may be loading or unavailable. */
 export function ServerPhoto(props: PhotoProps): ReactElement {
+  const preview = usePhotoPreview(props.photoKey);
+  const mediumImage = <ServerImage {...props} size="medium" />;
   return (
     <PhotoLayer>
+      {preview && <PhotoPlaceholder preview={preview} contentFit={props.contentFit} />}
       <ServerImage
         {...props}
         size="thumbnail"
-        fallback={<Icon name="cloud-offline-outline" size={24} color="textMuted" />}
+        fallback={
+          preview ? null : <Icon name="cloud-offline-outline" size={24} color="textMuted" />
+        }
       />
-      {props.size === 'full' && <ServerImage {...props} />}
+      {props.size === 'medium' && mediumImage}
+      {props.size === 'full' && <ServerImage {...props} fallback={mediumImage} />}
     </PhotoLayer>
   );
 }

@@ -33,13 +33,13 @@ const MESSAGES_BY_CODE: Record<ErrorCode, MessageDescriptor> = {
   not_paired: msg`You're no longer paired.`,
   not_receiver: msg`This signal was meant for your partner.`,
   not_revealed: msg`This opens once you have both answered.`,
-  photo_too_large: msg`That photo is too large. The limit is 15 MB and 64 megapixels.`,
+  photo_too_large: msg`That photo is too large. The limit is 15 MB and 12 megapixels.`,
   question_locked: msg`This question already has an answer, so it can't change.`,
   question_unavailable: msg`This question isn't open for answers.`,
   quota_exceeded: msg`Your photo storage is full. Remove some photos to make room.`,
   rate_limited: msg`Too many tries. Please wait a while and try again.`,
   service_unavailable: msg`Twinleaf is unavailable right now. Please try again in a moment.`,
-  storage_unavailable: msg`Photos can't be stored right now. Please try again later.`,
+  storage_unavailable: msg`Your server's storage is full or unavailable. Please try again later.`,
   unsupported_photo: msg`That photo is damaged, or isn't a JPEG or HEIC image.`,
 };
 

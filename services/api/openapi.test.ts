@@ -72,7 +72,9 @@ test('every collection of a sync page has a definition', () => {
     .filter(([, { type }]) => type === 'array')
     .map(([name]) => name);
 
-  expect([...COLLECTIONS, 'members', 'tombstones'].sort()).toEqual(arrayNames.sort());
+  expect([...COLLECTIONS, 'members', 'photoPreviews', 'tombstones'].sort()).toEqual(
+    arrayNames.sort(),
+  );
 });
 
 describe.each(COLLECTIONS.map(getDefinition).filter(({ schemaName }) => schemaName))(

@@ -30,6 +30,11 @@ export class ChunkedCollection<Item extends { id: string }> {
     return this.chunks.flatMap((chunk) => Array.from(chunk.values()));
   }
 
+  findItem(id: string): Item | undefined {
+    const chunkIndex = this.chunkIndexesById.get(id);
+    return chunkIndex === undefined ? undefined : this.getChunk(chunkIndex).get(id);
+  }
+
   /** Calls must not overlap. */
   async applyChanges(upsertedItems: Item[], deletedIds: string[] = []): Promise<void> {
     const changedIndexes = new Set<number>();

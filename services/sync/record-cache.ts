@@ -19,9 +19,12 @@ import {
   type ScheduledQuestion,
   type SyncedRecord,
 } from './collections';
+import { listDeletedIds, listReplacedPhotoKeys } from './page-changes';
 
 type CachedItems = { [Name in Collection]: SyncedRecord<Name> } & {
   schedule: ScheduledQuestion;
+  /** `id` is the photo's key. */
+  photoPreviews: Omit<SyncPage['photoPreviews'][number], 'key'> & { id: string };
   /** Kept so that recovery from a restore never brings a deleted record back. */
   tombstones: SyncPage['tombstones'][number];
 };
@@ -114,10 +117,9 @@ export class RecordCache {
   async storePage(page: SyncPage): Promise<CacheName[]> {
     if (page.isFullSync) await this.clearCollections();
     const changedNames: CacheName[] = [];
+    if (await this.storePhotoPreviews(page)) changedNames.push('photoPreviews');
     for (const name of COLLECTIONS) {
-      const deletedIds = page.tombstones
-        .filter(({ collection }) => collection === getDefinition(name).route)
-        .map(({ id }) => id);
+      const deletedIds = listDeletedIds(page, name);
       // A server of another version can lack a collection.
       const records = page[name] ?? [];
       if (records.length === 0 && deletedIds.length === 0) continue;
@@ -131,7 +133,7 @@ export class RecordCache {
       couple: page.couple ?? summary.couple,
       members: page.members.length > 0 ? page.members : summary.members,
     });
-    return page.isFullSync ? COLLECTIONS : changedNames;
+    return page.isFullSync ? ['photoPreviews', ...COLLECTIONS] : changedNames;
   }
 
   async storeSchedule(questions: DailyQuestion[]): Promise<void> {
@@ -153,6 +155,17 @@ export class RecordCache {
     for (const name of names) {
       this.queryClient.setQueryData(this.getQueryKey(name), await this.listItems(name));
     }
+  }
+
+  /** Must precede storing the records of `page`. Returns whether anything changed. */
+  private async storePhotoPreviews(page: SyncPage): Promise<boolean> {
+    const previews = (page.photoPreviews ?? []).map(({ key, ...rest }) => ({ id: key, ...rest }));
+    const replacedKeys = await listReplacedPhotoKeys(page, this.summary.getState().couple, (name) =>
+      this.openCollection(name),
+    );
+    if (previews.length === 0 && replacedKeys.length === 0) return false;
+    await this.storeChanges('photoPreviews', previews, replacedKeys);
+    return true;
   }
 
   private async storeChanges(

@@ -137,7 +137,7 @@ describe('photos', () => {
 
     await pressButton('Save');
 
-    expect(await screen.findByText(/^Photos can't be stored right now/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Your server's storage is full/)).toBeOnTheScreen();
   });
 
   test('after a full quota, the memory can be saved with the photo that fitted', async () => {

@@ -11,6 +11,7 @@ from tests.support.assertions import assert_error
 from tests.support.memories import create_memory
 from tests.support.photos import JPEG, list_photo_files, post_photo
 from twinleaf.media import router, uploads
+from twinleaf.media.conversion import large_photo_queue, upload_queue
 
 
 @pytest.fixture
@@ -103,9 +104,9 @@ async def test_failed_write_leaves_no_partial_jpeg(ann, settings, full_disk):
 
 
 async def test_upload_over_the_concurrency_limit_is_refused(ann, monkeypatch):
-    monkeypatch.setattr(uploads.upload_queue, "max_requests_per_user", 1)
+    monkeypatch.setattr(upload_queue, "max_requests_per_user", 1)
 
-    with uploads.upload_queue.admit_request(UUID(ann.id)):
+    with upload_queue.admit_request(UUID(ann.id)):
         assert_error(await post_photo(ann, JPEG), 429, "rate_limited")
 
 
@@ -135,3 +136,8 @@ async def test_stalled_upload_times_out(ann, monkeypatch):
     response = await ann.send_request("POST", "/media", headers=headers, content=stream_body())
 
     assert_error(response, 408, "invalid_request")
+
+
+async def test_upload_does_not_wait_for_a_large_photo(ann, ben):
+    async with asyncio.timeout(30), large_photo_queue.acquire_slot(UUID(ben.id)):
+        assert (await post_photo(ann, JPEG)).status_code == 201

@@ -4,7 +4,6 @@ import logging
 from datetime import datetime
 from uuid import UUID
 
-from anyio import to_thread
 from sqlalchemy import and_, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,8 +13,8 @@ from twinleaf.core.errors import ApiError
 from twinleaf.core.events import publish_event
 from twinleaf.couples.models import Couple
 from twinleaf.couples.service import increment_couple_version
-from twinleaf.media.uploads import upload_queue
-from twinleaf.photos.images import ConvertedPhoto, convert_photo
+from twinleaf.media.conversion import upload_queue
+from twinleaf.photos.images import ConvertedPhoto
 from twinleaf.photos.models import Photo
 from twinleaf.photos.storage import get_blob_name, require_photo_storage
 from twinleaf.records.attachments import list_photo_keys
@@ -46,7 +45,7 @@ async def backfill_photo(context: AppContext, key: UUID) -> None:
     content = await read_blob(context.blob_store, get_blob_name(key, "full"))
     try:
         async with upload_queue.acquire_slot(photo.uploader_id):
-            converted = await to_thread.run_sync(convert_photo, content or b"")
+            converted = await upload_queue.convert_photo(content or b"")
     except ApiError:
         logger.warning("The file of key=%s is missing or corrupt", key)
         return

@@ -12,7 +12,8 @@ from twinleaf.core.context import ContextDep
 from twinleaf.core.errors import ApiError
 from twinleaf.core.middleware import MAX_PHOTO_BYTES
 from twinleaf.media.access import require_photo_access
-from twinleaf.media.uploads import store_upload, upload_queue
+from twinleaf.media.conversion import upload_queue
+from twinleaf.media.uploads import store_upload
 from twinleaf.photos.models import Photo
 from twinleaf.photos.schemas import PhotoCreated, PhotoSize
 from twinleaf.photos.storage import get_blob_name, require_photo_storage

@@ -1,7 +1,6 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from anyio import to_thread
 from sqlalchemy import and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.datastructures import UploadFile
@@ -10,9 +9,9 @@ from twinleaf.auth.sessions import Member, Principal
 from twinleaf.core.blob_store import StorageError
 from twinleaf.core.context import AppContext
 from twinleaf.core.errors import ApiError
-from twinleaf.core.fair_queue import FairQueue
+from twinleaf.media.conversion import convert_upload
 from twinleaf.photos.cleanup import release_photos
-from twinleaf.photos.images import ConvertedPhoto, convert_photo
+from twinleaf.photos.images import ConvertedPhoto
 from twinleaf.photos.models import Photo
 from twinleaf.photos.storage import require_photo_storage, write_photo_files
 from twinleaf.rate_limits.service import build_rate_limit_error
@@ -21,13 +20,11 @@ from twinleaf.users.service import lock_user, lock_users
 # An unpaired user needs room for profile photos only.
 UNPAIRED_QUOTA_BYTES = 20 * 1024 * 1024
 MAX_UNATTACHED_UPLOADS = 2000
-upload_queue = FairQueue("uploads", max_requests_per_user=16)
 
 
 async def store_upload(context: AppContext, uploader: Principal, file: UploadFile) -> UUID:
     await require_photo_storage(context)
-    async with upload_queue.acquire_slot(uploader.user_id):
-        converted = await to_thread.run_sync(convert_photo, await file.read())
+    converted = await convert_upload(uploader.user_id, file)
     # The row is committed first, so that a crash leaves no file that cleanup cannot find.
     key = await reserve_quota(context, uploader, converted)
     try:

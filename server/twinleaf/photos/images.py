@@ -12,8 +12,8 @@ from twinleaf.photos.schemas import PhotoSize
 
 register_heif_opener()
 
-# A progressive JPEG or a HEIC takes about 8 bytes per pixel to decode.
-MAX_PIXEL_COUNT = 4096 * 4096
+# A phone camera's 12 megapixels. A progressive JPEG or a HEIC takes about 10 bytes each to decode.
+MAX_PIXEL_COUNT = 4096 * 3072
 FULL_EDGE_PIXELS = 2048
 MEDIUM_EDGE_PIXELS = 1080
 THUMBNAIL_EDGE_PIXELS = 480
@@ -31,11 +31,11 @@ class ConvertedPhoto:
     blurhash: str
 
 
-def convert_photo(content: bytes) -> ConvertedPhoto:
+def convert_photo(content: bytes, max_pixel_count: int = MAX_PIXEL_COUNT) -> ConvertedPhoto:
     try:
-        image = decode_photo(content)
+        image = decode_photo(content, max_pixel_count)
     except Image.DecompressionBombError as error:
-        message = f"file exceeds the limit of {MAX_PIXEL_COUNT} pixels"
+        message = f"file exceeds the limit of {max_pixel_count} pixels"
         raise ApiError(413, "photo_too_large", message) from error
     # pillow-heif reports corrupt input with each of these types.
     except (OSError, ValueError, EOFError, SyntaxError, RuntimeError) as error:
@@ -57,16 +57,20 @@ def calculate_scaled_size(image: Image.Image, max_edge_pixels: int) -> tuple[int
     return max(1, round(image.width * scale)), max(1, round(image.height * scale))
 
 
-def decode_photo(content: bytes) -> Image.Image:
+def decode_photo(content: bytes, max_pixel_count: int) -> Image.Image:
     with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as original:
-        if original.width * original.height > MAX_PIXEL_COUNT:
+        if original.width * original.height > max_pixel_count:
             raise Image.DecompressionBombError
         full_size = calculate_scaled_size(original, FULL_EDGE_PIXELS)
         # draft lets the JPEG decoder downscale, which bounds time and memory.
         original.draft(None, full_size)
-        image = ImageOps.exif_transpose(original.resize(full_size, reducing_gap=1)).convert("RGB")
+        image = original.resize(full_size, reducing_gap=1)
         # An RGB colour profile is the only metadata that is kept.
         icc_profile = original.info.get("icc_profile") if original.mode == "RGB" else None
+        # Unlike the end of the block, this frees the decoded pixels.
+        original.close()
+    ImageOps.exif_transpose(image, in_place=True)
+    image = image.convert("RGB")
     image.info = {"icc_profile": icc_profile}
     return image
 

@@ -15,6 +15,7 @@ from twinleaf.fund.schemas import ContributionRead, FundRead
 from twinleaf.gift_ideas.schemas import GiftIdeaRead
 from twinleaf.gratitudes.schemas import GratitudeRead
 from twinleaf.memories.schemas import MemoryRead
+from twinleaf.photos.schemas import PhotoPreview
 from twinleaf.plans.schemas import PlanRead, PlanStepRead
 from twinleaf.records.schemas import RecordRow
 from twinleaf.reflections.schemas import ReflectionRead
@@ -70,4 +71,7 @@ class SyncPage(RecordCollections):
     couple: CoupleRead | None = None
     members: list[MemberRead] = Field(default_factory=list)
     tombstones: list[TombstoneRead] = Field(default_factory=list)
+    photo_previews: list[PhotoPreview] = Field(
+        default_factory=list, description="For the photos of `couple` and of this page's records."
+    )
     progress: float = Field(default=1, description="The share of all versions up to `cursor`.")

@@ -9,10 +9,12 @@ from twinleaf.auth.sessions import Member
 from twinleaf.couples.cursor import SyncCursor, encode_cursor
 from twinleaf.couples.models import Checkpoint, Couple
 from twinleaf.couples.service import build_dissolved_error, select_checkpoint_id
+from twinleaf.photos.previews import load_previews
 from twinleaf.records.models import PrivateChange, Tombstone, get_collection_name
 from twinleaf.records.schemas import RecordRow, Viewer
 from twinleaf.records.visibility import load_visible_rows
 from twinleaf.registry import RECORD_TYPES
+from twinleaf.sync.photo_keys import list_couple_photo_keys, list_record_photo_keys
 from twinleaf.sync.private_stream import PrivateChanges, find_private_changes
 from twinleaf.sync.schemas import SyncPage, TombstoneRead
 from twinleaf.sync.shared_stream import CREATED_AT, VERSION, SharedChanges, find_shared_changes
@@ -79,7 +81,12 @@ async def load_sync_page(
         page["couple"] = {**couple._asdict(), "member_ids": [couple.creator_id, couple.invitee_id]}
         members = await connection.execute(SELECT_MEMBERS, {"couple_id": couple.id})
         page["members"] = members.all()
-    return SyncPage.model_validate(page).attach_records(rows_by_table)
+    sync_page = SyncPage.model_validate(page).attach_records(rows_by_table)
+    photo_keys = list_record_photo_keys(rows_by_table)
+    if sync_page.couple:
+        photo_keys += list_couple_photo_keys(sync_page.couple)
+    sync_page.photo_previews = await load_previews(connection, photo_keys)
+    return sync_page
 
 
 def build_initial_cursor(latest_private_version: int) -> SyncCursor:
