@@ -13,6 +13,8 @@ COPY alembic.ini ./
 COPY migrations migrations
 COPY twinleaf twinleaf
 ENV PATH=/app/.venv/bin:$PATH MEDIA_DIRECTORY=/var/lib/twinleaf/media
+# Makes glibc return the memory of a decoded photo to the system.
+ENV MALLOC_MMAP_THRESHOLD_=1048576
 USER twinleaf
 EXPOSE 8000
 # A socket carries only a token and short events, so it needs neither large frames nor compression.

@@ -53,6 +53,8 @@ def build_environment(settings: Settings) -> dict[str, str]:
         "MEDIA_S3_URL": settings.MEDIA_S3_URL or "",
         "IP_RATE_LIMIT_PER_HOUR": str(settings.IP_RATE_LIMIT_PER_HOUR),
         "SMTP_HOST": "127.0.0.1",
+        # As in the Dockerfile.
+        "MALLOC_MMAP_THRESHOLD_": "1048576",
     }
 
 
