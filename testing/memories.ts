@@ -24,17 +24,36 @@ export async function openMemories(environment: TestEnvironment, ...buttonNames)
   for (const name of buttonNames) await pressButton(name);
 }
 
-export function mockPhotoSelection(
-  { adapters }: TestEnvironment,
-  photoCount: number,
-  rejections = [],
-) {
-  const uris = Array.from({ length: photoCount }, (_, index) => `file:///cache/${index}.jpg`);
-  return jest.spyOn(adapters.photoPicker, 'pickPhotos').mockResolvedValue({ uris, rejections });
+/** Each of `files` overrides the fields of a valid, undated file. `isDamaged` fails its decoding. */
+export function mockPickedFiles({ adapters: { photoPicker } }: TestEnvironment, files: object[]) {
+  const pickedFiles = files.map((fields, index) => ({
+    uri: `file:///cache/${index}.jpg`,
+    fileName: `${index}.jpg`,
+    pixelCount: 1,
+    takenAt: null,
+    location: null,
+    isDamaged: false,
+    ...fields,
+  }));
+  const convertToJpeg = jest.spyOn(photoPicker, 'convertToJpeg').mockImplementation(async (uri) => {
+    if (pickedFiles.some((file) => file.uri === uri && file.isDamaged))
+      throw new Error(`uri=${uri} cannot be decoded`);
+    return uri;
+  });
+  const pickFiles = jest.spyOn(photoPicker, 'pickFiles').mockResolvedValue(pickedFiles);
+  return { pickFiles, convertToJpeg };
 }
 
-export async function addPhotos(environment: TestEnvironment, photoCount: number, rejections = []) {
-  mockPhotoSelection(environment, photoCount, rejections);
+export function mockPhotoSelection(
+  environment: TestEnvironment,
+  photoCount: number,
+  extraFiles = [],
+) {
+  return mockPickedFiles(environment, [...Array(photoCount).fill({}), ...extraFiles]);
+}
+
+export async function addPhotos(environment: TestEnvironment, photoCount: number, extraFiles = []) {
+  mockPhotoSelection(environment, photoCount, extraFiles);
   await pressButton('Add photos');
   await screen.findByLabelText(`Remove photo ${photoCount}`);
 }

@@ -1,5 +1,6 @@
 import type { LocalRecord } from '@/services/outbox/pending-records';
 import type { Coordinates } from '@/services/platform/location';
+import { formatDate } from '@/utils/date-format';
 
 export type Memory = LocalRecord<'memories'>;
 
@@ -8,4 +9,15 @@ export type CapsuleState = 'refused' | 'sealed' | 'ready' | 'opened';
 
 export function getMemoryPin({ lat, lng }: Memory): Coordinates | null {
   return lat === null || lng === null ? null : { lat, lng };
+}
+
+/** Returns null for a date after `today`, which means that the camera's clock was wrong. */
+export function getPhotoDate(takenAt: string | null, today: string): string | null {
+  const date = takenAt?.slice(0, today.length);
+  return date && date <= today ? date : null;
+}
+
+/** The title of a memory that the user has not named. */
+export function formatDefaultTitle(happenedOn: string): string {
+  return formatDate(happenedOn);
 }

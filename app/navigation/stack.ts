@@ -30,7 +30,8 @@ type StackParamList = {
   RecentSignals: undefined;
   CheckIns: undefined;
 
-  Memory: { memoryId: string };
+  Memory: { memoryId: string; photoIndex?: number };
+  PhotoImport: undefined;
 
   Question: { questionId: string; questionDate: string };
   QuestionHistory: undefined;

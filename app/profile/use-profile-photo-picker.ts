@@ -12,8 +12,8 @@ export function useProfilePhotoPicker(onUploaded: (photoKey: string) => void): P
   const picker = usePhotoPicker({
     maxCount: 1,
     remainingCount: 1,
-    async onPicked(uris) {
-      for (const uri of uris) onUploaded(await uploadTemporaryFile(uri));
+    async onPicked(photos) {
+      for (const { uri } of photos) onUploaded(await uploadTemporaryFile(uri));
     },
   });
   return { ...picker, uploadProgress };

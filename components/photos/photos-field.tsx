@@ -11,6 +11,7 @@ import { ProgressBar } from '@/components/progress-bar';
 import { useTapBlocker } from '@/components/tap-blocker';
 import { useCoupleSession } from '@/hooks/use-couple-session';
 import { isLocalPhotoKey } from '@/services/outbox/photo-keys';
+import type { PhotoMetadata } from '@/services/platform/exif';
 import type { ConversionProgress } from '@/services/platform/photo-picker';
 
 import { PhotoPermissionBanner } from './photo-permission-banner';
@@ -50,12 +51,19 @@ function usePhotoImport(photoKeys: string[]): (temporaryUri: string) => Promise<
   };
 }
 
+interface PhotosFieldProps {
+  maxCount: number;
+  /** Called for each picked photo, before the value changes. */
+  onPhotoImported?: (photoKey: string, metadata: PhotoMetadata) => void;
+}
+
 /** The value is an array of photo keys, cover first. If `maxCount` is 1, picking replaces it. */
 export function FormPhotosField<Values extends FieldValues, Output>({
   control,
   name,
   maxCount,
-}: FormFieldProps<Values, Output> & { maxCount: number }): ReactElement {
+  onPhotoImported,
+}: FormFieldProps<Values, Output> & PhotosFieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name });
   const photoKeys: string[] = field.value;
   const importPhoto = usePhotoImport(photoKeys);
@@ -70,8 +78,13 @@ export function FormPhotosField<Values extends FieldValues, Output>({
   const picker = usePhotoPicker({
     maxCount,
     remainingCount: maxCount - keptCount,
-    async onPicked(uris) {
-      const newKeys = await Promise.all(uris.map(importPhoto));
+    async onPicked(photos) {
+      const newKeys = [];
+      for (const { uri, ...metadata } of photos) {
+        const photoKey = await importPhoto(uri);
+        newKeys.push(photoKey);
+        onPhotoImported?.(photoKey, metadata);
+      }
       field.onChange(isSingle ? newKeys : [...latestKeysRef.current, ...newKeys]);
     },
   });

@@ -4,10 +4,12 @@ import { Keyboard } from 'react-native';
 
 import { useFieldTask } from '@/hooks/use-field-tasks';
 import { useAdapters } from '@/hooks/use-services';
-import type {
-  ConversionProgress,
-  PhotoRejection,
-  PhotoSource,
+import {
+  type ConversionProgress,
+  type ConvertedPhoto,
+  convertPickedFiles,
+  type PhotoRejection,
+  type PhotoSource,
 } from '@/services/platform/photo-picker';
 
 interface PhotoPickerOptions {
@@ -15,7 +17,7 @@ interface PhotoPickerOptions {
   /** How many of `maxCount` photos can still be added. */
   remainingCount: number;
   /** Receives at least one temporary file, and must move or delete each. */
-  onPicked: (uris: string[]) => Promise<void>;
+  onPicked: (photos: ConvertedPhoto[]) => Promise<void>;
 }
 
 export interface PhotoPickerState {
@@ -48,12 +50,18 @@ function describeRejection({ fileName, reason }: PhotoRejection, maxCount: numbe
   }
 }
 
+/** Returns one line for each rejection, without repeated lines. */
+export function describeRejections(rejections: PhotoRejection[], maxCount: number): string {
+  const messages = new Set(rejections.map((rejection) => describeRejection(rejection, maxCount)));
+  return [...messages].join('\n');
+}
+
 export function usePhotoPicker({
   maxCount,
   remainingCount,
   onPicked,
 }: PhotoPickerOptions): PhotoPickerState {
-  const { photoPicker } = useAdapters();
+  const adapters = useAdapters();
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
   const [rejections, setRejections] = useState<PhotoRejection[]>([]);
   const [progress, setProgress] = useState<ConversionProgress | null>(null);
@@ -63,13 +71,14 @@ export function usePhotoPicker({
     setRejections([]);
     setDeniedSource(null);
     setProgress(null);
-    const selection = await photoPicker.pickPhotos(source, remainingCount, setProgress);
-    if (selection === 'denied') {
+    const files = await adapters.photoPicker.pickFiles(source, remainingCount);
+    if (files === 'denied') {
       setDeniedSource(source);
       return false;
     }
+    const selection = await convertPickedFiles(adapters, files, remainingCount, setProgress);
     setRejections(selection.rejections);
-    if (selection.uris.length > 0) await onPicked(selection.uris);
+    if (selection.photos.length > 0) await onPicked(selection.photos);
     return selection.rejections.length === 0;
   });
 
@@ -78,13 +87,12 @@ export function usePhotoPicker({
     else setRejections([{ fileName: null, reason: 'too_many' }]);
   }
 
-  const messages = new Set(rejections.map((rejection) => describeRejection(rejection, maxCount)));
   return {
     pickPhotos,
     isPending: pickTask.isPending,
     progress: pickTask.isPending ? progress : null,
     deniedSource,
-    errorMessage: pickTask.errorMessage ?? ([...messages].join('\n') || undefined),
+    errorMessage: pickTask.errorMessage ?? (describeRejections(rejections, maxCount) || undefined),
     clearRejections: () => setRejections([]),
   };
 }

@@ -1,13 +1,13 @@
+import { parseExifTags } from '@/services/platform/exif';
 import {
   calculateUploadDimensions,
-  type ConversionListener,
-  convertPickedFiles,
   JPEG_QUALITY,
   type PhotoPicker,
-  type PhotoSelection,
   type PhotoSource,
   type PickedFile,
 } from '@/services/platform/photo-picker';
+
+import { readExifTags } from './exif';
 
 function chooseFiles(isMultiple: boolean): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), {
@@ -23,17 +23,16 @@ function chooseFiles(isMultiple: boolean): Promise<File[]> {
 }
 
 /** Resolves to 0 for a file that is not an image. */
-async function readPixelCount(file: File): Promise<number> {
+async function readPixelCount(uri: string): Promise<number> {
   const image = new Image();
   await new Promise((resolve) => {
-    Object.assign(image, { onload: resolve, onerror: resolve, src: URL.createObjectURL(file) });
+    Object.assign(image, { onload: resolve, onerror: resolve, src: uri });
   });
-  URL.revokeObjectURL(image.src);
   return image.naturalWidth * image.naturalHeight;
 }
 
-async function convertToJpeg(file: File): Promise<string> {
-  const bitmap = await createImageBitmap(file);
+async function convertToJpeg(uri: string): Promise<string> {
+  const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
   const { width, height } = calculateUploadDimensions(bitmap);
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d');
@@ -47,24 +46,25 @@ async function convertToJpeg(file: File): Promise<string> {
 }
 
 async function inspectFile(file: File): Promise<PickedFile> {
+  const uri = URL.createObjectURL(file);
   return {
+    uri,
     fileName: file.name,
-    pixelCount: await readPixelCount(file),
-    convertToJpeg: () => convertToJpeg(file),
+    pixelCount: await readPixelCount(uri),
+    ...parseExifTags(await readExifTags(file)),
   };
 }
 
 /** Opens the file chooser for both sources. Chromium cannot decode HEIC, which phones can. */
 export class BrowserPhotoPicker implements PhotoPicker {
   isPermissionDenied = false;
+  readonly convertToJpeg = convertToJpeg;
 
-  async pickPhotos(
-    source: PhotoSource,
-    maxCount: number,
-    onProgress?: ConversionListener,
-  ): Promise<PhotoSelection | 'denied'> {
+  async pickFiles(source: PhotoSource, maxCount: number): Promise<PickedFile[] | 'denied'> {
     if (this.isPermissionDenied) return 'denied';
     const files = await chooseFiles(source === 'library' && maxCount > 1);
-    return convertPickedFiles(await Promise.all(files.map(inspectFile)), maxCount, onProgress);
+    const pickedFiles = [];
+    for (const file of files) pickedFiles.push(await inspectFile(file));
+    return pickedFiles;
   }
 }

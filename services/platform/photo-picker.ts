@@ -1,5 +1,8 @@
 import { MAX_PHOTO_PIXELS } from '@/constants/limits';
 
+import type { PhotoMetadata } from './exif';
+import type { FileStore } from './file-store';
+
 const MAX_EDGE_PIXELS = 2048;
 export const JPEG_QUALITY = 0.9;
 
@@ -10,9 +13,20 @@ export interface PhotoRejection {
   reason: 'too_many' | 'too_many_pixels' | 'unreadable';
 }
 
-export interface PhotoSelection {
-  /** Temporary JPEG files of at most 2048 px, which the caller must move or delete. */
-  uris: string[];
+export interface PickedFile extends PhotoMetadata {
+  /** A temporary copy of the original, with its metadata, which the caller must move or delete. */
+  uri: string;
+  fileName: string | null;
+  pixelCount: number;
+}
+
+export interface ConvertedPhoto extends PhotoMetadata {
+  /** A temporary JPEG without metadata, which the caller must move or delete. */
+  uri: string;
+}
+
+interface PhotoSelection {
+  photos: ConvertedPhoto[];
   rejections: PhotoRejection[];
 }
 
@@ -21,31 +35,22 @@ export interface ConversionProgress {
   totalCount: number;
 }
 
-/** Called before each picked file is converted. */
-export type ConversionListener = (progress: ConversionProgress) => void;
-
 export interface PhotoPicker {
-  /** Asks for permission if `source` needs it. The selection is empty if the user cancels. */
-  pickPhotos(
-    source: PhotoSource,
-    maxCount: number,
-    onProgress?: ConversionListener,
-  ): Promise<PhotoSelection | 'denied'>;
+  /**
+   * Asks for permission if `source` needs it, and decodes nothing. The result is empty if the user
+   * cancels, and longer than `maxCount` if the system's picker ignores that limit.
+   */
+  pickFiles(source: PhotoSource, maxCount: number): Promise<PickedFile[] | 'denied'>;
+  /**
+   * Resolves to the URI of a temporary JPEG of at most 2048 px, in which transparent areas are
+   * white. Rejects if the file cannot be decoded.
+   */
+  convertToJpeg(uri: string): Promise<string>;
 }
 
 interface Dimensions {
   width: number;
   height: number;
-}
-
-export interface PickedFile {
-  fileName: string | null;
-  pixelCount: number;
-  /**
-   * Resolves to the URI of a temporary file, in which transparent areas are white. Rejects if the
-   * file cannot be decoded.
-   */
-  convertToJpeg: () => Promise<string>;
 }
 
 /** Scales the longer edge down to 2048 px, and never scales up. */
@@ -57,28 +62,38 @@ export function calculateUploadDimensions({ width, height }: Dimensions): Dimens
   };
 }
 
-function findExceededLimit(
-  file: PickedFile,
-  remainingCount: number,
-): PhotoRejection['reason'] | null {
-  if (remainingCount === 0) return 'too_many';
-  return file.pixelCount > MAX_PHOTO_PIXELS ? 'too_many_pixels' : null;
+/** Resolves to the URI of a temporary JPEG, or to the reason why there is none. */
+export async function convertPickedFile(
+  photoPicker: PhotoPicker,
+  { uri, fileName, pixelCount }: Omit<PickedFile, keyof PhotoMetadata>,
+): Promise<string | PhotoRejection> {
+  if (pixelCount > MAX_PHOTO_PIXELS) return { fileName, reason: 'too_many_pixels' };
+  return photoPicker.convertToJpeg(uri).catch(() => ({ fileName, reason: 'unreadable' }));
 }
 
-/** Converts one file at a time, which bounds memory. A rejected file does not affect the others. */
+/**
+ * Converts one file at a time, which bounds memory, and deletes the originals. A rejected file does
+ * not affect the others. `onProgress` is called before each file.
+ */
 export async function convertPickedFiles(
+  { photoPicker, fileStore }: { photoPicker: PhotoPicker; fileStore: FileStore },
   files: PickedFile[],
   maxCount: number,
-  onProgress?: ConversionListener,
+  onProgress: (progress: ConversionProgress) => void,
 ): Promise<PhotoSelection> {
-  const uris: string[] = [];
+  const photos: ConvertedPhoto[] = [];
   const rejections: PhotoRejection[] = [];
   for (const [index, file] of files.entries()) {
-    onProgress?.({ convertedCount: index, totalCount: files.length });
-    const exceededLimit = findExceededLimit(file, maxCount - uris.length);
-    const uri = exceededLimit ? null : await file.convertToJpeg().catch(() => null);
-    if (uri) uris.push(uri);
-    else rejections.push({ fileName: file.fileName, reason: exceededLimit ?? 'unreadable' });
+    const { fileName, takenAt, location } = file;
+    onProgress({ convertedCount: index, totalCount: files.length });
+    if (photos.length === maxCount) {
+      rejections.push({ fileName, reason: 'too_many' });
+      continue;
+    }
+    const result = await convertPickedFile(photoPicker, file);
+    if (typeof result === 'string') photos.push({ uri: result, takenAt, location });
+    else rejections.push(result);
   }
-  return { uris, rejections };
+  await Promise.allSettled(files.map(({ uri }) => fileStore.deleteTemporaryFile(uri)));
+  return { photos, rejections };
 }

@@ -76,7 +76,7 @@ describe('photos', () => {
   });
 
   test('a rejected file is named with its cause', async () => {
-    await addPhotos(environment, 1, [{ fileName: 'wide.jpg', reason: 'too_many_pixels' }]);
+    await addPhotos(environment, 1, [{ fileName: 'wide.jpg', pixelCount: 64_000_001 }]);
 
     expect(screen.getByText('wide.jpg is over the limit of 64 megapixels.')).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactElement, ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { type InferType, mixed, object, string } from 'yup';
 
 import { EditorSheet } from '@/components/editor-sheet';
@@ -15,9 +15,11 @@ import type { Coordinates } from '@/services/platform/location';
 import { buildOptionalTextSchema } from '@/utils/validation';
 
 import { getMemoryDraftKey, type PrefilledValues } from './memory-drafts';
-import { getMemoryPin, type Memory } from '../memory';
+import { formatDefaultTitle, getMemoryPin, type Memory } from '../memory';
 import { CONTENT_SCHEMAS, getContentValues } from './content-fields';
 import { FormPinField } from './pin-field';
+import { usePhotoMetadata } from './use-photo-metadata';
+import { useSuggestedValue } from './use-suggested-value';
 
 const schema = object({
   ...CONTENT_SCHEMAS,
@@ -30,12 +32,15 @@ interface MemoryEditorProps {
   /** The memory as it was when the editor opened. Without it, the editor creates one. */
   memory?: Memory;
   prefilledValues?: PrefilledValues;
+  /** Shown above the fields. */
+  header?: ReactNode;
   onClose: () => void;
 }
 
 export function MemoryEditor({
   memory,
   prefilledValues,
+  header,
   onClose,
 }: MemoryEditorProps): ReactElement {
   const today = useToday();
@@ -50,6 +55,18 @@ export function MemoryEditor({
       ...prefilledValues,
     },
   });
+  const [photoKeys, happenedOn] = useWatch({
+    control: form.control,
+    name: ['photoKeys', 'happenedOn'],
+  });
+  const { photoDate, photoLocation, storeMetadata } = usePhotoMetadata(photoKeys);
+  const hasSuggestions = !memory && !prefilledValues && photoKeys.length > 0;
+  useSuggestedValue(form, 'happenedOn', hasSuggestions ? photoDate : null);
+  const isTitleSuggested = useSuggestedValue(
+    form,
+    'title',
+    hasSuggestions ? formatDefaultTitle(happenedOn) : null,
+  );
 
   async function saveMemory({ pin, ...values }: InferType<typeof schema>): Promise<void> {
     const fields = {
@@ -72,14 +89,22 @@ export function MemoryEditor({
       onSave={saveMemory}
       onClose={onClose}
     >
+      {header}
+      <FormPhotosField
+        control={form.control}
+        name="photoKeys"
+        maxCount={MAX_PHOTO_COUNT}
+        onPhotoImported={storeMetadata}
+      />
       <FormTextField
         control={form.control}
         name="title"
         label={t`Title`}
         placeholder={t`What happened?`}
+        selectTextOnFocus={isTitleSuggested}
         characterLimit={TEXT_LIMITS.memoryTitle}
       />
-      <FormPhotosField control={form.control} name="photoKeys" maxCount={MAX_PHOTO_COUNT} />
+      <FormDateField control={form.control} name="happenedOn" label={t`Date`} maxDate={today} />
       <FormTextField
         control={form.control}
         name="note"
@@ -88,7 +113,6 @@ export function MemoryEditor({
         multiline
         characterLimit={TEXT_LIMITS.memoryNote}
       />
-      <FormDateField control={form.control} name="happenedOn" label={t`Date`} maxDate={today} />
       <FormTextField
         control={form.control}
         name="placeName"
@@ -97,7 +121,7 @@ export function MemoryEditor({
         icon="location-outline"
         characterLimit={TEXT_LIMITS.title}
       />
-      <FormPinField control={form.control} name="pin" />
+      <FormPinField control={form.control} name="pin" photoLocation={photoLocation} />
     </EditorSheet>
   );
 }

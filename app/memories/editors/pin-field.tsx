@@ -28,11 +28,12 @@ function LocationFailureBanner({ failure }: { failure: LocationFailure }): React
   );
 }
 
-/** The value is `Coordinates`, or null. */
+/** The value is `Coordinates`, or null. `photoLocation` is offered, and never applied unasked. */
 export function FormPinField<Values extends FieldValues, Output>({
   control,
   name,
-}: FormFieldProps<Values, Output>): ReactElement {
+  photoLocation,
+}: FormFieldProps<Values, Output> & { photoLocation: Coordinates | null }): ReactElement {
   const { location, MapView } = useAdapters();
   const { field } = useController({ control, name });
   const pin: Coordinates | null = field.value;
@@ -67,6 +68,14 @@ export function FormPinField<Values extends FieldValues, Output>({
     <Column $gap="xs">
       {pin && <MapPreview pin={pin} label={t`Move pin`} onPress={openPicker} />}
       <WrappingRow $gap="sm">
+        {photoLocation && !pin && (
+          <PillButton
+            icon="image-outline"
+            label={t`Use the photo's location`}
+            color="primary"
+            onPress={() => setPin(photoLocation)}
+          />
+        )}
         <PillButton
           icon="navigate-outline"
           label={lookupTask.isPending ? t`Finding you…` : t`Use my location`}

@@ -3,11 +3,16 @@ import { View } from 'react-native';
 
 import { LISBON } from '@/dev/stand-ins/location';
 import { createDeferred } from '@/testing/deferred';
-import { addPhotos, CREATE_MEMORY, openMemories, waitForRequestBody } from '@/testing/memories';
+import {
+  addPhotos,
+  CREATE_MEMORY,
+  mockPhotoSelection,
+  openMemories,
+  waitForRequestBody,
+} from '@/testing/memories';
 import { fillField, findButton, pressButton } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 
-const SELECTION = { uris: ['file:///cache/slow.jpg'], rejections: [] };
 const OSLO = { lat: 59.91, lng: 10.75 };
 
 let environment;
@@ -15,14 +20,9 @@ let environment;
 /** Returns the function that ends the conversion. */
 async function startPhotoConversion() {
   const { promise, resolve } = createDeferred();
-  jest
-    .spyOn(environment.adapters.photoPicker, 'pickPhotos')
-    .mockImplementation((_source, _maxCount, onProgress: (progress: object) => void) => {
-      onProgress({ convertedCount: 2, totalCount: 10 });
-      return promise;
-    });
+  mockPhotoSelection(environment, 1).convertToJpeg.mockReturnValue(promise);
   await pressButton('Add photos');
-  return (selection = SELECTION) => act(async () => resolve(selection));
+  return (result = 'file:///cache/slow.jpg') => act(async () => resolve(result));
 }
 
 /** Returns the function that ends the lookup. */
@@ -79,7 +79,7 @@ describe('a new memory', () => {
   test('shows the progress of its photos', async () => {
     await startPhotoConversion();
 
-    expect(screen.getByRole('progressbar', { name: 'Adding photo 3 of 10…' })).toBeOnTheScreen();
+    expect(screen.getByRole('progressbar', { name: 'Adding photo 1 of 1…' })).toBeOnTheScreen();
   });
 
   test('is saved once its photos have been added', async () => {
@@ -95,7 +95,7 @@ describe('a new memory', () => {
     const finishConversion = await startPhotoConversion();
     await pressButton('Save');
 
-    await finishConversion({ uris: [], rejections: [{ fileName: 'a.jpg', reason: 'unreadable' }] });
+    await finishConversion(Promise.reject(new Error('Decoding failed')));
 
     expect(await findButton('Save')).toBeEnabled();
     expect(environment.api.listRecords('memories')).toEqual([]);

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 
 import { AppText } from '@/components/app-text';
+import { CheckboxMark } from '@/components/checkbox-mark';
 import { FieldButton } from '@/components/fields/field-button';
 import { Divider, FlexColumn, Row } from '@/components/layout';
 import { SyncBadge } from '@/components/sync-badge';
@@ -12,7 +13,6 @@ import type { PlanStep } from '@/hooks/use-plan-steps';
 import { useRecordWriter } from '@/hooks/use-records';
 
 import { CardSection } from '../card-parts';
-import { CheckboxMark } from '../checkbox-mark';
 import { useToggleAction } from '../use-toggle-action';
 
 export const StepButton = styled(Touchable)`

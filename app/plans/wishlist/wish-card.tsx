@@ -4,6 +4,7 @@ import styled from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
 import { Card } from '@/components/card';
+import { CheckboxMark } from '@/components/checkbox-mark';
 import { IconTile } from '@/components/icon';
 import { FlexColumn, Row } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
@@ -17,7 +18,6 @@ import { NO_CURRENCY } from '@/utils/money';
 
 import { AmountText } from '../amount-text';
 import { CardActions } from '../card-parts';
-import { CheckboxMark } from '../checkbox-mark';
 import { LinkButton } from '../link-button';
 import { useToggleAction } from '../use-toggle-action';
 import { GiftButton } from './gift-button';

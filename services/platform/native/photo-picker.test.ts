@@ -5,8 +5,11 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { decode, encode, toRGBA8 } from 'upng-js';
 
+import { convertPickedFiles } from '../photo-picker';
+import { nativeFileStore } from './file-store';
 import { nativePhotoPicker } from './photo-picker';
 
 jest.mock('expo-file-system', () => ({ File: jest.fn() }));
@@ -71,11 +74,15 @@ function createFile(uri) {
   };
 }
 
-function pickAssets(assets, { source = 'library', maxCount = 10 } = {}) {
+async function pickAssets(assets, { source = 'library', maxCount = 10 } = {}) {
   const launchPicker = source === 'library' ? launchImageLibraryAsync : launchCameraAsync;
   launchPicker.mockResolvedValue({ canceled: assets === null, assets });
   imagesByUri = new Map(assets?.map((asset) => [asset.uri, asset]));
-  return nativePhotoPicker.pickPhotos(source, maxCount);
+  const files = await nativePhotoPicker.pickFiles(source, maxCount);
+  if (files === 'denied') return files;
+  const adapters = { photoPicker: nativePhotoPicker, fileStore: nativeFileStore };
+  const { photos, rejections } = await convertPickedFiles(adapters, files, maxCount, jest.fn());
+  return { uris: photos.map(({ uri }) => uri), rejections };
 }
 
 beforeEach(() => {
@@ -159,4 +166,27 @@ test.each([
   requestCameraPermissionsAsync.mockResolvedValue({ granted });
 
   expect(await pickAssets([buildAsset('a.jpg')], { source: 'camera' })).toEqual(expectedResult);
+});
+
+test('a picked file has the time of its EXIF data', async () => {
+  launchImageLibraryAsync.mockImplementation(async ({ exif }) => ({
+    assets: [buildAsset('a.jpg', { exif: exif && { DateTimeOriginal: '2024:09:14 23:50:00' } })],
+  }));
+
+  const [file] = await nativePhotoPicker.pickFiles('library', 10);
+
+  expect(file.takenAt).toBe('2024-09-14T23:50:00');
+});
+
+test.each([
+  ['ios', 200, 200],
+  ['android', 100, 100],
+  ['android', 200, 0],
+])('on %s, maxCount=%i gives selectionLimit=%i', async (platform, maxCount, expectedLimit) => {
+  const replacedProperty = jest.replaceProperty(Platform, 'OS', platform);
+
+  await pickAssets([], { maxCount });
+  replacedProperty.restore();
+
+  expect(launchImageLibraryAsync.mock.lastCall[0].selectionLimit).toBe(expectedLimit);
 });

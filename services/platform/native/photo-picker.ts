@@ -4,10 +4,18 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
-import { convertPickedFiles, type PhotoPicker, type PhotoSource } from '../photo-picker';
-import { nativeFileStore } from './file-store';
+import { parseExifTags } from '../exif';
+import type { PhotoPicker, PhotoSource } from '../photo-picker';
 import { convertToJpeg } from './jpeg-conversion';
+
+/** Android's picker refuses a larger limit. A limit of 0 selects the system's own maximum. */
+const ANDROID_MAX_SELECTION_LIMIT = 100;
+
+function getSelectionLimit(maxCount: number): number {
+  return Platform.OS === 'android' && maxCount > ANDROID_MAX_SELECTION_LIMIT ? 0 : maxCount;
+}
 
 async function launchPicker(
   source: PhotoSource,
@@ -15,32 +23,28 @@ async function launchPicker(
 ): Promise<ImagePickerResult | 'denied'> {
   if (source === 'camera') {
     const permission = await requestCameraPermissionsAsync();
-    return permission.granted ? launchCameraAsync() : 'denied';
+    return permission.granted ? launchCameraAsync({ exif: true }) : 'denied';
   }
   // The system picker shares only the chosen photos, so it needs no library permission.
   return launchImageLibraryAsync({
     allowsMultipleSelection: maxCount > 1,
-    selectionLimit: maxCount,
+    selectionLimit: getSelectionLimit(maxCount),
     orderedSelection: true,
+    exif: true,
   });
 }
 
 export const nativePhotoPicker: PhotoPicker = {
-  async pickPhotos(source, maxCount, onProgress) {
+  convertToJpeg,
+
+  async pickFiles(source, maxCount) {
     const result = await launchPicker(source, maxCount);
     if (result === 'denied') return result;
-    const assets = result.assets ?? [];
-    const selection = await convertPickedFiles(
-      assets.map((asset) => ({
-        fileName: asset.fileName ?? null,
-        pixelCount: asset.width * asset.height,
-        convertToJpeg: () => convertToJpeg(asset.uri),
-      })),
-      maxCount,
-      onProgress,
-    );
-    // Each asset is the picker's copy in the cache directory, with its location metadata.
-    await Promise.allSettled(assets.map(({ uri }) => nativeFileStore.deleteTemporaryFile(uri)));
-    return selection;
+    return (result.assets ?? []).map((asset) => ({
+      uri: asset.uri,
+      fileName: asset.fileName ?? null,
+      pixelCount: asset.width * asset.height,
+      ...parseExifTags(asset.exif ?? {}),
+    }));
   },
 };
