@@ -4,13 +4,13 @@ import type { AppDriver } from './support/app-driver';
 import { expect } from './support/fixtures';
 import { test } from './support/lists';
 
-/** Taps the same point twice, 150 ms apart on the page's clock, and after `firstResult` shows. */
+/** Taps the same point twice, 150 ms apart on the page's clock, and after `firstResult` renders. */
 async function doubleTap({ page }: AppDriver, control: Locator, firstResult: Locator) {
   await control.hover();
   await page.clock.pauseAt('2027-01-08T12:10:00Z');
   await control.click();
   await page.clock.runFor(150);
-  await firstResult.waitFor();
+  await firstResult.waitFor({ state: 'attached' });
   await page.mouse.down();
   await page.mouse.up();
   await page.clock.resume();
@@ -69,7 +69,7 @@ test.describe('in a plan with two steps', () => {
 test('a double tap sends one signal', async ({ couple: { ann, ben }, openApp }) => {
   const app = await openApp(ann);
 
-  await doubleTap(app, app.getButton('Thinking of you'), app.getText('Sent to Ben'));
+  await doubleTap(app, app.getButton('Thinking of you'), app.page.getByText('Sent to Ben'));
 
   await expect(app.getText('Sending…')).toBeHidden();
   expect((await ben.getSyncPage()).signals).toHaveLength(1);
