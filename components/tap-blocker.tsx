@@ -1,13 +1,7 @@
-import {
-  createContext,
-  type ReactElement,
-  type ReactNode,
-  useCallback,
-  useContext,
-  useEffect,
-  useState,
-} from 'react';
+import { createContext, type ReactElement, type ReactNode, useCallback, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { useTemporaryValue } from '@/hooks/use-temporary-value';
 
 /** Covers the 300 ms that Android allows between the taps of a double tap. */
 const BLOCK_DURATION_MS = 350;
@@ -15,19 +9,15 @@ const BLOCK_DURATION_MS = 350;
 const TapBlockerContext = createContext<(() => void) | null>(null);
 
 export function TapBlockerProvider({ children }: { children: ReactNode }): ReactElement {
-  // An object, so that a further call restarts the timer.
-  const [request, setRequest] = useState<object | null>(null);
-  const blockTaps = useCallback(() => setRequest({}), []);
-  useEffect(() => {
-    if (!request) return;
-    const timer = setTimeout(() => setRequest(null), BLOCK_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [request]);
+  const [isBlocking, setIsBlocking] = useTemporaryValue<boolean>(BLOCK_DURATION_MS);
+  const blockTaps = useCallback(() => setIsBlocking(true), [setIsBlocking]);
 
   return (
     <TapBlockerContext value={blockTaps}>
       {children}
-      {request && <View testID="tap-blocker" collapsable={false} style={StyleSheet.absoluteFill} />}
+      {isBlocking && (
+        <View testID="tap-blocker" collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </TapBlockerContext>
   );
 }

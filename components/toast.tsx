@@ -1,18 +1,11 @@
-import {
-  createContext,
-  type ReactElement,
-  type ReactNode,
-  useCallback,
-  useContext,
-  useEffect,
-  useState,
-} from 'react';
+import { createContext, type ReactElement, type ReactNode, useCallback, useContext } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 
 import { getColor, getRadius, getSpacing } from '@/constants/theme';
+import { useTemporaryValue } from '@/hooks/use-temporary-value';
 
 import { AppText } from './app-text';
 
@@ -39,27 +32,24 @@ const ToastContext = createContext<((message: string) => void) | null>(null);
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const { motionDurationMs } = useTheme();
   const insets = useSafeAreaInsets();
-  // An object, so that repeating a message restarts its timer.
-  const [toast, setToast] = useState<{ message: string } | null>(null);
-  const showToast = useCallback((message: string) => {
-    setToast({ message });
-    AccessibilityInfo.announceForAccessibility(message);
-  }, []);
-  useEffect(() => {
-    if (!toast) return;
-    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
+  const [shownMessage, setShownMessage] = useTemporaryValue<string>(TOAST_DURATION_MS);
+  const showToast = useCallback(
+    (message: string) => {
+      setShownMessage(message);
+      AccessibilityInfo.announceForAccessibility(message);
+    },
+    [setShownMessage],
+  );
 
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && (
+      {shownMessage !== undefined && (
         <ToastArea style={{ top: insets.top, pointerEvents: 'none' }}>
           <Animated.View entering={FadeIn.duration(motionDurationMs)}>
             <Pill role="status">
               <AppText variant="label" color="background" isCentered>
-                {toast.message}
+                {shownMessage}
               </AppText>
             </Pill>
           </Animated.View>

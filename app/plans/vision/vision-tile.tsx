@@ -30,6 +30,10 @@ const PhotoArea = styled.View`
   border-radius: ${getRadius('control')};
 `;
 
+const UploadStatusArea = styled.View`
+  padding: 0 ${getSpacing('sm')};
+`;
+
 const CaptionArea = styled.View`
   padding: ${getSpacing('xs')};
 `;
@@ -94,12 +98,10 @@ export const VisionTile = memo(function VisionTile({
           <StandaloneCaption caption={caption} />
         </>
       )}
-      {syncStatus && (
-        <CaptionArea>
-          <SyncBadge status={syncStatus} />
-          <UploadStatus recordId={card.id} />
-        </CaptionArea>
-      )}
+      <SyncBadge status={syncStatus} />
+      <UploadStatusArea>
+        <UploadStatus recordId={card.id} />
+      </UploadStatusArea>
     </Tile>
   );
 });
