@@ -9,6 +9,7 @@ import {
   formatMoney,
   getCurrencyDecimalPlaces,
   type MoneyFormat,
+  NO_CURRENCY,
 } from './money';
 import { convertDigitsToAscii } from './text';
 
@@ -114,13 +115,15 @@ function parseNumber(numberText: string, format: MoneyFormat): ParsedAmount {
   }
   const amount = pointAmount ?? commaAmount;
   const currencyCode = format.currency;
-  if (!amount) return { errorMessage: t`Enter an amount in ${currencyCode}, like 1250.` };
-  return validateAmount(amount, format);
+  if (amount) return validateAmount(amount, format);
+  if (currencyCode === NO_CURRENCY) return { errorMessage: t`Enter just a number, like 1250.` };
+  return { errorMessage: t`Enter an amount in ${currencyCode}, like 1250.` };
 }
 
 /** Refuses an amount that is marked with another currency than that of `format`. */
 export function parseAmount(text: string, format: MoneyFormat): ParsedAmount {
   const currencyCode = format.currency;
+  if (currencyCode === NO_CURRENCY) return parseNumber(normalizeCharacters(text), format);
   let numberText = removeLocalCurrency(normalizeCharacters(text), format);
   for (const pattern of [LEADING_MARKER, TRAILING_MARKER]) {
     const marker = pattern.exec(numberText)?.[0].replace('.', '') ?? '';
@@ -145,7 +148,7 @@ export function formatAmountInput(amount: string | null | undefined, format: Mon
 
 /**
  * Accepts empty text. The validated value is an amount. Unedited text yields `savedAmount` as it
- * is, even if the currency has since changed to one with fewer decimal places.
+ * is, even with more decimal places than its currency, which release 0.1.0 allowed.
  */
 export function buildAmountSchema(
   format: MoneyFormat,

@@ -41,7 +41,9 @@ async function convertDrafts(
   for (const [key, json] of await readItemsByPrefix(store, prefix)) {
     const values = parseStoredJson<Fields>(json);
     if (key in newKeys) {
-      await store.setItem(prefix + newKeys[key], json);
+      // An edit can no longer change a fund's currency.
+      const keptValues = key === 'fund/edit' ? { ...values, currency: undefined } : values;
+      await store.setItem(prefix + newKeys[key], JSON.stringify(keptValues));
       await store.removeItem(prefix + key);
     } else if (key.startsWith('wishItems/') && values?.price && fund.currency !== NO_CURRENCY) {
       await store.setItem(prefix + key, JSON.stringify({ currency: fund.currency, ...values }));
@@ -65,30 +67,27 @@ async function mapCachedRecords(
 async function convertCache(
   store: KeyValueStore,
   scope: StorageScope,
-  { fund, ...summary }: ReleaseSummary,
+  { fund, couple }: ReleaseSummary,
 ): Promise<void> {
-  const prefix = buildScopePrefix('cache', scope);
-  if (fund && summary.couple) {
-    const id = scope.coupleId;
-    const { createdAt, memberIds } = summary.couple;
-    const addedFields = {
-      id,
-      createdAt,
-      authorId: memberIds[0],
-      isFinished: false,
-      finishedAt: null,
-    };
-    await store.setItem(`${prefix}chunks/funds/0`, JSON.stringify([{ ...fund, ...addedFields }]));
-    await mapCachedRecords(store, `${prefix}chunks/contributions/`, (contribution) => ({
-      ...contribution,
-      fundId: id,
-    }));
-    await mapCachedRecords(store, `${prefix}chunks/wishItems/`, (wish) => ({
-      ...wish,
-      currency: wish.price ? fund.currency : null,
-    }));
-  }
-  await store.setItem(`${prefix}summary`, JSON.stringify(summary));
+  if (!fund || !couple) return;
+  const prefix = `${buildScopePrefix('cache', scope)}chunks/`;
+  const fundRecord = {
+    ...fund,
+    id: scope.coupleId,
+    authorId: couple.memberIds[0],
+    createdAt: couple.createdAt,
+    isFinished: false,
+    finishedAt: null,
+  };
+  await store.setItem(`${prefix}funds/0`, JSON.stringify([fundRecord]));
+  await mapCachedRecords(store, `${prefix}contributions/`, (contribution) => ({
+    ...contribution,
+    fundId: fundRecord.id,
+  }));
+  await mapCachedRecords(store, `${prefix}wishItems/`, (wish) => ({
+    ...wish,
+    currency: wish.price ? fund.currency : null,
+  }));
 }
 
 /** It is safe to repeat, also after an interruption. */
@@ -111,6 +110,8 @@ export async function migrateSingleFund(store: KeyValueStore, scope: StorageScop
     await store.setItem(outboxPrefix + entry.id, JSON.stringify(entry));
   }
   await convertDrafts(store, scope, activeFund);
+  if (!summary) return;
   // An unreadable chunk must not stop the launch. The full sync that follows replaces the cache.
-  if (summary) await convertCache(store, scope, summary).catch(() => undefined);
+  await convertCache(store, scope, summary).catch(() => undefined);
+  await store.setItem(summaryKey, JSON.stringify({ ...summary, fund: undefined }));
 }

@@ -2,7 +2,6 @@ import asyncio
 
 import pytest
 
-from dev.populated_couple import FUND_FIELDS
 from tests.isolation.routes import OPENAPI
 from tests.support.assertions import assert_error
 
@@ -81,12 +80,11 @@ async def test_unknown_expected_field_is_refused(ann, plan_id):
 
 
 async def test_amounts_are_compared_as_numbers(ann):
-    path = f"/couples/{ann.couple_id}/fund"
-    await ann.call_api("PUT", path, json=FUND_FIELDS | {"goalAmount": "25.50"})
+    fund_id = await ann.create_record("funds", goalName="Japan", goalAmount="25.50", currency="EUR")
 
     body = {"goalAmount": "30", "expectedValues": {"goalAmount": "25.5"}}
 
-    assert (await ann.send_request("PATCH", path, json=body)).status_code == 204
+    assert (await ann.patch_record("funds", fund_id, **body)).status_code == 204
 
 
 async def test_outdated_start_date_is_refused(ann):
