@@ -11,15 +11,9 @@ interface SwitchRowProps {
   icon?: IconName;
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
-export function SwitchRow({
-  value,
-  onChange,
-  isDisabled,
-  ...rowProps
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   return (
     <ListRow
@@ -31,7 +25,6 @@ export function SwitchRow({
           accessibilityLabel={rowProps.title}
           accessibilityState={{ checked: value }}
           value={value}
-          disabled={isDisabled}
           onValueChange={onChange}
           trackColor={{ false: colors.textMuted, true: colors.primary }}
           thumbColor={colors.primaryTint}

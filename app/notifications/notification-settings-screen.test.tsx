@@ -124,6 +124,15 @@ describe('push switches', () => {
     expect(screen.getByText("You're offline. Connect to change these.")).toBeOnTheScreen();
   });
 
+  test('a switch can be tried while the phone reports no connection', async () => {
+    await openSettingsScreen();
+    await findSwitch('Signals');
+
+    await act(() => environment.network.setOnline(false));
+
+    expect(await findSwitch('Signals')).toBeEnabled();
+  });
+
   test('values that were never loaded appear on reconnect', async () => {
     await act(() => environment.network.setOnline(false));
     await openSettingsScreen();

@@ -127,7 +127,6 @@ export function PushSwitches(): ReactElement {
                 key={kind}
                 {...rowProps}
                 value={settings[kind]}
-                isDisabled={!isOnline}
                 onChange={(isEnabled) => changeSettings({ [kind]: isEnabled })}
               />
             ))}

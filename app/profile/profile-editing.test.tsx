@@ -7,7 +7,7 @@ test('a new photo is saved without the name and time zone', async () => {
   mockPhotoSelection(environment, 1);
   await renderApp(environment);
   await openTab('Me');
-  await pressButton(/Edit profile/);
+  await pressButton(/Ann/);
   await pressButton('Add a photo');
 
   await pressButton('Save');

@@ -135,6 +135,18 @@ describe('the photos of a memory', () => {
     expect(getServerRecord().photoKeys).toEqual(expectedKeys);
   });
 
+  test('lose a photo that this phone removed before its addition had synced', async () => {
+    await editOnThisPhone({ photoKeys: ['a', 'b', localKey] });
+    await sendWithoutResponse();
+    await session.outbox.markEntryAcknowledged(session.outbox.entries[0].id);
+    await editOnThisPhone({ photoKeys: ['a', 'b'] });
+    editOnOtherPhone({ photoKeys: ['a', 'b', 'own', 'c'] });
+
+    await sendOutbox();
+
+    expect(getServerRecord().photoKeys).toEqual(['a', 'b', 'c']);
+  });
+
   test('conflict if together they exceed the limit', async () => {
     await editOnThisPhone({ photoKeys: ['a', 'b', localKey] });
     editOnOtherPhone({ photoKeys: [...'abcdefghij'] });

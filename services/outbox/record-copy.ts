@@ -1,29 +1,19 @@
 import { randomUUID } from 'expo-crypto';
 import omit from 'lodash/omit';
 
-import { getDefinition } from '@/services/sync/collections';
+import { getDefinition, pickWritableFields } from '@/services/sync/collections';
 
-import type { Fields, Mutation, OutboxEntry } from './outbox-entry';
+import type { Mutation } from './outbox-entry';
 import { isLocalPhotoKey } from './photo-keys';
 
 /**
- * Returns the create of a new record with the content that the update `entry` would have left.
+ * Returns the create of a new record with the content that an update would have left.
  * Only photos whose files are on this phone are kept, because an upload attaches to one record.
  */
-export function buildCopyMutation({
-  target,
-  fields,
-  baseRecord,
-  createdAt,
-}: OutboxEntry): Mutation {
-  const { authorField = [], photoFields = [], buildServerFields } = getDefinition(target);
-  const copiedFields: Fields = omit(
-    { ...baseRecord, ...fields },
-    ['id', 'coupleId', 'createdAt', 'syncStatus'],
-    authorField,
-    Object.keys(buildServerFields?.(createdAt) ?? {}),
-  );
-  for (const name of photoFields) {
+export function buildCopyMutation({ target, fields, baseRecord }: Mutation): Mutation {
+  const record = omit({ ...baseRecord, ...fields }, 'syncStatus');
+  const copiedFields = pickWritableFields(target, record);
+  for (const name of getDefinition(target).photoFields ?? []) {
     const value = copiedFields[name];
     if (Array.isArray(value)) copiedFields[name] = value.filter(isLocalPhotoKey);
     else if (!isLocalPhotoKey(value)) copiedFields[name] = null;

@@ -94,7 +94,9 @@ describe('an anniversary that the partner added', () => {
     await pressButton('Save');
 
     await waitFor(() =>
-      expect(environment.api.listRequestBodies(route)).toEqual([{ title: 'Tokyo' }]),
+      expect(environment.api.listRequestBodies(route)).toEqual([
+        { title: 'Tokyo', expectedValues: { title: 'Trip' } },
+      ]),
     );
   });
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { BEN } from '@/testing/fixtures';
+import { readUnsentTexts } from '@/services/session/unsent-work';
+import { BEN, SCOPE } from '@/testing/fixtures';
 import { fillField, pressButton } from '@/testing/render-app';
 import { renderSegment } from '@/testing/render-segment';
 import { TestEnvironment } from '@/testing/test-environment';
@@ -11,8 +12,8 @@ beforeEach(() => {
   environment = new TestEnvironment();
 });
 
-async function renderPlaylist(link: string | null = null) {
-  const song = { id: 'song-id', title: 'Arabesque', artist: 'Debussy', note: null, link };
+async function renderPlaylist(link: string | null = null, note: string | null = null) {
+  const song = { id: 'song-id', title: 'Arabesque', artist: 'Debussy', note, link };
   environment.api.addRecord('songs', song, BEN);
   await renderSegment(environment, 'Plans', 'Vision');
   await pressButton('Our playlist');
@@ -57,6 +58,15 @@ test("editing the partner's song sends only the changed field", async () => {
 
   await screen.findByText('Our first dance');
   expect(environment.api.listRequestBodies('PATCH /couples/couple-id/songs/song-id')).toEqual([
-    { note: 'Our first dance' },
+    { note: 'Our first dance', expectedValues: { note: null } },
   ]);
+});
+
+test("the unsent text of an open editor leaves out the partner's note", async () => {
+  await renderPlaylist(null, 'Our first dance.');
+  await pressButton(/Arabesque/);
+
+  await fillField('Why it matters', 'Our first dance. It rained.');
+
+  expect(await readUnsentTexts(environment.adapters.keyValueStore, SCOPE)).toEqual(['It rained.']);
 });

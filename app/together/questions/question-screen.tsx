@@ -3,16 +3,16 @@ import { type ReactElement, useMemo } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { buildDeleteDialog, useConfirm } from '@/components/dialog';
-import { useToast } from '@/components/toast';
-import { useAsyncAction } from '@/hooks/use-async-action';
-import { useRecordWriter } from '@/hooks/use-records';
 import { EmptyState, LoadingState } from '@/components/empty-state';
 import { FailedWritesBanner } from '@/components/failed-writes-banner';
 import { MissingRecordState } from '@/components/missing-record-state';
 import { BackHeader, Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
+import { useToast } from '@/components/toast';
 import { useUser } from '@/hooks/use-account';
 import { getQuestionKey } from '@/hooks/use-answers';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useRecordWriter } from '@/hooks/use-records';
 
 import { OrphanedDraft } from './orphaned-draft';
 import { QuestionFlow } from './question-flow';
