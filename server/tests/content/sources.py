@@ -7,6 +7,7 @@ from pathlib import Path
 
 from twinleaf.notifications import messages
 from twinleaf.questions.bank import read_bank_file
+from twinleaf.questions.packs import read_pack_file, read_pack_question_file
 
 REPOSITORY_ROOT = Path(__file__).parents[3]
 CATALOG_PATH = REPOSITORY_ROOT / "constants" / "locales" / "en.po"
@@ -14,6 +15,23 @@ CATALOG_PATH = REPOSITORY_ROOT / "constants" / "locales" / "en.po"
 
 def read_question_texts():
     return [entry.text for entry in read_bank_file()]
+
+
+def read_pack_question_texts():
+    return [entry.text for entry in read_pack_question_file()]
+
+
+def read_source_entries():
+    return [*read_bank_file(), *read_pack_file(), *read_pack_question_file()]
+
+
+def list_entry_texts(entry):
+    return [entry.text, *(entry.choices or [])]
+
+
+def read_source_texts():
+    """Return every English question, choice and pack title."""
+    return [text for entry in read_source_entries() for text in list_entry_texts(entry)]
 
 
 def read_reflection_prompts():

@@ -1,22 +1,26 @@
-"""The rules that daily questions and reflection prompts share."""
+"""The rules that daily questions, pack questions and reflection prompts share."""
 
 from collections import Counter
 
 import pytest
 
 from tests.content.similarity import find_near_duplicates
-from tests.content.sources import read_question_texts, read_reflection_prompts
+from tests.content.sources import (
+    read_pack_question_texts,
+    read_question_texts,
+    read_reflection_prompts,
+)
 
 MAX_PROMPT_LENGTH = 120
 
 
-@pytest.fixture(params=[read_question_texts, read_reflection_prompts])
+@pytest.fixture(params=[read_question_texts, read_pack_question_texts, read_reflection_prompts])
 def prompts(request):
     return request.param()
 
 
-def test_app_has_100_reflection_prompts():
-    assert len(read_reflection_prompts()) == 100
+def test_app_has_130_reflection_prompts():
+    assert len(read_reflection_prompts()) == 130
 
 
 def test_prompts_are_within_the_length_limit(prompts):
@@ -32,4 +36,6 @@ def test_prompts_have_no_duplicates(prompts):
 
 
 def test_prompts_have_no_near_duplicates():
-    assert find_near_duplicates(read_question_texts() + read_reflection_prompts()) == []
+    texts = read_question_texts() + read_pack_question_texts() + read_reflection_prompts()
+
+    assert find_near_duplicates(texts) == []

@@ -5,8 +5,8 @@ import pytest
 from tests.content.sources import (
     read_local_notification_texts,
     read_notification_texts,
-    read_question_texts,
     read_reflection_prompts,
+    read_source_texts,
 )
 from tests.content.vocabulary import find_excluded_terms
 from twinleaf.notifications.messages import build_capsule_notification
@@ -15,7 +15,7 @@ from twinleaf.notifications.messages import build_capsule_notification
 @pytest.mark.parametrize(
     "read_texts",
     [
-        read_question_texts,
+        read_source_texts,
         read_reflection_prompts,
         read_notification_texts,
         read_local_notification_texts,

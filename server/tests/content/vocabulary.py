@@ -1,6 +1,11 @@
 """The vocabulary that docs/principles.md excludes from prompts and notifications."""
 
 import re
+from functools import cache
+from pathlib import Path
+
+# One file per translated locale, with one term a line. A final `*` marks a stem.
+TERMS_DIRECTORY = Path(__file__).with_name("excluded_vocabulary")
 
 # Each pattern matches whole words, ignoring case.
 EXCLUDED_PATTERNS_BY_TOPIC = {
@@ -30,3 +35,15 @@ def find_excluded_terms(text):
         for pattern in EXCLUDED_PATTERNS_BY_TOPIC.values()
         for term in re.findall(rf"\b(?:{pattern})\b", text, re.IGNORECASE)
     ]
+
+
+@cache
+def compile_excluded_pattern(locale):
+    terms = (TERMS_DIRECTORY / f"{locale}.txt").read_text(encoding="utf-8").splitlines()
+    pattern = "|".join(re.escape(term).replace(r"\*", r"\w*") for term in terms)
+    # Chinese has no word boundaries, so its terms match as substrings.
+    return re.compile(pattern if locale == "zh-Hans" else rf"\b(?:{pattern})\b", re.IGNORECASE)
+
+
+def find_translated_excluded_terms(text, locale):
+    return compile_excluded_pattern(locale).findall(text)

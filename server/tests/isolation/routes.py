@@ -18,6 +18,8 @@ PUBLIC_ROUTES = ["GET /health", "POST /auth/request-code", "POST /auth/verify"]
 # These act on the caller's own account. Each value is the JSON body.
 ACCOUNT_ROUTES = {
     "POST /auth/logout": None,
+    "GET /daily-questions/first": None,
+    "GET /question-packs": None,
     "GET /me": None,
     "PATCH /me": {"displayName": "Changed"},
     "DELETE /me": None,

@@ -5,7 +5,8 @@ import pytest
 from dev.api_client import sign_in_user
 from tests.support.assertions import assert_error
 from tests.support.questions import get_question, get_synced_answer, list_questions
-from twinleaf.questions.bank import BankEntry, read_bank_file, store_bank
+from twinleaf.questions.bank import read_bank_file, store_bank
+from twinleaf.questions.content import BankEntry
 
 PAIRING_DATE = date(2027, 1, 8)
 BANK = read_bank_file()

@@ -1,12 +1,21 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Query
+from sqlalchemy import select
 
-from twinleaf.auth.dependencies import PairedUserDep
+from twinleaf.auth.dependencies import PairedUserDep, PrincipalDep
 from twinleaf.core.context import ContextDep, SessionDep
 from twinleaf.core.schemas import CalendarDate
-from twinleaf.questions.schedule import SCHEDULE_HORIZON, load_calendar, load_schedule
-from twinleaf.questions.schemas import DailyQuestionRead
+from twinleaf.questions.models import Question
+from twinleaf.questions.packs import load_packs
+from twinleaf.questions.schedule import (
+    SCHEDULE_HORIZON,
+    load_calendar,
+    load_schedule,
+    translate_question,
+)
+from twinleaf.questions.schemas import DailyQuestionRead, FirstQuestionRead, QuestionPackRead
+from twinleaf.users.service import load_locale
 
 router = APIRouter(tags=["questions"])
 
@@ -24,4 +33,21 @@ async def list_daily_questions(
     today = calendar.get_today(context.clock.get_now())
     horizon = today + SCHEDULE_HORIZON
     first_date = max(from_date or today, calendar.created_on)
-    return await load_schedule(session, calendar, first_date, min(to_date or horizon, horizon))
+    last_date = min(to_date or horizon, horizon)
+    locale = await load_locale(session, member.user_id)
+    return await load_schedule(session, calendar, first_date, last_date, locale)
+
+
+@router.get("/daily-questions/first")
+async def get_first_question(principal: PrincipalDep, session: SessionDep) -> FirstQuestionRead:
+    """The question of every new couple's first day. It needs no couple."""
+    question = (await session.scalars(select(Question).where(Question.day_index == 0))).one()
+    text = translate_question(question, await load_locale(session, principal.user_id))
+    return FirstQuestionRead(question_id=question.id, text=text, category=question.category)
+
+
+@router.get("/question-packs")
+async def list_question_packs(
+    principal: PrincipalDep, session: SessionDep
+) -> list[QuestionPackRead]:
+    return load_packs(await load_locale(session, principal.user_id))

@@ -9,7 +9,9 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from twinleaf.core.clock import get_local_date
+from twinleaf.core.locales import SOURCE_LOCALE, Locale
 from twinleaf.couples.models import Couple
+from twinleaf.questions.content import read_translations
 from twinleaf.questions.models import Question
 from twinleaf.questions.schemas import DailyQuestionRead
 from twinleaf.users.models import User
@@ -48,8 +50,16 @@ async def load_calendar(session: AsyncSession, couple_id: UUID) -> CoupleCalenda
     return CoupleCalendar(*result.one())
 
 
+def translate_question(question: Question, locale: Locale) -> str:
+    return read_translations(locale).get(question.key, question).text
+
+
 async def load_schedule(
-    session: AsyncSession, calendar: CoupleCalendar, from_date: date, to_date: date
+    session: AsyncSession,
+    calendar: CoupleCalendar,
+    from_date: date,
+    to_date: date,
+    locale: Locale = SOURCE_LOCALE,
 ) -> list[DailyQuestionRead]:
     """Return one entry per date from `from_date` to `to_date`, inclusive."""
     batch_sizes = await session.execute(
@@ -70,7 +80,7 @@ async def load_schedule(
         DailyQuestionRead(
             question_id=questions[day_index].id,
             question_date=day,
-            text=questions[day_index].text,
+            text=translate_question(questions[day_index], locale),
             category=questions[day_index].category,
             starts_at=calendar.get_day_start(day),
             ends_at=calendar.get_day_start(day + timedelta(days=1)),

@@ -6,6 +6,7 @@ from sqlalchemy import ARRAY, ForeignKey, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from twinleaf.core.database import Base
+from twinleaf.core.locales import SOURCE_LOCALE, Locale
 
 # After a restore, a user is `unconfirmed` until they choose to continue, and then `waiting` until
 # their partner has too.
@@ -24,6 +25,7 @@ class User(Base):
     display_name: Mapped[str | None]
     photo_key: Mapped[UUID | None]
     time_zone: Mapped[str] = mapped_column(default="UTC")
+    locale: Mapped[Locale] = mapped_column(Text, server_default=SOURCE_LOCALE)
     # The active couple only.
     couple_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("couples.id", use_alter=True), index=True

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import MISSING, AfterValidator
 
+from twinleaf.core.locales import Locale
 from twinleaf.core.schemas import RequestModel, ResponseModel, TimeZoneName, constrain_text
 from twinleaf.users.models import RestoreStatus
 
@@ -37,6 +38,7 @@ class MemberRead(ResponseModel):
 
 class UserRead(MemberRead):
     email: str
+    locale: Locale
     couple_id: UUID | None
     pairing_count: int
     has_password: bool
@@ -47,4 +49,5 @@ class UserRead(MemberRead):
 class UserUpdate(RequestModel):
     display_name: DisplayName | MISSING = MISSING
     time_zone: TimeZoneName | MISSING = MISSING
+    locale: Locale | MISSING = MISSING
     photo_key: UUID | None = None

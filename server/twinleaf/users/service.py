@@ -4,6 +4,7 @@ from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from twinleaf.core.errors import ApiError
+from twinleaf.core.locales import SOURCE_LOCALE, Locale
 from twinleaf.couples.models import Couple
 from twinleaf.users.models import User
 
@@ -29,6 +30,11 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> User:
     if user_id not in users:
         raise ApiError(401, "account_deleted", f"userId={user_id} was deleted")
     return users[user_id]
+
+
+async def load_locale(session: AsyncSession, user_id: UUID) -> Locale:
+    locale: Locale | None = await session.scalar(select(User.locale).where(User.id == user_id))
+    return locale or SOURCE_LOCALE
 
 
 async def delete_user(session: AsyncSession, user: User) -> None:

@@ -1,0 +1,5 @@
+from typing import Literal
+
+Locale = Literal["en", "es", "de", "zh-Hans"]
+
+SOURCE_LOCALE: Locale = "en"
