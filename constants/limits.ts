@@ -3,6 +3,7 @@ export const TEXT_LIMITS = {
   displayName: 40,
   anniversaryTitle: 60,
   memoryTitle: 80,
+  choice: 80,
   title: 120,
   caption: 200,
   customQuestion: 200,
@@ -19,6 +20,8 @@ export const TEXT_LIMITS = {
 export const CODE_LENGTH = 6;
 export const MIN_PASSWORD_LENGTH = 12;
 export const MAX_PASSWORD_LENGTH = 128;
+export const MIN_CHOICE_COUNT = 2;
+export const MAX_CHOICE_COUNT = 4;
 export const MAX_PHOTO_COUNT = 10;
 export const MAX_PHOTO_PIXELS = 64_000_000;
 export const MAX_PATTERN_INTERVALS = 20;

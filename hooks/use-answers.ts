@@ -23,6 +23,11 @@ export function getQuestionKey({ questionDate, questionId }: QuestionReference):
   return `${questionDate}/${questionId}`;
 }
 
+/** An answer has text, a photo or a choice, and the server withholds all three until the reveal. */
+export function isAnswerHidden({ text, photoKey, choiceIndex }: Answer): boolean {
+  return text === null && photoKey === null && choiceIndex === null;
+}
+
 export type FindAnswers = (question: QuestionReference) => AnswerPair;
 
 export function indexAnswers(answers: Answer[], viewerId: string): FindAnswers {

@@ -19,6 +19,8 @@ interface InviteState {
   isLoading: boolean;
   createInvite: () => Promise<void>;
   cancelInvite: () => Promise<void>;
+  /** Requests or declines a push when the partner joins. */
+  setNotifyOnJoin: (notifyOnJoin: boolean) => Promise<void>;
 }
 
 export function useInvite(): InviteState {
@@ -51,6 +53,10 @@ export function useInvite(): InviteState {
       // A POST would cancel a live invite that this phone does not know, but that may be shared.
       const liveInvite = await unwrapResponse(api.GET('/pair/invite'));
       await replaceInvite(liveInvite ?? (await unwrapResponse(api.POST('/pair/invite'))));
+    },
+    async setNotifyOnJoin(notifyOnJoin) {
+      await unwrapResponse(api.PATCH('/pair/invite', { body: { notifyOnJoin } }));
+      await queryClient.invalidateQueries({ queryKey: INVITE_QUERY_KEY });
     },
     async cancelInvite() {
       await unwrapResponse(api.DELETE('/pair/invite'));

@@ -10,6 +10,7 @@ export const SCOPE = { userId: ANN.id, coupleId: COUPLE_ID };
 export const USER = {
   ...ANN,
   email: 'ann@example.com',
+  locale: 'en',
   coupleId: COUPLE_ID,
   hasPassword: false,
   createdAt: NOW,
@@ -19,6 +20,7 @@ export const COUPLE = {
   id: COUPLE_ID,
   memberIds: [ANN.id, BEN.id],
   startDate: '2021-05-07',
+  coverPhotoKey: null,
   createdAt: '2027-01-05T12:00:00Z',
   createdOn: '2027-01-05',
   status: 'active',

@@ -1,8 +1,10 @@
 /** Compares what the app states about the API with the OpenAPI file. */
 import {
+  MAX_CHOICE_COUNT,
   MAX_PASSWORD_LENGTH,
   MAX_PATTERN_INTERVALS,
   MAX_PHOTO_COUNT,
+  MIN_CHOICE_COUNT,
   MIN_PASSWORD_LENGTH,
   TEXT_LIMITS,
 } from '@/constants/limits';
@@ -15,6 +17,7 @@ const FIELDS_BY_TEXT_LIMIT = {
   displayName: ['UserUpdate.displayName'],
   anniversaryTitle: ['AnniversaryCreate.title'],
   memoryTitle: ['MemoryCreate.title'],
+  choice: ['CustomQuestionCreate.choices'],
   title: [
     'FundCreate.goalName',
     'GiftIdeaCreate.title',
@@ -54,13 +57,17 @@ test("API_VERSION is the API's", () => {
 
 describe.each(Object.entries(TEXT_LIMITS))('TEXT_LIMITS.%s', (limitName, limit) => {
   test.each(FIELDS_BY_TEXT_LIMIT[limitName])('is the maxLength of %s', (fieldPath) => {
-    expect(limit).toBe(getFieldSchema(fieldPath).maxLength);
+    const schema = getFieldSchema(fieldPath);
+
+    expect(limit).toBe((schema.items ?? schema).maxLength);
   });
 });
 
 test.each([
   ['minLength', 'PasswordUpdate.password', MIN_PASSWORD_LENGTH],
   ['maxLength', 'PasswordUpdate.password', MAX_PASSWORD_LENGTH],
+  ['minItems', 'CustomQuestionCreate.choices', MIN_CHOICE_COUNT],
+  ['maxItems', 'CustomQuestionCreate.choices', MAX_CHOICE_COUNT],
   ['maxItems', 'MemoryCreate.photoKeys', MAX_PHOTO_COUNT],
   ['maxItems', 'SignalCreate.pattern', MAX_PATTERN_INTERVALS],
 ])('the app has the %s of %s', (keyword, fieldPath, limit) => {

@@ -17,6 +17,8 @@ export interface Mutation {
   fields: Fields;
   /** The record as the user saw it before an update. Without it, the update never conflicts. */
   baseRecord?: object;
+  /** Orders the entry like a `parentField`, for a parent that `fields` does not name. */
+  parentId?: string;
   /** Defaults to now. A record that is sent again keeps its own. */
   createdAt?: string;
 }
@@ -50,6 +52,17 @@ export function buildStartDateMutation(startDate: string, originalDate: string):
 /** Such an entry waits for the user's choice. Until then it has no effect on its record. */
 export function isConflict({ status, errorCode }: OutboxEntry): boolean {
   return status === 'failed' && errorCode === 'edit_conflict';
+}
+
+/** With `memoryId`, it is sent after that memory's create and before its delete. */
+export function buildCoverMutation(coverPhotoKey: string | null, memoryId?: string): Mutation {
+  return {
+    target: 'couple',
+    operation: 'update',
+    recordId: 'couple',
+    fields: { coverPhotoKey },
+    parentId: memoryId,
+  };
 }
 
 interface TargetFields {

@@ -23,8 +23,8 @@ const SEALED_FIELDS = {
 /** Returns the record of a create entry, with the fields that the server would add. */
 export function buildPendingRecord(entry: OutboxEntry, { userId, coupleId }: StorageScope): Fields {
   const { target, recordId, createdAt, fields } = entry;
-  const { authorField, buildServerFields } = getDefinition(target);
-  return {
+  const { authorField, buildServerFields, normalizeRecord } = getDefinition(target);
+  const record = {
     ...fields,
     id: recordId,
     coupleId,
@@ -33,6 +33,7 @@ export function buildPendingRecord(entry: OutboxEntry, { userId, coupleId }: Sto
     ...buildServerFields?.(createdAt),
     ...(isSealedCapsule(entry) && SEALED_FIELDS),
   };
+  return normalizeRecord?.(record) ?? record;
 }
 
 /** Returns `record` after `entry`, or undefined if it no longer exists. */

@@ -2,9 +2,9 @@ import { getDefinition } from '@/services/sync/collections';
 
 import { isConflict, type OutboxEntry } from './outbox-entry';
 
-function getParentId({ target, fields }: OutboxEntry): string | undefined {
-  const { parentField } = getDefinition(target);
-  const parentId = parentField && fields[parentField];
+function getParentId(entry: OutboxEntry): string | undefined {
+  const { parentField } = getDefinition(entry.target);
+  const parentId = parentField ? entry.fields[parentField] : entry.parentId;
   return typeof parentId === 'string' ? parentId : undefined;
 }
 

@@ -128,7 +128,10 @@ export class AccountSession {
       if (JSON.stringify(user) === JSON.stringify(previousUser)) return;
       if (getOpenCoupleId(user) === getOpenCoupleId(previousUser)) {
         await storage.writeUser(user);
-        return this.state.setState({ user });
+        this.state.setState({ user });
+        if (user.locale !== previousUser.locale)
+          void this.state.getState().coupleSession?.sync.requestSync();
+        return;
       }
       await this.closeCouple({ shouldRetainRecords: isRolledBack(previousUser, user) });
       this.state.setState({ coupleSession: null });
@@ -155,6 +158,7 @@ export class AccountSession {
       api: this.api,
       scope: { userId: user.id, coupleId },
       owner: this.snapshotOwner,
+      getLocale: () => this.state.getState().user.locale,
       onCoupleChanged: () => void this.reloadUser(),
     });
     this.state.setState({ coupleSession });

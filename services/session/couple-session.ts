@@ -33,6 +33,7 @@ interface CoupleSessionOptions {
   scope: StorageScope;
   owner: SnapshotOwner;
   isOnline: () => boolean;
+  getLocale: () => string;
   onCoupleChanged: () => void;
 }
 
@@ -44,6 +45,7 @@ export async function openCoupleSession({
   scope,
   owner,
   isOnline,
+  getLocale,
   onCoupleChanged,
 }: CoupleSessionOptions): Promise<CoupleSession> {
   const { keyValueStore, fileStore, clock } = adapters;

@@ -53,6 +53,12 @@ const KNOWN_SIGNAL_KINDS: Record<Schemas['SignalRead']['kind'], true> = {
   heartbeat: true,
 };
 
+/** Returns a `normalizeRecord` that adds, as null, the fields that release 0.1.0 did not store. */
+function addMissingFields(...names: string[]): <Item extends object>(record: Item) => Item {
+  const defaults = Object.fromEntries(names.map((name) => [name, null]));
+  return (record) => (names.every((name) => name in record) ? record : { ...defaults, ...record });
+}
+
 /** Keyed by the collection's field in a sync page. */
 export const COLLECTION_DEFINITIONS = {
   anniversaries: {
@@ -80,6 +86,7 @@ export const COLLECTION_DEFINITIONS = {
     schemaName: 'Answer',
     authorField: 'userId',
     parentField: 'questionId',
+    photoFields: ['photoKey'],
     textFields: ['text'],
     buildServerFields: (createdAt) => ({
       answeredOn: createdAt.slice(0, 10),
@@ -95,6 +102,8 @@ export const COLLECTION_DEFINITIONS = {
     schemaName: 'CheckIn',
     authorField: 'authorId',
     textFields: ['note'],
+    photoFields: ['photoKey'],
+    normalizeRecord: addMissingFields('photoKey'),
   },
   contributions: {
     route: 'contributions',
@@ -109,6 +118,7 @@ export const COLLECTION_DEFINITIONS = {
     schemaName: 'CustomQuestion',
     authorField: 'authorId',
     textFields: ['text'],
+    normalizeRecord: addMissingFields('choices', 'packQuestionId'),
   },
   funds: {
     route: 'funds',

@@ -45,6 +45,7 @@ interface CacheSummary {
   members: Member[];
   /** The time zone of the cached schedule. It is null until a first sync completes. */
   scheduleTimeZone: string | null;
+  scheduleLocale?: string;
 }
 
 const EMPTY_SUMMARY: CacheSummary = {

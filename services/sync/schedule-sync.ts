@@ -11,14 +11,15 @@ export async function syncSchedule(
   api: ApiClient,
   cache: RecordCache,
   now: Date,
+  locale: string,
   signal: AbortSignal,
 ): Promise<void> {
-  const { couple, members, scheduleTimeZone } = cache.summary.getState();
+  const { couple, members, scheduleTimeZone, scheduleLocale } = cache.summary.getState();
   const timeZone = members.find((member) => member.id === couple?.memberIds[0])?.timeZone;
   if (!couple || !timeZone) return;
 
   // The creating partner's time zone sets the start and end of every day.
-  const isCacheValid = timeZone === scheduleTimeZone;
+  const isCacheValid = timeZone === scheduleTimeZone && locale === scheduleLocale;
   const [lastQuestion] = isCacheValid ? await cache.listItems('schedule') : [];
   const lastDate = addDays(getLocalDate(now, timeZone), HORIZON_DAYS);
   let fromDate = lastQuestion ? addDays(lastQuestion.questionDate, 1) : couple.createdOn;
@@ -33,5 +34,5 @@ export async function syncSchedule(
     fromDate = addDays(fromDate, DAYS_PER_REQUEST);
   }
   await cache.publishCollections(['schedule']);
-  await cache.updateSummary({ scheduleTimeZone: timeZone });
+  await cache.updateSummary({ scheduleTimeZone: timeZone, scheduleLocale: locale });
 }

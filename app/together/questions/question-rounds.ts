@@ -4,6 +4,7 @@ import {
   type AnswerPair,
   type FindAnswers,
   getQuestionKey,
+  isAnswerHidden,
   type QuestionReference,
 } from '@/hooks/use-answers';
 import type { DailyQuestion } from '@/services/api/types';
@@ -38,7 +39,7 @@ const roundsByQuestion = new WeakMap<QuestionReference, QuestionRound>();
 function getRoundStatus({ ownAnswer, partnerAnswer }: AnswerPair): RoundStatus {
   if (!ownAnswer) return partnerAnswer ? 'yourTurn' : 'open';
   if (!partnerAnswer) return 'waiting';
-  return partnerAnswer.text === null ? 'revealPending' : 'revealed';
+  return isAnswerHidden(partnerAnswer) ? 'revealPending' : 'revealed';
 }
 
 export function buildRound(

@@ -4,7 +4,8 @@ import { useUser } from '@/hooks/use-account';
 import { useAnswerIndex } from '@/hooks/use-answers';
 import { useCouple } from '@/hooks/use-couple';
 import { useCurrentQuestionDate } from '@/hooks/use-daily-questions';
-import { useCachedItems, useRecords } from '@/hooks/use-records';
+import { useCustomQuestions } from '@/hooks/use-question-packs';
+import { useCachedItems } from '@/hooks/use-records';
 
 import { buildRounds, hasUnseenReveal, type QuestionRound } from './question-rounds';
 
@@ -16,8 +17,7 @@ export function useQuestionRounds(): { rounds: QuestionRound[]; isLoading: boole
   const { shownUntil } = useCouple();
   const currentDate = shownUntil && shownUntil > questionDate ? shownUntil : questionDate;
   const schedule = useCachedItems('schedule');
-  const { records: customQuestions, isLoading: areQuestionsLoading } =
-    useRecords('customQuestions');
+  const { records: customQuestions, isLoading: areQuestionsLoading } = useCustomQuestions();
   const { findAnswers, isLoading: areAnswersLoading } = useDeferredValue(useAnswerIndex());
   const isLoading = !schedule || areQuestionsLoading || areAnswersLoading;
 

@@ -6,6 +6,7 @@ import pytest
 
 from tests.support.leaks import GET_ROUTES, MARKER, create_path_parameters, get_response_text
 from tests.support.questions import post_answer, post_answer_action
+from tests.support.responses import GET_ROUTES, get_response_text
 from twinleaf.answers import service
 
 

@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.assertions import assert_error
+from tests.support.photos import JPEG, get_photo
 
 
 async def list_check_ins(viewer):
@@ -84,3 +85,11 @@ async def test_replayed_check_in_sends_one_push(ann, ben, push_gateway):
         await ann.call_api("POST", f"{ann.couple_path}/check-ins", **options)
 
     assert len(push_gateway.list_payloads(ben.id)) == 1
+
+
+async def test_partner_can_read_the_photo(ann, ben):
+    await ann.create_record("check-ins", mood=4, photoKey=await ann.upload_photo(JPEG))
+
+    [check_in] = (await ben.get_sync_page())["checkIns"]
+
+    assert (await get_photo(ben, check_in["photoKey"])).status_code == 200

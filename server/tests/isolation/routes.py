@@ -36,6 +36,7 @@ ACCOUNT_ROUTES = {
     "POST /media": None,
     "GET /pair/invite": None,
     "POST /pair/invite": None,
+    "PATCH /pair/invite": {"notifyOnJoin": True},
     "DELETE /pair/invite": None,
     "POST /pair/accept": {"code": "K7M4QX", "startDate": "2021-05-07"},
 }

@@ -20,7 +20,7 @@ VIEWER = Viewer(uuid4(), datetime(2027, 1, 8, tzinfo=UTC))
         pytest.param(
             Answer,
             UNREVEALED_COLUMNS,
-            {"text", "reveal_seen_at", "version"},
+            {"text", "photo_key", "choice_index", "reveal_seen_at", "version"},
             id="unrevealed_answer",
         ),
         pytest.param(Answer, REVEALED_COLUMNS, {"reveal_seen_at", "version"}, id="revealed_answer"),

@@ -27,3 +27,10 @@ async def list_questions(user, from_date="1900-01-01", to_date="2199-01-01"):
 async def get_question(user, question_date):
     [question] = await list_questions(user, question_date, question_date)
     return question
+
+
+async def ask_question(user, **fields):
+    """Create a custom question, and return the fields with which an answer names it."""
+    question_id = await user.create_record("custom-questions", text="Where to?", **fields)
+    question_date = (await user.get_todays_question())["questionDate"]
+    return {"questionId": question_id, "questionDate": question_date}

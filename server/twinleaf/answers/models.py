@@ -14,10 +14,15 @@ class Answer(CoupleRecord):
         UniqueConstraint("couple_id", "question_date", "question_id", "author_id")
     )
 
+    photo_columns = ("photo_key",)
+
     # The id of a bank question or of a custom question.
     question_id: Mapped[UUID]
     question_date: Mapped[date]
-    text: Mapped[str]
+    # At least one of these three is set.
+    text: Mapped[str | None]
+    photo_key: Mapped[UUID | None]
+    choice_index: Mapped[int | None]
     answered_on: Mapped[date]
     # Set on both answers by the second one, after which neither can change.
     revealed_at: Mapped[datetime | None]

@@ -9,6 +9,7 @@ from twinleaf.answers.service import (
     get_unlocked_answer,
     remind_partner_once,
     submit_answer,
+    validate_answer_content,
 )
 from twinleaf.records.schemas import RecordCreated
 from twinleaf.records.service import (
@@ -30,7 +31,9 @@ async def create_answer(body: AnswerCreate, write: CoupleWriteDep) -> RecordCrea
 @router.patch("/{id}", status_code=204)
 async def update_answer(id: UUID, body: AnswerUpdate, write: PrivateWriteDep) -> None:
     # The write is private, because the partner cannot see the text of an unlocked answer.
-    await update_record(write, await get_unlocked_answer(write, id), body)
+    answer = await get_unlocked_answer(write, id)
+    await update_record(write, answer, body)
+    await validate_answer_content(write, answer)
 
 
 @router.delete("/{id}", status_code=204)

@@ -24,6 +24,8 @@ async def submit_answer(write: CoupleWrite, body: AnswerCreate) -> RecordCreated
         partner_answer.revealed_at = write.now
         partner_answer.version = write.version
 
+    await validate_answer_content(write, body)
+
     member = write.member
     reminder = await write.session.get(
         QuestionReminder, (member.couple_id, body.question_date, body.question_id, member.user_id)
@@ -37,6 +39,21 @@ async def submit_answer(write: CoupleWrite, body: AnswerCreate) -> RecordCreated
         revealed_at=write.now if partner_answer else None,
         reminded_at=reminder.sent_at if reminder else None,
     )
+
+
+async def validate_answer_content(write: CoupleWrite, answer: Answer | AnswerCreate) -> None:
+    if answer.choice_index is not None:
+        await validate_choice_index(write, answer.question_id, answer.choice_index)
+    elif answer.text is None and answer.photo_key is None:
+        raise ApiError(422, "invalid_request", "One of text, photoKey and choiceIndex is required")
+
+
+async def validate_choice_index(write: CoupleWrite, question_id: UUID, choice_index: int) -> None:
+    question = await write.session.get(CustomQuestion, (write.member.couple_id, question_id))
+    choice_count = len(question.choices) if question and question.choices else 0
+    if choice_index >= choice_count:
+        message = f"choiceIndex={choice_index} is not among the question's {choice_count} choices"
+        raise ApiError(422, "invalid_request", message)
 
 
 async def find_partner_answer(write: CoupleWrite, body: AnswerCreate) -> Answer | None:

@@ -15,7 +15,7 @@ UNREVEALED_COLUMNS = frozenset(
         "reminded_at",
     }
 )
-REVEALED_COLUMNS = UNREVEALED_COLUMNS | {"text"}
+REVEALED_COLUMNS = UNREVEALED_COLUMNS | {"text", "photo_key", "choice_index"}
 
 
 def redact_answer(row: RecordRow, viewer: Viewer) -> RecordRow:

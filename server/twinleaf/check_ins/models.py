@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from sqlalchemy.orm import Mapped
 
 from twinleaf.records.models import CoupleRecord
@@ -5,6 +7,8 @@ from twinleaf.records.models import CoupleRecord
 
 class CheckIn(CoupleRecord):
     __tablename__ = "check_ins"
+    photo_columns = ("photo_key",)
 
     mood: Mapped[int]
     note: Mapped[str | None]
+    photo_key: Mapped[UUID | None]

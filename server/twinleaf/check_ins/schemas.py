@@ -14,14 +14,17 @@ CheckInNote = Annotated[str, constrain_text(280, min_length=0)]
 class CheckInCreate(RecordCreate):
     mood: Mood
     note: CheckInNote | None = None
+    photo_key: UUID | None = None
 
 
 class CheckInUpdate(RecordUpdate):
     mood: Mood | MISSING = MISSING
     note: CheckInNote | None = None
+    photo_key: UUID | None = None
 
 
 class CheckInRead(RecordRead):
     author_id: UUID
     mood: int
     note: str | None
+    photo_key: UUID | None

@@ -34,7 +34,7 @@ class Couple(Base):
         build_membership_constraint("invitee_id"),
     )
     # The columns that hold a photo key. Sync and the archive include their photos.
-    photo_columns: ClassVar[tuple[str, ...]] = ()
+    photo_columns: ClassVar[tuple[str, ...]] = ("cover_photo_key",)
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     # A member column is NULL only in a dissolved couple, after that account is deleted.
@@ -49,6 +49,8 @@ class Couple(Base):
         Computed("CASE WHEN status = 'active' THEN id END", persisted=True)
     )
     start_date: Mapped[date]
+    # The photo is attached to the couple, or to the memory from which it was chosen.
+    cover_photo_key: Mapped[UUID | None]
     created_at: Mapped[datetime]
     # Day 0 of the question schedule. It is stored so that a time zone change cannot move it.
     created_on: Mapped[date]

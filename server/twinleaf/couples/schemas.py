@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import MISSING, Field
 
 from twinleaf.core.schemas import CalendarDate, ResponseModel
 from twinleaf.core.updates import RecordUpdate
@@ -12,6 +12,7 @@ class CoupleRead(ResponseModel):
     id: UUID
     member_ids: list[UUID] = Field(description="The creating partner is first.")
     start_date: date
+    cover_photo_key: UUID | None
     created_at: datetime
     created_on: date = Field(description="The date of the first daily question.")
     shown_until: date | None = Field(
@@ -21,4 +22,8 @@ class CoupleRead(ResponseModel):
 
 
 class CoupleUpdate(RecordUpdate):
-    start_date: CalendarDate
+    start_date: CalendarDate | MISSING = MISSING
+    cover_photo_key: UUID | None = Field(
+        default=None,
+        description="An upload of the caller, or a photo of a memory that is not sealed.",
+    )

@@ -3,7 +3,11 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from twinleaf.custom_questions.schemas import CustomQuestionCreate
-from twinleaf.custom_questions.service import get_unanswered_question, resolve_question_date
+from twinleaf.custom_questions.service import (
+    get_unanswered_question,
+    resolve_choices,
+    resolve_question_date,
+)
 from twinleaf.notifications.messages import build_question_notification
 from twinleaf.notifications.service import notify_partner
 from twinleaf.questions.models import CustomQuestion
@@ -19,10 +23,13 @@ async def create_custom_question(
     body: CustomQuestionCreate, write: CoupleWriteDep
 ) -> RecordCreated:
     question_date = await resolve_question_date(write, body.question_date)
+    choices = await resolve_choices(write, body)
     await notify_partner(
         write, build_question_notification("custom_question", write.member, body.id, question_date)
     )
-    return await create_record(write, CustomQuestion, body, question_date=question_date)
+    return await create_record(
+        write, CustomQuestion, body, question_date=question_date, choices=choices
+    )
 
 
 @router.delete("/{id}", status_code=204)

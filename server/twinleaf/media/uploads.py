@@ -10,6 +10,7 @@ from twinleaf.core.blob_store import StorageError
 from twinleaf.core.context import AppContext
 from twinleaf.core.errors import ApiError
 from twinleaf.media.conversion import convert_upload
+from twinleaf.media.quota import match_counted_photos
 from twinleaf.photos.cleanup import release_photos
 from twinleaf.photos.images import ConvertedPhoto
 from twinleaf.photos.models import Photo
@@ -55,7 +56,7 @@ async def reserve_quota(
             await lock_users(session, uploader.user_id, uploader.partner_id)
             photo.couple_id = uploader.couple_id
             quota_bytes = context.settings.MEDIA_QUOTA_BYTES
-            is_counted = and_(Photo.couple_id == photo.couple_id, Photo.uploader_id.is_not(None))
+            is_counted = match_counted_photos(uploader)
         else:
             await lock_user(session, uploader.user_id)
             quota_bytes = UNPAIRED_QUOTA_BYTES

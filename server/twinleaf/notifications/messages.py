@@ -9,7 +9,9 @@ from twinleaf.auth.sessions import Principal
 
 QuestionNotificationKind = Literal["your_turn", "reveal", "reply", "custom_question", "reminder"]
 SignalNotificationKind = Literal["thinking", "heartbeat"]
-NotificationKind = Literal[QuestionNotificationKind, "signal", "check_in", "capsule"]
+NotificationKind = Literal[
+    QuestionNotificationKind, "signal", "check_in", "capsule", "partner_joined"
+]
 
 QUESTION_TEXTS: dict[QuestionNotificationKind, tuple[str, str]] = {
     "your_turn": ("Your turn", "{name} has answered. Add yours to open both."),
@@ -76,3 +78,7 @@ def build_check_in_notification(sender: Principal, check_in_id: UUID) -> Notific
 def build_capsule_notification(memory_id: UUID) -> Notification:
     body = "The day has come. See what's inside."
     return Notification("capsule", "A time capsule is ready", body, {"memoryId": str(memory_id)})
+
+
+def build_join_notification() -> Notification:
+    return Notification("partner_joined", "Your partner joined", "Your space for two is ready.", {})

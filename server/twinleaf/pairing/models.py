@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from twinleaf.core.database import Base
@@ -17,3 +17,4 @@ class Invite(Base):
         ForeignKey("users.id", ondelete="CASCADE"), unique=True
     )
     expires_at: Mapped[datetime]
+    notify_on_join: Mapped[bool] = mapped_column(server_default=false())

@@ -1,12 +1,12 @@
 from fastapi import APIRouter, Depends
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from twinleaf.auth.dependencies import PrincipalDep
 from twinleaf.core.context import ContextDep, SessionDep
 from twinleaf.couples.schemas import CoupleRead
 from twinleaf.couples.service import validate_start_date
 from twinleaf.pairing.models import Invite
-from twinleaf.pairing.schemas import InviteAcceptance, InviteRead
+from twinleaf.pairing.schemas import InviteAcceptance, InviteRead, InviteUpdate
 from twinleaf.pairing.service import delete_invites, redeem_invite, replace_invite
 from twinleaf.rate_limits.dependencies import limit_client_address
 from twinleaf.rate_limits.service import HOUR, RateLimit, limit_failures
@@ -35,6 +35,17 @@ async def create_invite(
 ) -> InviteRead:
     invite = await replace_invite(session, principal.user_id, context.clock.get_now())
     return InviteRead.model_validate(invite)
+
+
+@router.patch("/invite", status_code=204)
+async def update_invite(body: InviteUpdate, principal: PrincipalDep, session: SessionDep) -> None:
+    """Does nothing without an invite. A code that replaces this one keeps the choice."""
+    await lock_user(session, principal.user_id)
+    await session.execute(
+        update(Invite)
+        .where(Invite.creator_id == principal.user_id)
+        .values(notify_on_join=body.notify_on_join)
+    )
 
 
 @router.delete("/invite", status_code=204)

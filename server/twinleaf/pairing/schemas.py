@@ -7,6 +7,11 @@ from twinleaf.core.schemas import CalendarDate, RequestModel, ResponseModel
 class InviteRead(ResponseModel):
     code: str
     expires_at: datetime
+    notify_on_join: bool
+
+
+class InviteUpdate(RequestModel):
+    notify_on_join: bool
 
 
 class InviteAcceptance(RequestModel):

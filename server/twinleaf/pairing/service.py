@@ -11,6 +11,8 @@ from twinleaf.core.errors import ApiError
 from twinleaf.core.events import publish_event
 from twinleaf.couples.models import Couple
 from twinleaf.couples.service import DISSOLVED_COUPLE_RETENTION, increment_couple_version
+from twinleaf.notifications.messages import build_join_notification
+from twinleaf.notifications.service import build_push, enqueue_pushes
 from twinleaf.pairing.models import Invite
 from twinleaf.users.models import User
 from twinleaf.users.service import lock_user, lock_users, require_unpaired
@@ -25,8 +27,14 @@ async def delete_invites(session: AsyncSession, *creator_ids: UUID) -> None:
     await session.execute(delete(Invite).where(Invite.creator_id.in_(creator_ids)))
 
 
+async def is_join_push_requested(session: AsyncSession, creator_id: UUID) -> bool:
+    query = select(Invite.notify_on_join).where(Invite.creator_id == creator_id)
+    return bool(await session.scalar(query))
+
+
 async def replace_invite(session: AsyncSession, creator_id: UUID, now: datetime) -> Invite:
     require_unpaired(await lock_user(session, creator_id))
+    notify_on_join = await is_join_push_requested(session, creator_id)
     await delete_invites(session, creator_id)
     invite = None
     # The loop repeats only when the random code is already in use.
@@ -34,7 +42,12 @@ async def replace_invite(session: AsyncSession, creator_id: UUID, now: datetime)
         code = "".join(secrets.choice(INVITE_ALPHABET) for _ in range(INVITE_CODE_LENGTH))
         invite = await session.scalar(
             insert(Invite)
-            .values(code=code, creator_id=creator_id, expires_at=now + INVITE_LIFETIME)
+            .values(
+                code=code,
+                creator_id=creator_id,
+                expires_at=now + INVITE_LIFETIME,
+                notify_on_join=notify_on_join,
+            )
             .on_conflict_do_nothing()
             .returning(Invite)
         )
@@ -61,6 +74,9 @@ async def redeem_invite(
     for user in (creator, invitee):
         user.couple_id = couple.id
         user.pairing_count += 1
+    if await is_join_push_requested(session, creator.id):
+        push = build_push(build_join_notification(), couple.id, creator.id, now)
+        await enqueue_pushes(session, [push], now)
     await delete_invites(session, creator.id, invitee.id)
     await publish_event(session, "couple_paired", couple.member_ids)
     return couple

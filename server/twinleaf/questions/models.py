@@ -2,11 +2,13 @@ from datetime import date
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import Text
+from sqlalchemy import ARRAY, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from twinleaf.core.database import Base
 from twinleaf.records.models import CoupleRecord
+
+MAX_CHOICE_COUNT = 4
 
 QuestionCategory = Literal[
     "everyday", "memories", "playful", "about_you", "appreciation", "home", "adventures", "future"
@@ -32,3 +34,6 @@ class CustomQuestion(CoupleRecord):
 
     text: Mapped[str]
     question_date: Mapped[date]
+    choices: Mapped[list[str] | None] = mapped_column(ARRAY(Text))
+    # If set, each reader's app shows the pack's wording in that reader's locale.
+    pack_question_id: Mapped[UUID | None]

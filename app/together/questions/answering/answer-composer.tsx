@@ -18,7 +18,7 @@ export function AnswerComposer({ round }: { round: QuestionRound }): ReactElemen
   const { fieldProps, canSend, sendDraft } = useComposer(
     getDraftKey('answer', round.id),
     TEXT_LIMITS.answer,
-    (text) => createRecord({ questionId, questionDate, text }),
+    (text) => createRecord({ questionId, questionDate, text, photoKey: null, choiceIndex: null }),
   );
 
   return (

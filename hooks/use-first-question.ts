@@ -1,0 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { unwrapResponse } from '@/services/api/client';
+import type { Schemas } from '@/services/api/types';
+
+import { useAccount, useUser } from './use-account';
+
+/** Returns the question of a new couple's first day, once it has loaded. It needs no couple. */
+export function useFirstQuestion(): Schemas['FirstQuestionRead'] | undefined {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: ['first-question', useUser().locale],
+    queryFn: () => unwrapResponse(api.GET('/daily-questions/first')),
+  }).data;
+}

@@ -1,0 +1,68 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { unwrapResponse } from '@/services/api/client';
+import type { Schemas } from '@/services/api/types';
+import type { LocalRecord } from '@/services/outbox/pending-records';
+
+import { useAccount, useUser } from './use-account';
+import { useToday } from './use-now';
+import { useRecords } from './use-records';
+import { useIsOnline } from './use-services';
+import { useStoredValue } from './use-stored-value';
+
+export type QuestionPack = Schemas['QuestionPackRead'];
+
+interface QuestionPacks {
+  /** Undefined until this phone has loaded them once. */
+  packs: QuestionPack[] | undefined;
+  isLoading: boolean;
+  error: unknown;
+  reloadPacks: () => void;
+}
+
+/** The stored packs work offline. They are loaded again in a new locale, and once a month. */
+export function useQuestionPacks(): QuestionPacks {
+  const { api } = useAccount();
+  const isOnline = useIsOnline();
+  const version = `${useUser().locale}/${useToday().slice(0, 'YYYY-MM'.length)}`;
+  const [stored, storePacks] = useStoredValue<{ version: string; packs: QuestionPack[] }>(
+    'question-packs',
+  );
+  const { isLoading, error, refetch } = useQuery({
+    queryKey: ['question-packs', version],
+    async queryFn({ signal }) {
+      const packs = await unwrapResponse(api.GET('/question-packs', { signal }));
+      await storePacks({ version, packs });
+      return packs;
+    },
+    enabled: isOnline && stored !== undefined && stored?.version !== version,
+    staleTime: 0,
+  });
+  return {
+    packs: stored?.packs,
+    isLoading: stored === undefined || (!stored && isLoading),
+    error,
+    reloadPacks: () => void refetch(),
+  };
+}
+
+/** Returns the custom questions, with those from a pack in the viewer's language. */
+export function useCustomQuestions(): {
+  records: LocalRecord<'customQuestions'>[];
+  isLoading: boolean;
+} {
+  const { records, isLoading } = useRecords('customQuestions');
+  const { packs } = useQuestionPacks();
+  return useMemo(() => {
+    const wordings = new Map(
+      packs
+        ?.flatMap(({ questions }) => questions)
+        .map(({ id, text, choices }) => [id, { text, choices }]),
+    );
+    const translatedRecords = records.map((record) =>
+      record.packQuestionId ? { ...record, ...wordings.get(record.packQuestionId) } : record,
+    );
+    return { records: translatedRecords, isLoading };
+  }, [records, packs, isLoading]);
+}
