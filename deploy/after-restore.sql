@@ -17,24 +17,32 @@ UPDATE couples SET version = version + 1, creator_checkpoint_id = gen_random_uui
 UPDATE couples SET invitee_checkpoint_id = creator_checkpoint_id;
 INSERT INTO checkpoints (couple_id, id) SELECT id, creator_checkpoint_id FROM couples;
 
+-- Only the reflection's author, who is `owner_id`, keeps it and its comments and reactions.
+CREATE TEMPORARY TABLE unshared ON COMMIT DROP AS
+SELECT couple_id, 'reflections' AS table_name, id, author_id AS owner_id FROM reflections WHERE shared
+UNION ALL
+SELECT couple_id, 'comments', id, target_author_id FROM comments
+WHERE target_collection = 'reflections' AND NOT is_target_private
+UNION ALL
+SELECT couple_id, 'reactions', id, target_author_id FROM reactions
+WHERE target_collection = 'reflections' AND NOT is_target_private;
+
 INSERT INTO tombstones (couple_id, collection, id, viewer_id, version)
-SELECT couples.id, 'reflections', reflections.id, partner.id, couples.version
-FROM reflections
-JOIN couples ON couples.id = reflections.couple_id
+SELECT couples.id, unshared.table_name, unshared.id, partner.id, couples.version
+FROM unshared
+JOIN couples ON couples.id = unshared.couple_id
 JOIN users AS partner
-  ON partner.id IN (couples.creator_id, couples.invitee_id) AND partner.id <> reflections.author_id
-WHERE reflections.shared
+  ON partner.id IN (couples.creator_id, couples.invitee_id) AND partner.id <> unshared.owner_id
 ON CONFLICT ON CONSTRAINT pk_tombstones DO UPDATE SET version = excluded.version;
 
 INSERT INTO private_changes (couple_id, viewer_id, table_name, record_id, is_record_shared, version)
-SELECT couple_id, author_id, 'reflections', id, false,
-  row_number() OVER (PARTITION BY couple_id, author_id) + (
+SELECT couple_id, owner_id, table_name, id, false,
+  row_number() OVER (PARTITION BY couple_id, owner_id) + (
     SELECT coalesce(max(change.version), 0)
     FROM private_changes AS change
-    WHERE change.couple_id = reflections.couple_id AND change.viewer_id = reflections.author_id
+    WHERE change.couple_id = unshared.couple_id AND change.viewer_id = unshared.owner_id
   )
-FROM reflections
-WHERE shared
+FROM unshared
 ON CONFLICT ON CONSTRAINT pk_private_changes DO UPDATE
 SET version = excluded.version, is_record_shared = false;
 
@@ -43,5 +51,7 @@ SET unshared_reflection_count = unshared_reflection_count + (
   SELECT count(*) FROM reflections WHERE shared AND author_id = users.id
 );
 UPDATE reflections SET shared = false, version = 0 WHERE shared;
+UPDATE comments SET is_target_private = true, version = 0 WHERE target_collection = 'reflections';
+UPDATE reactions SET is_target_private = true, version = 0 WHERE target_collection = 'reflections';
 
 COMMIT;

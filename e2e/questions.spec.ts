@@ -133,7 +133,7 @@ test.describe('while editing offline', () => {
 
     await annApp.pressButton('Send as a reply');
 
-    await expect.poll(() => listTexts(ben, 'answerComments')).toEqual(['The last ferry']);
+    await expect.poll(() => listTexts(ben, 'comments')).toEqual(['The last ferry']);
     expect(await listTexts(ben, 'answers')).toEqual(['The candle', 'The ferry']);
   });
 

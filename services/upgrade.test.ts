@@ -55,11 +55,11 @@ describe('an established couple', () => {
   test.each([
     ['anniversaries', 'title', ['Edited anniversary', 'Queued anniversary']],
     [
-      'answerComments',
+      'comments',
       'text',
       ['Acknowledged reply', 'Edited reply', 'Failed reply', 'Partner reply', 'Queued reply'],
     ],
-    ['answerReactions', 'kind', ['laugh', 'love', 'wow']],
+    ['reactions', 'kind', ['laugh', 'love', 'wow']],
     [
       'answers',
       'text',

@@ -11,12 +11,6 @@ const ENTRY_TITLES: Record<Mutation['target'], TitlesByOperation> = {
     update: msg`Edited anniversary`,
     delete: msg`Deleted anniversary`,
   },
-  answerComments: { create: msg`New reply`, update: msg`Edited reply`, delete: msg`Deleted reply` },
-  answerReactions: {
-    create: msg`New reaction`,
-    update: msg`Edited reaction`,
-    delete: msg`Deleted reaction`,
-  },
   answers: {
     create: msg`New answer`,
     update: msg`Edited answer`,
@@ -29,6 +23,7 @@ const ENTRY_TITLES: Record<Mutation['target'], TitlesByOperation> = {
     update: msg`Edited check-in`,
     delete: msg`Deleted check-in`,
   },
+  comments: { create: msg`New reply`, update: msg`Edited reply`, delete: msg`Deleted reply` },
   contributions: {
     create: msg`New contribution`,
     update: msg`Edited contribution`,
@@ -54,6 +49,11 @@ const ENTRY_TITLES: Record<Mutation['target'], TitlesByOperation> = {
   memories: { create: msg`New memory`, update: msg`Edited memory`, delete: msg`Deleted memory` },
   planSteps: { create: msg`New step`, update: msg`Edited step`, delete: msg`Deleted step` },
   plans: { create: msg`New plan`, update: msg`Edited plan`, delete: msg`Deleted plan` },
+  reactions: {
+    create: msg`New reaction`,
+    update: msg`Edited reaction`,
+    delete: msg`Deleted reaction`,
+  },
   reflections: {
     create: msg`New reflection`,
     update: msg`Edited reflection`,

@@ -89,7 +89,11 @@ describe('with a newer server', () => {
 
   test('a reaction of an unknown kind is shown', async () => {
     const { ownAnswer } = addSeenReveal(environment);
-    api.addRecord('answerReactions', { answerId: ownAnswer.id, kind: 'hug' }, BEN);
+    api.addRecord(
+      'reactions',
+      { targetCollection: 'answers', targetId: ownAnswer.id, kind: 'hug' },
+      BEN,
+    );
 
     await renderTogetherTab(environment);
 

@@ -15,8 +15,8 @@ COLLECTIONS = [get_collection_name(record_type.model) for record_type in RECORD_
 # Valid in both a create and an update. Signals have a route of their own.
 FIELDS_BY_COLLECTION: dict[str, JsonObject] = {
     "anniversaries": {"title": "First date", "date": "2021-05-07"},
-    "answer-comments": {"text": "A reply"},
-    "answer-reactions": {"kind": "love"},
+    "comments": {"text": "A reply"},
+    "reactions": {"kind": "love"},
     "answers": {"text": "An answer"},
     "check-ins": {"mood": 4},
     "contributions": {"amount": "300"},

@@ -3,8 +3,6 @@
 from datetime import timedelta
 
 from twinleaf.anniversaries.models import Anniversary
-from twinleaf.answer_comments.models import AnswerComment
-from twinleaf.answer_reactions.models import AnswerReaction
 from twinleaf.answers.models import Answer
 from twinleaf.answers.visibility import redact_answer
 from twinleaf.check_ins.models import CheckIn
@@ -18,6 +16,8 @@ from twinleaf.questions.models import CustomQuestion
 from twinleaf.records.visibility import RecordType
 from twinleaf.reflections.models import Reflection
 from twinleaf.reflections.visibility import redact_reflection
+from twinleaf.responses.models import Comment, Reaction
+from twinleaf.responses.visibility import redact_response
 from twinleaf.signals.models import Signal
 from twinleaf.signals.visibility import redact_signal
 from twinleaf.songs.models import Song
@@ -27,10 +27,9 @@ from twinleaf.wish_items.models import WishItem
 # Each key is a table name, and a field of sync.schemas.RecordCollections.
 RECORD_TYPES = {
     "anniversaries": RecordType(Anniversary),
-    "answer_comments": RecordType(AnswerComment),
-    "answer_reactions": RecordType(AnswerReaction),
     "answers": RecordType(Answer, redact_answer),
     "check_ins": RecordType(CheckIn),
+    "comments": RecordType(Comment, redact_response),
     "contributions": RecordType(Contribution),
     "custom_questions": RecordType(CustomQuestion),
     "funds": RecordType(Fund),
@@ -39,6 +38,7 @@ RECORD_TYPES = {
     "memories": MEMORY_RECORD_TYPE,
     "plan_steps": RecordType(PlanStep),
     "plans": RecordType(Plan),
+    "reactions": RecordType(Reaction, redact_response),
     "reflections": RecordType(Reflection, redact_reflection),
     "signals": RecordType(Signal, redact_signal, max_sync_age=timedelta(days=30)),
     "songs": RecordType(Song),

@@ -1,10 +1,9 @@
 from twinleaf.account_security.router import router as account_security_router
 from twinleaf.anniversaries.router import router as anniversaries_router
-from twinleaf.answer_comments.router import router as answer_comments_router
-from twinleaf.answer_reactions.router import router as answer_reactions_router
 from twinleaf.answers.router import router as answers_router
 from twinleaf.auth.router import router as auth_router
 from twinleaf.check_ins.router import router as check_ins_router
+from twinleaf.comments.router import router as comments_router
 from twinleaf.couple_details.router import router as couple_details_router
 from twinleaf.custom_questions.router import router as custom_questions_router
 from twinleaf.events.router import router as events_router
@@ -21,6 +20,7 @@ from twinleaf.pairing.router import router as pairing_router
 from twinleaf.plans.router import router as plans_router
 from twinleaf.profiles.router import router as profiles_router
 from twinleaf.questions.router import router as questions_router
+from twinleaf.reactions.router import router as reactions_router
 from twinleaf.reflections.router import router as reflections_router
 from twinleaf.restore.router import router as restore_router
 from twinleaf.signals.router import router as signals_router
@@ -35,11 +35,10 @@ ROUTERS = [
     sync_router,
     account_security_router,
     anniversaries_router,
-    answer_comments_router,
-    answer_reactions_router,
     answers_router,
     auth_router,
     check_ins_router,
+    comments_router,
     couple_details_router,
     custom_questions_router,
     events_router,
@@ -56,6 +55,7 @@ ROUTERS = [
     plans_router,
     profiles_router,
     questions_router,
+    reactions_router,
     reflections_router,
     restore_router,
     signals_router,

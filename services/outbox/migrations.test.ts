@@ -2,7 +2,7 @@ import { SCOPE } from '@/testing/fixtures';
 import { TestEnvironment } from '@/testing/test-environment';
 
 import { DraftStore } from './draft-store';
-import { FORMAT_VERSION } from './migrations';
+import { FORMAT_VERSION, migrateEntry } from './migrations';
 
 const DRAFT_PREFIX = 'drafts/ann-id/couple-id/';
 
@@ -64,3 +64,30 @@ describe.each([
     expect(environment.adapters.fileStore.paths).toContain(photoPath);
   });
 });
+
+test("the draft of a reply's edit moves to the comments collection", async () => {
+  await store.setItem(`${DRAFT_PREFIX}form/answerComments/reply-id`, '{"text":"So true"}');
+
+  expect((await loadDrafts()).getDraft('form/comments/reply-id')).toContain('So true');
+});
+
+test.each([
+  ['create', 'failed', 'not_found', 'queued'],
+  ['update', 'failed', 'not_found', 'queued'],
+  ['delete', 'acknowledged', null, 'queued'],
+  ['create', 'failed', 'not_revealed', 'failed'],
+])(
+  "a reply's %s that was %s with errorCode=%s is now %s",
+  (operation, status, errorCode, expectedStatus) => {
+    const entry = {
+      formatVersion: 1,
+      target: 'answerComments',
+      fields: {},
+      operation,
+      status,
+      errorCode,
+    };
+
+    expect(migrateEntry(entry)).toMatchObject({ target: 'comments', status: expectedStatus });
+  },
+);

@@ -3,7 +3,7 @@
  * names and fields of a collection or a form, needs a step here. A step must be deterministic,
  * because it runs at each launch until the item is next stored.
  */
-import type { OutboxEntry } from './outbox-entry';
+import type { Fields, OutboxEntry } from './outbox-entry';
 
 /** The format of outbox entries and drafts. Release 0.1.0 stored version 1. */
 export const FORMAT_VERSION = 2;
@@ -41,6 +41,14 @@ const MIGRATION_STEPS: MigrationStep[] = [
     migrateDraft: (draft) => ({
       ...draft,
       draftKey: draft.draftKey.replace(/^form\/capsules\//, 'form/memories/capsules/'),
+    }),
+  },
+  {
+    fromVersion: 1,
+    migrateEntry: retargetResponse,
+    migrateDraft: (draft) => ({
+      ...draft,
+      draftKey: draft.draftKey.replace(/^form\/answerComments\//, 'form/comments/'),
     }),
   },
 ];

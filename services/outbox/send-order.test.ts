@@ -13,12 +13,17 @@ test.each([
   ['an answer', 'its question', QUESTION, ANSWER],
   ['a question', 'its answer', ANSWER, { ...QUESTION, operation: 'delete' }],
   ['an answer', 'a withdrawal', { ...ANSWER, operation: 'delete' }, SIBLING_ANSWER],
-  ['a reply', 'its answer', ANSWER, buildEntry('answerComments', 'id', { answerId: 'answer-id' })],
+  [
+    'a reply',
+    'its answer',
+    ANSWER,
+    buildEntry('comments', 'id', { targetCollection: 'answers', targetId: 'answer-id' }),
+  ],
   [
     'a reaction',
     'its answer',
     ANSWER,
-    buildEntry('answerReactions', 'id', { answerId: 'answer-id' }),
+    buildEntry('reactions', 'id', { targetCollection: 'answers', targetId: 'answer-id' }),
   ],
 ])('%s waits for the queued entry of %s', (_name, _earlierName, earlierEntry, entry) => {
   expect(listSendableEntries([earlierEntry, entry])).toEqual([earlierEntry]);

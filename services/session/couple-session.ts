@@ -11,6 +11,7 @@ import type { PlatformAdapters } from '@/services/platform/adapters';
 import { Recovery } from '@/services/recovery/recovery';
 import type { SnapshotOwner } from '@/services/recovery/snapshot';
 import type { StorageScope } from '@/services/storage-keys';
+import { migrateCache } from '@/services/sync/cache-migration';
 import { RecordCache } from '@/services/sync/record-cache';
 import { SyncEngine } from '@/services/sync/sync-engine';
 

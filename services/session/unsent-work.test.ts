@@ -75,7 +75,7 @@ describe('readUnsentTexts', () => {
   });
 
   test('omits an entry without text', async () => {
-    await enqueueCreate('answerReactions', { kind: 'love' });
+    await enqueueCreate('reactions', { kind: 'love' });
 
     expect(await readTexts()).toEqual([]);
   });

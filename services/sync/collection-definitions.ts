@@ -68,19 +68,6 @@ export const COLLECTION_DEFINITIONS = {
     authorField: 'authorId',
     textFields: ['title'],
   },
-  answerComments: {
-    route: 'answer-comments',
-    schemaName: 'AnswerComment',
-    authorField: 'authorId',
-    parentField: 'answerId',
-    textFields: ['text'],
-  },
-  answerReactions: {
-    route: 'answer-reactions',
-    schemaName: 'AnswerReaction',
-    authorField: 'authorId',
-    parentField: 'answerId',
-  },
   answers: {
     route: 'answers',
     schemaName: 'Answer',
@@ -104,6 +91,13 @@ export const COLLECTION_DEFINITIONS = {
     textFields: ['note'],
     photoFields: ['photoKey'],
     normalizeRecord: addMissingFields('photoKey'),
+  },
+  comments: {
+    route: 'comments',
+    schemaName: 'Comment',
+    authorField: 'authorId',
+    parentField: 'targetId',
+    textFields: ['text'],
   },
   contributions: {
     route: 'contributions',
@@ -168,6 +162,12 @@ export const COLLECTION_DEFINITIONS = {
     textFields: ['title', 'note'],
     normalizeRecord: (plan) =>
       plan.status in KNOWN_PLAN_STATUSES ? plan : { ...plan, status: 'idea' },
+  },
+  reactions: {
+    route: 'reactions',
+    schemaName: 'Reaction',
+    authorField: 'authorId',
+    parentField: 'targetId',
   },
   reflections: {
     route: 'reflections',

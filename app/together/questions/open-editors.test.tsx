@@ -57,7 +57,11 @@ describe("an answer's editor", () => {
 
 test("a reply's editor stays open at midnight", async () => {
   const { partnerAnswer } = addSeenReveal(environment);
-  environment.api.addRecord('answerComments', { answerId: partnerAnswer.id, text: 'So true' });
+  environment.api.addRecord('comments', {
+    targetCollection: 'answers',
+    targetId: partnerAnswer.id,
+    text: 'So true',
+  });
   await renderTogetherTab(environment);
   await pressButton('Edit reply');
 
@@ -76,5 +80,5 @@ test('a reveal beneath a sheet is not marked seen', async () => {
   await emitServerEvent(environment);
 
   await screen.findByText('The candle', { includeHiddenElements: true });
-  expect(environment.api.listRecords('answers')[0].revealSeenAt).toBeNull();
+  expect(environment.api.listRecords('unseenItems')).toHaveLength(1);
 });

@@ -56,8 +56,10 @@ async def seed_answers(noor: ApiUser, sam: ApiUser, now: datetime) -> None:
         if noor_text and sam_text:
             await noor.call_api("POST", f"{noor.couple_path}/answers/{noor_id}/seen")
             await sam.call_api("POST", f"{sam.couple_path}/answers/{sam_id}/seen")
-    await noor.create_record("answer-reactions", answerId=sam_id, kind="love")
-    await sam.create_record("answer-comments", answerId=noor_id, text="Right then.")
+    await noor.create_record("reactions", targetCollection="answers", targetId=sam_id, kind="love")
+    await sam.create_record(
+        "comments", targetCollection="answers", targetId=noor_id, text="Right then."
+    )
     await sam.answer_question(
         todays_question, "Missing the last ferry, and finding that tiny noodle place because of it."
     )

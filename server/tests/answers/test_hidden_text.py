@@ -6,7 +6,6 @@ import pytest
 
 from tests.support.leaks import GET_ROUTES, MARKER, create_path_parameters, get_response_text
 from tests.support.questions import post_answer, post_answer_action
-from tests.support.responses import GET_ROUTES, get_response_text
 from twinleaf.answers import service
 
 
@@ -59,8 +58,12 @@ async def send_refused_writes(user, question, answer_id):
         await post_answer_action(user, answer_id, "seen"),
         await post_answer(user, question, id=answer_id),
         await post_answer(user, question, text=" "),
-        await user.post_record("answer-reactions", answerId=answer_id, kind="love"),
-        await user.post_record("answer-comments", answerId=answer_id, text="Early"),
+        await user.post_record(
+            "reactions", targetCollection="answers", targetId=answer_id, kind="love"
+        ),
+        await user.post_record(
+            "comments", targetCollection="answers", targetId=answer_id, text="Early"
+        ),
     ]
 
 

@@ -12,7 +12,8 @@ from twinleaf.memories.capsules import open_due_capsules
 from twinleaf.notifications.delivery import send_due_pushes
 from twinleaf.notifications.messages import NotificationKind
 
-KINDS = get_args(NotificationKind)
+# `partner_joined` has no switch, because its recipient requests it. tests/pairing covers it.
+KINDS = [kind for kind in get_args(NotificationKind) if kind != "partner_joined"]
 ALL_ENABLED = {to_camel(kind): True for kind in KINDS}
 SETTINGS_PATH = "/me/notification-settings"
 MARKER = "written-content-marker"
@@ -38,8 +39,9 @@ async def trigger_reveal(context, sender, recipient):
 async def trigger_reply(context, sender, recipient):
     reference = await trigger_reveal(context, sender, recipient)
     answer_id = (await sender.get_sync_page())["answers"][0]["id"]
-    await sender.create_record("answer-comments", answerId=answer_id, text=MARKER)
-    return reference
+    target = {"targetCollection": "answers", "targetId": answer_id}
+    comment_id = await sender.create_record("comments", **target, text=MARKER)
+    return {**reference, **target, "commentId": comment_id}
 
 
 async def trigger_custom_question(context, sender, recipient):

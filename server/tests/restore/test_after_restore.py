@@ -180,3 +180,16 @@ async def test_invite_from_the_backup_is_gone(context, client, mailer, create_us
     user = await sign_in_user(client, mailer, user.email)
 
     assert await user.call_api("GET", "/pair/invite") is None
+
+
+async def test_responses_become_private_with_their_reflection(ann, ben, restore_server):
+    reflection_id = await ann.create_record("reflections", **REFLECTION, shared=True)
+    target = {"targetCollection": "reflections", "targetId": reflection_id}
+    await ann.create_record("comments", **target, text="One more thought")
+    await ben.create_record("reactions", **target, kind="love")
+
+    await restore_server()
+    await choose_to_continue(ann, ben)
+
+    pages = [await ann.get_sync_page(), await ben.get_sync_page()]
+    assert [len(page["comments"] + page["reactions"]) for page in pages] == [2, 0]

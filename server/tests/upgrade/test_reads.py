@@ -24,11 +24,22 @@ async def server(tmp_path_factory):
         yield server
 
 
+def convert_responses(responses):
+    for response in responses:
+        response |= {"targetCollection": "answers", "targetId": response.pop("answerId")}
+    return responses
+
+
 def convert_release_response(path, release_body):
     """Return `release_body` in the current API's format, without the values that may change."""
     body = deepcopy(release_body)
     if path == "/sync":
         del body["cursor"]
+        for tombstone in body["tombstones"]:
+            tombstone["collection"] = tombstone["collection"].removeprefix("answer-")
+    if path in ("/sync", "/export"):
+        body["comments"] = convert_responses(body.pop("answerComments"))
+        body["reactions"] = convert_responses(body.pop("answerReactions"))
     if "fund" in body:
         fund = body.pop("fund")
         body["funds"] = [fund] if fund else []

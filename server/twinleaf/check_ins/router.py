@@ -7,8 +7,9 @@ from twinleaf.check_ins.schemas import CheckInCreate, CheckInUpdate
 from twinleaf.notifications.messages import build_check_in_notification
 from twinleaf.notifications.service import notify_partner
 from twinleaf.records.schemas import RecordCreated
-from twinleaf.records.service import create_record, delete_record, get_own_record, update_record
+from twinleaf.records.service import create_record, get_own_record, update_record
 from twinleaf.records.writes import CoupleWriteDep
+from twinleaf.responses.service import delete_with_responses
 
 router = APIRouter(prefix="/couples/{coupleId}/check-ins", tags=["check-ins"])
 
@@ -26,4 +27,4 @@ async def update_check_in(id: UUID, body: CheckInUpdate, write: CoupleWriteDep) 
 
 @router.delete("/{id}", status_code=204)
 async def delete_check_in(id: UUID, write: CoupleWriteDep) -> None:
-    await delete_record(write, await get_own_record(write, CheckIn, id))
+    await delete_with_responses(write, await get_own_record(write, CheckIn, id))

@@ -5,8 +5,9 @@ from fastapi import APIRouter
 from twinleaf.gratitudes.models import Gratitude
 from twinleaf.gratitudes.schemas import GratitudeCreate, GratitudeUpdate
 from twinleaf.records.schemas import RecordCreated
-from twinleaf.records.service import create_record, delete_record, get_own_record, update_record
+from twinleaf.records.service import create_record, get_own_record, update_record
 from twinleaf.records.writes import CoupleWriteDep
+from twinleaf.responses.service import delete_with_responses
 
 router = APIRouter(prefix="/couples/{coupleId}/gratitudes", tags=["gratitudes"])
 
@@ -23,4 +24,4 @@ async def update_gratitude(id: UUID, body: GratitudeUpdate, write: CoupleWriteDe
 
 @router.delete("/{id}", status_code=204)
 async def delete_gratitude(id: UUID, write: CoupleWriteDep) -> None:
-    await delete_record(write, await get_own_record(write, Gratitude, id))
+    await delete_with_responses(write, await get_own_record(write, Gratitude, id))

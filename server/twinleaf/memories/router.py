@@ -14,13 +14,13 @@ from twinleaf.records.schemas import RecordCreated, Viewer
 from twinleaf.records.service import (
     build_not_found_error,
     create_record,
-    delete_record,
     get_created_at,
     get_own_record,
     update_record,
 )
 from twinleaf.records.visibility import find_visible_row
 from twinleaf.records.writes import CoupleWriteDep
+from twinleaf.responses.service import delete_with_responses
 
 router = APIRouter(prefix="/couples/{coupleId}/memories", tags=["memories"])
 
@@ -63,4 +63,4 @@ async def update_memory(id: UUID, body: MemoryUpdate, write: CoupleWriteDep) -> 
 
 @router.delete("/{id}", status_code=204)
 async def delete_memory(id: UUID, write: CoupleWriteDep) -> None:
-    await delete_record(write, await get_own_record(write, Memory, id))
+    await delete_with_responses(write, await get_own_record(write, Memory, id))

@@ -7,16 +7,15 @@ from uuid import UUID
 
 from twinleaf.auth.sessions import Principal
 
-QuestionNotificationKind = Literal["your_turn", "reveal", "reply", "custom_question", "reminder"]
+QuestionNotificationKind = Literal["your_turn", "reveal", "custom_question", "reminder"]
 SignalNotificationKind = Literal["thinking", "heartbeat"]
 NotificationKind = Literal[
-    QuestionNotificationKind, "signal", "check_in", "capsule", "partner_joined"
+    QuestionNotificationKind, "reply", "signal", "check_in", "capsule", "partner_joined"
 ]
 
 QUESTION_TEXTS: dict[QuestionNotificationKind, tuple[str, str]] = {
     "your_turn": ("Your turn", "{name} has answered. Add yours to open both."),
     "reveal": ("Your answers are open", "{name} has answered too. Come and see."),
-    "reply": ("A new reply", "{name} said something back."),
     "custom_question": ("A question for you", "{name} would like to ask you something."),
     "reminder": ("Whenever you have a minute", "{name} would love to read your answer."),
 }
@@ -51,15 +50,24 @@ def get_sender_name(sender: Principal) -> str:
     return sender.display_name or "Your partner"
 
 
+def build_question_target(question_id: UUID, question_date: date) -> dict[str, str]:
+    return {"questionId": str(question_id), "questionDate": question_date.isoformat()}
+
+
 def build_question_notification(
     kind: QuestionNotificationKind, sender: Principal, question_id: UUID, question_date: date
 ) -> Notification:
     title, body = QUESTION_TEXTS[kind]
-    target = {"questionId": str(question_id), "questionDate": question_date.isoformat()}
+    target = build_question_target(question_id, question_date)
     # Withdrawing and resending an answer does not push again.
     burst_key = f"{question_date}:{question_id}"
     burst = Burst(timedelta(days=365), burst_key) if kind == "your_turn" else None
     return Notification(kind, title, body.format(name=get_sender_name(sender)), target, burst)
+
+
+def build_reply_notification(sender: Principal, target: dict[str, str]) -> Notification:
+    body = f"{get_sender_name(sender)} said something back."
+    return Notification("reply", "A new reply", body, target)
 
 
 def build_signal_notification(

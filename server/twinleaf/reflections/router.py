@@ -3,18 +3,20 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from twinleaf.records.schemas import RecordCreated
-from twinleaf.records.service import create_record, delete_record, update_record
+from twinleaf.records.service import create_record, update_record
+from twinleaf.records.sharing import require_unused_id
 from twinleaf.records.writes import PrivateWriteDep, share_private_write
 from twinleaf.reflections.models import Reflection
 from twinleaf.reflections.schemas import ReflectionCreate, ReflectionUpdate
-from twinleaf.reflections.service import apply_sharing_change, get_own_reflection, require_unused_id
+from twinleaf.reflections.service import apply_sharing_change, get_own_reflection
+from twinleaf.responses.service import delete_with_responses
 
 router = APIRouter(prefix="/couples/{coupleId}/reflections", tags=["reflections"])
 
 
 @router.post("", status_code=201)
 async def create_reflection(body: ReflectionCreate, write: PrivateWriteDep) -> RecordCreated:
-    await require_unused_id(write, body.id)
+    await require_unused_id(write, Reflection, body.id)
     if body.shared:
         await share_private_write(write)
     return await create_record(write, Reflection, body)
@@ -36,4 +38,4 @@ async def delete_reflection(id: UUID, write: PrivateWriteDep) -> None:
     reflection = await get_own_reflection(write, id)
     if reflection.shared:
         await share_private_write(write)
-    await delete_record(write, reflection)
+    await delete_with_responses(write, reflection)

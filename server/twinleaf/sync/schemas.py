@@ -4,10 +4,9 @@ from uuid import UUID
 from pydantic import Field
 
 from twinleaf.anniversaries.schemas import AnniversaryRead
-from twinleaf.answer_comments.schemas import AnswerCommentRead
-from twinleaf.answer_reactions.schemas import AnswerReactionRead
 from twinleaf.answers.schemas import AnswerRead
 from twinleaf.check_ins.schemas import CheckInRead
+from twinleaf.comments.schemas import CommentRead
 from twinleaf.core.schemas import ResponseModel
 from twinleaf.couples.schemas import CoupleRead
 from twinleaf.custom_questions.schemas import CustomQuestionRead
@@ -30,10 +29,9 @@ class RecordCollections(ResponseModel):
     """One field per entry of RECORD_TYPES."""
 
     anniversaries: list[AnniversaryRead] = Field(default_factory=list)
-    answer_comments: list[AnswerCommentRead] = Field(default_factory=list)
-    answer_reactions: list[AnswerReactionRead] = Field(default_factory=list)
     answers: list[AnswerRead] = Field(default_factory=list)
     check_ins: list[CheckInRead] = Field(default_factory=list)
+    comments: list[CommentRead] = Field(default_factory=list)
     contributions: list[ContributionRead] = Field(default_factory=list)
     custom_questions: list[CustomQuestionRead] = Field(default_factory=list)
     funds: list[FundRead] = Field(default_factory=list)
@@ -42,6 +40,7 @@ class RecordCollections(ResponseModel):
     memories: list[MemoryRead] = Field(default_factory=list)
     plan_steps: list[PlanStepRead] = Field(default_factory=list)
     plans: list[PlanRead] = Field(default_factory=list)
+    reactions: list[ReactionRead] = Field(default_factory=list)
     reflections: list[ReflectionRead] = Field(default_factory=list)
     signals: list[SignalRead] = Field(default_factory=list)
     songs: list[SongRead] = Field(default_factory=list)

@@ -53,7 +53,7 @@ describe('when the partner answers during an edit', () => {
 
     await pressButton('Send as a reply');
 
-    await expectStoredTexts('answerComments', ['The last ferry']);
+    await expectStoredTexts('comments', ['The last ferry']);
   });
 
   test('text longer than a reply is sent in parts', async () => {
@@ -62,7 +62,7 @@ describe('when the partner answers during an edit', () => {
 
     await pressButton('Send as 2 replies');
 
-    await expectStoredTexts('answerComments', expectedParts);
+    await expectStoredTexts('comments', expectedParts);
   });
 
   test('the text survives a restart', async () => {
@@ -87,7 +87,7 @@ describe('when the partner answers during an edit', () => {
 
     await pressButton('Send as a reply');
 
-    await expectStoredTexts('answerComments', ['The last ferry']);
+    await expectStoredTexts('comments', ['The last ferry']);
     await waitFor(() => expect(screen.queryByText(/Couldn't sync/)).toBeNull());
   });
 
@@ -139,7 +139,7 @@ describe('when another phone has already answered', () => {
 
     await pressButton('Send as a reply');
 
-    await expectStoredTexts('answerComments', ['The kite']);
+    await expectStoredTexts('comments', ['The kite']);
   });
 
   test('text still being typed continues as an edit', async () => {

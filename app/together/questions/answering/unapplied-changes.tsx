@@ -32,7 +32,7 @@ export function UnappliedChanges({
   const partnerName = usePeople().partner.displayName;
   const { outbox } = useCoupleSession();
   const answerWriter = useRecordWriter('answers');
-  const replyWriter = useRecordWriter('answerComments');
+  const replyWriter = useRecordWriter('comments');
   const answerEntries = useOutboxEntries(({ target }) => target === 'answers');
   const [draft, setDraft] = useDraft(getDraftKey('answer', getQuestionKey(ownAnswer)));
   const draftText = cleanText(draft);
@@ -67,7 +67,11 @@ export function UnappliedChanges({
       label: plural(replyCount, { one: 'Send as a reply', other: 'Send as # replies' }),
       async onPress() {
         for (const part of parts) {
-          await replyWriter.createRecord({ answerId: partnerAnswer.id, text: part });
+          await replyWriter.createRecord({
+            targetCollection: 'answers',
+            targetId: partnerAnswer.id,
+            text: part,
+          });
         }
         await onSent();
       },

@@ -41,10 +41,10 @@ function formatDayOfMonth(date: string): string {
 
 /** Returns the rounds in which either partner loved the other's answer. */
 function useLovedRounds(rounds: QuestionRound[]): Set<QuestionRound> {
-  const { records } = useRecords('answerReactions');
+  const { records } = useRecords('reactions');
   return useMemo(() => {
     const lovedIds = new Set<string | undefined>(
-      records.filter(({ kind }) => kind === 'love').map(({ answerId }) => answerId),
+      records.filter(({ kind }) => kind === 'love').map(({ targetId }) => targetId),
     );
     return new Set(
       rounds.filter(

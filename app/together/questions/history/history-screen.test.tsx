@@ -28,7 +28,11 @@ beforeEach(() => {
   addPartnerAnswer(environment, buildQuestionReference('2027-01-07'));
   addSeenReveal(environment, { ...buildQuestionReference('2027-01-06'), text: 'The kite' });
   const { partnerAnswer } = addSeenReveal(environment, buildQuestionReference('2027-01-05'));
-  environment.api.addRecord('answerReactions', { answerId: partnerAnswer.id, kind: 'love' });
+  environment.api.addRecord('reactions', {
+    targetCollection: 'answers',
+    targetId: partnerAnswer.id,
+    kind: 'love',
+  });
 });
 
 test.each([

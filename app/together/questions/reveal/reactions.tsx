@@ -1,6 +1,6 @@
 import { i18n } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/badge';
 import { WrappingRow } from '@/components/layout';
@@ -10,11 +10,12 @@ import { useTapBlocker } from '@/components/tap-blocker';
 import { useToast } from '@/components/toast';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { usePeople } from '@/hooks/use-couple';
-import { useRecords, useRecordWriter } from '@/hooks/use-records';
+import { useRecordWriter } from '@/hooks/use-records';
+import { useResponses } from '@/hooks/use-responses';
 import { useAdapters } from '@/hooks/use-services';
 import type { LocalRecord } from '@/services/outbox/pending-records';
 
-type Reaction = LocalRecord<'answerReactions'>;
+type Reaction = LocalRecord<'reactions'>;
 
 const REACTION_OPTIONS = [
   {
@@ -38,8 +39,7 @@ const REACTION_OPTIONS = [
 ] as const;
 
 function useReaction(answerId: string): Reaction | undefined {
-  const { records } = useRecords('answerReactions');
-  return useMemo(() => records.find((record) => record.answerId === answerId), [records, answerId]);
+  return useResponses('reactions', { targetCollection: 'answers', targetId: answerId }).at(-1);
 }
 
 /** Sets, changes or removes the viewer's one reaction to the partner's answer. */
@@ -48,11 +48,11 @@ export function ReactionPicker({ answerId }: { answerId: string }): ReactElement
   const blockTaps = useTapBlocker();
   const showToast = useToast();
   const reaction = useReaction(answerId);
-  const { createRecord, updateRecord, deleteRecord } = useRecordWriter('answerReactions');
+  const { createRecord, updateRecord, deleteRecord } = useRecordWriter('reactions');
   const toggleAction = useAsyncAction(async (kind: Reaction['kind']) => {
     blockTaps();
     haptics.playHaptic('light');
-    if (!reaction) await createRecord({ answerId, kind });
+    if (!reaction) await createRecord({ targetCollection: 'answers', targetId: answerId, kind });
     else if (reaction.kind === kind) await deleteRecord(reaction.id);
     else await updateRecord(reaction, { kind });
   }, showToast);

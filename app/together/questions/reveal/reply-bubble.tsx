@@ -13,7 +13,7 @@ import { getSize, getSpacing } from '@/constants/theme';
 import { usePeople } from '@/hooks/use-couple';
 import type { LocalRecord } from '@/services/outbox/pending-records';
 
-export type Reply = LocalRecord<'answerComments'>;
+export type Reply = LocalRecord<'comments'>;
 
 const ReplyRow = styled(Row)<{ $isViewer: boolean }>`
   flex-direction: ${({ $isViewer }) => ($isViewer ? 'row-reverse' : 'row')};

@@ -29,11 +29,15 @@ export function ReplyEditor({
   const form = useForm({ resolver: yupResolver(replySchema), defaultValues: { text: reply.text } });
   return (
     <RecordEditorSheet
-      collection="answerComments"
+      collection="comments"
       messages={REPLY_MESSAGES}
       record={reply}
       form={form}
-      buildFields={({ text }) => ({ answerId: reply.answerId, text })}
+      buildFields={({ text }) => ({
+        targetCollection: reply.targetCollection,
+        targetId: reply.targetId,
+        text,
+      })}
       onClose={onClose}
     >
       <FormTextField

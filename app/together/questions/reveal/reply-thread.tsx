@@ -14,12 +14,12 @@ import { ReplyEditor } from './reply-editor';
 import { getDraftKey } from '../question-drafts';
 
 function ReplyComposer({ partnerAnswer }: { partnerAnswer: Answer }): ReactElement {
-  const { createRecord } = useRecordWriter('answerComments');
+  const { createRecord } = useRecordWriter('comments');
   // A reply on the viewer's own answer would wait in the outbox behind a refused edit of it.
   const { fieldProps, canSend, sendDraft } = useComposer(
     getDraftKey('reply', getQuestionKey(partnerAnswer)),
     TEXT_LIMITS.comment,
-    (text) => createRecord({ answerId: partnerAnswer.id, text }),
+    (text) => createRecord({ targetCollection: 'answers', targetId: partnerAnswer.id, text }),
   );
   return (
     <Row>
@@ -50,12 +50,12 @@ export function ReplyThread({
   ownAnswer: Answer;
   partnerAnswer: Answer;
 }): ReactElement {
-  const { records } = useRecords('answerComments');
+  const { records } = useRecords('comments');
   const [editedReply, setEditedReply] = useState<Reply | null>(null);
   const replies = useMemo(
     () =>
       records
-        .filter(({ answerId }) => answerId === ownAnswer.id || answerId === partnerAnswer.id)
+        .filter(({ targetId }) => targetId === ownAnswer.id || targetId === partnerAnswer.id)
         .reverse(),
     [records, ownAnswer.id, partnerAnswer.id],
   );

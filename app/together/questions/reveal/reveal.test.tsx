@@ -93,14 +93,18 @@ describe('reactions', () => {
     for (const name of labels) await fireEvent.press(await screen.findByRole('checkbox', { name }));
 
     await waitFor(() => {
-      const reactions = environment.api.listRecords('answerReactions');
+      const reactions = environment.api.listRecords('reactions');
       expect(reactions.map(({ kind }) => kind)).toEqual(expectedKinds);
     });
   });
 
   test("the partner's reaction is shown", async () => {
     const { ownAnswer } = addSeenReveal(environment);
-    environment.api.addRecord('answerReactions', { answerId: ownAnswer.id, kind: 'love' }, BEN);
+    environment.api.addRecord(
+      'reactions',
+      { targetCollection: 'answers', targetId: ownAnswer.id, kind: 'love' },
+      BEN,
+    );
 
     await renderTogetherTab(environment);
 
@@ -109,7 +113,11 @@ describe('reactions', () => {
 
   test('an unknown kind leaves the answer readable', async () => {
     const { ownAnswer } = addSeenReveal(environment);
-    environment.api.addRecord('answerReactions', { answerId: ownAnswer.id, kind: 'cheer' }, BEN);
+    environment.api.addRecord(
+      'reactions',
+      { targetCollection: 'answers', targetId: ownAnswer.id, kind: 'cheer' },
+      BEN,
+    );
 
     await renderTogetherTab(environment);
 
@@ -121,19 +129,22 @@ describe('replies', () => {
   beforeEach(async () => {
     const { ownAnswer, partnerAnswer } = addSeenReveal(environment);
     const partnerReply = {
-      answerId: ownAnswer.id,
+      targetCollection: 'answers',
+      targetId: ownAnswer.id,
       text: 'Reply 1',
       createdAt: '2027-01-08T09:00:00Z',
     };
-    environment.api.addRecord('answerComments', partnerReply, BEN);
-    environment.api.addRecord('answerComments', { answerId: partnerAnswer.id, text: 'Reply 2' });
+    environment.api.addRecord('comments', partnerReply, BEN);
+    environment.api.addRecord('comments', {
+      targetCollection: 'answers',
+      targetId: partnerAnswer.id,
+      text: 'Reply 2',
+    });
     await renderTogetherTab(environment);
   });
 
   function expectReplies(expectedTexts: string[]) {
-    return waitFor(() =>
-      expect(listStoredTexts(environment, 'answerComments')).toEqual(expectedTexts),
-    );
+    return waitFor(() => expect(listStoredTexts(environment, 'comments')).toEqual(expectedTexts));
   }
 
   test('those on both answers form one thread, oldest first', async () => {
