@@ -26,3 +26,5 @@ export const MAX_PHOTO_COUNT = 10;
 export const MAX_PHOTO_PIXELS = 64_000_000;
 export const MAX_PATTERN_INTERVALS = 20;
 export const MAX_PATTERN_DURATION_MS = 5000;
+/** Per request. */
+export const MAX_SEEN_RECORD_COUNT = 500;

@@ -35,6 +35,16 @@ JOIN users AS partner
   ON partner.id IN (couples.creator_id, couples.invitee_id) AND partner.id <> unshared.owner_id
 ON CONFLICT ON CONSTRAINT pk_tombstones DO UPDATE SET version = excluded.version;
 
+-- The partner's unseen items of those records leave through the partner's own private changes.
+WITH item AS (
+  DELETE FROM unseen_items AS item USING unshared
+  WHERE (item.couple_id, item.collection, item.record_id)
+      = (unshared.couple_id, unshared.table_name, unshared.id)
+    AND item.author_id <> unshared.owner_id
+  RETURNING item.*
+)
+INSERT INTO unshared SELECT couple_id, 'unseen_items', id, author_id FROM item;
+
 INSERT INTO private_changes (couple_id, viewer_id, table_name, record_id, is_record_shared, version)
 SELECT couple_id, owner_id, table_name, id, false,
   row_number() OVER (PARTITION BY couple_id, owner_id) + (
@@ -50,7 +60,7 @@ UPDATE users
 SET unshared_reflection_count = unshared_reflection_count + (
   SELECT count(*) FROM reflections WHERE shared AND author_id = users.id
 );
-UPDATE reflections SET shared = false, version = 0 WHERE shared;
+UPDATE reflections SET shared = false, shared_at = NULL, version = 0 WHERE shared;
 UPDATE comments SET is_target_private = true, version = 0 WHERE target_collection = 'reflections';
 UPDATE reactions SET is_target_private = true, version = 0 WHERE target_collection = 'reflections';
 

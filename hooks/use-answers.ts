@@ -62,7 +62,6 @@ export function useAnswerIndex(): { findAnswers: FindAnswers; isLoading: boolean
 interface AnswerActions {
   withdrawAnswer: () => Promise<void>;
   sendReminder: () => Promise<void>;
-  markRevealSeen: () => Promise<void>;
 }
 
 export function useAnswerActions({ id: recordId, questionId }: Answer): AnswerActions {
@@ -74,7 +73,6 @@ export function useAnswerActions({ id: recordId, questionId }: Answer): AnswerAc
       withdrawAnswer: () =>
         outbox.enqueueMutation({ ...mutation, operation: 'delete', fields: { questionId } }),
       sendReminder: () => outbox.enqueueMutation({ ...mutation, operation: 'reminder' }),
-      markRevealSeen: () => outbox.enqueueMutation({ ...mutation, operation: 'seen' }),
     };
   }, [outbox, recordId, questionId]);
 }

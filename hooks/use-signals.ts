@@ -1,16 +1,15 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { useMemo, useRef } from 'react';
 
 import { unwrapResponse } from '@/services/api/client';
 import type { SyncedRecord } from '@/services/sync/collections';
 import { addDays } from '@/utils/dates';
 
-import { useAccount, useUser } from './use-account';
+import { useAccount } from './use-account';
 import { useCoupleSession } from './use-couple-session';
 import { useToday } from './use-now';
 import { useRecords } from './use-records';
-import { useAdapters, useIsOnline } from './use-services';
-import { type StoredValue, useStoredValue } from './use-stored-value';
+import { useAdapters } from './use-services';
 
 type Signal = SyncedRecord<'signals'>;
 
@@ -60,54 +59,4 @@ export function useCreateSignal(): (kind: Signal['kind'], pattern: number[]) => 
     unconfirmedRef.current = null;
     void sync.requestSync();
   };
-}
-
-/** The signals that have played on this phone, of which the server may not know yet. */
-function usePlayedIds(): StoredValue<string[]> {
-  return useStoredValue('played-signals');
-}
-
-/** Returns the received signals that the server has as unseen. */
-function useUnseenIds(): string[] {
-  const userId = useUser().id;
-  const { records } = useRecords('signals');
-  return useMemo(
-    () =>
-      records.filter(({ senderId, seenAt }) => senderId !== userId && !seenAt).map(({ id }) => id),
-    [records, userId],
-  );
-}
-
-export function useIsSignalNew({ id, senderId, seenAt }: Signal): boolean {
-  const [playedIds] = usePlayedIds();
-  const isUnseen = senderId !== useUser().id && seenAt === null;
-  return isUnseen && playedIds !== undefined && !playedIds?.includes(id);
-}
-
-/** Marks a received `signal` as seen on this phone once `isVisible`. */
-export function useMarkSignalSeen(signal: Signal, isVisible: boolean): void {
-  const [playedIds, storePlayedIds] = usePlayedIds();
-  const unseenIds = useUnseenIds();
-  const isNew = useIsSignalNew(signal);
-  const markSignalSeen = useEffectEvent(() =>
-    storePlayedIds(unseenIds.filter((id) => id === signal.id || playedIds?.includes(id))),
-  );
-  useEffect(() => {
-    if (isNew && isVisible) void markSignalSeen();
-  }, [isNew, isVisible]);
-}
-
-/** Tells the server which signals have played. A failure is retried on reconnecting or at launch. */
-export function useReportSeenSignals(): void {
-  const { api } = useAccount();
-  const { sync } = useCoupleSession();
-  const isOnline = useIsOnline();
-  const [playedIds] = usePlayedIds();
-  const id = useUnseenIds().find((unseenId) => playedIds?.includes(unseenId));
-  useEffect(() => {
-    if (!id || !isOnline) return;
-    unwrapResponse(api.POST('/signals/{id}/seen', { params: { path: { id } } }))
-      .then(() => sync.requestSync())
-      .catch(() => undefined);
-  }, [api, sync, id, isOnline]);
 }

@@ -175,7 +175,7 @@ describe('an established couple', () => {
     });
 
     test('each queued entry is sent once', () => {
-      expect([queuedCount, listWrites().length]).toEqual([48, 48]);
+      expect([queuedCount, listWrites().length]).toEqual([49, 49]);
     });
 
     test('each write has a route and fields that the API knows', () => {
@@ -185,6 +185,17 @@ describe('an established couple', () => {
       });
 
       expect(invalidWrites).toEqual([]);
+    });
+
+    test('a seen reveal and the opened capsules are marked as seen', () => {
+      const seenWrites = listWrites().filter(({ route }) => route.endsWith('/seen'));
+
+      expect(new Set(seenWrites.map(({ body }) => body))).toEqual(
+        new Set([
+          { collection: 'answers', recordIds: ['781b3fec-ac3c-4eb3-b1e5-44382e1451d9'] },
+          { collection: 'memories', recordIds: ['631fcd13-866e-4a1f-9704-cc5063143f75'] },
+        ]),
+      );
     });
 
     test('the queued capsule is sent with its contents', () => {

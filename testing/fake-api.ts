@@ -36,6 +36,7 @@ export class FakeApi {
   user = { ...USER };
   partner = { ...BEN };
   couple = { ...COUPLE };
+  questionPacks = [];
   /** Every request so far, with `route` such as `POST /couples/couple-id/plans`. */
   readonly requests = [];
   /** If set, it answers every request in place of the API, as a proxy or another server does. */
@@ -83,6 +84,11 @@ export class FakeApi {
     return record;
   }
 
+  /** Makes `record` new for the user. `collection` is a route name, such as `check-ins`. */
+  addUnseenItem(collection: string, { id, targetCollection = null, targetId = null }) {
+    return this.addRecord('unseenItems', { collection, recordId: id, targetCollection, targetId });
+  }
+
   removeRecord(collection: string, id: string) {
     this.records[collection].delete(id);
     this.tombstones.push({ collection: getDefinition(collection).route, id });
@@ -119,6 +125,13 @@ export class FakeApi {
       : Response.json(result, { headers: API_HEADERS });
   }
 
+  private removeUnseenItems({ collection, recordIds }) {
+    for (const item of this.listRecords('unseenItems')) {
+      const isSeen = item.collection === collection && recordIds.includes(item.recordId);
+      if (isSeen) this.removeRecord('unseenItems', item.id);
+    }
+  }
+
   private buildSchedule(fromDate: string) {
     const length = Math.max(0, countDaysBetween(fromDate, TODAY) + 15);
     return Array.from({ length }, (_, offset) => buildQuestion(addDays(fromDate, offset)));
@@ -135,7 +148,8 @@ export class FakeApi {
       return buildErrorResponse(409, 'edit_conflict');
 
     if (!path) Object.assign(this.couple, body);
-    else if (action) record[action === 'seen' ? 'revealSeenAt' : 'remindedAt'] = NOW;
+    else if (path === 'seen') this.removeUnseenItems(body);
+    else if (action) record.remindedAt = NOW;
     else if (method === 'POST') this.addRecord(collection, body, this.user);
     else if (method === 'PATCH') Object.assign(record, body);
     else this.removeRecord(collection, id);

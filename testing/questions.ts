@@ -28,6 +28,7 @@ export function addPartnerAnswer({ api }: TestEnvironment, fields = {}) {
 export function revealAnswer(environment: TestEnvironment, ownAnswer) {
   const { questionId, questionDate } = ownAnswer;
   addOwnAnswer(environment, { ...ownAnswer, revealedAt: NOW });
+  if (!ownAnswer.revealSeenAt) environment.api.addUnseenItem('answers', ownAnswer);
   return addPartnerAnswer(environment, {
     questionId,
     questionDate,

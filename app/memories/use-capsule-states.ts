@@ -1,7 +1,7 @@
 import { useOutboxEntries } from '@/hooks/use-couple-session';
+import { useUnseenIds, useUnseenItems } from '@/hooks/use-unseen';
 
 import type { CapsuleState, Memory } from './memory';
-import { useOpenedCapsules } from './use-opened-capsules';
 
 interface CapsuleStates {
   /** Returns null if `memory` is not a capsule. */
@@ -10,7 +10,8 @@ interface CapsuleStates {
 }
 
 export function useCapsuleStates(): CapsuleStates {
-  const { openedIds, isLoading } = useOpenedCapsules();
+  const { isLoading } = useUnseenItems();
+  const unseenIds = useUnseenIds('memories');
   const failedCreates = useOutboxEntries(
     ({ operation, status }) => operation === 'create' && status === 'failed',
   );
@@ -18,8 +19,8 @@ export function useCapsuleStates(): CapsuleStates {
   function getCapsuleState({ id, isCapsule, isSealed }: Memory): CapsuleState | null {
     if (!isCapsule) return null;
     if (isSealed) return 'sealed';
-    if (openedIds.includes(id)) return 'opened';
-    return failedCreates.some(({ recordId }) => recordId === id) ? 'refused' : 'ready';
+    if (unseenIds.has(id)) return 'ready';
+    return failedCreates.some(({ recordId }) => recordId === id) ? 'refused' : 'opened';
   }
 
   return { getCapsuleState, isLoading };

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { homeRoutes } from '@/app/home/routes';
-import { SeenSignalReporter } from '@/app/home/signals/seen-signal-reporter';
 import { accountRoutes, coupleSettingsRoutes, publicRoutes } from '@/app/me/routes';
 import { memoriesRoutes } from '@/app/memories/routes';
 import { NotificationEffects } from '@/app/notifications/notification-effects';
@@ -34,7 +33,6 @@ export function PairedRoot(): ReactElement {
         <>
           <NotificationEffects />
           <QuestionWidgetRouter />
-          <SeenSignalReporter />
         </>
       }
     >

@@ -105,7 +105,9 @@ function CoupleConflict({ entry }: ConflictProps): ReactElement {
 }
 
 /** Shows an edit beside the record as another phone left it, and lets the user choose. */
-export function ConflictCard({ entry }: ConflictProps): ReactElement {
+export function ConflictCard({ entry }: ConflictProps): ReactElement | null {
+  // Unseen items have no edits, and therefore no conflicts.
+  if (entry.target === 'unseenItems') return null;
   return isSingleton(entry.target) ? (
     <CoupleConflict entry={entry} />
   ) : (

@@ -16,7 +16,6 @@ const ENTRY_TITLES: Record<Mutation['target'], TitlesByOperation> = {
     update: msg`Edited answer`,
     delete: msg`Deleted answer`,
     reminder: msg`Reminder about your answer`,
-    seen: msg`Opened answer`,
   },
   checkIns: {
     create: msg`New check-in`,
@@ -60,6 +59,7 @@ const ENTRY_TITLES: Record<Mutation['target'], TitlesByOperation> = {
     delete: msg`Deleted reflection`,
   },
   songs: { create: msg`New song`, update: msg`Edited song`, delete: msg`Deleted song` },
+  unseenItems: { seen: msg`Marked as seen` },
   visionCards: {
     create: msg`New vision card`,
     update: msg`Edited vision card`,

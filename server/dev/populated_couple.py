@@ -83,14 +83,14 @@ async def create_authored_data(
     )
     record_ids["plans"] = await user.create_record("plans", **FIELDS_BY_COLLECTION["plans"])
     references_by_collection: dict[str, JsonObject] = {
-        "answer-comments": {"answerId": partner_answer_id},
-        "answer-reactions": {"answerId": partner_answer_id},
+        "comments": {"targetCollection": "answers", "targetId": partner_answer_id},
+        "reactions": {"targetCollection": "answers", "targetId": partner_answer_id},
         "contributions": {"fundId": record_ids["funds"]},
         "memories": {"photoKeys": [photo_keys["memory"]]},
         "plan-steps": {"planId": record_ids["plans"]},
         "vision-cards": {"imageKey": photo_keys["vision_card"]},
     }
-    for collection in COLLECTIONS:
+    for collection in FIELDS_BY_COLLECTION:
         if collection not in record_ids:
             fields = FIELDS_BY_COLLECTION[collection] | references_by_collection.get(collection, {})
             record_ids[collection] = await user.create_record(collection, **fields)

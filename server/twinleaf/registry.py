@@ -13,11 +13,13 @@ from twinleaf.gratitudes.models import Gratitude
 from twinleaf.memories.visibility import MEMORY_RECORD_TYPE
 from twinleaf.plans.models import Plan, PlanStep
 from twinleaf.questions.models import CustomQuestion
+from twinleaf.records.unseen_items import UnseenItem
 from twinleaf.records.visibility import RecordType
 from twinleaf.reflections.models import Reflection
 from twinleaf.reflections.visibility import redact_reflection
 from twinleaf.responses.models import Comment, Reaction
 from twinleaf.responses.visibility import redact_response
+from twinleaf.seen.visibility import redact_unseen_item
 from twinleaf.signals.models import Signal
 from twinleaf.signals.visibility import redact_signal
 from twinleaf.songs.models import Song
@@ -42,6 +44,7 @@ RECORD_TYPES = {
     "reflections": RecordType(Reflection, redact_reflection),
     "signals": RecordType(Signal, redact_signal, max_sync_age=timedelta(days=30)),
     "songs": RecordType(Song),
+    "unseen_items": RecordType(UnseenItem, redact_unseen_item),
     "vision_cards": RecordType(VisionCard),
     "wish_items": RecordType(WishItem),
 }

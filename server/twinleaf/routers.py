@@ -23,6 +23,7 @@ from twinleaf.questions.router import router as questions_router
 from twinleaf.reactions.router import router as reactions_router
 from twinleaf.reflections.router import router as reflections_router
 from twinleaf.restore.router import router as restore_router
+from twinleaf.seen.router import router as seen_router
 from twinleaf.signals.router import router as signals_router
 from twinleaf.songs.router import router as songs_router
 from twinleaf.sync.router import router as sync_router
@@ -58,6 +59,7 @@ ROUTERS = [
     reactions_router,
     reflections_router,
     restore_router,
+    seen_router,
     signals_router,
     songs_router,
     unpairing_router,

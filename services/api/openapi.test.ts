@@ -4,6 +4,7 @@ import {
   MAX_PASSWORD_LENGTH,
   MAX_PATTERN_INTERVALS,
   MAX_PHOTO_COUNT,
+  MAX_SEEN_RECORD_COUNT,
   MIN_CHOICE_COUNT,
   MIN_PASSWORD_LENGTH,
   TEXT_LIMITS,
@@ -37,7 +38,7 @@ const FIELDS_BY_TEXT_LIMIT = {
     'PlanCreate.note',
     'SongCreate.note',
   ],
-  comment: ['AnswerCommentCreate.text'],
+  comment: ['CommentCreate.text'],
   gratitude: ['GratitudeCreate.text'],
   answer: ['AnswerCreate.text'],
   link: ['GiftIdeaCreate.linkText', 'SongCreate.link', 'WishItemCreate.linkText'],
@@ -69,6 +70,7 @@ test.each([
   ['minItems', 'CustomQuestionCreate.choices', MIN_CHOICE_COUNT],
   ['maxItems', 'CustomQuestionCreate.choices', MAX_CHOICE_COUNT],
   ['maxItems', 'MemoryCreate.photoKeys', MAX_PHOTO_COUNT],
+  ['maxItems', 'SeenRecords.recordIds', MAX_SEEN_RECORD_COUNT],
   ['maxItems', 'SignalCreate.pattern', MAX_PATTERN_INTERVALS],
 ])('the app has the %s of %s', (keyword, fieldPath, limit) => {
   expect(limit).toBe(getFieldSchema(fieldPath)[keyword]);

@@ -8,3 +8,5 @@ export type ErrorCode = Schemas['ErrorBody']['code'];
 export type Member = Schemas['MemberRead'];
 export type SyncPage = Schemas['SyncPage'];
 export type User = Schemas['UserRead'];
+export type UnseenItem = Schemas['UnseenItemRead'];
+export type SeenCollection = UnseenItem['collection'];

@@ -32,6 +32,37 @@ function refuseRewording(entry: StoredEntry): StoredEntry {
   return { ...entry, status: 'failed', errorCode: 'question_locked' };
 }
 
+/** The collections of release 0.1.0 that could target only answers, with their current names. */
+export const RENAMED_COLLECTIONS: Record<string, string> = {
+  answerComments: 'comments',
+  answerReactions: 'reactions',
+};
+
+export function replaceAnswerId({ answerId, ...fields }: Fields): Fields {
+  return answerId ? { ...fields, targetCollection: 'answers', targetId: answerId } : fields;
+}
+
+function retargetResponse(entry: StoredEntry): StoredEntry {
+  const target = RENAMED_COLLECTIONS[entry.target];
+  if (!target) return entry;
+  // A newer server answers the old routes with `not_found`, which for a delete counted as success.
+  const mayHaveMissedRoute = entry.errorCode === 'not_found' || entry.operation === 'delete';
+  return {
+    ...entry,
+    target,
+    fields: replaceAnswerId(entry.fields),
+    baseRecord: entry.baseRecord && replaceAnswerId({ ...entry.baseRecord }),
+    // An attempt before the server's upgrade may have been applied.
+    ...(mayHaveMissedRoute && { status: 'queued', errorCode: null, mayBeApplied: true }),
+  };
+}
+
+function convertSeenReveal(entry: StoredEntry): StoredEntry {
+  if (entry.operation !== 'seen') return entry;
+  const fields = { collection: 'answers', recordIds: [entry.recordId] };
+  return { ...entry, target: 'unseenItems', recordId: entry.id, fields };
+}
+
 /** In ascending order. */
 const MIGRATION_STEPS: MigrationStep[] = [
   {
@@ -51,6 +82,7 @@ const MIGRATION_STEPS: MigrationStep[] = [
       draftKey: draft.draftKey.replace(/^form\/answerComments\//, 'form/comments/'),
     }),
   },
+  { fromVersion: 1, migrateEntry: convertSeenReveal },
 ];
 
 function listSteps(formatVersion: number): MigrationStep[] {

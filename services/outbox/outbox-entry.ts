@@ -1,4 +1,6 @@
-import type { ErrorCode } from '@/services/api/types';
+import { randomUUID } from 'expo-crypto';
+
+import type { ErrorCode, SeenCollection } from '@/services/api/types';
 import {
   type Collection,
   getDefinition,
@@ -10,7 +12,7 @@ import {
 export type Fields = Record<string, unknown>;
 
 export interface Mutation {
-  target: WritableCollection | Singleton;
+  target: WritableCollection | Singleton | 'unseenItems';
   operation: 'create' | 'update' | 'delete' | 'reminder' | 'seen';
   /** For a singleton, this is the target's name. */
   recordId: string;
@@ -62,6 +64,15 @@ export function buildCoverMutation(coverPhotoKey: string | null, memoryId?: stri
     recordId: 'couple',
     fields: { coverPhotoKey },
     parentId: memoryId,
+  };
+}
+
+export function buildSeenMutation(collection: SeenCollection, recordIds: string[]): Mutation {
+  return {
+    target: 'unseenItems',
+    operation: 'seen',
+    recordId: randomUUID(),
+    fields: { collection, recordIds },
   };
 }
 

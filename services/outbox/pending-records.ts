@@ -58,15 +58,13 @@ function applyEntry(
     case 'reminder':
       return record && { ...record, remindedAt: entry.createdAt };
     case 'seen':
-      return record && { ...record, revealSeenAt: entry.createdAt };
+      return record;
   }
 }
 
 /** Returns the status of one record from its `entries`. */
 export function getSyncStatus(entries: OutboxEntry[]): SyncStatus | undefined {
-  const statuses = entries
-    .filter(({ operation }) => operation !== 'seen')
-    .map(({ status }) => status);
+  const statuses = entries.map(({ status }) => status);
   if (statuses.includes('failed')) return 'failed';
   return statuses.includes('queued') ? 'pending' : undefined;
 }

@@ -48,8 +48,9 @@ function buildRequest(entry: OutboxEntry): WriteRequest {
     case 'delete':
       return { method: 'delete', path: `${targetPath}/${recordId}` };
     case 'reminder':
+      return { method: 'post', path: `${targetPath}/${recordId}/reminder` };
     case 'seen':
-      return { method: 'post', path: `${targetPath}/${recordId}/${operation}` };
+      return { method: 'post', path: '/seen', body };
   }
 }
 

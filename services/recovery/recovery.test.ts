@@ -186,7 +186,11 @@ describe("a reply to the partner's lost answer", () => {
 
   beforeEach(async () => {
     environment.api.addRecord('answers', answer, BEN);
-    environment.api.addRecord('answerComments', { answerId: answer.id, text: 'Me too' });
+    environment.api.addRecord('comments', {
+      targetCollection: 'answers',
+      targetId: answer.id,
+      text: 'Me too',
+    });
     await restoreAndSignIn();
     await sendAgain();
   });
@@ -201,7 +205,7 @@ describe("a reply to the partner's lost answer", () => {
     await session.sync.requestSync();
     await session.sender.retryImmediately();
 
-    expect(restoredApi.listRecords('answerComments')).toMatchObject([{ text: 'Me too' }]);
+    expect(restoredApi.listRecords('comments')).toMatchObject([{ text: 'Me too' }]);
   });
 });
 

@@ -11,7 +11,7 @@ import type { PlatformAdapters } from '@/services/platform/adapters';
 import { Recovery } from '@/services/recovery/recovery';
 import type { SnapshotOwner } from '@/services/recovery/snapshot';
 import type { StorageScope } from '@/services/storage-keys';
-import { migrateCache } from '@/services/sync/cache-migration';
+import { migrateCache, migrateOpenedCapsules } from '@/services/sync/cache-migration';
 import { RecordCache } from '@/services/sync/record-cache';
 import { SyncEngine } from '@/services/sync/sync-engine';
 
@@ -54,10 +54,14 @@ export async function openCoupleSession({
   const requestSync = (): void => void sync.requestSync();
 
   await migrateSingleFund(keyValueStore, scope);
+  // A cache that cannot be converted is replaced by the full sync that follows any upgrade.
+  await migrateCache(keyValueStore, scope).catch(() => undefined);
   const cache = new RecordCache(keyValueStore, queryClient, scope, requestSync);
   const outbox = new Outbox(keyValueStore, scope, clock);
   const drafts = new DraftStore(keyValueStore, scope);
   await Promise.all([cache.loadSummary(), outbox.loadEntries(), drafts.loadDrafts()]);
+  // If storage is full, the next launch tries again.
+  await migrateOpenedCapsules(keyValueStore, scope, outbox).catch(() => undefined);
 
   const photos = new PhotoQueue(api, fileStore, scope, outbox, drafts);
   await photos.deleteUnusedFiles(await photos.listStoredKeys());
@@ -66,7 +70,16 @@ export async function openCoupleSession({
   });
 
   const recovery = new Recovery({ adapters, api, owner, scope, cache, outbox, drafts, photos });
-  const sync = new SyncEngine({ api, cache, outbox, recovery, clock, coupleId, onCoupleChanged });
+  const sync = new SyncEngine({
+    api,
+    cache,
+    outbox,
+    recovery,
+    clock,
+    coupleId,
+    getLocale,
+    onCoupleChanged,
+  });
   const sender = new OutboxSender({ api, cache, outbox, photos, sync, coupleId, isOnline });
   return { scope, cache, outbox, drafts, photos, sender, sync, recovery };
 }

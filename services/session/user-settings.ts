@@ -13,7 +13,6 @@ const RELEASED_SETTING_NAMES = [
   'dismissed-time-zones',
   'notification-banner-dismissed',
   'notification-prompt-shown',
-  'opened-capsules',
 ];
 
 export function buildSettingKey(userId: string, name: string): string {

@@ -61,6 +61,8 @@ function addMissingFields(...names: string[]): <Item extends object>(record: Ite
 
 /** Keyed by the collection's field in a sync page. */
 export const COLLECTION_DEFINITIONS = {
+  // First, so that a sync never shows a new record as seen before its item arrives.
+  unseenItems: { route: 'unseen-items' },
   anniversaries: {
     route: 'anniversaries',
     schemaName: 'Anniversary',
@@ -82,6 +84,7 @@ export const COLLECTION_DEFINITIONS = {
       remindedAt: null,
     }),
     isLocked: (answer) => Boolean(answer.revealedAt),
+    normalizeRecord: addMissingFields('photoKey', 'choiceIndex'),
     acceptsChildren: (answer) => Boolean(answer.revealedAt),
   },
   checkIns: {
@@ -174,6 +177,8 @@ export const COLLECTION_DEFINITIONS = {
     schemaName: 'Reflection',
     authorField: 'authorId',
     privateValues: { shared: false },
+    buildServerFields: () => ({ sharedAt: null }),
+    normalizeRecord: addMissingFields('sharedAt'),
     textFields: ['text'],
     // A text is shared only by a phone that has shown it as shared.
     fieldGroups: [['text', 'shared']],
@@ -211,7 +216,7 @@ export const COLLECTION_DEFINITIONS = {
 
 /** A couple has at most one of each, so its route has no record id. */
 export const SINGLETON_DEFINITIONS = {
-  couple: { route: '', writableFields: ['startDate'] },
+  couple: { route: '', photoFields: ['coverPhotoKey'], writableFields: ['startDate'] },
 } as const satisfies {
   [Name in keyof SyncPage]?: CollectionDefinition<NonNullable<SyncPage[Name]>>;
 };

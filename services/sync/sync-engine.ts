@@ -19,6 +19,8 @@ interface SyncEngineOptions {
   recovery: Recovery;
   clock: Clock;
   coupleId: string;
+  /** Returns the user's locale on the server, which is that of the questions. */
+  getLocale: () => string;
   /** Called when the server reports no open couple, or another one. */
   onCoupleChanged: () => void;
 }
@@ -67,7 +69,7 @@ export class SyncEngine {
       const acknowledgedIds = outbox.listAcknowledgedIds();
       await this.syncRecords();
       await outbox.removeEntries(acknowledgedIds);
-      await syncSchedule(api, cache, clock.getNow(), signal);
+      await syncSchedule(api, cache, clock.getNow(), this.options.getLocale(), signal);
       await recovery.compareWithServer();
       this.failureCount = 0;
       this.status.setState({ error: null });

@@ -48,6 +48,7 @@ export class SimulatedPhone {
       queryClient: this.queryClient,
       scope: { userId, coupleId },
       owner: { serverUrl: server.url, email },
+      getLocale: () => 'en',
       isOnline: () => this.networkState !== 'offline',
       onCoupleChanged: jest.fn(),
     });

@@ -51,7 +51,7 @@ export function CheckInSheet({ record: checkIn, onClose }: EditorProps<CheckIn>)
   async function saveCheckIn({ mood, note }: CheckInValues): Promise<void> {
     const fields = { mood, note: note || null };
     if (checkIn) return updateRecord(checkIn, fields);
-    void confirmDelivery(await createRecord(fields));
+    void confirmDelivery(await createRecord({ ...fields, photoKey: null }));
   }
 
   return (

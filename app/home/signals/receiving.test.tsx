@@ -4,7 +4,7 @@ import { ANN, BEN, COUPLE, NOW } from '@/testing/fixtures';
 import { pressButton, renderApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 
-const MARK_SEEN = 'POST /signals/signal-id/seen';
+const MARK_SEEN = 'POST /couples/couple-id/seen';
 const SENT_AT = '2027-01-08T11:48:00Z';
 const HEARTBEAT = {
   id: 'signal-id',
@@ -19,9 +19,7 @@ let environment;
 
 function addSignal(fields = {}) {
   const signal = environment.api.addRecord('signals', { ...HEARTBEAT, ...fields });
-  environment.api.setHandler(`POST /signals/${signal.id}/seen`, () => {
-    signal.seenAt = NOW;
-  });
+  if (signal.senderId === BEN.id) environment.api.addUnseenItem('signals', signal);
 }
 
 function openPush(signalId = 'signal-id') {

@@ -10,7 +10,7 @@ import { Icon } from '@/components/icon';
 import { FlexColumn, Row, WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
 import { usePeople } from '@/hooks/use-couple';
-import { useIsSignalNew } from '@/hooks/use-signals';
+import { useUnseenIds } from '@/hooks/use-unseen';
 
 import { Timestamp } from '../timestamp';
 import { describeSignal, type Signal, SIGNAL_KINDS } from './signal-kinds';
@@ -20,7 +20,7 @@ export const SignalCard = memo(function SignalCard({ signal }: { signal: Signal 
   const { partner, getPerson } = usePeople();
   const sender = getPerson(signal.senderId);
   const isHeartbeat = signal.kind === 'heartbeat';
-  const isNew = useIsSignalNew(signal) && isHeartbeat;
+  const isNew = useUnseenIds('signals').has(signal.id) && isHeartbeat;
   return (
     <Card>
       <Row>

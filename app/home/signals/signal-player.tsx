@@ -8,7 +8,7 @@ import { PillButton } from '@/components/pill-button';
 import { ScrollBody } from '@/components/scrolling';
 import { useIsScreenVisible } from '@/components/use-is-screen-visible';
 import { usePeople } from '@/hooks/use-couple';
-import { useMarkSignalSeen } from '@/hooks/use-signals';
+import { useMarkSeenOnView } from '@/hooks/use-unseen';
 
 import { Timestamp } from '../timestamp';
 import { PulsingDisc } from './pulse';
@@ -31,7 +31,7 @@ export function SignalPlayer({ signal }: { signal: Signal }): ReactElement {
   const { intensity, playPattern, stopPlayback } = usePatternPlayer(signal.kind);
   const isVisible = useIsScreenVisible();
   const hasPlayedRef = useRef(false);
-  useMarkSignalSeen(signal, isVisible);
+  useMarkSeenOnView('signals', signal.id, isVisible);
 
   function playSignal(): void {
     hasPlayedRef.current = true;

@@ -17,7 +17,7 @@ import { formatDate, formatTime } from '@/utils/date-format';
 import { countDaysBetween, getLocalDate } from '@/utils/dates';
 
 import type { Memory } from '../memory';
-import { useOpenedCapsules } from '../use-opened-capsules';
+import { useMarkSeen } from '@/hooks/use-unseen';
 import { OPENING_DURATION_MS, OpeningAnimation } from './opening-animation';
 
 const Content = styled(CenteredColumn)`
@@ -95,12 +95,12 @@ export function SealedCapsule({
 
 export function ReadyCapsule({ capsule }: { capsule: Memory }): ReactElement {
   const { haptics } = useAdapters();
-  const { markCapsuleOpened } = useOpenedCapsules();
+  const markSeen = useMarkSeen();
   const durationMs = useReducedMotion() ? 0 : OPENING_DURATION_MS;
   const { runAction: openCapsule, isPending: isOpening } = useAsyncAction(async () => {
     haptics.playHaptic('success');
     await new Promise((resolve) => setTimeout(resolve, durationMs));
-    await markCapsuleOpened(capsule.id);
+    await markSeen('memories', [capsule.id]);
   });
 
   return (

@@ -37,7 +37,8 @@ test.each([
 });
 
 test('a capsule whose delete failed can still be opened', async () => {
-  environment.api.addRecord('memories', { ...CAPSULE, isSealed: false });
+  const capsule = environment.api.addRecord('memories', { ...CAPSULE, isSealed: false });
+  environment.api.addUnseenItem('memories', capsule);
   environment.api.setHandler('DELETE /couples/couple-id/memories/capsule-id', () =>
     buildErrorResponse(422, 'invalid_request'),
   );
@@ -112,7 +113,8 @@ describe('a push for a capsule that the phone has not synced', () => {
   beforeEach(() => openMemories(environment));
 
   test('shows the capsule once it arrives', async () => {
-    environment.api.addRecord('memories', { ...CAPSULE, isSealed: false }, BEN);
+    const capsule = environment.api.addRecord('memories', { ...CAPSULE, isSealed: false }, BEN);
+    environment.api.addUnseenItem('memories', capsule);
 
     await openPush();
 

@@ -27,7 +27,12 @@ export function CustomQuestionEditor({ onClose }: { onClose: () => void }): Reac
   });
 
   async function saveQuestion({ text }: { text: string }): Promise<void> {
-    const questionId = await createRecord({ text, questionDate });
+    const questionId = await createRecord({
+      text,
+      questionDate,
+      choices: null,
+      packQuestionId: null,
+    });
     navigation.navigate('Question', { questionId, questionDate });
   }
 

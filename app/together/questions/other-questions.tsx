@@ -6,6 +6,7 @@ import { SectionLabel } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { useCurrentQuestionDate } from '@/hooks/use-daily-questions';
 import { formatRelativeDate } from '@/utils/date-format';
+import { useUnseenIds } from '@/hooks/use-unseen';
 
 import { OrphanedDraft } from './orphaned-draft';
 import { useDraftedQuestionKeys } from './question-drafts';
@@ -19,11 +20,12 @@ function listActiveRounds(
   rounds: QuestionRound[],
   draftedKeys: string[],
   currentDate: string,
+  unseenIds: ReadonlySet<string>,
 ): QuestionRound[] {
   const activeRounds = new Set([
     ...rounds.filter(({ id }) => draftedKeys.includes(id)),
     ...rounds.filter(({ ownAnswer }) => ownAnswer?.syncStatus === 'failed'),
-    ...rounds.filter(hasUnseenReveal),
+    ...rounds.filter((round) => hasUnseenReveal(round, unseenIds)),
     ...rounds.filter((round) => round.customQuestion && round.questionDate >= currentDate),
     ...rounds.filter(({ status }) => status === 'yourTurn'),
   ]);
@@ -41,12 +43,13 @@ export function OtherQuestions({
   const navigation = useNavigation();
   const currentDate = useCurrentQuestionDate();
   const draftedKeys = useDraftedQuestionKeys();
+  const unseenIds = useUnseenIds('answers');
   const otherRounds = useMemo(
     () =>
-      listActiveRounds(rounds, draftedKeys, currentDate).filter(
+      listActiveRounds(rounds, draftedKeys, currentDate, unseenIds).filter(
         (round) => round !== displayedRound,
       ),
-    [rounds, draftedKeys, currentDate, displayedRound],
+    [rounds, draftedKeys, currentDate, unseenIds, displayedRound],
   );
   const orphanedKeys = useMemo(
     () => draftedKeys.filter((questionKey) => !rounds.some(({ id }) => id === questionKey)),

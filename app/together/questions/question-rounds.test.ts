@@ -7,7 +7,13 @@ const TOMORROW = '2027-01-09';
 const SCHEDULE = [TOMORROW, TODAY, '2027-01-07'].map(buildQuestion);
 
 function buildAnswer(author, text: string | null, questionDate = TODAY) {
-  return { ...buildQuestion(questionDate), userId: author.id, text };
+  return {
+    ...buildQuestion(questionDate),
+    userId: author.id,
+    text,
+    photoKey: null,
+    choiceIndex: null,
+  };
 }
 
 function listRounds({ answers = [], customQuestions = [], schedule = SCHEDULE }) {

@@ -85,8 +85,11 @@ export function buildRounds({
   });
 }
 
-export function hasUnseenReveal({ status, ownAnswer }: QuestionRound): boolean {
-  return status === 'revealed' && !ownAnswer?.revealSeenAt;
+export function hasUnseenReveal(
+  { status, ownAnswer }: QuestionRound,
+  unseenIds: ReadonlySet<string>,
+): boolean {
+  return status === 'revealed' && ownAnswer !== undefined && unseenIds.has(ownAnswer.id);
 }
 
 export function formatAnsweredCount(rounds: QuestionRound[]): string | undefined {

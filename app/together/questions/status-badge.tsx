@@ -5,6 +5,7 @@ import { AppText } from '@/components/app-text';
 import { Badge } from '@/components/badge';
 import { SyncBadge } from '@/components/sync-badge';
 import { usePeople } from '@/hooks/use-couple';
+import { useUnseenIds } from '@/hooks/use-unseen';
 
 import { useHasDraft } from './question-drafts';
 import { hasUnseenReveal, type QuestionRound } from './question-rounds';
@@ -26,9 +27,11 @@ export function StatusBadge({
 }): ReactElement {
   const partnerName = usePeople().partner.displayName;
   const hasDraft = useHasDraft(round);
+  const unseenIds = useUnseenIds('answers');
   const syncStatus = round.ownAnswer?.syncStatus ?? round.customQuestion?.syncStatus;
 
-  if (hasUnseenReveal(round)) return <Badge label={t`New answer`} tone="accent" icon="sparkles" />;
+  if (hasUnseenReveal(round, unseenIds))
+    return <Badge label={t`New answer`} tone="accent" icon="sparkles" />;
   if (syncStatus) return <SyncBadge status={syncStatus} />;
   if (hasDraft) return <Badge label={t`Draft`} tone="warning" icon="pencil" />;
   switch (round.status) {

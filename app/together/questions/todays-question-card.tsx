@@ -9,14 +9,20 @@ import { SpacedRow } from '@/components/layout';
 import { useAnswerIndex } from '@/hooks/use-answers';
 import { usePeople } from '@/hooks/use-couple';
 import { useTodaysQuestion } from '@/hooks/use-daily-questions';
+import { useUnseenIds } from '@/hooks/use-unseen';
 
 import { NextQuestionTime } from './next-question-time';
 import { useHasDraft } from './question-drafts';
 import { buildRound, hasUnseenReveal, type QuestionRound } from './question-rounds';
 import { StatusBadge } from './status-badge';
 
-function getActionLabel(round: QuestionRound, hasDraft: boolean, partnerName: string): string {
-  if (hasUnseenReveal(round)) return t`See ${partnerName}'s answer`;
+function getActionLabel(
+  round: QuestionRound,
+  isRevealUnseen: boolean,
+  hasDraft: boolean,
+  partnerName: string,
+): string {
+  if (isRevealUnseen) return t`See ${partnerName}'s answer`;
   if (round.status === 'revealed') return t`Read your answers`;
   if (round.ownAnswer) return t`See your answer`;
   if (hasDraft) return t`Finish your answer`;
@@ -32,6 +38,7 @@ export function TodaysQuestionCard(): ReactElement | null {
   const { question, isLoading: isScheduleLoading } = useTodaysQuestion();
   const { findAnswers, isLoading: areAnswersLoading } = useAnswerIndex();
   const hasDraft = useHasDraft(question);
+  const unseenIds = useUnseenIds('answers');
 
   if (isScheduleLoading || areAnswersLoading) return null;
   if (!question) {
@@ -44,7 +51,8 @@ export function TodaysQuestionCard(): ReactElement | null {
   }
 
   const round = buildRound(question, findAnswers);
-  const isDone = round.ownAnswer !== undefined && !hasUnseenReveal(round);
+  const isRevealUnseen = hasUnseenReveal(round, unseenIds);
+  const isDone = round.ownAnswer !== undefined && !isRevealUnseen;
   return (
     <Card>
       <SpacedRow>
@@ -53,7 +61,7 @@ export function TodaysQuestionCard(): ReactElement | null {
       </SpacedRow>
       <AppText variant="serif">{round.text}</AppText>
       <Button
-        label={getActionLabel(round, hasDraft, partner.displayName)}
+        label={getActionLabel(round, isRevealUnseen, hasDraft, partner.displayName)}
         variant={isDone ? 'tinted' : 'filled'}
         onPress={() =>
           navigation.navigate('Tabs', { screen: 'Together', params: { segment: 'question' } })

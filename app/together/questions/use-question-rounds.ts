@@ -6,6 +6,7 @@ import { useCouple } from '@/hooks/use-couple';
 import { useCurrentQuestionDate } from '@/hooks/use-daily-questions';
 import { useCustomQuestions } from '@/hooks/use-question-packs';
 import { useCachedItems } from '@/hooks/use-records';
+import { useUnseenIds } from '@/hooks/use-unseen';
 
 import { buildRounds, hasUnseenReveal, type QuestionRound } from './question-rounds';
 
@@ -33,8 +34,9 @@ export type QuestionNotice = 'newAnswer' | 'yourTurn';
 /** Returns the reason for the dot on the Together tab. */
 export function useQuestionNotice(): QuestionNotice | null {
   const { rounds } = useQuestionRounds();
+  const unseenIds = useUnseenIds('answers');
   return useMemo(() => {
-    if (rounds.some(hasUnseenReveal)) return 'newAnswer';
+    if (rounds.some((round) => hasUnseenReveal(round, unseenIds))) return 'newAnswer';
     return rounds.some(({ status }) => status === 'yourTurn') ? 'yourTurn' : null;
-  }, [rounds]);
+  }, [rounds, unseenIds]);
 }

@@ -51,7 +51,7 @@ async def test_export_has_both_partners_records_of_every_shared_type(ann, ben, p
 
     export = json.loads(await download_json_text(ann, path))
 
-    for collection in set(COLLECTIONS) - {"gift-ideas"}:
+    for collection in set(COLLECTIONS) - {"gift-ideas", "unseen-items"}:
         exported_ids = {record["id"] for record in export[to_camel(collection.replace("-", "_"))]}
         assert exported_ids == {data.record_ids[collection] for data in authored_data}, collection
 

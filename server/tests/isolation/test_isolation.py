@@ -158,8 +158,8 @@ async def test_author_cannot_reach_their_old_records_from_a_new_couple(ann, targ
 async def test_foreign_parent_id_in_a_body_is_refused(non_member, target):
     expected_errors = {
         "POST /couples/{coupleId}/answers": (422, "question_unavailable"),
-        "POST /couples/{coupleId}/answer-comments": (404, "not_found"),
-        "POST /couples/{coupleId}/answer-reactions": (404, "not_found"),
+        "POST /couples/{coupleId}/comments": (404, "not_found"),
+        "POST /couples/{coupleId}/reactions": (404, "not_found"),
         "POST /couples/{coupleId}/contributions": (404, "not_found"),
         "POST /couples/{coupleId}/plan-steps": (404, "not_found"),
     }

@@ -4,6 +4,7 @@ import pytest
 from pydantic.alias_generators import to_camel
 
 from tests.support.assertions import assert_error
+from tests.support.sync import list_record_tombstones
 
 FUND_ID = "7d0c9c1e-52f4-4a7b-9d55-0f6a3c1b2e84"
 FIELDS_BY_COLLECTION = {
@@ -58,7 +59,7 @@ async def test_authors_delete_sends_the_partner_a_tombstone(ann, ben, collection
 
     await ann.delete_record(collection, record_id)
 
-    tombstones = (await ben.get_sync_page(cursor))["tombstones"]
+    tombstones = list_record_tombstones(await ben.get_sync_page(cursor))
     assert tombstones == [{"collection": collection, "id": record_id}]
 
 

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.assertions import assert_error
+from tests.support.sync import list_record_tombstones
 
 
 async def create_reflection(author, **fields):
@@ -17,6 +18,7 @@ async def get_cursor(user):
 
 async def load_changed_ids(user, since=None):
     page = await user.get_sync_page(since)
+    page["tombstones"] = list_record_tombstones(page)
     return {name: [row["id"] for row in page[name]] for name in ("reflections", "tombstones")}
 
 

@@ -38,3 +38,10 @@ async def insert_private_reflections(context, author, row_count):
         await connection.execute(
             insert(PrivateChange).values(**stream, is_record_shared=False), changes
         )
+
+
+def list_record_tombstones(page):
+    """Omit the tombstones of unseen items, which accompany those of their records."""
+    return [
+        tombstone for tombstone in page["tombstones"] if tombstone["collection"] != "unseen-items"
+    ]

@@ -7,7 +7,12 @@ import pytest
 from websockets.asyncio.client import connect
 
 from tests.support.assertions import assert_error
-from tests.support.sync import insert_gratitudes, insert_private_reflections, list_sync_pages
+from tests.support.sync import (
+    insert_gratitudes,
+    insert_private_reflections,
+    list_record_tombstones,
+    list_sync_pages,
+)
 from tests.support.workers import EVENT_TIMEOUT_SECONDS
 
 REFLECTION = {"promptText": "What do I need?", "text": "Rest"}
@@ -146,6 +151,7 @@ async def test_writers_next_sync_carries_the_one_change(ann, write_privately):
     await write_privately()
 
     page = await ann.get_sync_page(cursor)
+    page["tombstones"] = list_record_tombstones(page)
     assert sum(len(value) for value in page.values() if isinstance(value, list)) == 1
 
 

@@ -5,7 +5,7 @@ from sqlalchemy import Engine, event, text, update
 
 from tests.support.assertions import assert_error
 from tests.support.locks import wait_until_blocked
-from tests.support.sync import insert_gratitudes, list_sync_pages
+from tests.support.sync import insert_gratitudes, list_record_tombstones, list_sync_pages
 from twinleaf.gratitudes.models import Gratitude
 from twinleaf.records.models import CoupleRecord
 from twinleaf.registry import RECORD_TYPES
@@ -13,7 +13,8 @@ from twinleaf.sync.schemas import RecordCollections
 
 
 def test_every_record_model_is_a_record_type_and_a_sync_field():
-    table_names = {model.__tablename__ for model in CoupleRecord.__subclasses__()}
+    models = [mapper.class_ for mapper in CoupleRecord.registry.mappers]
+    table_names = {model.__tablename__ for model in models if issubclass(model, CoupleRecord)}
 
     assert table_names == set(RECORD_TYPES) == set(RecordCollections.model_fields)
 
@@ -67,7 +68,7 @@ async def test_deletion_arrives_as_a_tombstone(ann, ben):
 
     page = await ben.get_sync_page(cursor)
 
-    assert page["tombstones"] == [{"collection": "check-ins", "id": record_id}]
+    assert list_record_tombstones(page) == [{"collection": "check-ins", "id": record_id}]
 
 
 @pytest.mark.parametrize("cursor", ["garbage", f"{'0' * 32}.1"])

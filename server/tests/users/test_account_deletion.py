@@ -53,7 +53,9 @@ async def test_deletion_ends_the_session(ann, ann_data):
 async def test_ex_partners_records_stay_until_the_purge(ann, ben, ann_data, context):
     await ann.call_api("DELETE", "/me")
 
-    assert set(await find_rows_containing(context, ben.id)) >= set(RECORD_TYPES)
+    # His comment and reaction were on Ann's answer, and are deleted with it.
+    expected_tables = set(RECORD_TYPES) - {"comments", "reactions"}
+    assert set(await find_rows_containing(context, ben.id)) >= expected_tables
 
 
 async def test_deletion_makes_the_couple_unrestorable(ann, ben, ann_data):

@@ -5,19 +5,13 @@ from fastapi import APIRouter
 from twinleaf.answers.models import Answer
 from twinleaf.answers.schemas import AnswerCreate, AnswerUpdate
 from twinleaf.answers.service import (
-    get_revealed_answer,
     get_unlocked_answer,
     remind_partner_once,
     submit_answer,
     validate_answer_content,
 )
 from twinleaf.records.schemas import RecordCreated
-from twinleaf.records.service import (
-    delete_record,
-    get_own_record,
-    mark_record_changed,
-    update_record,
-)
+from twinleaf.records.service import delete_record, get_own_record, update_record
 from twinleaf.records.writes import CoupleWriteDep, PrivateWriteDep
 
 router = APIRouter(prefix="/couples/{coupleId}/answers", tags=["answers"])
@@ -45,12 +39,3 @@ async def delete_answer(id: UUID, write: CoupleWriteDep) -> None:
 async def send_reminder(id: UUID, write: CoupleWriteDep) -> None:
     """Does nothing if the question's reminder was already sent or the partner has answered."""
     await remind_partner_once(write, await get_own_record(write, Answer, id))
-
-
-@router.post("/{id}/seen", status_code=204)
-async def mark_reveal_seen(id: UUID, write: PrivateWriteDep) -> None:
-    await get_own_record(write, Answer, id)
-    answer = await get_revealed_answer(write, id)
-    if answer.reveal_seen_at is None:
-        answer.reveal_seen_at = write.now
-        await mark_record_changed(write, answer)

@@ -12,6 +12,7 @@ from twinleaf.questions.models import CustomQuestion
 from twinleaf.questions.schedule import load_calendar, load_schedule
 from twinleaf.records.schemas import RecordCreated
 from twinleaf.records.service import create_record, get_created_at, get_own_record, get_record
+from twinleaf.records.unseen_items import announce_record
 from twinleaf.records.writes import CoupleWrite
 
 
@@ -23,6 +24,8 @@ async def submit_answer(write: CoupleWrite, body: AnswerCreate) -> RecordCreated
     else:
         partner_answer.revealed_at = write.now
         partner_answer.version = write.version
+        await announce_record(write, write.member.partner_id, Answer, partner_answer.id)
+        await announce_record(write, write.member.user_id, Answer, body.id)
 
     await validate_answer_content(write, body)
 

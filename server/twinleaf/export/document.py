@@ -24,6 +24,7 @@ from twinleaf.records.visibility import RecordType, load_visible_rows
 from twinleaf.registry import RECORD_TYPES
 from twinleaf.sync.photo_keys import list_couple_photo_keys, list_record_photo_keys
 from twinleaf.users.models import User
+from twinleaf.users.service import load_locale
 
 BATCH_SIZE = 250
 
@@ -63,11 +64,12 @@ async def write_document(
         await file.write(details_json.removesuffix("\n}").encode())
         for table_name in RECORD_TYPES:
             await write_list_field(file, table_name, collect_references(table_name))
-        questions = stream_questions(session, member.couple_id, answered_dates)
+        questions = stream_questions(session, member, answered_dates)
         await write_list_field(file, "daily_questions", questions)
         await file.write(b"\n}\n")
     await file.flush()
-    return ExportDocument(file.wrapped, await file.tell(), photo_keys)
+    # The cover can also be a photo of a memory.
+    return ExportDocument(file.wrapped, await file.tell(), list(dict.fromkeys(photo_keys)))
 
 
 async def load_details(session: AsyncSession, couple_id: UUID, viewer: Viewer) -> DataExport:
@@ -99,13 +101,14 @@ async def stream_records(
 
 
 async def stream_questions(
-    session: AsyncSession, couple_id: UUID, dates: set[date]
+    session: AsyncSession, member: Member, dates: set[date]
 ) -> AsyncIterator[list[DailyQuestionRead]]:
-    calendar = await load_calendar(session, couple_id)
+    calendar = await load_calendar(session, member.couple_id)
+    locale = await load_locale(session, member.user_id)
     sorted_dates = sorted(dates)
     for index in range(0, len(sorted_dates), BATCH_SIZE):
         batch = sorted_dates[index : index + BATCH_SIZE]
-        schedule = await load_schedule(session, calendar, batch[0], batch[-1])
+        schedule = await load_schedule(session, calendar, batch[0], batch[-1], locale)
         yield [question for question in schedule if question.question_date in dates]
 
 

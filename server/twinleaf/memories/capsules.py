@@ -11,6 +11,7 @@ from twinleaf.couples.service import increment_couple_version
 from twinleaf.memories.models import Memory
 from twinleaf.notifications.messages import build_capsule_notification
 from twinleaf.notifications.service import build_push, enqueue_pushes
+from twinleaf.records.unseen_items import UnseenItems
 
 # Each of their couples stays locked until the transaction commits.
 CAPSULES_PER_TRANSACTION = 10
@@ -48,6 +49,8 @@ async def open_next_capsules(context: AppContext) -> bool:
             await publish_event(session, "records_changed", couple.member_ids)
             notification = build_capsule_notification(capsule.id)
             for user_id in couple.member_ids:
+                items = UnseenItems(await session.connection(), couple.id, user_id, "memories")
+                await items.add_item(capsule.id, now)
                 pushes.append(build_push(notification, couple.id, user_id, now))
         await enqueue_pushes(session, pushes, now)
     return bool(pushes)

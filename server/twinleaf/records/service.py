@@ -14,6 +14,7 @@ from twinleaf.records.attachments import list_photo_keys, set_parent_photos
 from twinleaf.records.models import UNSHARED_VERSION, CoupleRecord, Tombstone, get_collection_name
 from twinleaf.records.private_changes import store_private_change
 from twinleaf.records.schemas import RecordCreate, RecordCreated
+from twinleaf.records.unseen_items import announce_created_record, retract_record
 from twinleaf.records.writes import CoupleWrite
 
 RecordT = TypeVar("RecordT", bound=CoupleRecord)
@@ -47,6 +48,7 @@ async def create_record(
         await store_private_change(write, model, body.id)
     if photo_keys := list_photo_keys(model, values):
         await set_parent_photos(write, model.__tablename__, body.id, photo_keys)
+    await announce_created_record(write, model, values)
     return RecordCreated(id=body.id)
 
 
@@ -91,6 +93,8 @@ async def delete_record(write: CoupleWrite, record: CoupleRecord) -> None:
         await create_tombstones(write, record, [write.member.user_id, write.member.partner_id])
     if record.photo_columns:
         await set_parent_photos(write, record.__tablename__, record.id, [])
+    for viewer_id in (write.member.user_id, write.member.partner_id):
+        await retract_record(write, viewer_id, record)
     await write.session.delete(record)
     await write.session.flush()
 

@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, and_, delete, exists, select
 from twinleaf.records.models import UNSHARED_VERSION, CoupleRecord, Tombstone, get_collection_name
 from twinleaf.records.private_changes import store_private_change
 from twinleaf.records.service import build_duplicate_error, create_tombstones
+from twinleaf.records.unseen_items import retract_record
 from twinleaf.records.writes import CoupleWrite
 
 
@@ -19,6 +20,7 @@ async def share_record(write: CoupleWrite, record: CoupleRecord) -> None:
 
 async def unshare_record(write: CoupleWrite, record: CoupleRecord) -> None:
     await create_tombstones(write, record, [write.member.partner_id])
+    await retract_record(write, write.member.partner_id, record)
     record.version = UNSHARED_VERSION
     await store_private_change(write, type(record), record.id)
 

@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from sqlalchemy.orm import Mapped
 
 from twinleaf.records.models import CoupleRecord
@@ -11,3 +13,5 @@ class Reflection(CoupleRecord):
     prompt_text: Mapped[str]
     text: Mapped[str]
     shared: Mapped[bool]
+    # When the server last made it visible to the partner. Null while it is private.
+    shared_at: Mapped[datetime | None]

@@ -19,7 +19,9 @@ async def create_reflection(body: ReflectionCreate, write: PrivateWriteDep) -> R
     await require_unused_id(write, Reflection, body.id)
     if body.shared:
         await share_private_write(write)
-    return await create_record(write, Reflection, body)
+    return await create_record(
+        write, Reflection, body, shared_at=write.now if body.shared else None
+    )
 
 
 @router.patch("/{id}", status_code=204)

@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -32,3 +33,4 @@ class ReflectionRead(RecordRead):
     prompt_text: str
     text: str
     shared: bool
+    shared_at: datetime | None

@@ -4,9 +4,7 @@ from fastapi import APIRouter, BackgroundTasks
 
 from twinleaf.auth.dependencies import PairedUserDep
 from twinleaf.core.context import ContextDep
-from twinleaf.core.errors import ApiError
 from twinleaf.records.idempotency import ReplayedRequest, calculate_request_digest
-from twinleaf.records.service import get_record, mark_record_changed
 from twinleaf.records.writes import IdempotencyKeyHeader, begin_couple_write
 from twinleaf.signals.models import Signal
 from twinleaf.signals.schemas import SignalCreate, SignalRead
@@ -44,17 +42,3 @@ async def send_signal(
         sent_at=signal.created_at,
         seen_at=None,
     )
-
-
-@router.post("/{id}/seen", status_code=204)
-async def mark_signal_seen(
-    id: UUID, member: PairedUserDep, context: ContextDep, background_tasks: BackgroundTasks
-) -> None:
-    # An event would tell the sender that the receiver is using the app right now.
-    async with begin_couple_write(context, member, background_tasks, is_private=True) as write:
-        signal = await get_record(write, Signal, id)
-        if signal.author_id == member.user_id:
-            raise ApiError(403, "not_receiver", f"id={id} was sent by the caller")
-        if signal.seen_at is None:
-            signal.seen_at = write.now
-            await mark_record_changed(write, signal)

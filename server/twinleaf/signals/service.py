@@ -5,6 +5,7 @@ from sqlalchemy import func, select
 from twinleaf.notifications.messages import build_signal_notification
 from twinleaf.notifications.service import notify_partner
 from twinleaf.rate_limits.service import HOUR, build_rate_limit_error
+from twinleaf.records.unseen_items import announce_record
 from twinleaf.records.writes import CoupleWrite
 from twinleaf.signals.models import Signal
 from twinleaf.signals.schemas import SignalCreate
@@ -39,5 +40,6 @@ async def create_signal(write: CoupleWrite, signal_id: UUID, body: SignalCreate)
         pattern=body.pattern,
     )
     write.session.add(signal)
+    await announce_record(write, write.member.partner_id, Signal, signal.id)
     await notify_partner(write, build_signal_notification(body.kind, write.member, signal_id))
     return signal

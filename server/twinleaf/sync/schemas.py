@@ -16,8 +16,10 @@ from twinleaf.gratitudes.schemas import GratitudeRead
 from twinleaf.memories.schemas import MemoryRead
 from twinleaf.photos.schemas import PhotoPreview
 from twinleaf.plans.schemas import PlanRead, PlanStepRead
+from twinleaf.reactions.schemas import ReactionRead
 from twinleaf.records.schemas import RecordRow
 from twinleaf.reflections.schemas import ReflectionRead
+from twinleaf.seen.schemas import UnseenItemRead
 from twinleaf.signals.schemas import SignalRead
 from twinleaf.songs.schemas import SongRead
 from twinleaf.users.schemas import MemberRead
@@ -44,6 +46,7 @@ class RecordCollections(ResponseModel):
     reflections: list[ReflectionRead] = Field(default_factory=list)
     signals: list[SignalRead] = Field(default_factory=list)
     songs: list[SongRead] = Field(default_factory=list)
+    unseen_items: list[UnseenItemRead] = Field(default_factory=list)
     vision_cards: list[VisionCardRead] = Field(default_factory=list)
     wish_items: list[WishItemRead] = Field(default_factory=list)
 

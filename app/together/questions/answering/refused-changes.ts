@@ -29,8 +29,7 @@ export function listRefusedChanges(entries: OutboxEntry[], ownAnswer: Answer): R
     .filter((entry) => isRefusedBy(entry, ownAnswer))
     .map(({ recordId, sequence }) => {
       const blockedEntries = entries.filter(
-        (entry) =>
-          entry.recordId === recordId && entry.sequence >= sequence && entry.operation !== 'seen',
+        (entry) => entry.recordId === recordId && entry.sequence >= sequence,
       );
       const texts = blockedEntries.map(({ fields }) => fields.text);
       return {

@@ -41,9 +41,7 @@ describe('the first view of a reveal', () => {
   test('is reported to the server', async () => {
     await receiveReveal();
 
-    await waitFor(() =>
-      expect(environment.api.listRecords('answers')[0].revealSeenAt).not.toBeNull(),
-    );
+    await waitFor(() => expect(environment.api.listRecords('unseenItems')).toEqual([]));
   });
 
   test('plays one haptic, which a restart does not repeat', async () => {

@@ -3,8 +3,9 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useIsScreenVisible } from '@/components/use-is-screen-visible';
-import { type Answer, useAnswerActions } from '@/hooks/use-answers';
+import type { Answer } from '@/hooks/use-answers';
 import { useAdapters } from '@/hooks/use-services';
+import { useMarkSeenOnView, useUnseenIds } from '@/hooks/use-unseen';
 
 /**
  * Becomes true when an unseen reveal is first on screen. At that moment it plays the haptic and
@@ -12,16 +13,16 @@ import { useAdapters } from '@/hooks/use-services';
  */
 export function useFirstRevealView(ownAnswer: Answer): boolean {
   const { haptics } = useAdapters();
-  const { markRevealSeen } = useAnswerActions(ownAnswer);
+  const isUnseen = useUnseenIds('answers').has(ownAnswer.id);
   const isScreenVisible = useIsScreenVisible();
   const [isFirstView, setIsFirstView] = useState(false);
-  if (!isFirstView && isScreenVisible && ownAnswer.revealSeenAt === null) setIsFirstView(true);
+  if (!isFirstView && isScreenVisible && isUnseen) setIsFirstView(true);
+  useMarkSeenOnView('answers', ownAnswer.id, isFirstView);
 
   useEffect(() => {
     if (!isFirstView) return;
     haptics.playHaptic('success');
     AccessibilityInfo.announceForAccessibility(t`Both answers are open`);
-    void markRevealSeen();
-  }, [isFirstView, haptics, markRevealSeen]);
+  }, [isFirstView, haptics]);
   return isFirstView;
 }
