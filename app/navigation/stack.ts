@@ -9,7 +9,8 @@ export type TabParamList = {
   /** `newMemory` opens the editor with these values. */
   Memories: { newMemory: { title: string; happenedOn: string } } | undefined;
   Together: { segment: 'question' | 'gratitude' | 'reflection' } | undefined;
-  Plans: { segment: 'vision' | 'wishlist' | 'fund' | 'future' } | undefined;
+  /** `visionCardId` opens that card in the viewer. */
+  Plans: { segment: 'vision' | 'wishlist' | 'fund' | 'future'; visionCardId?: string } | undefined;
   Me: undefined;
 };
 
@@ -28,13 +29,17 @@ type StackParamList = {
   WidgetHelp: undefined;
   Signal: { signalId: string };
   RecentSignals: undefined;
+  CheckIn: { checkInId: string };
   CheckIns: undefined;
+  Activity: undefined;
 
   Memory: { memoryId: string; photoIndex?: number };
   PhotoImport: undefined;
 
   Question: { questionId: string; questionDate: string };
   QuestionHistory: undefined;
+  Gratitude: { gratitudeId: string };
+  Reflection: { reflectionId: string };
 
   Goal: { fundId: string };
   Plan: { planId: string };
