@@ -13,11 +13,11 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { usePeople } from '@/hooks/use-couple';
 import { useNow } from '@/hooks/use-now';
 import { useAdapters } from '@/hooks/use-services';
+import { useMarkSeen } from '@/hooks/use-unseen';
 import { formatDate, formatTime } from '@/utils/date-format';
 import { countDaysBetween, getLocalDate } from '@/utils/dates';
 
 import type { Memory } from '../memory';
-import { useMarkSeen } from '@/hooks/use-unseen';
 import { OPENING_DURATION_MS, OpeningAnimation } from './opening-animation';
 
 const Content = styled(CenteredColumn)`

@@ -5,8 +5,8 @@ import { type ReactElement, useMemo } from 'react';
 import { SectionLabel } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { useCurrentQuestionDate } from '@/hooks/use-daily-questions';
-import { formatRelativeDate } from '@/utils/date-format';
 import { useUnseenIds } from '@/hooks/use-unseen';
+import { formatRelativeDate } from '@/utils/date-format';
 
 import { OrphanedDraft } from './orphaned-draft';
 import { useDraftedQuestionKeys } from './question-drafts';

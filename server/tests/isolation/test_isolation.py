@@ -232,7 +232,7 @@ async def test_no_route_returns_the_couples_data(non_member, ann, target, send_e
 
 
 @pytest.mark.parametrize("non_member", NON_MEMBERS, indirect=True)
-async def test_no_route_changes_a_members_rows(non_member, ann, context, send_every_route):
+async def test_no_route_changes_a_members_rows(non_member, ann, ben, context, send_every_route):
     rows_before = await find_rows_containing(context, ann.id)
 
     await send_every_route(non_member)
@@ -240,4 +240,9 @@ async def test_no_route_changes_a_members_rows(non_member, ann, context, send_ev
     rows_after = await find_rows_containing(context, ann.id)
     # An ex-partner's DELETE /me clears their own id from the couple row.
     del rows_before["couples"], rows_after["couples"]
+    if non_member is ben:
+        # It also deletes their responses to Ann's answer, and hers to theirs.
+        for rows in (rows_before, rows_after):
+            rows.pop("comments", None)
+            rows.pop("reactions", None)
     assert rows_after == rows_before
