@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
+from twinleaf.core.locales import Locale
 from twinleaf.core.push import Platform, PushPayload
 
 
@@ -11,13 +12,13 @@ class FakeMailer:
     def __init__(self) -> None:
         self.codes_by_email: dict[str, str] = {}
 
-    async def send_code(self, email: str, code: str) -> None:
+    async def send_code(self, email: str, code: str, locale: Locale) -> None:
         self.codes_by_email[email] = code
 
 
 class ConsoleMailer(FakeMailer):
-    async def send_code(self, email: str, code: str) -> None:
-        await super().send_code(email, code)
+    async def send_code(self, email: str, code: str, locale: Locale) -> None:
+        await super().send_code(email, code, locale)
         print(f"Sign-in code for {email}: {code}", flush=True)
 
 

@@ -12,6 +12,7 @@ from twinleaf.auth.models import EmailCode
 from twinleaf.core.context import AppContext
 from twinleaf.core.errors import ApiError
 from twinleaf.core.hashing import compute_keyed_hash
+from twinleaf.core.locales import Locale
 from twinleaf.rate_limits.service import (
     HOUR,
     RateLimit,
@@ -29,14 +30,14 @@ def hash_code(context: AppContext, email: str, code: str) -> bytes:
     return compute_keyed_hash(context.settings, f"{email}:{code}")
 
 
-async def issue_code(context: AppContext, email: str) -> None:
+async def issue_code(context: AppContext, email: str, locale: Locale) -> None:
     """Mail a new code. Earlier codes stay valid, and a failed delivery changes nothing."""
     attempt_ids = await record_attempt(
         context, RateLimit("code_requests", email, MAX_CODE_REQUESTS_PER_HOUR, HOUR)
     )
     code = f"{secrets.randbelow(1_000_000):06d}"
     try:
-        await context.mailer.send_code(email, code)
+        await context.mailer.send_code(email, code, locale)
     except ApiError:
         await delete_attempts(context, attempt_ids)
         raise

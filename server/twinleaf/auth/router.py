@@ -16,7 +16,7 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 @router.post("/request-code", status_code=204, dependencies=[Depends(limit_client_address)])
 async def request_code(body: CodeRequest, context: ContextDep) -> None:
-    await issue_code(context, body.email)
+    await issue_code(context, body.email, body.locale)
 
 
 @router.post("/verify", dependencies=[Depends(limit_client_address)])

@@ -3,6 +3,7 @@ from typing import Annotated
 
 from pydantic import AfterValidator, EmailStr, StringConstraints
 
+from twinleaf.core.locales import SOURCE_LOCALE, Locale
 from twinleaf.core.schemas import RequestModel, ResponseModel, constrain_text
 from twinleaf.users.schemas import UserRead
 
@@ -28,6 +29,7 @@ Password = Annotated[
 
 class CodeRequest(RequestModel):
     email: Email
+    locale: Locale = SOURCE_LOCALE
 
 
 class SignInRequest(RequestModel):

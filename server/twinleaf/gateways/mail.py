@@ -6,7 +6,9 @@ from email.utils import formatdate, make_msgid, parseaddr
 import aiosmtplib
 
 from twinleaf.core.errors import ApiError
+from twinleaf.core.locales import Locale
 from twinleaf.core.settings import Settings
+from twinleaf.core.translations import load_translations
 
 logger = logging.getLogger(__name__)
 
@@ -19,13 +21,13 @@ class SmtpMailer:
     def __init__(self, settings: Settings) -> None:
         self.settings = settings
 
-    async def send_code(self, email: str, code: str) -> None:
+    async def send_code(self, email: str, code: str, locale: Locale) -> None:
         password = self.settings.SMTP_PASSWORD
         security = get_smtp_security(self.settings)
         try:
             async with asyncio.timeout(SMTP_TIMEOUT_SECONDS):
                 await aiosmtplib.send(
-                    build_code_message(self.settings.MAIL_FROM, email, code),
+                    build_code_message(self.settings.MAIL_FROM, email, code, locale),
                     recipients=[email],
                     hostname=self.settings.SMTP_HOST,
                     port=self.settings.SMTP_PORT,
@@ -51,16 +53,18 @@ def get_reply_code(error: Exception) -> int | None:
     return error.code if isinstance(error, aiosmtplib.SMTPResponseException) else None
 
 
-def build_code_message(sender: str, recipient: str, code: str) -> EmailMessage:
-    message = EmailMessage()
-    message["From"] = sender
-    message["To"] = recipient
-    message["Subject"] = f"{code} is your Twinleaf code"
-    message["Date"] = formatdate()
-    message["Message-ID"] = make_msgid(domain=parseaddr(sender)[1].rpartition("@")[2])
-    message.set_content(
-        f"Your Twinleaf code is {code}\n\n"
+def build_code_message(sender: str, recipient: str, code: str, locale: Locale) -> EmailMessage:
+    _ = load_translations(locale).gettext
+    body = _(
+        "Your Twinleaf code is {code}\n\n"
         "It works once, for the next 10 minutes. Keep it to yourself.\n"
         "If you didn't ask for it, you can ignore this email.\n"
     )
+    message = EmailMessage()
+    message["From"] = sender
+    message["To"] = recipient
+    message["Subject"] = _("{code} is your Twinleaf code").format(code=code)
+    message["Date"] = formatdate()
+    message["Message-ID"] = make_msgid(domain=parseaddr(sender)[1].rpartition("@")[2])
+    message.set_content(body.format(code=code))
     return message

@@ -11,8 +11,9 @@ from twinleaf.auth.codes import issue_code, verify_code
 from twinleaf.auth.schemas import normalize_code
 from twinleaf.core.context import ContextDep
 from twinleaf.core.errors import ApiError
-from twinleaf.pages.rendering import render_page
-from twinleaf.pages.schemas import DELETE_CONFIRMATION, DeletionForm
+from twinleaf.core.locales import Locale
+from twinleaf.pages.rendering import BrowserLocaleDep, render_page
+from twinleaf.pages.schemas import DeletionForm, translate_confirmation
 from twinleaf.pages.service import unpair_and_delete_account
 from twinleaf.photos.cleanup import delete_released_photos
 from twinleaf.rate_limits.dependencies import ClientAddressDep, limit_client_address
@@ -30,17 +31,18 @@ async def get_page_asset(name: str) -> FileResponse:
 
 
 @router.get("/privacy")
-async def get_privacy_page(context: ContextDep) -> HTMLResponse:
+async def get_privacy_page(context: ContextDep, locale: BrowserLocaleDep) -> HTMLResponse:
     return render_page(
         "privacy.html",
+        locale,
         operator_name=context.settings.OPERATOR_NAME,
         operator_contact=context.settings.OPERATOR_CONTACT,
     )
 
 
 @router.get("/delete-account")
-async def get_deletion_page() -> HTMLResponse:
-    return render_page("deletion_request.html", email="", error=None)
+async def get_deletion_page(locale: BrowserLocaleDep) -> HTMLResponse:
+    return render_page("deletion_request.html", locale, email="", error=None)
 
 
 @router.post("/delete-account")
@@ -48,44 +50,51 @@ async def submit_deletion_form(
     form: Annotated[DeletionForm, Form()],
     context: ContextDep,
     client_address: ClientAddressDep,
+    locale: BrowserLocaleDep,
     background_tasks: BackgroundTasks,
 ) -> HTMLResponse:
     """No response depends on whether the address has an account."""
     email = form.parse_email()
     if email is None:
-        return render_page("deletion_request.html", 422, email=form.email, error="invalid_email")
-    if form.step == "confirmation" and not form.is_confirmed:
-        return render_form_error(form, 422, "not_confirmed")
+        return render_page(
+            "deletion_request.html", locale, 422, email=form.email, error="invalid_email"
+        )
+    if form.step == "confirmation" and not form.is_confirmed(locale):
+        return render_form_error(form, locale, 422, "not_confirmed")
 
     try:
         await limit_client_address(context, client_address)
         if form.step == "request":
-            await issue_code(context, email)
+            await issue_code(context, email, locale)
             return render_page(
                 "deletion_confirmation.html",
+                locale,
                 email=email,
                 code="",
-                word=DELETE_CONFIRMATION,
+                word=translate_confirmation(locale),
                 error=None,
             )
         await verify_code(context, email, normalize_code(form.code), client_address)
         await unpair_and_delete_account(context, email)
     except ApiError as error:
         retry_after_seconds = int((error.headers or {}).get("Retry-After", 0))
-        return render_form_error(form, error.status_code, error.body.code, retry_after_seconds)
+        return render_form_error(
+            form, locale, error.status_code, error.body.code, retry_after_seconds
+        )
     background_tasks.add_task(delete_released_photos, context)
-    return render_page("deletion_result.html", email=email)
+    return render_page("deletion_result.html", locale, email=email)
 
 
 def render_form_error(
-    form: DeletionForm, status_code: int, error: str, retry_after_seconds: int = 0
+    form: DeletionForm, locale: Locale, status_code: int, error: str, retry_after_seconds: int = 0
 ) -> HTMLResponse:
     return render_page(
         f"deletion_{form.step}.html",
+        locale,
         status_code,
         email=form.email,
         code=form.code,
-        word=DELETE_CONFIRMATION,
+        word=translate_confirmation(locale),
         error=error,
         retry_after_minutes=math.ceil(retry_after_seconds / 60),
     )

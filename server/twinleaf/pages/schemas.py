@@ -3,8 +3,14 @@ from typing import Literal
 from pydantic import BaseModel, ValidationError
 
 from twinleaf.auth.schemas import CodeRequest
+from twinleaf.core.locales import Locale
+from twinleaf.core.translations import N_, load_translations
 
-DELETE_CONFIRMATION = "DELETE"
+DELETE_CONFIRMATION = N_("DELETE")
+
+
+def translate_confirmation(locale: Locale) -> str:
+    return load_translations(locale).gettext(DELETE_CONFIRMATION)
 
 
 class DeletionForm(BaseModel):
@@ -15,9 +21,9 @@ class DeletionForm(BaseModel):
     code: str = ""
     confirmation: str = ""
 
-    @property
-    def is_confirmed(self) -> bool:
-        return self.confirmation.strip().upper() == DELETE_CONFIRMATION
+    def is_confirmed(self, locale: Locale) -> bool:
+        accepted_words = (DELETE_CONFIRMATION, translate_confirmation(locale))
+        return self.confirmation.strip().upper() in accepted_words
 
     def parse_email(self) -> str | None:
         try:

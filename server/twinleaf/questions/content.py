@@ -2,6 +2,7 @@
 
 import csv
 from functools import cache
+from hashlib import sha256
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 from uuid import UUID, uuid5
@@ -61,6 +62,13 @@ def read_entries(file_name: str, model: type[EntryT]) -> list[EntryT]:
     with (CONTENT_DIRECTORY / file_name).open(encoding="utf-8", newline="") as file:
         rows = csv.DictReader(file, delimiter="\t", quoting=csv.QUOTE_NONE)
         return [model.model_validate(row) for row in rows]
+
+
+@cache
+def compute_content_digest() -> str:
+    """Return a value that changes with the wording of any question, pack or translation."""
+    paths = sorted(CONTENT_DIRECTORY.rglob("*.tsv"))
+    return sha256(b"".join(path.read_bytes() for path in paths)).hexdigest()[:8]
 
 
 def derive_question_id(key: str) -> UUID:

@@ -16,6 +16,7 @@ from twinleaf.gratitudes.schemas import GratitudeRead
 from twinleaf.memories.schemas import MemoryRead
 from twinleaf.photos.schemas import PhotoPreview
 from twinleaf.plans.schemas import PlanRead, PlanStepRead
+from twinleaf.questions.content import compute_content_digest
 from twinleaf.reactions.schemas import ReactionRead
 from twinleaf.records.schemas import RecordRow
 from twinleaf.reflections.schemas import ReflectionRead
@@ -75,5 +76,9 @@ class SyncPage(RecordCollections):
     tombstones: list[TombstoneRead] = Field(default_factory=list)
     photo_previews: list[PhotoPreview] = Field(
         default_factory=list, description="For the photos of `couple` and of this page's records."
+    )
+    questions_digest: str = Field(
+        default_factory=compute_content_digest,
+        description="When it changes, cached daily questions and packs are outdated.",
     )
     progress: float = Field(default=1, description="The share of all versions up to `cursor`.")
