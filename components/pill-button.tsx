@@ -16,7 +16,7 @@ const TouchTarget = styled(Touchable)`
   justify-content: center;
 `;
 
-const Pill = styled.View<{ $isFilled: boolean }>`
+const Pill = styled.View<{ $fillColor?: ColorName }>`
   min-height: 34px;
   padding: ${getSpacing('xs')} ${getSpacing('md')};
   flex-direction: row;
@@ -24,8 +24,8 @@ const Pill = styled.View<{ $isFilled: boolean }>`
   justify-content: center;
   gap: ${getSpacing('xs')};
   border-radius: ${getRadius('pill')};
-  border: 1px solid ${({ theme, $isFilled }) => theme.colors[$isFilled ? 'primary' : 'border']};
-  background-color: ${({ theme, $isFilled }) => theme.colors[$isFilled ? 'primary' : 'surface']};
+  border: 1px solid ${({ theme, $fillColor }) => theme.colors[$fillColor ?? 'border']};
+  background-color: ${({ theme, $fillColor }) => theme.colors[$fillColor ?? 'surface']};
 `;
 
 interface PillButtonProps extends Pick<
@@ -40,6 +40,7 @@ interface PillButtonProps extends Pick<
   /** Defaults to the label's colour. */
   iconColor?: ColorName;
   isFilled?: boolean;
+  fillColor?: ColorName;
 }
 
 export function PillButton({
@@ -49,12 +50,13 @@ export function PillButton({
   color = 'text',
   iconColor,
   isFilled = false,
+  fillColor = 'primary',
   ...touchableProps
 }: PillButtonProps): ReactElement {
   const foreground = isFilled ? 'onPrimary' : color;
   return (
     <TouchTarget aria-label={label} onPress={() => void onPress()} {...touchableProps}>
-      <Pill $isFilled={isFilled}>
+      <Pill $fillColor={isFilled ? fillColor : undefined}>
         {icon && <Icon name={icon} size={17} color={iconColor ?? foreground} />}
         {label ? (
           <AppText variant="label" color={foreground}>

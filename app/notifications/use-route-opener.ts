@@ -1,8 +1,14 @@
-import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
+import {
+  CommonActions,
+  NavigationContainerRefContext,
+  StackActions,
+} from '@react-navigation/native';
+import isMatch from 'lodash/isMatch';
+import omit from 'lodash/omit';
+import pick from 'lodash/pick';
 import { use, useMemo } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
-import { shallow } from 'zustand/shallow';
 
 import type { TabParamList } from '@/app/navigation/stack';
 import { useCancelDialogs } from '@/components/dialog';
@@ -41,14 +47,19 @@ export function useRouteOpener(): RouteOpener | null {
         const segment = (currentRoute.params as TabParamList['Together'])?.segment ?? 'question';
         return segment === 'question' && getQuestionKey(params) === todaysQuestionKey;
       }
-      return currentRoute?.name === name && shallow<unknown>(currentRoute.params, params);
+      // `commentId` is a position within a screen.
+      const recordParams = omit(params, 'commentId');
+      return currentRoute?.name === name && isMatch(currentRoute.params ?? {}, recordParams);
     };
 
     return {
       isRouteVisible,
       openRoute(route) {
         cancelDialogs();
-        if (isRouteVisible(route)) return;
+        if (isRouteVisible(route)) {
+          navigation.dispatch(CommonActions.setParams(pick(route.params, 'commentId')));
+          return;
+        }
         Keyboard.dismiss();
         // `navigate` would replace the params of an open screen, in which the user may be typing.
         navigation.dispatch(StackActions.push(route.name, route.params));

@@ -1,6 +1,7 @@
 import { i18n, type MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
 
+import { findReactionOption } from '@/components/responses/reaction-options';
 import { getMood } from '@/app/home/check-ins/moods';
 import { type PlanStatus, STATUS_STYLES } from '@/app/plans/future/plan-status';
 import type { TextFieldName } from '@/services/sync/collections';
@@ -12,12 +13,6 @@ interface FieldDisplay {
   /** Defaults to `String`. It is not called with an empty value. */
   formatValue?(value: unknown, moneyFormat: MoneyFormat): string;
 }
-
-const REACTION_LABELS: Record<string, MessageDescriptor> = {
-  love: msg({ message: 'Loved', context: 'reaction to an answer' }),
-  laugh: msg({ message: 'Laughed', context: 'reaction to an answer' }),
-  wow: msg({ message: 'Amazed', context: 'reaction to an answer' }),
-};
 
 const DATE_DISPLAY = { label: msg`Date`, formatValue: (date: string) => formatDate(date) };
 
@@ -60,7 +55,7 @@ export const FIELD_DISPLAYS: Record<TextFieldName, FieldDisplay> & Record<string
   },
   kind: {
     label: msg`Reaction`,
-    formatValue: (kind: string) => i18n._(REACTION_LABELS[kind] ?? msg`Reaction`),
+    formatValue: (kind: string) => i18n._(findReactionOption(kind)?.label ?? msg`Reaction`),
   },
   choiceIndex: {
     label: msg`Answer`,

@@ -11,7 +11,6 @@ import { FieldBox, FieldFrame, type FieldFrameProps, getBorderColor } from './fi
 
 /** A short field shows its counter from this share of its limit. */
 const COUNTER_THRESHOLD = 0.8;
-const MAX_INPUT_HEIGHT = 260;
 
 export interface TextFieldProps
   extends FieldFrameProps, Omit<TextInputProps, 'maxLength' | 'style'> {
@@ -20,6 +19,8 @@ export interface TextFieldProps
   characterLimit?: number;
   /** The initial height of a `multiline` field. */
   lineCount?: number;
+  /** The height from which a `multiline` field scrolls. */
+  maxLineCount?: number;
   icon?: IconName;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -32,6 +33,7 @@ export function TextField({
   errorMessage,
   characterLimit,
   lineCount = 4,
+  maxLineCount = 11,
   icon,
   trailing,
   ...inputProps
@@ -43,7 +45,7 @@ export function TextField({
   const multilineStyle = {
     lineHeight,
     minHeight: lineHeight * lineCount + 2 * spacing.md,
-    maxHeight: MAX_INPUT_HEIGHT,
+    maxHeight: lineHeight * maxLineCount + 2 * spacing.md,
   };
   const characterCount = countCharacters(inputProps.value);
   const isTall = inputProps.multiline && lineCount > 1;

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useDraft } from '@/hooks/use-draft';
 
 import { getDraftKey } from './question-drafts';
-import { UnsentTextCard } from './unsent-text-card';
+import { UnsentTextCard } from '@/components/unsent-text-card';
 
 /** The draft, if there is one, of an answer to a custom question that has been deleted. */
 export function OrphanedDraft({ questionKey }: { questionKey: string }): ReactElement | null {

@@ -14,7 +14,7 @@ import { cleanText } from '@/utils/text';
 import { listRefusedChanges } from './refused-changes';
 import { splitText } from './split-text';
 import { getDraftKey } from '../question-drafts';
-import { type UnsentTextAction, UnsentTextCard } from '../unsent-text-card';
+import { type UnsentTextAction, UnsentTextCard } from '@/components/unsent-text-card';
 
 interface UnappliedChangesProps {
   ownAnswer: Answer;

@@ -10,7 +10,7 @@ import { useToday } from '@/hooks/use-now';
 import { formatRelativeDate, formatTime } from '@/utils/date-format';
 import { getLocalDate } from '@/utils/dates';
 
-import { ReactionPicker, ReceivedReaction } from './reactions';
+import { Reactions } from '@/components/responses/reactions';
 import { useFirstRevealView } from './use-first-reveal-view';
 import { AnswerCard } from '../answer-card';
 
@@ -43,12 +43,18 @@ export function RevealedAnswers({
       <Animated.View key={String(isFirstView)} entering={isFirstView ? flipAnimation : undefined}>
         <AnswerCard author={partner} trailing={<AnswerTime answer={partnerAnswer} />}>
           <AppText selectable>{partnerAnswer.text}</AppText>
-          <ReactionPicker answerId={partnerAnswer.id} />
+          <Reactions
+            target={{ targetCollection: 'answers', targetId: partnerAnswer.id }}
+            authorId={partner.id}
+          />
         </AnswerCard>
       </Animated.View>
       <AnswerCard author={viewer} trailing={<AnswerTime answer={ownAnswer} />}>
         <AppText selectable>{ownAnswer.text}</AppText>
-        <ReceivedReaction answerId={ownAnswer.id} />
+        <Reactions
+          target={{ targetCollection: 'answers', targetId: ownAnswer.id }}
+          authorId={viewer.id}
+        />
       </AnswerCard>
     </>
   );

@@ -1,0 +1,93 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactElement, type ReactNode, useContext, useMemo } from 'react';
+import { ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled, { useTheme } from 'styled-components/native';
+
+import { useScrollProps } from '@/components/scrolling';
+import { useIsScreenVisible } from '@/components/use-is-screen-visible';
+import { getSpacing } from '@/constants/theme';
+import { type ResponseTarget, useMarkResponsesSeen } from '@/hooks/use-responses';
+
+import { ReplyComposer } from './reply-composer';
+import { ReplyThread } from './reply-thread';
+import { useConversationScroll } from './use-conversation-scroll';
+
+const FooterArea = styled.View`
+  margin-top: auto;
+  gap: ${getSpacing('md')};
+`;
+
+/** The raised centre of the tab bar reaches into the screen above it. */
+const ComposerArea = styled.View<{ $isAboveTabBar: boolean }>`
+  padding: ${getSpacing('sm')} ${getSpacing('lg')};
+  padding-bottom: ${({ theme, $isAboveTabBar }) => theme.spacing[$isAboveTabBar ? 'xl' : 'md']}px;
+`;
+
+interface ConversationBodyProps {
+  /** The record that new replies belong to. */
+  target: ResponseTarget;
+  /** A second record whose replies join the thread, such as the other answer to a question. */
+  relatedTargetId?: string;
+  /** The reply to scroll to and highlight. */
+  commentId?: string;
+  draftKey?: string;
+  /** Leaves out the composer. */
+  isReadOnly?: boolean;
+  /** Follows the replies, and sits at the bottom while the content is short. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/**
+ * The body of a screen that shows a record with its replies, and a composer above the keyboard.
+ * It must be a direct child of `Screen`. It marks the replies and reactions as seen.
+ */
+export function ConversationBody({
+  target,
+  relatedTargetId,
+  commentId,
+  draftKey,
+  isReadOnly,
+  footer,
+  children,
+}: ConversationBodyProps): ReactElement {
+  const { spacing } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const { contentContainerStyle, ...scrollProps } = useScrollProps();
+  const { scrollViewProps, measureFooter, followThread, scrollToReply } = useConversationScroll();
+  const targetIds = useMemo(
+    () => (relatedTargetId ? [target.targetId, relatedTargetId] : [target.targetId]),
+    [target.targetId, relatedTargetId],
+  );
+  useMarkResponsesSeen(targetIds, useIsScreenVisible());
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, marginBottom: bottomInset }}>
+      <ScrollView
+        {...scrollProps}
+        {...scrollViewProps}
+        contentContainerStyle={[
+          contentContainerStyle,
+          { gap: spacing.md, paddingBottom: spacing.sm },
+        ]}
+      >
+        {children}
+        <ReplyThread
+          targetIds={targetIds}
+          highlightedId={commentId}
+          onHighlightLayout={scrollToReply}
+        />
+        <FooterArea onLayout={measureFooter}>{footer}</FooterArea>
+      </ScrollView>
+      {!isReadOnly && (
+        <ComposerArea $isAboveTabBar={isAboveTabBar}>
+          <ReplyComposer target={target} draftKey={draftKey} onActivity={followThread} />
+        </ComposerArea>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
