@@ -5,6 +5,7 @@ import { TAB_ROLE } from '@/constants/accessibility';
 import { getColor, getRadius, getSize, getSpacing } from '@/constants/theme';
 
 import { AppText } from './app-text';
+import { formatNoticeLabel, NoticeDot } from './notice-dot';
 import { Touchable } from './touchable';
 
 const Track = styled.View`
@@ -26,7 +27,7 @@ const Segment = styled(Touchable)<{ $isSelected: boolean }>`
 `;
 
 export interface ChoiceProps<Value extends string> {
-  options: readonly { value: Value; label: string }[];
+  options: readonly { value: Value; label: string; hasNotice?: boolean }[];
   value: Value;
   onChange: (value: NoInfer<Value>) => void;
 }
@@ -50,6 +51,7 @@ export function SegmentedControl<Value extends string>({
             {...(radioGroupLabel
               ? { role: 'radio', 'aria-checked': isSelected }
               : { role: TAB_ROLE, 'aria-selected': isSelected })}
+            aria-label={formatNoticeLabel(option.label, option.hasNotice)}
             $isSelected={isSelected}
             onPress={() => onChange(option.value)}
           >
@@ -61,6 +63,7 @@ export function SegmentedControl<Value extends string>({
             >
               {option.label}
             </AppText>
+            {option.hasNotice && <NoticeDot style={{ top: 0, right: 0 }} />}
           </Segment>
         );
       })}

@@ -5,6 +5,7 @@ import type { LocalRecord } from '@/services/outbox/pending-records';
 import { useUser } from './use-account';
 import { useCoupleSession } from './use-couple-session';
 import { useRecords } from './use-records';
+import { useNewestRecords } from './use-selections';
 
 export type Answer = LocalRecord<'answers'>;
 
@@ -49,9 +50,28 @@ export function indexAnswers(answers: Answer[], viewerId: string): FindAnswers {
   };
 }
 
-export function useAnswerIndex(): { findAnswers: FindAnswers; isLoading: boolean } {
+interface AnswerIndex {
+  findAnswers: FindAnswers;
+  isLoading: boolean;
+}
+
+export function useAnswerIndex(): AnswerIndex {
+  return useIndexOf(useRecords('answers'));
+}
+
+/** Covers today's question without reading every answer. */
+export function useNewestAnswerIndex(): AnswerIndex {
+  return useIndexOf(useNewestRecords('answers'));
+}
+
+function useIndexOf({
+  records,
+  isLoading,
+}: {
+  records: Answer[];
+  isLoading: boolean;
+}): AnswerIndex {
   const viewerId = useUser().id;
-  const { records, isLoading } = useRecords('answers');
   return useMemo(
     () => ({ findAnswers: indexAnswers(records, viewerId), isLoading }),
     [records, viewerId, isLoading],

@@ -4,7 +4,7 @@ import type { ScheduledQuestion } from '@/services/sync/collections';
 import { findQuestionAt } from '@/utils/question-schedule';
 
 import { useToday } from './use-now';
-import { useCachedItems } from './use-records';
+import { useNewestItems } from './use-selections';
 import { useServices } from './use-services';
 
 /** `question` is undefined if the cached schedule does not reach the current instant. */
@@ -12,7 +12,7 @@ export function useTodaysQuestion(): {
   question: ScheduledQuestion | undefined;
   isLoading: boolean;
 } {
-  const schedule = useCachedItems('schedule');
+  const schedule = useNewestItems('schedule');
   const question = useStore(useServices().device, ({ now }) => findQuestionAt(schedule ?? [], now));
   return { question, isLoading: !schedule };
 }

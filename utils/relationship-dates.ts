@@ -32,6 +32,11 @@ export function getOccurrenceInYear(date: string, year: number): string {
   return `${year}-${monthAndDay === '02-29' && !isLeapYear(year) ? '02-28' : monthAndDay}`;
 }
 
+/** Whether `today` is the month and day of `date`, in a later year. */
+export function isAnniversaryOf(date: string, today: string): boolean {
+  return date < today && getOccurrenceInYear(date, getYear(today)) === today;
+}
+
 /** Returns the first yearly occurrence of `date` on or after `today`, from `firstYear` on. */
 function findYearlyOccurrence(date: string, firstYear: number, today: string): string {
   const year = Math.max(firstYear, getYear(today));

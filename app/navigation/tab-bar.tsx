@@ -2,17 +2,18 @@ import { i18n, type MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import styled from 'styled-components/native';
 
-import {
-  type QuestionNotice,
-  useQuestionNotice,
-} from '@/app/together/questions/use-question-rounds';
+import { type QuestionNotice, useQuestionNotice } from '@/app/together/use-question-notice';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
+import { formatNoticeLabel, NoticeDot } from '@/components/notice-dot';
 import { Touchable } from '@/components/touchable';
 import { TAB_ROLE } from '@/constants/accessibility';
 import { getColor, getRadius, getSpacing } from '@/constants/theme';
+import { useHasUnseen } from '@/hooks/use-has-unseen';
+import type { SeenCollection } from '@/services/api/types';
 
 import type { TabParamList } from './stack';
 
@@ -27,6 +28,14 @@ const TAB_LABELS: Record<keyof TabParamList, MessageDescriptor> = {
 const NOTICE_LABELS: Record<QuestionNotice, MessageDescriptor> = {
   newAnswer: msg({ message: 'Together, new answer', context: 'tab' }),
   yourTurn: msg({ message: 'Together, your turn', context: 'tab' }),
+};
+
+const TAB_COLLECTIONS: Record<keyof TabParamList, SeenCollection[]> = {
+  Home: ['anniversaries', 'check-ins', 'signals'],
+  Memories: ['memories'],
+  Together: ['answers', 'gratitudes', 'reflections'],
+  Plans: ['contributions', 'plans', 'songs', 'vision-cards', 'wish-items'],
+  Me: [],
 };
 
 const TAB_ICONS = { Home: 'home', Memories: 'images', Plans: 'map', Me: 'person' } as const;
@@ -58,19 +67,9 @@ const RaisedCircle = styled.View`
   background-color: ${getColor('primary')};
 `;
 
-const NoticeDot = styled.View`
-  position: absolute;
-  top: -4px;
-  right: -4px;
-  width: 18px;
-  height: 18px;
-  border: 3px solid ${getColor('surface')};
-  border-radius: ${getRadius('pill')};
-  background-color: ${getColor('accent')};
-`;
-
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const questionNotice = useQuestionNotice();
+  const hasUnseen = useHasUnseen();
   return (
     <Bar role="tablist" style={{ paddingBottom: insets.bottom }}>
       {state.routes.map((route, index) => {
@@ -78,12 +77,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         const label = i18n._(TAB_LABELS[name]);
         const isSelected = index === state.index;
         const color = isSelected ? 'primary' : 'textMuted';
+        const hasNotice = hasUnseen(...TAB_COLLECTIONS[name]);
         return (
           <TabButton
             key={route.key}
             role={TAB_ROLE}
             aria-label={
-              name === 'Together' && questionNotice ? i18n._(NOTICE_LABELS[questionNotice]) : label
+              name === 'Together' && questionNotice
+                ? i18n._(NOTICE_LABELS[questionNotice])
+                : formatNoticeLabel(label, hasNotice)
             }
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name, route.params)}
@@ -91,14 +93,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             {name === 'Together' ? (
               <RaisedCircle>
                 <Icon name="chatbubbles" size={24} color="onPrimary" />
-                {questionNotice && <NoticeDot />}
+                {(questionNotice || hasNotice) && <NoticeDot />}
               </RaisedCircle>
             ) : (
-              <Icon
-                name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
-                size={24}
-                color={color}
-              />
+              <View>
+                <Icon
+                  name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+                  size={24}
+                  color={color}
+                />
+                {hasNotice && <NoticeDot />}
+              </View>
             )}
             <AppText variant="tab" color={color} numberOfLines={1}>
               {label}

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
 import { useUser } from '@/hooks/use-account';
-import { useAnswerIndex } from '@/hooks/use-answers';
+import { useNewestAnswerIndex } from '@/hooks/use-answers';
 import { useCoupleSession } from '@/hooks/use-couple-session';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
-import { useCachedItems } from '@/hooks/use-records';
+import { useNewestItems } from '@/hooks/use-selections';
 import { useAdapters } from '@/hooks/use-services';
 import { useUserSetting } from '@/hooks/use-stored-value';
 
@@ -49,8 +49,8 @@ export function useDailyReminder(): void {
   const { timeZone } = useUser();
   const { permission } = useNotificationPermission();
   const [setting] = useDailyReminderSetting();
-  const schedule = useCachedItems('schedule');
-  const { findAnswers, isLoading } = useAnswerIndex();
+  const schedule = useNewestItems('schedule');
+  const { findAnswers, isLoading } = useNewestAnswerIndex();
 
   useEffect(() => {
     if (!setting || !permission || !schedule || isLoading) return;

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useRouteOpener } from '@/app/notifications/use-route-opener';
-import { useCachedItems } from '@/hooks/use-records';
+import { useNewestItems } from '@/hooks/use-selections';
 import { useAdapters } from '@/hooks/use-services';
 import { findQuestionAt } from '@/utils/question-schedule';
 
@@ -9,7 +9,7 @@ import { findQuestionAt } from '@/utils/question-schedule';
 export function QuestionWidgetRouter(): null {
   const { widgets, clock } = useAdapters();
   const routeOpener = useRouteOpener();
-  const schedule = useCachedItems('schedule');
+  const schedule = useNewestItems('schedule');
   useEffect(() => {
     if (!routeOpener || !schedule) return;
     return widgets.addQuestionTapListener(() => {

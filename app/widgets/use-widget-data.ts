@@ -4,7 +4,8 @@ import { useStore } from 'zustand';
 import { useUser } from '@/hooks/use-account';
 import { useCouple } from '@/hooks/use-couple';
 import { useCurrentQuestionDate } from '@/hooks/use-daily-questions';
-import { useCachedItems, useAcceptedRecords } from '@/hooks/use-records';
+import { useAcceptedRecords } from '@/hooks/use-records';
+import { useNewestItems } from '@/hooks/use-selections';
 import { useServices } from '@/hooks/use-services';
 import type { WidgetData } from '@/widgets/widget-content';
 
@@ -14,7 +15,7 @@ export function useWidgetData(): WidgetData | null {
   const { timeZone } = useUser();
   const paletteId = useStore(useServices().preferences.state, (state) => state.paletteId);
   const { records, isLoading } = useAcceptedRecords('anniversaries');
-  const schedule = useCachedItems('schedule');
+  const schedule = useNewestItems('schedule');
   const currentQuestionDate = useCurrentQuestionDate();
   return useMemo(() => {
     if (isLoading || !schedule) return null;

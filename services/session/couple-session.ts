@@ -84,6 +84,7 @@ export async function openCoupleSession({
   return { scope, cache, outbox, drafts, photos, sender, sync, recovery };
 }
 
-export async function closeCoupleSession({ sender, sync }: CoupleSession): Promise<void> {
+export async function closeCoupleSession({ cache, sender, sync }: CoupleSession): Promise<void> {
+  cache.selectionStore.stopStoring();
   await Promise.all([sender.stopSending(), sync.stopSyncing()]);
 }

@@ -20,6 +20,7 @@ import {
   type SyncedRecord,
 } from './collections';
 import { listDeletedIds, listReplacedPhotoKeys } from './page-changes';
+import { applySelection, type Selection, SelectionStore } from './selections';
 
 type CachedItems = { [Name in Collection]: SyncedRecord<Name> } & {
   schedule: ScheduledQuestion;
@@ -73,6 +74,7 @@ function sortNewestFirst(items: CachedItem[]): CachedItem[] {
 /** The phone's copy of a couple's records. Only the sync engine writes to it. */
 export class RecordCache {
   readonly summary = createStore<CacheSummary>(() => EMPTY_SUMMARY);
+  readonly selectionStore: SelectionStore;
   private readonly collections = new Map<
     CacheName,
     Promise<ChunkedCollection<CachedItem> | null>
@@ -87,6 +89,7 @@ export class RecordCache {
     private readonly onUnreadable: () => void,
   ) {
     this.keyPrefix = buildScopePrefix('cache', scope);
+    this.selectionStore = new SelectionStore(store, `${this.keyPrefix}selections/`);
   }
 
   /** A cache of another version loses its cursor, and stays readable until the full sync. */
@@ -106,12 +109,27 @@ export class RecordCache {
     return [this.keyPrefix, name];
   }
 
+  getSelectionQueryKey(selections: Selection[]): unknown[] {
+    return [this.keyPrefix, 'selections', ...selections];
+  }
+
   /** Returns a collection, newest first. The first call reads it from storage. */
   async listItems<Name extends CacheName>(name: Name): Promise<CachedItem<Name>[]> {
     const collection = await this.openCollection(name);
     return sortNewestFirst(
       normalizeItems(name, collection?.listItems() ?? []),
     ) as CachedItem<Name>[];
+  }
+
+  /** Reads a collection only if the selection has no stored result. */
+  async selectItems<Name extends CacheName>(
+    selections: Selection<Name>[],
+  ): Promise<CachedItem<Name>[]> {
+    const results = selections.map(async (selection) => {
+      const items = await this.selectionStore.readResult(selection);
+      return items ? normalizeItems(selection.name, items) : this.computeSelection(selection);
+    });
+    return (await Promise.all(results)).flat() as CachedItem<Name>[];
   }
 
   /** Stores the records of `page` before its cursor, and returns the changed collections. */
@@ -153,9 +171,25 @@ export class RecordCache {
 
   /** Makes the stored state of `names` visible to screens. */
   async publishCollections(names: Iterable<CacheName>): Promise<void> {
-    for (const name of names) {
+    const changedNames = new Set(names);
+    for (const name of changedNames) {
       this.queryClient.setQueryData(this.getQueryKey(name), await this.listItems(name));
     }
+    const queryKeyPrefix = this.getSelectionQueryKey([]);
+    for (const [queryKey] of this.queryClient.getQueriesData({ queryKey: queryKeyPrefix })) {
+      const selections = queryKey.slice(queryKeyPrefix.length) as Selection[];
+      if (!selections.some(({ name }) => changedNames.has(name))) continue;
+      this.queryClient.setQueryData(queryKey, await this.selectItems(selections));
+    }
+  }
+
+  private async computeSelection(selection: Selection): Promise<CachedItem[]> {
+    const collection = await this.openCollection(selection.name);
+    if (!collection) return [];
+    // No await lies between the read and the write, so a later change always removes the result.
+    const items = applySelection(selection, sortNewestFirst(collection.listItems()));
+    await this.selectionStore.storeResult(selection, items);
+    return normalizeItems(selection.name, items);
   }
 
   /** Must precede storing the records of `page`. Returns whether anything changed. */
@@ -182,12 +216,15 @@ export class RecordCache {
       this.collections.delete(name);
       throw error;
     }
+    // An interruption before this line leaves the cursor behind, so the next sync repeats it.
+    await this.selectionStore.removeResults(name);
   }
 
   private async clearCollections(): Promise<void> {
     await this.updateSummary({ cursor: null, scheduleTimeZone: null });
     await removeItemsByPrefix(this.store, `${this.keyPrefix}chunks/`);
     this.collections.clear();
+    await removeItemsByPrefix(this.store, `${this.keyPrefix}selections/`);
     this.isUnreadable = false;
   }
 

@@ -20,7 +20,9 @@ export async function syncSchedule(
 
   // The creating partner's time zone sets the start and end of every day.
   const isCacheValid = timeZone === scheduleTimeZone && locale === scheduleLocale;
-  const [lastQuestion] = isCacheValid ? await cache.listItems('schedule') : [];
+  const [lastQuestion] = isCacheValid
+    ? await cache.selectItems([{ name: 'schedule', kind: 'newest' }])
+    : [];
   const lastDate = addDays(getLocalDate(now, timeZone), HORIZON_DAYS);
   let fromDate = lastQuestion ? addDays(lastQuestion.questionDate, 1) : couple.createdOn;
   if (isCacheValid && fromDate > lastDate) return;
