@@ -1,7 +1,11 @@
 export type ColorScheme = 'light' | 'dark';
 export type PaletteId = 'blossom' | 'meadow' | 'dusk';
 
+/** The same in every palette. `onPhoto` on the scrim is readable even over a white photo. */
+const photoColors = { photoScrim: '#17161FA6', onPhoto: '#FFFFFF' };
+
 const blossomLight = {
+  ...photoColors,
   background: '#FFF7F9',
   surface: '#FFFFFF',
   border: '#EDE3E9',
@@ -21,6 +25,7 @@ const blossomLight = {
 export type Colors = typeof blossomLight;
 
 const blossomDark: Colors = {
+  ...photoColors,
   background: '#17161F',
   surface: '#23222E',
   border: '#353343',

@@ -64,7 +64,7 @@ test('a capsule opens on both phones from their pushes', async ({ server, openAp
 
 test('an opened capsule stays open after a restart', async ({ server }) => {
   await advanceToOpenTime(server);
-  await annApp.pressButton(/Ready to open/);
+  await annApp.pressButton(/A time capsule is ready/);
   await annApp.pressButton('Open capsule');
   await expect(annApp.getText(NOTE)).toBeVisible();
 

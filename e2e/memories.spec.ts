@@ -86,15 +86,48 @@ test('a pin placed on the map is saved', async ({ server, openApp }) => {
     .toMatchObject([{ lat: expect.closeTo(38.7057), lng: expect.closeTo(-9.1455) }]);
 });
 
-test('the viewer opens on the photo that the pager shows', async ({ server, openApp }) => {
+test('the viewer opens on the photo that was chosen in the grid', async ({ server, openApp }) => {
   const app = await openApp((await server.createPairedUsers()).ann);
   await fillMemoryEditor(app);
   await pickFiles(app, Array(3).fill(await drawPhoto(app, 'image/jpeg')));
   await app.pressButton('Save');
-  await app.pressButton(/First snow/);
+  await app.pressButton('Show all photos');
 
-  await app.pressButton('Next photo');
+  await app.pressButton('First snow, photo 2');
   await app.pressButton('View photo 2');
 
   await expect(app.page.getByRole('dialog', { name: 'Photo' })).toContainText('2 of 3');
+});
+
+test('the detail shows a portrait edge to edge, in its own proportions', async ({
+  server,
+  openApp,
+}) => {
+  const app = await openApp((await server.createPairedUsers()).ann);
+  await fillMemoryEditor(app);
+  await pickFiles(app, [await drawPhoto(app, 'image/jpeg', { width: 600, height: 800 })]);
+  await app.pressButton('Save');
+
+  await app.pressButton(/First snow/);
+
+  await expect
+    .poll(() => app.getButton('View photo 1').boundingBox())
+    .toEqual({ x: 0, y: 0, width: 390, height: 520 });
+});
+
+test("a year's pill jumps to its latest memory", async ({ server, openApp }) => {
+  const { ann } = await server.createPairedUsers();
+  for (const year of [2023, 2024, 2025, 2026]) {
+    for (let month = 1; month <= 9; month += 1) {
+      const happenedOn = `${year}-0${month}-15`;
+      await ann.createRecord('memories', { title: `Walk ${happenedOn}`, happenedOn });
+    }
+  }
+  const app = await openApp(ann);
+  await app.openTab('Memories');
+
+  await app.page.getByRole('radio', { name: '2024' }).click();
+
+  await expect(app.getText('Walk 2024-09-15')).toBeInViewport();
+  await expect(app.getText('Walk 2025-01-15')).not.toBeInViewport();
 });

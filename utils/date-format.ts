@@ -10,6 +10,7 @@ const DATE_STYLES = {
   dayMonth: { day: 'numeric', month: 'long' },
   monthYear: { month: 'long', year: 'numeric' },
   weekday: { weekday: 'short', day: 'numeric', month: 'short' },
+  weekdayName: { weekday: 'long' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 const DAY_NAMES_BY_OFFSET: Record<number, MessageDescriptor> = {

@@ -1,60 +1,61 @@
 import { t } from '@lingui/core/macro';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import partition from 'lodash/partition';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
 import type { TabParamList } from '@/app/navigation/stack';
-import { EmptyState } from '@/components/empty-state';
+import { Button } from '@/components/button';
+import { EmptyState, LoadingState } from '@/components/empty-state';
 import { SearchField } from '@/components/fields/search-field';
-import { ListRow, RowGroup } from '@/components/list-row';
-import { RecordList } from '@/components/record-list';
+import { Column, FlexColumn, Row } from '@/components/layout';
+import { PillButton } from '@/components/pill-button';
 import { Header, TabScreen } from '@/components/screen';
+import { useTapBlocker } from '@/components/tap-blocker';
 import { useCoupleSession } from '@/hooks/use-couple-session';
 import { useRecords } from '@/hooks/use-records';
-import { getYear } from '@/utils/relationship-dates';
 
 import { CapsuleEditor } from './editors/capsule-editor';
+import { CreationOptions } from './editors/creation-options';
 import { findPrefilledDraft } from './editors/memory-drafts';
 import { MemoryEditor } from './editors/memory-editor';
-import type { Memory } from './memory';
-import { MemoryCard } from './timeline/memory-card';
+import { ImportUploadCard, UnfinishedImportBanner } from './import/import-status';
 import { OnThisDayCard } from './timeline/on-this-day-card';
+import { ReadyCapsuleCard } from './timeline/ready-capsule-card';
+import { RowContent } from './timeline/row-content';
 import { formatMemoryCounts, searchMemories, sortMemories } from './timeline/timeline';
-import { TimelineRow } from './timeline/timeline-row';
+import { TimelineList } from './timeline/timeline-list';
+import { useTimelineRows } from './timeline/use-timeline-rows';
 import { useCapsuleStates } from './use-capsule-states';
-
-function CreateCapsuleRow({ onPress }: { onPress: () => void }): ReactElement {
-  return (
-    <RowGroup>
-      <ListRow
-        icon="hourglass-outline"
-        tone="accent"
-        title={t`Seal a time capsule`}
-        subtitle={t`Write something now to open together later`}
-        onPress={onPress}
-      />
-    </RowGroup>
-  );
-}
 
 export function MemoriesScreen({
   navigation,
   route,
 }: BottomTabScreenProps<TabParamList, 'Memories'>): ReactElement {
-  const { records, isLoading } = useRecords('memories');
+  const { records, isLoading: isLoadingRecords } = useRecords('memories');
+  const { getCapsuleState, isLoading: isLoadingCapsules } = useCapsuleStates();
+  const stackNavigation = useNavigation();
   const { drafts } = useCoupleSession();
-  const { getCapsuleState } = useCapsuleStates();
+  const blockTaps = useTapBlocker();
   const [openEditor, setOpenEditor] = useState<'memory' | 'capsule' | null>(null);
-  const [query, setQuery] = useState('');
-  const hasSearchField = records.length > 0;
+  const [isGrid, setIsGrid] = useState(false);
+  // Null while the search field is closed.
+  const [query, setQuery] = useState<string | null>(null);
   const isAdding = openEditor !== null || route.params?.newMemory !== undefined;
   // A search that stayed active would hide the next memory.
-  if (query !== '' && (isAdding || !hasSearchField)) setQuery('');
-  const deferredQuery = useDeferredValue(query);
-  const memories = useMemo(() => sortMemories(records), [records]);
+  if (query !== null && (isAdding || records.length === 0)) setQuery(null);
+  const deferredQuery = useDeferredValue(query ?? '');
+  const [[firstReadyCapsule, ...otherReadyCapsules], memories] = useMemo(
+    () =>
+      partition(
+        isLoadingCapsules ? [] : sortMemories(records),
+        (memory) => getCapsuleState(memory) === 'ready',
+      ),
+    [records, getCapsuleState, isLoadingCapsules],
+  );
   const matches = useMemo(() => searchMemories(memories, deferredQuery), [memories, deferredQuery]);
+  const { rows, measureList } = useTimelineRows(matches, isGrid);
   const subtitle = useMemo(() => formatMemoryCounts(records), [records]);
-  const hasCapsule = useMemo(() => records.some(({ isCapsule }) => isCapsule), [records]);
-  const openCapsuleEditor = (): void => setOpenEditor('capsule');
 
   function openMemoryEditor(): void {
     const newMemory = findPrefilledDraft(drafts);
@@ -62,27 +63,66 @@ export function MemoriesScreen({
     else setOpenEditor('memory');
   }
 
-  function renderRow(memory: Memory, index: number): ReactElement {
-    const year = getYear(memory.happenedOn);
-    const previousMemory = matches[index - 1];
-    const isFirstOfYear = !previousMemory || getYear(previousMemory.happenedOn) !== year;
+  function closeEditor(): void {
+    setOpenEditor(null);
+    navigation.setParams({ newMemory: undefined });
+  }
+
+  function openCapsuleEditor(): void {
+    blockTaps();
+    closeEditor();
+    setOpenEditor('capsule');
+  }
+
+  function openImport(): void {
+    blockTaps();
+    closeEditor();
+    stackNavigation.navigate('PhotoImport');
+  }
+
+  function toggleGrid(): void {
+    blockTaps();
+    setIsGrid(!isGrid);
+  }
+
+  const creationOptions = (
+    <CreationOptions onCreateCapsule={openCapsuleEditor} onImportPhotos={openImport} />
+  );
+
+  function renderEmptyState(): ReactElement {
+    if (isLoadingRecords || isLoadingCapsules || !rows) return <LoadingState />;
+    if (deferredQuery !== '')
+      return <EmptyState icon="search-outline" message={t`No memories match. Try another word.`} />;
+    if (memories.length > 0) {
+      return (
+        <EmptyState
+          icon="images-outline"
+          message={t`The photos of all your memories gather here.`}
+          action={{ label: t`Add old photos`, onPress: openImport }}
+        />
+      );
+    }
     return (
-      <TimelineRow year={isFirstOfYear ? year : undefined}>
-        <MemoryCard memory={memory} capsuleState={getCapsuleState(memory)} />
-      </TimelineRow>
+      <EmptyState icon="images-outline" message={t`Keep a moment you'd both like to come back to.`}>
+        <Column $gap="sm" style={{ alignSelf: 'stretch' }}>
+          <Button label={t`Add your first memory`} onPress={openMemoryEditor} />
+          {creationOptions}
+        </Column>
+      </EmptyState>
     );
   }
 
+  const layoutAction = {
+    icon: isGrid ? 'albums-outline' : 'grid-outline',
+    label: isGrid ? t`Show memories` : t`Show all photos`,
+    onPress: toggleGrid,
+  } as const;
   const header = (
     <>
       <Header
         title={t`Memories`}
         subtitle={subtitle}
-        leftAction={{
-          icon: 'hourglass-outline',
-          label: t`New time capsule`,
-          onPress: openCapsuleEditor,
-        }}
+        leftAction={memories.length > 0 ? layoutAction : undefined}
         rightAction={{
           icon: 'add',
           label: t`New memory`,
@@ -90,48 +130,58 @@ export function MemoriesScreen({
           onPress: openMemoryEditor,
         }}
       />
-      {hasSearchField && (
-        <SearchField
-          placeholder={t`Search titles, notes and places`}
-          value={query}
-          onChangeText={setQuery}
-        />
+      {firstReadyCapsule && <ReadyCapsuleCard capsule={firstReadyCapsule} />}
+      {query !== null && (
+        <Row $gap="sm">
+          <FlexColumn>
+            <SearchField
+              placeholder={t`Search titles, notes and places`}
+              value={query}
+              onChangeText={setQuery}
+              autoFocus
+            />
+          </FlexColumn>
+          <PillButton label={t`Cancel`} onPress={() => setQuery(null)} />
+        </Row>
       )}
     </>
   );
   const listHeader = (
     <>
-      <OnThisDayCard memories={memories} />
-      {!isLoading && !hasCapsule && <CreateCapsuleRow onPress={openCapsuleEditor} />}
+      {otherReadyCapsules.map((capsule) => (
+        <ReadyCapsuleCard key={capsule.id} capsule={capsule} />
+      ))}
+      <UnfinishedImportBanner />
+      <ImportUploadCard />
+      {query === null && !isGrid && <OnThisDayCard memories={memories} />}
     </>
   );
-  const emptyState =
-    memories.length > 0 ? (
-      <EmptyState icon="search-outline" message={t`No memories match. Try another word.`} />
-    ) : (
-      <EmptyState
-        icon="images-outline"
-        message={t`Keep a moment you'd both like to come back to.`}
-        action={{ label: t`Add your first memory`, onPress: openMemoryEditor }}
-      />
-    );
 
   return (
     <TabScreen header={header}>
-      <RecordList
-        items={matches}
-        renderItem={renderRow}
-        hasRowGaps={false}
-        isLoading={isLoading}
-        header={deferredQuery === '' ? listHeader : undefined}
-        emptyState={emptyState}
-      />
-      {openEditor === 'memory' && <MemoryEditor onClose={() => setOpenEditor(null)} />}
+      <FlexColumn $gap="none" onLayout={measureList}>
+        <TimelineList
+          key={String(isGrid)}
+          rows={rows ?? []}
+          renderRow={(row) => <RowContent row={row} getCapsuleState={getCapsuleState} />}
+          leadingPills={
+            query === null && (
+              <PillButton icon="search" aria-label={t`Search`} onPress={() => setQuery('')} />
+            )
+          }
+          header={listHeader}
+          emptyState={renderEmptyState()}
+        />
+      </FlexColumn>
+      {openEditor === 'memory' && (
+        <MemoryEditor header={creationOptions} onClose={() => setOpenEditor(null)} />
+      )}
       {openEditor === 'capsule' && <CapsuleEditor onClose={() => setOpenEditor(null)} />}
       {route.params?.newMemory && (
         <MemoryEditor
           prefilledValues={route.params.newMemory}
-          onClose={() => navigation.setParams({ newMemory: undefined })}
+          header={creationOptions}
+          onClose={closeEditor}
         />
       )}
     </TabScreen>

@@ -1,6 +1,11 @@
+import { plural } from '@lingui/core/macro';
+
+import type { PhotoPreview } from '@/hooks/use-photo-previews';
 import type { LocalRecord } from '@/services/outbox/pending-records';
 import type { Coordinates } from '@/services/platform/location';
 import { formatDate } from '@/utils/date-format';
+
+const DEFAULT_ASPECT_RATIO = 4 / 3;
 
 export type Memory = LocalRecord<'memories'>;
 
@@ -20,4 +25,21 @@ export function getPhotoDate(takenAt: string | null, today: string): string | nu
 /** The title of a memory that the user has not named. */
 export function formatDefaultTitle(happenedOn: string): string {
   return formatDate(happenedOn);
+}
+
+/** Returns the weekday if the title already is the date. */
+export function formatDateCaption(
+  { title, happenedOn }: Pick<Memory, 'title' | 'happenedOn'>,
+  style: 'full' | 'dayMonth',
+): string {
+  return formatDate(happenedOn, title === formatDefaultTitle(happenedOn) ? 'weekdayName' : style);
+}
+
+export function formatPhotoCount(photoCount: number): string {
+  return plural(photoCount, { one: '# photo', other: '# photos' });
+}
+
+/** A photo has no `preview` until it has synced. */
+export function getAspectRatio(preview: PhotoPreview | undefined): number {
+  return preview ? preview.width / preview.height : DEFAULT_ASPECT_RATIO;
 }

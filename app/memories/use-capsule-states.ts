@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { useOutboxEntries } from '@/hooks/use-couple-session';
 import { useUnseenIds, useUnseenItems } from '@/hooks/use-unseen';
 
@@ -16,12 +18,15 @@ export function useCapsuleStates(): CapsuleStates {
     ({ operation, status }) => operation === 'create' && status === 'failed',
   );
 
-  function getCapsuleState({ id, isCapsule, isSealed }: Memory): CapsuleState | null {
-    if (!isCapsule) return null;
-    if (isSealed) return 'sealed';
-    if (unseenIds.has(id)) return 'ready';
-    return failedCreates.some(({ recordId }) => recordId === id) ? 'refused' : 'opened';
-  }
+  const getCapsuleState = useCallback(
+    ({ id, isCapsule, isSealed }: Memory): CapsuleState | null => {
+      if (!isCapsule) return null;
+      if (isSealed) return 'sealed';
+      if (unseenIds.has(id)) return 'ready';
+      return failedCreates.some(({ recordId }) => recordId === id) ? 'refused' : 'opened';
+    },
+    [unseenIds, failedCreates],
+  );
 
   return { getCapsuleState, isLoading };
 }

@@ -15,6 +15,7 @@ test("the draft of today's answer is in its field", async () => {
 test('the draft of a capsule is in its editor', async () => {
   await openTab('Memories');
 
+  await pressButton('New memory');
   await pressButton('New time capsule');
 
   expect(await screen.findByDisplayValue('Draft capsule')).toBeOnTheScreen();

@@ -7,6 +7,7 @@ import { TextField } from './text-field';
 interface SearchFieldProps {
   placeholder: string;
   value: string;
+  autoFocus?: boolean;
   onChangeText: (text: string) => void;
 }
 

@@ -24,6 +24,8 @@ interface PhotoPagerProps {
   photoKeys: string[];
   initialIndex?: number;
   isScrollEnabled?: boolean;
+  /** False hides the counter and the buttons. */
+  hasControls?: boolean;
   renderPhoto: (photoKey: string, index: number, pageSize: PageSize) => ReactElement;
   onIndexChange?: (index: number) => void;
 }
@@ -33,6 +35,7 @@ export function PhotoPager({
   photoKeys,
   initialIndex = 0,
   isScrollEnabled = true,
+  hasControls = true,
   renderPhoto,
   onIndexChange,
 }: PhotoPagerProps): ReactElement {
@@ -78,7 +81,7 @@ export function PhotoPager({
           )}
         />
       )}
-      {photoCount > 1 && (
+      {hasControls && photoCount > 1 && (
         <Controls pointerEvents="box-none">
           <PillButton
             icon="chevron-back"

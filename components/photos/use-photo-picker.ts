@@ -32,13 +32,10 @@ export interface PhotoPickerState {
   clearRejections: () => void;
 }
 
-function describeRejection({ fileName, reason }: PhotoRejection, maxCount: number): string {
+function describeRejection({ fileName, reason }: PhotoRejection, limitMessage: string): string {
   switch (reason) {
     case 'too_many':
-      return plural(maxCount, {
-        one: "There's room for # photo. Remove one to add another.",
-        other: "There's room for # photos. Remove one to add another.",
-      });
+      return limitMessage;
     case 'too_many_pixels':
       return fileName
         ? t`${fileName} is over the limit of 64 megapixels.`
@@ -50,9 +47,11 @@ function describeRejection({ fileName, reason }: PhotoRejection, maxCount: numbe
   }
 }
 
-/** Returns one line for each rejection, without repeated lines. */
-export function describeRejections(rejections: PhotoRejection[], maxCount: number): string {
-  const messages = new Set(rejections.map((rejection) => describeRejection(rejection, maxCount)));
+/** Returns one line for each rejection, without repeats. `limitMessage` describes `too_many`. */
+export function describeRejections(rejections: PhotoRejection[], limitMessage: string): string {
+  const messages = new Set(
+    rejections.map((rejection) => describeRejection(rejection, limitMessage)),
+  );
   return [...messages].join('\n');
 }
 
@@ -87,12 +86,17 @@ export function usePhotoPicker({
     else setRejections([{ fileName: null, reason: 'too_many' }]);
   }
 
+  const limitMessage = plural(maxCount, {
+    one: "There's room for # photo. Remove one to add another.",
+    other: "There's room for # photos. Remove one to add another.",
+  });
   return {
     pickPhotos,
     isPending: pickTask.isPending,
     progress: pickTask.isPending ? progress : null,
     deniedSource,
-    errorMessage: pickTask.errorMessage ?? (describeRejections(rejections, maxCount) || undefined),
+    errorMessage:
+      pickTask.errorMessage ?? (describeRejections(rejections, limitMessage) || undefined),
     clearRejections: () => setRejections([]),
   };
 }

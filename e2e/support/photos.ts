@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import piexif from 'piexifjs';
 
 import type { AppDriver } from './app-driver';
 
@@ -8,25 +9,43 @@ interface PhotoFile {
   buffer: Buffer;
 }
 
-/** Resolves to a gradient of 3000 by 2000 pixels. */
-export async function drawPhoto(app: AppDriver, mimeType = 'image/png'): Promise<PhotoFile> {
-  const dataUrl = await app.page.evaluate((type) => {
-    const canvas = Object.assign(document.createElement('canvas'), { width: 3000, height: 2000 });
-    const context = canvas.getContext('2d');
-    const gradient = context.createLinearGradient(0, 0, 0, canvas.height);
-    gradient.addColorStop(0, 'skyblue');
-    gradient.addColorStop(1, 'pink');
-    context.fillStyle = gradient;
-    context.fillRect(0, 0, canvas.width, canvas.height);
-    return canvas.toDataURL(type);
-  }, mimeType);
+/** Resolves to a gradient. */
+export async function drawPhoto(
+  app: AppDriver,
+  mimeType = 'image/png',
+  dimensions = { width: 3000, height: 2000 },
+): Promise<PhotoFile> {
+  const dataUrl = await app.page.evaluate(
+    ({ type, ...size }) => {
+      const canvas = Object.assign(document.createElement('canvas'), size);
+      const context = canvas.getContext('2d');
+      const gradient = context.createLinearGradient(0, 0, 0, canvas.height);
+      gradient.addColorStop(0, 'skyblue');
+      gradient.addColorStop(1, 'pink');
+      context.fillStyle = gradient;
+      context.fillRect(0, 0, canvas.width, canvas.height);
+      return canvas.toDataURL(type);
+    },
+    { type: mimeType, ...dimensions },
+  );
   return { name: 'photo', mimeType, buffer: Buffer.from(dataUrl.split(',')[1], 'base64') };
 }
 
-export async function pickFiles(app: AppDriver, files: PhotoFile[]) {
+/** Returns a copy of `jpeg` with the EXIF time `takenAt`, such as `2024:09:14 23:50:00`. */
+export function addExifTime(jpeg: PhotoFile, takenAt: string): PhotoFile {
+  const exif = piexif.dump({ Exif: { [piexif.ExifIFD.DateTimeOriginal]: takenAt } });
+  const buffer = Buffer.from(piexif.insert(exif, jpeg.buffer.toString('binary')), 'binary');
+  return { ...jpeg, buffer };
+}
+
+export async function chooseFiles(app: AppDriver, buttonName: string, files: PhotoFile[]) {
   const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton('Add photos');
+  await app.pressButton(buttonName);
   await (await fileChooser).setFiles(files);
+}
+
+export async function pickFiles(app: AppDriver, files: PhotoFile[]) {
+  await chooseFiles(app, 'Add photos', files);
   await expect(app.getButton('Remove photo 1')).toBeVisible();
 }
 

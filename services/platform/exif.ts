@@ -2,8 +2,6 @@ import moment from 'moment';
 
 import type { Coordinates } from './location';
 
-/** In order of preference. `DateTime` is when the file last changed. */
-const TIMESTAMP_TAGS = ['DateTimeOriginal', 'DateTimeDigitized', 'DateTime'];
 /** The standard is `2024:09:14 23:50:00`. Some apps write the separators of ISO 8601. */
 const TIMESTAMP_PATTERN = /^((?:19|20)\d\d)[:-](\d\d)[:-](\d\d)[ T](\d\d:\d\d:\d\d)/;
 
@@ -21,6 +19,7 @@ function parseTimestamp(value: unknown): string | null {
   if (!match) return null;
   const [, year, month, day, time] = match;
   const date = `${year}-${month}-${day}`;
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- An ISO 8601 timestamp.
   return moment.utc(date, moment.ISO_8601).isValid() ? `${date}T${time}` : null;
 }
 
@@ -39,7 +38,11 @@ function parseLocation(tags: ExifTags): Coordinates | null {
 
 export function parseExifTags(tags: ExifTags): PhotoMetadata {
   return {
-    takenAt: TIMESTAMP_TAGS.map((name) => parseTimestamp(tags[name])).find(Boolean) ?? null,
+    // `DateTime` is when the file last changed, so it comes last.
+    takenAt:
+      parseTimestamp(tags.DateTimeOriginal) ??
+      parseTimestamp(tags.DateTimeDigitized) ??
+      parseTimestamp(tags.DateTime),
     location: parseLocation(tags),
   };
 }

@@ -5,30 +5,24 @@ import { useTheme } from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
 import { formatAttribution } from '@/components/attribution';
-import { Avatar } from '@/components/avatar';
-import { Card, GradientCard } from '@/components/card';
-import { Icon } from '@/components/icon';
-import { Column, Row } from '@/components/layout';
-import { PhotoGallery } from '@/components/photos/photo-gallery';
+import { GradientCard } from '@/components/card';
+import { Column } from '@/components/layout';
 import { type Person, usePeople } from '@/hooks/use-couple';
-import { formatDate } from '@/utils/date-format';
 
-import { getMemoryPin, type Memory } from '../memory';
+import { formatDateCaption, getMemoryPin, type Memory } from '../memory';
 import { MapPreview, MapSheet } from '../place-map';
 
-function MemoryPlace({ memory }: { memory: Memory }): ReactElement {
+/** A longer note is set at body size. */
+const MAX_SERIF_NOTE_LENGTH = 240;
+
+function MemoryMap({ memory }: { memory: Memory }): ReactElement | null {
   const [isMapOpen, setIsMapOpen] = useState(false);
   const pin = getMemoryPin(memory);
+  if (!pin) return null;
   return (
     <>
-      {memory.placeName ? (
-        <Row $gap="sm">
-          <Icon name="location" color="accent" />
-          <AppText variant="bodyStrong">{memory.placeName}</AppText>
-        </Row>
-      ) : null}
-      {pin && <MapPreview pin={pin} label={t`Open map`} onPress={() => setIsMapOpen(true)} />}
-      {pin && isMapOpen && (
+      <MapPreview pin={pin} label={t`Open map`} onPress={() => setIsMapOpen(true)} />
+      {isMapOpen && (
         <MapSheet
           title={memory.placeName ?? memory.title}
           pin={pin}
@@ -36,6 +30,24 @@ function MemoryPlace({ memory }: { memory: Memory }): ReactElement {
         />
       )}
     </>
+  );
+}
+
+/** In a capsule, and in a memory without photos, the note is the main content. */
+function MemoryNote({
+  memory: { note, isCapsule, photoKeys },
+}: {
+  memory: Memory;
+}): ReactElement | null {
+  const { spacing } = useTheme();
+  if (!note) return null;
+  if (!isCapsule && photoKeys.length > 0) return <AppText selectable>{note}</AppText>;
+  return (
+    <GradientCard style={{ padding: spacing.xl }}>
+      <AppText variant={note.length > MAX_SERIF_NOTE_LENGTH ? 'body' : 'serif'} selectable>
+        {note}
+      </AppText>
+    </GradientCard>
   );
 }
 
@@ -47,26 +59,22 @@ function formatCapsuleAuthor({ isViewer, displayName: partnerName }: Person): st
 export function MemoryContents({ memory }: { memory: Memory }): ReactElement {
   const author = usePeople().getPerson(memory.authorId);
   const attribution = memory.isCapsule ? formatCapsuleAuthor(author) : formatAttribution(author);
-  const NoteCard = memory.isCapsule ? GradientCard : Card;
+  const details = [formatDateCaption(memory, 'full'), memory.placeName, attribution];
   return (
     <Animated.View entering={FadeIn.duration(useTheme().motionDurationMs)}>
       <Column>
-        {memory.photoKeys.length > 0 && <PhotoGallery photoKeys={memory.photoKeys} />}
-        <AppText variant="serif" role="heading" selectable>
-          {memory.title}
-        </AppText>
-        <Row $gap="sm">
-          <Avatar person={author} />
-          <Caption>
-            {formatDate(memory.happenedOn)} · {attribution}
-          </Caption>
-        </Row>
-        {memory.note ? (
-          <NoteCard>
-            <AppText selectable>{memory.note}</AppText>
-          </NoteCard>
-        ) : null}
-        <MemoryPlace memory={memory} />
+        <Column $gap="xs">
+          <AppText
+            variant={memory.photoKeys.length > 0 ? 'serif' : 'display'}
+            role="heading"
+            selectable
+          >
+            {memory.title}
+          </AppText>
+          <Caption selectable>{details.filter(Boolean).join(' · ')}</Caption>
+        </Column>
+        <MemoryNote memory={memory} />
+        <MemoryMap memory={memory} />
       </Column>
     </Animated.View>
   );

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { buildDeleteDialog, useConfirm } from '@/components/dialog';
+import { Spacer } from '@/components/layout';
 import { UploadStatus } from '@/components/photos/upload-status';
 import { BackHeader, Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
@@ -20,7 +21,9 @@ import { describeErrorCode } from '@/services/api/error-messages';
 import type { CapsuleState, Memory } from '../memory';
 import { CAPSULE_MESSAGES, MEMORY_MESSAGES } from '../record-messages';
 import { ReadyCapsule, SealedCapsule } from './closed-capsule';
+import { GalleryLayout } from './gallery-layout';
 import { MemoryContents } from './memory-contents';
+import { MemoryGallery } from './memory-gallery';
 
 interface MemoryProps {
   memory: Memory;
@@ -58,9 +61,10 @@ function MemoryBody({ memory, capsuleState }: MemoryProps): ReactElement {
 }
 
 export function MemoryDetail({
+  photoIndex,
   onEdit,
   ...memoryProps
-}: MemoryProps & { onEdit: () => void }): ReactElement {
+}: MemoryProps & { photoIndex: number; onEdit: () => void }): ReactElement {
   const { memory, capsuleState } = memoryProps;
   const navigation = useNavigation();
   const confirmAction = useConfirm();
@@ -80,28 +84,39 @@ export function MemoryDetail({
     label: i18n._(messages.editTitle),
     onPress: onEdit,
   } as const;
-  return (
-    <Screen
-      header={
-        <BackHeader
-          title={memory.isCapsule ? t`Time capsule` : t`Memory`}
-          rightAction={isEditable ? editAction : undefined}
+  const rightAction = isEditable ? editAction : undefined;
+  const isClosed = capsuleState === 'sealed' || capsuleState === 'ready';
+  const body = (
+    <>
+      <SyncNotice {...memoryProps} />
+      <UploadStatus recordId={memory.id} />
+      <MemoryBody {...memoryProps} />
+      {!isClosed && <Spacer />}
+      {isAuthor && (
+        <Button
+          label={i18n._(messages.deleteLabel)}
+          icon="trash-outline"
+          variant="dangerText"
+          onPress={deleteAction.runAction}
         />
-      }
+      )}
+    </>
+  );
+
+  if (isClosed || memory.photoKeys.length === 0) {
+    const title = memory.isCapsule ? t`Time capsule` : t`Memory`;
+    return (
+      <Screen header={<BackHeader title={title} rightAction={rightAction} />}>
+        <ScrollBody>{body}</ScrollBody>
+      </Screen>
+    );
+  }
+  return (
+    <GalleryLayout
+      gallery={<MemoryGallery photoKeys={memory.photoKeys} initialIndex={photoIndex} />}
+      rightAction={rightAction}
     >
-      <ScrollBody>
-        <SyncNotice {...memoryProps} />
-        <UploadStatus recordId={memory.id} />
-        <MemoryBody {...memoryProps} />
-        {isAuthor && (
-          <Button
-            label={i18n._(messages.deleteLabel)}
-            icon="trash-outline"
-            variant="dangerText"
-            onPress={deleteAction.runAction}
-          />
-        )}
-      </ScrollBody>
-    </Screen>
+      {body}
+    </GalleryLayout>
   );
 }

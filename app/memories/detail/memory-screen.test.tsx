@@ -22,7 +22,7 @@ test('an edit sends only the changed field', async () => {
   await pressButton('Save');
 
   const body = await waitForRequestBody(environment, 'PATCH /couples/couple-id/memories/memory-id');
-  expect(body).toEqual({ note: 'So cold' });
+  expect(body).toEqual({ note: 'So cold', expectedValues: { note: null } });
 });
 
 test.each([

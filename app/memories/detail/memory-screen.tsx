@@ -14,7 +14,7 @@ import { useCapsuleStates } from '../use-capsule-states';
 import { MemoryDetail } from './memory-detail';
 
 export function MemoryScreen({ navigation, route }: ScreenProps<'Memory'>): ReactElement {
-  const { memoryId } = route.params;
+  const { memoryId, photoIndex = 0 } = route.params;
   const { records, isLoading } = useRecords('memories');
   const capsuleStates = useCapsuleStates();
   const [editedMemory, setEditedMemory] = useState<Memory | null>(null);
@@ -28,6 +28,7 @@ export function MemoryScreen({ navigation, route }: ScreenProps<'Memory'>): Reac
           key={memoryId}
           memory={memory}
           capsuleState={capsuleStates.getCapsuleState(memory)}
+          photoIndex={photoIndex}
           onEdit={() => setEditedMemory(memory)}
         />
       ) : (

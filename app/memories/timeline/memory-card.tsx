@@ -7,22 +7,46 @@ import { AppText, Caption } from '@/components/app-text';
 import { Avatar } from '@/components/avatar';
 import { Badge } from '@/components/badge';
 import { TouchableCard } from '@/components/card';
-import { FlexColumn } from '@/components/layout';
+import { IconTile } from '@/components/icon';
+import { FlexColumn, Row } from '@/components/layout';
 import { UploadStatus } from '@/components/photos/upload-status';
 import { SyncBadge } from '@/components/sync-badge';
-import { getSpacing } from '@/constants/theme';
+import { getColor, getRadius, getSpacing } from '@/constants/theme';
 import { usePeople } from '@/hooks/use-couple';
 import { formatDate } from '@/utils/date-format';
 import { getLocalDate } from '@/utils/dates';
 
-import type { CapsuleState, Memory } from '../memory';
-import { MemoryThumbnail } from './memory-thumbnail';
+import { type CapsuleState, formatDateCaption, type Memory } from '../memory';
+import { MemoryCover } from './memory-cover';
 
+/** Fills its row, whose height `buildCoverRows` calculates. */
 const Container = styled(TouchableCard)`
-  padding: ${getSpacing('sm')};
-  flex-direction: row;
-  align-items: center;
-  gap: ${getSpacing('md')};
+  flex: 1;
+  margin-bottom: ${getSpacing('md')};
+  padding: 0;
+  gap: 0;
+  justify-content: center;
+  overflow: hidden;
+`;
+
+const Summary = styled(Row)`
+  padding: ${getSpacing('md')} ${getSpacing('lg')};
+`;
+
+const CoverStatus = styled.View`
+  position: absolute;
+  top: ${getSpacing('md')};
+  left: ${getSpacing('md')};
+  max-width: 75%;
+  align-items: flex-start;
+  gap: ${getSpacing('xs')};
+`;
+
+/** Without vertical padding, it has no height while there is no text. */
+const UploadLabel = styled.View`
+  padding: 0 ${getSpacing('sm')};
+  border-radius: ${getRadius('control')};
+  background-color: ${getColor('surface')};
 `;
 
 interface MemoryCardProps {
@@ -36,33 +60,44 @@ function formatSubtitle({ memory, capsuleState }: MemoryCardProps, timeZone: str
     return t`Opens ${openDate}`;
   }
   const detail = capsuleState ? t`Time capsule` : memory.placeName;
-  return [formatDate(memory.happenedOn, 'dayMonth'), detail].filter(Boolean).join(' · ');
+  return [formatDateCaption(memory, 'dayMonth'), detail].filter(Boolean).join(' · ');
 }
 
 function StatusBadge({ memory, capsuleState }: MemoryCardProps): ReactElement {
   if (capsuleState === 'refused')
     return <Badge label={t`Not sealed`} tone="danger" icon="alert-circle-outline" />;
-  if (capsuleState === 'ready' && !memory.syncStatus)
-    return <Badge label={t`Ready to open`} tone="accent" icon="sparkles" />;
   return <SyncBadge status={memory.syncStatus} />;
 }
 
 export const MemoryCard = memo(function MemoryCard(props: MemoryCardProps): ReactElement {
-  const { memory, capsuleState } = props;
+  const { memory } = props;
   const navigation = useNavigation();
   const { viewer, getPerson } = usePeople();
   return (
     <Container onPress={() => navigation.navigate('Memory', { memoryId: memory.id })}>
-      <MemoryThumbnail {...props} />
-      <FlexColumn $gap="xs">
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {memory.title}
-        </AppText>
-        <Caption numberOfLines={2}>{formatSubtitle(props, viewer.timeZone)}</Caption>
-        <StatusBadge {...props} />
-        {memory.syncStatus === 'pending' && <UploadStatus recordId={memory.id} />}
-      </FlexColumn>
-      {!capsuleState && !memory.syncStatus && <Avatar person={getPerson(memory.authorId)} />}
+      {!memory.isSealed && <MemoryCover memory={memory} />}
+      <Summary>
+        {memory.isSealed && <IconTile icon="lock-closed" tone="accent" />}
+        <FlexColumn $gap="none">
+          <AppText variant="bodyStrong" numberOfLines={1}>
+            {memory.title}
+          </AppText>
+          <Caption numberOfLines={1}>{formatSubtitle(props, viewer.timeZone)}</Caption>
+        </FlexColumn>
+        {memory.isSealed ? (
+          <StatusBadge {...props} />
+        ) : (
+          <Avatar person={getPerson(memory.authorId)} />
+        )}
+      </Summary>
+      {!memory.isSealed && memory.syncStatus && (
+        <CoverStatus>
+          <StatusBadge {...props} />
+          <UploadLabel>
+            <UploadStatus recordId={memory.id} />
+          </UploadLabel>
+        </CoverStatus>
+      )}
     </Container>
   );
 });

@@ -6,15 +6,17 @@ import { AppText, Caption, SectionLabel } from '@/components/app-text';
 import { GradientCard } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { FlexColumn, Row } from '@/components/layout';
+import { Photo } from '@/components/photos/photo';
+import { PhotoFrame } from '@/components/photos/photo-frame';
 import { Touchable } from '@/components/touchable';
 import { useToday } from '@/hooks/use-now';
 import { getYear } from '@/utils/relationship-dates';
 
 import type { Memory } from '../memory';
-import { MemoryThumbnail } from './memory-thumbnail';
 import { listMemoriesOnThisDay } from './timeline';
 
 const MAX_MEMORY_COUNT = 3;
+const THUMBNAIL_SIZE = 56;
 
 function formatYearsAgo(date: string, today: string): string {
   const yearCount = getYear(today) - getYear(date);
@@ -38,7 +40,11 @@ export function OnThisDayCard({ memories }: { memories: Memory[] }): ReactElemen
           onPress={() => navigation.navigate('Memory', { memoryId: memory.id })}
         >
           <Row>
-            {memory.photoKeys.length > 0 && <MemoryThumbnail memory={memory} />}
+            {memory.photoKeys[0] ? (
+              <PhotoFrame $size={THUMBNAIL_SIZE}>
+                <Photo photoKey={memory.photoKeys[0]} size="thumbnail" />
+              </PhotoFrame>
+            ) : null}
             <FlexColumn $gap="none">
               <AppText variant="serif" numberOfLines={2}>
                 {memory.title}

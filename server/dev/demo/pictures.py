@@ -3,34 +3,56 @@
 import math
 from io import BytesIO
 
-from PIL import Image, ImageDraw, ImageFilter
+from PIL import Image, ImageDraw, ImageFilter, ImageOps
 
-WIDTH, HEIGHT = 1600, 1200
-# The colours of the sky, the far hills and the near hills.
+Size = tuple[int, int]
+
+LANDSCAPE_SIZE = (1280, 720)
+PORTRAIT_SIZE = (900, 1200)
+# The colours of the upper sky, the horizon, the far hills and the near hills.
 COLORS_BY_SCENE = {
-    "sunset": ("#FBD3B5", "#DE9C95", "#C66E7C"),
-    "snow": ("#CFE1F4", "#98B5D2", "#6F94B9"),
-    "meadow": ("#DDEFD9", "#97C3A5", "#5F9C7B"),
-    "dusk": ("#D9D2EE", "#9D93C4", "#6C619E"),
+    "sunset": ("#FBCBA4", "#E98F8C", "#C9798A", "#8B4F76"),
+    "snow": ("#DCEBF9", "#B1C9E5", "#8FA9C9", "#496A90"),
+    "meadow": ("#E8F4DA", "#B5D9AF", "#8DBB97", "#3F7F61"),
+    "dusk": ("#CBC2EE", "#9388C8", "#7369A4", "#3D3568"),
+    "coast": ("#D6F1F2", "#FCEBD0", "#6DB6C2", "#2F6F83"),
+    "autumn": ("#FCEBC8", "#F3C58E", "#D9955F", "#96502F"),
 }
 
 
-def draw_landscape(scene: str, phase: float = 0) -> bytes:
-    """Return a JPEG. `phase` shifts the hills and the sun."""
-    sky_color, far_color, near_color = COLORS_BY_SCENE[scene]
-    image = Image.new("RGB", (WIDTH, HEIGHT), sky_color)
-    draw = ImageDraw.Draw(image)
-    draw.circle((WIDTH * (0.5 + 0.14 * math.cos(phase)), HEIGHT * 0.33), 150, "#FFF8F0")
-    for color, baseline, amplitude, wavelength in [
-        (far_color, 0.64, 110, 170),
-        (near_color, 0.76, 60, 330),
-    ]:
-        ridge = [
-            (x, HEIGHT * baseline + amplitude * math.sin(x / wavelength + phase + 2))
-            for x in range(0, WIDTH + 1, 4)
-        ]
-        draw.polygon([*ridge, (WIDTH, HEIGHT), (0, HEIGHT)], color)
+def calculate_ridge_y(x: float, size: Size, phase: float, is_near: bool) -> float:
+    width, height = size
+    baseline, amplitude, frequency = (0.76, 0.03, 3.5) if is_near else (0.62, 0.07, 7)
+    return height * baseline + min(size) * amplitude * math.sin(frequency * x / width + phase + 3)
+
+
+def draw_person(draw: ImageDraw.ImageDraw, x: float, y: float, height: float, color: str) -> None:
+    """(`x`, `y`) is the point between the feet."""
+    radius = height * 0.15
+    draw.circle((x, y - height + radius), radius, color)
+    body_box = (x - radius * 1.05, y - height + radius * 2.2, x + radius * 1.05, y + radius * 2)
+    draw.rounded_rectangle(body_box, radius * 0.9, color)
+
+
+def draw_landscape(
+    scene: str, phase: float = 0, size: Size = LANDSCAPE_SIZE, has_couple: bool = False
+) -> bytes:
+    """Return a JPEG. `phase` shifts the hills, the sun and the couple."""
+    sky_color, horizon_color, far_color, near_color = COLORS_BY_SCENE[scene]
+    width, height = size
+    image = ImageOps.colorize(Image.linear_gradient("L").resize(size), sky_color, horizon_color)
+    draw = ImageDraw.Draw(image, "RGBA")
+    draw.circle((width * (0.5 + 0.24 * math.cos(phase)), height * 0.32), min(size) * 0.13, "#FFFC")
+    for color, is_near in [(far_color, False), (near_color, True)]:
+        ridge = [(x, calculate_ridge_y(x, size, phase, is_near)) for x in range(0, width + 1, 4)]
+        draw.polygon([*ridge, (width, height), (0, height)], color)
+    if has_couple:
+        person_height = min(size) * 0.25
+        left_x = width * (0.48 + 0.12 * math.sin(phase))
+        for x, scale in [(left_x, 1), (left_x + person_height * 0.35, 0.92)]:
+            y = calculate_ridge_y(x, size, phase, is_near=True)
+            draw_person(draw, x, y, person_height * scale, near_color)
     output = BytesIO()
     # ImageDraw does not antialias.
-    image.filter(ImageFilter.GaussianBlur(1)).save(output, "JPEG", quality=90)
+    image.filter(ImageFilter.BoxBlur(0.7)).save(output, "JPEG", quality=90)
     return output.getvalue()
