@@ -8,13 +8,19 @@ import pytest
 from pydantic.alias_generators import to_camel
 
 from tests.support.assertions import assert_error
+from tests.support.pushes import list_pushes
 from twinleaf.memories.capsules import open_due_capsules
 from twinleaf.notifications.delivery import send_due_pushes
 from twinleaf.notifications.messages import NotificationKind
 
 # `partner_joined` has no switch, because its recipient requests it. tests/pairing covers it.
 KINDS = [kind for kind in get_args(NotificationKind) if kind != "partner_joined"]
-ALL_ENABLED = {to_camel(kind): True for kind in KINDS}
+SETTINGS_BY_KIND = {kind: to_camel(kind) for kind in KINDS} | {
+    "gratitude": "checkIn",
+    "reflection": "checkIn",
+    "memory": "capsule",
+}
+ALL_ENABLED = dict.fromkeys(SETTINGS_BY_KIND.values(), True)
 SETTINGS_PATH = "/me/notification-settings"
 MARKER = "written-content-marker"
 
@@ -65,6 +71,23 @@ async def trigger_check_in(context, sender, recipient):
     return {"checkInId": await sender.create_record("check-ins", mood=2, note=MARKER)}
 
 
+async def trigger_memory(context, sender, recipient):
+    texts = {"title": MARKER, "note": MARKER, "placeName": MARKER}
+    return {"memoryId": await sender.create_record("memories", **texts, happenedOn="2027-01-08")}
+
+
+async def trigger_gratitude(context, sender, recipient):
+    return {"gratitudeId": await sender.create_record("gratitudes", text=MARKER)}
+
+
+async def trigger_reflection(context, sender, recipient):
+    return {
+        "reflectionId": await sender.create_record(
+            "reflections", promptText="Today", text=MARKER, shared=True
+        )
+    }
+
+
 async def seal_capsule(author):
     texts = {"title": MARKER, "note": MARKER, "placeName": MARKER}
     return await author.create_record(
@@ -89,12 +112,10 @@ TRIGGERS_BY_KIND = {
     "signal": trigger_signal,
     "check_in": trigger_check_in,
     "capsule": trigger_capsule,
+    "memory": trigger_memory,
+    "gratitude": trigger_gratitude,
+    "reflection": trigger_reflection,
 }
-
-
-def list_pushes(context, user, kind):
-    payloads = context.push_gateway.list_payloads(user.id)
-    return [payload for payload in payloads if payload.data["kind"] == kind]
 
 
 @pytest.mark.parametrize("kind", KINDS)
@@ -122,7 +143,7 @@ async def test_sender_gets_a_push_only_for_a_capsule(context, ann, ben, kind):
 
 @pytest.mark.parametrize("kind", KINDS)
 async def test_switch_stops_its_kind(context, ann, ben, kind):
-    await ben.call_api("PUT", SETTINGS_PATH, json={**ALL_ENABLED, to_camel(kind): False})
+    await ben.call_api("PUT", SETTINGS_PATH, json={**ALL_ENABLED, SETTINGS_BY_KIND[kind]: False})
 
     await TRIGGERS_BY_KIND[kind](context, ann, ben)
 
@@ -133,7 +154,7 @@ async def test_switch_stops_its_kind(context, ann, ben, kind):
 async def test_other_switches_do_not_stop_a_kind(context, ann, ben, kind):
     all_disabled = dict.fromkeys(ALL_ENABLED, False)
     await ann.call_api("PUT", SETTINGS_PATH, json=all_disabled)
-    await ben.call_api("PUT", SETTINGS_PATH, json={**all_disabled, to_camel(kind): True})
+    await ben.call_api("PUT", SETTINGS_PATH, json={**all_disabled, SETTINGS_BY_KIND[kind]: True})
 
     await TRIGGERS_BY_KIND[kind](context, ann, ben)
 

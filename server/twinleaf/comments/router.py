@@ -1,13 +1,14 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Depends
+from sqlalchemy import func, select
 
 from twinleaf.comments.schemas import CommentCreate, CommentUpdate
 from twinleaf.notifications.messages import build_question_target, build_reply_notification
 from twinleaf.notifications.service import notify_partner
 from twinleaf.records.schemas import RecordCreated, RecordRow
 from twinleaf.records.service import delete_record, update_record
-from twinleaf.records.writes import CoupleWriteDep, PrivateWriteDep
+from twinleaf.records.writes import CoupleWrite, CoupleWriteDep, PrivateWriteDep
 from twinleaf.response_targets.service import create_response, get_open_target
 from twinleaf.responses.models import Comment
 from twinleaf.responses.service import HiddenResponseDeletion, begin_response_change
@@ -26,12 +27,23 @@ def build_push_target(body: CommentCreate, target: RecordRow) -> dict[str, str]:
     return ids
 
 
+async def count_partner_comments(write: CoupleWrite, target_id: UUID) -> int:
+    result = await write.session.execute(
+        select(func.count()).where(
+            Comment.couple_id == write.member.couple_id,
+            Comment.target_id == target_id,
+            Comment.author_id == write.member.partner_id,
+        )
+    )
+    return result.scalar_one()
+
+
 @router.post("", status_code=201)
 async def create_comment(body: CommentCreate, write: CoupleWriteDep) -> RecordCreated:
     target = await get_open_target(write, body)
-    await notify_partner(
-        write, build_reply_notification(write.member, build_push_target(body, target))
-    )
+    push_target = build_push_target(body, target)
+    reply_count = await count_partner_comments(write, body.target_id)
+    await notify_partner(write, build_reply_notification(write.member, push_target, reply_count))
     return await create_response(write, Comment, body, target)
 
 

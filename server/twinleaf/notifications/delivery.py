@@ -6,11 +6,12 @@ from collections.abc import Sequence
 from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import Row, all_, func, select, update
+from sqlalchemy import Row, all_, case, func, select, update
 
 from twinleaf.core.context import AppContext
 from twinleaf.core.push import PushPayload
 from twinleaf.notifications.models import Device, Push
+from twinleaf.notifications.schemas import SETTING_NAMES_BY_KIND
 from twinleaf.users.models import User
 
 logger = logging.getLogger(__name__)
@@ -23,6 +24,7 @@ CLAIM_DURATION = timedelta(seconds=30)
 FIRST_RETRY_DELAY_SECONDS = 2
 MAX_RETRY_DELAY_SECONDS = 600
 
+SETTING_NAME = case(SETTING_NAMES_BY_KIND, value=Push.kind, else_=Push.kind)
 # NULL if the recipient has no device, has muted the kind or has left the couple.
 SELECT_ENDPOINT_IDS = (
     select(func.array_agg(Device.endpoint_id))
@@ -30,7 +32,7 @@ SELECT_ENDPOINT_IDS = (
     .where(
         User.id == Push.user_id,
         User.couple_id == Push.couple_id,
-        Push.kind != all_(User.muted_notification_kinds),
+        all_(User.muted_notification_kinds) != SETTING_NAME,
     )
     .scalar_subquery()
 )

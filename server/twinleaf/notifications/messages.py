@@ -9,8 +9,15 @@ from twinleaf.auth.sessions import Principal
 
 QuestionNotificationKind = Literal["your_turn", "reveal", "custom_question", "reminder"]
 SignalNotificationKind = Literal["thinking", "heartbeat"]
+RecordNotificationKind = Literal["memory", "gratitude", "reflection"]
 NotificationKind = Literal[
-    QuestionNotificationKind, "reply", "signal", "check_in", "capsule", "partner_joined"
+    QuestionNotificationKind,
+    RecordNotificationKind,
+    "reply",
+    "signal",
+    "check_in",
+    "capsule",
+    "partner_joined",
 ]
 
 QUESTION_TEXTS: dict[QuestionNotificationKind, tuple[str, str]] = {
@@ -23,6 +30,19 @@ SIGNAL_TEXTS: dict[SignalNotificationKind, tuple[str, str]] = {
     "thinking": ("Thinking of you", "{name} is thinking of you."),
     "heartbeat": ("A heartbeat for you", "{name} sent a heartbeat. Open it to feel it."),
 }
+# Each text stands for a whole burst, so it must be true of one record and of many.
+RECORD_TEXTS: dict[RecordNotificationKind, tuple[str, str]] = {
+    "memory": ("Something to remember", "{name} added to your memories."),
+    "gratitude": ("A thank-you", "{name} has something to thank you for."),
+    "reflection": ("A reflection", "{name} shared some thoughts with you."),
+}
+RECORD_IDLE_TIMEOUTS: dict[RecordNotificationKind, timedelta] = {
+    # The memories of an import arrive only as fast as their photos upload.
+    "memory": timedelta(hours=1),
+    "gratitude": timedelta(minutes=10),
+    "reflection": timedelta(minutes=10),
+}
+REPLY_IDLE_TIMEOUT = timedelta(minutes=5)
 
 
 @dataclass(frozen=True)
@@ -65,9 +85,22 @@ def build_question_notification(
     return Notification(kind, title, body.format(name=get_sender_name(sender)), target, burst)
 
 
-def build_reply_notification(sender: Principal, target: dict[str, str]) -> Notification:
+def build_record_notification(
+    kind: RecordNotificationKind, sender: Principal, record_id: UUID
+) -> Notification:
+    title, body = RECORD_TEXTS[kind]
+    target = {f"{kind}Id": str(record_id)}
+    burst = Burst(RECORD_IDLE_TIMEOUTS[kind])
+    return Notification(kind, title, body.format(name=get_sender_name(sender)), target, burst)
+
+
+def build_reply_notification(
+    sender: Principal, target: dict[str, str], recipient_reply_count: int
+) -> Notification:
+    """Replies to one record are a burst until the recipient writes back."""
     body = f"{get_sender_name(sender)} said something back."
-    return Notification("reply", "A new reply", body, target)
+    burst = Burst(REPLY_IDLE_TIMEOUT, f"{target['targetId']}:{recipient_reply_count}")
+    return Notification("reply", "A new reply", body, target, burst)
 
 
 def build_signal_notification(

@@ -2,6 +2,14 @@ from pydantic import ConfigDict, Field
 
 from twinleaf.core.push import Platform
 from twinleaf.core.schemas import RequestModel, ResponseModel
+from twinleaf.notifications.messages import NotificationKind
+
+# The kinds that are muted by the setting of another kind.
+SETTING_NAMES_BY_KIND: dict[NotificationKind, str] = {
+    "gratitude": "check_in",
+    "reflection": "check_in",
+    "memory": "capsule",
+}
 
 
 class DeviceRegistration(RequestModel):
@@ -10,7 +18,7 @@ class DeviceRegistration(RequestModel):
 
 
 class NotificationSettings(ResponseModel):
-    """One switch per NotificationKind."""
+    """Whether each kind of push is sent."""
 
     # It is also a request body.
     model_config = ConfigDict(extra="forbid")
@@ -21,5 +29,5 @@ class NotificationSettings(ResponseModel):
     custom_question: bool
     reminder: bool
     signal: bool
-    check_in: bool
-    capsule: bool
+    check_in: bool = Field(description="Also covers gratitudes and shared reflections.")
+    capsule: bool = Field(description="Also covers new memories.")

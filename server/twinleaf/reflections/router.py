@@ -2,6 +2,8 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from twinleaf.notifications.messages import build_record_notification
+from twinleaf.notifications.service import notify_partner
 from twinleaf.records.schemas import RecordCreated
 from twinleaf.records.service import create_record, update_record
 from twinleaf.records.sharing import require_unused_id
@@ -19,6 +21,7 @@ async def create_reflection(body: ReflectionCreate, write: PrivateWriteDep) -> R
     await require_unused_id(write, Reflection, body.id)
     if body.shared:
         await share_private_write(write)
+        await notify_partner(write, build_record_notification("reflection", write.member, body.id))
     return await create_record(
         write, Reflection, body, shared_at=write.now if body.shared else None
     )
@@ -33,6 +36,8 @@ async def update_reflection(id: UUID, body: ReflectionUpdate, write: PrivateWrit
     await update_record(write, reflection, body)
     if reflection.shared != was_shared:
         await apply_sharing_change(write, reflection)
+    if reflection.shared and not was_shared:
+        await notify_partner(write, build_record_notification("reflection", write.member, id))
 
 
 @router.delete("/{id}", status_code=204)
