@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { createDeferred } from '@/testing/deferred';
 import { API_HEADERS, buildErrorResponse, buildUploadResponse } from '@/testing/fake-api';
 import { TestEnvironment } from '@/testing/test-environment';
 
@@ -193,6 +194,41 @@ test.each([
   expect(session.outbox.entries).toMatchObject([{ status }]);
 });
 
+test('a backlog of entries with one parent does not sync after each', async () => {
+  await enqueueOffline(
+    ...Array.from({ length: 100 }, (_, index) => ({
+      target: 'planSteps',
+      recordId: `step-${index}`,
+      fields: { planId: 'plan-id' },
+    })),
+  );
+  const requestSync = jest.spyOn(session.sync, 'requestSync');
+
+  await attemptSending();
+
+  expect(environment.api.listRecords('planSteps')).toHaveLength(100);
+  expect(requestSync.mock.calls.length).toBeLessThan(25);
+});
+
+test("the partner's change arrives while a write is stalled", async () => {
+  const response = createDeferred();
+  environment.api.setHandler(CREATE_PLAN, () => response.promise);
+  await session.outbox.enqueueMutation({
+    target: 'plans',
+    operation: 'create',
+    recordId: 'plan-id',
+    fields: {},
+  });
+  environment.api.addRecord('gratitudes', { text: 'For the tea' });
+
+  environment.network.emitEvent();
+
+  await waitFor(async () => expect(await session.cache.listItems('gratitudes')).toHaveLength(1), {
+    timeout: 5000,
+  });
+  response.resolve();
+});
+
 describe('with a backlog', () => {
   beforeEach(() =>
     enqueueOffline(...Array.from({ length: 100 }, (_, index) => ({ recordId: `plan-${index}` }))),
@@ -211,6 +247,15 @@ describe('with a backlog', () => {
     await attemptSending();
 
     expect(listener.mock.calls.length).toBeLessThan(25);
+  });
+
+  test('the socket event of each write does not start a sync', async () => {
+    environment.api.setHandler(CREATE_PLAN, () => void environment.network.emitEvent());
+    const requestSync = jest.spyOn(session.sync, 'requestSync');
+
+    await attemptSending();
+
+    expect(requestSync.mock.calls.length).toBeLessThan(25);
   });
 
   describe('and a slow server', () => {

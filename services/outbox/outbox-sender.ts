@@ -51,6 +51,12 @@ export class OutboxSender {
     await this.waitUntilIdle();
   }
 
+  /** Each write comes back as a socket event, so during a backlog the next report does the sync. */
+  requestThrottledSync(): void {
+    if (this.hasBacklog()) this.scheduleProgressReport();
+    else void this.options.sync.requestSync();
+  }
+
   async stopSending(): Promise<void> {
     this.abortController.abort();
     this.unsubscribeFromCompatibility();
@@ -64,6 +70,11 @@ export class OutboxSender {
     // An outdated server would store a write without the fields that it does not know.
     const isCompatible = api.compatibility.getState() === 'compatible';
     return isCompatible && isOnline() && !this.abortController.signal.aborted;
+  }
+
+  /** Whether a write is in flight, or an upload is waiting for a slot. */
+  private hasBacklog(): boolean {
+    return this.writes.freeSlotCount < MAX_CONCURRENT_WRITES || this.uploads.entries.length > 0;
   }
 
   /** Refills both queues, which reads the whole outbox. */
@@ -92,13 +103,16 @@ export class OutboxSender {
     queue.freeSlotCount += 1;
     this.attemptsByRecordId.delete(entry.recordId);
     if (outcome === 'retry') this.scheduleRetry(entry.id);
-    if (outcome === 'settled')
-      this.progressTimer ??= setTimeout(() => this.reportProgress(), PROGRESS_INTERVAL_MS);
-    if (this.progressTimer && queue.entries.length === 0) this.reportProgress();
+    if (outcome === 'settled') this.scheduleProgressReport();
 
     const isQueueCurrent = queue.entries.length > 0 && outcome !== 'advanced' && this.canSend();
     if (isQueueCurrent) this.startAttempts(queue);
     else this.flushOutbox();
+    if (this.progressTimer && !this.hasBacklog()) this.reportProgress();
+  }
+
+  private scheduleProgressReport(): void {
+    this.progressTimer ??= setTimeout(() => this.reportProgress(), PROGRESS_INTERVAL_MS);
   }
 
   /** Rendering and syncing read the whole outbox, so a backlog causes them once per interval. */

@@ -73,8 +73,11 @@ export class AccountSession {
       ...credentials,
       network,
       getCursor: () => this.state.getState().coupleSession?.cache.getCursor() ?? null,
-      onChange: () =>
-        void (this.state.getState().coupleSession?.sync.requestSync() ?? this.reloadUser()),
+      onChange: () => {
+        const { coupleSession } = this.state.getState();
+        if (coupleSession) coupleSession.sender.requestThrottledSync();
+        else void this.reloadUser();
+      },
     });
   }
 
