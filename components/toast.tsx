@@ -1,5 +1,6 @@
 import { createContext, type ReactElement, type ReactNode, useCallback, useContext } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
@@ -10,13 +11,14 @@ import { useTemporaryValue } from '@/hooks/use-temporary-value';
 import { AppText } from './app-text';
 
 const TOAST_DURATION_MS = 4000;
+/** Clears the tab bar with its raised button, or a composer above the keyboard. */
+const BOTTOM_CLEARANCE = 88;
 
-/** At the top, where the keyboard and the tab bar cannot cover it. */
+/** At the bottom, away from the titles of screens and sheets. */
 const ToastArea = styled.View`
   position: absolute;
   left: ${getSpacing('xl')};
   right: ${getSpacing('xl')};
-  margin-top: ${getSpacing('sm')};
   align-items: center;
   z-index: 10;
 `;
@@ -45,14 +47,16 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     <ToastContext value={showToast}>
       {children}
       {shownMessage !== undefined && (
-        <ToastArea style={{ top: insets.top, pointerEvents: 'none' }}>
-          <Animated.View entering={FadeIn.duration(motionDurationMs)}>
-            <Pill role="status">
-              <AppText variant="label" color="background" isCentered>
-                {shownMessage}
-              </AppText>
-            </Pill>
-          </Animated.View>
+        <ToastArea style={{ bottom: insets.bottom + BOTTOM_CLEARANCE, pointerEvents: 'none' }}>
+          <KeyboardStickyView offset={{ opened: insets.bottom }}>
+            <Animated.View entering={FadeIn.duration(motionDurationMs)}>
+              <Pill role="status">
+                <AppText variant="label" color="background" isCentered>
+                  {shownMessage}
+                </AppText>
+              </Pill>
+            </Animated.View>
+          </KeyboardStickyView>
         </ToastArea>
       )}
     </ToastContext>
