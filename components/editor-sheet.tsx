@@ -16,13 +16,18 @@ import type { DeletionMessages } from './record-messages';
 import { Sheet, type SheetProps } from './sheet';
 import { useToast } from './toast';
 
-interface EditorSheetProps<Values extends FieldValues, Output> extends Omit<
+interface EditorSheetProps<Values extends FieldValues, Output, Item> extends Omit<
   SheetProps,
   'action' | 'confirmClose'
 > {
   form: UseFormReturn<Values, unknown, Output>;
-  /** Resolving to false keeps the editor open. A rejection is shown, and keeps it open too. */
-  onSave: (values: Output) => Promise<unknown>;
+  /** The record that `form` edits, if any. */
+  record?: Item;
+  /**
+   * `original` is `record` as it was when the edit began, which a restored draft remembers.
+   * Resolving to false keeps the editor open. A rejection is shown, and keeps it open too.
+   */
+  onSave: (values: Output, original: Item | undefined) => Promise<unknown>;
   saveLabel?: string;
   /** Keeps unsaved values across a restart, such as `plans/new` or `plans/<id>`. */
   draftKey?: FormDraftKey;
@@ -34,21 +39,22 @@ interface EditorSheetProps<Values extends FieldValues, Output> extends Omit<
  * A form in a sheet. It saves once per double tap and after the tasks of its fields, announces a
  * restored draft, and asks before discarding or deleting.
  */
-export function EditorSheet<Values extends FieldValues, Output>({
+export function EditorSheet<Values extends FieldValues, Output, Item extends object>({
   form,
+  record,
   onSave,
   saveLabel = t`Save`,
   draftKey,
   deletion,
   children,
   ...sheetProps
-}: EditorSheetProps<Values, Output>): ReactElement {
+}: EditorSheetProps<Values, Output, Item>): ReactElement {
   const { haptics } = useAdapters();
   const confirmAction = useConfirm();
   const confirmDiscard = useConfirmDiscard();
   const showToast = useToast();
   const { isDirty } = useFormState({ control: form.control });
-  const { isRestored, resetForm, deleteDraft } = useFormDraft(form, draftKey);
+  const { isRestored, original, resetForm, deleteDraft } = useFormDraft(form, draftKey, record);
   const [fieldTasks] = useState(() => new FieldTasks());
   const [isWaitingForTasks, setIsWaitingForTasks] = useState(false);
   // Any other decision about the form cancels a save that is waiting for `fieldTasks`.
@@ -68,7 +74,7 @@ export function EditorSheet<Values extends FieldValues, Output>({
   const submitAction = useAsyncAction(async () => {
     if (fieldTasks.hasPendingTasks && !(await waitForFieldTasks())) return;
     await form.handleSubmit(async (values) => {
-      if (isSavedRef.current || (await onSave(values)) === false) return;
+      if (isSavedRef.current || (await onSave(values, original)) === false) return;
       isSavedRef.current = true;
       haptics.playHaptic('light');
       await deleteDraft();

@@ -42,8 +42,8 @@ export function RecordEditorSheet<Name extends WritableCollection, Values extend
 }: RecordEditorSheetProps<Name, Values>): ReactElement {
   const { createRecord, updateRecord, deleteRecord } = useRecordWriter(collection);
 
-  async function saveRecord(values: Values): Promise<void> {
-    if (record) await updateRecord(record, buildFields(values));
+  async function saveRecord(values: Values, original?: SyncedRecord<Name>): Promise<void> {
+    if (original) await updateRecord(original, buildFields(values));
     else await createRecord(buildFields(values));
     onSaved?.(values);
   }
@@ -57,6 +57,7 @@ export function RecordEditorSheet<Name extends WritableCollection, Values extend
     <EditorSheet
       {...sheetProps}
       title={i18n._(record ? messages.editTitle : messages.createTitle)}
+      record={record}
       draftKey={draftKey}
       deletion={
         record && isDeletable

@@ -1,17 +1,23 @@
 import omit from 'lodash/omit';
-import pick from 'lodash/pick';
-import { useContext, useEffect, useRef, useState } from 'react';
+import omitBy from 'lodash/omitBy';
+import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { FORM_DRAFT_PREFIX, type FormDraftKey } from '@/services/outbox/draft-store';
+import type { Fields } from '@/services/outbox/outbox-entry';
+import { isLocalPhotoKey } from '@/services/outbox/photo-keys';
 import { parseStoredJson } from '@/services/platform/storage';
 import { pickChangedFields } from '@/utils/changed-fields';
 
 import { CoupleSessionContext } from './use-couple-session';
 
-interface FormDraft {
+type DraftValues = Fields & { originalValues?: Fields };
+
+interface FormDraft<Item> {
   /** Whether the form opened with the values of a draft, and still has them. */
   isRestored: boolean;
+  /** The edited record, with the values that a restored draft began from. */
+  original: Item | undefined;
   /** Restores the defaults, none of which may be undefined. Later changes start a new draft. */
   resetForm: () => void;
   /** For a form that is closing. Later changes start no draft. */
@@ -19,28 +25,49 @@ interface FormDraft {
 }
 
 /**
+ * Leaves out the unchanged form fields, which a reopened form takes from the current record, and
+ * any field with a queued photo, whose key changes with its upload.
+ */
+function pickOriginalValues(original: object, values: Fields, changedValues: Fields): object {
+  const unchangedNames = Object.keys(values).filter((name) => !(name in changedValues));
+  return omitBy(omit(original, unchangedNames), (value) => [value].flat().some(isLocalPhotoKey));
+}
+
+/**
  * Stores the changes of `form` under `draftKey`, and restores them when the form mounts again.
  * Without a `draftKey` it does nothing.
  *
  * A key with the segment `new` also stores the unchanged values, because a default such as today's
- * date differs later. An edit stores only its changes, so that it reverts nobody else's.
+ * date differs later. An edit of `record` stores only its changes and the values that they replace,
+ * so that another edit in the meantime is merged or reported as a conflict.
  */
-export function useFormDraft<Values extends FieldValues, Output>(
+export function useFormDraft<Values extends FieldValues, Output, Item extends object>(
   form: UseFormReturn<Values, unknown, Output>,
   draftKey: FormDraftKey | undefined,
-): FormDraft {
+  record?: Item,
+): FormDraft<Item> {
   const drafts = useContext(CoupleSessionContext)?.drafts;
   const storageKey = draftKey && FORM_DRAFT_PREFIX + draftKey;
   const { getValues, reset, subscribe } = form;
-  const [isRestored, setIsRestored] = useState(Boolean(storageKey && drafts?.getDraft(storageKey)));
+  const [restoredDraft, setRestoredDraft] = useState(() =>
+    drafts && storageKey ? parseStoredJson<DraftValues>(drafts.getDraft(storageKey)) : null,
+  );
+  const original = record && { ...record, ...restoredDraft?.originalValues };
   // Autocorrect can change a field while its saved editor closes, which must not start a new draft.
   const isDeletedRef = useRef(false);
 
+  const serializeDraft = useEffectEvent((initialValues: Values, values: Values): string => {
+    const changedValues = pickChangedFields(initialValues, values);
+    if (Object.keys(changedValues).length === 0) return '';
+    if (draftKey?.split('/').includes('new')) return JSON.stringify(values);
+    const originalValues = pickOriginalValues(original ?? {}, values, changedValues);
+    return JSON.stringify({ ...changedValues, originalValues });
+  });
+
   useEffect(() => {
     if (!drafts || !storageKey) return;
-    const isNewRecord = storageKey.split('/').includes('new');
     const initialValues = structuredClone(getValues());
-    const draftValues = parseStoredJson<Partial<Values>>(drafts.getDraft(storageKey));
+    const draftValues = parseStoredJson<DraftValues>(drafts.getDraft(storageKey));
     if (draftValues)
       reset(
         { ...initialValues, ...omit(draftValues, 'originalValues') },
@@ -50,20 +77,17 @@ export function useFormDraft<Values extends FieldValues, Output>(
       formState: { values: true },
       callback: ({ values }) => {
         if (isDeletedRef.current) return;
-        const changedValues = pickChangedFields(initialValues, values);
-        // They tell the user's words from the partner's, see `getDraftText`.
-        const originalValues = pick(initialValues, Object.keys(changedValues));
-        const draft = JSON.stringify(isNewRecord ? values : { ...changedValues, originalValues });
-        void drafts.saveDraft(storageKey, Object.keys(changedValues).length > 0 ? draft : '');
+        void drafts.saveDraft(storageKey, serializeDraft(initialValues, values));
       },
     });
   }, [drafts, storageKey, getValues, reset, subscribe]);
 
   return {
-    isRestored,
+    isRestored: restoredDraft !== null,
+    original,
     resetForm() {
       reset();
-      setIsRestored(false);
+      setRestoredDraft(null);
     },
     async deleteDraft() {
       isDeletedRef.current = true;

@@ -48,9 +48,9 @@ export function CheckInSheet({ record: checkIn, onClose }: EditorProps<CheckIn>)
     if (await waitForAcceptance(checkInId)) showToast(t`Check-in shared with ${partnerName}`);
   }
 
-  async function saveCheckIn({ mood, note }: CheckInValues): Promise<void> {
+  async function saveCheckIn({ mood, note }: CheckInValues, original?: CheckIn): Promise<void> {
     const fields = { mood, note: note || null };
-    if (checkIn) return updateRecord(checkIn, fields);
+    if (original) return updateRecord(original, fields);
     void confirmDelivery(await createRecord({ ...fields, photoKey: null }));
   }
 
@@ -59,6 +59,7 @@ export function CheckInSheet({ record: checkIn, onClose }: EditorProps<CheckIn>)
       title={checkIn ? t`Edit check-in` : t`How's your day?`}
       saveLabel={checkIn ? t`Save` : t`Share`}
       form={form}
+      record={checkIn}
       draftKey={`checkIns/${checkIn?.id ?? 'new'}`}
       deletion={
         checkIn && { messages: CHECK_IN_MESSAGES, onDelete: () => deleteRecord(checkIn.id) }

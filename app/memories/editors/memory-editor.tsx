@@ -68,7 +68,10 @@ export function MemoryEditor({
     hasSuggestions ? formatDefaultTitle(happenedOn) : null,
   );
 
-  async function saveMemory({ pin, ...values }: InferType<typeof schema>): Promise<void> {
+  async function saveMemory(
+    { pin, ...values }: InferType<typeof schema>,
+    original?: Memory,
+  ): Promise<void> {
     const fields = {
       ...values,
       note: values.note || null,
@@ -76,7 +79,7 @@ export function MemoryEditor({
       lat: pin?.lat ?? null,
       lng: pin?.lng ?? null,
     };
-    if (memory) await updateRecord(memory, fields);
+    if (original) await updateRecord(original, fields);
     else await createRecord({ ...fields, isCapsule: false, opensAt: null });
   }
 
@@ -85,6 +88,7 @@ export function MemoryEditor({
       title={memory ? t`Edit memory` : t`New memory`}
       layout="full"
       form={form}
+      record={memory}
       draftKey={getMemoryDraftKey(memory, prefilledValues)}
       onSave={saveMemory}
       onClose={onClose}
