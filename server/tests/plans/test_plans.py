@@ -1,4 +1,5 @@
 import asyncio
+from datetime import timedelta
 
 import pytest
 
@@ -14,6 +15,28 @@ async def test_new_plan_is_an_undated_idea(ann, ben):
     await ann.create_record("plans", title="Ramen")
 
     assert await load_plan(ben) == ("Ramen", None, "idea")
+
+
+async def test_done_at_is_the_time_of_the_status_change(ann, ben, clock):
+    plan_id = await ann.create_record("plans", title="Ramen")
+    clock.advance_time(timedelta(days=2))
+    expected_date = clock.get_now().date().isoformat()
+    await ann.patch_record("plans", plan_id, status="done")
+    clock.advance_time(timedelta(days=2))
+
+    await ben.patch_record("plans", plan_id, title="Udon", status="done")
+
+    [plan] = (await ann.get_sync_page())["plans"]
+    assert plan["doneAt"].startswith(expected_date)
+
+
+async def test_reopening_clears_done_at(ann):
+    plan_id = await ann.create_record("plans", title="Ramen", status="done")
+
+    await ann.patch_record("plans", plan_id, status="planned")
+
+    [plan] = (await ann.get_sync_page())["plans"]
+    assert plan["doneAt"] is None
 
 
 async def test_concurrent_edits_of_different_fields_are_both_kept(ann, ben):

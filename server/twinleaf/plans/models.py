@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from typing import Literal
 from uuid import UUID
 
@@ -17,6 +17,8 @@ class Plan(CoupleRecord):
     note: Mapped[str | None]
     target_date: Mapped[date | None]
     status: Mapped[PlanStatus] = mapped_column(Text)
+    # None also for a plan that was marked as done before version 0.2.0.
+    done_at: Mapped[datetime | None]
 
 
 class PlanStep(CoupleRecord):

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from uuid import UUID
 
 from pydantic import MISSING
@@ -29,6 +29,7 @@ class PlanRead(RecordRead):
     note: str | None
     target_date: date | None
     status: PlanStatus
+    done_at: datetime | None
 
 
 class PlanStepCreate(RecordCreate):
