@@ -38,6 +38,30 @@ export function useSharePhoto(photoKey: string): () => Promise<void> {
   };
 }
 
+/** Returns a function that downloads a photo, and resolves to it as a data URI. */
+export function usePhotoDataUriLoader(): (
+  photoKey: string,
+  size: PhotoSize,
+  signal: AbortSignal,
+) => Promise<string> {
+  const { api } = useAccount();
+  const { fileStore } = useAdapters();
+
+  return async (photoKey, size, signal) => {
+    const url = buildPhotoUrl(api, photoKey, size);
+    const fileUri = await downloadFile(api, fileStore, {
+      url,
+      fileName: `${photoKey}.jpg`,
+      signal,
+    });
+    try {
+      return `data:image/jpeg;base64,${await fileStore.readBase64(fileUri)}`;
+    } finally {
+      await fileStore.deleteTemporaryFile(fileUri);
+    }
+  };
+}
+
 interface PhotoUpload {
   /** Resolves to the photo's key. The file is deleted whether or not the upload succeeds. */
   uploadTemporaryFile: (fileUri: string) => Promise<string>;

@@ -53,6 +53,15 @@ export function useAcceptedRecords<Name extends Collection>(name: Name): LocalRe
   return useRecordsWithEntries(name, acceptedEntries);
 }
 
+/** Returns the records as the server has them, except those that the viewer is deleting. */
+export function useDeliveredRecords<Name extends Collection>(name: Name): LocalRecords<Name> {
+  const entries = useOutboxEntries(
+    ({ target, status, operation }) =>
+      target === name && (status === 'acknowledged' || operation === 'delete'),
+  );
+  return useRecordsWithEntries(name, entries);
+}
+
 function useRecordsWithEntries<Name extends Collection>(
   name: Name,
   entries: OutboxEntry[],

@@ -13,6 +13,7 @@ export class MemoryFileStore implements FileStore {
     body: '',
     uri: `file:///cache/${fileName}`,
   }));
+  readonly readBase64 = jest.fn(async () => 'AAAA');
   readonly deleteTemporaryFile = jest.fn(async () => {});
   readonly clearCaches = jest.fn(async () => {});
 

@@ -5,7 +5,7 @@ import { AppText, ErrorText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import type { ExportFile } from '@/hooks/use-data-export';
+import type { ExportFile } from '@/hooks/use-file-export';
 import { useAdapters } from '@/hooks/use-services';
 
 export function FinishedExportCard({ uri, mimeType }: ExportFile): ReactElement {

@@ -35,6 +35,8 @@ type StackParamList = {
 
   Memory: { memoryId: string; photoIndex?: number };
   PhotoImport: undefined;
+  /** `yearNumber` counts from 1, and defaults to the current year of the relationship. */
+  OurYear: { yearNumber: number } | undefined;
 
   Question: { questionId: string; questionDate: string };
   QuestionHistory: undefined;

@@ -7,6 +7,15 @@ async function readBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
 
+async function readBase64(uri: string): Promise<string> {
+  const reader = new FileReader();
+  reader.readAsDataURL(await readBlob(uri));
+  return new Promise((resolve, reject) => {
+    reader.onload = () => resolve(String(reader.result).replace(/^[^,]*,/, ''));
+    reader.onerror = () => reject(reader.error);
+  });
+}
+
 async function listFilePaths(directoryPath: string): Promise<string[]> {
   return (await keys<string>()).filter((path) => path.startsWith(`${directoryPath}/`));
 }
@@ -14,6 +23,7 @@ async function listFilePaths(directoryPath: string): Promise<string[]> {
 /** Keeps files as blobs in IndexedDB. */
 export const browserFileStore: FileStore = {
   listFilePaths,
+  readBase64,
   moveFile: async (sourceUri, path) => set(path, await readBlob(sourceUri)),
   deleteFile: (path) => del(path),
   deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),

@@ -11,6 +11,7 @@ import { FakeMapView } from './map';
 import { browserNetwork } from './network';
 import { FakeNotifications } from './notifications';
 import { BrowserPhotoPicker } from './photo-picker';
+import { BrowserPrinter } from './printer';
 import { BrowserSharing } from './sharing';
 import { IndexedDbStore } from './storage';
 import { BrowserSystem } from './system';
@@ -30,6 +31,7 @@ export function createStandInAdapters(): PlatformAdapters {
     network: browserNetwork,
     notifications: new FakeNotifications(),
     photoPicker: new BrowserPhotoPicker(),
+    printer: new BrowserPrinter(),
     secureStorage: new IndexedDbStore('secure'),
     sharing: new BrowserSharing(),
     system: new BrowserSystem(),

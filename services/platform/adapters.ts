@@ -9,6 +9,7 @@ import type { MapComponent } from './map';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { PhotoPicker } from './photo-picker';
+import type { Printer } from './printer';
 import type { Sharing } from './sharing';
 import type { KeyValueStore, SecureStorage } from './storage';
 import type { System } from './system';
@@ -29,6 +30,7 @@ export interface PlatformAdapters {
   network: Network;
   notifications: Notifications;
   photoPicker: PhotoPicker;
+  printer: Printer;
   secureStorage: SecureStorage;
   sharing: Sharing;
   system: System;

@@ -22,6 +22,7 @@ export interface FileStore {
   /** Resolves to null if the file does not exist. */
   getFileUri(path: string): Promise<string | null>;
   listFilePaths(directoryPath: string): Promise<string[]>;
+  readBase64(uri: string): Promise<string>;
   deleteFile(path: string): Promise<void>;
   deleteTemporaryFile(uri: string): Promise<void>;
   deleteDirectory(path: string): Promise<void>;

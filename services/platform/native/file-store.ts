@@ -11,6 +11,13 @@ function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+/** Returns the location of `fileName` in the directory that `clearCaches` deletes. */
+export function prepareDownloadFile(fileName: string): File {
+  const file = new File(Paths.cache, DOWNLOAD_DIRECTORY_NAME, fileName);
+  file.parentDirectory.create({ idempotent: true });
+  return file;
+}
+
 /** `totalBytes` is 0 or -1 while the length is unknown. */
 function calculateProgress(transferredBytes: number, totalBytes: number): number {
   return totalBytes > 0 ? transferredBytes / totalBytes : 0;
@@ -36,8 +43,7 @@ const downloadFile: FileStore['downloadFile'] = async ({
   signal,
   onProgress,
 }) => {
-  const destination = new File(Paths.cache, DOWNLOAD_DIRECTORY_NAME, fileName);
-  destination.parentDirectory.create({ idempotent: true });
+  const destination = prepareDownloadFile(fileName);
   // Only the legacy download reports the response's status and headers.
   const download = createDownloadResumable(
     url,
@@ -71,6 +77,8 @@ export const nativeFileStore: FileStore = {
     const directory = new Directory(Paths.document, directoryPath);
     return directory.exists ? directory.list().map(({ name }) => `${directoryPath}/${name}`) : [];
   },
+
+  readBase64: (uri) => new File(uri).base64(),
 
   deleteFile: async (path) => deleteIfPresent(new File(Paths.document, path)),
 

@@ -11,6 +11,7 @@ import { NativeMapView } from './map';
 import { nativeNetwork } from './network';
 import { nativeNotifications } from './notifications';
 import { nativePhotoPicker } from './photo-picker';
+import { nativePrinter } from './printer';
 import { nativeSecureStorage } from './secure-storage';
 import { nativeSharing } from './sharing';
 import { nativeSystem } from './system';
@@ -29,6 +30,7 @@ export const nativeAdapters: Omit<PlatformAdapters, 'crashReporter'> = {
   network: nativeNetwork,
   notifications: nativeNotifications,
   photoPicker: nativePhotoPicker,
+  printer: nativePrinter,
   secureStorage: nativeSecureStorage,
   sharing: nativeSharing,
   system: nativeSystem,
