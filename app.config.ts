@@ -2,14 +2,14 @@ import type { ExpoConfig } from 'expo/config';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
 import { findFirebaseFiles } from './plugins/firebase-files';
+import { purposes, widgets } from './plugins/native-strings.json';
 import { buildPrivacyManifest } from './plugins/privacy-manifest';
 import WIDGET_NAMES from './widgets/widget-names.json';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
 const APPLICATION_ID = 'app.twinleaf';
-const FACE_ID_PURPOSE = 'Twinleaf uses Face ID to unlock the app when you turn on the app lock.';
-const QUESTION_WIDGET_DESCRIPTION = 'The question of the day. Your answers stay in the app.';
+const LANGUAGES = ['en', 'es', 'de', 'zh-Hans'];
 
 const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -27,26 +27,23 @@ const permissionPlugins: Plugins = [
   [
     'expo-image-picker',
     {
-      photosPermission:
-        'Twinleaf uses the photos you choose for your memories, vision board and profile.',
-      cameraPermission:
-        'Twinleaf uses the camera when you take a photo for a memory, your vision board or your profile.',
+      photosPermission: purposes.NSPhotoLibraryUsageDescription.en,
+      cameraPermission: purposes.NSCameraUsageDescription.en,
       microphonePermission: false,
     },
   ],
   [
     'expo-location',
     {
-      locationWhenInUsePermission:
-        'Twinleaf uses your location only when you ask it to pin a memory where you are.',
+      locationWhenInUsePermission: purposes.NSLocationWhenInUseUsageDescription.en,
       locationAlwaysAndWhenInUsePermission: false,
       locationAlwaysPermission: false,
       // The library links Core Motion, so App Store Connect refuses an upload without this.
-      motionUsagePermission: 'Twinleaf uses no motion data, and never asks for it.',
+      motionUsagePermission: purposes.NSMotionUsageDescription.en,
     },
   ],
-  ['expo-local-authentication', { faceIDPermission: FACE_ID_PURPOSE }],
-  ['expo-secure-store', { faceIDPermission: FACE_ID_PURPOSE }],
+  ['expo-local-authentication', { faceIDPermission: purposes.NSFaceIDUsageDescription.en }],
+  ['expo-secure-store', { faceIDPermission: purposes.NSFaceIDUsageDescription.en }],
 ];
 
 const androidWidgetDefaults = {
@@ -69,8 +66,8 @@ const widgetPlugins: Plugins = [
       widgets: [
         {
           name: WIDGET_NAMES.ios.dayCount,
-          displayName: 'Days together',
-          description: 'Your days together, and your next anniversary.',
+          displayName: widgets.day_count_name.en,
+          description: widgets.anniversary_description.en,
           ios: {
             supportedFamilies: ['systemSmall', 'systemMedium', 'accessoryCircular'],
             // iOS 16 adds no margins, so the layout sets its own on every version.
@@ -79,8 +76,8 @@ const widgetPlugins: Plugins = [
         },
         {
           name: WIDGET_NAMES.ios.question,
-          displayName: 'Daily question',
-          description: QUESTION_WIDGET_DESCRIPTION,
+          displayName: widgets.question_name.en,
+          description: widgets.question_description.en,
           ios: { supportedFamilies: ['systemMedium'], contentMarginsDisabled: true },
         },
       ],
@@ -97,8 +94,8 @@ const widgetPlugins: Plugins = [
         {
           ...androidWidgetDefaults,
           name: WIDGET_NAMES.android.small,
-          label: 'Days together',
-          description: 'Your days together.',
+          label: '@string/day_count_name',
+          description: '@string/day_count_description',
           minWidth: '110dp',
           targetCellWidth: 2,
           previewImage: './assets/widget-preview-small.png',
@@ -106,8 +103,8 @@ const widgetPlugins: Plugins = [
         {
           ...androidWidgetDefaults,
           name: WIDGET_NAMES.android.medium,
-          label: 'Next anniversary',
-          description: 'Your days together, and your next anniversary.',
+          label: '@string/anniversary_name',
+          description: '@string/anniversary_description',
           minWidth: '250dp',
           targetCellWidth: 4,
           previewImage: './assets/widget-preview-medium.png',
@@ -115,8 +112,8 @@ const widgetPlugins: Plugins = [
         {
           ...androidWidgetDefaults,
           name: WIDGET_NAMES.android.question,
-          label: 'Daily question',
-          description: QUESTION_WIDGET_DESCRIPTION,
+          label: '@string/question_name',
+          description: '@string/question_description',
           minWidth: '250dp',
           targetCellWidth: 4,
           previewImage: './assets/widget-preview-question.png',
@@ -158,8 +155,7 @@ const config: ExpoConfig = {
       // On Android, only the debug build type's manifest allows HTTP.
       NSAppTransportSecurity: { NSAllowsLocalNetworking: isDevelopmentBuild },
       // The share sheet's "Save Image" requires this.
-      NSPhotoLibraryAddUsageDescription:
-        'Twinleaf uses this to add a photo to your library when you choose to save it.',
+      NSPhotoLibraryAddUsageDescription: purposes.NSPhotoLibraryAddUsageDescription.en,
     },
     privacyManifests: buildPrivacyManifest({ hasFirebase }),
   },
@@ -178,10 +174,11 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/with-async-storage-size',
     './plugins/with-backup-exclusion',
+    ['./plugins/with-localization', { languages: LANGUAGES }],
     '@react-native-community/datetimepicker',
     ['expo-build-properties', { ios: iosBuildProperties }],
     'expo-font',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#2C6AA3' }],
     [
       'expo-splash-screen',

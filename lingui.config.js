@@ -2,7 +2,8 @@ const { formatter } = require('@lingui/format-po');
 
 module.exports = {
   sourceLocale: 'en',
-  locales: ['en'],
+  locales: ['en', 'es', 'de', 'zh-Hans'],
+  fallbackLocales: { default: 'en' },
   catalogs: [
     {
       path: '<rootDir>/constants/locales/{locale}',

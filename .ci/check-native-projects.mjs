@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 
 import { NativeProject } from './native-project.mjs';
+import linguiConfig from '../lingui.config.js';
 
 const INFO_PLIST = 'ios/Twinleaf/Info.plist';
 const ANDROID_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
@@ -24,6 +25,10 @@ function readPurposeStrings(project) {
     matches.map(([, name, text]) => [name, text]),
   );
   return purposeStrings;
+}
+
+function assertIncludesText(strings, expectedText) {
+  assert(expectedText && strings.includes(expectedText), `${expectedText} is not in ${strings}`);
 }
 
 function assertSceneLifecycle(project) {
@@ -140,6 +145,52 @@ describe('a release build without settings', () => {
   test('has no default iOS purpose string', () => {
     for (const text of Object.values(readPurposeStrings(project))) {
       assert.match(text, /^Twinleaf uses /);
+    }
+  });
+
+  for (const language of linguiConfig.locales) {
+    const { purposes, widgets } = JSON.parse(project.readFile('plugins/native-strings.json'));
+
+    test(`has every iOS purpose string in ${language}`, () => {
+      const strings = project.readFile(
+        `ios/Twinleaf/Supporting/${language}.lproj/InfoPlist.strings`,
+      );
+
+      for (const name of Object.keys(readPurposeStrings(project))) {
+        assertIncludesText(strings, purposes[`NS${name}UsageDescription`][language]);
+      }
+    });
+
+    test(`has the iOS widget picker's text in ${language}`, () => {
+      const strings = project.readFile(
+        `ios/ExpoWidgetsTarget/${language}.lproj/Localizable.strings`,
+      );
+
+      for (const texts of Object.values(widgets)) assertIncludesText(strings, texts[language]);
+    });
+
+    test(`has the Android widget picker's text in ${language}`, () => {
+      const qualifier = `b+${language.replace('-', '+')}`;
+      const strings = project.readFile(`android/app/src/main/res/values-${qualifier}/strings.xml`);
+
+      for (const texts of Object.values(widgets)) assertIncludesText(strings, texts[language]);
+    });
+  }
+
+  test('bundles a strings file per language with the iOS widget extension', () => {
+    const names = project.listIosResources('ExpoWidgetsTarget');
+
+    assert.equal(
+      names.filter((name) => name === 'Localizable.strings').length,
+      linguiConfig.locales.length,
+    );
+  });
+
+  test('describes each Android widget with a localized string', () => {
+    const strings = project.readFile('android/app/src/main/res/values/strings.xml');
+
+    for (const name of ANDROID_WIDGETS) {
+      assert.match(strings, new RegExp(`"widget_${name.toLowerCase()}_description"[^>]*>@string/`));
     }
   });
 

@@ -7,15 +7,17 @@ import { useStore } from 'zustand';
 
 import { buildTheme } from '@/constants/theme';
 import { useAdapters, useServices } from '@/hooks/use-services';
+import { getActiveLanguage } from '@/utils/active-language';
 
 export function AppThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const preferences = useStore(useServices().preferences.state);
+  const language = useStore(useServices().formatLocale, getActiveLanguage);
   const { system } = useAdapters();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = preferences.colorScheme === 'system' ? systemScheme : preferences.colorScheme;
   const theme = useMemo(
-    () => buildTheme(preferences.paletteId, colorScheme),
-    [preferences.paletteId, colorScheme],
+    () => buildTheme(preferences.paletteId, colorScheme, language),
+    [preferences.paletteId, colorScheme, language],
   );
 
   useEffect(

@@ -1,9 +1,25 @@
+import { getActiveLanguage } from '@/utils/active-language';
+
 import { type ColorScheme, type Colors, type PaletteId, PALETTES } from './palettes';
 
-const fonts = {
-  regular: 'Nunito_600SemiBold',
-  bold: 'Nunito_800ExtraBold',
-  serif: 'Fraunces_600SemiBold',
+interface Font {
+  fontFamily?: string;
+  fontWeight?: '500' | '600' | '700';
+}
+
+type Fonts = Record<'regular' | 'bold' | 'serif', Font>;
+
+const LATIN_FONTS: Fonts = {
+  regular: { fontFamily: 'Nunito_600SemiBold' },
+  bold: { fontFamily: 'Nunito_800ExtraBold' },
+  serif: { fontFamily: 'Fraunces_600SemiBold' },
+};
+
+/** Nunito and Fraunces have no Chinese glyphs. Nunito looks one step lighter than its weight. */
+const SYSTEM_FONTS: Fonts = {
+  regular: { fontWeight: '500' },
+  bold: { fontWeight: '700' },
+  serif: { fontWeight: '600' },
 };
 
 const tokens = {
@@ -11,23 +27,33 @@ const tokens = {
   radii: { control: 14, card: 18, sheet: 24, pill: 999 },
   sizes: { touchTarget: 44, control: 50 },
   motionDurationMs: 220,
-  textVariants: {
-    tab: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
-    caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
-    label: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 18 },
-    body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
-    bodyStrong: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
-    title: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
-    serif: { fontFamily: fonts.serif, fontSize: 22, lineHeight: 29 },
-    display: { fontFamily: fonts.serif, fontSize: 34, lineHeight: 42 },
-    hero: { fontFamily: fonts.serif, fontSize: 60, lineHeight: 68 },
-  },
 };
 
-export type Theme = typeof tokens & { colorScheme: ColorScheme; colors: Colors };
+export type TextVariant =
+  'tab' | 'caption' | 'label' | 'body' | 'bodyStrong' | 'title' | 'serif' | 'display' | 'hero';
+type TextVariants = Record<TextVariant, Font & { fontSize: number; lineHeight: number }>;
+
+function buildTextVariants(fonts: Fonts): TextVariants {
+  return {
+    tab: { ...fonts.bold, fontSize: 12, lineHeight: 16 },
+    caption: { ...fonts.regular, fontSize: 13, lineHeight: 18 },
+    label: { ...fonts.bold, fontSize: 13, lineHeight: 18 },
+    body: { ...fonts.regular, fontSize: 16, lineHeight: 22 },
+    bodyStrong: { ...fonts.bold, fontSize: 16, lineHeight: 22 },
+    title: { ...fonts.bold, fontSize: 18, lineHeight: 24 },
+    serif: { ...fonts.serif, fontSize: 22, lineHeight: 29 },
+    display: { ...fonts.serif, fontSize: 34, lineHeight: 42 },
+    hero: { ...fonts.serif, fontSize: 60, lineHeight: 68 },
+  };
+}
+
+export type Theme = typeof tokens & {
+  colorScheme: ColorScheme;
+  colors: Colors;
+  textVariants: TextVariants;
+};
 export type ColorName = keyof Colors;
 export type SpacingName = keyof Theme['spacing'];
-export type TextVariant = keyof Theme['textVariants'];
 /** A colour that has a tint. The viewer is `primary` and the partner is `accent`. */
 export type Tone = 'primary' | 'accent' | 'warning' | 'danger';
 
@@ -36,8 +62,13 @@ declare module 'styled-components/native' {
   export interface DefaultTheme extends Theme {}
 }
 
-export function buildTheme(paletteId: PaletteId, colorScheme: ColorScheme): Theme {
-  return { ...tokens, colorScheme, colors: PALETTES[paletteId][colorScheme] };
+export function buildTheme(
+  paletteId: PaletteId,
+  colorScheme: ColorScheme,
+  language = getActiveLanguage(),
+): Theme {
+  const textVariants = buildTextVariants(language === 'zh-Hans' ? SYSTEM_FONTS : LATIN_FONTS);
+  return { ...tokens, textVariants, colorScheme, colors: PALETTES[paletteId][colorScheme] };
 }
 
 type ThemeInterpolation = (props: { theme: Theme }) => string;

@@ -4,14 +4,12 @@ import { registerRootComponent } from 'expo';
 import { lazy, Suspense } from 'react';
 import { Platform } from 'react-native';
 
-import { activateCatalog } from '@/services/language';
 import { registerAndroidWidgetTask } from '@/services/platform/native/android-widgets';
 
 const Root = lazy(() =>
   Platform.OS === 'web' ? import('./browser-root') : import('./phone-root'),
 );
 
-activateCatalog();
 if (Platform.OS === 'android') registerAndroidWidgetTask();
 registerRootComponent(() => (
   <Suspense>

@@ -4,20 +4,21 @@ import { useMemo } from 'react';
 import { type MoneyFormat, NO_CURRENCY } from '@/utils/money';
 
 import { useRecords } from './use-records';
+import { useFormatLocale } from './use-services';
 
 /** For a phone whose region has no currency. */
 const FALLBACK_CURRENCY = 'USD';
 
-/** Returns how this phone writes amounts in `currency`. Without one, they are bare numbers. */
+/** Returns how the app's locale writes amounts in `currency`. Without one, they are bare numbers. */
 export function useMoneyFormat(currency: string | null | undefined): MoneyFormat {
-  const [{ languageTag, decimalSeparator }] = useLocales();
+  const locale = useFormatLocale();
   return useMemo(
     () => ({
       currency: currency ?? NO_CURRENCY,
-      locale: languageTag,
-      decimalSeparator: decimalSeparator === ',' ? ',' : '.',
+      locale,
+      decimalSeparator: new Intl.NumberFormat(locale).format(0.5).includes(',') ? ',' : '.',
     }),
-    [currency, languageTag, decimalSeparator],
+    [currency, locale],
   );
 }
 

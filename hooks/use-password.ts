@@ -1,4 +1,5 @@
 import { unwrapResponse } from '@/services/api/client';
+import { getActiveLanguage } from '@/utils/active-language';
 
 import { useAccount, useUser } from './use-account';
 
@@ -14,7 +15,8 @@ export function usePasswordActions(): PasswordActions {
 
   return {
     async requestCode() {
-      await unwrapResponse(account.api.POST('/auth/request-code', { body: { email } }));
+      const body = { email, locale: getActiveLanguage() };
+      await unwrapResponse(account.api.POST('/auth/request-code', { body }));
     },
     async savePassword(password, code) {
       try {

@@ -16,6 +16,11 @@ export function useAdapters(): PlatformAdapters {
   return useServices().adapters;
 }
 
+/** Returns the active language with the phone's region, and re-renders when either changes. */
+export function useFormatLocale(): string {
+  return useStore(useServices().formatLocale);
+}
+
 export function useIsOnline(): boolean {
   return useStore(useServices().device, (device) => device.isOnline);
 }

@@ -1,9 +1,10 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
-const { IOSConfig, withXcodeProject } = require('expo/config-plugins');
+const { withXcodeProject } = require('expo/config-plugins');
 
-const TARGET_NAME = 'ExpoWidgetsTarget';
+const { addWidgetResource, WIDGET_TARGET_NAME } = require('./widget-target');
+
 const FILE_NAME = 'PrivacyInfo.xcprivacy';
 
 /**
@@ -15,19 +16,9 @@ module.exports = function withWidgetPrivacyManifest(config) {
     const { modResults: project, modRequest } = projectConfig;
     fs.copyFileSync(
       path.join(modRequest.platformProjectRoot, modRequest.projectName, FILE_NAME),
-      path.join(modRequest.platformProjectRoot, TARGET_NAME, FILE_NAME),
+      path.join(modRequest.platformProjectRoot, WIDGET_TARGET_NAME, FILE_NAME),
     );
-    const targetUuid = project.findTargetKey(TARGET_NAME);
-    if (!project.buildPhase('Resources', targetUuid)) {
-      project.addBuildPhase([], 'PBXResourcesBuildPhase', 'Resources', targetUuid);
-    }
-    IOSConfig.XcodeUtils.addResourceFileToGroup({
-      project,
-      targetUuid,
-      groupName: TARGET_NAME,
-      filepath: FILE_NAME,
-      isBuildFile: true,
-    });
+    addWidgetResource(project, FILE_NAME);
     return projectConfig;
   });
 };

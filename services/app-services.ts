@@ -1,8 +1,10 @@
 import { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 
+import { getFormatLocale } from '@/utils/active-language';
 import { setUses24HourClock } from '@/utils/date-format';
 
+import { activateLanguage } from './language';
 import { MonitoredNetwork } from './monitored-network';
 import type { PlatformAdapters } from './platform/adapters';
 import { PreferenceStore } from './preferences';
@@ -35,6 +37,8 @@ export class AppServices {
   /** The platform's adapters, with `clock` and `network` corrected by the API's responses. */
   readonly adapters: PlatformAdapters;
   readonly device: StoreApi<DeviceState>;
+  /** The active language with the phone's region. It is set once the preferences are read. */
+  readonly formatLocale = createStore(() => '');
   readonly preferences: PreferenceStore;
   readonly session: SessionManager;
   private readonly clock: ServerClock;
@@ -67,6 +71,9 @@ export class AppServices {
     this.updateCurrentTime();
     this.unsubscribers = [
       this.clock.offsetMs.subscribe(() => this.updateCurrentTime()),
+      this.preferences.state.subscribe(() => this.updateLanguage()),
+      // The server is told the language, and the questions are fetched in it.
+      this.formatLocale.subscribe(() => this.session.state.getState().account?.resumeNetworking()),
       this.session.state.subscribe(({ account }) =>
         this.adapters.crashReporter.setUserId(account?.state.getState().user.id ?? null),
       ),
@@ -77,6 +84,7 @@ export class AppServices {
       }),
       this.adapters.system.addForegroundListener(() => {
         this.updateCurrentTime();
+        this.updateLanguage();
         this.session.resumeNetworking();
       }),
     ];
@@ -94,11 +102,15 @@ export class AppServices {
   }
 
   private async loadStoredState(): Promise<void> {
+    // The screens need a language even if storage cannot be read.
+    await this.preferences.loadPreferences().finally(() => this.updateLanguage());
     await this.clock.loadOffset();
-    await Promise.all([
-      this.preferences.loadPreferences(),
-      this.session.restoreSession(this.serverConfig.defaultUrl),
-    ]);
+    await this.session.restoreSession(this.serverConfig.defaultUrl);
+  }
+
+  private updateLanguage(): void {
+    activateLanguage(this.preferences.state.getState().language);
+    this.formatLocale.setState(getFormatLocale());
   }
 
   private updateCurrentTime(): void {

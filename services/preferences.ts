@@ -2,6 +2,7 @@ import { createStore } from 'zustand';
 
 import type { ColorScheme, PaletteId } from '@/constants/palettes';
 
+import type { LanguagePreference } from './language';
 import { type KeyValueStore, parseStoredJson } from './platform/storage';
 
 const PREFERENCES_KEY = 'preferences';
@@ -9,6 +10,7 @@ const PREFERENCES_KEY = 'preferences';
 interface Preferences {
   colorScheme: ColorScheme | 'system';
   paletteId: PaletteId;
+  language: LanguagePreference;
   isAppLockEnabled: boolean;
   /** How long the app may be in the background before it locks. */
   appLockTimeoutMs: number;
@@ -19,6 +21,7 @@ export class PreferenceStore {
   readonly state = createStore<Preferences>(() => ({
     colorScheme: 'system',
     paletteId: 'blossom',
+    language: 'system',
     isAppLockEnabled: false,
     // Android's photo picker and share sheet briefly put the app in the background.
     appLockTimeoutMs: 60_000,

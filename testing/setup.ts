@@ -18,6 +18,10 @@ jest.mock('react-native-reanimated', () => ({
 }));
 
 // Outside production, each macro carries its English text, so tests need no catalogue.
+jest.mock('@/constants/locales/en.po', () => ({ messages: {} }));
+jest.mock('@/constants/locales/es.po', () => ({ messages: {} }));
+jest.mock('@/constants/locales/de.po', () => ({ messages: {} }));
+jest.mock('@/constants/locales/zh-Hans.po', () => ({ messages: {} }));
 i18n.loadAndActivate({ locale: 'en', messages: {} });
 
 configure({ asyncUtilTimeout: 15_000 });

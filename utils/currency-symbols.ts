@@ -1,5 +1,4 @@
- 
-import CURRENCY_NAMES from '@/constants/currency-names.json';
+import CURRENCY_CODES from '@/constants/currency-codes.json';
 
 /** The currencies that people write with each symbol or abbreviation, which is in lower case. */
 const CURRENCIES_BY_SYMBOL = new Map(
@@ -58,7 +57,7 @@ const CURRENCIES_BY_SYMBOL = new Map(
 /** Returns the codes that `marker`, such as `€`, `US$`, `kr` or `eur`, can stand for. */
 export function listMarkerCurrencies(marker: string): string[] {
   const symbol = marker.normalize('NFKC').toLowerCase();
-  if (symbol.toUpperCase() in CURRENCY_NAMES) return [symbol.toUpperCase()];
+  if (CURRENCY_CODES.includes(symbol.toUpperCase())) return [symbol.toUpperCase()];
   const [, countryPrefix = '', sign = ''] = /^([a-z]{1,3}) ?(\p{Sc})$/u.exec(symbol) ?? [];
   return (
     CURRENCIES_BY_SYMBOL.get(symbol) ??

@@ -1,3 +1,5 @@
+import { i18n } from '@lingui/core';
+
 import { NOW, TODAY } from '@/testing/fixtures';
 
 import {
@@ -11,12 +13,12 @@ import {
 
 // The phone's defaults are British English and UTC-5.
 beforeAll(() => {
+  i18n.activate('en', ['en-GB']);
   const { DateTimeFormat } = Intl;
   jest
     .spyOn(Intl, 'DateTimeFormat')
     .mockImplementation(
-      (locale = 'en-GB', options) =>
-        new DateTimeFormat(locale, { timeZone: 'America/Bogota', ...options }),
+      (locale, options) => new DateTimeFormat(locale, { timeZone: 'America/Bogota', ...options }),
     );
 });
 

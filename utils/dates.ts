@@ -1,6 +1,7 @@
 /** Calendar dates are `YYYY-MM-DD` strings, which have no time zone and sort as text. */
 import moment from 'moment';
 
+import { getFormatLocale } from './active-language';
 import { findSupportedTimeZone } from './time-zones';
 
 export const DATE_FORMAT = 'YYYY-MM-DD';
@@ -11,16 +12,16 @@ const formatterCache = new Map<string, Intl.DateTimeFormat>();
 /** Another phone can set a time zone that this one does not know. The phone's own then applies. */
 function createDateFormatter(
   options: Intl.DateTimeFormatOptions,
-  locale?: string,
+  locale: string,
 ): Intl.DateTimeFormat {
   const timeZone = options.timeZone && findSupportedTimeZone(options.timeZone);
   return new Intl.DateTimeFormat(locale, { ...options, timeZone });
 }
 
-/** Constructing a formatter costs far more than using one. `locale` defaults to the phone's. */
+/** Constructing a formatter costs far more than using one. `locale` defaults to the app's. */
 export function getDateFormatter(
   options: Intl.DateTimeFormatOptions,
-  locale?: string,
+  locale = getFormatLocale(),
 ): Intl.DateTimeFormat {
   const cacheKey = JSON.stringify([locale, options]);
   const formatter = formatterCache.get(cacheKey) ?? createDateFormatter(options, locale);

@@ -12,7 +12,7 @@ const ZERO_DECIMAL_CURRENCIES =
   'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
 const THREE_DECIMAL_CURRENCIES = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
 
-/** How amounts are shown and read. `locale` and `decimalSeparator` are the phone's. */
+/** How amounts are shown and read. */
 export interface MoneyFormat {
   currency: string;
   locale: string;

@@ -40,14 +40,14 @@ const APP_NAME = 'Twinleaf';
 const COLUMN_STYLE: FlexWidgetStyle = { flex: 1, width: 0, height: 'match_parent', padding: 12 };
 
 function Label({ theme, text, variant, color, maxLines = 1, style }: LabelProps): ReactElement {
-  const { fontFamily, fontSize } = theme.textVariants[variant];
+  const { fontFamily, fontWeight, fontSize } = theme.textVariants[variant];
   return (
     <TextWidget
       text={text}
       maxLines={maxLines}
       truncate="END"
       allowFontScaling={false}
-      style={{ fontFamily, fontSize, color: theme.colors[color] as HexColor, ...style }}
+      style={{ fontFamily, fontWeight, fontSize, color: theme.colors[color] as HexColor, ...style }}
     />
   );
 }

@@ -24,6 +24,7 @@ export function MeScreen(): ReactElement {
         <RowGroup>
           <NavigationRow route="NotificationSettings" />
           <NavigationRow route="Appearance" />
+          <NavigationRow route="Language" />
           <NavigationRow route="WidgetHelp" />
           <NavigationRow route="Privacy" />
           <NavigationRow route="Export" />

@@ -12,6 +12,7 @@ const ROWS_BY_ROUTE = {
   Appearance: { icon: 'color-palette-outline', title: msg`Appearance` },
   Dates: { icon: 'calendar-outline', tone: 'accent', title: msg`Dates and anniversaries` },
   Export: { icon: 'download-outline', title: msg`Export my data` },
+  Language: { icon: 'language-outline', title: msg`Language` },
   NotificationSettings: { icon: 'notifications-outline', title: msg`Notifications` },
   Playlist: { icon: 'musical-notes-outline', tone: 'accent', title: msg`Our playlist` },
   Privacy: { icon: 'shield-checkmark-outline', title: msg`Privacy and account` },

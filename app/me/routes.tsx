@@ -10,9 +10,15 @@ import { PrivacyScreen } from './account/privacy-screen';
 import { AppearanceScreen } from './appearance-screen';
 import { EditProfileScreen } from './edit-profile-screen';
 import { ExportScreen } from './export-screen';
+import { LanguageScreen } from './language-screen';
 import { UnpairScreen } from './unpairing/unpair-screen';
 
-export const publicRoutes = <Stack.Screen name="About" component={AboutScreen} />;
+export const publicRoutes = (
+  <>
+    <Stack.Screen name="About" component={AboutScreen} />
+    <Stack.Screen name="Language" component={LanguageScreen} />
+  </>
+);
 
 /** For a signed-in user, paired or not. */
 export const accountRoutes = (

@@ -8,6 +8,7 @@ import {
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTheme } from 'styled-components/native';
 
+import { LanguageBoundary } from '@/components/language-boundary';
 import { OverlayHost, useIsCovered } from '@/components/overlay';
 
 import { Stack } from './stack';
@@ -32,7 +33,7 @@ function ScreenLayout({ children }: { children: ReactNode }): ReactElement {
   return (
     <OverlayHost hostName={useRoute().key} isFocused={useIsFocused()}>
       <BackGestureLock />
-      {children}
+      <LanguageBoundary>{children}</LanguageBoundary>
     </OverlayHost>
   );
 }
@@ -60,7 +61,7 @@ export function StackRoot({ children, effects }: StackRootProps): ReactElement {
       >
         {children}
       </Stack.Navigator>
-      {isReady && effects}
+      {isReady && <LanguageBoundary>{effects}</LanguageBoundary>}
     </NavigationContainer>
   );
 }

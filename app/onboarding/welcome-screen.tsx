@@ -26,12 +26,15 @@ import { ServerAddressSheet } from './server-address-sheet';
 
 const schema = object({ email: emailSchema });
 
-export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+export function WelcomeScreen({ navigation, route }: ScreenProps<'Welcome'>): ReactElement {
   const { session } = useServices();
   const { serverUrl, wasRevoked } = useStore(session.state);
   const [isEditingServer, setIsEditingServer] = useState(false);
   const openPrivacyPolicy = usePrivacyPolicy(serverUrl);
-  const form = useForm({ resolver: yupResolver(schema), defaultValues: { email: '' } });
+  const form = useForm({
+    resolver: yupResolver(schema),
+    defaultValues: { email: route.params?.email ?? '' },
+  });
 
   const codeRequest = useAsyncAction(async ({ email }: { email: string }) => {
     if (!serverUrl) return setIsEditingServer(true);
@@ -51,6 +54,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
     navigation.navigate('PasswordSignIn', { email: form.getValues('email') });
   }
 
+  function openLanguages(): void {
+    // A change of language remounts this screen, and keeps its params.
+    navigation.setParams({ email: form.getValues('email') });
+    navigation.navigate('Language');
+  }
+
   return (
     <Screen>
       <ScrollBody>
@@ -61,6 +70,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             onPress={() => navigation.navigate('About')}
           />
           <Spacer />
+          <IconButton icon="language-outline" label={t`Language`} onPress={openLanguages} />
           <IconButton
             icon="server-outline"
             label={t`Server address`}

@@ -9,14 +9,17 @@ import { type Option, OptionSheet } from '@/components/fields/option-sheet';
 import type { FormFieldProps } from '@/components/fields/text-field';
 import { Icon } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
-import CURRENCY_NAMES from '@/constants/currency-names.json';
 import { getSize, getSpacing } from '@/constants/theme';
+import { getDisplayNames } from '@/utils/display-names';
 import { NO_CURRENCY } from '@/utils/money';
 
-/** The names come from Unicode CLDR. They are bundled because Hermes has no Intl.DisplayNames. */
-const CURRENCY_OPTIONS: Option[] = Object.entries(CURRENCY_NAMES)
-  .map(([currency, currencyName]) => ({ id: currency, title: currencyName, subtitle: currency }))
-  .sort((first, second) => (first.title < second.title ? -1 : 1));
+function buildCurrencyOptions(): Option[] {
+  return Object.entries(getDisplayNames().currencies).map(([currency, currencyName]) => ({
+    id: currency,
+    title: currencyName,
+    subtitle: currency,
+  }));
+}
 
 const TouchTarget = styled(Touchable)`
   min-height: ${getSize('touchTarget')};
@@ -33,7 +36,7 @@ export function FormCurrencyButton<Values extends FieldValues, Output>(
   const { value, onChange } = useController(props).field;
   const [isOpen, setIsOpen] = useState(false);
   const hasCurrency = value !== NO_CURRENCY;
-  const currencyName = CURRENCY_OPTIONS.find(({ id }) => id === value)?.title ?? value;
+  const currencyName = getDisplayNames().currencies[value] ?? value;
 
   function openOptions(): void {
     Keyboard.dismiss();
@@ -60,7 +63,7 @@ export function FormCurrencyButton<Values extends FieldValues, Output>(
         <OptionSheet
           title={t`Currency`}
           searchPlaceholder={t`Search currencies`}
-          options={CURRENCY_OPTIONS}
+          options={buildCurrencyOptions()}
           selectedId={value}
           onSelect={selectCurrency}
           onClose={() => setIsOpen(false)}

@@ -10,6 +10,7 @@ import { Divider, FlexColumn } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { Sheet } from '@/components/sheet';
 import { getSpacing } from '@/constants/theme';
+import { getFormatLocale } from '@/utils/active-language';
 import { createSearchMatcher, normalizeForSearch } from '@/utils/search';
 
 import { SearchField } from './search-field';
@@ -40,12 +41,16 @@ function OptionList({
   onSelect,
 }: OptionListProps): ReactElement {
   const [query, setQuery] = useState('');
+  const sortedOptions = useMemo(() => {
+    const collator = new Intl.Collator(getFormatLocale());
+    return [...options].sort((first, second) => collator.compare(first.title, second.title));
+  }, [options]);
   const matchingOptions = useMemo(() => {
     const matchesQuery = createSearchMatcher(query);
-    return options
+    return sortedOptions
       .filter((option) => matchesQuery(normalizeForSearch(Object.values(option).join(' '))))
       .sort((first, second) => Number(second.id === selectedId) - Number(first.id === selectedId));
-  }, [options, query, selectedId]);
+  }, [sortedOptions, query, selectedId]);
 
   return (
     <Body>
@@ -71,7 +76,7 @@ function OptionList({
   );
 }
 
-/** A searchable list of choices. The caller unmounts it in `onSelect`. */
+/** A searchable list of choices, sorted by title. The caller unmounts it in `onSelect`. */
 export function OptionSheet({
   title,
   onClose,

@@ -4,20 +4,27 @@ import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
 import { formatTimeZone } from '@/utils/date-format';
+import { getDisplayNames } from '@/utils/display-names';
 import { findSupportedTimeZone } from '@/utils/time-zones';
 
 import { type Option, OptionSheet } from './option-sheet';
 import { SelectField } from './select-field';
 import type { FormFieldProps } from './text-field';
 
-const TIME_ZONE_OPTIONS: Option[] = rawTimeZones
-  .map((zone) => ({
+function buildTimeZoneOptions(): Option[] {
+  const { countries } = getDisplayNames();
+  return rawTimeZones.map((zone) => ({
     id: zone.name,
     title: formatTimeZone(zone.name),
-    subtitle: [zone.countryName, zone.alternativeName].filter(Boolean).join(' · '),
-    keywords: [...zone.mainCities, ...zone.group.map(formatTimeZone)].join(' '),
-  }))
-  .sort((first, second) => (first.title < second.title ? -1 : 1));
+    subtitle: countries[zone.countryCode] ?? zone.countryName,
+    keywords: [
+      zone.countryName,
+      zone.alternativeName,
+      ...zone.mainCities,
+      ...zone.group.map(formatTimeZone),
+    ].join(' '),
+  }));
+}
 
 export function FormTimeZoneField<Values extends FieldValues, Output>({
   control,
@@ -40,7 +47,7 @@ export function FormTimeZoneField<Values extends FieldValues, Output>({
         <OptionSheet
           title={t`Time zone`}
           searchPlaceholder={t`Search cities and countries`}
-          options={TIME_ZONE_OPTIONS}
+          options={buildTimeZoneOptions()}
           selectedId={value}
           onSelect={(timeZone) => {
             onChange(findSupportedTimeZone(timeZone) ?? value);

@@ -11,7 +11,7 @@ interface TestFixtures {
   startTime: string;
   server: TestServer;
   /** Opens the app in a browser context of its own, signed in as `user` if one is given. */
-  openApp: (user?: ApiUser) => Promise<AppDriver>;
+  openApp: (user?: ApiUser, options?: { locale: string }) => Promise<AppDriver>;
 }
 
 export const test = baseTest.extend<TestFixtures, { serverUrl: string }>({
@@ -40,8 +40,8 @@ export const test = baseTest.extend<TestFixtures, { serverUrl: string }>({
   openApp: async ({ browser, server, startTime }, provide) => {
     const apps: AppDriver[] = [];
     const uncaughtErrors: Error[] = [];
-    await provide(async (user) => {
-      const page = await browser.newPage();
+    await provide(async (user, options) => {
+      const page = await browser.newPage(options);
       const app = new AppDriver(page, server);
       apps.push(app);
       page.on('pageerror', (error) => uncaughtErrors.push(error));

@@ -6,6 +6,7 @@ import { type ApiClient, createApiClient, unwrapResponse } from '@/services/api/
 import { hasErrorCode } from '@/services/api/errors';
 import type { Schemas, User } from '@/services/api/types';
 import type { PlatformAdapters } from '@/services/platform/adapters';
+import { getActiveLanguage } from '@/utils/active-language';
 
 import { AccountSession } from './account-session';
 import { clearLocalData } from './clear-local-data';
@@ -62,7 +63,8 @@ export class SessionManager {
   }
 
   async requestCode(email: string): Promise<void> {
-    await unwrapResponse(this.createClient().POST('/auth/request-code', { body: { email } }));
+    const body = { email, locale: getActiveLanguage() };
+    await unwrapResponse(this.createClient().POST('/auth/request-code', { body }));
   }
 
   async signIn(signInFields: Schemas['CodeSignIn'] | Schemas['PasswordSignIn']): Promise<void> {

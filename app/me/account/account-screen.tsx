@@ -21,6 +21,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
         <SecuritySettings />
         <RowGroup>
           <NavigationRow route="Appearance" />
+          <NavigationRow route="Language" />
           <NavigationRow route="About" />
           <PrivacyPolicyRow />
         </RowGroup>

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { LanguageBoundary } from '@/components/language-boundary';
 import { FlexColumn } from '@/components/layout';
 import { AppLockContext } from '@/hooks/use-app-lock';
 import { useServices } from '@/hooks/use-services';
@@ -33,7 +34,7 @@ export function AppLockProvider({ children }: { children: ReactNode }): ReactEle
       <FlexColumn $gap="none" collapsable={false} aria-hidden={!isUnlocked}>
         {hasUnlocked && children}
       </FlexColumn>
-      {!isUnlocked && <LockScreen isLocked={status === 'locked'} />}
+      {!isUnlocked && <LanguageBoundary><LockScreen isLocked={status === 'locked'} /></LanguageBoundary>}
     </AppLockContext>
   );
 }

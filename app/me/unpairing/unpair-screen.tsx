@@ -40,6 +40,11 @@ export function UnpairScreen({ navigation }: ScreenProps<'Unpair'>): ReactElemen
   const partnerName = usePeople().partner.displayName;
   const unsentCount = useUnsentChangeCount();
   const [typedText, setTypedText] = useState('');
+  const confirmationWord = t({
+    message: 'UNPAIR',
+    comment: 'Typed to confirm unpairing. One word, in capitals if the language has them.',
+  });
+  const isConfirmed = [confirmationWord, UNPAIR_CONFIRMATION].includes(typedText.trim());
 
   const unpairing = useAsyncAction(dissolveCouple);
 
@@ -69,7 +74,7 @@ export function UnpairScreen({ navigation }: ScreenProps<'Unpair'>): ReactElemen
           />
         )}
         <TextField
-          label={t`Type ${UNPAIR_CONFIRMATION} to confirm`}
+          label={t`Type ${confirmationWord} to confirm`}
           value={typedText}
           onChangeText={setTypedText}
           errorMessage={unpairing.errorMessage}
@@ -82,7 +87,7 @@ export function UnpairScreen({ navigation }: ScreenProps<'Unpair'>): ReactElemen
           label={t`Unpair now`}
           variant="danger"
           isBusy={unpairing.isPending}
-          isDisabled={typedText.trim() !== UNPAIR_CONFIRMATION}
+          isDisabled={!isConfirmed}
           onPress={unpairing.runAction}
         />
       </ScrollBody>

@@ -168,3 +168,12 @@ test('data that version 0.1.0 stored, without questions, is drawn', async () => 
 
   expect(listTexts(getDrawnViews(androidSmall).light)).toContain('11');
 });
+
+test('the headless task draws in the stored language', async () => {
+  await updateWidgets(WIDGET_DATA);
+  await AsyncStorage.setItem('preferences', '{"language":"zh-Hans"}');
+
+  await runPeriodicRefresh(androidMedium);
+
+  expect(listTexts(getDrawnViews(androidMedium).light)).toContain('2月14日');
+});

@@ -10,6 +10,8 @@ import {
 
 import type { ColorScheme } from '@/constants/palettes';
 import { buildTheme } from '@/constants/theme';
+import { activateLanguage } from '@/services/language';
+import { PreferenceStore } from '@/services/preferences';
 import { getLocalDate } from '@/utils/dates';
 import { DayCountWidget, NeutralWidget, QuestionWidget } from '@/widgets/android-layouts';
 import { findNextRefreshInstant } from '@/widgets/android-refresh';
@@ -65,10 +67,13 @@ async function renderStoredData({ widgetName }: WidgetInfo): Promise<WidgetRepre
 
 /**
  * Android runs this task to redraw a widget without opening the app. No component mounts then, so
- * an entry point must activate the message catalogue and call this while its module loads.
+ * an entry point must call this while its module loads.
  */
 export function registerAndroidWidgetTask(): void {
   registerWidgetTaskHandler(async ({ widgetInfo, renderWidget }) => {
+    const preferences = new PreferenceStore(AsyncStorage);
+    await preferences.loadPreferences();
+    activateLanguage(preferences.state.getState().language);
     renderWidget(await renderStoredData(widgetInfo));
     storeNextRefreshTime(await readStoredData());
   });

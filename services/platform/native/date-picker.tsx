@@ -3,6 +3,7 @@ import moment from 'moment';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
+import { getFormatLocale } from '@/utils/active-language';
 import { DATE_FORMAT } from '@/utils/dates';
 
 import type { DatePickerProps } from '../date-picker';
@@ -40,6 +41,8 @@ export function InlinePicker(props: DatePickerProps): ReactElement {
       {...buildPickerOptions(props)}
       accessibilityLabel={props.label}
       display={props.mode === 'date' ? 'inline' : 'spinner'}
+      // A locale would override the phone's 24-hour setting.
+      locale={props.mode === 'date' ? getFormatLocale() : undefined}
       themeVariant={props.colorScheme}
       accentColor={props.accentColor}
     />
