@@ -49,10 +49,10 @@ export class AppDriver {
     await this.page.getByLabel(label, { exact: true }).fill(date);
   }
 
-  async signIn(email: string) {
-    await this.getField('Email').fill(email);
-    await this.pressButton('Email me a code');
-    const codeField = this.getField('Sign-in code');
+  async signIn(email: string, translate = (source: string) => source) {
+    await this.getField(translate('Email')).fill(email);
+    await this.pressButton(translate('Email me a code'));
+    const codeField = this.getField(translate('Sign-in code'));
     await codeField.waitFor();
     await codeField.fill(await this.server.getEmailedCode(email));
     await expect(codeField).toBeHidden();

@@ -110,3 +110,10 @@ def test_default_security_follows_the_port(settings, port, security, expected_se
     smtp_settings = settings.model_copy(update={"SMTP_PORT": port, "SMTP_SECURITY": security})
 
     assert get_smtp_security(smtp_settings) == expected_security
+
+
+async def test_mail_uses_the_requested_locale(smtp_client, envelopes):
+    await smtp_client.post("/auth/request-code", json={"email": EMAIL, "locale": "zh-Hans"})
+
+    body = message_from_bytes(envelopes[0].content).get_payload(decode=True).decode()
+    assert re.match(r"你的 Twinleaf 验证码是 \d{6}", body)

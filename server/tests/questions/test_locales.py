@@ -60,3 +60,10 @@ async def test_pack_questions_keep_their_ids_in_another_locale(ann, ben):
     for english, chinese in pairs:
         assert english["id"] == chinese["id"]
         assert english["text"] != chinese["text"]
+
+
+@pytest.mark.parametrize("path", ["/daily-questions", "/daily-questions/first", "/question-packs"])
+async def test_locale_parameter_overrides_the_users_locale(ann, ben, path):
+    await set_locale(ben, "de")
+
+    assert await ann.call_api("GET", f"{path}?locale=de") == await ben.call_api("GET", path)
