@@ -22,7 +22,7 @@ test('a Spanish and a Chinese partner answer one question, each in their own lan
   await benApp.signIn(ben.email, translateToChinese);
   await expect.poll(async () => (await ben.callApi('GET', '/me')).locale).toBe('zh-Hans');
 
-  await annApp.pressButton(translateToSpanish('Answer'));
+  await annApp.pressButton(translateToSpanish('Answer', { context: 'verb' }));
   await annApp.getField(translateToSpanish('Your answer')).fill('Tu risa');
   await annApp.pressButton(translateToSpanish('Send answer'));
   await benApp.pressButton(translateToChinese("Answer to see {partnerName}'s", { partnerName: 'Ann' }));
@@ -49,7 +49,7 @@ test('a language chosen in Me applies without a restart', async ({ server, openA
   await app.pressButton(translateToGerman('Back'));
 
   await expect(app.getButton(translateToGerman('Language'))).toBeVisible();
-  await app.openTab(translateToGerman('Together'));
+  await app.openTab(translateToGerman('Together', { context: 'tab' }));
   await expectText(app, germanQuestion.text);
   await expect(app.getField(translateToGerman('Your answer'))).toHaveValue('Unfinished');
 });
