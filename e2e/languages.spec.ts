@@ -11,7 +11,10 @@ async function expectText(app: AppDriver, text: string | RegExp) {
   await expect(app.getText(text).first()).toBeVisible();
 }
 
-test('a Spanish and a Chinese partner answer one question, each in their own language', async ({ server, openApp }) => {
+test('a Spanish and a Chinese partner answer one question, each in their own language', async ({
+  server,
+  openApp,
+}) => {
   const { ann, ben } = await server.createPairedUsers();
   await registerDevice(ben);
   const [spanishQuestion] = await ann.callApi('GET', '/daily-questions?locale=es');
@@ -25,7 +28,9 @@ test('a Spanish and a Chinese partner answer one question, each in their own lan
   await annApp.pressButton(translateToSpanish('Answer', { context: 'verb' }));
   await annApp.getField(translateToSpanish('Your answer')).fill('Tu risa');
   await annApp.pressButton(translateToSpanish('Send answer'));
-  await benApp.pressButton(translateToChinese("Answer to see {partnerName}'s", { partnerName: 'Ann' }));
+  await benApp.pressButton(
+    translateToChinese("Answer to see {partnerName}'s", { partnerName: 'Ann' }),
+  );
   await benApp.getField(translateToChinese('Your answer')).fill('你的围巾');
   await benApp.pressButton(translateToChinese('Send and reveal'));
 

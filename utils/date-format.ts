@@ -1,8 +1,9 @@
-/** Dates and times as text in the phone's locale. */
+/** Dates and times as text in the app's language, with the phone's region. */
 import { i18n, type MessageDescriptor } from '@lingui/core';
 import { msg, plural, t } from '@lingui/core/macro';
 
 import { countDaysBetween, getDateFormatter } from './dates';
+import { getDisplayNames } from './display-names';
 
 const DATE_STYLES = {
   full: { day: 'numeric', month: 'long', year: 'numeric' },
@@ -58,5 +59,6 @@ export function formatTimeAgo(instant: Date | string, now: Date): string {
 
 /** Returns "New York" for `America/New_York`. */
 export function formatTimeZone(timeZone: string): string {
-  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+  return getDisplayNames().cities[timeZone] ?? city;
 }

@@ -12,7 +12,10 @@ import {
 } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 
-const mockSpanishMessages = { [msg`Language`.id]: ['Idioma'], [msg({ message: 'Me', context: 'tab' }).id]: ['Yo'] };
+const mockSpanishMessages = {
+  [msg`Language`.id]: ['Idioma'],
+  [msg({ message: 'Me', context: 'tab' }).id]: ['Yo'],
+};
 
 jest.mock('@/constants/locales/es.po', () => ({ messages: mockSpanishMessages }));
 

@@ -39,8 +39,8 @@ export const FIELD_DISPLAYS: Record<TextFieldName, FieldDisplay> & Record<string
   happenedOn: DATE_DISPLAY,
   startDate: DATE_DISPLAY,
   targetDate: DATE_DISPLAY,
-  lat: { label: msg`Latitude`, formatValue: (degrees: number) => degrees.toLocaleString() },
-  lng: { label: msg`Longitude`, formatValue: (degrees: number) => degrees.toLocaleString() },
+  lat: { label: msg`Latitude`, formatValue: (degrees: number) => i18n.number(degrees) },
+  lng: { label: msg`Longitude`, formatValue: (degrees: number) => i18n.number(degrees) },
   got: { label: msg`Got it`, formatValue: formatBoolean },
   isDone: {
     label: msg({ message: 'Done', context: 'step of a plan' }),

@@ -8,6 +8,7 @@ import type { Schemas, User } from '@/services/api/types';
 import type { PlatformAdapters } from '@/services/platform/adapters';
 import type { SnapshotOwner } from '@/services/recovery/snapshot';
 import { EventSocket } from '@/services/sync/event-socket';
+import { getActiveLanguage } from '@/utils/active-language';
 
 import { clearLocalData } from './clear-local-data';
 import { closeCoupleSession, type CoupleSession, openCoupleSession } from './couple-session';
@@ -98,10 +99,12 @@ export class AccountSession {
   resumeNetworking(): void {
     if (this.isClosed) return;
     this.socket.openSocket();
-    void this.reloadUser();
+    // After a failure, the next launch, foreground or reconnect tries again.
+    this.reloadUser()
+      .then(() => this.reportLanguage())
+      .catch(() => undefined);
     this.startCoupleRequests();
     const { user } = this.state.getState();
-    // After a failure, the next launch, foreground or reconnect tries again.
     deleteWorkOfPurgedCouples(this.options.adapters, this.api, user).catch(() => undefined);
   }
 
@@ -132,8 +135,6 @@ export class AccountSession {
       if (getOpenCoupleId(user) === getOpenCoupleId(previousUser)) {
         await storage.writeUser(user);
         this.state.setState({ user });
-        if (user.locale !== previousUser.locale)
-          void this.state.getState().coupleSession?.sync.requestSync();
         return;
       }
       await this.closeCouple({ shouldRetainRecords: isRolledBack(previousUser, user) });
@@ -144,6 +145,16 @@ export class AccountSession {
       await this.openCouple();
       this.startCoupleRequests();
     });
+  }
+
+  /** Pushes use one language per user: that of the phone on which the app was last opened. */
+  private async reportLanguage(): Promise<void> {
+    let { locale } = this.state.getState().user;
+    // The language can change again during the request.
+    while (!this.isClosed && locale !== getActiveLanguage()) {
+      locale = getActiveLanguage();
+      await unwrapResponse(this.api.PATCH('/me', { body: { locale } }));
+    }
   }
 
   private startCoupleRequests(): void {
@@ -161,7 +172,7 @@ export class AccountSession {
       api: this.api,
       scope: { userId: user.id, coupleId },
       owner: this.snapshotOwner,
-      getLocale: () => this.state.getState().user.locale,
+      getLocale: getActiveLanguage,
       onCoupleChanged: () => void this.reloadUser(),
     });
     this.state.setState({ coupleSession });

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import type { Language } from '@/constants/languages';
 import type { ApiClient } from '@/services/api/client';
 import { migrateSingleFund } from '@/services/fund-migration/storage';
 import { DraftStore } from '@/services/outbox/draft-store';
@@ -34,7 +35,7 @@ interface CoupleSessionOptions {
   scope: StorageScope;
   owner: SnapshotOwner;
   isOnline: () => boolean;
-  getLocale: () => string;
+  getLocale: () => Language;
   onCoupleChanged: () => void;
 }
 

@@ -47,6 +47,8 @@ interface CacheSummary {
   /** The time zone of the cached schedule. It is null until a first sync completes. */
   scheduleTimeZone: string | null;
   scheduleLocale?: string;
+  /** The server's digest of all question wordings, when the schedule was fetched. */
+  questionsDigest?: string;
 }
 
 const EMPTY_SUMMARY: CacheSummary = {

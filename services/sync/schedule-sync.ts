@@ -1,3 +1,4 @@
+import type { Language } from '@/constants/languages';
 import { type ApiClient, unwrapResponse } from '@/services/api/client';
 import { addDays, getLocalDate } from '@/utils/dates';
 
@@ -11,15 +12,17 @@ export async function syncSchedule(
   api: ApiClient,
   cache: RecordCache,
   now: Date,
-  locale: string,
+  { locale, digest }: { locale: Language; digest: string | undefined },
   signal: AbortSignal,
 ): Promise<void> {
-  const { couple, members, scheduleTimeZone, scheduleLocale } = cache.summary.getState();
+  const { couple, members, scheduleTimeZone, scheduleLocale, questionsDigest } =
+    cache.summary.getState();
   const timeZone = members.find((member) => member.id === couple?.memberIds[0])?.timeZone;
   if (!couple || !timeZone) return;
 
   // The creating partner's time zone sets the start and end of every day.
-  const isCacheValid = timeZone === scheduleTimeZone && locale === scheduleLocale;
+  const isCacheValid =
+    timeZone === scheduleTimeZone && locale === scheduleLocale && digest === questionsDigest;
   const [lastQuestion] = isCacheValid
     ? await cache.selectItems([{ name: 'schedule', kind: 'newest' }])
     : [];
@@ -27,8 +30,10 @@ export async function syncSchedule(
   let fromDate = lastQuestion ? addDays(lastQuestion.questionDate, 1) : couple.createdOn;
   if (isCacheValid && fromDate > lastDate) return;
 
+  // An interrupted fetch leaves a mix of wordings, which must not count as valid for any locale.
+  if (!isCacheValid && scheduleLocale) await cache.updateSummary({ scheduleLocale: undefined });
   while (fromDate <= lastDate) {
-    const query = { fromDate, toDate: addDays(fromDate, DAYS_PER_REQUEST - 1) };
+    const query = { locale, fromDate, toDate: addDays(fromDate, DAYS_PER_REQUEST - 1) };
     const questions = await unwrapResponse(
       api.GET('/daily-questions', { params: { query }, signal }),
     );
@@ -36,5 +41,9 @@ export async function syncSchedule(
     fromDate = addDays(fromDate, DAYS_PER_REQUEST);
   }
   await cache.publishCollections(['schedule']);
-  await cache.updateSummary({ scheduleTimeZone: timeZone, scheduleLocale: locale });
+  await cache.updateSummary({
+    scheduleTimeZone: timeZone,
+    scheduleLocale: locale,
+    questionsDigest: digest,
+  });
 }

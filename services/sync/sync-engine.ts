@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand';
 
+import type { Language } from '@/constants/languages';
 import { type ApiClient, unwrapResponse } from '@/services/api/client';
 import { ApiError, hasErrorCode } from '@/services/api/errors';
 import type { SyncPage } from '@/services/api/types';
@@ -19,8 +20,8 @@ interface SyncEngineOptions {
   recovery: Recovery;
   clock: Clock;
   coupleId: string;
-  /** Returns the user's locale on the server, which is that of the questions. */
-  getLocale: () => string;
+  /** Returns the language in which questions are fetched. */
+  getLocale: () => Language;
   /** Called when the server reports no open couple, or another one. */
   onCoupleChanged: () => void;
 }
@@ -67,9 +68,10 @@ export class SyncEngine {
     try {
       // Only a write that succeeded before this sync started is certain to be in its pages.
       const acknowledgedIds = outbox.listAcknowledgedIds();
-      await this.syncRecords();
+      const { questionsDigest } = await this.syncRecords();
       await outbox.removeEntries(acknowledgedIds);
-      await syncSchedule(api, cache, clock.getNow(), this.options.getLocale(), signal);
+      const wording = { locale: this.options.getLocale(), digest: questionsDigest };
+      await syncSchedule(api, cache, clock.getNow(), wording, signal);
       await recovery.compareWithServer();
       this.failureCount = 0;
       this.status.setState({ error: null });
@@ -85,7 +87,8 @@ export class SyncEngine {
     }
   }
 
-  private async syncRecords(): Promise<void> {
+  /** Returns the last page. */
+  private async syncRecords(): Promise<SyncPage> {
     const { cache, recovery } = this.options;
     const changedNames = new Set<CacheName>();
     try {
@@ -96,6 +99,7 @@ export class SyncEngine {
         for (const name of await cache.storePage(page)) changedNames.add(name);
         this.status.setState({ progress: page.progress });
       } while (page.hasMore);
+      return page;
     } finally {
       // Publishing once per sync instead of per page avoids re-sorting during a long first sync.
       await cache.publishCollections(changedNames);

@@ -34,7 +34,11 @@ export function AppLockProvider({ children }: { children: ReactNode }): ReactEle
       <FlexColumn $gap="none" collapsable={false} aria-hidden={!isUnlocked}>
         {hasUnlocked && children}
       </FlexColumn>
-      {!isUnlocked && <LanguageBoundary><LockScreen isLocked={status === 'locked'} /></LanguageBoundary>}
+      {!isUnlocked && (
+        <LanguageBoundary>
+          <LockScreen isLocked={status === 'locked'} />
+        </LanguageBoundary>
+      )}
     </AppLockContext>
   );
 }

@@ -21,7 +21,7 @@ async def store_pushes(context, user, notifications):
     couple_id, user_id = UUID(user.couple_id), UUID(user.id)
     async with context.database.sessions.begin() as session:
         for notification in notifications:
-            session.add(build_push(notification, couple_id, user_id, context.clock.get_now()))
+            session.add(build_push(notification, couple_id, user_id, "en", context.clock.get_now()))
 
 
 async def store_capsule_pushes(context, user, push_count):

@@ -14,7 +14,9 @@ from tests.support.assertions import assert_error
         (";q=x,*", "en", "Privacy policy"),
     ],
 )
-async def test_page_follows_accept_language(client, accept_language, expected_locale, expected_title):
+async def test_page_follows_accept_language(
+    client, accept_language, expected_locale, expected_title
+):
     response = await client.get("/privacy", headers={"Accept-Language": accept_language})
 
     assert f'<html lang="{expected_locale}">' in response.text

@@ -12,6 +12,7 @@ from twinleaf.memories.models import Memory
 from twinleaf.notifications.messages import build_capsule_notification
 from twinleaf.notifications.service import build_push, enqueue_pushes
 from twinleaf.records.unseen_items import UnseenItems
+from twinleaf.users.service import load_locale
 
 # Each of their couples stays locked until the transaction commits.
 CAPSULES_PER_TRANSACTION = 10
@@ -51,6 +52,7 @@ async def open_next_capsules(context: AppContext) -> bool:
             for user_id in couple.member_ids:
                 items = UnseenItems(await session.connection(), couple.id, user_id, "memories")
                 await items.add_item(capsule.id, now)
-                pushes.append(build_push(notification, couple.id, user_id, now))
+                locale = await load_locale(session, user_id)
+                pushes.append(build_push(notification, couple.id, user_id, locale, now))
         await enqueue_pushes(session, pushes, now)
     return bool(pushes)

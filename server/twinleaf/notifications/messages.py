@@ -6,6 +6,8 @@ from typing import Literal
 from uuid import UUID
 
 from twinleaf.auth.sessions import Principal
+from twinleaf.core.locales import Locale
+from twinleaf.core.translations import N_, load_translations
 
 QuestionNotificationKind = Literal["your_turn", "reveal", "custom_question", "reminder"]
 SignalNotificationKind = Literal["thinking", "heartbeat"]
@@ -21,20 +23,20 @@ NotificationKind = Literal[
 ]
 
 QUESTION_TEXTS: dict[QuestionNotificationKind, tuple[str, str]] = {
-    "your_turn": ("Your turn", "{name} has answered. Add yours to open both."),
-    "reveal": ("Your answers are open", "{name} has answered too. Come and see."),
-    "custom_question": ("A question for you", "{name} would like to ask you something."),
-    "reminder": ("Whenever you have a minute", "{name} would love to read your answer."),
+    "your_turn": (N_("Your turn"), N_("{name} has answered. Add yours to open both.")),
+    "reveal": (N_("Your answers are open"), N_("{name} has answered too. Come and see.")),
+    "custom_question": (N_("A question for you"), N_("{name} would like to ask you something.")),
+    "reminder": (N_("Whenever you have a minute"), N_("{name} would love to read your answer.")),
 }
 SIGNAL_TEXTS: dict[SignalNotificationKind, tuple[str, str]] = {
-    "thinking": ("Thinking of you", "{name} is thinking of you."),
-    "heartbeat": ("A heartbeat for you", "{name} sent a heartbeat. Open it to feel it."),
+    "thinking": (N_("Thinking of you"), N_("{name} is thinking of you.")),
+    "heartbeat": (N_("A heartbeat for you"), N_("{name} sent a heartbeat. Open it to feel it.")),
 }
 # Each text stands for a whole burst, so it must be true of one record and of many.
 RECORD_TEXTS: dict[RecordNotificationKind, tuple[str, str]] = {
-    "memory": ("Something to remember", "{name} added to your memories."),
-    "gratitude": ("A thank-you", "{name} has something to thank you for."),
-    "reflection": ("A reflection", "{name} shared some thoughts with you."),
+    "memory": (N_("Something to remember"), N_("{name} added to your memories.")),
+    "gratitude": (N_("A thank-you"), N_("{name} has something to thank you for.")),
+    "reflection": (N_("A reflection"), N_("{name} shared some thoughts with you.")),
 }
 RECORD_IDLE_TIMEOUTS: dict[RecordNotificationKind, timedelta] = {
     # The memories of an import arrive only as fast as their photos upload.
@@ -59,15 +61,18 @@ class Burst:
 @dataclass(frozen=True)
 class Notification:
     kind: NotificationKind
+    # English messages. `{name}` in `body` stands for `sender_name`.
     title: str
     body: str
     # The ids with which the app opens the matching screen.
     target: dict[str, str]
     burst: Burst | None = None
+    sender_name: str | None = None
 
-
-def get_sender_name(sender: Principal) -> str:
-    return sender.display_name or "Your partner"
+    def render_text(self, locale: Locale) -> dict[str, str]:
+        _ = load_translations(locale).gettext
+        name = self.sender_name or _("Your partner")
+        return {"title": _(self.title), "body": _(self.body).format(name=name)}
 
 
 def build_question_target(question_id: UUID, question_date: date) -> dict[str, str]:
@@ -82,7 +87,7 @@ def build_question_notification(
     # Withdrawing and resending an answer does not push again.
     burst_key = f"{question_date}:{question_id}"
     burst = Burst(timedelta(days=365), burst_key) if kind == "your_turn" else None
-    return Notification(kind, title, body.format(name=get_sender_name(sender)), target, burst)
+    return Notification(kind, title, body, target, burst, sender_name=sender.display_name)
 
 
 def build_record_notification(
@@ -91,16 +96,18 @@ def build_record_notification(
     title, body = RECORD_TEXTS[kind]
     target = {f"{kind}Id": str(record_id)}
     burst = Burst(RECORD_IDLE_TIMEOUTS[kind])
-    return Notification(kind, title, body.format(name=get_sender_name(sender)), target, burst)
+    return Notification(kind, title, body, target, burst, sender_name=sender.display_name)
 
 
 def build_reply_notification(
     sender: Principal, target: dict[str, str], recipient_reply_count: int
 ) -> Notification:
     """Replies to one record are a burst until the recipient writes back."""
-    body = f"{get_sender_name(sender)} said something back."
+    body = N_("{name} said something back.")
     burst = Burst(REPLY_IDLE_TIMEOUT, f"{target['targetId']}:{recipient_reply_count}")
-    return Notification("reply", "A new reply", body, target, burst)
+    return Notification(
+        "reply", N_("A new reply"), body, target, burst, sender_name=sender.display_name
+    )
 
 
 def build_signal_notification(
@@ -108,18 +115,28 @@ def build_signal_notification(
 ) -> Notification:
     title, body = SIGNAL_TEXTS[kind]
     target = {"signalId": str(signal_id)}
-    return Notification("signal", title, body.format(name=get_sender_name(sender)), target)
+    return Notification("signal", title, body, target, sender_name=sender.display_name)
 
 
 def build_check_in_notification(sender: Principal, check_in_id: UUID) -> Notification:
-    body = f"{get_sender_name(sender)} shared how their day is going."
-    return Notification("check_in", "A check-in", body, {"checkInId": str(check_in_id)})
+    body = N_("{name} shared how their day is going.")
+    return Notification(
+        "check_in",
+        N_("A check-in"),
+        body,
+        {"checkInId": str(check_in_id)},
+        sender_name=sender.display_name,
+    )
 
 
 def build_capsule_notification(memory_id: UUID) -> Notification:
-    body = "The day has come. See what's inside."
-    return Notification("capsule", "A time capsule is ready", body, {"memoryId": str(memory_id)})
+    body = N_("The day has come. See what's inside.")
+    return Notification(
+        "capsule", N_("A time capsule is ready"), body, {"memoryId": str(memory_id)}
+    )
 
 
 def build_join_notification() -> Notification:
-    return Notification("partner_joined", "Your partner joined", "Your space for two is ready.", {})
+    return Notification(
+        "partner_joined", N_("Your partner joined"), N_("Your space for two is ready."), {}
+    )

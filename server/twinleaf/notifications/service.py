@@ -8,10 +8,12 @@ from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from twinleaf.core.hashing import compute_keyed_hash
+from twinleaf.core.locales import Locale
 from twinleaf.notifications.messages import Notification, NotificationKind
 from twinleaf.notifications.models import Push
 from twinleaf.rate_limits.service import HOUR
 from twinleaf.records.writes import CoupleWrite
+from twinleaf.users.service import load_locale
 
 PUSH_LIFETIME = timedelta(hours=6)
 # Per recipient. Signals are exempt, because they have a limit of their own.
@@ -24,7 +26,8 @@ DEFAULT_PRIORITY = 1
 async def notify_partner(write: CoupleWrite, notification: Notification) -> None:
     """Queue `notification`, unless it continues a burst that has had its push."""
     couple_id, partner_id = write.member.couple_id, write.member.partner_id
-    push = build_push(notification, couple_id, partner_id, write.now)
+    locale = await load_locale(write.session, partner_id)
+    push = build_push(notification, couple_id, partner_id, locale, write.now)
     if burst := notification.burst:
         burst_key = f"{couple_id}:{notification.kind}:{burst.key}"
         push.burst_key_hash = compute_keyed_hash(write.context.settings, burst_key)
@@ -34,13 +37,15 @@ async def notify_partner(write: CoupleWrite, notification: Notification) -> None
     await enqueue_pushes(write.session, [push], write.now)
 
 
-def build_push(notification: Notification, couple_id: UUID, user_id: UUID, now: datetime) -> Push:
+def build_push(
+    notification: Notification, couple_id: UUID, user_id: UUID, locale: Locale, now: datetime
+) -> Push:
     data = {"kind": notification.kind, "coupleId": str(couple_id), **notification.target}
     return Push(
         couple_id=couple_id,
         user_id=user_id,
         kind=notification.kind,
-        content={"title": notification.title, "body": notification.body, "data": data},
+        content={**notification.render_text(locale), "data": data},
         priority=PRIORITIES_BY_KIND.get(notification.kind, DEFAULT_PRIORITY),
         created_at=now,
         next_attempt_at=now,

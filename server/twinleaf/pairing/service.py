@@ -75,7 +75,7 @@ async def redeem_invite(
         user.couple_id = couple.id
         user.pairing_count += 1
     if await is_join_push_requested(session, creator.id):
-        push = build_push(build_join_notification(), couple.id, creator.id, now)
+        push = build_push(build_join_notification(), couple.id, creator.id, creator.locale, now)
         await enqueue_pushes(session, [push], now)
     await delete_invites(session, creator.id, invitee.id)
     await publish_event(session, "couple_paired", couple.member_ids)
