@@ -19,7 +19,7 @@ type StackParamList = {
   UnsentChanges: undefined;
   LostChanges: undefined;
 
-  Welcome: undefined;
+  Welcome: { email: string } | undefined;
   CodeEntry: { email: string };
   PasswordSignIn: { email: string };
   ProfileSetup: undefined;
@@ -56,6 +56,7 @@ type StackParamList = {
   Devices: undefined;
   EditProfile: undefined;
   Export: undefined;
+  Language: undefined;
   Password: undefined;
   Privacy: undefined;
   Unpair: undefined;
