@@ -30,10 +30,12 @@ function BackGestureLock(): null {
  * therefore above them, and they are as the user left them after going back.
  */
 function ScreenLayout({ children }: { children: ReactNode }): ReactElement {
+  const route = useRoute();
   return (
-    <OverlayHost hostName={useRoute().key} isFocused={useIsFocused()}>
+    <OverlayHost hostName={route.key} isFocused={useIsFocused()}>
       <BackGestureLock />
-      <LanguageBoundary>{children}</LanguageBoundary>
+      {/* A remount would reset the selected tab, so TabNavigator has its own boundaries. */}
+      {route.name === 'Tabs' ? children : <LanguageBoundary>{children}</LanguageBoundary>}
     </OverlayHost>
   );
 }

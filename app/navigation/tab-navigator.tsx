@@ -7,6 +7,7 @@ import { MemoriesScreen } from '@/app/memories/memories-screen';
 import { PlansScreen } from '@/app/plans/plans-screen';
 import { TogetherScreen } from '@/app/together/together-screen';
 import { WidgetUpdater } from '@/app/widgets/widget-updater';
+import { LanguageBoundary } from '@/components/language-boundary';
 
 import type { TabParamList } from './stack';
 import { TabBar } from './tab-bar';
@@ -16,10 +17,17 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactElement {
   return (
     <>
-      <WidgetUpdater />
+      <LanguageBoundary>
+        <WidgetUpdater />
+      </LanguageBoundary>
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
-        tabBar={(props) => <TabBar {...props} />}
+        screenLayout={({ children }) => <LanguageBoundary>{children}</LanguageBoundary>}
+        tabBar={(props) => (
+          <LanguageBoundary>
+            <TabBar {...props} />
+          </LanguageBoundary>
+        )}
       >
         <Tab.Screen name="Home" component={HomeScreen} />
         <Tab.Screen name="Memories" component={MemoriesScreen} />
