@@ -99,21 +99,24 @@ test('the viewer opens on the photo that was chosen in the grid', async ({ serve
   await expect(app.page.getByRole('dialog', { name: 'Photo' })).toContainText('2 of 3');
 });
 
-test('the detail shows a portrait edge to edge, in its own proportions', async ({
-  server,
-  openApp,
-}) => {
-  const app = await openApp((await server.createPairedUsers()).ann);
-  await fillMemoryEditor(app);
-  await pickFiles(app, [await drawPhoto(app, 'image/jpeg', { width: 600, height: 800 })]);
-  await app.pressButton('Save');
+for (const isOffline of [false, true]) {
+  test(`the detail shows a portrait in its own proportions, isOffline=${isOffline}`, async ({
+    server,
+    openApp,
+  }) => {
+    const app = await openApp((await server.createPairedUsers()).ann);
+    await fillMemoryEditor(app);
+    await app.setOffline(isOffline);
+    await pickFiles(app, [await drawPhoto(app, 'image/jpeg', { width: 600, height: 800 })]);
+    await app.pressButton('Save');
 
-  await app.pressButton(/First snow/);
+    await app.pressButton(/First snow/);
 
-  await expect
-    .poll(() => app.getButton('View photo 1').boundingBox())
-    .toEqual({ x: 0, y: 0, width: 390, height: 520 });
-});
+    await expect
+      .poll(() => app.getButton('View photo 1').boundingBox())
+      .toEqual({ x: 0, y: 0, width: 390, height: 520 });
+  });
+}
 
 test("a year's pill jumps to its latest memory", async ({ server, openApp }) => {
   const { ann } = await server.createPairedUsers();

@@ -1,11 +1,11 @@
 import { plural } from '@lingui/core/macro';
 
-import type { PhotoPreview } from '@/hooks/use-photo-previews';
 import type { LocalRecord } from '@/services/outbox/pending-records';
 import type { Coordinates } from '@/services/platform/location';
 import { formatDate } from '@/utils/date-format';
 
-const DEFAULT_ASPECT_RATIO = 4 / 3;
+/** For a photo whose dimensions are not known yet. */
+export const DEFAULT_ASPECT_RATIO = 4 / 3;
 
 export type Memory = LocalRecord<'memories'>;
 
@@ -37,9 +37,4 @@ export function formatDateCaption(
 
 export function formatPhotoCount(photoCount: number): string {
   return plural(photoCount, { one: '# photo', other: '# photos' });
-}
-
-/** A photo has no `preview` until it has synced. */
-export function getAspectRatio(preview: PhotoPreview | undefined): number {
-  return preview ? preview.width / preview.height : DEFAULT_ASPECT_RATIO;
 }

@@ -1,19 +1,29 @@
 import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
-import Animated, { FadeIn } from 'react-native-reanimated';
-import { useTheme } from 'styled-components/native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled, { useTheme } from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
 import { formatAttribution } from '@/components/attribution';
-import { GradientCard } from '@/components/card';
-import { Column } from '@/components/layout';
+import { TintGradient } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { CenteredColumn, Column } from '@/components/layout';
+import { getSpacing } from '@/constants/theme';
 import { type Person, usePeople } from '@/hooks/use-couple';
 
 import { formatDateCaption, getMemoryPin, type Memory } from '../memory';
 import { MapPreview, MapSheet } from '../place-map';
+import { Hero } from './hero-layout';
+import { MemoryGallery } from './memory-gallery';
 
 /** A longer note is set at body size. */
 const MAX_SERIF_NOTE_LENGTH = 240;
+
+const TitleArea = styled(CenteredColumn)`
+  min-height: 280px;
+  padding: 64px ${getSpacing('xl')} 48px;
+  justify-content: center;
+`;
 
 function MemoryMap({ memory }: { memory: Memory }): ReactElement | null {
   const [isMapOpen, setIsMapOpen] = useState(false);
@@ -33,21 +43,18 @@ function MemoryMap({ memory }: { memory: Memory }): ReactElement | null {
   );
 }
 
-/** In a capsule, and in a memory without photos, the note is the main content. */
-function MemoryNote({
-  memory: { note, isCapsule, photoKeys },
-}: {
-  memory: Memory;
-}): ReactElement | null {
-  const { spacing } = useTheme();
+/** In a memory without photos, the note is the main content. */
+function MemoryNote({ memory }: { memory: Memory }): ReactElement | null {
+  const { note, photoKeys } = memory;
   if (!note) return null;
-  if (!isCapsule && photoKeys.length > 0) return <AppText selectable>{note}</AppText>;
+  const isMainContent = photoKeys.length === 0;
   return (
-    <GradientCard style={{ padding: spacing.xl }}>
-      <AppText variant={note.length > MAX_SERIF_NOTE_LENGTH ? 'body' : 'serif'} selectable>
-        {note}
-      </AppText>
-    </GradientCard>
+    <AppText
+      variant={isMainContent && note.length <= MAX_SERIF_NOTE_LENGTH ? 'serif' : 'body'}
+      selectable
+    >
+      {note}
+    </AppText>
   );
 }
 
@@ -55,27 +62,63 @@ function formatCapsuleAuthor({ isViewer, displayName: partnerName }: Person): st
   return isViewer ? t`From you` : t`From ${partnerName}`;
 }
 
-/** A memory, or the inside of a capsule. */
-export function MemoryContents({ memory }: { memory: Memory }): ReactElement {
+function MemoryHeading({ memory, isLarge }: { memory: Memory; isLarge?: boolean }): ReactElement {
   const author = usePeople().getPerson(memory.authorId);
   const attribution = memory.isCapsule ? formatCapsuleAuthor(author) : formatAttribution(author);
   const details = [formatDateCaption(memory, 'full'), memory.placeName, attribution];
   return (
-    <Animated.View entering={FadeIn.duration(useTheme().motionDurationMs)}>
-      <Column>
-        <Column $gap="xs">
-          <AppText
-            variant={memory.photoKeys.length > 0 ? 'serif' : 'display'}
-            role="heading"
-            selectable
-          >
-            {memory.title}
-          </AppText>
-          <Caption selectable>{details.filter(Boolean).join(' · ')}</Caption>
-        </Column>
-        <MemoryNote memory={memory} />
-        <MemoryMap memory={memory} />
-      </Column>
-    </Animated.View>
+    <Column $gap="xs">
+      <AppText
+        variant={isLarge ? 'display' : 'serif'}
+        role="heading"
+        isCentered={isLarge}
+        selectable
+      >
+        {memory.title}
+      </AppText>
+      <Caption isCentered={isLarge} selectable>
+        {details.filter(Boolean).join(' · ')}
+      </Caption>
+    </Column>
+  );
+}
+
+/** Takes the place of the photos in a memory that has none. */
+function TitleHero({ memory }: { memory: Memory }): ReactElement {
+  const { spacing } = useTheme();
+  return (
+    <Hero style={{ paddingTop: useSafeAreaInsets().top, marginBottom: spacing.sm }}>
+      <TintGradient />
+      <TitleArea $gap="sm">
+        <Icon name={memory.isCapsule ? 'mail-open' : 'leaf'} size={28} color="primary" />
+        <MemoryHeading memory={memory} isLarge />
+      </TitleArea>
+    </Hero>
+  );
+}
+
+interface MemoryContentsProps {
+  memory: Memory;
+  /** The photo to show first. */
+  photoIndex: number;
+}
+
+/** A memory, or the inside of a capsule. It must be the first child of a `HeroLayout`'s body. */
+export function MemoryContents({ memory, photoIndex }: MemoryContentsProps): ReactElement {
+  return (
+    <>
+      {memory.photoKeys.length > 0 ? (
+        <>
+          <Hero>
+            <MemoryGallery photoKeys={memory.photoKeys} initialIndex={photoIndex} />
+          </Hero>
+          <MemoryHeading memory={memory} />
+        </>
+      ) : (
+        <TitleHero memory={memory} />
+      )}
+      <MemoryNote memory={memory} />
+      <MemoryMap memory={memory} />
+    </>
   );
 }

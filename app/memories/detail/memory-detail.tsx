@@ -6,8 +6,9 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { buildDeleteDialog, useConfirm } from '@/components/dialog';
-import { Spacer } from '@/components/layout';
 import { UploadStatus } from '@/components/photos/upload-status';
+import { ConversationBody } from '@/components/responses/conversation-body';
+import { Reactions } from '@/components/responses/reactions';
 import { BackHeader, Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
 import { SyncBadge } from '@/components/sync-badge';
@@ -21,9 +22,8 @@ import { describeErrorCode } from '@/services/api/error-messages';
 import type { CapsuleState, Memory } from '../memory';
 import { CAPSULE_MESSAGES, MEMORY_MESSAGES } from '../record-messages';
 import { ReadyCapsule, SealedCapsule } from './closed-capsule';
-import { GalleryLayout } from './gallery-layout';
+import { HeroLayout } from './hero-layout';
 import { MemoryContents } from './memory-contents';
-import { MemoryGallery } from './memory-gallery';
 
 interface MemoryProps {
   memory: Memory;
@@ -53,18 +53,16 @@ function SyncNotice({ memory, capsuleState }: MemoryProps): ReactElement {
   );
 }
 
-function MemoryBody({ memory, capsuleState }: MemoryProps): ReactElement {
-  if (capsuleState === 'sealed' && memory.opensAt)
-    return <SealedCapsule capsule={memory} opensAt={memory.opensAt} />;
-  if (capsuleState === 'ready') return <ReadyCapsule capsule={memory} />;
-  return <MemoryContents memory={memory} />;
+interface MemoryDetailProps extends MemoryProps {
+  photoIndex: number;
+  onEdit: () => void;
 }
 
 export function MemoryDetail({
   photoIndex,
   onEdit,
   ...memoryProps
-}: MemoryProps & { photoIndex: number; onEdit: () => void }): ReactElement {
+}: MemoryDetailProps): ReactElement {
   const { memory, capsuleState } = memoryProps;
   const navigation = useNavigation();
   const confirmAction = useConfirm();
@@ -84,39 +82,48 @@ export function MemoryDetail({
     label: i18n._(messages.editTitle),
     onPress: onEdit,
   } as const;
-  const rightAction = isEditable ? editAction : undefined;
-  const isClosed = capsuleState === 'sealed' || capsuleState === 'ready';
-  const body = (
+  const syncStatus = (
     <>
       <SyncNotice {...memoryProps} />
       <UploadStatus recordId={memory.id} />
-      <MemoryBody {...memoryProps} />
-      {!isClosed && <Spacer />}
-      {isAuthor && (
-        <Button
-          label={i18n._(messages.deleteLabel)}
-          icon="trash-outline"
-          variant="dangerText"
-          onPress={deleteAction.runAction}
-        />
-      )}
     </>
   );
+  const deleteButton = isAuthor && (
+    <Button
+      label={i18n._(messages.deleteLabel)}
+      icon="trash-outline"
+      variant="dangerText"
+      onPress={deleteAction.runAction}
+    />
+  );
 
-  if (isClosed || memory.photoKeys.length === 0) {
-    const title = memory.isCapsule ? t`Time capsule` : t`Memory`;
+  if (capsuleState === 'sealed' || capsuleState === 'ready') {
     return (
-      <Screen header={<BackHeader title={title} rightAction={rightAction} />}>
-        <ScrollBody>{body}</ScrollBody>
+      <Screen header={<BackHeader title={t`Time capsule`} />}>
+        <ScrollBody>
+          {syncStatus}
+          {capsuleState === 'ready' && <ReadyCapsule capsule={memory} />}
+          {capsuleState === 'sealed' && memory.opensAt !== null && (
+            <SealedCapsule capsule={memory} opensAt={memory.opensAt} />
+          )}
+          {deleteButton}
+        </ScrollBody>
       </Screen>
     );
   }
+
+  const target = { targetCollection: 'memories', targetId: memory.id } as const;
   return (
-    <GalleryLayout
-      gallery={<MemoryGallery photoKeys={memory.photoKeys} initialIndex={photoIndex} />}
-      rightAction={rightAction}
-    >
-      {body}
-    </GalleryLayout>
+    <HeroLayout rightAction={isEditable ? editAction : undefined}>
+      <ConversationBody
+        target={target}
+        isReadOnly={capsuleState === 'refused'}
+        footer={deleteButton}
+      >
+        <MemoryContents memory={memory} photoIndex={photoIndex} />
+        {syncStatus}
+        <Reactions target={target} authorId={memory.authorId} />
+      </ConversationBody>
+    </HeroLayout>
   );
 }

@@ -10,9 +10,8 @@ import { PhotoPager } from '@/components/photos/photo-pager';
 import { PhotoViewer } from '@/components/photos/photo-viewer';
 import { Touchable } from '@/components/touchable';
 import { getColor, getRadius, getSpacing } from '@/constants/theme';
-import { usePhotoPreview } from '@/hooks/use-photo-previews';
 
-import { getAspectRatio } from '../memory';
+import { useAspectRatio } from './use-aspect-ratio';
 
 /** A photo outside this range, such as a panorama, is shown whole with margins. */
 const MIN_ASPECT_RATIO = 9 / 16;
@@ -51,8 +50,8 @@ export function MemoryGallery({ photoKeys, initialIndex }: MemoryGalleryProps): 
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const lastIndex = photoKeys.length - 1;
   const currentIndex = Math.min(scrolledIndex, lastIndex);
-  const preview = usePhotoPreview(photoKeys[currentIndex] ?? '');
-  const aspectRatio = clamp(getAspectRatio(preview), MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
+  const photoAspectRatio = useAspectRatio(photoKeys[currentIndex] ?? '');
+  const aspectRatio = clamp(photoAspectRatio, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
   const frameStyle = useAnimatedStyle(() => ({
     aspectRatio: withTiming(aspectRatio, { duration: motionDurationMs }),
   }));

@@ -4,7 +4,9 @@ import { type ReactElement, useState } from 'react';
 import type { ScreenProps } from '@/app/navigation/stack';
 import { EmptyState, LoadingState } from '@/components/empty-state';
 import { MissingRecordState } from '@/components/missing-record-state';
+import { OrphanedReply } from '@/components/responses/orphaned-reply';
 import { BackHeader, Screen } from '@/components/screen';
+import { ScrollBody } from '@/components/scrolling';
 import { useRecords } from '@/hooks/use-records';
 
 import { CapsuleEditor } from '../editors/capsule-editor';
@@ -37,7 +39,10 @@ export function MemoryScreen({ navigation, route }: ScreenProps<'Memory'>): Reac
             <LoadingState />
           ) : (
             <MissingRecordState key={memoryId} offlineMessage={t`Connect to open this memory.`}>
-              <EmptyState icon="leaf-outline" message={t`This has been deleted.`} />
+              <ScrollBody>
+                <OrphanedReply target={{ targetCollection: 'memories', targetId: memoryId }} />
+                <EmptyState icon="leaf-outline" message={t`This has been deleted.`} />
+              </ScrollBody>
             </MissingRecordState>
           )}
         </Screen>

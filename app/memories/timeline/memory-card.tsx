@@ -10,9 +10,11 @@ import { TouchableCard } from '@/components/card';
 import { IconTile } from '@/components/icon';
 import { FlexColumn, Row } from '@/components/layout';
 import { UploadStatus } from '@/components/photos/upload-status';
+import { NewReplyBadge } from '@/components/responses/reply-count';
 import { SyncBadge } from '@/components/sync-badge';
 import { getColor, getRadius, getSpacing } from '@/constants/theme';
 import { usePeople } from '@/hooks/use-couple';
+import { useFirstUnseenReplyId } from '@/hooks/use-responses';
 import { formatDate } from '@/utils/date-format';
 import { getLocalDate } from '@/utils/dates';
 
@@ -64,8 +66,10 @@ function formatSubtitle({ memory, capsuleState }: MemoryCardProps, timeZone: str
 }
 
 function StatusBadge({ memory, capsuleState }: MemoryCardProps): ReactElement {
+  const unseenReplyId = useFirstUnseenReplyId([memory.id]);
   if (capsuleState === 'refused')
     return <Badge label={t`Not sealed`} tone="danger" icon="alert-circle-outline" />;
+  if (unseenReplyId && !memory.syncStatus) return <NewReplyBadge />;
   return <SyncBadge status={memory.syncStatus} />;
 }
 
@@ -90,12 +94,14 @@ export const MemoryCard = memo(function MemoryCard(props: MemoryCardProps): Reac
           <Avatar person={getPerson(memory.authorId)} />
         )}
       </Summary>
-      {!memory.isSealed && memory.syncStatus && (
+      {!memory.isSealed && (
         <CoverStatus>
           <StatusBadge {...props} />
-          <UploadLabel>
-            <UploadStatus recordId={memory.id} />
-          </UploadLabel>
+          {memory.syncStatus === 'pending' && (
+            <UploadLabel>
+              <UploadStatus recordId={memory.id} />
+            </UploadLabel>
+          )}
         </CoverStatus>
       )}
     </Container>

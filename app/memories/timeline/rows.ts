@@ -8,7 +8,7 @@ import type { PhotoPreview } from '@/hooks/use-photo-previews';
 import { formatDate } from '@/utils/date-format';
 import { getYear } from '@/utils/relationship-dates';
 
-import { getAspectRatio, type Memory } from '../memory';
+import { DEFAULT_ASPECT_RATIO, type Memory } from '../memory';
 
 export const GRID_COLUMN_COUNT = 3;
 export const NOTE_LINE_COUNT = 3;
@@ -52,7 +52,8 @@ function calculateCoverHeight(memory: Memory, metrics: RowMetrics): number {
   if (memory.isSealed) return 0;
   if (!coverKey)
     return NOTE_LINE_COUNT * getLineHeight(metrics, 'serif') + 2 * metrics.theme.spacing.xl;
-  const aspectRatio = getAspectRatio(metrics.previews.get(coverKey));
+  const preview = metrics.previews.get(coverKey);
+  const aspectRatio = preview ? preview.width / preview.height : DEFAULT_ASPECT_RATIO;
   return Math.round(
     metrics.contentWidth / clamp(aspectRatio, MIN_COVER_ASPECT_RATIO, MAX_COVER_ASPECT_RATIO),
   );

@@ -5,6 +5,8 @@ from dev.api_client import ApiUser
 from dev.demo.dates import format_date, format_instant
 from dev.demo.pictures import LANDSCAPE_SIZE, PORTRAIT_SIZE, draw_landscape
 
+# The partner has seen every older memory.
+NEW_MEMORY_DAY_COUNT = 14
 PINS_BY_PLACE_NAME = {
     "Lisbon": {"lat": 38.7057, "lng": -9.1455},
     "Lake District": {"lat": 54.4609, "lng": -3.0886},
@@ -19,14 +21,26 @@ class DemoMemory:
     scenes: str = ""
     note: str | None = None
     place_name: str | None = None
+    # The partner's reply, which comes with a reaction.
+    reply: str | None = None
 
 
 MEMORIES = [
     DemoMemory(
-        5, "First snow", "snow snow:portrait dusk", "You said it wouldn't settle.", "The park"
+        5,
+        "First snow",
+        "snow snow:portrait dusk",
+        "You said it wouldn't settle. It settled.",
+        "The park",
+        "I stand by my forecast.",
     ),
     DemoMemory(12, "The hill behind your parents' house", "autumn:portrait autumn"),
-    DemoMemory(26, "Power cut", note="Three candles, one blanket, and the whole tub of ice cream."),
+    DemoMemory(
+        26,
+        "Power cut",
+        note="Three candles, one blanket, and the whole tub of ice cream.",
+        reply="It would have melted.",
+    ),
     DemoMemory(68, "Chestnuts", "autumn meadow", "Half of them burnt. We ate those too."),
     DemoMemory(
         116,
@@ -83,8 +97,8 @@ def build_on_this_day_memory(now: datetime) -> DemoMemory:
 
 async def seed_memories(noor: ApiUser, sam: ApiUser, now: datetime) -> None:
     for index, memory in enumerate([*MEMORIES, build_on_this_day_memory(now)]):
-        author = noor if index % 2 else sam
-        await author.create_record(
+        author, partner = (noor, sam) if index % 2 else (sam, noor)
+        memory_id = await author.create_record(
             "memories",
             title=memory.title,
             note=memory.note,
@@ -93,6 +107,13 @@ async def seed_memories(noor: ApiUser, sam: ApiUser, now: datetime) -> None:
             placeName=memory.place_name,
             **PINS_BY_PLACE_NAME.get(memory.place_name or "", {}),
         )
+        if memory.reply:
+            target = {"targetCollection": "memories", "targetId": memory_id}
+            await partner.create_record("reactions", **target, kind="love")
+            await partner.create_record("comments", **target, text=memory.reply)
+        if memory.days_ago > NEW_MEMORY_DAY_COUNT:
+            seen_records = {"collection": "memories", "recordIds": [memory_id]}
+            await partner.call_api("POST", f"{partner.couple_path}/seen", json=seen_records)
     await seed_capsules(noor, sam, now)
 
 

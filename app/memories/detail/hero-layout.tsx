@@ -2,12 +2,12 @@ import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 
 import { IconButton, type IconButtonProps } from '@/components/icon-button';
 import { SpacedRow } from '@/components/layout';
-import { ScrollBody } from '@/components/scrolling';
 import { getColor, getSpacing } from '@/constants/theme';
 
 const Background = styled.View`
@@ -15,48 +15,41 @@ const Background = styled.View`
   background-color: ${getColor('background')};
 `;
 
-/** Cancels the padding of `ScrollBody`. */
-const GalleryArea = styled.View`
-  margin: -${getSpacing('xs')} -${getSpacing('lg')} 0;
-`;
-
 const TopOverlay = styled.View`
   position: absolute;
   top: 0;
   right: 0;
   left: 0;
+  z-index: 1;
 `;
 
 const Actions = styled(SpacedRow)`
   padding: ${getSpacing('sm')} ${getSpacing('lg')};
 `;
 
-interface GalleryLayoutProps {
-  gallery: ReactNode;
+/** The first child of the scrolling body. It cancels the body's padding to reach the edges. */
+export const Hero = styled.View`
+  margin: -${getSpacing('xs')} -${getSpacing('lg')} 0;
+`;
+
+interface HeroLayoutProps {
   rightAction?: IconButtonProps;
   children: ReactNode;
 }
 
-/** A screen whose `gallery` reaches the top edge, beneath the status bar and the buttons. */
-export function GalleryLayout({
-  gallery,
-  rightAction,
-  children,
-}: GalleryLayoutProps): ReactElement {
+/** A screen whose body scrolls beneath the status bar and two floating buttons. */
+export function HeroLayout({ rightAction, children }: HeroLayoutProps): ReactElement {
   const navigation = useNavigation();
-  const { background } = useTheme().colors;
+  const { colors, motionDurationMs } = useTheme();
+  const { background } = colors;
   const insets = useSafeAreaInsets();
   return (
     <Background>
-      <ScrollBody>
-        <GalleryArea>{gallery}</GalleryArea>
-        {children}
-      </ScrollBody>
       <TopOverlay pointerEvents="box-none">
         {/* Keeps the status bar readable over any photo. */}
         <LinearGradient
           colors={[background, `${background}99`, `${background}00`]}
-          locations={[0, 0.6, 1]}
+          locations={[0, 0.7, 1]}
           style={{ height: insets.top }}
         />
         <Actions pointerEvents="box-none">
@@ -64,6 +57,9 @@ export function GalleryLayout({
           {rightAction && <IconButton {...rightAction} />}
         </Actions>
       </TopOverlay>
+      <Animated.View entering={FadeIn.duration(motionDurationMs)} style={{ flex: 1 }}>
+        {children}
+      </Animated.View>
     </Background>
   );
 }
