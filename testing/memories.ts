@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'react-native';
 
 import { openTab, pressButton, renderApp } from './render-app';
 import type { TestEnvironment } from './test-environment';
@@ -40,6 +41,7 @@ export function mockPickedFiles({ adapters: { photoPicker } }: TestEnvironment, 
       throw new Error(`uri=${uri} cannot be decoded`);
     return uri;
   });
+  jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSuccess) => onSuccess(2048, 1536));
   const pickFiles = jest.spyOn(photoPicker, 'pickFiles').mockResolvedValue(pickedFiles);
   return { pickFiles, convertToJpeg };
 }

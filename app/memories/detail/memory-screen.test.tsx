@@ -140,11 +140,7 @@ test('the viewer zooms without a gesture', async () => {
   environment.api.addRecord('memories', { ...MEMORY, photoKeys: ['photo-key'] });
   await openMemories(environment, /First snow/);
   const layoutEvent = { nativeEvent: { layout: { width: 390, height: 300 } } };
-  await fireEvent(
-    screen.root.queryAll(({ props }) => props.onLayout).at(-1),
-    'layout',
-    layoutEvent,
-  );
+  await fireEvent(screen.getByTestId('photo-pager'), 'layout', layoutEvent);
   await pressButton('View photo 1');
 
   await pressButton('Zoom in');

@@ -1,4 +1,4 @@
-import { act, screen, waitFor, fireEvent } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
 import { TODAY } from '@/testing/fixtures';

@@ -1,13 +1,14 @@
 import uniq from 'lodash/uniq';
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
-import { FlatList, type NativeScrollEvent, ScrollView, View } from 'react-native';
+import { FlatList, type NativeScrollEvent, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { Column } from '@/components/layout';
-import { PillButton } from '@/components/pill-button';
 import { useScrollProps, VIRTUALIZATION_PROPS } from '@/components/scrolling';
+import { useTapBlocker } from '@/components/tap-blocker';
 
 import type { TimelineRow } from './rows';
+import { YearPills } from './year-pills';
 
 interface TimelineListProps {
   rows: TimelineRow[];
@@ -28,6 +29,7 @@ export function TimelineList({
   emptyState,
 }: TimelineListProps): ReactElement {
   const { spacing } = useTheme();
+  const blockTaps = useTapBlocker();
   const listRef = useRef<FlatList<TimelineRow>>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [visibleYear, setVisibleYear] = useState(Infinity);
@@ -37,6 +39,7 @@ export function TimelineList({
   const firstRowOffset = spacing.xs + headerHeight + headerGap;
 
   function scrollToYear(year: number): void {
+    blockTaps();
     const rowOffset = rows.find((row) => row.year === year)?.offset;
     listRef.current?.scrollToOffset({
       offset: rowOffset ? firstRowOffset + rowOffset : 0,
@@ -59,31 +62,13 @@ export function TimelineList({
 
   return (
     <>
-      {years.length > 0 && (
-        <View>
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{
-              gap: spacing.sm,
-              paddingHorizontal: spacing.lg,
-              paddingBottom: spacing.xs,
-            }}
-          >
-            {leadingPills}
-            {years.map((year) => (
-              <PillButton
-                key={year}
-                role="radio"
-                aria-checked={year === selectedYear}
-                isFilled={year === selectedYear}
-                label={String(year)}
-                onPress={() => scrollToYear(year)}
-              />
-            ))}
-          </ScrollView>
-        </View>
+      {selectedYear !== undefined && (
+        <YearPills
+          years={years}
+          selectedYear={selectedYear}
+          leadingPills={leadingPills}
+          onSelect={scrollToYear}
+        />
       )}
       <FlatList
         {...useScrollProps()}

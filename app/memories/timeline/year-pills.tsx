@@ -1,0 +1,67 @@
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useTheme } from 'styled-components/native';
+
+import { PillButton } from '@/components/pill-button';
+
+/** The space kept before the selected pill, in which later years stay visible. */
+const SELECTED_PILL_MARGIN = 160;
+
+interface YearPillsProps {
+  years: number[];
+  selectedYear: number;
+  leadingPills: ReactNode;
+  onSelect: (year: number) => void;
+}
+
+/** A row of years that scrolls to keep the selected one in view. */
+export function YearPills({
+  years,
+  selectedYear,
+  leadingPills,
+  onSelect,
+}: YearPillsProps): ReactElement {
+  const { spacing } = useTheme();
+  const animated = !useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const offsetsByYearRef = useRef(new Map<number, number>());
+  const isFirstSelected = selectedYear === years[0];
+
+  useEffect(() => {
+    const offset = isFirstSelected ? 0 : (offsetsByYearRef.current.get(selectedYear) ?? 0);
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, offset - SELECTED_PILL_MARGIN), animated });
+  }, [selectedYear, isFirstSelected, animated]);
+
+  return (
+    <View>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          gap: spacing.sm,
+          paddingHorizontal: spacing.lg,
+          paddingBottom: spacing.xs,
+        }}
+      >
+        {leadingPills}
+        {years.map((year) => (
+          <View
+            key={year}
+            onLayout={({ nativeEvent }) => offsetsByYearRef.current.set(year, nativeEvent.layout.x)}
+          >
+            <PillButton
+              role="radio"
+              aria-checked={year === selectedYear}
+              isFilled={year === selectedYear}
+              label={String(year)}
+              onPress={() => onSelect(year)}
+            />
+          </View>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
