@@ -23,7 +23,6 @@ interface RecordEditorSheetProps<Name extends WritableCollection, Values extends
   form: UseFormReturn<Values, unknown, Values>;
   /** Maps the validated form values to the record's fields. */
   buildFields: (values: Values) => CreateFields<Name> & UpdateFields<Name>;
-  onSaved?: (values: Values) => void;
   draftKey?: FormDraftKey;
   isDeletable?: boolean;
 }
@@ -34,7 +33,6 @@ export function RecordEditorSheet<Name extends WritableCollection, Values extend
   messages,
   record,
   buildFields,
-  onSaved,
   onDeleted,
   draftKey = `${collection}/${record?.id ?? 'new'}`,
   isDeletable = true,
@@ -45,7 +43,6 @@ export function RecordEditorSheet<Name extends WritableCollection, Values extend
   async function saveRecord(values: Values, original?: SyncedRecord<Name>): Promise<void> {
     if (original) await updateRecord(original, buildFields(values));
     else await createRecord(buildFields(values));
-    onSaved?.(values);
   }
 
   async function deleteEditedRecord(recordId: string): Promise<void> {

@@ -163,8 +163,11 @@ export const COLLECTION_DEFINITIONS = {
     isEditableByBoth: true,
     authorField: 'authorId',
     textFields: ['title', 'note'],
-    normalizeRecord: (plan) =>
-      plan.status in KNOWN_PLAN_STATUSES ? plan : { ...plan, status: 'idea' },
+    normalizeRecord(plan) {
+      const { note = null } = plan;
+      const status = plan.status in KNOWN_PLAN_STATUSES ? plan.status : 'idea';
+      return note === plan.note && status === plan.status ? plan : { ...plan, note, status };
+    },
   },
   reactions: {
     route: 'reactions',
