@@ -163,6 +163,7 @@ export const COLLECTION_DEFINITIONS = {
     isEditableByBoth: true,
     authorField: 'authorId',
     textFields: ['title', 'note'],
+    buildServerFields: () => ({ doneAt: null }),
     normalizeRecord(plan) {
       const { note = null } = plan;
       const status = plan.status in KNOWN_PLAN_STATUSES ? plan.status : 'idea';
