@@ -56,7 +56,7 @@ test('a switch in Me stops only its kind of push', async ({ server, openApp }) =
   await app.openTab('Me');
   await app.pressButton('Notifications');
 
-  await app.page.getByRole('switch', { name: 'Check-ins' }).click();
+  await app.page.getByRole('switch', { name: 'Check-ins and notes' }).click();
   await expect
     .poll(() => ben.callApi('GET', '/me/notification-settings'))
     .toMatchObject({ checkIn: false });

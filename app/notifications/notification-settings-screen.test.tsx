@@ -15,17 +15,15 @@ import { TestEnvironment } from '@/testing/test-environment';
 
 const GET_SETTINGS = 'GET /me/notification-settings';
 const PUT_SETTINGS = 'PUT /me/notification-settings';
-const KINDS_BY_TITLE = {
-  'Your turn': 'yourTurn',
-  'Answers open': 'reveal',
-  Replies: 'reply',
-  'Your own questions': 'customQuestion',
-  'Gentle reminders': 'reminder',
-  Signals: 'signal',
-  'Check-ins': 'checkIn',
-  'Time capsules': 'capsule',
+const MUTED_SETTINGS_BY_TITLE = {
+  Questions: { yourTurn: false, reveal: false, customQuestion: false, reminder: false },
+  Replies: { reply: false },
+  Signals: { signal: false },
+  'Check-ins and notes': { checkIn: false },
+  Memories: { capsule: false },
 };
-const ALL_ENABLED = Object.fromEntries(Object.values(KINDS_BY_TITLE).map((kind) => [kind, true]));
+const SETTING_NAMES = Object.values(MUTED_SETTINGS_BY_TITLE).flatMap(Object.keys);
+const ALL_ENABLED = Object.fromEntries(SETTING_NAMES.map((name) => [name, true]));
 const { questionId, questionDate, text: questionText } = buildQuestion(TODAY);
 
 let environment;
@@ -56,12 +54,34 @@ beforeEach(async () => {
 });
 
 describe('push switches', () => {
-  test.each(Object.entries(KINDS_BY_TITLE))('"%s" turns off %s', async (title, kind) => {
+  test.each(Object.entries(MUTED_SETTINGS_BY_TITLE))(
+    '"%s" sets %j',
+    async (title, mutedSettings) => {
+      await openSettingsScreen();
+
+      await setSwitch(title, false);
+
+      await waitFor(() => expect(serverSettings).toEqual({ ...ALL_ENABLED, ...mutedSettings }));
+    },
+  );
+
+  test('a switch says when only some of its kinds are muted', async () => {
+    serverSettings = { ...ALL_ENABLED, reminder: false };
+
     await openSettingsScreen();
 
-    await setSwitch(title, false);
+    expect(await screen.findByText(/^You muted some of these/)).toBeOnTheScreen();
+  });
 
-    await waitFor(() => expect(serverSettings).toEqual({ ...ALL_ENABLED, [kind]: false }));
+  test('a single muted kind survives a change of another switch', async () => {
+    serverSettings = { ...ALL_ENABLED, reminder: false };
+    await openSettingsScreen();
+
+    await setSwitch('Signals', false);
+
+    await waitFor(() =>
+      expect(serverSettings).toEqual({ ...ALL_ENABLED, reminder: false, signal: false }),
+    );
   });
 
   test('two changes during a slow request are both saved', async () => {
@@ -158,6 +178,7 @@ describe('daily reminder', () => {
 
   beforeEach(async () => {
     await openSettingsScreen();
+    await setSwitch('Anniversaries', false);
     await setSwitch('Daily reminder', true);
     await screen.findByRole('button', { name: /^Remind me/ });
   });

@@ -14,77 +14,51 @@ import { type PushSettings, usePushSettings } from '@/hooks/use-push-settings';
 import { useIsOnline } from '@/hooks/use-services';
 import { describeError } from '@/services/api/error-messages';
 
-interface SwitchSection {
-  heading: string;
-  rows: { kind: keyof PushSettings; icon: IconName; title: string; subtitle: string }[];
+interface PushSwitch {
+  settingNames: (keyof PushSettings)[];
+  icon: IconName;
+  title: string;
+  subtitle: string;
 }
 
-function buildSections(partnerName: string): SwitchSection[] {
+function buildSwitches(partnerName: string): PushSwitch[] {
   return [
     {
-      heading: t`Questions`,
-      rows: [
-        {
-          kind: 'yourTurn',
-          icon: 'mail-unread-outline',
-          title: t`Your turn`,
-          subtitle: t`${partnerName} answers first`,
-        },
-        {
-          kind: 'reveal',
-          icon: 'mail-open-outline',
-          title: t`Answers open`,
-          subtitle: t`${partnerName} answers after you`,
-        },
-        {
-          kind: 'reply',
-          icon: 'chatbubbles-outline',
-          title: t`Replies`,
-          subtitle: t`${partnerName} says something back`,
-        },
-        {
-          kind: 'customQuestion',
-          icon: 'help-circle-outline',
-          title: t`Your own questions`,
-          subtitle: t`${partnerName} asks you something`,
-        },
-        {
-          kind: 'reminder',
-          icon: 'notifications-outline',
-          title: t`Gentle reminders`,
-          subtitle: t`${partnerName} can send one per question`,
-        },
-      ],
+      settingNames: ['yourTurn', 'reveal', 'customQuestion', 'reminder'],
+      icon: 'mail-open-outline',
+      title: t`Questions`,
+      subtitle: t`${partnerName} asks, answers or reminds you`,
     },
     {
-      heading: t`Little moments`,
-      rows: [
-        {
-          kind: 'signal',
-          icon: 'heart-outline',
-          title: t`Signals`,
-          subtitle: t`Thinking of you and heartbeats`,
-        },
-        {
-          kind: 'checkIn',
-          icon: 'partly-sunny-outline',
-          title: t`Check-ins`,
-          subtitle: t`${partnerName} shares how the day is going`,
-        },
-        {
-          kind: 'capsule',
-          icon: 'lock-open-outline',
-          title: t`Time capsules`,
-          subtitle: t`A capsule opens`,
-        },
-      ],
+      settingNames: ['reply'],
+      icon: 'chatbubbles-outline',
+      title: t`Replies`,
+      subtitle: t`${partnerName} says something back`,
+    },
+    {
+      settingNames: ['signal'],
+      icon: 'heart-outline',
+      title: t`Signals`,
+      subtitle: t`Thinking of you and heartbeats`,
+    },
+    {
+      settingNames: ['checkIn'],
+      icon: 'partly-sunny-outline',
+      title: t`Check-ins and notes`,
+      subtitle: t`Check-ins, thanks and shared reflections`,
+    },
+    {
+      settingNames: ['capsule'],
+      icon: 'images-outline',
+      title: t`Memories`,
+      subtitle: t`New memories, and capsules that open`,
     },
   ];
 }
 
-/** One switch per push kind. They belong to the account, so changing one needs a connection. */
+/** The settings belong to the account, so changing one needs a connection. */
 export function PushSwitches(): ReactElement {
-  const { partner } = usePeople();
+  const partnerName = usePeople().partner.displayName;
   const isOnline = useIsOnline();
   const showToast = useToast();
   const { settings, loadError, reloadSettings, changeSettings } = usePushSettings((error) => {
@@ -118,21 +92,31 @@ export function PushSwitches(): ReactElement {
           message={t`You're offline. Connect to change these.`}
         />
       )}
-      {buildSections(partner.displayName).map(({ heading, rows }) => (
-        <Column key={heading} $gap="sm">
-          <SectionLabel>{heading}</SectionLabel>
-          <RowGroup>
-            {rows.map(({ kind, ...rowProps }) => (
+      <Column $gap="sm">
+        <SectionLabel>{t`From ${partnerName}`}</SectionLabel>
+        <RowGroup>
+          {buildSwitches(partnerName).map(({ settingNames, subtitle, ...rowProps }) => {
+            const isEnabled = settingNames.some((name) => settings[name]);
+            // Release 0.1.0 had a switch for each setting.
+            const isPartlyMuted = isEnabled && settingNames.some((name) => !settings[name]);
+            return (
               <SwitchRow
-                key={kind}
+                key={settingNames.join()}
                 {...rowProps}
-                value={settings[kind]}
-                onChange={(isEnabled) => changeSettings({ [kind]: isEnabled })}
+                subtitle={
+                  isPartlyMuted
+                    ? t`You muted some of these. Switch off and on to get them all.`
+                    : subtitle
+                }
+                value={isEnabled}
+                onChange={(value) =>
+                  changeSettings(Object.fromEntries(settingNames.map((name) => [name, value])))
+                }
               />
-            ))}
-          </RowGroup>
-        </Column>
-      ))}
+            );
+          })}
+        </RowGroup>
+      </Column>
     </>
   );
 }

@@ -26,7 +26,7 @@ async function createAndroidChannels(): Promise<void> {
     enableVibrate: true,
   });
   await ExpoNotifications.setNotificationChannelAsync(REMINDER_CHANNEL_ID, {
-    name: t`Daily reminder`,
+    name: t`Reminders`,
     importance: ExpoNotifications.AndroidImportance.DEFAULT,
   });
 }

@@ -5,14 +5,12 @@ import { useTheme } from 'styled-components/native';
 
 import { SelectField } from '@/components/fields/select-field';
 import { CenteredColumn, Column } from '@/components/layout';
-import { RowGroup } from '@/components/list-row';
 import { SwitchRow } from '@/components/switch-row';
 import { useUser } from '@/hooks/use-account';
-import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useAdapters } from '@/hooks/use-services';
 import { formatTime, formatTimeZone } from '@/utils/date-format';
 
-import { useDailyReminderSetting } from './use-daily-reminder';
+import { useAnniversaryReminderSetting, useDailyReminderSetting } from './use-reminder-settings';
 
 interface ReminderTimeFieldProps {
   time: string;
@@ -54,27 +52,33 @@ function ReminderTimeField({ time, onChange }: ReminderTimeFieldProps): ReactEle
   );
 }
 
-export function DailyReminderSettings(): ReactElement {
+export function DailyReminderSwitch(): ReactElement {
   const [setting, updateSetting] = useDailyReminderSetting();
-  const { permission, requestPermission } = useNotificationPermission();
-
-  async function setIsEnabled(isEnabled: boolean): Promise<void> {
-    await updateSetting({ isEnabled });
-    if (isEnabled && permission === 'undetermined') await requestPermission();
-  }
-
   return (
-    <RowGroup>
+    <>
       <SwitchRow
         icon="alarm-outline"
         title={t`Daily reminder`}
         subtitle={t`Only if you haven't answered yet`}
         value={setting?.isEnabled ?? false}
-        onChange={setIsEnabled}
+        onChange={(isEnabled) => updateSetting({ isEnabled })}
       />
       {setting?.isEnabled && (
         <ReminderTimeField time={setting.time} onChange={(time) => updateSetting({ time })} />
       )}
-    </RowGroup>
+    </>
+  );
+}
+
+export function AnniversaryReminderSwitch(): ReactElement {
+  const [setting, updateSetting] = useAnniversaryReminderSetting();
+  return (
+    <SwitchRow
+      icon="gift-outline"
+      title={t`Anniversaries`}
+      subtitle={t`A week before, and on the day`}
+      value={setting?.isEnabled ?? false}
+      onChange={(isEnabled) => updateSetting({ isEnabled })}
+    />
   );
 }
