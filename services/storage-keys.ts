@@ -16,6 +16,11 @@ export function buildScopePrefix(area: StorageArea, { userId, coupleId }: Storag
   return `${buildUserPrefix(area, userId)}${coupleId}/`;
 }
 
+/** The draft of an unpaired user, which has no couple to be keyed by. */
+export function buildFirstAnswerKey(userId: string): string {
+  return `first-answer/${userId}`;
+}
+
 export function buildPhotoDirectory({ userId, coupleId }: StorageScope): string {
   return `${QUEUED_PHOTO_DIRECTORY}/${userId}/${coupleId}`;
 }

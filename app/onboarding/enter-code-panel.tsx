@@ -1,9 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { type InferType, object, string } from 'yup';
 
+import { Caption } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { useConfirm } from '@/components/dialog';
@@ -33,6 +34,7 @@ export function EnterCodePanel(): ReactElement {
   const confirmAction = useConfirm();
   const today = useToday();
   const canRestore = useDissolvedCouples().some(({ isRestorable }) => isRestorable);
+  const [isCodeRefused, setIsCodeRefused] = useState(false);
   const form = useForm({
     resolver: yupResolver(schema),
     defaultValues: { code: '', startDate: null },
@@ -68,6 +70,7 @@ export function EnterCodePanel(): ReactElement {
       if (startDate && startDate !== couple.startDate)
         await offerStartDate(couple.startDate, startDate);
     } catch (error) {
+      setIsCodeRefused(hasErrorCode(error, 'invalid_code'));
       // Only the server knows whether `code` restores a couple or starts one, which needs a date.
       if (startDate || !hasErrorCode(error, 'invalid_start_date')) throw error;
       showMissingDateError();
@@ -95,6 +98,9 @@ export function EnterCodePanel(): ReactElement {
             />
           )}
         />
+        {isCodeRefused && pairing.errorMessage ? (
+          <Caption>{t`A code expires after 24 hours. Check it, or ask your partner for a new one.`}</Caption>
+        ) : null}
         <FormDateField
           control={form.control}
           name="startDate"

@@ -10,9 +10,11 @@ import { Logo } from '@/components/logo';
 import { Header, Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
 import { SegmentedControl } from '@/components/segmented-control';
+import { useInvite } from '@/hooks/use-invite';
 
 import { CreateInvitePanel } from './create-invite-panel';
 import { EnterCodePanel } from './enter-code-panel';
+import { useWelcomePreparation } from './use-welcome';
 
 type PairingMode = 'create' | 'enter';
 
@@ -25,6 +27,10 @@ function buildModeOptions(): { value: PairingMode; label: string }[] {
 
 export function PairingScreen({ navigation }: ScreenProps<'Pairing'>): ReactElement {
   const [mode, setMode] = useState<PairingMode>('create');
+  const inviteState = useInvite();
+  const isWaiting = mode === 'create' && inviteState.invite !== null;
+  useWelcomePreparation();
+
   return (
     <Screen
       header={
@@ -42,13 +48,21 @@ export function PairingScreen({ navigation }: ScreenProps<'Pairing'>): ReactElem
         <MissingCoupleNotice />
         <DissolvedCoupleNotice />
         <UnsentTextLink />
-        <Intro
-          artwork={<Logo size={72} />}
-          title={t`Bring in your person`}
-          message={t`Your space holds exactly two people.\nNobody can search for it or ask to join.`}
-        />
-        <SegmentedControl options={buildModeOptions()} value={mode} onChange={setMode} />
-        {mode === 'create' ? <CreateInvitePanel /> : <EnterCodePanel />}
+        {!isWaiting && (
+          <>
+            <Intro
+              artwork={<Logo size={72} />}
+              title={t`Bring in your person`}
+              message={t`Your space holds exactly two people.\nNobody can search for it or ask to join.`}
+            />
+            <SegmentedControl options={buildModeOptions()} value={mode} onChange={setMode} />
+          </>
+        )}
+        {mode === 'create' ? (
+          <CreateInvitePanel inviteState={inviteState} onEnterCode={() => setMode('enter')} />
+        ) : (
+          <EnterCodePanel />
+        )}
       </ScrollBody>
     </Screen>
   );

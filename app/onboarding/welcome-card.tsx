@@ -1,0 +1,63 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+
+import type { Anniversary } from '@/app/home/dates/anniversary-card';
+import { AnniversarySheet } from '@/app/home/dates/anniversary-sheet';
+import { DailyReminderSwitch } from '@/app/notifications/reminder-switches';
+import { ListRow, RowGroup } from '@/components/list-row';
+import { PillButton } from '@/components/pill-button';
+import { useTapBlocker } from '@/components/tap-blocker';
+import { type Person, usePeople } from '@/hooks/use-couple';
+import { useEditor } from '@/hooks/use-editor';
+import { useRecords } from '@/hooks/use-records';
+
+import { useWelcome } from './use-welcome';
+
+function formatBirthdayTitle({ displayName: partnerName }: Person): string {
+  return t`${partnerName}'s birthday`;
+}
+
+function WelcomeRows({ onDismiss }: { onDismiss: () => void }): ReactElement {
+  const { viewer, partner } = usePeople();
+  const anniversaryTitles = useRecords('anniversaries').records.map(({ title }) => title);
+  const { editorProps, prefillRecord } = useEditor<Anniversary>();
+  const peopleWithoutBirthday = [partner, viewer].filter(
+    (person) => !anniversaryTitles.includes(formatBirthdayTitle(person)),
+  );
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          title={t`Make yourselves at home`}
+          trailing={<PillButton aria-label={t`Dismiss welcome`} icon="close" onPress={onDismiss} />}
+        />
+        {peopleWithoutBirthday.map((person) => (
+          <ListRow
+            key={person.id}
+            icon="gift-outline"
+            tone={person.tone}
+            title={person.isViewer ? t`Your birthday` : formatBirthdayTitle(person)}
+            subtitle={t`Add it to your countdowns`}
+            onPress={() => prefillRecord({ title: formatBirthdayTitle(person) })}
+          />
+        ))}
+        <DailyReminderSwitch />
+      </RowGroup>
+      {editorProps && <AnniversarySheet {...editorProps} />}
+    </>
+  );
+}
+
+/** Offers a new couple their birthdays and the daily reminder, until it is dismissed. */
+export function WelcomeCard(): ReactElement | null {
+  const { isWelcomeDue, dismissWelcome } = useWelcome();
+  const blockTaps = useTapBlocker();
+
+  function dismissCard(): void {
+    blockTaps();
+    void dismissWelcome();
+  }
+
+  return isWelcomeDue ? <WelcomeRows onDismiss={dismissCard} /> : null;
+}
