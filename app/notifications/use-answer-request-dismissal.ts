@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useAnswerIndex } from '@/hooks/use-answers';
+import { useNewestAnswerIndex } from '@/hooks/use-answers';
 import { useCoupleSession } from '@/hooks/use-couple-session';
 import { useAdapters } from '@/hooks/use-services';
 
@@ -18,7 +18,7 @@ const ANSWER_REQUEST_KINDS = new Set<unknown>([
 export function useAnswerRequestDismissal(): void {
   const { notifications } = useAdapters();
   const { coupleId } = useCoupleSession().scope;
-  const { findAnswers } = useAnswerIndex();
+  const { findAnswers } = useNewestAnswerIndex();
 
   useEffect(() => {
     void notifications.dismissNotifications((data) => {

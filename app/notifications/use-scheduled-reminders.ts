@@ -2,11 +2,12 @@ import sortBy from 'lodash/sortBy';
 import { useEffect, useMemo } from 'react';
 
 import { useUser } from '@/hooks/use-account';
-import { useAnswerIndex } from '@/hooks/use-answers';
+import { useNewestAnswerIndex } from '@/hooks/use-answers';
 import { useCouple } from '@/hooks/use-couple';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useToday } from '@/hooks/use-now';
-import { useAcceptedRecords, useCachedItems } from '@/hooks/use-records';
+import { useAcceptedRecords } from '@/hooks/use-records';
+import { useNewestItems } from '@/hooks/use-selections';
 import { useAdapters } from '@/hooks/use-services';
 import type { ScheduledNotification } from '@/services/platform/notifications';
 
@@ -23,8 +24,8 @@ function useDailyReminders(): ScheduledNotification[] | undefined {
   const coupleId = useCouple().id;
   const { timeZone } = useUser();
   const [setting] = useDailyReminderSetting();
-  const schedule = useCachedItems('schedule');
-  const { findAnswers, isLoading } = useAnswerIndex();
+  const schedule = useNewestItems('schedule');
+  const { findAnswers, isLoading } = useNewestAnswerIndex();
 
   return useMemo(() => {
     if (!setting || !schedule || isLoading) return undefined;

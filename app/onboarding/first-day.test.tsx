@@ -104,6 +104,16 @@ describe('the first answer', () => {
     expect(await screen.findByDisplayValue(DRAFT)).toBeOnTheScreen();
   });
 
+  test('opens from Home when the partner joined on an earlier day', async () => {
+    environment.api.user.coupleId = COUPLE_ID;
+    environment.now = new Date('2027-01-10T12:00:00Z');
+    await restartApp(environment);
+
+    await pressButton(/^Your first answer/);
+
+    expect(await screen.findByDisplayValue(DRAFT)).toBeOnTheScreen();
+  });
+
   test('does not return after it is rewritten', async () => {
     await joinPartner();
     await openTab('Together');

@@ -1,15 +1,18 @@
 import { t } from '@lingui/core/macro';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Anniversary } from '@/app/home/dates/anniversary-card';
 import { AnniversarySheet } from '@/app/home/dates/anniversary-sheet';
 import { DailyReminderSwitch } from '@/app/notifications/reminder-switches';
+import { useHasDraft } from '@/app/together/questions/question-drafts';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { PillButton } from '@/components/pill-button';
 import { useTapBlocker } from '@/components/tap-blocker';
-import { type Person, usePeople } from '@/hooks/use-couple';
+import { type Person, useCouple, usePeople } from '@/hooks/use-couple';
 import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';
+import { useNewestItems } from '@/hooks/use-selections';
 
 import { useWelcome } from './use-welcome';
 
@@ -18,7 +21,14 @@ function formatBirthdayTitle({ displayName: partnerName }: Person): string {
 }
 
 function WelcomeRows({ onDismiss }: { onDismiss: () => void }): ReactElement {
+  const navigation = useNavigation();
   const { viewer, partner } = usePeople();
+  const { createdOn } = useCouple();
+  // It is no longer today's question if the inviter returns on a later day.
+  const firstQuestion = useNewestItems('schedule')?.find(
+    ({ questionDate }) => questionDate === createdOn,
+  );
+  const hasFirstDraft = useHasDraft(firstQuestion);
   const anniversaryTitles = useRecords('anniversaries').records.map(({ title }) => title);
   const { editorProps, prefillRecord } = useEditor<Anniversary>();
   const peopleWithoutBirthday = [partner, viewer].filter(
@@ -32,6 +42,19 @@ function WelcomeRows({ onDismiss }: { onDismiss: () => void }): ReactElement {
           title={t`Make yourselves at home`}
           trailing={<PillButton aria-label={t`Dismiss welcome`} icon="close" onPress={onDismiss} />}
         />
+        {firstQuestion && hasFirstDraft && (
+          <ListRow
+            icon="create-outline"
+            title={t`Your first answer`}
+            subtitle={t`Still a draft, ready when you are`}
+            onPress={() =>
+              navigation.navigate('Question', {
+                questionId: firstQuestion.questionId,
+                questionDate: createdOn,
+              })
+            }
+          />
+        )}
         {peopleWithoutBirthday.map((person) => (
           <ListRow
             key={person.id}
