@@ -33,7 +33,7 @@ type StackParamList = {
   CheckIns: undefined;
   Activity: undefined;
 
-  Memory: { memoryId: string; photoIndex?: number };
+  Memory: { memoryId: string; photoIndex?: number; commentId?: string };
   PhotoImport: undefined;
   /** `yearNumber` counts from 1, and defaults to the current year of the relationship. */
   OurYear: { yearNumber: number } | undefined;

@@ -55,11 +55,14 @@ function SyncNotice({ memory, capsuleState }: MemoryProps): ReactElement {
 
 interface MemoryDetailProps extends MemoryProps {
   photoIndex: number;
+  /** The reply to scroll to. */
+  commentId?: string;
   onEdit: () => void;
 }
 
 export function MemoryDetail({
   photoIndex,
+  commentId,
   onEdit,
   ...memoryProps
 }: MemoryDetailProps): ReactElement {
@@ -117,6 +120,7 @@ export function MemoryDetail({
     <HeroLayout rightAction={isEditable ? editAction : undefined}>
       <ConversationBody
         target={target}
+        commentId={commentId}
         isReadOnly={capsuleState === 'refused'}
         footer={deleteButton}
       >

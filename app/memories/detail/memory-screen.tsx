@@ -16,7 +16,7 @@ import { useCapsuleStates } from '../use-capsule-states';
 import { MemoryDetail } from './memory-detail';
 
 export function MemoryScreen({ navigation, route }: ScreenProps<'Memory'>): ReactElement {
-  const { memoryId, photoIndex = 0 } = route.params;
+  const { memoryId, photoIndex = 0, commentId } = route.params;
   const { records, isLoading } = useRecords('memories');
   const capsuleStates = useCapsuleStates();
   const [editedMemory, setEditedMemory] = useState<Memory | null>(null);
@@ -31,6 +31,7 @@ export function MemoryScreen({ navigation, route }: ScreenProps<'Memory'>): Reac
           memory={memory}
           capsuleState={capsuleStates.getCapsuleState(memory)}
           photoIndex={photoIndex}
+          commentId={commentId}
           onEdit={() => setEditedMemory(memory)}
         />
       ) : (
