@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy';
 import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
 import { addExifTime, chooseFiles, drawPhoto } from './support/photos';
+import { registerDevice } from './support/pushes';
 import type { ApiUser } from './support/test-server';
 
 /** A photo's width identifies it in the partner's sync. */
@@ -85,4 +86,18 @@ test('old photos reach the partner once each, on their dates, through restarts',
     ['2024-09-14', [404, 401]],
     ['2024-09-15', [402]],
   ]);
+});
+
+test('the partner gets one push for an import', async ({ server, openApp }) => {
+  const { ann, ben } = await server.createPairedUsers();
+  await registerDevice(ben);
+  const app = await openApp(ann);
+  await chooseOldPhotos(app);
+
+  await app.pressButton('Add 3 memories');
+  await app.pressButton('Add the others');
+
+  await expect.poll(() => listMemoryPhotos(ben)).toHaveLength(3);
+  await server.runJobs();
+  await expect.poll(() => ben.listPushes()).toHaveLength(1);
 });
