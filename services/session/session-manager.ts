@@ -6,6 +6,7 @@ import { type ApiClient, createApiClient, unwrapResponse } from '@/services/api/
 import { hasErrorCode } from '@/services/api/errors';
 import type { Schemas, User } from '@/services/api/types';
 import type { PlatformAdapters } from '@/services/platform/adapters';
+import { buildFirstAnswerKey } from '@/services/storage-keys';
 import { getActiveLanguage } from '@/utils/active-language';
 
 import { AccountSession } from './account-session';
@@ -141,6 +142,7 @@ export class SessionManager {
     await this.closeAccount(account, { wasRevoked: false });
     const userId = account.state.getState().user.id;
     await deleteUnsentWork(this.adapters, await listUnsentScopes(this.adapters, userId));
+    await this.adapters.keyValueStore.removeItem(buildFirstAnswerKey(userId));
     await deleteRetainedWork(this.adapters, account.snapshotOwner);
     await deleteUserSettings(this.adapters.keyValueStore, userId);
   }
