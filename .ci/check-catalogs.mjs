@@ -47,7 +47,7 @@ function assertNoMessages(ids) {
 for (const locale of locales.filter((locale) => locale !== sourceLocale)) {
   describe(`${locale}.po`, () => {
     const { textsById, tokensById, errors } = readCatalog(locale);
-    const translatedIds = sourceIds.filter((id) => textsById[id]);
+    const compiledIds = sourceIds.filter((id) => textsById[id] && tokensById[id]);
 
     test('translates every message', () => {
       assertNoMessages(sourceIds.filter((id) => !textsById[id]));
@@ -61,7 +61,7 @@ for (const locale of locales.filter((locale) => locale !== sourceLocale)) {
 
     test("keeps each message's placeholders", () => {
       assertNoMessages(
-        translatedIds.filter(
+        compiledIds.filter(
           (id) =>
             listPlaceholders(tokensById[id]) !== listPlaceholders(sourceCatalog.tokensById[id]),
         ),
@@ -70,7 +70,7 @@ for (const locale of locales.filter((locale) => locale !== sourceLocale)) {
 
     test('gives every plural an `other` case', () => {
       assertNoMessages(
-        translatedIds.filter((id) =>
+        compiledIds.filter((id) =>
           listArguments(tokensById[id]).some(
             ({ type, cases }) => type === 'plural' && !cases.other,
           ),

@@ -1,4 +1,4 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro runs a module at its first require. */
+ 
 import type { Language } from '@/constants/languages';
 
 import { getActiveLanguage } from './active-language';

@@ -1,9 +1,9 @@
 import { i18n, type MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
 
-import { findReactionOption } from '@/components/responses/reaction-options';
 import { getMood } from '@/app/home/check-ins/moods';
 import { type PlanStatus, STATUS_STYLES } from '@/app/plans/future/plan-status';
+import { findReactionOption } from '@/components/responses/reaction-options';
 import type { TextFieldName } from '@/services/sync/collections';
 import { formatDate } from '@/utils/date-format';
 import { formatMoney, type MoneyFormat } from '@/utils/money';

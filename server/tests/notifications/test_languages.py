@@ -18,7 +18,8 @@ async def test_push_uses_the_recipients_locale(push_gateway, ann, ben):
 
 async def test_capsule_is_announced_to_each_partner_in_their_locale(context, ann, ben):
     await ben.call_api("PATCH", "/me", json={"locale": "zh-Hans"})
-    await create_memory(ann, opensAt=(context.clock.get_now() + timedelta(days=2)).isoformat())
+    opens_at = context.clock.get_now() + timedelta(days=2)
+    await create_memory(ann, isCapsule=True, opensAt=opens_at.isoformat())
     context.clock.advance_time(timedelta(days=3))
 
     await open_due_capsules(context)
