@@ -1,4 +1,3 @@
- 
 import type { Language } from '@/constants/languages';
 
 import { getActiveLanguage } from './active-language';

@@ -1,5 +1,5 @@
 import { msg } from '@lingui/core/macro';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   fillField,
@@ -14,6 +14,8 @@ import { TestEnvironment } from '@/testing/test-environment';
 
 const mockSpanishMessages = {
   [msg`Language`.id]: ['Idioma'],
+  [msg`UNPAIR`.id]: ['DESVINCULAR'],
+  [msg({ message: "Today's question", context: 'notification' }).id]: ['La pregunta de hoy'],
   [msg({ message: 'Me', context: 'tab' }).id]: ['Yo'],
 };
 
@@ -79,6 +81,49 @@ describe('in Me', () => {
     await pressButton('Back');
 
     expect(await findTab('Yo')).toBeSelected();
+  });
+
+  test('scheduled reminders are rewritten', async () => {
+    const { notifications } = environment.adapters;
+    await renderApp(environment);
+    await openTab('Me');
+    await pressButton(/^Notifications/);
+    await fireEvent(
+      await screen.findByRole('switch', { name: 'Daily reminder' }),
+      'valueChange',
+      true,
+    );
+    await waitFor(() => expect(notifications.scheduledNotifications).not.toEqual([]));
+    await pressButton('Back');
+
+    await chooseLanguage('Español');
+
+    await waitFor(() =>
+      expect(notifications.scheduledNotifications[0].title).toBe('La pregunta de hoy'),
+    );
+  });
+
+  test('the widgets are redrawn', async () => {
+    await renderApp(environment);
+    await openTab('Me');
+    await waitFor(() => expect(environment.adapters.widgets.getContent()).not.toBeNull());
+    const updateWidgets = jest.spyOn(environment.adapters.widgets, 'updateWidgets');
+
+    await chooseLanguage('Español');
+
+    await waitFor(() => expect(updateWidgets).toHaveBeenCalled());
+  });
+
+  test.each(['DESVINCULAR', 'UNPAIR'])('%s confirms unpairing in Spanish', async (word) => {
+    await environment.adapters.keyValueStore.setItem('preferences', '{"language":"es"}');
+    await renderApp(environment);
+    await openTab('Yo');
+    await pressButton('Privacy and account');
+    await pressButton('Unpair');
+
+    await fillField('Type DESVINCULAR to confirm', word);
+
+    expect(screen.getByRole('button', { name: 'Unpair now' })).toBeEnabled();
   });
 
   test('a change does not lock the app', async () => {

@@ -1,3 +1,4 @@
+import { i18n } from '@lingui/core';
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
@@ -9,7 +10,7 @@ export function CountdownText({ daysLeft }: { daysLeft: number }): ReactElement 
   if (daysLeft === 0) {
     return <AppText variant="serif" color="accent">{t`Today`}</AppText>;
   }
-  const dayCount = daysLeft.toLocaleString();
+  const dayCount = i18n.number(daysLeft);
   return (
     <NumberPhrase
       phrase={plural(daysLeft, { one: `${dayCount} day`, other: `${dayCount} days` })}

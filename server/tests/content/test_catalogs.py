@@ -38,8 +38,8 @@ def list_translations(catalog):
     ]
 
 
-def list_sources(catalog):
-    return {source for source, _ in list_translations(catalog)}
+def list_keys(catalog):
+    return {(message.context, list_forms(message.id)[0]) for message in catalog if message.id}
 
 
 @pytest.fixture(params=TRANSLATED_LOCALES)
@@ -48,12 +48,12 @@ def locale(request):
 
 
 @pytest.fixture(scope="module")
-def server_sources():
-    return list_sources(extract_template())
+def template():
+    return extract_template()
 
 
-def test_catalog_has_exactly_the_messages_of_the_source(locale, server_sources):
-    assert list_sources(read_catalog(locale)) == server_sources, "Run dev.update_catalogs"
+def test_catalog_has_exactly_the_messages_of_the_source(locale, template):
+    assert list_keys(read_catalog(locale)) == list_keys(template), "Run dev.update_catalogs"
 
 
 def test_every_message_is_translated(locale):
@@ -72,10 +72,10 @@ def test_translations_keep_their_placeholders(locale):
     ] == []
 
 
-def test_english_messages_have_no_excluded_vocabulary(server_sources):
+def test_english_messages_have_no_excluded_vocabulary(template):
     assert [
         (term, source)
-        for source in server_sources | list_sources(read_app_catalog(SOURCE_LOCALE))
+        for _, source in list_keys(template) | list_keys(read_app_catalog(SOURCE_LOCALE))
         if not EXEMPT_MESSAGE_PATTERN.search(source)
         for term in find_excluded_terms(source)
         if term.lower() not in ALLOWED_ENGLISH_TERMS
