@@ -7,8 +7,8 @@ import { useTheme } from 'styled-components/native';
 
 import { CoupleSessionContext } from '@/hooks/use-couple-session';
 
-/** The space kept between the caret and the keyboard, for the field's hint and its button. */
-const KEYBOARD_CLEARANCE = 190;
+/** The space kept between the caret and the keyboard, for the field's hint and its buttons. */
+const KEYBOARD_CLEARANCE = 210;
 
 /** One screen of rows renders first. The default window of 21 screens would mount about 150. */
 export const VIRTUALIZATION_PROPS = { initialNumToRender: 6, windowSize: 5 };

@@ -1,6 +1,9 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useDraft } from '@/hooks/use-draft';
+
 import { AppText } from './app-text';
 import { Card } from './card';
 import { buildDiscardUnsentDialog, useConfirm } from './dialog';
@@ -9,8 +12,6 @@ import { SinglePhoto } from './photos/single-photo';
 import { PillButton } from './pill-button';
 import { useToast } from './toast';
 import { useCopyText } from './use-copy-text';
-import { useAsyncAction } from '@/hooks/use-async-action';
-import { useDraft } from '@/hooks/use-draft';
 
 export interface UnsentTextAction {
   label: string;

@@ -49,6 +49,23 @@ test("a tap on the reveal's push shows the partner's answer", async ({ server, o
   await expect(app.getText('The noodle place')).toBeVisible();
 });
 
+test("a tap on a reply's push opens at that reply", async ({ server, openApp }) => {
+  const { ann, ben } = await server.createPairedUsers();
+  const [{ questionId, questionDate }] = await ann.callApi('GET', '/daily-questions');
+  const longAnswer = { questionId, questionDate, text: 'The night train. '.repeat(50) };
+  await ben.createRecord('answers', longAnswer);
+  const targetId = await ann.createRecord('answers', longAnswer);
+  const app = await openApp();
+  await signInAndRegisterDevice(app, ben);
+  await ann.createRecord('comments', { targetCollection: 'answers', targetId, text: 'Again?' });
+  await expect.poll(async () => (await ben.listPushes()).at(-1)?.data.kind).toBe('reply');
+
+  await openLatestPush(app, ben);
+
+  await expect(app.getButton('Back')).toBeVisible();
+  await expect(app.getText('Again?')).toBeInViewport();
+});
+
 test('a switch in Me stops only its kind of push', async ({ server, openApp }) => {
   const { ann, ben } = await server.createPairedUsers();
   const app = await openApp();

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import type { LocalRecord } from '@/services/outbox/pending-records';
+import { memoizeWeakly } from '@/utils/memoize-weakly';
 
 import { useUser } from './use-account';
 import { useCoupleSession } from './use-couple-session';
@@ -50,6 +51,9 @@ export function indexAnswers(answers: Answer[], viewerId: string): FindAnswers {
   };
 }
 
+/** All screens share one index of the same answers. */
+const getSharedIndex = memoizeWeakly(indexAnswers);
+
 interface AnswerIndex {
   findAnswers: FindAnswers;
   isLoading: boolean;
@@ -73,7 +77,7 @@ function useIndexOf({
 }): AnswerIndex {
   const viewerId = useUser().id;
   return useMemo(
-    () => ({ findAnswers: indexAnswers(records, viewerId), isLoading }),
+    () => ({ findAnswers: getSharedIndex(records, viewerId), isLoading }),
     [records, viewerId, isLoading],
   );
 }

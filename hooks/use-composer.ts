@@ -16,6 +16,7 @@ interface Composer {
     isLabelHidden: true;
     multiline: true;
   };
+  isEmpty: boolean;
   canSend: boolean;
   /** Resolves to whether the text was stored. */
   sendDraft: () => Promise<boolean>;
@@ -58,6 +59,7 @@ export function useComposer(
       isLabelHidden: true,
       multiline: true,
     },
+    isEmpty: text === '',
     canSend: text !== '' && !lengthError,
     sendDraft: submission.runAction,
   };

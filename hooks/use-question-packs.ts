@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 
 import { unwrapResponse } from '@/services/api/client';
 import type { Schemas } from '@/services/api/types';
 import type { LocalRecord } from '@/services/outbox/pending-records';
+import { memoizeWeakly } from '@/utils/memoize-weakly';
 
 import { useAccount, useUser } from './use-account';
 import { useToday } from './use-now';
@@ -47,6 +47,19 @@ export function useQuestionPacks(): QuestionPacks {
   };
 }
 
+const translateQuestions = memoizeWeakly(
+  (records: LocalRecord<'customQuestions'>[], packs: QuestionPack[] | undefined) => {
+    const wordings = new Map(
+      packs
+        ?.flatMap(({ questions }) => questions)
+        .map(({ id, text, choices }) => [id, { text, choices }]),
+    );
+    return records.map((record) =>
+      record.packQuestionId ? { ...record, ...wordings.get(record.packQuestionId) } : record,
+    );
+  },
+);
+
 /** Returns the custom questions, with those from a pack in the viewer's language. */
 export function useCustomQuestions(): {
   records: LocalRecord<'customQuestions'>[];
@@ -54,15 +67,5 @@ export function useCustomQuestions(): {
 } {
   const { records, isLoading } = useRecords('customQuestions');
   const { packs } = useQuestionPacks();
-  return useMemo(() => {
-    const wordings = new Map(
-      packs
-        ?.flatMap(({ questions }) => questions)
-        .map(({ id, text, choices }) => [id, { text, choices }]),
-    );
-    const translatedRecords = records.map((record) =>
-      record.packQuestionId ? { ...record, ...wordings.get(record.packQuestionId) } : record,
-    );
-    return { records: translatedRecords, isLoading };
-  }, [records, packs, isLoading]);
+  return { records: translateQuestions(records, packs), isLoading };
 }

@@ -8,6 +8,7 @@ import {
   listAcceptedEntries,
   type LocalRecord,
 } from '@/services/outbox/pending-records';
+import type { StorageScope } from '@/services/storage-keys';
 import type {
   Collection,
   CreateFields,
@@ -17,6 +18,7 @@ import type {
 } from '@/services/sync/collections';
 import type { CachedItem, CacheName } from '@/services/sync/record-cache';
 import { pickChangedFields } from '@/utils/changed-fields';
+import { memoizeWeakly } from '@/utils/memoize-weakly';
 
 import { useCoupleSession, useOutboxEntries } from './use-couple-session';
 
@@ -62,6 +64,15 @@ export function useDeliveredRecords<Name extends Collection>(name: Name): LocalR
   return useRecordsWithEntries(name, entries);
 }
 
+/** Callers with equal entries get the same array, so that they can share an index of it. */
+const getLocalRecords = memoizeWeakly(
+  <Name extends Collection>(
+    records: SyncedRecord<Name>[],
+    scope: StorageScope,
+    ...entries: OutboxEntry[]
+  ) => applyPendingEntries<Name>(records, entries, scope),
+);
+
 function useRecordsWithEntries<Name extends Collection>(
   name: Name,
   entries: OutboxEntry[],
@@ -70,7 +81,7 @@ function useRecordsWithEntries<Name extends Collection>(
   const syncedRecords = useCachedItems(name) as SyncedRecord<Name>[] | undefined;
   return useMemo(
     () => ({
-      records: syncedRecords ? applyPendingEntries<Name>(syncedRecords, entries, scope) : [],
+      records: syncedRecords ? getLocalRecords<Name>(syncedRecords, scope, ...entries) : [],
       isLoading: !syncedRecords,
     }),
     [syncedRecords, entries, scope],

@@ -43,6 +43,14 @@ export function addSeenReveal(environment: TestEnvironment, fields = {}) {
   return { ownAnswer, partnerAnswer: revealAnswer(environment, ownAnswer) };
 }
 
+export function addReply({ api }: TestEnvironment, answer, fields, author = BEN) {
+  return api.addRecord(
+    'comments',
+    { targetCollection: 'answers', targetId: answer.id, ...fields },
+    author,
+  );
+}
+
 export function listStoredTexts({ api }: TestEnvironment, collection: string) {
   return api.listRecords(collection).map(({ text }) => text);
 }

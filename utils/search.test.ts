@@ -1,4 +1,9 @@
-import { createSearchMatcher, findMatchRanges, normalizeForSearch } from './search';
+import {
+  createSearchMatcher,
+  findMatchRanges,
+  getMatchExcerpt,
+  normalizeForSearch,
+} from './search';
 
 function isFound(query: string, text: string) {
   return createSearchMatcher(query)(normalizeForSearch(text));
@@ -60,4 +65,13 @@ test.each([
 test('an empty query finds everything and marks nothing', () => {
   expect(isFound(' ', 'Lisbon')).toBe(true);
   expect(listMatchedParts(' ', 'Lisbon')).toEqual([]);
+});
+
+test.each([
+  ['The red kite', 'The red kite'],
+  ['No match at all', 'No match at all'],
+  [`${'We walked on. '.repeat(9)}Then the red kite rose`, '…on. Then the red kite rose'],
+  [`${'😀'.repeat(30)}kite`, '…kite'],
+])('the excerpt of "%s" for "kite" is "%s"', (text, expectedExcerpt) => {
+  expect(getMatchExcerpt(text, 'kite')).toBe(expectedExcerpt);
 });

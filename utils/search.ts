@@ -9,6 +9,9 @@ export interface TextRange {
   end: number;
 }
 
+/** A match within this many UTF-16 units is on the first two lines of a list row. */
+const EXCERPT_LEAD_LENGTH = 40;
+
 const NON_ASCII_RUNS = /[^\0-\x7F]+/g;
 /** Hebrew and Arabic vowel marks and the Arabic elongation, which writers usually omit. */
 const OPTIONAL_MARKS = /[\u0591-\u05C7\u0640\u064B-\u065F\u0670]/g;
@@ -88,6 +91,7 @@ function findTermRanges(
  */
 export function findMatchRanges(text: string, query: string): TextRange[] {
   const terms = parseSearchTerms(query);
+  if (terms.length === 0) return [];
   const ranges = [
     ...findTermRanges(text, terms, foldSearchedText),
     ...findTermRanges(text, terms, (grapheme) => foldSearchedText(expandUmlauts(grapheme))),
@@ -100,4 +104,12 @@ export function findMatchRanges(text: string, query: string): TextRange[] {
     else previousRange.end = Math.max(previousRange.end, range.end);
   }
   return mergedRanges;
+}
+
+/** Cuts the start of `text`, at a word if it has one, so that its first match is near the start. */
+export function getMatchExcerpt(text: string, query: string): string {
+  const matchIndex = findMatchRanges(text, query)[0]?.start ?? 0;
+  if (matchIndex <= EXCERPT_LEAD_LENGTH) return text;
+  const lead = text.slice(matchIndex - EXCERPT_LEAD_LENGTH / 2, matchIndex).replace(/^\S*\s*/, '');
+  return `…${lead}${text.slice(matchIndex)}`;
 }

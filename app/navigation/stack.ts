@@ -4,11 +4,17 @@ import {
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+/** The part of a question that a route opens at. */
+export type QuestionFocus = { commentId?: string; shouldFocusAnswer?: boolean };
+
+export type JournalFilter = 'all' | 'yourTurn' | 'unanswered' | 'loved';
+export type JournalCriteria = { filter: JournalFilter; query: string };
+
 export type TabParamList = {
   Home: undefined;
   /** `newMemory` opens the editor with these values. */
   Memories: { newMemory: { title: string; happenedOn: string } } | undefined;
-  Together: { segment: 'question' | 'gratitude' | 'reflection' } | undefined;
+  Together: ({ segment: 'question' | 'gratitude' | 'reflection' } & QuestionFocus) | undefined;
   /** `visionCardId` opens that card in the viewer. */
   Plans: { segment: 'vision' | 'wishlist' | 'fund' | 'future'; visionCardId?: string } | undefined;
   Me: undefined;
@@ -38,8 +44,11 @@ type StackParamList = {
   /** `yearNumber` counts from 1, and defaults to the current year of the relationship. */
   OurYear: { yearNumber: number } | undefined;
 
-  Question: { questionId: string; questionDate: string };
+  AskQuestion: undefined;
+  /** `journal` selects the questions that Previous and Next lead to. */
+  Question: { questionId: string; questionDate: string; journal?: JournalCriteria } & QuestionFocus;
   QuestionHistory: undefined;
+  QuestionPack: { packId: string };
   Gratitude: { gratitudeId: string };
   Reflection: { reflectionId: string };
 

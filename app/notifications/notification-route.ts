@@ -13,6 +13,7 @@ export function getNotificationRoute(
 ): NotificationRoute | null {
   if (data.coupleId !== coupleId) return null;
   const { kind, questionId, questionDate, signalId, memoryId } = data;
+  const commentId = typeof data.commentId === 'string' ? data.commentId : undefined;
   switch (kind) {
     case 'your_turn':
     case 'reveal':
@@ -21,7 +22,7 @@ export function getNotificationRoute(
     case 'reminder':
     case 'daily_reminder':
       return typeof questionId === 'string' && typeof questionDate === 'string'
-        ? { name: 'Question', params: { questionId, questionDate } }
+        ? { name: 'Question', params: { questionId, questionDate, commentId } }
         : null;
     case 'signal':
       return typeof signalId === 'string' ? { name: 'Signal', params: { signalId } } : null;

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { buildQuestion, COUPLE_ID, TODAY } from '@/testing/fixtures';
+import { ANN, buildQuestion, COUPLE_ID, TODAY } from '@/testing/fixtures';
 import { MEMORY, openMemories } from '@/testing/memories';
-import { renderTogetherTab } from '@/testing/questions';
+import { addReply, addSeenReveal, renderTogetherTab } from '@/testing/questions';
 import { fillField, pressButton } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 
@@ -83,8 +83,9 @@ test('a notification cancels an open dialog', async () => {
 });
 
 test('a notification about the screen beneath a sheet opens in front of the sheet', async () => {
+  addReply(environment, addSeenReveal(environment).partnerAnswer, { text: 'So true' }, ANN);
   await renderTogetherTab(environment);
-  await pressButton('Ask your own question');
+  await pressButton('Edit reply');
 
   await openQuestionPush();
 

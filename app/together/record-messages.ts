@@ -9,13 +9,6 @@ export const GRATITUDE_MESSAGES: RecordMessages = {
   deleteQuestion: msg`Delete this note?`,
 };
 
-export const REPLY_MESSAGES: RecordMessages = {
-  createTitle: msg`New reply`,
-  editTitle: msg`Edit reply`,
-  deleteLabel: msg`Delete reply`,
-  deleteQuestion: msg`Delete this reply?`,
-};
-
 export const REFLECTION_MESSAGES: RecordMessages = {
   createTitle: msg`New reflection`,
   editTitle: msg`Edit reflection`,

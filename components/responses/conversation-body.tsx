@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, useContext, useMemo } from 'react';
 import { ScrollView } from 'react-native';
@@ -5,10 +6,16 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 
+import { FlexColumn } from '@/components/layout';
+import { PillButton } from '@/components/pill-button';
 import { useScrollProps } from '@/components/scrolling';
 import { useIsScreenVisible } from '@/components/use-is-screen-visible';
 import { getSpacing } from '@/constants/theme';
-import { type ResponseTarget, useMarkResponsesSeen } from '@/hooks/use-responses';
+import {
+  type ResponseTarget,
+  useFirstUnseenReplyId,
+  useMarkResponsesSeen,
+} from '@/hooks/use-responses';
 
 import { ReplyComposer } from './reply-composer';
 import { ReplyThread } from './reply-thread';
@@ -17,6 +24,12 @@ import { useConversationScroll } from './use-conversation-scroll';
 const FooterArea = styled.View`
   margin-top: auto;
   gap: ${getSpacing('md')};
+`;
+
+const NewReplyArea = styled.View`
+  position: absolute;
+  bottom: 0;
+  align-self: center;
 `;
 
 /** The raised centre of the tab bar reaches into the screen above it. */
@@ -58,31 +71,45 @@ export function ConversationBody({
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const { contentContainerStyle, ...scrollProps } = useScrollProps();
-  const { scrollViewProps, measureFooter, followThread, scrollToReply } = useConversationScroll();
   const targetIds = useMemo(
     () => (relatedTargetId ? [target.targetId, relatedTargetId] : [target.targetId]),
     [target.targetId, relatedTargetId],
   );
+  const { scrollViewProps, hasNewReplyBelow, measureFooter, followThread, scrollToReply } =
+    useConversationScroll(useFirstUnseenReplyId(targetIds));
   useMarkResponsesSeen(targetIds, useIsScreenVisible());
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, marginBottom: bottomInset }}>
-      <ScrollView
-        {...scrollProps}
-        {...scrollViewProps}
-        contentContainerStyle={[
-          contentContainerStyle,
-          { gap: spacing.md, paddingBottom: spacing.sm },
-        ]}
-      >
-        {children}
-        <ReplyThread
-          targetIds={targetIds}
-          highlightedId={commentId}
-          onHighlightLayout={scrollToReply}
-        />
-        <FooterArea onLayout={measureFooter}>{footer}</FooterArea>
-      </ScrollView>
+      <FlexColumn>
+        <ScrollView
+          {...scrollProps}
+          {...scrollViewProps}
+          contentContainerStyle={[
+            contentContainerStyle,
+            { gap: spacing.md, paddingBottom: spacing.sm },
+          ]}
+        >
+          {children}
+          <ReplyThread
+            targetIds={targetIds}
+            highlightedId={commentId}
+            onHighlightLayout={scrollToReply}
+          />
+          <FooterArea onLayout={measureFooter}>{footer}</FooterArea>
+        </ScrollView>
+        {hasNewReplyBelow && (
+          <NewReplyArea>
+            <PillButton
+              label={t`See the new reply`}
+              icon="arrow-down"
+              fillColor="accent"
+              isFilled
+              onPress={followThread}
+            />
+          </NewReplyArea>
+        )}
+      </FlexColumn>
       {!isReadOnly && (
         <ComposerArea $isAboveTabBar={isAboveTabBar}>
           <ReplyComposer target={target} draftKey={draftKey} onActivity={followThread} />

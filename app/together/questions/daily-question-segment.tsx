@@ -1,32 +1,54 @@
 import { t } from '@lingui/core/macro';
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 
+import type { TabParamList } from '@/app/navigation/stack';
 import { Banner } from '@/components/banner';
 import { EmptyState, LoadingState } from '@/components/empty-state';
 import { Header, TabScreen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
 import { getQuestionKey } from '@/hooks/use-answers';
+import { useToday } from '@/hooks/use-now';
 
-import { CustomQuestionEditor } from './custom-question-editor';
+import { AnniversaryOffer } from './asking/anniversary-offer';
 import { NextQuestionTime } from './next-question-time';
 import { OtherQuestions } from './other-questions';
 import { QuestionFlow } from './question-flow';
+import { formatQuestionDate, getCategoryLabel } from './question-labels';
 import { formatAnsweredCount, type QuestionRound } from './question-rounds';
 import { useDisplayedQuestion } from './use-displayed-question';
 import { useQuestionRounds } from './use-question-rounds';
+import { useRoundDate } from './use-round-date';
+
+function DailyQuestion({
+  round,
+  footer,
+}: {
+  round: QuestionRound;
+  footer: ReactNode;
+}): ReactElement {
+  const { params } = useRoute<RouteProp<TabParamList, 'Together'>>();
+  const labels = [
+    formatQuestionDate(useRoundDate(round), useToday()),
+    round.category && getCategoryLabel(round.category),
+  ];
+  return (
+    <QuestionFlow
+      round={round}
+      label={labels.filter(Boolean).join(' · ')}
+      commentId={params?.commentId}
+      header={<AnniversaryOffer />}
+      footer={footer}
+    />
+  );
+}
 
 function SegmentBody({ rounds }: { rounds: QuestionRound[] }): ReactElement {
   const { question, isOutdated, showTodaysQuestion } = useDisplayedQuestion();
   const questionKey = question && getQuestionKey(question);
   const round = rounds.find(({ id }) => id === questionKey);
-  return (
-    <ScrollBody key={questionKey}>
-      {round ? (
-        <QuestionFlow round={round} />
-      ) : (
-        <EmptyState icon="cloud-offline-outline" message={t`Connect to get today's question.`} />
-      )}
+  const footer = (
+    <>
       {isOutdated ? (
         <Banner
           icon="sunny-outline"
@@ -37,7 +59,15 @@ function SegmentBody({ rounds }: { rounds: QuestionRound[] }): ReactElement {
       ) : (
         question && <NextQuestionTime startsAt={question.endsAt} />
       )}
-      <OtherQuestions rounds={rounds} displayedRound={round} />
+      <OtherQuestions rounds={rounds} displayedKey={questionKey} />
+    </>
+  );
+
+  if (round) return <DailyQuestion key={questionKey} round={round} footer={footer} />;
+  return (
+    <ScrollBody>
+      <EmptyState icon="cloud-offline-outline" message={t`Connect to get today's question.`} />
+      {footer}
     </ScrollBody>
   );
 }
@@ -50,7 +80,6 @@ export function DailyQuestionSegment({
   const navigation = useNavigation();
   const { rounds, isLoading } = useQuestionRounds();
   const subtitle = useMemo(() => formatAnsweredCount(rounds), [rounds]);
-  const [isEditorOpen, setIsEditorOpen] = useState(false);
   return (
     <TabScreen
       header={
@@ -59,15 +88,15 @@ export function DailyQuestionSegment({
             title={t`Together`}
             subtitle={subtitle}
             leftAction={{
-              icon: 'time-outline',
-              label: t`Past questions`,
+              icon: 'book-outline',
+              label: t`Our answers`,
               onPress: () => navigation.navigate('QuestionHistory'),
             }}
             rightAction={{
               icon: 'add',
-              label: t`Ask your own question`,
+              label: t`Ask a question`,
               isFilled: true,
-              onPress: () => setIsEditorOpen(true),
+              onPress: () => navigation.navigate('AskQuestion'),
             }}
           />
           {segmentControl}
@@ -75,7 +104,6 @@ export function DailyQuestionSegment({
       }
     >
       {isLoading ? <LoadingState /> : <SegmentBody rounds={rounds} />}
-      {isEditorOpen && <CustomQuestionEditor onClose={() => setIsEditorOpen(false)} />}
     </TabScreen>
   );
 }

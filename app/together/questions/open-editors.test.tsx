@@ -40,7 +40,7 @@ describe("an answer's editor", () => {
   });
 
   test('keeps its text after the same question was opened from the history', async () => {
-    for (const name of ['Past questions', /Question of 2027-01-08/, 'Back', 'Back']) {
+    for (const name of ['Our answers', /Question of 2027-01-08/, 'Back', 'Back']) {
       await pressButton(name);
     }
 
@@ -71,10 +71,10 @@ test("a reply's editor stays open at midnight", async () => {
   expect(screen.getByLabelText('Reply')).toHaveDisplayValue('So true');
 });
 
-test('a reveal beneath a sheet is not marked seen', async () => {
+test('a reveal beneath another screen is not marked seen', async () => {
   const ownAnswer = addOwnAnswer(environment);
   await renderTogetherTab(environment);
-  await pressButton('Ask your own question');
+  await pressButton('Ask a question');
 
   revealAnswer(environment, ownAnswer);
   await emitServerEvent(environment);

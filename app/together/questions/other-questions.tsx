@@ -1,60 +1,47 @@
 import { t } from '@lingui/core/macro';
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { SectionLabel } from '@/components/app-text';
 import { Button } from '@/components/button';
+import { useTapBlocker } from '@/components/tap-blocker';
 import { useCurrentQuestionDate } from '@/hooks/use-daily-questions';
-import { useUnseenIds } from '@/hooks/use-unseen';
-import { formatRelativeDate } from '@/utils/date-format';
+import { useUnseenItems } from '@/hooks/use-unseen';
 
+import { listActiveRounds } from './active-rounds';
 import { OrphanedDraft } from './orphaned-draft';
 import { useDraftedQuestionKeys } from './question-drafts';
-import { hasUnseenReveal, type QuestionRound } from './question-rounds';
+import type { QuestionRound } from './question-rounds';
 import { QuestionRow } from './question-row';
 
-const MAX_ROW_COUNT = 3;
+const INITIAL_ROW_COUNT = 3;
+const ROW_COUNT_STEP = 10;
 
-/** In order: unsent text, unseen reveals, today's custom questions and the viewer's turns. */
-function listActiveRounds(
-  rounds: QuestionRound[],
-  draftedKeys: string[],
-  currentDate: string,
-  unseenIds: ReadonlySet<string>,
-): QuestionRound[] {
-  const activeRounds = new Set([
-    ...rounds.filter(({ id }) => draftedKeys.includes(id)),
-    ...rounds.filter(({ ownAnswer }) => ownAnswer?.syncStatus === 'failed'),
-    ...rounds.filter((round) => hasUnseenReveal(round, unseenIds)),
-    ...rounds.filter((round) => round.customQuestion && round.questionDate >= currentDate),
-    ...rounds.filter(({ status }) => status === 'yourTurn'),
-  ]);
-  return Array.from(activeRounds);
-}
-
-/** The few questions, besides the displayed one, that have something to finish or to read. */
+/** The questions, besides the displayed one, that are still open or have something to read. */
 export function OtherQuestions({
   rounds,
-  displayedRound,
+  displayedKey,
 }: {
   rounds: QuestionRound[];
-  displayedRound: QuestionRound | undefined;
+  displayedKey: string | undefined;
 }): ReactElement {
-  const navigation = useNavigation();
+  const blockTaps = useTapBlocker();
   const currentDate = useCurrentQuestionDate();
-  const draftedKeys = useDraftedQuestionKeys();
-  const unseenIds = useUnseenIds('answers');
+  const draftedKeys = useDraftedQuestionKeys(displayedKey);
+  const unseenItems = useUnseenItems().items;
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const otherRounds = useMemo(
     () =>
-      listActiveRounds(rounds, draftedKeys, currentDate, unseenIds).filter(
-        (round) => round !== displayedRound,
+      listActiveRounds(rounds, { draftedKeys, currentDate, unseenItems }).filter(
+        ({ id }) => id !== displayedKey,
       ),
-    [rounds, draftedKeys, currentDate, unseenIds, displayedRound],
+    [rounds, draftedKeys, currentDate, unseenItems, displayedKey],
   );
-  const orphanedKeys = useMemo(
-    () => draftedKeys.filter((questionKey) => !rounds.some(({ id }) => id === questionKey)),
-    [rounds, draftedKeys],
-  );
+  const orphanedKeys = draftedKeys.filter((key) => !otherRounds.some(({ id }) => id === key));
+
+  function showMoreRows(): void {
+    blockTaps();
+    setRowCount(rowCount + ROW_COUNT_STEP);
+  }
 
   return (
     <>
@@ -62,19 +49,11 @@ export function OtherQuestions({
         <OrphanedDraft key={questionKey} questionKey={questionKey} />
       ))}
       {otherRounds.length > 0 && <SectionLabel>{t`Whenever you like`}</SectionLabel>}
-      {otherRounds.slice(0, MAX_ROW_COUNT).map((round) => (
-        <QuestionRow
-          key={round.id}
-          round={round}
-          dateLabel={formatRelativeDate(round.questionDate, currentDate)}
-        />
+      {otherRounds.slice(0, rowCount).map((round) => (
+        <QuestionRow key={round.id} round={round} />
       ))}
-      {otherRounds.length > MAX_ROW_COUNT && (
-        <Button
-          label={t`See all questions`}
-          variant="text"
-          onPress={() => navigation.navigate('QuestionHistory')}
-        />
+      {otherRounds.length > rowCount && (
+        <Button label={t`Show more`} variant="text" onPress={showMoreRows} />
       )}
     </>
   );

@@ -1,33 +1,53 @@
 import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 
 import { AppText } from '@/components/app-text';
 import { GradientCard } from '@/components/card';
+import { Column } from '@/components/layout';
 import { SyncBadge } from '@/components/sync-badge';
-import { usePeople } from '@/hooks/use-couple';
-import { useCurrentQuestionDate } from '@/hooks/use-daily-questions';
-import { formatRelativeDate } from '@/utils/date-format';
+import { getSpacing } from '@/constants/theme';
 
-import { formatQuestionAuthor, getCategoryLabel } from './question-labels';
 import type { QuestionRound } from './question-rounds';
 
-export function QuestionCard({ round }: { round: QuestionRound }): ReactElement {
-  const { getPerson } = usePeople();
-  const author = round.customQuestion && getPerson(round.customQuestion.authorId);
-  const labels = [
-    formatRelativeDate(round.questionDate, useCurrentQuestionDate()),
-    round.category && getCategoryLabel(round.category),
-    author && formatQuestionAuthor(author),
-  ];
+const PaddedCard = styled(GradientCard)`
+  padding: ${getSpacing('xl')} ${getSpacing('lg')};
+`;
 
+interface QuestionProps {
+  round: QuestionRound;
+  /** For a screen whose header does not say which question this is. */
+  label?: string;
+}
+
+function QuestionLabel({ label }: Pick<QuestionProps, 'label'>): ReactElement | null {
+  if (!label) return null;
   return (
-    <GradientCard>
-      <AppText variant="label" color="accent">
-        {labels.filter(Boolean).join(' · ')}
-      </AppText>
-      <AppText variant="serif" role="heading">
+    <AppText variant="label" color="accent" isCentered>
+      {label}
+    </AppText>
+  );
+}
+
+export function QuestionCard({ round, label }: QuestionProps): ReactElement {
+  return (
+    <PaddedCard>
+      <QuestionLabel label={label} />
+      <AppText variant="serif" role="heading" isCentered>
         {round.text}
       </AppText>
       <SyncBadge status={round.customQuestion?.syncStatus} />
-    </GradientCard>
+    </PaddedCard>
+  );
+}
+
+/** The question once it is revealed, when the partner's answer is the largest thing on screen. */
+export function QuestionHeading({ round, label }: QuestionProps): ReactElement {
+  return (
+    <Column $gap="xs">
+      <QuestionLabel label={label} />
+      <AppText variant="bodyStrong" color="textMuted" role="heading" isCentered>
+        {round.text}
+      </AppText>
+    </Column>
   );
 }

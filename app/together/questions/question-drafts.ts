@@ -3,26 +3,66 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { getQuestionKey, type QuestionReference } from '@/hooks/use-answers';
 import { useCoupleSession } from '@/hooks/use-couple-session';
+import { useDraft } from '@/hooks/use-draft';
+import { FORM_DRAFT_PREFIX } from '@/services/outbox/draft-store';
+import { parseStoredJson } from '@/services/platform/storage';
 
-const DRAFT_KEY_PREFIX = /^(answer|reply)\//;
+const DRAFT_KEY_PREFIXES = {
+  answer: 'answer/',
+  reply: 'reply/',
+  // Only the draft of a form keeps a photo's file.
+  photo: `${FORM_DRAFT_PREFIX}answers/photo/`,
+};
+const DRAFT_KEY_PATTERN = new RegExp(`^(${Object.values(DRAFT_KEY_PREFIXES).join('|')})`);
 
-export function getDraftKey(kind: 'answer' | 'reply', questionKey: string): string {
-  return `${kind}/${questionKey}`;
+export function getDraftKey(kind: keyof typeof DRAFT_KEY_PREFIXES, questionKey: string): string {
+  return DRAFT_KEY_PREFIXES[kind] + questionKey;
 }
 
-/** Returns the `getQuestionKey` of each question with an answer or a reply in draft. */
-export function useDraftedQuestionKeys(): string[] {
+/**
+ * Returns the `getQuestionKey` of each question with an answer, a photo or a reply in draft.
+ * Typing in the question `excludedKey` causes no render.
+ */
+export function useDraftedQuestionKeys(excludedKey?: string): string[] {
   return useStore(
     useCoupleSession().drafts.state,
-    useShallow((drafts) =>
-      Object.entries(drafts)
-        .filter(([draftKey, text]) => DRAFT_KEY_PREFIX.test(draftKey) && text.trim() !== '')
-        .map(([draftKey]) => draftKey.replace(DRAFT_KEY_PREFIX, '')),
-    ),
+    useShallow((drafts) => {
+      const questionKeys = Object.entries(drafts)
+        .filter(([draftKey, text]) => DRAFT_KEY_PATTERN.test(draftKey) && text.trim() !== '')
+        .map(([draftKey]) => draftKey.replace(DRAFT_KEY_PATTERN, ''))
+        .filter((questionKey) => questionKey !== excludedKey);
+      return Array.from(new Set(questionKeys));
+    }),
   );
 }
 
 export function useHasDraft(question: QuestionReference | undefined): boolean {
-  const draftedKeys = useDraftedQuestionKeys();
-  return question !== undefined && draftedKeys.includes(getQuestionKey(question));
+  const questionKey = question && getQuestionKey(question);
+  return useStore(
+    useCoupleSession().drafts.state,
+    (drafts) =>
+      questionKey !== undefined &&
+      Object.values(DRAFT_KEY_PREFIXES).some((prefix) => drafts[prefix + questionKey]?.trim()),
+  );
+}
+
+/** A local key, null if an edit removes the saved photo, or undefined if there is no draft. */
+type PhotoDraft = string | null | undefined;
+
+/** Like `useDraft`, for an answer's photo. A replaced file is deleted unless a write uses it. */
+export function usePhotoDraft(
+  questionKey: string,
+): [PhotoDraft, (photoKey: PhotoDraft) => Promise<void>] {
+  const { drafts, photos } = useCoupleSession();
+  const draftKey = getDraftKey('photo', questionKey);
+  const [draft] = useDraft(draftKey);
+  const draftedKey = parseStoredJson<{ photoKey: PhotoDraft }>(draft)?.photoKey;
+
+  async function savePhotoDraft(photoKey: PhotoDraft): Promise<void> {
+    if (photoKey === draftedKey) return;
+    await drafts.saveDraft(draftKey, photoKey === undefined ? '' : JSON.stringify({ photoKey }));
+    if (draftedKey) await photos.deleteUnusedFiles([draftedKey]);
+  }
+
+  return [draftedKey, savePhotoDraft];
 }

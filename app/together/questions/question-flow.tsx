@@ -1,6 +1,8 @@
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
+import { ConversationBody } from '@/components/responses/conversation-body';
+import { ScrollBody } from '@/components/scrolling';
 import { useAnswerIndex } from '@/hooks/use-answers';
 
 import { AnswerComposer } from './answering/answer-composer';
@@ -8,15 +10,13 @@ import { HiddenAnswerCard } from './answering/hidden-answer-card';
 import { PendingReveal } from './answering/pending-reveal';
 import { UnappliedChanges } from './answering/unapplied-changes';
 import { WaitingAnswer } from './answering/waiting-answer';
-import { QuestionCard } from './question-card';
+import { QuestionCard, QuestionHeading } from './question-card';
+import { getDraftKey } from './question-drafts';
 import { buildRound, type QuestionRound } from './question-rounds';
 import { EarlierAnswers } from './reveal/earlier-answers';
-import { ReplyThread } from './reveal/reply-thread';
 import { RevealedAnswers } from './reveal/revealed-answers';
 
-/** Reads the answers itself, so that a sent one shows before the list of all rounds is rebuilt. */
-function Answers({ questionId, questionDate, text }: QuestionRound): ReactElement {
-  const round = buildRound({ questionId, questionDate, text }, useAnswerIndex().findAnswers);
+function UnrevealedAnswers({ round }: { round: QuestionRound }): ReactElement {
   const { ownAnswer, partnerAnswer } = round;
   if (!ownAnswer) {
     return (
@@ -26,26 +26,68 @@ function Answers({ questionId, questionDate, text }: QuestionRound): ReactElemen
       </>
     );
   }
-  if (!partnerAnswer) return <WaitingAnswer ownAnswer={ownAnswer} />;
-
-  const answers = { ownAnswer, partnerAnswer };
-  if (round.status === 'revealPending') return <PendingReveal {...answers} />;
-  return (
-    <>
-      <RevealedAnswers {...answers} />
-      <UnappliedChanges {...answers} />
-      <ReplyThread {...answers} />
-      <EarlierAnswers ownAnswer={ownAnswer} />
-    </>
+  return partnerAnswer ? (
+    <PendingReveal round={round} ownAnswer={ownAnswer} />
+  ) : (
+    <WaitingAnswer round={round} ownAnswer={ownAnswer} />
   );
 }
 
-/** One question in its current state. Remount it when `round.id` changes. */
-export function QuestionFlow({ round }: { round: QuestionRound }): ReactElement {
+interface QuestionFlowProps {
+  round: QuestionRound;
+  /** Shown above the question. */
+  label?: string;
+  /** The reply to open at. */
+  commentId?: string;
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** The body of a screen with one question in its current state. Remount it for another round. */
+export function QuestionFlow({
+  round: listedRound,
+  label,
+  commentId,
+  header,
+  footer,
+}: QuestionFlowProps): ReactElement {
+  // Reading the answers here shows a sent one before the list of all rounds is rebuilt.
+  const { questionId, questionDate, text, customQuestion } = listedRound;
+  const { findAnswers } = useAnswerIndex();
+  const round = buildRound({ questionId, questionDate, text, customQuestion }, findAnswers);
+  const { ownAnswer, partnerAnswer } = round;
+
+  if (round.status !== 'revealed' || !ownAnswer || !partnerAnswer) {
+    return (
+      <ScrollBody>
+        {header}
+        <QuestionCard round={round} label={label} />
+        <UnrevealedAnswers round={round} />
+        {footer}
+      </ScrollBody>
+    );
+  }
+
+  const choices = customQuestion?.choices;
+  const Question = choices ? QuestionCard : QuestionHeading;
   return (
-    <>
-      <QuestionCard round={round} />
-      <Answers {...round} />
-    </>
+    <ConversationBody
+      // A reply on the viewer's own answer would wait in the outbox behind a refused edit of it.
+      target={{ targetCollection: 'answers', targetId: partnerAnswer.id }}
+      relatedTargetId={ownAnswer.id}
+      draftKey={getDraftKey('reply', round.id)}
+      commentId={commentId}
+      footer={
+        <>
+          <EarlierAnswers ownAnswer={ownAnswer} />
+          {footer}
+        </>
+      }
+    >
+      {header}
+      <Question round={round} label={label} />
+      <RevealedAnswers ownAnswer={ownAnswer} partnerAnswer={partnerAnswer} choices={choices} />
+      <UnappliedChanges ownAnswer={ownAnswer} partnerAnswer={partnerAnswer} />
+    </ConversationBody>
   );
 }

@@ -3,8 +3,9 @@ import { msg, t } from '@lingui/core/macro';
 
 import type { Person } from '@/hooks/use-couple';
 import type { DailyQuestion } from '@/services/api/types';
-import { formatTime } from '@/utils/date-format';
-import { getLocalDate, getZonedInstant } from '@/utils/dates';
+import { formatDate, formatRelativeDate, formatTime } from '@/utils/date-format';
+import { countDaysBetween, getLocalDate, getZonedInstant } from '@/utils/dates';
+import { getYear } from '@/utils/relationship-dates';
 
 type QuestionCategory = DailyQuestion['category'];
 
@@ -26,6 +27,12 @@ export function getCategoryLabel(category: QuestionCategory): string | undefined
 
 export function formatQuestionAuthor({ isViewer, displayName: partnerName }: Person): string {
   return isViewer ? t`Asked by you` : t`Asked by ${partnerName}`;
+}
+
+/** Returns "Today", "Yesterday", a date of this year with its weekday, or one with its year. */
+export function formatQuestionDate(date: string, today: string): string {
+  const hasWeekday = countDaysBetween(date, today) > 1 && getYear(date) === getYear(today);
+  return hasWeekday ? formatDate(date, 'weekday') : formatRelativeDate(date, today);
 }
 
 /** Says when the question that starts at `startsAt` arrives, for a viewer in `timeZone`. */

@@ -1,6 +1,7 @@
 import { plural } from '@lingui/core/macro';
 
 import {
+  type Answer,
   type AnswerPair,
   type FindAnswers,
   getQuestionKey,
@@ -15,14 +16,18 @@ export type CustomQuestion = LocalRecord<'customQuestions'>;
 /** `revealPending` means that both have answered, and the partner's text has not synced yet. */
 type RoundStatus = 'open' | 'yourTurn' | 'waiting' | 'revealPending' | 'revealed';
 
-/** One bank or custom question on one date, with its answers. */
-export interface QuestionRound extends QuestionReference, AnswerPair {
+/** A daily question, with its schedule fields, or a custom question. */
+interface Question
+  extends QuestionReference, Partial<Pick<DailyQuestion, 'category' | 'startsAt' | 'endsAt'>> {
+  text: string;
+  customQuestion?: CustomQuestion;
+}
+
+/** One question on one date, with its answers. */
+export interface QuestionRound extends Question, AnswerPair {
   /** The result of `getQuestionKey`. */
   id: string;
-  text: string;
   status: RoundStatus;
-  category?: DailyQuestion['category'];
-  customQuestion?: CustomQuestion;
 }
 
 interface RoundSources {
@@ -42,10 +47,7 @@ function getRoundStatus({ ownAnswer, partnerAnswer }: AnswerPair): RoundStatus {
   return isAnswerHidden(partnerAnswer) ? 'revealPending' : 'revealed';
 }
 
-export function buildRound(
-  question: Pick<QuestionRound, 'questionId' | 'questionDate' | 'text' | 'category'>,
-  findAnswers: FindAnswers,
-): QuestionRound {
+export function buildRound(question: Question, findAnswers: FindAnswers): QuestionRound {
   const answers = findAnswers(question);
   const previousRound = roundsByQuestion.get(question);
   const isUnchanged =
@@ -83,6 +85,17 @@ export function buildRounds({
     if (first.questionDate === second.questionDate) return 0;
     return first.questionDate < second.questionDate ? 1 : -1;
   });
+}
+
+export function listAnswerIds({ ownAnswer, partnerAnswer }: AnswerPair): string[] {
+  return [ownAnswer?.id, partnerAnswer?.id].filter((id) => id !== undefined);
+}
+
+export function getChoiceText(
+  { customQuestion }: QuestionRound,
+  { choiceIndex }: Answer,
+): string | undefined {
+  return choiceIndex === null ? undefined : customQuestion?.choices?.[choiceIndex];
 }
 
 export function hasUnseenReveal(

@@ -1,14 +1,34 @@
 import { useDeferredValue, useMemo } from 'react';
 
 import { useUser } from '@/hooks/use-account';
-import { useAnswerIndex } from '@/hooks/use-answers';
+import { type FindAnswers, useAnswerIndex } from '@/hooks/use-answers';
 import { useCouple } from '@/hooks/use-couple';
 import { useCurrentQuestionDate } from '@/hooks/use-daily-questions';
 import { useCustomQuestions } from '@/hooks/use-question-packs';
 import { useCachedItems } from '@/hooks/use-records';
 import { useUnseenIds } from '@/hooks/use-unseen';
+import type { DailyQuestion } from '@/services/api/types';
+import { memoizeWeakly } from '@/utils/memoize-weakly';
 
-import { buildRounds, hasUnseenReveal, type QuestionRound } from './question-rounds';
+import {
+  buildRounds,
+  type CustomQuestion,
+  hasUnseenReveal,
+  type QuestionRound,
+} from './question-rounds';
+
+const NO_ROUNDS: QuestionRound[] = [];
+
+/** A screen that opens above another reuses its rounds. */
+const getSharedRounds = memoizeWeakly(
+  (
+    findAnswers: FindAnswers,
+    schedule: DailyQuestion[],
+    customQuestions: CustomQuestion[],
+    viewerId: string,
+    currentDate: string,
+  ) => buildRounds({ schedule, customQuestions, findAnswers, viewerId, currentDate }),
+);
 
 /** Returns every round since pairing, newest first. A changed answer arrives one render late. */
 export function useQuestionRounds(): { rounds: QuestionRound[]; isLoading: boolean } {
@@ -22,10 +42,8 @@ export function useQuestionRounds(): { rounds: QuestionRound[]; isLoading: boole
   const { findAnswers, isLoading: areAnswersLoading } = useDeferredValue(useAnswerIndex());
   const isLoading = !schedule || areQuestionsLoading || areAnswersLoading;
 
-  const rounds = useMemo(() => {
-    if (isLoading) return [];
-    return buildRounds({ schedule, customQuestions, findAnswers, viewerId, currentDate });
-  }, [isLoading, schedule, customQuestions, findAnswers, viewerId, currentDate]);
+  if (isLoading) return { rounds: NO_ROUNDS, isLoading };
+  const rounds = getSharedRounds(findAnswers, schedule, customQuestions, viewerId, currentDate);
   return { rounds, isLoading };
 }
 

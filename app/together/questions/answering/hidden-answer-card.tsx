@@ -8,10 +8,10 @@ import { usePeople } from '@/hooks/use-couple';
 
 import { AnswerCard } from '../answer-card';
 
-const PlaceholderLine = styled.View<{ $widthPercent: number }>`
+export const PlaceholderLine = styled.View<{ $widthPercent: number }>`
   width: ${({ $widthPercent }) => $widthPercent}%;
   height: 10px;
-  opacity: 0.16;
+  opacity: 0.25;
   border-radius: ${getRadius('pill')};
   background-color: ${getColor('accent')};
 `;

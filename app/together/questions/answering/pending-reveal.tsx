@@ -1,23 +1,22 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/app-text';
-import { SyncBadge } from '@/components/sync-badge';
 import type { Answer } from '@/hooks/use-answers';
 import { usePeople } from '@/hooks/use-couple';
 import { useIsOnline } from '@/hooks/use-services';
 
 import { HiddenAnswerCard } from './hidden-answer-card';
 import { UnappliedChanges } from './unapplied-changes';
-import { AnswerCard } from '../answer-card';
+import { AnswerCard, OwnAnswerContent } from '../answer-card';
+import { getChoiceText, type QuestionRound } from '../question-rounds';
 
-/** Both have answered, and the server has not yet sent the partner's text. */
+/** Both have answered, and the server has not yet sent the partner's answer. */
 export function PendingReveal({
+  round,
   ownAnswer,
-  partnerAnswer,
 }: {
+  round: QuestionRound;
   ownAnswer: Answer;
-  partnerAnswer: Answer;
 }): ReactElement {
   const { viewer } = usePeople();
   const isOnline = useIsOnline();
@@ -27,10 +26,9 @@ export function PendingReveal({
         caption={isOnline ? t`Opens as soon as yours arrives` : t`Opens when you're back online`}
       />
       <AnswerCard author={viewer}>
-        <AppText selectable>{ownAnswer.text}</AppText>
-        <SyncBadge status={ownAnswer.syncStatus} />
+        <OwnAnswerContent answer={ownAnswer} choice={getChoiceText(round, ownAnswer)} />
       </AnswerCard>
-      <UnappliedChanges ownAnswer={ownAnswer} partnerAnswer={partnerAnswer} />
+      <UnappliedChanges ownAnswer={ownAnswer} partnerAnswer={round.partnerAnswer} />
     </>
   );
 }

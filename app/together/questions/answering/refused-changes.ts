@@ -1,12 +1,17 @@
+import pick from 'lodash/pick';
+
 import type { Answer } from '@/hooks/use-answers';
 import type { OutboxEntry } from '@/services/outbox/outbox-entry';
 
-interface RefusedChange {
+import type { AnswerContent } from './answer-form';
+
+export interface RefusedChange {
   recordId: string;
   /** The refused entry, and the later entries that cannot succeed without it. */
   entryIds: string[];
-  /** The latest text of those entries. It is undefined for a withdrawal. */
-  text: string | undefined;
+  isWithdrawal: boolean;
+  /** The latest value of each field that those entries write. */
+  content: Partial<AnswerContent>;
 }
 
 function isRefusedBy(
@@ -31,11 +36,12 @@ export function listRefusedChanges(entries: OutboxEntry[], ownAnswer: Answer): R
       const blockedEntries = entries.filter(
         (entry) => entry.recordId === recordId && entry.sequence >= sequence,
       );
-      const texts = blockedEntries.map(({ fields }) => fields.text);
+      const latestFields = Object.assign({}, ...blockedEntries.map(({ fields }) => fields));
       return {
         recordId,
         entryIds: blockedEntries.map(({ id }) => id),
-        text: texts.findLast((text) => typeof text === 'string'),
+        isWithdrawal: blockedEntries.at(-1)?.operation === 'delete',
+        content: pick(latestFields, 'text', 'photoKey', 'choiceIndex'),
       };
     });
 }

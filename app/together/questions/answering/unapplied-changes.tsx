@@ -1,8 +1,10 @@
 import { plural, t } from '@lingui/core/macro';
 import { useIsFocused } from '@react-navigation/native';
+import isMatch from 'lodash/isMatch';
 import { type ReactElement, useEffect } from 'react';
 
 import { Banner } from '@/components/banner';
+import { type UnsentTextAction, UnsentTextCard } from '@/components/unsent-text-card';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { type Answer, getQuestionKey } from '@/hooks/use-answers';
 import { usePeople } from '@/hooks/use-couple';
@@ -11,10 +13,10 @@ import { useDraft } from '@/hooks/use-draft';
 import { useRecordWriter } from '@/hooks/use-records';
 import { cleanText } from '@/utils/text';
 
-import { listRefusedChanges } from './refused-changes';
+import { listRefusedChanges, type RefusedChange } from './refused-changes';
 import { splitText } from './split-text';
-import { getDraftKey } from '../question-drafts';
-import { type UnsentTextAction, UnsentTextCard } from '@/components/unsent-text-card';
+import { UnsentPhotoCard } from './unsent-photo-card';
+import { getDraftKey, usePhotoDraft } from '../question-drafts';
 
 interface UnappliedChangesProps {
   ownAnswer: Answer;
@@ -34,10 +36,14 @@ export function UnappliedChanges({
   const answerWriter = useRecordWriter('answers');
   const replyWriter = useRecordWriter('comments');
   const answerEntries = useOutboxEntries(({ target }) => target === 'answers');
-  const [draft, setDraft] = useDraft(getDraftKey('answer', getQuestionKey(ownAnswer)));
+  const questionKey = getQuestionKey(ownAnswer);
+  const [draft, setDraft] = useDraft(getDraftKey('answer', questionKey));
+  const [, savePhotoDraft] = usePhotoDraft(questionKey);
   const draftText = cleanText(draft);
   const deleteDraft = (): void => setDraft('');
   const lockedReason = t`${partnerName} answered before this edit was saved.`;
+  const draftReason = partnerAnswer ? lockedReason : t`You haven't saved this version.`;
+  const resumeAction = onResumeEditing && { label: t`Keep editing`, onPress: onResumeEditing };
 
   // A draft equals the answer if only its spacing changed, or if another phone sent the same text.
   const isDraftRedundant = draftText === ownAnswer.text;
@@ -50,17 +56,18 @@ export function UnappliedChanges({
   // An edit is refused although it arrived, if it was also merged into the write before it.
   const refusedChanges = listRefusedChanges(answerEntries, ownAnswer);
   const redundantIds = refusedChanges.find(
-    ({ text }) => ownAnswer.revealedAt && text === ownAnswer.text,
+    ({ isWithdrawal, content }) =>
+      ownAnswer.revealedAt && !isWithdrawal && isMatch(ownAnswer, content),
   )?.entryIds;
   useEffect(() => {
     if (redundantIds) void outbox.removeEntries(redundantIds);
   }, [outbox, redundantIds]);
 
   function buildReplyAction(
-    text: string,
+    text: string | null | undefined,
     onSent: () => Promise<void> | void,
   ): UnsentTextAction | undefined {
-    if (!partnerAnswer?.revealedAt) return undefined;
+    if (!text || !partnerAnswer?.revealedAt) return undefined;
     const parts = splitText(text, TEXT_LIMITS.comment);
     const replyCount = parts.length;
     return {
@@ -78,54 +85,68 @@ export function UnappliedChanges({
     };
   }
 
-  function buildReplaceAction(text: string, onSent: () => Promise<void>): UnsentTextAction {
-    return {
-      label: t`Use this instead`,
-      async onPress() {
-        await answerWriter.updateRecord(ownAnswer, { text });
-        await onSent();
-      },
-    };
+  function renderRefusedChange({
+    recordId,
+    entryIds,
+    isWithdrawal,
+    content,
+  }: RefusedChange): ReactElement {
+    const { text, photoKey } = content;
+    const reason =
+      recordId === ownAnswer.id ? lockedReason : t`You had already answered, so this wasn't sent.`;
+    const removeEntries = (): Promise<void> => outbox.removeEntries(entryIds);
+
+    async function replaceAnswer(): Promise<void> {
+      await answerWriter.updateRecord(ownAnswer, content);
+      await removeEntries();
+    }
+
+    /** A reply takes only the text, so the photo stays on screen as a draft. */
+    async function keepOnlyPhoto(): Promise<void> {
+      if (photoKey) await savePhotoDraft(photoKey);
+      await removeEntries();
+    }
+
+    if (!text && !photoKey) {
+      return (
+        <Banner
+          key={recordId}
+          icon="lock-closed-outline"
+          message={
+            isWithdrawal ? t`${partnerName} answered before yours could be withdrawn.` : reason
+          }
+          onDismiss={removeEntries}
+        />
+      );
+    }
+    return (
+      <UnsentTextCard
+        key={recordId}
+        reason={reason}
+        text={text ?? undefined}
+        photoKey={photoKey ?? undefined}
+        action={
+          partnerAnswer
+            ? buildReplyAction(text, keepOnlyPhoto)
+            : { label: t`Use this instead`, onPress: replaceAnswer }
+        }
+        onDiscard={removeEntries}
+      />
+    );
   }
 
   return (
     <>
-      {refusedChanges.map(({ recordId, entryIds, text }) => {
-        const removeEntries = (): Promise<void> => outbox.removeEntries(entryIds);
-        const buildAction = partnerAnswer ? buildReplyAction : buildReplaceAction;
-        return text === undefined ? (
-          <Banner
-            key={recordId}
-            icon="lock-closed-outline"
-            message={t`${partnerName} answered before yours could be withdrawn.`}
-            onDismiss={removeEntries}
-          />
-        ) : (
-          <UnsentTextCard
-            key={recordId}
-            reason={
-              recordId === ownAnswer.id
-                ? lockedReason
-                : t`You had already answered, so this wasn't sent.`
-            }
-            text={text}
-            action={buildAction(text, removeEntries)}
-            onDiscard={removeEntries}
-          />
-        );
-      })}
+      {refusedChanges.map(renderRefusedChange)}
       {draftText !== '' && !isDraftRedundant && (
         <UnsentTextCard
-          reason={partnerAnswer ? lockedReason : t`You haven't saved this version.`}
+          reason={draftReason}
           text={draftText}
-          action={
-            onResumeEditing
-              ? { label: t`Keep editing`, onPress: onResumeEditing }
-              : buildReplyAction(draftText, deleteDraft)
-          }
+          action={resumeAction ?? buildReplyAction(draftText, deleteDraft)}
           onDiscard={deleteDraft}
         />
       )}
+      <UnsentPhotoCard questionKey={questionKey} reason={draftReason} action={resumeAction} />
     </>
   );
 }

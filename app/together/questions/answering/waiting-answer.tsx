@@ -1,19 +1,24 @@
 import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 
-import { AppText } from '@/components/app-text';
 import { PillButton } from '@/components/pill-button';
-import { SyncBadge } from '@/components/sync-badge';
 import type { Answer } from '@/hooks/use-answers';
 import { usePeople } from '@/hooks/use-couple';
 
 import { AnswerEditor } from './answer-editor';
 import { UnappliedChanges } from './unapplied-changes';
 import { WaitingCard } from './waiting-card';
-import { AnswerCard } from '../answer-card';
+import { AnswerCard, OwnAnswerContent } from '../answer-card';
+import { getChoiceText, type QuestionRound } from '../question-rounds';
 
 /** The viewer's answer while the partner has none, when it can still change. */
-export function WaitingAnswer({ ownAnswer }: { ownAnswer: Answer }): ReactElement {
+export function WaitingAnswer({
+  round,
+  ownAnswer,
+}: {
+  round: QuestionRound;
+  ownAnswer: Answer;
+}): ReactElement {
   const { viewer, partner } = usePeople();
   const partnerName = partner.displayName;
   const [isEditing, setIsEditing] = useState(false);
@@ -31,11 +36,10 @@ export function WaitingAnswer({ ownAnswer }: { ownAnswer: Answer }): ReactElemen
         }
       >
         {isEditing ? (
-          <AnswerEditor answer={ownAnswer} onClose={() => setIsEditing(false)} />
+          <AnswerEditor round={round} answer={ownAnswer} onClose={() => setIsEditing(false)} />
         ) : (
-          <AppText selectable>{ownAnswer.text}</AppText>
+          <OwnAnswerContent answer={ownAnswer} choice={getChoiceText(round, ownAnswer)} />
         )}
-        <SyncBadge status={ownAnswer.syncStatus} />
       </AnswerCard>
       {!isEditing && <UnappliedChanges ownAnswer={ownAnswer} onResumeEditing={startEditing} />}
       <WaitingCard ownAnswer={ownAnswer} />

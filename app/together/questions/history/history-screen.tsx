@@ -1,16 +1,19 @@
 import { t } from '@lingui/core/macro';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { ScrollView } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
+import type { JournalFilter } from '@/app/navigation/stack';
 import { SearchField } from '@/components/fields/search-field';
 import { FilterChips } from '@/components/filter-chips';
 import { Column } from '@/components/layout';
 import { BackHeader, Screen } from '@/components/screen';
 
-import { type HistoryFilter, HistoryList } from './history-list';
+import { HistoryList } from './history-list';
 import { formatAnsweredCount, type QuestionRound } from '../question-rounds';
 import { useQuestionRounds } from '../use-question-rounds';
 
-function buildFilterOptions(rounds: QuestionRound[]): { value: HistoryFilter; label: string }[] {
+function buildFilterOptions(rounds: QuestionRound[]): { value: JournalFilter; label: string }[] {
   const yourTurnCount = rounds.filter(({ status }) => status === 'yourTurn').length;
   return [
     { value: 'all', label: t({ message: 'All', context: 'question filter' }) },
@@ -18,15 +21,19 @@ function buildFilterOptions(rounds: QuestionRound[]): { value: HistoryFilter; la
       value: 'yourTurn',
       label: yourTurnCount > 0 ? t`Your turn · ${yourTurnCount}` : t`Your turn`,
     },
-    { value: 'revealed', label: t({ message: 'Revealed', context: 'question filter' }) },
+    { value: 'unanswered', label: t({ message: 'Unanswered', context: 'question filter' }) },
     { value: 'loved', label: t({ message: 'Loved', context: 'question filter' }) },
   ];
 }
 
 export function HistoryScreen(): ReactElement {
+  const { spacing } = useTheme();
   const { rounds, isLoading } = useQuestionRounds();
   const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState<HistoryFilter>('all');
+  const [filter, setFilter] = useState<JournalFilter>('all');
+  // A keystroke renders the field first, and the results when there is time.
+  const deferredQuery = useDeferredValue(query.trim());
+  const criteria = useMemo(() => ({ filter, query: deferredQuery }), [filter, deferredQuery]);
   const subtitle = useMemo(() => formatAnsweredCount(rounds), [rounds]);
   const filterOptions = useMemo(() => buildFilterOptions(rounds), [rounds]);
 
@@ -34,19 +41,27 @@ export function HistoryScreen(): ReactElement {
     <Screen
       header={
         <>
-          <BackHeader title={t`Past questions`} subtitle={subtitle} />
+          <BackHeader title={t`Our answers`} subtitle={subtitle} />
           <Column $gap="sm">
             <SearchField
-              placeholder={t`Search questions and answers`}
+              placeholder={t`Search answers and replies`}
               value={query}
               onChangeText={setQuery}
             />
-            <FilterChips options={filterOptions} value={filter} onChange={setFilter} />
+            <ScrollView
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              keyboardShouldPersistTaps="handled"
+              style={{ marginHorizontal: -spacing.lg }}
+              contentContainerStyle={{ paddingHorizontal: spacing.lg }}
+            >
+              <FilterChips options={filterOptions} value={filter} onChange={setFilter} />
+            </ScrollView>
           </Column>
         </>
       }
     >
-      <HistoryList rounds={rounds} isLoading={isLoading} filter={filter} query={query} />
+      <HistoryList rounds={rounds} isLoading={isLoading} criteria={criteria} />
     </Screen>
   );
 }

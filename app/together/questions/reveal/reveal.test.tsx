@@ -6,12 +6,11 @@ import {
   addOwnAnswer,
   addSeenReveal,
   emitServerEvent,
-  listStoredTexts,
   renderTogetherTab,
   revealAnswer,
   YESTERDAY,
 } from '@/testing/questions';
-import { fillField, openTab, pressButton, restartApp } from '@/testing/render-app';
+import { openTab, pressButton, restartApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 
 let environment;
@@ -120,61 +119,6 @@ describe('reactions', () => {
     await renderTogetherTab(environment);
 
     expect(await screen.findByText(ownAnswer.text)).toBeOnTheScreen();
-  });
-});
-
-describe('replies', () => {
-  beforeEach(async () => {
-    const { ownAnswer, partnerAnswer } = addSeenReveal(environment);
-    const partnerReply = {
-      targetCollection: 'answers',
-      targetId: ownAnswer.id,
-      text: 'Reply 1',
-      createdAt: '2027-01-08T09:00:00Z',
-    };
-    environment.api.addRecord('comments', partnerReply, BEN);
-    environment.api.addRecord('comments', {
-      targetCollection: 'answers',
-      targetId: partnerAnswer.id,
-      text: 'Reply 2',
-    });
-    await renderTogetherTab(environment);
-  });
-
-  function expectReplies(expectedTexts: string[]) {
-    return waitFor(() => expect(listStoredTexts(environment, 'comments')).toEqual(expectedTexts));
-  }
-
-  test('those on both answers form one thread, oldest first', async () => {
-    const replies = await screen.findAllByText(/^Reply \d/);
-
-    expect(replies.map(({ props }) => props.children)).toEqual(['Reply 1', 'Reply 2']);
-  });
-
-  test('a reply can be sent', async () => {
-    await fillField('Your reply', 'Reply 3');
-
-    await pressButton('Send reply');
-
-    await expectReplies(['Reply 1', 'Reply 2', 'Reply 3']);
-  });
-
-  test("the viewer's reply can be edited", async () => {
-    await pressButton('Edit reply');
-    await fillField('Reply', 'Edited');
-
-    await pressButton('Save');
-
-    await expectReplies(['Reply 1', 'Edited']);
-  });
-
-  test("the viewer's reply can be deleted", async () => {
-    await pressButton('Edit reply');
-
-    await pressButton('Delete reply');
-    await pressButton('Delete');
-
-    await expectReplies(['Reply 1']);
   });
 });
 

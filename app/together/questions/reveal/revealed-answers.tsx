@@ -1,61 +1,86 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import Animated, { FlipInEasyX } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 
-import { AppText, Caption } from '@/components/app-text';
-import { useUser } from '@/hooks/use-account';
+import { Caption } from '@/components/app-text';
+import { SinglePhoto } from '@/components/photos/single-photo';
+import { QuoteText } from '@/components/quote-text';
+import { Reactions } from '@/components/responses/reactions';
 import type { Answer } from '@/hooks/use-answers';
 import { usePeople } from '@/hooks/use-couple';
 import { useToday } from '@/hooks/use-now';
 import { formatRelativeDate, formatTime } from '@/utils/date-format';
 import { getLocalDate } from '@/utils/dates';
 
-import { Reactions } from '@/components/responses/reactions';
 import { useFirstRevealView } from './use-first-reveal-view';
-import { AnswerCard } from '../answer-card';
+import { AnswerCard, OwnAnswerContent } from '../answer-card';
+import { ChoiceGrid } from '../choice-grid';
 
-function AnswerTime({ answer }: { answer: Answer }): ReactElement {
-  const { timeZone } = useUser();
+/** An answer that is only a choice has no card. */
+function RevealedCard({
+  answer,
+  children,
+}: {
+  answer: Answer;
+  children: ReactNode;
+}): ReactElement | null {
+  const { viewer, getPerson } = usePeople();
   const today = useToday();
-  const date = getLocalDate(answer.createdAt, timeZone);
+  if (!answer.text && !answer.photoKey) return null;
+
+  const date = getLocalDate(answer.createdAt, viewer.timeZone);
+  const timeLabel =
+    date === today
+      ? formatTime(answer.createdAt, viewer.timeZone)
+      : formatRelativeDate(date, today);
   return (
-    <Caption>
-      {date === today ? formatTime(answer.createdAt, timeZone) : formatRelativeDate(date, today)}
-    </Caption>
+    <AnswerCard author={getPerson(answer.userId)} trailing={<Caption>{timeLabel}</Caption>}>
+      {children}
+      <Reactions
+        target={{ targetCollection: 'answers', targetId: answer.id }}
+        authorId={answer.userId}
+      />
+    </AnswerCard>
   );
+}
+
+interface RevealedAnswersProps {
+  ownAnswer: Answer;
+  partnerAnswer: Answer;
+  choices: string[] | null | undefined;
 }
 
 export function RevealedAnswers({
   ownAnswer,
   partnerAnswer,
-}: {
-  ownAnswer: Answer;
-  partnerAnswer: Answer;
-}): ReactElement {
-  const { viewer, partner } = usePeople();
-  const { motionDurationMs } = useTheme();
+  choices,
+}: RevealedAnswersProps): ReactElement {
+  const { getPerson } = usePeople();
+  const { motionDurationMs, spacing } = useTheme();
   const isFirstView = useFirstRevealView(ownAnswer);
   // The delay lets a screen transition end. Reanimated skips the flip under reduced motion.
   const flipAnimation = FlipInEasyX.duration(motionDurationMs).delay(motionDurationMs);
+  const picks = [ownAnswer, partnerAnswer].map(({ userId, choiceIndex }) => ({
+    person: getPerson(userId),
+    choiceIndex,
+  }));
 
   return (
     <>
-      <Animated.View key={String(isFirstView)} entering={isFirstView ? flipAnimation : undefined}>
-        <AnswerCard author={partner} trailing={<AnswerTime answer={partnerAnswer} />}>
-          <AppText selectable>{partnerAnswer.text}</AppText>
-          <Reactions
-            target={{ targetCollection: 'answers', targetId: partnerAnswer.id }}
-            authorId={partner.id}
-          />
-        </AnswerCard>
+      <Animated.View
+        key={String(isFirstView)}
+        entering={isFirstView ? flipAnimation : undefined}
+        style={{ gap: spacing.md }}
+      >
+        {choices && <ChoiceGrid choices={choices} picks={picks} />}
+        <RevealedCard answer={partnerAnswer}>
+          {partnerAnswer.text ? <QuoteText text={partnerAnswer.text} /> : null}
+          {partnerAnswer.photoKey ? <SinglePhoto photoKey={partnerAnswer.photoKey} /> : null}
+        </RevealedCard>
       </Animated.View>
-      <AnswerCard author={viewer} trailing={<AnswerTime answer={ownAnswer} />}>
-        <AppText selectable>{ownAnswer.text}</AppText>
-        <Reactions
-          target={{ targetCollection: 'answers', targetId: ownAnswer.id }}
-          authorId={viewer.id}
-        />
-      </AnswerCard>
+      <RevealedCard answer={ownAnswer}>
+        <OwnAnswerContent answer={ownAnswer} />
+      </RevealedCard>
     </>
   );
 }

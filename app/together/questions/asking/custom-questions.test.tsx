@@ -25,10 +25,15 @@ async function openQuestionBy(author) {
   await screen.findByRole('heading', { name: 'Where to?' });
 }
 
-async function askQuestion(text: string) {
+async function writeQuestion(text: string) {
   await renderTogetherTab(environment);
-  await pressButton('Ask your own question');
+  await pressButton('Ask a question');
+  await pressButton(/^Write your own/);
   await fillField('Your question', text);
+}
+
+async function askQuestion(text: string) {
+  await writeQuestion(text);
   await pressButton('Ask');
 }
 
@@ -48,6 +53,45 @@ test('an empty question is refused', async () => {
   await askQuestion(' ');
 
   expect(await screen.findByText('Write your question first.')).toBeOnTheScreen();
+});
+
+describe('with choices', () => {
+  beforeEach(async () => {
+    await writeQuestion('Where to?');
+    await pressButton('Add choices');
+    await fillField('Choice 1', ' The sea ');
+  });
+
+  test('the choices are sent trimmed and in order', async () => {
+    await fillField('Choice 2', 'The hills');
+
+    await pressButton('Ask');
+
+    await waitFor(() =>
+      expect(environment.api.listRecords('customQuestions')).toMatchObject([
+        { choices: ['The sea', 'The hills'] },
+      ]),
+    );
+  });
+
+  test.each([
+    ['the SEA', 'You already have this choice.'],
+    [' ', 'Write this choice first.'],
+  ])('the second choice "%s" is refused', async (choice, expectedMessage) => {
+    await fillField('Choice 2', choice);
+
+    await pressButton('Ask');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('a fifth choice is not offered', async () => {
+    await pressButton('Add a choice');
+
+    await pressButton('Add a choice');
+
+    expect(screen.queryByRole('button', { name: 'Add a choice' })).toBeNull();
+  });
 });
 
 test('an unanswered question can be deleted', async () => {
