@@ -1,23 +1,18 @@
 import json
 import tracemalloc
 from datetime import timedelta
-from io import BytesIO
-from zipfile import ZipFile
 
 import pytest
 from pydantic.alias_generators import to_camel
 
 from dev.populated_couple import COLLECTIONS, build_small_jpeg, populate_couple
+from tests.support.exports import download_archive
 from tests.support.photos import get_photo_path
-from twinleaf.export import document
+from twinleaf.export import snapshot
 
 MEBIBYTE = 1024 * 1024
+DOCUMENT_NAMES = ["twinleaf.json", "index.html"]
 EXPORT_PATHS = ["/export", "/export/archive"]
-
-
-async def download_archive(user):
-    response = await user.send_request("GET", "/export/archive")
-    return ZipFile(BytesIO(response.raise_for_status().content))
 
 
 async def download_json_text(user, path):
@@ -123,13 +118,13 @@ async def test_archive_has_every_attached_photo(ann, ben):
         for usage in ("profile", "memory", "vision_card")
     }
 
-    assert set((await download_archive(ann)).namelist()) == {"twinleaf.json", *expected_names}
+    assert set((await download_archive(ann)).namelist()) == {*DOCUMENT_NAMES, *expected_names}
 
 
 async def test_archive_omits_the_photos_of_a_sealed_capsule(ann):
     await create_capsule(ann)
 
-    assert (await download_archive(ann)).namelist() == ["twinleaf.json"]
+    assert (await download_archive(ann)).namelist() == DOCUMENT_NAMES
 
 
 async def test_archive_has_the_photo_of_an_opened_capsule(ann, ben, clock):
@@ -157,7 +152,7 @@ async def test_archive_names_a_photo_whose_file_is_missing(ann, settings):
 
 
 async def test_records_of_several_batches_are_exported_in_order(ann, ben, monkeypatch):
-    monkeypatch.setattr(document, "BATCH_SIZE", 2)
+    monkeypatch.setattr(snapshot, "BATCH_SIZE", 2)
     # Ann's first batch is empty, because it has only Ben's private reflections.
     record_ids = [
         await user.create_record("reflections", promptText="A prompt?", text="One\nTwo")

@@ -48,8 +48,9 @@ async def test_direct_read_discloses_only_the_title(viewer, key, capsule_id):
 async def test_archive_discloses_only_the_title(viewer, key):
     archive = ZipFile(BytesIO((await viewer.send_request("GET", "/export/archive")).content))
 
-    assert archive.namelist() == ["twinleaf.json"]
-    assert list_disclosed_values(archive.read("twinleaf.json").decode(), key) == [TITLE]
+    assert archive.namelist() == ["twinleaf.json", "index.html"]
+    for name in archive.namelist():
+        assert list_disclosed_values(archive.read(name).decode(), key) == [TITLE]
 
 
 @pytest.mark.parametrize("size", ["full", "thumbnail"])

@@ -1,3 +1,6 @@
+from io import BytesIO
+from zipfile import ZipFile
+
 from tests.support.memories import create_memory
 from tests.support.photos import JPEG, get_photo_path
 
@@ -10,6 +13,11 @@ async def create_large_memory(user, settings):
     key = await user.upload_photo(JPEG)
     get_photo_path(settings, key).write_bytes(bytes(LARGE_PHOTO_BYTES))
     return await create_memory(user, photoKeys=[key])
+
+
+async def download_archive(user):
+    response = await user.send_request("GET", "/export/archive")
+    return ZipFile(BytesIO(response.raise_for_status().content))
 
 
 def open_archive(user):

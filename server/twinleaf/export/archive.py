@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import AsyncIterator
+from dataclasses import dataclass
 from uuid import UUID
 
 from anyio import to_thread
@@ -10,26 +11,38 @@ from zipstream import ZipStream
 
 from twinleaf.core.blob_store import BlobStore
 from twinleaf.export.document import ExportDocument
-from twinleaf.export.download import Download
+from twinleaf.export.download import Download, SpooledFile
 from twinleaf.photos.storage import get_blob_name
 
 CONCURRENT_SIZE_LOOKUPS = 8
 MISSING_PHOTOS_TEXT = "These photos are no longer on the server, so they are not in this export:"
 
 
-async def build_archive(store: BlobStore, document: ExportDocument) -> Download:
+@dataclass(frozen=True)
+class ArchiveContents:
+    document: ExportDocument
+    html_file: SpooledFile
+
+
+def get_archive_path(photo_key: UUID) -> str:
+    return f"photos/{photo_key}.jpg"
+
+
+async def build_archive(store: BlobStore, contents: ArchiveContents) -> Download:
+    document, html_file = contents.document, contents.html_file
     archive = ZipStream(sized=True)
     # ZipStream cannot await, so each photo's entry reads this list, which is refilled before it.
     photo_chunks: list[bytes] = []
     stored_keys, missing_paths = [], []
     async for key, byte_count in stream_photo_sizes(store, document.photo_keys):
-        path = f"photos/{key}.jpg"
+        path = get_archive_path(key)
         if byte_count is None:
             missing_paths.append(path)
         else:
             stored_keys.append(key)
             archive.add(iter(photo_chunks), path, size=byte_count)
-    archive.add(document.read_chunks(), "twinleaf.json", size=document.byte_count)
+    archive.add(document.file.read_chunks(), "twinleaf.json", size=document.file.byte_count)
+    archive.add(html_file.read_chunks(), "index.html", size=html_file.byte_count)
     if missing_paths:
         archive.add("\n".join([MISSING_PHOTOS_TEXT, *missing_paths]), "missing-photos.txt")
 

@@ -1,14 +1,36 @@
 import asyncio
 import logging
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Iterator
 from dataclasses import dataclass
+from typing import IO
 
+from anyio import AsyncFile
 from fastapi.responses import StreamingResponse
 from starlette.types import Message, Send
+
+from twinleaf.core.blob_store import CHUNK_BYTES
 
 logger = logging.getLogger(__name__)
 
 SEND_TIMEOUT_SECONDS = 120
+
+
+@dataclass(frozen=True)
+class SpooledFile:
+    """A temporary file that has been written completely."""
+
+    file: IO[bytes]
+    byte_count: int
+
+    def read_chunks(self) -> Iterator[bytes]:
+        self.file.seek(0)
+        while chunk := self.file.read(CHUNK_BYTES):
+            yield chunk
+
+
+async def finish_file(file: AsyncFile[bytes]) -> SpooledFile:
+    await file.flush()
+    return SpooledFile(file.wrapped, await file.tell())
 
 
 @dataclass(frozen=True)

@@ -4,7 +4,7 @@ from starlette.concurrency import iterate_in_threadpool
 
 from twinleaf.core.context import ContextDep
 from twinleaf.export.archive import build_archive
-from twinleaf.export.dependencies import DocumentDep, hold_photos
+from twinleaf.export.dependencies import ArchiveContentsDep, DocumentDep, hold_photos
 from twinleaf.export.download import Download, DownloadResponse
 from twinleaf.export.schemas import DataExport
 
@@ -13,7 +13,9 @@ router = APIRouter(prefix="/export", tags=["export"])
 
 @router.get("", response_model=DataExport)
 async def export_data(document: DocumentDep) -> DownloadResponse:
-    download = Download(iterate_in_threadpool(document.read_chunks()), document.byte_count)
+    download = Download(
+        iterate_in_threadpool(document.file.read_chunks()), document.file.byte_count
+    )
     return DownloadResponse(download, "application/json", "twinleaf.json")
 
 
@@ -24,6 +26,6 @@ async def export_data(document: DocumentDep) -> DownloadResponse:
     response_class=StreamingResponse,
     responses={200: {"content": {"application/zip": {}}}},
 )
-async def export_archive(document: DocumentDep, context: ContextDep) -> DownloadResponse:
-    archive = await build_archive(context.blob_store, document)
+async def export_archive(contents: ArchiveContentsDep, context: ContextDep) -> DownloadResponse:
+    archive = await build_archive(context.blob_store, contents)
     return DownloadResponse(archive, "application/zip", "twinleaf.zip")
