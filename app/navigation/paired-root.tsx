@@ -6,6 +6,7 @@ import { accountRoutes, coupleSettingsRoutes, publicRoutes } from '@/app/me/rout
 import { memoriesRoutes } from '@/app/memories/routes';
 import { NotificationEffects } from '@/app/notifications/notification-effects';
 import { notificationsRoutes } from '@/app/notifications/routes';
+import { OurYearScreen } from '@/app/our-year/our-year-screen';
 import { plansRoutes } from '@/app/plans/routes';
 import { LostChangesScreen } from '@/app/restore/lost-changes-screen';
 import { FirstSyncScreen } from '@/app/sync/first-sync-screen';
@@ -38,6 +39,7 @@ export function PairedRoot(): ReactElement {
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="LostChanges" component={LostChangesScreen} />
+      <Stack.Screen name="OurYear" component={OurYearScreen} />
       {homeRoutes}
       {memoriesRoutes}
       {togetherRoutes}
