@@ -5,21 +5,19 @@ import type { ReactElement } from 'react';
 import { AppText, Caption } from '@/components/app-text';
 import { Card, TouchableCard } from '@/components/card';
 import { Column } from '@/components/layout';
+import { QuoteText } from '@/components/quote-text';
 import { usePeople } from '@/hooks/use-couple';
 import { formatDate } from '@/utils/date-format';
+import { truncateText } from '@/utils/truncate-text';
 
 import { FramedPhoto } from './photo-row';
 import type { YearGratitude, YearQuestion } from './year-review';
 
-const MAX_SERIF_LENGTH = 120;
-const MAX_ANSWER_LINE_COUNT = 6;
+/** The card opens the whole answer. */
+const MAX_ANSWER_LENGTH = 240;
 
-function Quote({ text, lineCount }: { text: string; lineCount?: number }): ReactElement {
-  return (
-    <AppText variant={text.length > MAX_SERIF_LENGTH ? 'body' : 'serif'} numberOfLines={lineCount}>
-      {t`“${text}”`}
-    </AppText>
-  );
+function Quote({ text }: { text: string }): ReactElement {
+  return <QuoteText text={t`“${text}”`} />;
 }
 
 function Byline({ authorId, date }: { authorId: string; date: string }): ReactElement {
@@ -48,7 +46,7 @@ export function AnswersCard({ question }: { question: YearQuestion }): ReactElem
           <Column key={id} $gap="sm">
             {photoKey ? <FramedPhoto photoKey={photoKey} /> : null}
             {choice ? <AppText variant="serif">{choice}</AppText> : null}
-            {text ? <Quote text={text} lineCount={MAX_ANSWER_LINE_COUNT} /> : null}
+            {text ? <Quote text={truncateText(text, MAX_ANSWER_LENGTH)} /> : null}
             <Byline authorId={authorId} date={questionDate} />
           </Column>
         ))}

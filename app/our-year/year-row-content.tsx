@@ -9,7 +9,9 @@ import { SpacedRow } from '@/components/layout';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { getSpacing } from '@/constants/theme';
 import { formatDate } from '@/utils/date-format';
+import { getYear } from '@/utils/relationship-dates';
 
+import { formatMonthName } from './month-name';
 import { PhotoRow } from './photo-row';
 import { AnswersCard, GratitudeCard } from './quote-cards';
 import type { YearRow } from './year-rows';
@@ -42,8 +44,8 @@ export function YearRowContent({ row, onExpandMonth }: YearRowContentProps): Rea
           role="heading"
           aria-label={formatDate(row.month.date, 'monthYear')}
         >
-          <AppText variant="serif">{formatDate(row.month.date, 'month')}</AppText>
-          <Caption>{formatDate(row.month.date, 'year')}</Caption>
+          <AppText variant="serif">{formatMonthName(row.month.date)}</AppText>
+          <Caption>{getYear(row.month.date)}</Caption>
         </MonthHeading>
       );
     case 'photos':

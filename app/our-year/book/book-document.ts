@@ -5,7 +5,9 @@ import sumBy from 'lodash/sumBy';
 import { LOGO_SVG } from '@/constants/logo';
 import type { Colors } from '@/constants/palettes';
 import { formatDate } from '@/utils/date-format';
+import { getYear } from '@/utils/relationship-dates';
 
+import { formatMonthName } from '../month-name';
 import { formatYearRange, formatYearTitle } from '../relationship-years';
 import type { YearMonth, YearReview } from '../year-review';
 import {
@@ -69,8 +71,8 @@ function renderMonth(month: YearMonth, context: EntryContext): Markup {
   ].filter(({ entries }) => entries.length > 0);
   const isChapter = sumBy(sections, ({ entries }) => entries.length) >= MIN_CHAPTER_ENTRY_COUNT;
   const header = html`<header>
-    <h2>${formatDate(month.date, 'month')}</h2>
-    <p class="label">${formatDate(month.date, 'year')}</p>
+    <h2>${formatMonthName(month.date)}</h2>
+    <p class="label">${getYear(month.date)}</p>
   </header>`;
   const blocks = sections.map(({ title, entries }, index) =>
     renderEntries([index === 0 && header, title && html`<h3>${title}</h3>`], entries),

@@ -75,7 +75,7 @@ async def write_html_document(snapshot: Snapshot, file: AsyncFile[bytes]) -> Spo
     written_sections = []
     for section, batches in list_sections(snapshot).items():
         async for rows in batches:
-            if rows and section not in written_sections:
+            if section not in written_sections:
                 written_sections.append(section)
                 await file.write(layout.render_heading(section).encode())
             html = await to_thread.run_sync(getattr(entries, f"render_{section}"), rows)

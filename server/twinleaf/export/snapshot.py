@@ -68,7 +68,9 @@ class Snapshot:
             async for ids in result.partitions(BATCH_SIZE):
                 rows = await self.load_records(table_name, model.id.in_(ids))
                 rows_by_id = {row["id"]: row for row in rows}
-                yield [rows_by_id[record_id] for record_id in ids if record_id in rows_by_id]
+                # An empty batch would disclose that the partner has private records.
+                if rows:
+                    yield [rows_by_id[record_id] for record_id in ids if record_id in rows_by_id]
 
     async def stream_questions(self, dates: set[date]) -> AsyncIterator[list[DailyQuestionRead]]:
         calendar = await load_calendar(self.session, self.member.couple_id)
