@@ -18,9 +18,10 @@ import type {
 import type { BookPhoto } from './book-photos';
 import { type Content, html, type Markup } from './markup';
 
-/** In points. Each size then prints at 200 pixels per inch or more. */
+/** In points. A larger photo would show its pixels. */
 const MAX_MEDIUM_HEIGHT = 280;
 const MAX_THUMBNAIL_SIDE = 165;
+const MAX_ROW_HEIGHT = 220;
 /** Moving a longer entry to the next page would leave much of a page empty. */
 const MAX_UNBROKEN_LENGTH = 500;
 
@@ -38,14 +39,16 @@ function isLongText(...texts: (string | null)[]): boolean {
   return texts.join('').length > MAX_UNBROKEN_LENGTH;
 }
 
-function calculateMaxHeight({ size, aspectRatio }: BookPhoto): number {
-  return size === 'thumbnail' ? MAX_THUMBNAIL_SIDE / Math.max(aspectRatio, 1) : MAX_MEDIUM_HEIGHT;
+function calculateMaxHeight([photo, ...otherPhotos]: BookPhoto[]): number {
+  if (!photo || otherPhotos.length > 0) return MAX_ROW_HEIGHT;
+  if (photo.size !== 'thumbnail') return MAX_MEDIUM_HEIGHT;
+  return MAX_THUMBNAIL_SIDE / Math.max(photo.aspectRatio, 1);
 }
 
 /** Widths follow the aspect ratios, so the photos have one height and none is cropped. */
 export function renderPhotoRow(photos: BookPhoto[]): Markup {
   const totalAspectRatio = sumBy(photos, 'aspectRatio');
-  const maxHeight = Math.min(...photos.map(calculateMaxHeight));
+  const maxHeight = calculateMaxHeight(photos);
   const figures = photos.map(({ dataUri, aspectRatio }) => {
     const percent = (100 * aspectRatio) / totalAspectRatio;
     return html`<figure style="width: ${percent}%; max-width: ${maxHeight * aspectRatio}pt">

@@ -12,9 +12,9 @@ export const BOOK_PAGE: PageLayout = { width: 420, height: 595, margin: 46 };
 const RULES = `
   * { box-sizing: border-box; margin: 0; }
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-  body { font: 400 9.5pt/1.5 book-serif, serif; color: var(--text); overflow-wrap: anywhere; orphans: 2; widows: 2; }
-  h1, h2, h4, strong { font-weight: 600; }
-  h3, .label, .author { font: 800 6.5pt/1.5 book-sans, sans-serif; letter-spacing: 0.1em; text-transform: uppercase; }
+  body { font: 400 9.5pt/1.5 book-serif, serif; color: var(--text); overflow-wrap: anywhere; text-wrap: pretty; orphans: 2; widows: 2; }
+  h1, h2, h4 { font-weight: 600; text-wrap: balance; }
+  h3, .label, .author { font: 800 7pt/1.5 book-sans, sans-serif; letter-spacing: 0.1em; text-transform: uppercase; }
   .label, .muted { color: var(--text-muted); }
   .primary { color: var(--primary); }
   .accent { color: var(--accent); }

@@ -31,7 +31,7 @@ function buildFailedPhotosDialog(failedCount: number): DialogOptions {
 }
 
 export function useBookExport(review: YearReview): FileExport {
-  const { fileStore, printer, sharing } = useAdapters();
+  const { fileStore, printer } = useAdapters();
   const { preferences } = useServices();
   const { getPerson } = usePeople();
   const names = useCoupleNames();
