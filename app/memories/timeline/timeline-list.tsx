@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 're
 import { FlatList, type NativeScrollEvent, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
+import { OurYearPill } from '@/app/our-year/our-year-pill';
 import { Column } from '@/components/layout';
 import { useScrollProps, VIRTUALIZATION_PROPS } from '@/components/scrolling';
 import { useTapBlocker } from '@/components/tap-blocker';
@@ -62,14 +63,17 @@ export function TimelineList({
 
   return (
     <>
-      {selectedYear !== undefined && (
-        <YearPills
-          years={years}
-          selectedYear={selectedYear}
-          leadingPills={leadingPills}
-          onSelect={scrollToYear}
-        />
-      )}
+      <YearPills
+        years={years}
+        selectedYear={selectedYear}
+        leadingPills={
+          <>
+            {years.length > 0 && leadingPills}
+            <OurYearPill />
+          </>
+        }
+        onSelect={scrollToYear}
+      />
       <FlatList
         {...useScrollProps()}
         {...VIRTUALIZATION_PROPS}

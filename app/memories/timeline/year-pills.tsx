@@ -10,7 +10,8 @@ const SELECTED_PILL_MARGIN = 160;
 
 interface YearPillsProps {
   years: number[];
-  selectedYear: number;
+  /** Undefined while there are no `years`. */
+  selectedYear: number | undefined;
   leadingPills: ReactNode;
   onSelect: (year: number) => void;
 }
@@ -29,6 +30,7 @@ export function YearPills({
   const isFirstSelected = selectedYear === years[0];
 
   useEffect(() => {
+    if (selectedYear === undefined) return;
     const offset = isFirstSelected ? 0 : (offsetsByYearRef.current.get(selectedYear) ?? 0);
     scrollViewRef.current?.scrollTo({ x: Math.max(0, offset - SELECTED_PILL_MARGIN), animated });
   }, [selectedYear, isFirstSelected, animated]);

@@ -48,11 +48,11 @@ function renderCover({ review: { year, coverPhotoKey }, names, photosByKey }: Bo
 }
 
 /** `headings` share a block with the first entry, because WebKit ignores `break-after: avoid`. */
-function renderEntries(headings: Content, entries: BookEntry[]): Markup[] {
-  return entries.map(
-    ({ markup, canSpanPages }, index) =>
-      html`<div class="${!canSpanPages && 'unbroken'}">${index === 0 && headings}${markup}</div>`,
-  );
+function renderEntries(headings: Content, entries: BookEntry[]): Content {
+  return entries.map(({ markup, canSpanPages, continuation }, index) => [
+    html`<div class="${!canSpanPages && 'unbroken'}">${index === 0 && headings}${markup}</div>`,
+    continuation,
+  ]);
 }
 
 function renderMonth(month: YearMonth, context: EntryContext): Markup {

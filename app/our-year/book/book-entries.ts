@@ -1,7 +1,6 @@
 /** The HTML of each kind of entry in the book. */
 import { t } from '@lingui/core/macro';
 import chunk from 'lodash/chunk';
-import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 
 import type { Person } from '@/hooks/use-couple';
@@ -33,6 +32,8 @@ export interface EntryContext {
 export interface BookEntry {
   markup: Markup;
   canSpanPages: boolean;
+  /** Follows `markup`, and may start on the next page. */
+  continuation?: Content;
 }
 
 function isLongText(...texts: (string | null)[]): boolean {
@@ -114,23 +115,26 @@ export function renderQuestion(
   };
 }
 
+/** A large first photo has a row of its own, which it shares with the next if it is a portrait. */
+function splitIntoRows(photos: BookPhoto[]): BookPhoto[][] {
+  const [firstPhoto] = photos;
+  if (firstPhoto?.size !== 'medium') return chunk(photos, photos.length === 4 ? 2 : 3);
+  const leadCount = firstPhoto.aspectRatio < 1 ? 2 : 1;
+  return [photos.slice(0, leadCount), ...splitIntoRows(photos.slice(leadCount))];
+}
+
 export function renderMemory(memory: YearMemory, { photosByKey }: EntryContext): BookEntry {
   const { title, date, placeName, note, photoKeys } = memory;
   const photos = photoKeys.flatMap((photoKey) => photosByKey.get(photoKey) ?? []);
-  const [thumbnails, mediumPhotos] = partition(photos, ({ size }) => size === 'thumbnail');
-  // Four thumbnails are two rows of two, so that none stands alone.
-  const rows = [...chunk(mediumPhotos, 1), ...chunk(thumbnails, thumbnails.length === 4 ? 2 : 3)];
-  const [firstRow, ...otherRows] = rows.map(renderPhotoRow);
+  const [firstRow, ...otherRows] = splitIntoRows(photos).map(renderPhotoRow);
   return {
     markup: html`<article class="memory">
-      <div class="unbroken">
-        <h4 dir="auto">${title}</h4>
-        <p class="label">${formatDate(date, 'dayMonth')}${placeName && html` · ${placeName}`}</p>
-        ${firstRow}
-      </div>
-      ${otherRows}${renderParagraphs(note)}
+      <h4 dir="auto">${title}</h4>
+      <p class="label">${formatDate(date, 'dayMonth')}${placeName && html` · ${placeName}`}</p>
+      ${firstRow}
     </article>`,
-    canSpanPages: otherRows.length > 0 || isLongText(note),
+    canSpanPages: false,
+    continuation: [otherRows, html`<div class="note">${renderParagraphs(note)}</div>`],
   };
 }
 

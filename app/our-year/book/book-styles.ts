@@ -34,12 +34,12 @@ const RULES = `
   h2 { font-size: 26pt; line-height: 1.25; }
   h3 { margin: 22pt 0 0 28pt; color: var(--text-muted); }
   h4 { font-size: 10.5pt; line-height: 14pt; }
-  header, h3, h4, .memory .label { break-after: avoid; }
+  header, h3, h4 { break-after: avoid; }
 
   .entry { position: relative; margin-top: 13pt; padding-left: 28pt; }
   h3 + .entry { margin-top: 7pt; }
   .day { position: absolute; top: 0; left: 0; font-size: 10.5pt; line-height: 14pt; color: var(--text-muted); }
-  .entry > div > * + *, .memory p + p { margin-top: 3pt; }
+  .entry > div > * + *, .note p + p { margin-top: 3pt; }
   .author { margin-right: 3pt; }
   .heart { width: 6.5pt; height: 6.5pt; margin-right: 3pt; vertical-align: -0.7pt; fill: var(--accent); }
   .choice { padding: 1pt 5pt; margin-right: 2pt; border-radius: 7pt; background: var(--primary-tint); -webkit-box-decoration-break: clone; }
@@ -49,7 +49,7 @@ const RULES = `
   .memory h4 { font-size: 14pt; line-height: 1.25; }
   .memory .label { margin: 2pt 0 6pt; }
   .photos { display: flex; gap: 4pt; margin: 4pt 0; }
-  .photos + p { margin-top: 7pt; }
+  .note { margin-top: 7pt; }
 
   footer { margin-top: 40pt; font-size: 8pt; text-align: center; }
   footer svg { width: 26pt; }
