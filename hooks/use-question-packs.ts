@@ -1,12 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 
 import { unwrapResponse } from '@/services/api/client';
 import type { Schemas } from '@/services/api/types';
 import type { LocalRecord } from '@/services/outbox/pending-records';
+import { getActiveLanguage } from '@/utils/active-language';
 import { memoizeWeakly } from '@/utils/memoize-weakly';
 
-import { useAccount, useUser } from './use-account';
-import { useToday } from './use-now';
+import { useAccount } from './use-account';
+import { useCoupleSession } from './use-couple-session';
 import { useRecords } from './use-records';
 import { useIsOnline } from './use-services';
 import { useStoredValue } from './use-stored-value';
@@ -21,18 +23,22 @@ interface QuestionPacks {
   reloadPacks: () => void;
 }
 
-/** The stored packs work offline. They are loaded again in a new locale, and once a month. */
+/** The stored packs work offline. They are loaded again in a new language or wording. */
 export function useQuestionPacks(): QuestionPacks {
   const { api } = useAccount();
   const isOnline = useIsOnline();
-  const version = `${useUser().locale}/${useToday().slice(0, 'YYYY-MM'.length)}`;
+  const locale = getActiveLanguage();
+  const digest = useStore(useCoupleSession().cache.summary, (summary) => summary.questionsDigest);
+  const version = `${locale}/${digest}`;
   const [stored, storePacks] = useStoredValue<{ version: string; packs: QuestionPack[] }>(
     'question-packs',
   );
   const { isLoading, error, refetch } = useQuery({
     queryKey: ['question-packs', version],
     async queryFn({ signal }) {
-      const packs = await unwrapResponse(api.GET('/question-packs', { signal }));
+      const packs = await unwrapResponse(
+        api.GET('/question-packs', { params: { query: { locale } }, signal }),
+      );
       await storePacks({ version, packs });
       return packs;
     },

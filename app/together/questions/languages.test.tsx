@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { BEN, TODAY } from '@/testing/fixtures';
 import { renderTogetherTab, setOnline } from '@/testing/questions';
@@ -29,4 +29,15 @@ test("a pack question appears in the reader's language, also after an offline la
   await openTab('Together');
 
   expect(await screen.findByText(PACK_QUESTION.text)).toBeOnTheScreen();
+});
+
+test('a corrected wording replaces that of a stored pack', async () => {
+  const { api } = environment;
+  await screen.findByText(PACK_QUESTION.text);
+  api.questionPacks[0].questions = [{ ...PACK_QUESTION, text: 'Where would we wake up?' }];
+  api.setHandler('GET /sync', () => ({ ...api.buildSyncPage('cursor'), questionsDigest: 'new' }));
+
+  await act(() => environment.emitForeground());
+
+  expect(await screen.findByText('Where would we wake up?')).toBeOnTheScreen();
 });
