@@ -18,7 +18,7 @@ const RULES = `
   .label, .muted { color: var(--text-muted); }
   .primary { color: var(--primary); }
   .accent { color: var(--accent); }
-  .unbroken, .photos { break-inside: avoid; }
+  .unbroken, h4 { break-inside: avoid; }
   img { display: block; width: 100%; border-radius: 3pt; }
 
   .cover { display: flex; flex-direction: column; justify-content: center; height: 465pt; text-align: center; break-after: page; }
@@ -48,8 +48,9 @@ const RULES = `
   .memory { margin-top: 18pt; }
   .memory h4 { font-size: 14pt; line-height: 1.25; }
   .memory .label { margin: 2pt 0 6pt; }
-  .photos { display: flex; gap: 4pt; margin: 4pt 0; }
-  .note { margin-top: 7pt; }
+  /* An inline box cannot be split. Chromium splits a block flex row off from its heading. */
+  .photos { display: inline-flex; width: 100%; gap: 4pt; margin: 2pt 0; vertical-align: top; }
+  .note { margin-top: 5pt; break-before: avoid; }
 
   footer { margin-top: 40pt; font-size: 8pt; text-align: center; }
   footer svg { width: 26pt; }
