@@ -7,6 +7,7 @@ import { memoriesRoutes } from '@/app/memories/routes';
 import { NotificationEffects } from '@/app/notifications/notification-effects';
 import { notificationsRoutes } from '@/app/notifications/routes';
 import { OurYearScreen } from '@/app/our-year/our-year-screen';
+import { FirstAnswerTransfer } from '@/app/onboarding/use-first-answer';
 import { plansRoutes } from '@/app/plans/routes';
 import { LostChangesScreen } from '@/app/restore/lost-changes-screen';
 import { FirstSyncScreen } from '@/app/sync/first-sync-screen';
@@ -32,6 +33,7 @@ export function PairedRoot(): ReactElement {
     <StackRoot
       effects={
         <>
+          <FirstAnswerTransfer />
           <NotificationEffects />
           <QuestionWidgetRouter />
         </>
