@@ -66,6 +66,40 @@ test("a tap on a reply's push opens at that reply", async ({ server, openApp }) 
   await expect(app.getText('Again?')).toBeInViewport();
 });
 
+for (const [collection, fields] of Object.entries({
+  memories: { title: 'The night train', happenedOn: '2027-01-03' },
+  gratitudes: { text: 'The night train' },
+  reflections: { promptText: 'A good day', text: 'The night train', shared: true },
+  'check-ins': { mood: 4, note: 'The night train' },
+})) {
+  test(`a tap on a push about ${collection} opens the record`, async ({ server, openApp }) => {
+    const { ann, ben } = await server.createPairedUsers();
+    const app = await openApp();
+    await signInAndRegisterDevice(app, ben);
+    await ann.createRecord(collection, fields);
+
+    await openLatestPush(app, ben);
+
+    await expect(app.getField('Your reply')).toBeVisible();
+    await expect(app.getText(/The night train/)).toBeVisible();
+  });
+}
+
+test("a tap on a reply's push opens at that reply", async ({ server, openApp }) => {
+  const { ann, ben } = await server.createPairedUsers();
+  const targetId = await ben.createRecord('gratitudes', { text: 'For the tea' });
+  const target = { targetCollection: 'gratitudes', targetId };
+  for (let index = 0; index < 20; index++)
+    await ben.createRecord('comments', { ...target, text: `Reply ${index}` });
+  const app = await openApp();
+  await signInAndRegisterDevice(app, ben);
+  await ann.createRecord('comments', { ...target, text: 'Any time' });
+
+  await openLatestPush(app, ben);
+
+  await expect(app.getText('Any time')).toBeInViewport();
+});
+
 test('a switch in Me stops only its kind of push', async ({ server, openApp }) => {
   const { ann, ben } = await server.createPairedUsers();
   const app = await openApp();

@@ -10,6 +10,7 @@ import { use, useMemo } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
+import type { AppRoute } from '@/app/navigation/record-route';
 import type { TabParamList } from '@/app/navigation/stack';
 import { useCancelDialogs } from '@/components/dialog';
 import { hasOverlay } from '@/components/overlay';
@@ -17,12 +18,10 @@ import { getQuestionKey } from '@/hooks/use-answers';
 import { useAppLock } from '@/hooks/use-app-lock';
 import { useTodaysQuestion } from '@/hooks/use-daily-questions';
 
-import type { NotificationRoute } from './notification-route';
-
 interface RouteOpener {
-  isRouteVisible(route: NotificationRoute): boolean;
+  isRouteVisible(route: AppRoute): boolean;
   /** Brings `route` to the front. Open sheets stay beneath it, and dialogs are cancelled. */
-  openRoute(route: NotificationRoute): void;
+  openRoute(route: AppRoute): void;
 }
 
 /**
@@ -39,7 +38,7 @@ export function useRouteOpener(): RouteOpener | null {
   return useMemo(() => {
     if (!navigation || !isUnlocked) return null;
 
-    const isRouteVisible = ({ name, params }: NotificationRoute): boolean => {
+    const isRouteVisible = ({ name, params }: AppRoute): boolean => {
       const topRoute = navigation.getRootState()?.routes.at(-1);
       if (topRoute && hasOverlay(topRoute.key)) return false;
       const currentRoute = navigation.getCurrentRoute();
