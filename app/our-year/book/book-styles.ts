@@ -18,7 +18,7 @@ const RULES = `
   .label, .muted { color: var(--text-muted); }
   .primary { color: var(--primary); }
   .accent { color: var(--accent); }
-  .unbroken, h4 { break-inside: avoid; }
+  .unbroken, .photos, h4 { break-inside: avoid; }
   img { display: block; width: 100%; border-radius: 3pt; }
 
   .cover { display: flex; flex-direction: column; justify-content: center; height: 465pt; text-align: center; break-after: page; }
@@ -34,7 +34,7 @@ const RULES = `
   h2 { font-size: 26pt; line-height: 1.25; }
   h3 { margin: 22pt 0 0 28pt; color: var(--text-muted); }
   h4 { font-size: 10.5pt; line-height: 14pt; }
-  header, h3, h4 { break-after: avoid; }
+  header, h3, h4:not(:last-child) { break-after: avoid; }
 
   .entry { position: relative; margin-top: 13pt; padding-left: 28pt; }
   h3 + .entry { margin-top: 7pt; }
@@ -48,8 +48,7 @@ const RULES = `
   .memory { margin-top: 18pt; }
   .memory h4 { font-size: 14pt; line-height: 1.25; }
   .memory .label { margin: 2pt 0 6pt; }
-  /* An inline box cannot be split. Chromium splits a block flex row off from its heading. */
-  .photos { display: inline-flex; width: 100%; gap: 4pt; margin: 2pt 0; vertical-align: top; }
+  .photos { display: flex; gap: 4pt; margin: 4pt 0; }
   .note { margin-top: 5pt; break-before: avoid; }
 
   footer { margin-top: 40pt; font-size: 8pt; text-align: center; }
