@@ -23,22 +23,31 @@ def combine_statements(statements: list[str]) -> str:
     return f"WITH {', '.join(queries)} SELECT"
 
 
-@router.post("/snapshot", status_code=204)
-async def take_snapshot(context: ContextDep) -> None:
-    copies = (f"CREATE TABLE snapshot.{name} AS TABLE {name}" for name in Base.metadata.tables)
+async def copy_tables(context: AppContext, schema: str) -> None:
+    copies = (f"CREATE TABLE {schema}.{name} AS TABLE {name}" for name in Base.metadata.tables)
     await execute_script(
-        context, "DROP SCHEMA IF EXISTS snapshot CASCADE", "CREATE SCHEMA snapshot", *copies
+        context, f"DROP SCHEMA IF EXISTS {schema} CASCADE", f"CREATE SCHEMA {schema}", *copies
     )
 
 
-@router.post("/rollback", status_code=204)
-async def roll_back_to_snapshot(context: ContextDep) -> None:
+async def restore_tables(context: AppContext, schema: str) -> None:
+    """Replace every row with those that `copy_tables` stored in `schema`."""
     deletes, inserts = [], []
     for name, table in Base.metadata.tables.items():
         columns = ", ".join(f'"{column.name}"' for column in table.c if not column.computed)
         deletes.append(f"DELETE FROM {name}")
-        inserts.append(f"INSERT INTO {name} ({columns}) SELECT {columns} FROM snapshot.{name}")
+        inserts.append(f"INSERT INTO {name} ({columns}) SELECT {columns} FROM {schema}.{name}")
     await execute_script(context, combine_statements(deletes), combine_statements(inserts))
+
+
+@router.post("/snapshot", status_code=204)
+async def take_snapshot(context: ContextDep) -> None:
+    await copy_tables(context, "snapshot")
+
+
+@router.post("/rollback", status_code=204)
+async def roll_back_to_snapshot(context: ContextDep) -> None:
+    await restore_tables(context, "snapshot")
 
 
 @router.post("/after-restore", status_code=204)

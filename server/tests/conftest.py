@@ -1,21 +1,30 @@
 """Fixtures: one application on a temporary, migrated database that is emptied after each test."""
 
+import gc
 import logging
-from datetime import UTC, date, datetime
+from contextlib import asynccontextmanager
+from dataclasses import replace
+from datetime import UTC, datetime
+from functools import partial
 from io import StringIO
+from types import SimpleNamespace
 
 import pytest
 from httpx import ASGITransport, AsyncClient
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import text
 
-from dev.api_client import pair_users, sign_in_user
+from dev.api_client import sign_in_user
 from dev.app import build_dev_settings
 from dev.databases import create_temporary_database
 from dev.fakes import AdjustableClock, FakeMailer, FakePushGateway
+from dev.snapshots import copy_tables, restore_tables
+from tests.isolation.routes import create_target
+from tests.support.couples import insert_couple
 from tests.support.workers import start_worker
 from twinleaf.app import create_app, lifespan
 from twinleaf.auth.passwords import crypt_context
+from twinleaf.backup.photos import list_database_blob_names
 from twinleaf.core.logs import RedactingFormatter
 from twinleaf.notifications.delivery import send_due_pushes
 
@@ -30,10 +39,16 @@ DELETE_TEST_ROWS = """
     DELETE FROM couples;
     DELETE FROM users;
     DELETE FROM photos;
+    DELETE FROM deletion_holds;
     DELETE FROM email_codes;
     DELETE FROM rate_limit_attempts;
     DELETE FROM questions WHERE available_on > '0001-01-01';
 """
+
+
+def pytest_collection_finish():
+    # Otherwise each full garbage collection scans every imported module and collected test.
+    gc.freeze()
 
 
 @pytest.fixture(scope="session")
@@ -58,15 +73,20 @@ async def second_worker(app):
         yield worker
 
 
-@pytest.fixture
-async def context(app):
-    context = app.state.context
+@asynccontextmanager
+async def isolate_changes(context):
     context.clock.set_time(TEST_START_TIME)
-    yield context
+    yield
     context.mailer.codes_by_email.clear()
     context.push_gateway.sent_pushes.clear()
     async with context.database.engine.begin() as connection:
         await connection.execute(text(DELETE_TEST_ROWS))
+
+
+@pytest.fixture
+async def context(app):
+    async with isolate_changes(app.state.context):
+        yield app.state.context
 
 
 @pytest.fixture
@@ -129,14 +149,8 @@ def create_user(client, mailer):
 
 
 @pytest.fixture
-def create_paired_users(create_user):
-    async def pair_named_users(names=("Ann", "Ben"), time_zones=("UTC", "UTC")):
-        creator = await create_user(names[0], time_zones[0])
-        invitee = await create_user(names[1], time_zones[1])
-        await pair_users(creator, invitee, date(2021, 5, 7))
-        return creator, invitee
-
-    return pair_named_users
+def create_paired_users(context, client):
+    return partial(insert_couple, context, client)
 
 
 @pytest.fixture
@@ -153,3 +167,33 @@ def ann(couple):
 @pytest.fixture
 def ben(couple):
     return couple[1]
+
+
+@pytest.fixture(scope="session")
+async def populated_snapshot(app):
+    """Fills a couple through the API once, and keeps copies of its rows and photo files."""
+    context = app.state.context
+    client = AsyncClient(transport=ASGITransport(app), base_url="http://localhost")
+    async with isolate_changes(context):
+        users = await insert_couple(context, client)
+        target = await create_target(*users)
+        await send_due_pushes(context)
+        await copy_tables(context, "populated")
+        names = await list_database_blob_names(context)
+    files = {name: (context.settings.MEDIA_DIRECTORY / name).read_bytes() for name in names}
+    return SimpleNamespace(users=users, target=target, files=files)
+
+
+@pytest.fixture
+async def populated_couple(populated_snapshot, context, client):
+    """Ann and Ben with a row in every table. A module that uses it overrides `couple` with it."""
+    await restore_tables(context, "populated")
+    for name, content in populated_snapshot.files.items():
+        (context.settings.MEDIA_DIRECTORY / name).write_bytes(content)
+    return [replace(user, client=client) for user in populated_snapshot.users]
+
+
+@pytest.fixture
+def target(populated_snapshot, populated_couple):
+    """The ids of `populated_couple`."""
+    return populated_snapshot.target

@@ -39,7 +39,7 @@ async def test_oversize_body_response_has_the_version(client):
 
 
 async def test_unhandled_exception_response_has_the_version(client, mailer, monkeypatch):
-    async def raise_error(email, code):
+    async def raise_error(email, code, locale):
         raise RuntimeError
 
     monkeypatch.setattr(mailer, "send_code", raise_error)

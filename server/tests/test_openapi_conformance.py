@@ -15,7 +15,7 @@ from schemathesis.specs.openapi.checks import (
 )
 
 from dev.databases import SERVER_DIRECTORY
-from dev.populated_couple import populate_couple
+from tests.isolation.routes import build_path_parameters
 
 SCHEMA = schemathesis.openapi.from_path(SERVER_DIRECTORY / "openapi.json")
 OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
@@ -27,19 +27,15 @@ CHECKS = [
 ]
 
 
-async def create_path_parameters(operation, user, partner):
-    """Return real ids, which let a request get past the membership and existence checks."""
-    authored_data, _ = await populate_couple(user, partner)
-    parameters = {"coupleId": user.couple_id, "key": authored_data.photo_keys["memory"]}
-    for collection, record_id in authored_data.record_ids.items():
-        if f"/{collection}/" in operation.path:
-            parameters["id"] = record_id
-    return parameters
+@pytest.fixture
+def couple(populated_couple):
+    return populated_couple
 
 
 @pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
-async def test_generated_request_gets_a_documented_response(operation, ann, ben, second_worker):
-    known_parameters = await create_path_parameters(operation, ann, ben)
+async def test_generated_request_gets_a_documented_response(operation, ann, target, second_worker):
+    # Real ids let a request get past the membership and existence checks.
+    known_parameters = build_path_parameters(operation.path, target)
     headers = {"Authorization": f"Bearer {ann.token}"}
     status_codes = []
 

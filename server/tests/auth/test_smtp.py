@@ -5,10 +5,8 @@ from email import message_from_bytes
 
 import pytest
 from aiosmtpd.controller import Controller
-from httpx import ASGITransport, AsyncClient
 
 from tests.support.assertions import assert_error
-from twinleaf.app import create_app
 from twinleaf.gateways import mail
 from twinleaf.gateways.mail import SmtpMailer, get_smtp_security
 
@@ -54,10 +52,9 @@ def envelopes(smtp_handler):
 
 
 @pytest.fixture
-async def smtp_client(smtp_settings, push_gateway, clock):
-    app = create_app(smtp_settings, SmtpMailer(smtp_settings), push_gateway, clock)
-    yield AsyncClient(transport=ASGITransport(app), base_url="http://localhost")
-    await app.state.context.database.close_pools()
+def smtp_client(smtp_settings, client, mailer, monkeypatch):
+    monkeypatch.setattr(mailer, "send_code", SmtpMailer(smtp_settings).send_code)
+    return client
 
 
 async def test_code_delivered_over_smtp_signs_in(smtp_client, envelopes):

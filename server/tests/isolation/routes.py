@@ -115,13 +115,15 @@ async def create_target(owner, partner):
     )
 
 
-def build_path(path_template, target):
+def build_path_parameters(path_template, target):
     resource_name = path_template.split("/{id}")[0].split("/")[-1]
     is_reveal = path_template.endswith("/answers/{id}/seen")
     row_id = target.revealed_answer_id if is_reveal else target.ids.get(resource_name)
-    return path_template.format(
-        coupleId=target.couple_id, id=row_id, key=target.photo_keys["memory"]
-    )
+    return {"coupleId": target.couple_id, "id": row_id, "key": target.photo_keys["memory"]}
+
+
+def build_path(path_template, target):
+    return path_template.format(**build_path_parameters(path_template, target))
 
 
 def build_body(route, target):

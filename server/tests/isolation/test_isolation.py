@@ -30,12 +30,12 @@ NON_MEMBERS = UNPAIRED_NON_MEMBERS + PAIRED_NON_MEMBERS
 
 
 @pytest.fixture
-async def target(ann, ben):
-    return await create_target(ann, ben)
+def couple(populated_couple):
+    return populated_couple
 
 
 @pytest.fixture
-async def other_couple(create_paired_users):
+async def other_couple(target, create_paired_users):
     return await create_paired_users(("Eve", "Fay"))
 
 

@@ -1,19 +1,12 @@
 """The values that the migration computes for the release's fund and prices."""
 
 import psycopg
-import pytest
 
 from dev.databases import create_empty_database, migrate_database
 from tests.support.assertions import assert_error
-from tests.support.release import RECORD_IDS, RELEASE_DIRECTORY, start_upgraded_server
+from tests.support.release import RECORD_IDS, RELEASE_DIRECTORY
 
 BARE_PRICE_ID = RECORD_IDS["pricedWishWithoutFund"]
-
-
-@pytest.fixture
-async def server(tmp_path):
-    async with start_upgraded_server(tmp_path) as server:
-        yield server
 
 
 async def load_price(user, wish_id):

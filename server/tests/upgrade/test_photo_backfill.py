@@ -1,11 +1,10 @@
 import asyncio
 from io import BytesIO
 
-import pytest
 from PIL import Image
 
 from tests.support.photos import get_photo, get_photo_path
-from tests.support.release import PHOTO_KEYS, RECORD_IDS, start_upgraded_server
+from tests.support.release import PHOTO_KEYS, RECORD_IDS
 from twinleaf.media.backfill import backfill_photos
 
 VISIBLE_KEYS = {
@@ -13,12 +12,6 @@ VISIBLE_KEYS = {
     for name in ("memoryLandscape", "memoryPortrait", "openedCapsule", "visionCard")
 }
 PORTRAIT_KEY = PHOTO_KEYS["memoryPortrait"]
-
-
-@pytest.fixture
-async def server(tmp_path):
-    async with start_upgraded_server(tmp_path) as server:
-        yield server
 
 
 async def sync_after_backfill(server):

@@ -6,22 +6,10 @@ from dev.databases import build_alembic_config
 from tests.support.assertions import assert_error
 from tests.support.migrations import list_schema_differences
 from tests.support.photos import get_photo
-from tests.support.release import (
-    PHOTO_KEYS,
-    RECORD_IDS,
-    RELEASE_DIRECTORY,
-    RELEASE_RESPONSES,
-    start_upgraded_server,
-)
+from tests.support.release import PHOTO_KEYS, RECORD_IDS, RELEASE_DIRECTORY, RELEASE_RESPONSES
 
 RELEASE_REQUESTS = [(name, path) for name, bodies in RELEASE_RESPONSES.items() for path in bodies]
 SHARED_PHOTOS = ["profile", "memoryLandscape", "memoryPortrait", "openedCapsule", "visionCard"]
-
-
-@pytest.fixture(scope="module")
-async def server(tmp_path_factory):
-    async with start_upgraded_server(tmp_path_factory.mktemp("media")) as server:
-        yield server
 
 
 def convert_responses(responses):

@@ -1,12 +1,6 @@
 import pytest
 
-from tests.support.release import RELEASE_RESPONSES, start_upgraded_server
-
-
-@pytest.fixture(scope="module")
-async def server(tmp_path_factory):
-    async with start_upgraded_server(tmp_path_factory.mktemp("media")) as server:
-        yield server
+from tests.support.release import RELEASE_RESPONSES
 
 
 async def test_create_that_the_release_applied_is_a_replay_on_the_new_route(server):

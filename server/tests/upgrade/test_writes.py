@@ -2,29 +2,15 @@
 
 from datetime import UTC, date, datetime
 
-import pytest
-
 from dev.api_client import pair_users
 from tests.support.memories import create_memory, get_memory
 from tests.support.photos import get_photo
 from tests.support.questions import get_synced_answer, list_questions
-from tests.support.release import (
-    MANIFEST,
-    PHOTO_KEYS,
-    RECORD_IDS,
-    RELEASE_RESPONSES,
-    start_upgraded_server,
-)
+from tests.support.release import MANIFEST, PHOTO_KEYS, RECORD_IDS, RELEASE_RESPONSES
 from twinleaf.memories.capsules import open_due_capsules
 from twinleaf.questions.bank import read_bank_file, store_bank
 
 CACHED_SCHEDULE = RELEASE_RESPONSES["ann"]["/daily-questions?fromDate=2027-01-06"]
-
-
-@pytest.fixture
-async def server(tmp_path):
-    async with start_upgraded_server(tmp_path) as server:
-        yield server
 
 
 async def test_password_signs_in(server):
