@@ -58,14 +58,22 @@ async def test_interrupted_upload_is_not_a_server_error(ann):
     assert_error(response, 408, "invalid_request")
 
 
-async def test_partners_share_one_quota(ben, first_key):
+async def test_partners_share_one_quota(ann, ben, first_key):
+    await create_memory(ann, photoKeys=[first_key])
     await ben.upload_photo(JPEG)
 
     assert_error(await post_photo(ben, JPEG), 413, "quota_exceeded")
 
 
-async def test_concurrent_uploads_cannot_exceed_the_quota(ann, ben, first_key):
-    responses = await asyncio.gather(*(post_photo(user, JPEG) for user in (ann, ben, ann, ben)))
+async def test_sealed_capsule_does_not_use_the_partners_quota(ann, ben, first_key):
+    keys = [first_key, await ann.upload_photo(JPEG)]
+    await create_memory(ann, isCapsule=True, opensAt="2027-01-09T09:00Z", photoKeys=keys)
+
+    assert (await post_photo(ben, JPEG)).status_code == 201
+
+
+async def test_concurrent_uploads_cannot_exceed_the_quota(ann, first_key):
+    responses = await asyncio.gather(*(post_photo(ann, JPEG) for _ in range(4)))
 
     assert sorted(response.status_code for response in responses) == [201, 413, 413, 413]
 
