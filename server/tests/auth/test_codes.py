@@ -148,6 +148,13 @@ async def test_failed_deliveries_do_not_count_as_requests(client, mailer):
     assert (await client.post("/auth/request-code", json={"email": EMAIL})).status_code == 204
 
 
+async def test_failed_delivery_does_not_count_for_the_client(client, mailer, settings, monkeypatch):
+    monkeypatch.setattr(settings, "IP_RATE_LIMIT_PER_HOUR", 1)
+    await request_codes_during_outage(client, mailer, 1)
+
+    assert (await client.post("/auth/request-code", json={"email": EMAIL})).status_code == 204
+
+
 async def test_eleventh_code_request_in_an_hour_is_refused(client, mailer):
     for _ in range(10):
         await request_code(client, mailer, EMAIL)

@@ -13,6 +13,7 @@ from twinleaf.core.context import AppContext
 from twinleaf.core.errors import ApiError
 from twinleaf.core.hashing import compute_keyed_hash
 from twinleaf.core.locales import Locale
+from twinleaf.rate_limits.dependencies import build_client_limit
 from twinleaf.rate_limits.service import (
     HOUR,
     RateLimit,
@@ -30,10 +31,12 @@ def hash_code(context: AppContext, email: str, code: str) -> bytes:
     return compute_keyed_hash(context.settings, f"{email}:{code}")
 
 
-async def issue_code(context: AppContext, email: str, locale: Locale) -> None:
+async def issue_code(context: AppContext, email: str, locale: Locale, client_address: str) -> None:
     """Mail a new code. Earlier codes stay valid, and a failed delivery changes nothing."""
     attempt_ids = await record_attempt(
-        context, RateLimit("code_requests", email, MAX_CODE_REQUESTS_PER_HOUR, HOUR)
+        context,
+        build_client_limit(context, client_address),
+        RateLimit("code_requests", email, MAX_CODE_REQUESTS_PER_HOUR, HOUR),
     )
     code = f"{secrets.randbelow(1_000_000):06d}"
     try:

@@ -14,9 +14,11 @@ from twinleaf.users.schemas import UserRead
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
-@router.post("/request-code", status_code=204, dependencies=[Depends(limit_client_address)])
-async def request_code(body: CodeRequest, context: ContextDep) -> None:
-    await issue_code(context, body.email, body.locale)
+@router.post("/request-code", status_code=204)
+async def request_code(
+    body: CodeRequest, context: ContextDep, client_address: ClientAddressDep
+) -> None:
+    await issue_code(context, body.email, body.locale, client_address)
 
 
 @router.post("/verify", dependencies=[Depends(limit_client_address)])

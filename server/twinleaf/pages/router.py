@@ -63,9 +63,8 @@ async def submit_deletion_form(
         return render_form_error(form, locale, 422, "not_confirmed")
 
     try:
-        await limit_client_address(context, client_address)
         if form.step == "request":
-            await issue_code(context, email, locale)
+            await issue_code(context, email, locale, client_address)
             return render_page(
                 "deletion_confirmation.html",
                 locale,
@@ -74,6 +73,7 @@ async def submit_deletion_form(
                 word=translate_confirmation(locale),
                 error=None,
             )
+        await limit_client_address(context, client_address)
         await verify_code(context, email, normalize_code(form.code), client_address)
         await unpair_and_delete_account(context, email)
     except ApiError as error:

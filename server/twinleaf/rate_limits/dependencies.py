@@ -3,7 +3,7 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 
-from twinleaf.core.context import ContextDep
+from twinleaf.core.context import AppContext, ContextDep
 from twinleaf.rate_limits.service import HOUR, RateLimit, record_attempt
 
 
@@ -18,6 +18,10 @@ async def get_client_address(request: Request) -> str:
 ClientAddressDep = Annotated[str, Depends(get_client_address)]
 
 
-async def limit_client_address(context: ContextDep, client_address: ClientAddressDep) -> None:
+def build_client_limit(context: AppContext, client_address: str) -> RateLimit:
     max_attempts = context.settings.IP_RATE_LIMIT_PER_HOUR
-    await record_attempt(context, RateLimit("client_address", client_address, max_attempts, HOUR))
+    return RateLimit("client_address", client_address, max_attempts, HOUR)
+
+
+async def limit_client_address(context: ContextDep, client_address: ClientAddressDep) -> None:
+    await record_attempt(context, build_client_limit(context, client_address))
