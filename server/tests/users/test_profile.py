@@ -31,3 +31,12 @@ async def test_profile_change_reaches_the_partner_by_sync(ann, ben):
 
     members = (await ben.get_sync_page(cursor))["members"]
     assert {member["displayName"] for member in members} == {"Annie", "Ben"}
+
+
+@pytest.mark.parametrize("changes", [{"locale": "es"}, {"timeZone": "UTC"}, {"displayName": "Ann"}])
+async def test_update_without_a_visible_change_leaves_no_trace(ann, ben, changes):
+    expected_page = await ben.get_sync_page()
+
+    await ann.call_api("PATCH", "/me", json=changes)
+
+    assert await ben.get_sync_page() == expected_page

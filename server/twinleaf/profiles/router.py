@@ -8,7 +8,7 @@ from twinleaf.couples.service import keep_current_question_open, record_member_c
 from twinleaf.photos.attachments import set_profile_photo
 from twinleaf.photos.cleanup import delete_released_photos
 from twinleaf.users.models import User
-from twinleaf.users.schemas import UserRead, UserUpdate
+from twinleaf.users.schemas import MemberRead, UserRead, UserUpdate
 from twinleaf.users.service import delete_user, lock_user, require_unpaired
 
 router = APIRouter(tags=["account"])
@@ -28,14 +28,16 @@ async def update_profile(
     background_tasks: BackgroundTasks,
 ) -> UserRead:
     user = await lock_user(session, principal.user_id)
+    previous_member = MemberRead.model_validate(user)
     if "photo_key" in body.model_fields_set:
         await set_profile_photo(session, user.id, body.photo_key)
         background_tasks.add_task(delete_released_photos, context)
-    if "time_zone" in body.model_fields_set and user.couple_id is not None:
-        user_date = get_local_date(context.clock.get_now(), user.time_zone)
-        await keep_current_question_open(session, user.couple_id, user.id, user_date)
     body.apply_changes(user)
-    if user.couple_id is not None:
+    if user.couple_id is not None and user.time_zone != previous_member.time_zone:
+        user_date = get_local_date(context.clock.get_now(), previous_member.time_zone)
+        await keep_current_question_open(session, user.couple_id, user.id, user_date)
+    # Any other change, such as `locale`, would only tell the partner that the user is in the app.
+    if user.couple_id is not None and MemberRead.model_validate(user) != previous_member:
         await record_member_change(session, user.couple_id)
     return UserRead.model_validate(user)
 
