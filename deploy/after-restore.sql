@@ -11,6 +11,11 @@ UPDATE users SET password_hash = NULL;
 -- A couple may have unpaired. It stays closed until both partners choose to continue.
 UPDATE couples SET status = 'suspended' WHERE status = 'active';
 UPDATE users SET restore_status = 'unconfirmed';
+-- A closed couple gets no pushes.
+DELETE FROM pushes;
+
+-- The dump contains the backup's own hold, which would postpone the deletion of photos.
+DELETE FROM deletion_holds;
 
 -- A reflection may have been unshared. The rest unshares each one, as the API would.
 UPDATE couples SET version = version + 1, creator_checkpoint_id = gen_random_uuid();

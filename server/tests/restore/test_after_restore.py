@@ -1,15 +1,19 @@
 """What `deploy/after-restore.sql` closes, and how users open it again."""
 
 import asyncio
-from datetime import date
+from datetime import date, timedelta
+from unittest.mock import patch
 
 import pytest
 
 from dev.api_client import pair_users, request_code, sign_in_user
+from dev.populated_couple import unpair_user
 from dev.snapshots import roll_back_to_snapshot, run_after_restore_script, take_snapshot
 from tests.support.assertions import assert_error
-from tests.support.photos import JPEG
+from tests.support.photos import JPEG, list_photo_files
 from tests.support.workers import receive_event
+from twinleaf.backup.photos import begin_backup
+from twinleaf.notifications.delivery import send_due_pushes
 
 REFLECTION = {"promptText": "What do I need?", "text": "Rest"}
 PASSWORD = "a long enough password"
@@ -31,10 +35,6 @@ async def choose_to_continue(*users):
     await asyncio.gather(*(user.call_api("POST", "/me/restore/continue") for user in users))
 
 
-async def dissolve_couple(user):
-    await user.call_api("POST", "/unpair", json={"confirmation": "UNPAIR"})
-
-
 async def get_restore_status(user):
     return (await user.call_api("GET", "/me"))["restoreStatus"]
 
@@ -48,7 +48,7 @@ async def test_sessions_end_with_the_restore_as_their_reason(ann, context):
 @pytest.mark.parametrize("path", ["/sync", "/export", "/export/archive", "/daily-questions"])
 async def test_former_partner_cannot_read_the_couple(ann, ben, context, restore_server, path):
     await take_snapshot(context)
-    await dissolve_couple(ann)
+    await unpair_user(ann)
     await roll_back_to_snapshot(context)
     await restore_server()
 
@@ -105,7 +105,7 @@ async def test_unpairing_ends_the_partners_wait(ann, ben, restore_server):
     await restore_server()
     await choose_to_continue(ben)
 
-    await dissolve_couple(ann)
+    await unpair_user(ann)
 
     user = await ben.call_api("GET", "/me")
     assert (user["coupleId"], user["restoreStatus"]) == (None, None)
@@ -114,7 +114,7 @@ async def test_unpairing_ends_the_partners_wait(ann, ben, restore_server):
 async def test_unpairing_leaves_the_partners_unread_notice(ann, ben, restore_server):
     await restore_server()
 
-    await dissolve_couple(ann)
+    await unpair_user(ann)
 
     assert [await get_restore_status(user) for user in (ann, ben)] == [None, "unconfirmed"]
 
@@ -143,7 +143,7 @@ async def test_dissolved_couples_reflection_is_private_after_pairing_again(
     ann, ben, restore_server
 ):
     await ann.create_record("reflections", **REFLECTION, shared=True)
-    await dissolve_couple(ann)
+    await unpair_user(ann)
     await restore_server()
 
     await pair_users(ann, ben, date(2021, 5, 7))
@@ -202,3 +202,27 @@ async def test_unshared_reflection_is_no_longer_unseen(ann, ben, restore_server)
     await choose_to_continue(ann, ben)
 
     assert (await ben.get_sync_page())["unseenItems"] == []
+
+
+async def test_pending_push_from_the_backup_is_not_sent(ann, ben, context, restore_server):
+    with patch.object(context.push_gateway, "send", side_effect=TimeoutError):
+        await ann.create_record("gratitudes", text="Thanks")
+        await restore_server()
+    await ben.call_api("PUT", "/me/device", json={"pushToken": "Ben", "platform": "ios"})
+    context.clock.advance_time(timedelta(minutes=10))
+
+    await send_due_pushes(context)
+
+    assert context.push_gateway.sent_pushes == []
+
+
+async def test_hold_from_the_backup_keeps_no_deleted_photo(ann, ben, context, restore_server):
+    key = await ann.upload_photo(JPEG)
+    card_id = await ann.create_record("vision-cards", imageKey=key)
+    await begin_backup(context)
+    await restore_server()
+    await choose_to_continue(ann, ben)
+
+    await ann.delete_record("vision-cards", card_id)
+
+    assert list_photo_files(context.settings, key) == []
