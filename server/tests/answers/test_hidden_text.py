@@ -58,6 +58,7 @@ async def send_refused_writes(user, question, answer_id):
         await post_answer_action(user, answer_id, "seen"),
         await post_answer(user, question, id=answer_id),
         await post_answer(user, question, text=" "),
+        await post_answer(user, question, text="\u200b"),
         await user.post_record(
             "reactions", targetCollection="answers", targetId=answer_id, kind="love"
         ),

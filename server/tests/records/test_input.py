@@ -43,6 +43,12 @@ async def test_oversize_body_is_refused(ann):
     assert_error(await post_raw_body(ann, b" " * (256 * 1024 + 1)), 413, "body_too_large")
 
 
+async def test_upload_limit_does_not_apply_to_a_record_path_that_ends_in_media(ann):
+    response = await ann.patch_record("plans", "media", title=" " * 256 * 1024)
+
+    assert_error(response, 413, "body_too_large")
+
+
 async def test_oversize_chunked_body_is_refused(ann):
     async def generate_chunks():
         for _ in range(3):
@@ -59,3 +65,19 @@ async def test_created_at_is_clamped_to_now(ann, created_at, expected_date):
     await ann.create_record("gratitudes", text="Thanks", createdAt=created_at)
 
     assert (await ann.get_sync_page())["gratitudes"][0]["createdAt"].startswith(expected_date)
+
+
+@pytest.mark.parametrize(
+    ("collection", "field_name"),
+    [("gratitudes", "text"), ("plans", "title"), ("vision-cards", "caption")],
+)
+async def test_invisible_required_text_is_refused(ann, collection, field_name):
+    response = await ann.post_record(collection, **{field_name: "\u200b \u2060"})
+
+    assert_error(response, 422, "invalid_request")
+
+
+async def test_invisible_optional_text_is_stored_as_empty(ann):
+    await ann.create_record("check-ins", mood=3, note="\u200b")
+
+    assert (await ann.get_sync_page())["checkIns"][0]["note"] == ""

@@ -66,7 +66,7 @@ class BodySizeMiddleware:
         if scope["type"] != "http":
             return await self.app(scope, receive, send)
 
-        is_upload = scope["path"].endswith("/media")
+        is_upload = scope["path"].removeprefix(scope.get("root_path", "")) == "/media"
         max_bytes = MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES if is_upload else MAX_JSON_BYTES
         content_length = int(Headers(scope=scope).get("content-length", "0"))
         # Starlette answers an oversize Content-Length in plain text instead of an error body.

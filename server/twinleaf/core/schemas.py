@@ -1,13 +1,27 @@
 """Base models and field types that every feature's schemas share."""
 
+import unicodedata
+from collections.abc import Iterator
 from datetime import UTC, date, datetime
-from typing import Annotated
+from typing import Annotated, Any
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    StringConstraints,
+)
 from pydantic.alias_generators import to_camel
 
 TIME_ZONES = available_timezones() - {"localtime", "Factory"}
+# Letters, numbers, punctuation, symbols, and unassigned code points, which can be newer emoji.
+VISIBLE_CATEGORIES = ("L", "N", "P", "S", "Cn")
+# The Hangul fillers and the empty Braille cell: letters and a symbol that draw nothing.
+BLANK_CHARACTERS = "\u115f\u1160\u3164\uffa0\u2800"
 
 
 class RequestModel(BaseModel):
@@ -31,9 +45,24 @@ class ResponseModel(BaseModel):
     )
 
 
-def constrain_text(max_length: int, min_length: int = 1) -> StringConstraints:
+def clear_invisible_text(value: object) -> object:
+    if not isinstance(value, str):
+        return value
+    categories = map(unicodedata.category, set(value).difference(BLANK_CHARACTERS))
+    return value if any(category.startswith(VISIBLE_CATEGORIES) for category in categories) else ""
+
+
+class TextConstraints(StringConstraints):
+    """Validates text without a visible character as the empty string."""
+
+    def __iter__(self) -> Iterator[Any]:
+        yield from super().__iter__()
+        yield BeforeValidator(clear_invisible_text)
+
+
+def constrain_text(max_length: int, min_length: int = 1) -> TextConstraints:
     """Count code points after trimming, and refuse U+0000, which PostgreSQL cannot store."""
-    return StringConstraints(
+    return TextConstraints(
         strip_whitespace=True, min_length=min_length, max_length=max_length, pattern=r"^[^\x00]*$"
     )
 
