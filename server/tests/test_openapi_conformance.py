@@ -37,10 +37,12 @@ async def test_generated_request_gets_a_documented_response(operation, ann, targ
     # Real ids let a request get past the membership and existence checks.
     known_parameters = build_path_parameters(operation.path, target)
     headers = {"Authorization": f"Bearer {ann.token}"}
+    # Without a body or a query, the generated requests differ only in `Idempotency-Key`.
+    example_count = 20 if operation.body or operation.query else 4
     status_codes = []
 
     @hypothesis_settings(
-        max_examples=20, phases=[Phase.generate], suppress_health_check=HealthCheck
+        max_examples=example_count, phases=[Phase.generate], suppress_health_check=HealthCheck
     )
     @given(operation.as_strategy() | operation.as_strategy(GenerationMode.NEGATIVE))
     def send_generated_request(case):
