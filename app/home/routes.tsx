@@ -1,3 +1,5 @@
+import { ActivityScreen } from './activity/activity-screen';
+import { CheckInScreen } from './check-ins/check-in-screen';
 import { Stack } from '@/app/navigation/stack';
 import { WidgetHelpScreen } from '@/app/widgets/widget-help-screen';
 
@@ -13,5 +15,7 @@ export const homeRoutes = (
     <Stack.Screen name="Signal" component={SignalScreen} />
     <Stack.Screen name="RecentSignals" component={RecentSignalsScreen} />
     <Stack.Screen name="CheckIns" component={CheckInsScreen} />
+    <Stack.Screen name="CheckIn" component={CheckInScreen} />
+    <Stack.Screen name="Activity" component={ActivityScreen} />
   </>
 );

@@ -7,15 +7,21 @@ import { useNow, useToday } from '@/hooks/use-now';
 import { formatRelativeDate, formatTime, formatTimeAgo } from '@/utils/date-format';
 import { getLocalDate } from '@/utils/dates';
 
-/** Shows "12 minutes ago" for an `instant` of today, and the date and time for an earlier one. */
-export function Timestamp({ instant }: { instant: string }): ReactElement {
+/** The function gives "12 minutes ago" for an `instant` of today, and otherwise its date and time. */
+export function useFormatTimestamp(): (instant: string) => string {
   const { timeZone } = useUser();
   const now = useNow();
   const today = useToday();
-  const date = getLocalDate(instant, timeZone);
-  if (date >= today) return <Caption>{formatTimeAgo(instant, now)}</Caption>;
+  return (instant) => {
+    const date = getLocalDate(instant, timeZone);
+    if (date >= today) return formatTimeAgo(instant, now);
+    const day = formatRelativeDate(date, today);
+    const time = formatTime(instant, timeZone);
+    return t`${day}, ${time}`;
+  };
+}
 
-  const day = formatRelativeDate(date, today);
-  const time = formatTime(instant, timeZone);
-  return <Caption>{t`${day}, ${time}`}</Caption>;
+export function Timestamp({ instant }: { instant: string }): ReactElement {
+  const formatTimestamp = useFormatTimestamp();
+  return <Caption>{formatTimestamp(instant)}</Caption>;
 }

@@ -1,3 +1,4 @@
+import { useHasUnseen } from '@/hooks/use-has-unseen';
 import { t } from '@lingui/core/macro';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
@@ -22,11 +23,24 @@ export function PlansScreen({
   navigation,
 }: BottomTabScreenProps<TabParamList, 'Plans'>): ReactElement {
   const selectedSegment = route.params?.segment ?? 'vision';
+  const hasUnseen = useHasUnseen();
   const segmentOptions = [
-    { value: 'vision', label: t({ message: 'Vision', comment: 'Short for vision board' }) },
-    { value: 'wishlist', label: t`Wishlist` },
-    { value: 'fund', label: t({ message: 'Fund', comment: 'Noun: shared savings' }) },
-    { value: 'future', label: t({ message: 'Future', comment: 'Short for future plans' }) },
+    {
+      value: 'vision',
+      label: t({ message: 'Vision', comment: 'Short for vision board' }),
+      hasNotice: hasUnseen('vision-cards'),
+    },
+    { value: 'wishlist', label: t`Wishlist`, hasNotice: hasUnseen('wish-items') },
+    {
+      value: 'fund',
+      label: t({ message: 'Fund', comment: 'Noun: shared savings' }),
+      hasNotice: hasUnseen('contributions'),
+    },
+    {
+      value: 'future',
+      label: t({ message: 'Future', comment: 'Short for future plans' }),
+      hasNotice: hasUnseen('plans'),
+    },
   ] as const;
   const Segment = SEGMENT_COMPONENTS[selectedSegment];
   return (

@@ -68,6 +68,7 @@ const ENTRY_TITLES: Record<Mutation['target'], TitlesByOperation> = {
   wishItems: { create: msg`New wish`, update: msg`Edited wish`, delete: msg`Deleted wish` },
 };
 
-export function getEntryTitle({ target, operation }: Mutation): string {
+export function getEntryTitle({ target, operation, fields }: Mutation): string {
+  if ('coverPhotoKey' in fields) return i18n._(msg`Changed cover photo`);
   return i18n._(ENTRY_TITLES[target][operation] ?? msg`Unsent change`);
 }

@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/icon';
-import { usePhotoPreview } from '@/hooks/use-photo-previews';
+import { type PhotoPreview, usePhotoPreview } from '@/hooks/use-photo-previews';
 import { useImageSource } from '@/hooks/use-photos';
 import { useServices } from '@/hooks/use-services';
 import type { PhotoSize } from '@/services/api/photo-url';
@@ -16,6 +16,8 @@ export interface PhotoProps {
   size: PhotoSize;
   /** Defaults to `cover`. */
   contentFit?: 'cover' | 'contain';
+  /** Defaults to true. A placeholder reads the previews of all photos, which a launch avoids. */
+  hasPlaceholder?: boolean;
 }
 
 /** Fills its parent from the disk cache or the server, and shows `fallback` if both fail. */
@@ -50,8 +52,10 @@ export function ServerImage({
 }
 
 /** The placeholder and thumbnail lie beneath a larger size, which may be loading or unavailable. */
-export function ServerPhoto(props: PhotoProps): ReactElement {
-  const preview = usePhotoPreview(props.photoKey);
+function LayeredPhoto({
+  preview,
+  ...props
+}: PhotoProps & { preview?: PhotoPreview }): ReactElement {
   const mediumImage = <ServerImage {...props} size="medium" />;
   return (
     <PhotoLayer>
@@ -67,4 +71,12 @@ export function ServerPhoto(props: PhotoProps): ReactElement {
       {props.size === 'full' && <ServerImage {...props} fallback={mediumImage} />}
     </PhotoLayer>
   );
+}
+
+function PhotoWithPlaceholder(props: PhotoProps): ReactElement {
+  return <LayeredPhoto {...props} preview={usePhotoPreview(props.photoKey)} />;
+}
+
+export function ServerPhoto({ hasPlaceholder = true, ...props }: PhotoProps): ReactElement {
+  return hasPlaceholder ? <PhotoWithPlaceholder {...props} /> : <LayeredPhoto {...props} />;
 }

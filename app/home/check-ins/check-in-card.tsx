@@ -1,55 +1,55 @@
-import { t } from '@lingui/core/macro';
+import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 
 import { AppText } from '@/components/app-text';
-import { Card } from '@/components/card';
-import { IconTile } from '@/components/icon';
+import { TouchableCard } from '@/components/card';
+import { Icon, IconTile } from '@/components/icon';
 import { FlexColumn, Row } from '@/components/layout';
-import { PillButton } from '@/components/pill-button';
+import { Photo } from '@/components/photos/photo';
+import { PhotoFrame } from '@/components/photos/photo-frame';
+import { UploadStatus } from '@/components/photos/upload-status';
+import { ReplyCount } from '@/components/responses/reply-count';
 import { SyncBadge } from '@/components/sync-badge';
 import { usePeople } from '@/hooks/use-couple';
 import type { LocalRecord } from '@/services/outbox/pending-records';
 
 import { Timestamp } from '../timestamp';
-import { getMood } from './moods';
+import { describeCheckIn, getMood } from './moods';
 
 export type CheckIn = LocalRecord<'checkIns'>;
 
 interface CheckInCardProps {
   checkIn: CheckIn;
-  /** Only the author's card has the button that calls this. */
-  onEdit: (checkIn: CheckIn) => void;
+  /** Counting reads every comment, which Home avoids. */
+  hasReplyCount?: boolean;
 }
 
 export const CheckInCard = memo(function CheckInCard({
   checkIn,
-  onEdit,
+  hasReplyCount,
 }: CheckInCardProps): ReactElement {
+  const navigation = useNavigation();
+  const { id, mood, note, photoKey } = checkIn;
   const author = usePeople().getPerson(checkIn.authorId);
-  const mood = getMood(checkIn.mood);
-  const moodLabel = mood.label;
-  const authorName = author.displayName;
   return (
-    <Card>
+    <TouchableCard onPress={() => navigation.navigate('CheckIn', { checkInId: id })}>
       <Row>
-        <IconTile icon={mood.icon} tone={author.tone} />
+        <IconTile icon={getMood(mood).icon} tone={author.tone} />
         <FlexColumn $gap="none">
-          <AppText variant="bodyStrong">
-            {author.isViewer ? t`Your day: ${moodLabel}` : t`${authorName}'s day: ${moodLabel}`}
-          </AppText>
+          <AppText variant="bodyStrong">{describeCheckIn(mood, author)}</AppText>
           <Timestamp instant={checkIn.createdAt} />
         </FlexColumn>
-        {author.isViewer && (
-          <PillButton
-            aria-label={t`Edit check-in`}
-            icon="pencil"
-            color="primary"
-            onPress={() => onEdit(checkIn)}
-          />
-        )}
+        {photoKey ? (
+          <PhotoFrame $size={42}>
+            <Photo photoKey={photoKey} size="thumbnail" hasPlaceholder={false} />
+          </PhotoFrame>
+        ) : null}
+        <Icon name="chevron-forward" size={18} color="textMuted" />
       </Row>
-      {checkIn.note ? <AppText selectable>{checkIn.note}</AppText> : null}
+      {note ? <AppText>{note}</AppText> : null}
+      {hasReplyCount && <ReplyCount target={{ targetCollection: 'check-ins', targetId: id }} />}
+      <UploadStatus recordId={id} />
       <SyncBadge status={checkIn.syncStatus} />
-    </Card>
+    </TouchableCard>
   );
 });

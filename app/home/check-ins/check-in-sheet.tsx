@@ -1,8 +1,9 @@
+import { FormPhotosField } from '@/components/photos/photos-field';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { msg, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { type InferType, number, object } from 'yup';
+import { array, type InferType, number, object, string } from 'yup';
 
 import { EditorSheet } from '@/components/editor-sheet';
 import { FormTextField } from '@/components/fields/text-field';
@@ -30,6 +31,7 @@ const schema = object({
     .required()
     .moreThan(NO_MOOD, () => t`Pick the one that feels closest.`),
   note: buildOptionalTextSchema(TEXT_LIMITS.checkInNote),
+  photoKeys: array(string().required()).required(),
 });
 type CheckInValues = InferType<typeof schema>;
 
@@ -40,7 +42,11 @@ export function CheckInSheet({ record: checkIn, onClose }: EditorProps<CheckIn>)
   const { createRecord, updateRecord, deleteRecord } = useRecordWriter('checkIns');
   const form = useForm<CheckInValues>({
     resolver: yupResolver(schema),
-    defaultValues: { mood: checkIn?.mood ?? NO_MOOD, note: checkIn?.note ?? '' },
+    defaultValues: {
+      mood: checkIn?.mood ?? NO_MOOD,
+      note: checkIn?.note ?? '',
+      photoKeys: checkIn?.photoKey ? [checkIn.photoKey] : [],
+    },
   });
 
   /** Until the server answers, the check-in's card shows its sync status. */
@@ -48,10 +54,10 @@ export function CheckInSheet({ record: checkIn, onClose }: EditorProps<CheckIn>)
     if (await waitForAcceptance(checkInId)) showToast(t`Check-in shared with ${partnerName}`);
   }
 
-  async function saveCheckIn({ mood, note }: CheckInValues, original?: CheckIn): Promise<void> {
-    const fields = { mood, note: note || null };
+  async function saveCheckIn({ mood, note, photoKeys }: CheckInValues, original?: CheckIn): Promise<void> {
+    const fields = { mood, note: note || null, photoKey: photoKeys[0] ?? null };
     if (original) return updateRecord(original, fields);
-    void confirmDelivery(await createRecord({ ...fields, photoKey: null }));
+    void confirmDelivery(await createRecord(fields));
   }
 
   return (
@@ -88,6 +94,7 @@ export function CheckInSheet({ record: checkIn, onClose }: EditorProps<CheckIn>)
         multiline
         lineCount={3}
       />
+      <FormPhotosField control={form.control} name="photoKeys" maxCount={1} />
     </EditorSheet>
   );
 }

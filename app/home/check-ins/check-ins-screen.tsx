@@ -1,3 +1,4 @@
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { t } from '@lingui/core/macro';
 import { type ReactElement } from 'react';
 
@@ -14,7 +15,8 @@ import { CheckInSheet } from './check-in-sheet';
 export function CheckInsScreen(): ReactElement {
   const partnerName = usePeople().partner.displayName;
   const { records, isLoading } = useRecords('checkIns');
-  const { editorProps, addRecord, editRecord } = useEditor<CheckIn>();
+  const { editorProps, addRecord } = useEditor<CheckIn>();
+  useMarkViewed('check-ins', records);
   return (
     <Screen
       header={
@@ -33,7 +35,7 @@ export function CheckInsScreen(): ReactElement {
       <RecordList
         items={records}
         isLoading={isLoading}
-        renderItem={(checkIn) => <CheckInCard checkIn={checkIn} onEdit={editRecord} />}
+        renderItem={(checkIn) => <CheckInCard checkIn={checkIn} hasReplyCount />}
         emptyState={
           <EmptyState
             icon="partly-sunny-outline"

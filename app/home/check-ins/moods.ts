@@ -1,3 +1,4 @@
+import type { Person } from '@/hooks/use-couple';
 import { t } from '@lingui/core/macro';
 
 import type { IconName } from '@/components/icon';
@@ -29,4 +30,10 @@ export function getMood(value: number): Mood {
       icon: 'ellipse-outline',
     }
   );
+}
+
+export function describeCheckIn(mood: number, author: Person): string {
+  const moodLabel = getMood(mood).label;
+  const authorName = author.displayName;
+  return author.isViewer ? t`Your day: ${moodLabel}` : t`${authorName}'s day: ${moodLabel}`;
 }

@@ -1,3 +1,4 @@
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { plural, t } from '@lingui/core/macro';
 import { type ReactElement, useMemo } from 'react';
 
@@ -20,6 +21,7 @@ export function DatesScreen(): ReactElement {
   const today = useToday();
   const partnerName = usePeople().partner.displayName;
   const { records, isLoading } = useRecords('anniversaries');
+  useMarkViewed('anniversaries', records);
   const anniversaries = useMemo(() => sortByNextOccurrence(records, today), [records, today]);
   const { editorProps, addRecord, prefillRecord, editRecord } = useEditor<Anniversary>();
   const anniversaryCount = records.length;

@@ -1,3 +1,4 @@
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
@@ -14,6 +15,11 @@ export function RecentSignalsScreen(): ReactElement {
   const partnerName = usePeople().partner.displayName;
   const { signals, isLoading } = useRecentSignals();
   const { sendSignal } = useSignalSender('thinking');
+  // A heartbeat stays new until it is played.
+  useMarkViewed(
+    'signals',
+    signals.filter(({ kind }) => kind !== 'heartbeat'),
+  );
   return (
     <Screen
       header={

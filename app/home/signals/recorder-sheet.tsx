@@ -12,7 +12,7 @@ import { PulsingDisc } from './pulse';
 import { RecordingRing } from './recording-ring';
 import { TapPad } from './tap-pad';
 import { usePatternPlayer } from './use-pattern-player';
-import { useSignalSender } from './use-signal-sender';
+import type { SignalSender } from './use-signal-sender';
 import { type RecordingStatus, useTapRecorder } from './use-tap-recorder';
 
 /** Each text fits one line, so that the heart does not move while the user taps it. */
@@ -24,10 +24,15 @@ function describeRecording(status: RecordingStatus, pattern: number[]): string {
   return plural(beatCount, { one: '# beat recorded', other: '# beats recorded' });
 }
 
-export function RecorderSheet({ onClose }: { onClose: () => void }): ReactElement {
+export function RecorderSheet({
+  sender: { sendSignal, isSending },
+  onClose,
+}: {
+  sender: SignalSender;
+  onClose: () => void;
+}): ReactElement {
   const { status, pattern, recordTap, stopRecording, resetRecording } = useTapRecorder();
   const { intensity, playBeat, playPattern, stopPlayback } = usePatternPlayer('heartbeat');
-  const { sendSignal, isSending } = useSignalSender('heartbeat');
   const confirmDiscard = useConfirmDiscard();
   const hasPattern = pattern.length > 0;
   const maxSeconds = MAX_PATTERN_DURATION_MS / 1000;

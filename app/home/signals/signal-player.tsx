@@ -8,7 +8,6 @@ import { PillButton } from '@/components/pill-button';
 import { ScrollBody } from '@/components/scrolling';
 import { useIsScreenVisible } from '@/components/use-is-screen-visible';
 import { usePeople } from '@/hooks/use-couple';
-import { useMarkSeenOnView } from '@/hooks/use-unseen';
 
 import { Timestamp } from '../timestamp';
 import { PulsingDisc } from './pulse';
@@ -24,14 +23,13 @@ const PlayerArea = styled(CenteredColumn)`
   justify-content: center;
 `;
 
-/** Plays `signal` and marks it seen when it is first visible. Covering it stops the playback. */
+/** Plays `signal` when it is first visible. Covering it stops the playback. */
 export function SignalPlayer({ signal }: { signal: Signal }): ReactElement {
   const { partner } = usePeople();
   const { tone, defaultPattern } = SIGNAL_KINDS[signal.kind];
   const { intensity, playPattern, stopPlayback } = usePatternPlayer(signal.kind);
   const isVisible = useIsScreenVisible();
   const hasPlayedRef = useRef(false);
-  useMarkSeenOnView('signals', signal.id, isVisible);
 
   function playSignal(): void {
     hasPlayedRef.current = true;

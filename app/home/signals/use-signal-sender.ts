@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+import { useTemporaryValue } from '@/hooks/use-temporary-value';
 import { t } from '@lingui/core/macro';
 
 import { useTapBlocker } from '@/components/tap-blocker';
@@ -11,10 +13,14 @@ import { hasErrorCode, NetworkError, ServerOutdatedError } from '@/services/api/
 
 import type { SignalKind } from './signal-kinds';
 
-interface SignalSender {
-  /** Shows the outcome in a toast, and resolves to whether the signal was sent. */
+const CONFIRMATION_DURATION_MS = 3000;
+
+export interface SignalSender {
+  /** Shows a failure in a toast, and resolves to whether the signal was sent. */
   sendSignal: (pattern: number[]) => Promise<boolean>;
   isSending: boolean;
+  /** The text that the button shows for a moment after a signal was sent. */
+  confirmation: string | undefined;
 }
 
 export function useSignalSender(kind: SignalKind): SignalSender {
@@ -24,6 +30,8 @@ export function useSignalSender(kind: SignalKind): SignalSender {
   const isOnline = useIsOnline();
   const showToast = useToast();
   const blockTaps = useTapBlocker();
+  const [isConfirmed, setIsConfirmed] = useTemporaryValue<boolean>(CONFIRMATION_DURATION_MS);
+  const confirmation = t`Sent to ${partnerName}`;
 
   function describeFailure(error: unknown): string {
     if (hasErrorCode(error, 'rate_limited')) return t`Slow down a little`;
@@ -36,6 +44,7 @@ export function useSignalSender(kind: SignalKind): SignalSender {
 
   const { runAction, isPending } = useAsyncAction(async (pattern: number[]) => {
     blockTaps();
+    setIsConfirmed(false);
     try {
       await createSignal(kind, pattern);
     } catch (error) {
@@ -43,8 +52,13 @@ export function useSignalSender(kind: SignalKind): SignalSender {
       throw error;
     }
     haptics.playHaptic('light');
-    showToast(t`Sent to ${partnerName}`);
+    setIsConfirmed(true);
+    AccessibilityInfo.announceForAccessibility(confirmation);
   });
 
-  return { sendSignal: runAction, isSending: isPending };
+  return {
+    sendSignal: runAction,
+    isSending: isPending,
+    confirmation: isConfirmed ? confirmation : undefined,
+  };
 }

@@ -1,3 +1,5 @@
+import { useRecords } from '@/hooks/use-records';
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
@@ -40,6 +42,7 @@ function NoGoalState({ editors }: { editors: GoalEditors }): ReactElement {
 
 export function FundSegment({ segmentControl }: SegmentProps): ReactElement {
   const { goals, isLoading } = useGoals();
+  useMarkViewed('contributions', useRecords('contributions').records);
   const editors = useGoalEditors();
   const openGoals = goals.filter(({ fund }) => !fund.isFinished);
   const onlyGoal = openGoals.length === 1 ? openGoals[0] : undefined;

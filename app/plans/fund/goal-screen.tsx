@@ -1,10 +1,11 @@
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { useGoals } from '@/hooks/use-goals';
 
-import { RecordScreen } from '../record-screen';
+import { RecordScreen } from '@/components/record-screen';
 import { GoalDetail } from './goal-detail';
 import { useGoalEditors } from './use-goal-editors';
 
@@ -12,6 +13,7 @@ export function GoalScreen({ navigation, route }: ScreenProps<'Goal'>): ReactEle
   const { goals, isLoading } = useGoals();
   const editors = useGoalEditors(navigation.goBack);
   const goal = goals.find(({ fund }) => fund.id === route.params.fundId);
+  useMarkViewed('contributions', goal?.contributions ?? []);
   return (
     <>
       <RecordScreen

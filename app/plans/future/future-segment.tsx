@@ -1,3 +1,4 @@
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { i18n } from '@lingui/core';
 import { plural, t } from '@lingui/core/macro';
 import { type ReactElement, useMemo } from 'react';
@@ -28,6 +29,7 @@ function renderGroupHeading(plan: Plan, previousPlan?: Plan): ReactElement | nul
 
 export function FutureSegment({ segmentControl }: SegmentProps): ReactElement {
   const { records, isLoading } = useRecords('plans');
+  useMarkViewed('plans', records);
   const { stepsByPlanId } = usePlanSteps();
   const { editorProps, addRecord, prefillRecord } = useEditor<Plan>();
   const plans = useMemo(() => sortPlans(records), [records]);

@@ -1,3 +1,4 @@
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 
@@ -9,7 +10,7 @@ import { type PlanStep, usePlanSteps } from '@/hooks/use-plan-steps';
 import { useRecords } from '@/hooks/use-records';
 
 import { STEP_MESSAGES } from '../record-messages';
-import { RecordScreen } from '../record-screen';
+import { RecordScreen } from '@/components/record-screen';
 import { PlanEditor } from './plan-editor';
 import { PlanOverview } from './plan-overview';
 import type { Plan } from './plan-status';
@@ -24,6 +25,7 @@ export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>): ReactEle
   const { editorProps, editRecord } = useEditor<Plan>();
   const [editedStep, setEditedStep] = useState<PlanStep>();
   const plan = plans.records.find(({ id }) => id === planId);
+  useMarkViewed('plans', [plan]);
   const steps = stepsByPlanId.get(planId) ?? [];
 
   return (

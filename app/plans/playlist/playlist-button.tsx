@@ -1,3 +1,5 @@
+import { useHasUnseen } from '@/hooks/use-has-unseen';
+import { formatNoticeLabel, NoticeDot } from '@/components/notice-dot';
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -21,12 +23,18 @@ const Tile = styled(Touchable)`
 
 export function PlaylistButton(): ReactElement {
   const navigation = useNavigation();
+  const hasUnseen = useHasUnseen();
+  const hasNotice = hasUnseen('songs');
   return (
-    <Tile aria-label={t`Our playlist`} onPress={() => navigation.navigate('Playlist')}>
+    <Tile
+      aria-label={formatNoticeLabel(t`Our playlist`, hasNotice)}
+      onPress={() => navigation.navigate('Playlist')}
+    >
       <Icon name="musical-notes-outline" size={18} />
       <AppText variant="tab" numberOfLines={1}>
         {t({ message: 'Playlist', comment: 'Label under an icon, at most 8 letters' })}
       </AppText>
+      {hasNotice && <NoticeDot />}
     </Tile>
   );
 }

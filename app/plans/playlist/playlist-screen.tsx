@@ -1,3 +1,4 @@
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
@@ -14,6 +15,7 @@ import { SONG_MESSAGES } from '../record-messages';
 
 export function PlaylistScreen(): ReactElement {
   const { records: songs, isLoading } = useRecords('songs');
+  useMarkViewed('songs', songs);
   const { editorProps, addRecord, editRecord } = useEditor<Song>();
   const songCount = songs.length;
   return (

@@ -1,3 +1,4 @@
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
@@ -7,7 +8,7 @@ import { ScrollBody } from '@/components/scrolling';
 import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';
 
-import { RecordScreen } from '../record-screen';
+import { RecordScreen } from '@/components/record-screen';
 import { type Song, SongCard } from './song-card';
 import { SongEditor } from './song-editor';
 
@@ -15,6 +16,7 @@ export function SongScreen({ navigation, route }: ScreenProps<'Song'>): ReactEle
   const { records, isLoading } = useRecords('songs');
   const { editorProps, editRecord } = useEditor<Song>();
   const song = records.find(({ id }) => id === route.params.songId);
+  useMarkViewed('songs', [song]);
   return (
     <>
       <RecordScreen title={t`Song`} isLoading={isLoading}>

@@ -1,5 +1,9 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import type { TabParamList } from '@/app/navigation/stack';
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { plural, t } from '@lingui/core/macro';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback } from 'react';
 
 import { EmptyState } from '@/components/empty-state';
 import { SwipeList } from '@/components/swipe-list';
@@ -12,12 +16,20 @@ import { VisionEditor } from './vision-editor';
 import { type VisionCard, VisionTile } from './vision-tile';
 import { VisionViewer } from './vision-viewer';
 
+type PlansProps = BottomTabScreenProps<TabParamList, 'Plans'>;
+
 export function VisionSegment({ segmentControl }: SegmentProps): ReactElement {
   const { records: cards, isLoading } = useRecords('visionCards');
+  useMarkViewed('vision-cards', cards);
   const { editorProps, addRecord, editRecord } = useEditor<VisionCard>();
-  const [viewedId, setViewedId] = useState<string>();
+  const navigation = useNavigation<PlansProps['navigation']>();
+  const viewedId = useRoute<PlansProps['route']>().params?.visionCardId;
   const viewedCard = cards.find(({ id }) => id === viewedId);
-  const viewCard = useCallback(({ id }: VisionCard) => setViewedId(id), []);
+  const viewCard = useCallback(
+    ({ id }: VisionCard) => navigation.setParams({ visionCardId: id }),
+    [navigation],
+  );
+  const closeViewer = (): void => navigation.setParams({ visionCardId: undefined });
   const cardCount = cards.length;
   const subtitle =
     cardCount > 0
@@ -28,7 +40,7 @@ export function VisionSegment({ segmentControl }: SegmentProps): ReactElement {
       : t`Things you're dreaming of`;
 
   function editViewedCard(card: VisionCard): void {
-    setViewedId(undefined);
+    closeViewer();
     editRecord(card);
   }
 
@@ -57,7 +69,7 @@ export function VisionSegment({ segmentControl }: SegmentProps): ReactElement {
         <VisionViewer
           card={viewedCard}
           onEdit={() => editViewedCard(viewedCard)}
-          onClose={() => setViewedId(undefined)}
+          onClose={closeViewer}
         />
       )}
       {editorProps && <VisionEditor {...editorProps} />}

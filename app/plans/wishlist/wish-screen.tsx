@@ -1,3 +1,4 @@
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
@@ -7,7 +8,7 @@ import { ScrollBody } from '@/components/scrolling';
 import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';
 
-import { RecordScreen } from '../record-screen';
+import { RecordScreen } from '@/components/record-screen';
 import type { Wish } from './wish';
 import { WishCard } from './wish-card';
 import { WishEditor } from './wish-editor';
@@ -16,6 +17,7 @@ export function WishScreen({ navigation, route }: ScreenProps<'Wish'>): ReactEle
   const { records, isLoading } = useRecords('wishItems');
   const { editorProps, editRecord } = useEditor<Wish>();
   const wish = records.find(({ id }) => id === route.params.wishId);
+  useMarkViewed('wish-items', [wish]);
   return (
     <>
       <RecordScreen title={t({ message: 'Wish', comment: 'Noun' })} isLoading={isLoading}>

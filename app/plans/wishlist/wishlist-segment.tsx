@@ -1,3 +1,4 @@
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { plural, t } from '@lingui/core/macro';
 import { type ReactElement, useMemo, useState } from 'react';
 import styled from 'styled-components/native';
@@ -62,6 +63,7 @@ export function WishlistSegment({ segmentControl }: SegmentProps): ReactElement 
   const { viewer, partner } = usePeople();
   const partnerName = partner.displayName;
   const { records: wishes, isLoading } = useRecords('wishItems');
+  useMarkViewed('wish-items', wishes);
   const { records: giftIdeas } = useRecords('giftIdeas');
   const wishEditor = useEditor<Wish>();
   const giftIdeaEditor = useEditor<GiftIdea>();

@@ -1,28 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { Touchable } from '@/components/touchable';
+import { ThreadButton } from '../thread-button';
 import { t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
 import { Avatar } from '@/components/avatar';
-import { Card, TouchableCard } from '@/components/card';
+import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Row, Spacer } from '@/components/layout';
 import { SyncBadge } from '@/components/sync-badge';
-import { getSpacing } from '@/constants/theme';
+import { getSize, getSpacing } from '@/constants/theme';
 import { usePeople } from '@/hooks/use-couple';
 import type { LocalRecord } from '@/services/outbox/pending-records';
 import { formatTime } from '@/utils/date-format';
 
 export type Gratitude = LocalRecord<'gratitudes'>;
 
-const ViewerCard = styled(TouchableCard)`
+const Bubble = styled(Card)`
+  gap: 0;
+  padding-bottom: ${getSpacing('sm')};
+`;
+
+const ViewerCard = styled(Bubble)`
+  padding-top: ${getSpacing('sm')};
   margin-left: ${getSpacing('xl')};
   border-bottom-right-radius: ${getSpacing('xs')};
 `;
 
-const PartnerCard = styled(Card)`
+const PartnerCard = styled(Bubble)`
   margin-right: ${getSpacing('xl')};
   border-bottom-left-radius: ${getSpacing('xs')};
+`;
+
+const EditButton = styled(Touchable)`
+  min-height: ${getSize('touchTarget')};
+  flex-direction: row;
+  align-items: center;
+  justify-content: space-between;
+  gap: ${getSpacing('sm')};
 `;
 
 interface GratitudeNoteProps {
@@ -36,9 +53,18 @@ export const GratitudeNote = memo(function GratitudeNote({
 }: GratitudeNoteProps): ReactElement {
   const { viewer, getPerson } = usePeople();
   const author = getPerson(note.authorId);
-  const content = (
-    <>
-      <AppText>{note.text}</AppText>
+  const navigation = useNavigation();
+  const NoteCard = author.isViewer ? ViewerCard : PartnerCard;
+  return (
+    <NoteCard $tone={author.tone}>
+      {author.isViewer ? (
+        <EditButton accessibilityHint={t`Edits this note`} onPress={() => onEdit(note)}>
+          <AppText>{note.text}</AppText>
+          <Icon name="pencil" size={16} color="primary" />
+        </EditButton>
+      ) : (
+        <AppText variant="serifSmall">{note.text}</AppText>
+      )}
       <Row $gap="sm">
         <Avatar person={author} size={24} />
         <AppText variant="label" color={author.tone} numberOfLines={1}>
@@ -46,20 +72,12 @@ export const GratitudeNote = memo(function GratitudeNote({
         </AppText>
         <Caption>{formatTime(note.createdAt, viewer.timeZone)}</Caption>
         <Spacer />
-        {author.isViewer && <Icon name="pencil" size={16} color="primary" />}
+        <ThreadButton
+          target={{ targetCollection: 'gratitudes', targetId: note.id }}
+          onPress={() => navigation.navigate('Gratitude', { gratitudeId: note.id })}
+        />
       </Row>
       <SyncBadge status={note.syncStatus} />
-    </>
-  );
-
-  if (!author.isViewer) return <PartnerCard $tone={author.tone}>{content}</PartnerCard>;
-  return (
-    <ViewerCard
-      $tone={author.tone}
-      accessibilityHint={t`Edits this note`}
-      onPress={() => onEdit(note)}
-    >
-      {content}
-    </ViewerCard>
+    </NoteCard>
   );
 });

@@ -1,3 +1,4 @@
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
@@ -37,6 +38,7 @@ export function GratitudeSegment({
   const today = useToday();
   const { records: notes, isLoading } = useRecords('gratitudes');
   const { editorProps, addRecord, editRecord } = useEditor<Gratitude>();
+  useMarkViewed('gratitudes', notes);
   const noteCount = notes.length;
   const subtitle =
     noteCount > 0

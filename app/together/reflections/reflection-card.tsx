@@ -1,15 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import { useResponses } from '@/hooks/use-responses';
+import { VisibilityBadge } from './visibility-badge';
+import { ThreadButton } from '../thread-button';
 import { t } from '@lingui/core/macro';
 import { memo, type ReactElement, useState } from 'react';
 import styled from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
-import { Badge } from '@/components/badge';
 import { Card } from '@/components/card';
 import { Column, SpacedRow, WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
 import { SyncBadge } from '@/components/sync-badge';
 import { getSpacing, type Tone } from '@/constants/theme';
-import { useAcceptedRecord } from '@/hooks/use-accepted-writes';
 import { usePeople } from '@/hooks/use-couple';
 import { useToday } from '@/hooks/use-now';
 import type { LocalRecord } from '@/services/outbox/pending-records';
@@ -30,23 +32,6 @@ const Quotation = styled(Column)<{ $tone: Tone }>`
   border-left-color: ${({ theme, $tone }) => theme.colors[$tone]};
 `;
 
-function VisibilityBadge({ reflection }: { reflection: Reflection }): ReactElement {
-  const { partner } = usePeople();
-  const partnerName = partner.displayName;
-  const isSharedOnServer = useAcceptedRecord('reflections', reflection.id)?.shared;
-  if (reflection.authorId === partner.id) {
-    return <Badge icon="heart" tone="accent" label={t`Shared by ${partnerName}`} />;
-  }
-  if (isSharedOnServer) {
-    const label = reflection.shared
-      ? t`Shared with ${partnerName}`
-      : t`Still shared with ${partnerName}`;
-    return <Badge icon="people" tone="accent" label={label} />;
-  }
-  if (reflection.shared) return <Badge icon="time-outline" label={t`Waiting to share`} />;
-  return <Badge icon="lock-closed" label={t`Private`} />;
-}
-
 interface ReflectionCardProps {
   reflection: Reflection;
   onEdit: (reflection: Reflection) => void;
@@ -57,7 +42,10 @@ export const ReflectionCard = memo(function ReflectionCard({
   onEdit,
 }: ReflectionCardProps): ReactElement {
   const { viewer, getPerson } = usePeople();
+  const navigation = useNavigation();
   const today = useToday();
+  const target = { targetCollection: 'reflections', targetId: reflection.id } as const;
+  const hasReplies = useResponses('comments', target).length > 0;
   const [isExpanded, setIsExpanded] = useState(false);
   const { text, createdAt } = reflection;
   const promptText = getPromptText(reflection);
@@ -78,20 +66,24 @@ export const ReflectionCard = memo(function ReflectionCard({
         </AppText>
       </Quotation>
       <SyncBadge status={reflection.syncStatus} />
-      {(isLong || author.isViewer) && (
-        <WrappingRow $gap="sm">
-          {isLong && (
-            <PillButton
-              label={isExpanded ? t`Show less` : t`Read more`}
-              onPress={() => setIsExpanded(!isExpanded)}
-            />
-          )}
-          {author.isViewer && <SharingButton reflection={reflection} />}
-          {author.isViewer && (
-            <PillButton label={t`Edit`} icon="pencil" onPress={() => onEdit(reflection)} />
-          )}
-        </WrappingRow>
-      )}
+      <WrappingRow $gap="sm">
+        {isLong && (
+          <PillButton
+            label={isExpanded ? t`Show less` : t`Read more`}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
+        {author.isViewer && <SharingButton reflection={reflection} />}
+        {author.isViewer && (
+          <PillButton label={t`Edit`} icon="pencil" onPress={() => onEdit(reflection)} />
+        )}
+        {(reflection.shared || hasReplies) && (
+          <ThreadButton
+            target={target}
+            onPress={() => navigation.navigate('Reflection', { reflectionId: reflection.id })}
+          />
+        )}
+      </WrappingRow>
     </Card>
   );
 });

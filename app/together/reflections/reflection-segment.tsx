@@ -1,3 +1,4 @@
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
@@ -56,6 +57,7 @@ export function ReflectionSegment({
   const { records: reflections, isLoading } = useRecords('reflections');
   const { prompt, showNextPrompt } = useReflectionPrompt(reflections);
   const { editorProps, addRecord, editRecord } = useEditor<Reflection>();
+  useMarkViewed('reflections', reflections);
   const promptCard = (
     <PromptCard promptText={prompt.promptText} onWrite={addRecord} onSkip={showNextPrompt} />
   );

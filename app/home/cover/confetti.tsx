@@ -12,19 +12,18 @@ interface ConfettiPiece {
   icon: IconName;
   tone: Tone;
   size: number;
-  position: { top: DimensionValue; left?: DimensionValue; right?: DimensionValue };
+  position: { top: number; left: DimensionValue };
 }
 
-/** The positions are near the edges, clear of the card's text. */
+/** The positions are along the top edge, clear of the cover's text and its photo button. */
 const PIECES: ConfettiPiece[] = [
-  { icon: 'sparkles', tone: 'accent', size: 22, position: { top: '8%', left: '4%' } },
-  { icon: 'heart', tone: 'accent', size: 16, position: { top: '9%', right: '5%' } },
-  { icon: 'star', tone: 'primary', size: 11, position: { top: '32%', left: '3%' } },
-  { icon: 'sparkles', tone: 'primary', size: 20, position: { top: '50%', right: '4%' } },
-  { icon: 'ellipse', tone: 'primary', size: 7, position: { top: '5%', left: '22%' } },
-  { icon: 'star', tone: 'accent', size: 12, position: { top: '30%', right: '3%' } },
-  { icon: 'heart', tone: 'primary', size: 15, position: { top: '52%', left: '5%' } },
-  { icon: 'ellipse', tone: 'accent', size: 7, position: { top: '4%', right: '20%' } },
+  { icon: 'sparkles', tone: 'accent', size: 22, position: { top: 14, left: '5%' } },
+  { icon: 'ellipse', tone: 'primary', size: 7, position: { top: 12, left: '20%' } },
+  { icon: 'heart', tone: 'primary', size: 15, position: { top: 26, left: '31%' } },
+  { icon: 'star', tone: 'accent', size: 12, position: { top: 10, left: '44%' } },
+  { icon: 'sparkles', tone: 'primary', size: 20, position: { top: 26, left: '56%' } },
+  { icon: 'ellipse', tone: 'accent', size: 7, position: { top: 12, left: '68%' } },
+  { icon: 'heart', tone: 'accent', size: 16, position: { top: 30, left: '74%' } },
 ];
 
 /** Fills its parent. The pieces appear one after another, or at once with reduced motion. */

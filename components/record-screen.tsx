@@ -1,3 +1,6 @@
+import { OrphanedReply } from '@/components/responses/orphaned-reply';
+import { ScrollBody } from '@/components/scrolling';
+import type { ResponseTarget } from '@/hooks/use-responses';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
@@ -9,21 +12,30 @@ import { BackHeader, Screen } from '@/components/screen';
 
 interface RecordScreenProps {
   title: string;
+  subtitle?: string;
   rightAction?: IconButtonProps;
   isLoading: boolean;
+  missingMessage?: string;
+  /** Keeps an unsent reply on screen after the record is gone. */
+  responseTarget?: ResponseTarget;
   /** Undefined if the phone does not have the record. */
   children: ReactElement | undefined;
 }
 
-/** The screen of one plan, goal, wish or song. Render its editors beside it, to outlive a deletion. */
+/** The screen of one record. Render its editors beside it, to outlive a deletion. */
 export function RecordScreen({
   isLoading,
+  responseTarget,
+  missingMessage = t`This has been deleted.`,
   children,
   ...headerProps
 }: RecordScreenProps): ReactElement {
   const content = children ?? (
     <MissingRecordState offlineMessage={t`Connect to open this.`}>
-      <EmptyState icon="leaf-outline" message={t`This has been deleted.`} />
+      <ScrollBody>
+        {responseTarget && <OrphanedReply target={responseTarget} />}
+        <EmptyState icon="leaf-outline" message={missingMessage} />
+      </ScrollBody>
     </MissingRecordState>
   );
   return (

@@ -1,3 +1,4 @@
+import { getSerifVariant, PartnerAnswerCard } from './partner-answer-card';
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -6,15 +7,19 @@ import { AppText, SectionLabel } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { SpacedRow } from '@/components/layout';
-import { useAnswerIndex } from '@/hooks/use-answers';
+import { useNewestAnswerIndex } from '@/hooks/use-answers';
 import { usePeople } from '@/hooks/use-couple';
 import { useTodaysQuestion } from '@/hooks/use-daily-questions';
 import { useUnseenIds } from '@/hooks/use-unseen';
 
-import { NextQuestionTime } from './next-question-time';
-import { useHasDraft } from './question-drafts';
-import { buildRound, hasUnseenReveal, type QuestionRound } from './question-rounds';
-import { StatusBadge } from './status-badge';
+import { NextQuestionTime } from '@/app/together/questions/next-question-time';
+import { useHasDraft } from '@/app/together/questions/question-drafts';
+import {
+  buildRound,
+  hasUnseenReveal,
+  type QuestionRound,
+} from '@/app/together/questions/question-rounds';
+import { StatusBadge } from '@/app/together/questions/status-badge';
 
 function getActionLabel(
   round: QuestionRound,
@@ -23,7 +28,6 @@ function getActionLabel(
   partnerName: string,
 ): string {
   if (isRevealUnseen) return t`See ${partnerName}'s answer`;
-  if (round.status === 'revealed') return t`Read your answers`;
   if (round.ownAnswer) return t`See your answer`;
   if (hasDraft) return t`Finish your answer`;
   return round.partnerAnswer
@@ -36,7 +40,7 @@ export function TodaysQuestionCard(): ReactElement | null {
   const navigation = useNavigation();
   const { partner } = usePeople();
   const { question, isLoading: isScheduleLoading } = useTodaysQuestion();
-  const { findAnswers, isLoading: areAnswersLoading } = useAnswerIndex();
+  const { findAnswers, isLoading: areAnswersLoading } = useNewestAnswerIndex();
   const hasDraft = useHasDraft(question);
   const unseenIds = useUnseenIds('answers');
 
@@ -53,21 +57,32 @@ export function TodaysQuestionCard(): ReactElement | null {
   const round = buildRound(question, findAnswers);
   const isRevealUnseen = hasUnseenReveal(round, unseenIds);
   const isDone = round.ownAnswer !== undefined && !isRevealUnseen;
+  const nextQuestionTime = <NextQuestionTime startsAt={question.endsAt} />;
+  const openQuestion = (): void =>
+    navigation.navigate('Tabs', { screen: 'Together', params: { segment: 'question' } });
+
+  if (isDone && round.status === 'revealed' && round.partnerAnswer) {
+    return (
+      <PartnerAnswerCard
+        answer={round.partnerAnswer}
+        footer={nextQuestionTime}
+        onPress={openQuestion}
+      />
+    );
+  }
   return (
     <Card>
       <SpacedRow>
         <SectionLabel>{t`Today's question`}</SectionLabel>
         <StatusBadge round={round} />
       </SpacedRow>
-      <AppText variant="serif">{round.text}</AppText>
+      <AppText variant={getSerifVariant(round.text)}>{round.text}</AppText>
       <Button
         label={getActionLabel(round, isRevealUnseen, hasDraft, partner.displayName)}
         variant={isDone ? 'tinted' : 'filled'}
-        onPress={() =>
-          navigation.navigate('Tabs', { screen: 'Together', params: { segment: 'question' } })
-        }
+        onPress={openQuestion}
       />
-      {isDone && <NextQuestionTime startsAt={question.endsAt} />}
+      {isDone && nextQuestionTime}
     </Card>
   );
 }
