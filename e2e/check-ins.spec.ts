@@ -18,9 +18,11 @@ test("a deleted check-in leaves the partner's list", async ({ server, openApp })
   await ann.createRecord('check-ins', { mood: 2 });
   await ben.createRecord('check-ins', { mood: 5 });
   const [annApp, benApp] = await Promise.all([openApp(ann), openApp(ben)]);
+  await benApp.pressButton(/^From Ann/);
   await benApp.pressButton('Recent check-ins');
   await expect(benApp.getText(/day: /)).toHaveText(['Your day: Great', "Ann's day: Low"]);
 
+  await annApp.pressButton(/Your day: Low/);
   await annApp.pressButton('Edit check-in');
   await annApp.pressButton('Delete check-in');
   await annApp.pressButton('Delete');

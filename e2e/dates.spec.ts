@@ -18,7 +18,7 @@ test.describe('on 1 February of a common year', () => {
 
     await expect(app.getText('27 days')).toBeVisible();
     await app.pressButton('Back');
-    await expect(app.getText('Leap day · in 27 days')).toBeVisible();
+    await expect(app.getButton('Leap day · in 27 days')).toBeVisible();
   });
 });
 
@@ -30,12 +30,12 @@ test.describe('shortly before midnight', () => {
     await ann.createRecord('anniversaries', { title: 'We met', date: '2020-01-09' });
     const app = await openApp(ann);
     await expect(app.getText('Day 11')).toBeVisible();
-    await expect(app.getText('We met · tomorrow')).toBeVisible();
+    await expect(app.getButton('We met · tomorrow')).toBeVisible();
 
     await app.page.clock.fastForward('10:00');
 
     await expect(app.getText('Day 12')).toBeVisible();
-    await expect(app.getText('We met · today')).toBeVisible();
+    await expect(app.page.getByRole('heading', { name: 'We met' })).toBeVisible();
   });
 });
 

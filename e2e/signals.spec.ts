@@ -60,7 +60,7 @@ test.describe('a heartbeat', () => {
   test('plays its pattern when its push is opened (acceptance 5)', async ({ openApp }) => {
     const annApp = await openApp(ann);
     await annApp.pressButton('Heartbeat');
-    await benApp.getText('Ann sent a heartbeat').waitFor();
+    await benApp.getText('A heartbeat').waitFor();
     await pauseClock(benApp);
 
     await openLatestPush(benApp, ben);
@@ -77,7 +77,7 @@ test.describe('a heartbeat', () => {
   test("appears on the partner's Home", async () => {
     await sendHeartbeat(ann);
 
-    await expect(benApp.getText('Ann sent a heartbeat')).toBeVisible();
+    await expect(benApp.getText('A heartbeat')).toBeVisible();
   });
 
   test('plays once it has synced, when its push starts the app', async () => {

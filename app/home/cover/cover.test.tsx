@@ -1,7 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { MEMORY, mockPhotoSelection, waitForRequestBody } from '@/testing/memories';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { renderApp } from '@/testing/render-app';
+import { pressButton, renderApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
+
+const UPDATE_COUPLE = 'PATCH /couples/couple-id';
 
 let environment;
 
@@ -31,14 +34,14 @@ test('the count advances when the app returns to the foreground on a later day',
 test("without anniversaries, the countdown is to the start date's", async () => {
   await renderApp(environment);
 
-  expect(await screen.findByText('1 year together · in 355 days')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('1 year together · in 355 days')).toBeOnTheScreen();
 });
 
 test('an ordinary day has no celebration', async () => {
   await renderApp(environment);
 
   await screen.findByText(/^1 year together/);
-  expect(screen.queryByText('A day to celebrate')).toBeNull();
+  expect(screen.queryByText('Keep it as a memory')).toBeNull();
 });
 
 test('a hundredth day is celebrated', async () => {
@@ -49,7 +52,7 @@ test('a hundredth day is celebrated', async () => {
   expect(await screen.findByText('100 days together')).toBeOnTheScreen();
 });
 
-test('an anniversary is celebrated on its day', async () => {
+test('an anniversary appears once on its day', async () => {
   environment.api.addRecord('anniversaries', {
     title: 'We met',
     date: '2020-01-08',
@@ -58,6 +61,64 @@ test('an anniversary is celebrated on its day', async () => {
 
   await renderApp(environment);
 
-  await screen.findByText('A day to celebrate');
-  expect(screen.getByText('We met')).toBeOnTheScreen();
+  await screen.findByText('Today · Day 11');
+  expect(screen.getAllByText(/We met/)).toHaveLength(1);
+});
+
+test('the second countdown is to the nearest plan that is not done', async () => {
+  const { api } = environment;
+  api.addRecord('plans', { title: 'Booked', targetDate: '2027-01-10', status: 'done' });
+  api.addRecord('plans', { title: 'Ben lands', targetDate: '2027-01-20', status: 'planned' });
+  api.addRecord('plans', { title: 'Kyoto', targetDate: '2027-04-01', status: 'planned' });
+
+  await renderApp(environment);
+
+  expect(await screen.findByLabelText('Ben lands · in 12 days')).toBeOnTheScreen();
+});
+
+describe('the cover photo', () => {
+  async function openCoverSheet() {
+    environment.api.addRecord('memories', { ...MEMORY, title: 'Snow', photoKeys: ['snow-key'] });
+    await renderApp(environment);
+    await pressButton(/cover photo$/);
+  }
+
+  test('can be chosen from the library', async () => {
+    await openCoverSheet();
+    mockPhotoSelection(environment, 1);
+    await pressButton('Choose a photo');
+
+    await pressButton('Save');
+
+    expect(await waitForRequestBody(environment, UPDATE_COUPLE)).toEqual({ coverPhotoKey: expect.any(String) });
+  });
+
+  test('can be chosen from a memory', async () => {
+    await openCoverSheet();
+    await fireEvent.press(await screen.findByRole('radio', { name: 'Snow, photo 1' }));
+
+    await pressButton('Save');
+
+    expect(await waitForRequestBody(environment, UPDATE_COUPLE)).toEqual({ coverPhotoKey: 'snow-key' });
+  });
+
+  test('can be removed', async () => {
+    environment.api.couple.coverPhotoKey = 'snow-key';
+    await openCoverSheet();
+    await pressButton('Remove photo 1');
+
+    await pressButton('Save');
+
+    expect(await waitForRequestBody(environment, UPDATE_COUPLE)).toEqual({ coverPhotoKey: null });
+  });
+
+  test('cannot come from a capsule that the viewer has not opened', async () => {
+    const { api } = environment;
+    const capsule = { ...MEMORY, id: 'capsule-id', isCapsule: true, isSealed: false, photoKeys: ['capsule-key'] };
+    api.addUnseenItem('memories', api.addRecord('memories', capsule));
+
+    await openCoverSheet();
+
+    expect(await screen.findAllByRole('radio')).toHaveLength(1);
+  });
 });

@@ -5,6 +5,7 @@ import { pressButton, renderApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 
 const MARK_SEEN = 'POST /couples/couple-id/seen';
+const UNSEEN_ROW = /heartbeat.*, something new$/;
 const SENT_AT = '2027-01-08T11:48:00Z';
 const HEARTBEAT = {
   id: 'signal-id',
@@ -61,7 +62,7 @@ describe('a heartbeat opened from Home', () => {
   beforeEach(async () => {
     addSignal();
     await renderApp(environment);
-    await screen.findByText('New');
+    await screen.findByLabelText(UNSEEN_ROW);
   });
 
   test('plays one haptic per beat', async () => {
@@ -85,7 +86,7 @@ describe('a heartbeat opened from Home', () => {
     await pressButton('Back');
 
     await screen.findByText('Ann & Ben');
-    await waitFor(() => expect(screen.queryByText('New')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText(UNSEEN_ROW)).toBeNull());
   });
 
   test('is no longer new after playing offline', async () => {
@@ -95,7 +96,7 @@ describe('a heartbeat opened from Home', () => {
     await pressButton('Back');
 
     await screen.findByText('Ann & Ben');
-    await waitFor(() => expect(screen.queryByText('New')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText(UNSEEN_ROW)).toBeNull());
   });
 
   test('plays offline, and is marked seen after reconnecting', async () => {
@@ -110,11 +111,21 @@ describe('a heartbeat opened from Home', () => {
   });
 });
 
+test('playing the newest of several heartbeats marks them all as seen', async () => {
+  addSignal();
+  addSignal({ id: 'second-id' });
+  await renderApp(environment);
+
+  await pressButton(/^2 heartbeats/);
+
+  await waitFor(() => expect(environment.api.listRecords('unseenItems')).toEqual([]));
+});
+
 test('opening a second heartbeat stops the first', async () => {
   addSignal({ pattern: [2000, 2000] });
   addSignal({ id: 'second-id' });
   await renderApp(environment);
-  await screen.findByText('New');
+  await screen.findByLabelText(UNSEEN_ROW);
   jest.useFakeTimers();
   await act(() => openPush());
   await act(() => jest.advanceTimersByTimeAsync(1000));
@@ -161,6 +172,7 @@ describe('a push that starts the app', () => {
 describe('the list of recent signals', () => {
   async function openList() {
     await renderApp(environment);
+    await pressButton('Everything from Ben');
     await pressButton('Recent signals');
   }
 
