@@ -1,6 +1,3 @@
-import { OrphanedReply } from '@/components/responses/orphaned-reply';
-import { ScrollBody } from '@/components/scrolling';
-import type { ResponseTarget } from '@/hooks/use-responses';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
@@ -8,7 +5,10 @@ import { EmptyState, LoadingState } from '@/components/empty-state';
 import { FailedWritesBanner } from '@/components/failed-writes-banner';
 import type { IconButtonProps } from '@/components/icon-button';
 import { MissingRecordState } from '@/components/missing-record-state';
+import { OrphanedReply } from '@/components/responses/orphaned-reply';
 import { BackHeader, Screen } from '@/components/screen';
+import { ScrollBody } from '@/components/scrolling';
+import type { ResponseTarget } from '@/hooks/use-responses';
 
 interface RecordScreenProps {
   title: string;

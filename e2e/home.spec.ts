@@ -111,7 +111,11 @@ const KINDS = [
   {
     description: 'A new date to remember',
     createRecord: () =>
-      ann.createRecord('anniversaries', { title: 'We met', date: '2020-09-01', recursYearly: true }),
+      ann.createRecord('anniversaries', {
+        title: 'We met',
+        date: '2020-09-01',
+        recursYearly: true,
+      }),
     expectedText: 'We met',
   },
 ];

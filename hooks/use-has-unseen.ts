@@ -1,10 +1,10 @@
-import { addDays } from '@/utils/dates';
-import { useToday } from './use-now';
-import { RECENT_DAY_COUNT } from './use-signals';
 import { useMemo } from 'react';
 
 import type { SeenCollection } from '@/services/api/types';
+import { addDays } from '@/utils/dates';
 
+import { useToday } from './use-now';
+import { RECENT_DAY_COUNT } from './use-signals';
 import { useUnseenItems } from './use-unseen';
 
 /** The function tells whether any of `collections` has an unseen record, reply or reaction. */

@@ -1,8 +1,10 @@
-import { ActivityScreen } from './activity/activity-screen';
-import { CheckInScreen } from './check-ins/check-in-screen';
 import { Stack } from '@/app/navigation/stack';
+import { GratitudeScreen } from '@/app/together/gratitude/gratitude-screen';
+import { ReflectionScreen } from '@/app/together/reflections/reflection-screen';
 import { WidgetHelpScreen } from '@/app/widgets/widget-help-screen';
 
+import { ActivityScreen } from './activity/activity-screen';
+import { CheckInScreen } from './check-ins/check-in-screen';
 import { CheckInsScreen } from './check-ins/check-ins-screen';
 import { DatesScreen } from './dates/dates-screen';
 import { RecentSignalsScreen } from './signals/recent-signals-screen';
@@ -17,5 +19,7 @@ export const homeRoutes = (
     <Stack.Screen name="CheckIns" component={CheckInsScreen} />
     <Stack.Screen name="CheckIn" component={CheckInScreen} />
     <Stack.Screen name="Activity" component={ActivityScreen} />
+    <Stack.Screen name="Gratitude" component={GratitudeScreen} />
+    <Stack.Screen name="Reflection" component={ReflectionScreen} />
   </>
 );

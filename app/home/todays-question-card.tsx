@@ -1,16 +1,6 @@
-import { getSerifVariant, PartnerAnswerCard } from './partner-answer-card';
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-
-import { AppText, SectionLabel } from '@/components/app-text';
-import { Button } from '@/components/button';
-import { Card } from '@/components/card';
-import { SpacedRow } from '@/components/layout';
-import { useNewestAnswerIndex } from '@/hooks/use-answers';
-import { usePeople } from '@/hooks/use-couple';
-import { useTodaysQuestion } from '@/hooks/use-daily-questions';
-import { useUnseenIds } from '@/hooks/use-unseen';
 
 import { NextQuestionTime } from '@/app/together/questions/next-question-time';
 import { useHasDraft } from '@/app/together/questions/question-drafts';
@@ -20,6 +10,16 @@ import {
   type QuestionRound,
 } from '@/app/together/questions/question-rounds';
 import { StatusBadge } from '@/app/together/questions/status-badge';
+import { AppText, SectionLabel } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { SpacedRow } from '@/components/layout';
+import { useNewestAnswerIndex } from '@/hooks/use-answers';
+import { usePeople } from '@/hooks/use-couple';
+import { useTodaysQuestion } from '@/hooks/use-daily-questions';
+import { useUnseenIds } from '@/hooks/use-unseen';
+
+import { getSerifVariant, PartnerAnswerCard } from './partner-answer-card';
 
 function getActionLabel(
   round: QuestionRound,

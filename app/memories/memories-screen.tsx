@@ -12,6 +12,7 @@ import { Column, FlexColumn, Row } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
 import { Header, TabScreen } from '@/components/screen';
 import { useTapBlocker } from '@/components/tap-blocker';
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { useCoupleSession } from '@/hooks/use-couple-session';
 import { useRecords } from '@/hooks/use-records';
 
@@ -53,6 +54,7 @@ export function MemoriesScreen({
       ),
     [records, getCapsuleState, isLoadingCapsules],
   );
+  useMarkViewed('memories', memories);
   const matches = useMemo(() => searchMemories(memories, deferredQuery), [memories, deferredQuery]);
   const { rows, measureList } = useTimelineRows(matches, isGrid);
   const subtitle = useMemo(() => formatMemoryCounts(records), [records]);

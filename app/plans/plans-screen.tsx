@@ -1,10 +1,10 @@
-import { useHasUnseen } from '@/hooks/use-has-unseen';
 import { t } from '@lingui/core/macro';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import type { TabParamList } from '@/app/navigation/stack';
 import { SegmentedControl } from '@/components/segmented-control';
+import { useHasUnseen } from '@/hooks/use-has-unseen';
 
 import { FundSegment } from './fund/fund-segment';
 import { FutureSegment } from './future/future-segment';

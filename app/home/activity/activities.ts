@@ -1,6 +1,4 @@
 /** Turns the viewer's unseen items into the rows of "From Sam". */
-import groupBy from 'lodash/groupBy';
-
 import type { SeenCollection, UnseenItem } from '@/services/api/types';
 import type { Collection, SyncedRecord } from '@/services/sync/collections';
 import type { Selection } from '@/services/sync/selections';
@@ -73,14 +71,21 @@ export function buildActivities(items: UnseenItem[], records: { id: string }[]):
     return record && ({ collection, record } as TaggedRecord);
   }
 
-  const activities = items.flatMap((item) => {
+  const activitiesById = new Map<string, Activity>();
+  for (const item of items) {
     const subject = findRecord(item.collection, item.recordId);
     const target = findRecord(item.targetCollection, item.targetId);
-    if (!subject || (item.targetId && !target)) return [];
-    return { ...subject, id: getGroupKey(subject), visibleAt: item.createdAt, target };
-  });
-  return Object.values(groupBy(activities, 'id')).map((group) => ({
-    ...group[0],
-    unseenIds: group.map(({ record }) => record.id),
-  }));
+    if (!subject || (item.targetId && !target)) continue;
+    const id = getGroupKey(subject);
+    const activity: Activity = activitiesById.get(id) ?? {
+      ...subject,
+      id,
+      visibleAt: item.createdAt,
+      target,
+      unseenIds: [],
+    };
+    activity.unseenIds.push(item.recordId);
+    activitiesById.set(id, activity);
+  }
+  return [...activitiesById.values()];
 }

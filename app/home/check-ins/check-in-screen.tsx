@@ -26,7 +26,7 @@ import { SignalButtons } from '../signals/signal-buttons';
 import { useFormatTimestamp } from '../timestamp';
 
 export function CheckInScreen({ route, navigation }: ScreenProps<'CheckIn'>): ReactElement {
-  const { checkInId, commentId } = route.params;
+  const { checkInId } = route.params;
   const { records, isLoading } = useRecords('checkIns');
   const checkIn = records.find(({ id }) => id === checkInId);
   const { partner, getPerson } = usePeople();
@@ -54,7 +54,7 @@ export function CheckInScreen({ route, navigation }: ScreenProps<'CheckIn'>): Re
         {checkIn && (
           <ConversationBody
             target={target}
-            commentId={commentId}
+
             footer={isViewer ? undefined : <SignalButtons />}
           >
             <Card $tone={tone}>

@@ -1,4 +1,3 @@
-import { FormPhotosField } from '@/components/photos/photos-field';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { msg, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
@@ -7,6 +6,7 @@ import { array, type InferType, number, object, string } from 'yup';
 
 import { EditorSheet } from '@/components/editor-sheet';
 import { FormTextField } from '@/components/fields/text-field';
+import { FormPhotosField } from '@/components/photos/photos-field';
 import type { DeletionMessages } from '@/components/record-messages';
 import { useToast } from '@/components/toast';
 import { TEXT_LIMITS } from '@/constants/limits';
@@ -54,7 +54,10 @@ export function CheckInSheet({ record: checkIn, onClose }: EditorProps<CheckIn>)
     if (await waitForAcceptance(checkInId)) showToast(t`Check-in shared with ${partnerName}`);
   }
 
-  async function saveCheckIn({ mood, note, photoKeys }: CheckInValues, original?: CheckIn): Promise<void> {
+  async function saveCheckIn(
+    { mood, note, photoKeys }: CheckInValues,
+    original?: CheckIn,
+  ): Promise<void> {
     const fields = { mood, note: note || null, photoKey: photoKeys[0] ?? null };
     if (original) return updateRecord(original, fields);
     void confirmDelivery(await createRecord(fields));

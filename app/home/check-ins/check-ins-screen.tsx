@@ -1,10 +1,10 @@
-import { useMarkViewed } from '@/components/use-mark-viewed';
 import { t } from '@lingui/core/macro';
 import { type ReactElement } from 'react';
 
 import { EmptyState } from '@/components/empty-state';
 import { RecordList } from '@/components/record-list';
 import { BackHeader, Screen } from '@/components/screen';
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { usePeople } from '@/hooks/use-couple';
 import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';

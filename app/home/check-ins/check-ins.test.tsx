@@ -1,8 +1,8 @@
-import { mockPhotoSelection } from '@/testing/memories';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildErrorResponse } from '@/testing/fake-api';
 import { ANN, BEN } from '@/testing/fixtures';
+import { mockPhotoSelection } from '@/testing/memories';
 import { fillField, pressButton, renderApp, restartApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 
@@ -155,7 +155,11 @@ describe('an opened check-in', () => {
 
     await fireEvent.press(screen.getByRole('checkbox', { name: 'Loved' }));
 
-    await waitFor(() => expect(environment.api.listRecords('reactions')).toMatchObject([{ targetCollection: 'check-ins', kind: 'love' }]));
+    await waitFor(() =>
+      expect(environment.api.listRecords('reactions')).toMatchObject([
+        { targetCollection: 'check-ins', kind: 'love' },
+      ]),
+    );
   });
 
   test('leads to the earlier check-ins', async () => {

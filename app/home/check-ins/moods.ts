@@ -1,7 +1,7 @@
-import type { Person } from '@/hooks/use-couple';
 import { t } from '@lingui/core/macro';
 
 import type { IconName } from '@/components/icon';
+import type { Person } from '@/hooks/use-couple';
 
 export interface Mood {
   /** The API's value, which is never shown. */

@@ -1,6 +1,6 @@
-import { MEMORY, mockPhotoSelection, waitForRequestBody } from '@/testing/memories';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { MEMORY, mockPhotoSelection, waitForRequestBody } from '@/testing/memories';
 import { pressButton, renderApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 
@@ -90,7 +90,9 @@ describe('the cover photo', () => {
 
     await pressButton('Save');
 
-    expect(await waitForRequestBody(environment, UPDATE_COUPLE)).toEqual({ coverPhotoKey: expect.any(String) });
+    expect(await waitForRequestBody(environment, UPDATE_COUPLE)).toEqual({
+      coverPhotoKey: expect.any(String),
+    });
   });
 
   test('can be chosen from a memory', async () => {
@@ -99,7 +101,9 @@ describe('the cover photo', () => {
 
     await pressButton('Save');
 
-    expect(await waitForRequestBody(environment, UPDATE_COUPLE)).toEqual({ coverPhotoKey: 'snow-key' });
+    expect(await waitForRequestBody(environment, UPDATE_COUPLE)).toEqual({
+      coverPhotoKey: 'snow-key',
+    });
   });
 
   test('can be removed', async () => {
@@ -114,7 +118,13 @@ describe('the cover photo', () => {
 
   test('cannot come from a capsule that the viewer has not opened', async () => {
     const { api } = environment;
-    const capsule = { ...MEMORY, id: 'capsule-id', isCapsule: true, isSealed: false, photoKeys: ['capsule-key'] };
+    const capsule = {
+      ...MEMORY,
+      id: 'capsule-id',
+      isCapsule: true,
+      isSealed: false,
+      photoKeys: ['capsule-key'],
+    };
     api.addUnseenItem('memories', api.addRecord('memories', capsule));
 
     await openCoverSheet();

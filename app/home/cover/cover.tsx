@@ -1,3 +1,4 @@
+import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import styled from 'styled-components/native';
@@ -41,7 +42,7 @@ export function Cover(): ReactElement {
   const { records: anniversaries, isLoading } = useAcceptedRecords('anniversaries');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [title, ...otherTitles] = new Set(listCelebrations(startDate, anniversaries, today));
-  const dayNumber = calculateDaysTogether(startDate, today).toLocaleString();
+  const dayNumber = i18n.number(calculateDaysTogether(startDate, today));
   const date = formatDate(startDate);
   return (
     <Column $gap="xs">

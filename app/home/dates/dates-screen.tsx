@@ -1,4 +1,3 @@
-import { useMarkViewed } from '@/components/use-mark-viewed';
 import { plural, t } from '@lingui/core/macro';
 import { type ReactElement, useMemo } from 'react';
 
@@ -7,6 +6,7 @@ import { EmptyState } from '@/components/empty-state';
 import { RecordList } from '@/components/record-list';
 import { BackHeader, Screen } from '@/components/screen';
 import { Starters } from '@/components/starters';
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { usePeople } from '@/hooks/use-couple';
 import { useEditor } from '@/hooks/use-editor';
 import { useToday } from '@/hooks/use-now';

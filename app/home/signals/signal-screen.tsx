@@ -1,4 +1,3 @@
-import { useMarkViewed } from '@/components/use-mark-viewed';
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { type ReactElement, useMemo } from 'react';
@@ -7,6 +6,7 @@ import type { ScreenProps } from '@/app/navigation/stack';
 import { EmptyState } from '@/components/empty-state';
 import { MissingRecordState } from '@/components/missing-record-state';
 import { BackHeader, Screen } from '@/components/screen';
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { useRecords } from '@/hooks/use-records';
 
 import { SIGNAL_KINDS } from './signal-kinds';

@@ -1,6 +1,5 @@
-import { AccessibilityInfo } from 'react-native';
-import { useTemporaryValue } from '@/hooks/use-temporary-value';
 import { t } from '@lingui/core/macro';
+import { AccessibilityInfo } from 'react-native';
 
 import { useTapBlocker } from '@/components/tap-blocker';
 import { useToast } from '@/components/toast';
@@ -8,6 +7,7 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { usePeople } from '@/hooks/use-couple';
 import { useAdapters, useIsOnline } from '@/hooks/use-services';
 import { useCreateSignal } from '@/hooks/use-signals';
+import { useTemporaryValue } from '@/hooks/use-temporary-value';
 import { describeError } from '@/services/api/error-messages';
 import { hasErrorCode, NetworkError, ServerOutdatedError } from '@/services/api/errors';
 

@@ -1,6 +1,6 @@
 import { plural } from '@lingui/core/macro';
 
-import { getOccurrenceInYear, getYear } from '@/utils/relationship-dates';
+import { isAnniversaryOf } from '@/utils/relationship-dates';
 import { createSearchMatcher, normalizeForSearch } from '@/utils/search';
 
 import type { Memory } from '../memory';
@@ -34,10 +34,8 @@ export function searchMemories(memories: Memory[], query: string): Memory[] {
 
 /** Returns the memories of today's date in earlier years. */
 export function listMemoriesOnThisDay(memories: Memory[], today: string): Memory[] {
-  const year = getYear(today);
   return memories.filter(
-    ({ isCapsule, happenedOn }) =>
-      !isCapsule && happenedOn < today && getOccurrenceInYear(happenedOn, year) === today,
+    ({ isCapsule, happenedOn }) => !isCapsule && isAnniversaryOf(happenedOn, today),
   );
 }
 

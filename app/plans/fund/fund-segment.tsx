@@ -1,5 +1,3 @@
-import { useRecords } from '@/hooks/use-records';
-import { useMarkViewed } from '@/components/use-mark-viewed';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
@@ -9,8 +7,10 @@ import { EmptyState, LoadingState } from '@/components/empty-state';
 import { Column } from '@/components/layout';
 import { ScrollBody } from '@/components/scrolling';
 import { Starters } from '@/components/starters';
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { getSpacing } from '@/constants/theme';
 import { useGoals } from '@/hooks/use-goals';
+import { useRecords } from '@/hooks/use-records';
 
 import { type SegmentProps, SegmentScreen } from '../segment-screen';
 import { EarlierGoals } from './earlier-goals';

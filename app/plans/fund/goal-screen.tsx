@@ -1,11 +1,11 @@
-import { useMarkViewed } from '@/components/use-mark-viewed';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/stack';
+import { RecordScreen } from '@/components/record-screen';
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { useGoals } from '@/hooks/use-goals';
 
-import { RecordScreen } from '@/components/record-screen';
 import { GoalDetail } from './goal-detail';
 import { useGoalEditors } from './use-goal-editors';
 

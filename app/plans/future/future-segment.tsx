@@ -1,4 +1,3 @@
-import { useMarkViewed } from '@/components/use-mark-viewed';
 import { i18n } from '@lingui/core';
 import { plural, t } from '@lingui/core/macro';
 import { type ReactElement, useMemo } from 'react';
@@ -7,6 +6,7 @@ import { SectionLabel } from '@/components/app-text';
 import { EmptyState } from '@/components/empty-state';
 import { Starters } from '@/components/starters';
 import { SwipeList } from '@/components/swipe-list';
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { useEditor } from '@/hooks/use-editor';
 import { usePlanSteps } from '@/hooks/use-plan-steps';
 import { useRecords } from '@/hooks/use-records';

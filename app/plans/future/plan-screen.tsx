@@ -1,16 +1,16 @@
-import { useMarkViewed } from '@/components/use-mark-viewed';
 import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { SectionLabel } from '@/components/app-text';
+import { RecordScreen } from '@/components/record-screen';
 import { SwipeList } from '@/components/swipe-list';
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { useEditor } from '@/hooks/use-editor';
 import { type PlanStep, usePlanSteps } from '@/hooks/use-plan-steps';
 import { useRecords } from '@/hooks/use-records';
 
 import { STEP_MESSAGES } from '../record-messages';
-import { RecordScreen } from '@/components/record-screen';
 import { PlanEditor } from './plan-editor';
 import { PlanOverview } from './plan-overview';
 import type { Plan } from './plan-status';

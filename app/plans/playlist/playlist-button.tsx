@@ -1,5 +1,3 @@
-import { useHasUnseen } from '@/hooks/use-has-unseen';
-import { formatNoticeLabel, NoticeDot } from '@/components/notice-dot';
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -7,8 +5,10 @@ import styled from 'styled-components/native';
 
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
+import { formatNoticeLabel, NoticeDot } from '@/components/notice-dot';
 import { Touchable } from '@/components/touchable';
 import { getColor, getRadius, getSize } from '@/constants/theme';
+import { useHasUnseen } from '@/hooks/use-has-unseen';
 
 /** It extends past its header slot into the gap, so that the title stays centred. */
 const Tile = styled(Touchable)`

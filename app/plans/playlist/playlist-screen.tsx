@@ -1,4 +1,3 @@
-import { useMarkViewed } from '@/components/use-mark-viewed';
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
@@ -6,6 +5,7 @@ import { EmptyState } from '@/components/empty-state';
 import { FailedWritesBanner } from '@/components/failed-writes-banner';
 import { BackHeader, Screen } from '@/components/screen';
 import { SwipeList } from '@/components/swipe-list';
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';
 

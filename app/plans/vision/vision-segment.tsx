@@ -1,12 +1,12 @@
+import { plural, t } from '@lingui/core/macro';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import type { TabParamList } from '@/app/navigation/stack';
-import { useMarkViewed } from '@/components/use-mark-viewed';
-import { plural, t } from '@lingui/core/macro';
 import { type ReactElement, useCallback } from 'react';
 
+import type { TabParamList } from '@/app/navigation/stack';
 import { EmptyState } from '@/components/empty-state';
 import { SwipeList } from '@/components/swipe-list';
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';
 

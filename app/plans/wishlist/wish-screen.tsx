@@ -1,14 +1,14 @@
-import { useMarkViewed } from '@/components/use-mark-viewed';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { Button } from '@/components/button';
+import { RecordScreen } from '@/components/record-screen';
 import { ScrollBody } from '@/components/scrolling';
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';
 
-import { RecordScreen } from '@/components/record-screen';
 import type { Wish } from './wish';
 import { WishCard } from './wish-card';
 import { WishEditor } from './wish-editor';

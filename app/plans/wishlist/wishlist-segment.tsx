@@ -1,4 +1,3 @@
-import { useMarkViewed } from '@/components/use-mark-viewed';
 import { plural, t } from '@lingui/core/macro';
 import { type ReactElement, useMemo, useState } from 'react';
 import styled from 'styled-components/native';
@@ -8,6 +7,7 @@ import { EmptyState } from '@/components/empty-state';
 import { FilterChips } from '@/components/filter-chips';
 import { Icon } from '@/components/icon';
 import { SwipeList } from '@/components/swipe-list';
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { getSpacing } from '@/constants/theme';
 import { usePeople } from '@/hooks/use-couple';
 import { useEditor } from '@/hooks/use-editor';

@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { Touchable } from '@/components/touchable';
-import { ThreadButton } from '../thread-button';
 import { t } from '@lingui/core/macro';
+import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 
@@ -11,10 +9,13 @@ import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Row, Spacer } from '@/components/layout';
 import { SyncBadge } from '@/components/sync-badge';
+import { Touchable } from '@/components/touchable';
 import { getSize, getSpacing } from '@/constants/theme';
 import { usePeople } from '@/hooks/use-couple';
 import type { LocalRecord } from '@/services/outbox/pending-records';
 import { formatTime } from '@/utils/date-format';
+
+import { ThreadButton } from '../thread-button';
 
 export type Gratitude = LocalRecord<'gratitudes'>;
 
@@ -63,7 +64,7 @@ export const GratitudeNote = memo(function GratitudeNote({
           <Icon name="pencil" size={16} color="primary" />
         </EditButton>
       ) : (
-        <AppText variant="serifSmall">{note.text}</AppText>
+        <AppText variant="title">{note.text}</AppText>
       )}
       <Row $gap="sm">
         <Avatar person={author} size={24} />

@@ -21,7 +21,7 @@ import { GratitudeEditor } from './gratitude-editor';
 import type { Gratitude } from './gratitude-note';
 
 export function GratitudeScreen({ route }: ScreenProps<'Gratitude'>): ReactElement {
-  const { gratitudeId, commentId } = route.params;
+  const { gratitudeId } = route.params;
   const { records, isLoading } = useRecords('gratitudes');
   const note = records.find(({ id }) => id === gratitudeId);
   const { partner, getPerson } = usePeople();
@@ -45,7 +45,7 @@ export function GratitudeScreen({ route }: ScreenProps<'Gratitude'>): ReactEleme
         responseTarget={target}
       >
         {note && (
-          <ConversationBody target={target} commentId={commentId}>
+          <ConversationBody target={target}>
             <Card $tone={author.tone}>
               <Row $gap="sm">
                 <Avatar person={author} />

@@ -1,4 +1,3 @@
-import { useMarkViewed } from '@/components/use-mark-viewed';
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
@@ -8,6 +7,7 @@ import { EmptyState } from '@/components/empty-state';
 import { Divider, Row } from '@/components/layout';
 import { Header, TabScreen } from '@/components/screen';
 import { SwipeList } from '@/components/swipe-list';
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { getSpacing } from '@/constants/theme';
 import { useUser } from '@/hooks/use-account';
 import { useEditor } from '@/hooks/use-editor';

@@ -1,8 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useResponses } from '@/hooks/use-responses';
-import { VisibilityBadge } from './visibility-badge';
-import { ThreadButton } from '../thread-button';
 import { t } from '@lingui/core/macro';
+import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, useState } from 'react';
 import styled from 'styled-components/native';
 
@@ -14,12 +11,15 @@ import { SyncBadge } from '@/components/sync-badge';
 import { getSpacing, type Tone } from '@/constants/theme';
 import { usePeople } from '@/hooks/use-couple';
 import { useToday } from '@/hooks/use-now';
+import { useResponses } from '@/hooks/use-responses';
 import type { LocalRecord } from '@/services/outbox/pending-records';
 import { formatRelativeDate } from '@/utils/date-format';
 import { getLocalDate } from '@/utils/dates';
 
+import { ThreadButton } from '../thread-button';
 import { getPromptText } from './prompts';
 import { SharingButton } from './sharing-button';
+import { VisibilityBadge } from './visibility-badge';
 
 export type Reflection = LocalRecord<'reflections'>;
 

@@ -18,7 +18,7 @@ import { VisibilityBadge } from './visibility-badge';
 
 /** A reflection that is private again keeps its replies for its author, and takes no new ones. */
 export function ReflectionScreen({ route }: ScreenProps<'Reflection'>): ReactElement {
-  const { reflectionId, commentId } = route.params;
+  const { reflectionId } = route.params;
   const { records, isLoading } = useRecords('reflections');
   const reflection = records.find(({ id }) => id === reflectionId);
   const promptText = reflection && getPromptText(reflection);
@@ -35,7 +35,7 @@ export function ReflectionScreen({ route }: ScreenProps<'Reflection'>): ReactEle
       responseTarget={target}
     >
       {reflection && (
-        <ConversationBody target={target} commentId={commentId} isReadOnly={!reflection.shared}>
+        <ConversationBody target={target} isReadOnly={!reflection.shared}>
           <Card>
             <VisibilityBadge reflection={reflection} />
             {promptText ? <AppText color="textMuted">{promptText}</AppText> : null}

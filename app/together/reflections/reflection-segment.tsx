@@ -1,4 +1,3 @@
-import { useMarkViewed } from '@/components/use-mark-viewed';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
@@ -10,6 +9,7 @@ import { Row, WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
 import { Header, TabScreen } from '@/components/screen';
 import { SwipeList } from '@/components/swipe-list';
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { useUser } from '@/hooks/use-account';
 import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';

@@ -36,7 +36,7 @@ async def seed_demo_couple(settings: Settings) -> None:
         sam = await create_demo_user(client, mailer, "Sam")
         await pair_users(noor, sam, (now - RELATIONSHIP_DURATION).date())
         clock.advance_time(PAIRED_DURATION)
-        for seed_area in (seed_home, seed_together, seed_memories, seed_plans):
+        for seed_area in (seed_together, seed_memories, seed_plans, seed_home):
             await seed_area(noor, sam, now)
         for user in (noor, sam):
             await user.call_api("POST", "/auth/logout")
