@@ -15,7 +15,7 @@ import { formatDaysLeft } from '@/utils/relationship-dates';
 
 const Chip = styled(Touchable)`
   min-height: ${getSize('touchTarget')};
-  min-width: 36%;
+  min-width: 118px;
   flex-shrink: 1;
   align-self: stretch;
   flex-direction: row;

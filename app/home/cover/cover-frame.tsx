@@ -1,5 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import styled, { ThemeProvider, useTheme } from 'styled-components/native';
 
 import { TintGradient } from '@/components/card';
@@ -22,7 +23,7 @@ const Content = styled.View`
 `;
 
 /** It fades in above the content, and grows with it. */
-const Scrim = styled(LinearGradient)`
+const ScrimArea = styled.View`
   position: absolute;
   top: -32px;
   right: 0;
@@ -69,7 +70,13 @@ export function CoverFrame({
         {isCelebrating && <Confetti />}
         <Content>
           {photoKey ? (
-            <Scrim colors={['transparent', theme.colors.photoScrim]} locations={[0, 0.35]} />
+            <ScrimArea>
+              <LinearGradient
+                colors={['transparent', theme.colors.photoScrim]}
+                locations={[0, 0.5]}
+                style={StyleSheet.absoluteFill}
+              />
+            </ScrimArea>
           ) : null}
           {children}
         </Content>
