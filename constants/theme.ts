@@ -30,7 +30,16 @@ const tokens = {
 };
 
 export type TextVariant =
-  'tab' | 'caption' | 'label' | 'body' | 'bodyStrong' | 'title' | 'serif' | 'display' | 'hero';
+  | 'tab'
+  | 'caption'
+  | 'label'
+  | 'body'
+  | 'bodyStrong'
+  | 'title'
+  | 'serifSmall'
+  | 'serif'
+  | 'display'
+  | 'hero';
 type TextVariants = Record<TextVariant, Font & { fontSize: number; lineHeight: number }>;
 
 function buildTextVariants(fonts: Fonts): TextVariants {
@@ -41,6 +50,7 @@ function buildTextVariants(fonts: Fonts): TextVariants {
     body: { ...fonts.regular, fontSize: 16, lineHeight: 22 },
     bodyStrong: { ...fonts.bold, fontSize: 16, lineHeight: 22 },
     title: { ...fonts.bold, fontSize: 18, lineHeight: 24 },
+    serifSmall: { ...fonts.serif, fontSize: 18, lineHeight: 24 },
     serif: { ...fonts.serif, fontSize: 22, lineHeight: 29 },
     display: { ...fonts.serif, fontSize: 34, lineHeight: 42 },
     hero: { ...fonts.serif, fontSize: 60, lineHeight: 68 },

@@ -46,7 +46,7 @@ function PastAnswers({ today }: { today: string }): ReactElement | null {
       {round.answers.map(({ id, userId, text }) => (
         <Row key={id} $gap="sm">
           <Avatar person={getPerson(userId)} size={24} />
-          <AppText variant="title" numberOfLines={2}>
+          <AppText variant="serifSmall" numberOfLines={2}>
             {text ?? t`A photo`}
           </AppText>
         </Row>

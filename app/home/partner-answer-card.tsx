@@ -16,7 +16,7 @@ const MAX_LARGE_TEXT_LENGTH = 60;
 
 /** Long text steps down, which keeps the signal buttons on the first screenful. */
 export function getSerifVariant(text: string): TextVariant {
-  return text.length > MAX_LARGE_TEXT_LENGTH ? 'title' : 'serif';
+  return text.length > MAX_LARGE_TEXT_LENGTH ? 'serifSmall' : 'serif';
 }
 
 interface PartnerAnswerCardProps {

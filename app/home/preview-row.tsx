@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
+import { Badge } from '@/components/badge';
 import { Icon, type IconName, IconTile } from '@/components/icon';
 import { FlexColumn } from '@/components/layout';
 import { formatNoticeLabel, NoticeDot } from '@/components/notice-dot';
@@ -29,7 +30,7 @@ interface PreviewRowProps {
   photoKey?: string | null;
   isUnseen?: boolean;
   /** Replaces the chevron. */
-  trailing?: ReactNode;
+  action?: { label: string; icon: IconName };
   onPress: () => void;
 }
 
@@ -42,11 +43,12 @@ export function PreviewRow({
   tone,
   photoKey,
   isUnseen,
-  trailing = <Icon name="chevron-forward" size={18} color="textMuted" />,
+  action,
   onPress,
 }: PreviewRowProps): ReactElement {
+  const label = [title, subtitle, action?.label].filter(Boolean).join(', ');
   return (
-    <Container aria-label={formatNoticeLabel(`${title}, ${subtitle}`, isUnseen)} onPress={onPress}>
+    <Container aria-label={formatNoticeLabel(label, isUnseen)} onPress={onPress}>
       <View>
         {photoKey ? (
           <PhotoFrame $size={42}>
@@ -63,7 +65,13 @@ export function PreviewRow({
         </AppText>
         <Caption>{subtitle}</Caption>
       </FlexColumn>
-      <View>{trailing}</View>
+      <View>
+        {action ? (
+          <Badge {...action} tone={tone} />
+        ) : (
+          <Icon name="chevron-forward" size={18} color="textMuted" />
+        )}
+      </View>
     </Container>
   );
 }

@@ -2,7 +2,6 @@ import { t } from '@lingui/core/macro';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Badge } from '@/components/badge';
 import { useTapBlocker } from '@/components/tap-blocker';
 import { usePeople } from '@/hooks/use-couple';
 
@@ -41,7 +40,7 @@ export function ActivityRow({ activity }: { activity: Activity }): ReactElement 
       tone="accent"
       photoKey={getActivityPhotoKey(activity)}
       isUnseen={activity.unseenIds.length > 0}
-      trailing={isHeartbeat ? <Badge label={t`Feel it`} icon="play" tone="accent" /> : undefined}
+      action={isHeartbeat ? { label: t`Feel it`, icon: 'play' } : undefined}
       onPress={openActivity}
     />
   );

@@ -20,7 +20,8 @@ let environment;
 
 function addSignal(fields = {}) {
   const signal = environment.api.addRecord('signals', { ...HEARTBEAT, ...fields });
-  if (signal.senderId === BEN.id) environment.api.addUnseenItem('signals', signal);
+  if (signal.senderId === BEN.id)
+    environment.api.addUnseenItem('signals', signal).createdAt = signal.sentAt;
 }
 
 function openPush(signalId = 'signal-id') {
@@ -66,13 +67,13 @@ describe('a heartbeat opened from Home', () => {
   });
 
   test('plays one haptic per beat', async () => {
-    await pressButton('Feel it');
+    await pressButton(UNSEEN_ROW);
 
     await waitForHapticCount(3);
   });
 
   test('can be replayed', async () => {
-    await pressButton('Feel it');
+    await pressButton(UNSEEN_ROW);
     await waitForHapticCount(3);
 
     await pressButton('Feel it again');
@@ -81,7 +82,7 @@ describe('a heartbeat opened from Home', () => {
   });
 
   test('is no longer new', async () => {
-    await pressButton('Feel it');
+    await pressButton(UNSEEN_ROW);
 
     await pressButton('Back');
 
@@ -91,7 +92,7 @@ describe('a heartbeat opened from Home', () => {
 
   test('is no longer new after playing offline', async () => {
     await act(() => environment.network.setOnline(false));
-    await pressButton('Feel it');
+    await pressButton(UNSEEN_ROW);
 
     await pressButton('Back');
 
@@ -101,7 +102,7 @@ describe('a heartbeat opened from Home', () => {
 
   test('plays offline, and is marked seen after reconnecting', async () => {
     await act(() => environment.network.setOnline(false));
-    await pressButton('Feel it');
+    await pressButton(UNSEEN_ROW);
     await waitForHapticCount(3);
     await pressButton('Back');
 

@@ -13,6 +13,7 @@ import { BackHeader, Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
 import { SyncBadge } from '@/components/sync-badge';
 import { useToast } from '@/components/toast';
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { useUser } from '@/hooks/use-account';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useCoupleSession, useOutboxEntries } from '@/hooks/use-couple-session';
@@ -73,6 +74,8 @@ export function MemoryDetail({
   const isAuthor = memory.authorId === useUser().id;
   const isEditable = isAuthor && (capsuleState === null || capsuleState === 'refused');
   const messages = memory.isCapsule ? CAPSULE_MESSAGES : MEMORY_MESSAGES;
+  // A capsule is seen when the viewer opens it.
+  useMarkViewed('memories', memory.isCapsule ? [] : [memory]);
 
   const deleteAction = useAsyncAction(async () => {
     if (!(await confirmAction(buildDeleteDialog(i18n._(messages.deleteQuestion))))) return;

@@ -64,7 +64,7 @@ export const GratitudeNote = memo(function GratitudeNote({
           <Icon name="pencil" size={16} color="primary" />
         </EditButton>
       ) : (
-        <AppText variant="title">{note.text}</AppText>
+        <AppText variant="serifSmall">{note.text}</AppText>
       )}
       <Row $gap="sm">
         <Avatar person={author} size={24} />
