@@ -11,6 +11,7 @@ import { PillButton } from '@/components/pill-button';
 import { Touchable } from '@/components/touchable';
 import { getColor, getRadius, getSize } from '@/constants/theme';
 import { usePeople } from '@/hooks/use-couple';
+import { useCoupleNames } from '@/hooks/use-couple-names';
 import { useNow } from '@/hooks/use-now';
 import { formatTime } from '@/utils/date-format';
 import { getLocalDate, getZonedInstant } from '@/utils/dates';
@@ -53,7 +54,7 @@ function PartnerTime(): ReactElement | null {
 export function HomeHeader({ onCheckIn }: { onCheckIn: () => void }): ReactElement {
   const navigation = useNavigation();
   const { viewer, partner } = usePeople();
-  const viewerName = viewer.displayName;
+  const names = useCoupleNames();
   const partnerName = partner.displayName;
   return (
     <Row $gap="sm">
@@ -68,7 +69,7 @@ export function HomeHeader({ onCheckIn }: { onCheckIn: () => void }): ReactEleme
       </AvatarPair>
       <FlexColumn $gap="none">
         <AppText variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-          {t`${viewerName} & ${partnerName}`}
+          {names}
         </AppText>
         <PartnerTime />
       </FlexColumn>

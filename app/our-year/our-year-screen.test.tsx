@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { MEMORY, openMemories } from '@/testing/memories';
 import { addRevealedAnswers } from '@/testing/our-year';
-import { findButton, pressButton } from '@/testing/render-app';
+import { findButton, pressButton, renderApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 
 let environment;
@@ -20,6 +20,28 @@ test('Memories opens the current year, even without any memory', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Our sixth year' })).toBeOnTheScreen();
   expect(await findButton('Harvest Moon, Neil Young')).toBeOnTheScreen();
+});
+
+test('on the anniversary, Home opens the year that has just ended', async () => {
+  api.couple = { ...api.couple, startDate: '2023-01-08' };
+  await renderApp(environment);
+
+  await pressButton('Look back on our year');
+
+  expect(await screen.findByRole('heading', { name: 'Our fourth year' })).toBeOnTheScreen();
+});
+
+test('a birthday does not offer to look back', async () => {
+  api.addRecord('anniversaries', {
+    title: "Ben's birthday",
+    date: '1995-01-08',
+    recursYearly: true,
+  });
+
+  await renderApp(environment);
+
+  await screen.findByRole('heading', { name: "Ben's birthday" });
+  expect(screen.queryByText('Look back on our year')).toBeNull();
 });
 
 test('an earlier year can be chosen', async () => {

@@ -7,9 +7,9 @@ import { TintGradient } from '@/components/card';
 import { Logo } from '@/components/logo';
 import { Photo } from '@/components/photos/photo';
 import { getRadius, getSpacing } from '@/constants/theme';
+import { useCoupleNames } from '@/hooks/use-couple-names';
 
 import { formatYearTitle } from './relationship-years';
-import { useCoupleNames } from './use-couple-names';
 import type { YearReview } from './year-review';
 
 const SCRIM_FADE_HEIGHT = 72;

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { LookBackPill } from '@/app/our-year/look-back-pill';
 import { AppText } from '@/components/app-text';
 import { WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
@@ -29,6 +30,7 @@ export function Celebration({ title, otherTitles, dayNumber }: CelebrationProps)
         </AppText>
       ))}
       <WrappingRow $gap="sm">
+        <LookBackPill />
         <PillButton
           label={t`Keep it as a memory`}
           icon="images-outline"

@@ -3,13 +3,13 @@ import { plural, t } from '@lingui/core/macro';
 import { type DialogOptions, useConfirm } from '@/components/dialog';
 import { PALETTES } from '@/constants/palettes';
 import { usePeople } from '@/hooks/use-couple';
+import { useCoupleNames } from '@/hooks/use-couple-names';
 import { type FileExport, useFileExport } from '@/hooks/use-file-export';
 import { useToday } from '@/hooks/use-now';
 import { usePhotoPreviews } from '@/hooks/use-photo-previews';
 import { usePhotoDataUriLoader } from '@/hooks/use-photos';
 import { useAdapters, useServices } from '@/hooks/use-services';
 
-import { useCoupleNames } from '../use-couple-names';
 import type { YearReview } from '../year-review';
 import { renderBook } from './book-document';
 import { loadBookFonts } from './book-fonts';

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 
-import { usePeople } from '@/hooks/use-couple';
+import { usePeople } from './use-couple';
 
 export function useCoupleNames(): string {
   const { viewer, partner } = usePeople();
