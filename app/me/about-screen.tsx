@@ -60,7 +60,7 @@ function buildVisibilityRows(): InfoRow[] {
     {
       icon: 'lock-closed-outline',
       title: t`Kept from your partner`,
-      subtitle: t`Your email, your devices, reflections you haven't shared, and each answer until they give theirs.`,
+      subtitle: t`Your email, your devices, your gift ideas, reflections you haven't shared, and each answer until they give theirs.`,
     },
     {
       icon: 'hourglass-outline',

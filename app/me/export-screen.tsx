@@ -84,7 +84,7 @@ export function ExportScreen(): ReactElement {
         )}
         <ErrorText message={errorMessage} />
         <Caption isCentered>
-          {t`Your own private reflections are included. Hidden answers, the contents of sealed capsules and your partner's private reflections aren't.`}
+          {t`Your own private reflections and gift ideas are included. Hidden answers, the contents of sealed capsules and what your partner keeps private aren't.`}
         </Caption>
       </ScrollBody>
     </Screen>

@@ -11,25 +11,30 @@ import { useAdapters } from '@/hooks/use-services';
 export function FinishedExportCard({ uri, mimeType }: ExportFile): ReactElement {
   const { sharing } = useAdapters();
   const [isSaved, setIsSaved] = useState(false);
-  const save = useAsyncAction(async () => {
+  const saveAction = useAsyncAction(async () => {
     if (await sharing.saveFile?.(uri)) setIsSaved(true);
   });
-  const share = useAsyncAction(() => sharing.shareFile(uri, mimeType));
+  const shareAction = useAsyncAction(() => sharing.shareFile(uri, mimeType));
   const saveErrorMessage =
-    save.errorMessage && t`Couldn't save it there. Free up some space, or try another folder.`;
+    saveAction.errorMessage &&
+    t`Couldn't save it there. Free up some space, or try another folder.`;
   return (
     <Card>
       <AppText variant="bodyStrong" accessibilityLiveRegion="polite">
         {isSaved ? t`Saved to your folder` : t`Your export is ready`}
       </AppText>
-      <Button label={t`Save to a folder`} isBusy={save.isPending} onPress={save.runAction} />
+      <Button
+        label={t`Save to a folder`}
+        isBusy={saveAction.isPending}
+        onPress={saveAction.runAction}
+      />
       <Button
         label={t({ message: 'Share', context: 'share sheet' })}
         variant="tinted"
-        isDisabled={save.isPending}
-        onPress={share.runAction}
+        isDisabled={saveAction.isPending}
+        onPress={shareAction.runAction}
       />
-      <ErrorText message={saveErrorMessage ?? share.errorMessage} />
+      <ErrorText message={saveErrorMessage ?? shareAction.errorMessage} />
     </Card>
   );
 }
