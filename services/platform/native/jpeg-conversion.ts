@@ -12,6 +12,8 @@ const SAMPLE_DIMENSIONS = { width: 64, height: 64 };
 const CHANNEL_COUNT = 4;
 const ALPHA_OFFSET = 3;
 const MAX_CHANNEL_VALUE = 255;
+/** Resampling can round the alpha of an opaque image, such as a screenshot, to just below 255. */
+const MIN_OPAQUE_ALPHA = 250;
 
 /** Releases the bitmap after `callback`, because garbage collection would keep several in memory. */
 async function withImage<Result>(
@@ -56,7 +58,7 @@ async function hasTransparency(image: ImageRef): Promise<boolean> {
     withPngFile(sample, readPixels),
   );
   return pixels.some(
-    (value, index) => index % CHANNEL_COUNT === ALPHA_OFFSET && value < MAX_CHANNEL_VALUE,
+    (value, index) => index % CHANNEL_COUNT === ALPHA_OFFSET && value < MIN_OPAQUE_ALPHA,
   );
 }
 

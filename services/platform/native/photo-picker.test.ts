@@ -15,7 +15,7 @@ import { nativePhotoPicker } from './photo-picker';
 jest.mock('expo-file-system', () => ({ File: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
@@ -130,6 +130,14 @@ test.each([
   const { uris } = await pickAssets([buildAsset('a.png', { pixel })]);
 
   expect(imagesByUri.get(uris[0]).pixel).toEqual(expectedPixel);
+});
+
+test.each([255, 253])('an image with alpha=%i is not decoded in JavaScript', async (alpha) => {
+  File.mockClear();
+
+  await pickAssets([buildAsset('screenshot.png', { pixel: [10, 20, 30, alpha] })]);
+
+  expect(File.mock.calls.flat()).toEqual(['64x64.png', 'picked/screenshot.png']);
 });
 
 test('maxCount holds when the picker ignores its selection limit', async () => {
