@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildErrorResponse } from '@/testing/fake-api';
 import { BEN, COUPLE_ID } from '@/testing/fixtures';
 import { emitServerEvent } from '@/testing/questions';
 import { fillField, findButton, pressButton } from '@/testing/render-app';
@@ -202,4 +203,18 @@ test("a goal with the partner's contribution cannot be deleted", async () => {
 
   await screen.findByText('Ben has added to this goal, so it can be finished but not deleted.');
   expect(screen.queryByRole('button', { name: 'Delete goal' })).toBeNull();
+});
+
+test('a refused contribution does not count towards the goal', async () => {
+  environment.api.setHandler(`POST /couples/${COUPLE_ID}/contributions`, () =>
+    buildErrorResponse(422, 'invalid_request'),
+  );
+  await renderFunds(JAPAN);
+  await pressButton('Add a contribution');
+  await fillField('Amount', '250');
+
+  await pressButton('Save');
+
+  await findButton('Review');
+  expect(screen.getByText('€1,000 to go')).toBeOnTheScreen();
 });
