@@ -22,6 +22,10 @@ function requeueEntry(entry: StoredEntry, errorCode: StoredEntry['errorCode']): 
   return isRefused ? { ...entry, status: 'queued', errorCode: null } : entry;
 }
 
+export function isSameFund({ goalName, currency }: Fields, fund: SingleFund | null): boolean {
+  return goalName === fund?.goalName && currency === fund?.currency;
+}
+
 function convertFundEntry(
   entry: StoredEntry,
   activeFund: ActiveFund,
@@ -29,7 +33,7 @@ function convertFundEntry(
 ): StoredEntry {
   const { goalName, goalAmount, currency } = { ...entry.baseRecord, ...entry.fields } as Fields;
   const { currency: chosenCurrency, ...editedFields } = entry.fields;
-  const isCached = goalName === cachedFund?.goalName && currency === cachedFund?.currency;
+  const isCached = isSameFund({ goalName, currency }, cachedFund);
   const isApplied = entry.status === 'acknowledged' || (entry.mayBeApplied && isCached);
   const changesCurrency = chosenCurrency !== undefined && chosenCurrency !== activeFund.currency;
   const fund = { goalName, goalAmount, currency, isFinished: false };

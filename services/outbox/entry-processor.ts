@@ -2,7 +2,7 @@ import pick from 'lodash/pick';
 
 import type { ApiClient } from '@/services/api/client';
 import { ApiError, hasErrorCode } from '@/services/api/errors';
-import { isSingleton } from '@/services/sync/collections';
+import { isUnconfirmedFirstGoal, mergeFirstGoal } from '@/services/fund-migration/first-goal';
 import type { RecordCache } from '@/services/sync/record-cache';
 import type { SyncEngine } from '@/services/sync/sync-engine';
 
@@ -11,6 +11,7 @@ import { hasContent, type OutboxEntry } from './outbox-entry';
 import { findPhotoToUpload, listBasePhotoKeys, listLocalPhotoKeys } from './photo-keys';
 import type { PhotoQueue } from './photo-queue';
 import { sendEntry } from './send-entry';
+import { findSyncedRecord } from './synced-record';
 
 const MAX_REPEAT_COUNT = 5;
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 426, 429];
@@ -71,6 +72,10 @@ export class EntryProcessor {
 
   private async sendWrite(entry: OutboxEntry): Promise<StepOutcome> {
     const { api, outbox, coupleId } = this.options;
+    if (isUnconfirmedFirstGoal(entry)) {
+      if (!(await this.syncCache())) return 'retry';
+      if (await mergeFirstGoal(entry, this.options)) return 'advanced';
+    }
     if (!(await outbox.markEntrySent(entry))) return 'advanced';
     try {
       await sendEntry(api, coupleId, entry, this.signal);
@@ -99,18 +104,24 @@ export class EntryProcessor {
     return isPermanentFailure(error, repeatCount) ? this.failEntry(entry, error) : 'retry';
   }
 
-  private async rebaseEntry(entry: OutboxEntry): Promise<StepOutcome> {
-    const { cache, outbox, sync } = this.options;
+  /** Resolves to whether the cache is up to date. */
+  private async syncCache(): Promise<boolean> {
+    const { sync } = this.options;
     await sync.requestSync();
-    if (sync.status.getState().error || this.signal.aborted) return 'retry';
+    return !sync.status.getState().error && !this.signal.aborted;
+  }
 
-    const { target, recordId } = entry;
-    const serverRecord = isSingleton(target)
-      ? cache.summary.getState()[target]
-      : (await cache.listItems(target)).find(({ id }) => id === recordId);
+  private async rebaseEntry(entry: OutboxEntry): Promise<StepOutcome> {
+    const { cache, outbox } = this.options;
+    if (!(await this.syncCache())) return 'retry';
+
+    const serverRecord = await findSyncedRecord(cache, entry);
     if (!serverRecord)
-      return this.failEntry(entry, new ApiError(404, 'not_found', `id=${recordId} is deleted`));
-    await outbox.rebaseEntry(entry.id, { ...serverRecord });
+      return this.failEntry(
+        entry,
+        new ApiError(404, 'not_found', `id=${entry.recordId} is deleted`),
+      );
+    await outbox.rebaseEntry(entry.id, serverRecord);
     return 'advanced';
   }
 
