@@ -2,13 +2,13 @@ import { plural, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useOutboxEntries } from '@/hooks/use-couple-session';
+import { useFailedChangeCount } from '@/hooks/use-unsent-work';
 
 import { Banner } from './banner';
 
 export function FailedWritesBanner(): ReactElement | null {
   const navigation = useNavigation();
-  const failedCount = useOutboxEntries(({ status }) => status === 'failed').length;
+  const failedCount = useFailedChangeCount();
   if (failedCount === 0) return null;
   return (
     <Banner

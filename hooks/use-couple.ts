@@ -42,10 +42,12 @@ export function useCouple(): Couple & { syncStatus?: SyncStatus } {
   const couple = useStore(useCoupleSession().cache.summary, (summary) => summary.couple);
   const entries = useOutboxEntries(({ target }) => target === 'couple');
   if (!couple) throw new Error('useCouple requires a completed first sync');
+  const editedFields = listAcceptedEntries(entries).flatMap(({ fields }) => Object.entries(fields));
+  const startDateEntries = entries.filter(({ fields }) => 'startDate' in fields);
   return {
     ...couple,
-    ...listAcceptedEntries(entries).at(-1)?.fields,
-    syncStatus: getSyncStatus(entries),
+    ...Object.fromEntries(editedFields),
+    syncStatus: getSyncStatus(startDateEntries),
   };
 }
 

@@ -34,6 +34,10 @@ export function useUnsentChangeCount(): number {
   return useOutboxEntries(isUnsentChange).length;
 }
 
+export function useFailedChangeCount(): number {
+  return useOutboxEntries((entry) => isUnsentChange(entry) && entry.status === 'failed').length;
+}
+
 /** Returns the unsent text of the user's dissolved couples. It reads local storage only. */
 function useDissolvedTexts(): string[] {
   const adapters = useAdapters();

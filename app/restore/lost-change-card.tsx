@@ -22,7 +22,7 @@ const BLOCKER_MESSAGES: Record<SendBlocker, MessageDescriptor> = {
 };
 
 function getVisibleText(target: Mutation['target'], fields: Fields): string {
-  if (target === 'couple') return formatDate(String(fields.startDate));
+  if ('startDate' in fields) return formatDate(String(fields.startDate));
   // A capsule that was never sent is still sealed.
   return joinTextFields({ target, fields: fields.isCapsule ? { title: fields.title } : fields });
 }

@@ -56,8 +56,9 @@ function VersionChoice({ entry, record }: ConflictProps & { record: Fields }): R
   const edit = { target, operation, recordId, fields, baseRecord: record };
   const text = joinTextFields(entry);
   const [commonField] = listTextFields({ target, fields: omit(record, Object.keys(fields)) });
+  const isUnique = isSingleton(target) || target === 'answers';
   // Unlike text, a photo cannot be copied before its version is discarded.
-  const canKeepBoth = !isSingleton(target) && listLocalPhotoKeys(entry).length > 0;
+  const canKeepBoth = !isUnique && listLocalPhotoKeys(entry).length > 0;
 
   return (
     <Card>

@@ -9,11 +9,17 @@ import { SpacedRow, WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
 import { useCopyText } from '@/components/use-copy-text';
 import { useCoupleSession } from '@/hooks/use-couple-session';
+import { useCachedItems } from '@/hooks/use-records';
 import { describeErrorCode } from '@/services/api/error-messages';
 import type { ErrorCode } from '@/services/api/types';
-import { getEntryText, listTextFields, type OutboxEntry } from '@/services/outbox/outbox-entry';
+import {
+  type Fields,
+  getEntryText,
+  listTextFields,
+  type OutboxEntry,
+} from '@/services/outbox/outbox-entry';
 import { buildCopyMutation } from '@/services/outbox/record-copy';
-import { isSingleton } from '@/services/sync/collections';
+import { getDefinition, isSingleton } from '@/services/sync/collections';
 
 import { getEntryTitle } from './entry-titles';
 import { FailedEntryEditor } from './failed-entry-editor';
@@ -52,6 +58,23 @@ function RetryButtons({ entry }: { entry: OutboxEntry }): ReactElement {
   );
 }
 
+/** Renders nothing if the record's parent is deleted, because the server would refuse the copy. */
+function AddAsNewButton({ entry }: { entry: OutboxEntry }): ReactElement | null {
+  const { replaceEntry } = useEntryActions(entry);
+  const tombstones = useCachedItems('tombstones');
+  const { parentField } = getDefinition(entry.target);
+  const record: Fields = { ...entry.baseRecord };
+  const parentId = parentField && record[parentField];
+  if (parentId && tombstones?.some(({ id }) => id === parentId)) return null;
+  return (
+    <PillButton
+      label={t`Add as new`}
+      isFilled
+      onPress={() => replaceEntry(buildCopyMutation(entry))}
+    />
+  );
+}
+
 interface FailedEntryCardProps {
   entry: OutboxEntry;
   /** Replaces the entry's own, if that reason no longer holds. */
@@ -62,7 +85,7 @@ export function FailedEntryCard({
   entry,
   errorCode = entry.errorCode,
 }: FailedEntryCardProps): ReactElement {
-  const { replaceEntry, discardEntry } = useEntryActions(entry);
+  const { discardEntry } = useEntryActions(entry);
   const copyText = useCopyText();
   const text = getEntryText(entry);
   const isRecordEdit = entry.operation === 'update' && !isSingleton(entry.target);
@@ -85,13 +108,7 @@ export function FailedEntryCard({
         }
       />
       <WrappingRow $gap="sm">
-        {canAddAsNew && (
-          <PillButton
-            label={t`Add as new`}
-            isFilled
-            onPress={() => replaceEntry(buildCopyMutation(entry))}
-          />
-        )}
+        {canAddAsNew && <AddAsNewButton entry={entry} />}
         {!FINAL_ERROR_CODES.includes(errorCode) && <RetryButtons entry={entry} />}
         {text !== '' && <PillButton label={t`Copy`} onPress={() => copyText(text)} />}
         <PillButton label={t`Discard`} color="danger" onPress={discardEntry} />

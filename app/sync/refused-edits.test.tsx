@@ -1,10 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { DraftStore } from '@/services/outbox/draft-store';
-import { Outbox } from '@/services/outbox/outbox';
-import { buildStartDateMutation } from '@/services/outbox/outbox-entry';
+import { Outbox, readOutboxEntries } from '@/services/outbox/outbox';
+import {
+  buildCoverMutation,
+  buildSeenMutation,
+  buildStartDateMutation,
+} from '@/services/outbox/outbox-entry';
 import { buildErrorResponse } from '@/testing/fake-api';
-import { COUPLE, SCOPE } from '@/testing/fixtures';
+import { COUPLE, SCOPE, TODAY } from '@/testing/fixtures';
 import { emitServerEvent } from '@/testing/questions';
 import { findButton, pressButton, renderApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
@@ -130,4 +134,55 @@ test('a refused start date is not in the widget', async () => {
 
   await findButton('Review');
   await waitFor(() => expect(environment.adapters.widgets.data.startDate).toBe(COUPLE.startDate));
+});
+
+test('a queued cover does not hide a queued start date', async () => {
+  environment.api.setHandler('PATCH /couples/couple-id', () => new Response(null, { status: 503 }));
+  await storeMutation(buildStartDateMutation('2020-02-02', COUPLE.startDate));
+  await storeMutation(buildCoverMutation(null));
+
+  await renderApp(environment);
+
+  await waitFor(() => expect(environment.adapters.widgets.data.startDate).toBe('2020-02-02'));
+});
+
+test("an edit of a deleted plan's step cannot be added as new", async () => {
+  environment.api.removeRecord('plans', PLAN.id);
+  await storeEdit('planSteps', { id: 'step-id', planId: PLAN.id }, { text: 'Book a table' });
+  await renderApp(environment);
+
+  await pressButton('Review');
+
+  await screen.findByText('Book a table');
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Add as new' })).toBeNull());
+});
+
+test('a conflicting photo answer cannot be added as a second answer', async () => {
+  const answer = { id: 'answer-id', text: null, photoKey: 'first-key' };
+  const photoKey = `queued-photos/${SCOPE.userId}/${SCOPE.coupleId}/photo.jpg`;
+  environment.adapters.fileStore.paths.add(photoKey);
+  environment.api.addRecord('answers', { ...answer, questionDate: TODAY, photoKey: 'second-key' });
+  await storeEdit('answers', answer, { photoKey });
+  await renderApp(environment);
+
+  await pressButton('Review');
+
+  await findButton('Use mine');
+  expect(screen.queryByRole('button', { name: 'Add as new' })).toBeNull();
+});
+
+test('a refused seen mark is not counted as a change', async () => {
+  environment.api.setHandler('POST /couples/couple-id/seen', () =>
+    buildErrorResponse(422, 'invalid_request'),
+  );
+  await storeMutation(buildSeenMutation('memories', ['memory-id']));
+  await storeEdit('plans', PLAN, { title: 'Udon' });
+
+  await renderApp(environment);
+
+  await waitFor(async () => {
+    const entries = await readOutboxEntries(environment.adapters.keyValueStore, SCOPE);
+    expect(entries.map(({ status }) => status)).toEqual(['failed', 'failed']);
+  });
+  expect(screen.getByText("Couldn't sync 1 change")).toBeOnTheScreen();
 });

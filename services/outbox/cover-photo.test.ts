@@ -1,6 +1,8 @@
+import { buildErrorResponse } from '@/testing/fake-api';
+import { COUPLE } from '@/testing/fixtures';
 import { TestEnvironment } from '@/testing/test-environment';
 
-import { buildCoverMutation } from './outbox-entry';
+import { buildCoverMutation, buildStartDateMutation } from './outbox-entry';
 import { listSendableEntries } from './send-order';
 
 let environment;
@@ -35,4 +37,19 @@ test("a memory's delete waits for the cover that was chosen from it", async () =
   });
 
   expect(listSendableEntries(session.outbox.entries)).toMatchObject([{ target: 'couple' }]);
+});
+
+test('a refused cover does not block a start date that was changed after it', async () => {
+  environment.api.setHandler(`PATCH /couples/${COUPLE.id}`, ({ coverPhotoKey, startDate }) => {
+    if (coverPhotoKey) return buildErrorResponse(422, 'invalid_photo_key');
+    environment.api.couple.startDate = startDate;
+  });
+  await session.outbox.enqueueMutation(buildCoverMutation('deleted-key'));
+  await session.outbox.enqueueMutation(buildStartDateMutation('2020-02-02', COUPLE.startDate));
+
+  environment.network.setOnline(true);
+  await session.sync.requestSync();
+  await session.sender.retryImmediately();
+
+  expect(environment.api.couple.startDate).toBe('2020-02-02');
 });

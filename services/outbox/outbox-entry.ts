@@ -11,10 +11,13 @@ import {
 
 export type Fields = Record<string, unknown>;
 
+/** The cover counts as a record of its own, so that its refusal cannot hold up the start date. */
+export const COVER_RECORD_ID = 'cover';
+
 export interface Mutation {
   target: WritableCollection | Singleton | 'unseenItems';
   operation: 'create' | 'update' | 'delete' | 'reminder' | 'seen';
-  /** For a singleton, this is the target's name. */
+  /** For a singleton, this is the target's name or `COVER_RECORD_ID`. */
   recordId: string;
   fields: Fields;
   /** The record as the user saw it before an update. Without it, the update never conflicts. */
@@ -61,7 +64,7 @@ export function buildCoverMutation(coverPhotoKey: string | null, memoryId?: stri
   return {
     target: 'couple',
     operation: 'update',
-    recordId: 'couple',
+    recordId: COVER_RECORD_ID,
     fields: { coverPhotoKey },
     parentId: memoryId,
   };

@@ -103,3 +103,13 @@ test.each([{ userId: 'other-id' }, { coupleId: 'other-id' }])(
     expect(await readOutboxEntries(store, { ...SCOPE, ...difference })).toEqual([]);
   },
 );
+
+test.each(['comments', 'reactions'])('deleting a record cancels its unsent %s', async (target) => {
+  const memory = { target: 'memories', recordId: 'memory-id', fields: {} };
+  const fields = { targetId: memory.recordId };
+  await outbox.enqueueMutation({ target, operation: 'create', recordId: 'response-id', fields });
+
+  await outbox.enqueueMutation({ ...memory, operation: 'delete' });
+
+  expect(outbox.entries.map((entry) => entry.target)).not.toContain(target);
+});

@@ -25,3 +25,11 @@ test('a copy keeps only the photos that are on the phone', () => {
     photoKeys: ['queued-photos/photo.jpg'],
   });
 });
+
+test('a copy of a price without a currency has the code for no currency', () => {
+  const baseRecord = { price: '12', currency: null };
+
+  const { fields } = buildCopyMutation({ target: 'wishItems', baseRecord, fields: {} });
+
+  expect(fields.currency).toBe('XXX');
+});

@@ -128,3 +128,36 @@ test('a newer text of a revealed answer cannot be sent', () => {
 
   expect(change.blocker).toBe('locked');
 });
+
+test.each([
+  [null, 'onlyPhotos'],
+  [0, undefined],
+])('a lost photo answer with choiceIndex=%s has blocker=%s', (choiceIndex, expectedBlocker) => {
+  const fields = { questionId: 'question-id', text: null, photoKey: 'uploaded', choiceIndex };
+
+  expect(findChange(buildState('answers', fields)).blocker).toBe(expectedBlocker);
+});
+
+describe('a lost cover', () => {
+  const buildCover = (coverPhotoKey) => buildState('couple', { coverPhotoKey }, 'cover');
+
+  test("is sent again if it is a photo of one of the server's memories", () => {
+    const memory = buildState('memories', { photoKeys: ['new'] });
+
+    const { mutation, blocker } = findChange(buildCover('new'), buildCover('old'), memory);
+
+    expect([mutation.fields, blocker]).toEqual([{ coverPhotoKey: 'new' }, undefined]);
+  });
+
+  test('is reported as gone if it was uploaded after the backup', () => {
+    const change = findChange(buildCover('new'), buildCover('old'));
+
+    expect(change).toMatchObject({ lostPhotoCount: 1, blocker: 'onlyPhotos' });
+  });
+
+  test('removal is sent again', () => {
+    const { mutation, blocker } = findChange(buildCover(null), buildCover('old'));
+
+    expect([mutation.fields, blocker]).toEqual([{ coverPhotoKey: null }, undefined]);
+  });
+});

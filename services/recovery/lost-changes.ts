@@ -1,6 +1,12 @@
-/** Compares a retained record with the server's, by the collection's definition alone. */
-import type { Fields, Mutation } from '@/services/outbox/outbox-entry';
+/** Compares a retained record with the server's, by the collection's definition. */
+import {
+  buildCoverMutation,
+  COVER_RECORD_ID,
+  type Fields,
+  type Mutation,
+} from '@/services/outbox/outbox-entry';
 import { isLocalPhotoKey } from '@/services/outbox/photo-keys';
+import { buildCreateFields } from '@/services/outbox/record-copy';
 import { getDefinition, pickWritableFields } from '@/services/sync/collections';
 import { pickChangedFields } from '@/utils/changed-fields';
 
@@ -37,18 +43,13 @@ function isParentReady(parentId: string, { statesById }: ServerView): boolean {
 
 function buildLostCreate(retained: RetainedRecord, record: Fields, server: ServerView): LostChange {
   const { id, target, parentId } = retained;
-  const { photoFields = [], privateValues, isRedacted } = getDefinition(target);
+  const { contentFields, privateValues, isRedacted } = getDefinition(target);
   const isStored = (key: unknown): boolean => server.storedPhotoKeys.includes(key as string);
-  const fields = { ...pickWritableFields(target, record), ...privateValues };
-  for (const name of photoFields) {
-    const value = fields[name];
-    if (Array.isArray(value)) fields[name] = value.filter(isStored);
-    else if (!isStored(value)) fields[name] = null;
-  }
+  const fields = { ...buildCreateFields(target, record, isStored), ...privateValues };
 
   let blocker: SendBlocker | undefined;
   if (isRedacted?.(record)) blocker = 'redacted';
-  else if (!Object.values(fields).flat().some(Boolean)) blocker = 'onlyPhotos';
+  else if (contentFields?.every((name) => (fields[name] ?? '') === '')) blocker = 'onlyPhotos';
   else if (parentId && !isParentReady(parentId, server)) blocker = 'missingParent';
   const createdAt = record.createdAt as string | undefined;
   return {
@@ -97,11 +98,29 @@ function buildLostDelete({ id, target }: RetainedRecord, baseRecord: Fields): Lo
   };
 }
 
+/** A memory's photo can be the cover again if the server still has it. */
+function findLostCover(
+  { id, record }: RetainedRecord,
+  serverRecord: Fields,
+  { statesById, storedPhotoKeys }: ServerView,
+): LostChange | null {
+  const photoKey = record?.coverPhotoKey as string | null | undefined;
+  if (photoKey === undefined || photoKey === serverRecord.coverPhotoKey) return null;
+  const memory = Array.from(statesById.values()).find(
+    (state) => state.target === 'memories' && listPhotoKeys(state).includes(photoKey),
+  );
+  const mutation = buildCoverMutation(photoKey, memory?.id);
+  return photoKey === null || memory || storedPhotoKeys.includes(photoKey)
+    ? { id, mutation, lostPhotoCount: 0 }
+    : { id, mutation, lostPhotoCount: 1, blocker: 'onlyPhotos' };
+}
+
 function findLostChange(retained: RetainedRecord, server: ServerView): LostChange | null {
   const current = server.statesById.get(retained.id);
   if (!current) return retained.record && buildLostCreate(retained, retained.record, server);
   // A record that the server knows as deleted never comes back.
   if (!current.record) return null;
+  if (retained.id === COVER_RECORD_ID) return findLostCover(retained, current.record, server);
   if (retained.record) return findLostUpdate(retained, current.record);
   return isOwnRecord(current, server.userId) ? buildLostDelete(retained, current.record) : null;
 }

@@ -1,10 +1,15 @@
 /** Selects what a phone keeps when its server has lost writes. */
-import type { Fields, Mutation, OutboxEntry } from '@/services/outbox/outbox-entry';
-import { COLLECTIONS, getDefinition, isWritable, SINGLETONS } from '@/services/sync/collections';
+import {
+  COVER_RECORD_ID,
+  type Fields,
+  type Mutation,
+  type OutboxEntry,
+} from '@/services/outbox/outbox-entry';
+import { COLLECTIONS, getDefinition, isWritable } from '@/services/sync/collections';
 import type { RecordCache } from '@/services/sync/record-cache';
 
 export interface RecordState {
-  /** For a singleton, this is the target's name. */
+  /** The `recordId` of the mutations that write the record. */
   id: string;
   target: Mutation['target'];
   /** null for a deleted record. */
@@ -37,9 +42,12 @@ export async function readRecordStates(cache: RecordCache): Promise<Map<string, 
       states.set(record.id, { id: record.id, target, record });
     }
   }
-  for (const target of SINGLETONS) {
-    const record = cache.summary.getState()[target];
-    if (record) states.set(target, { id: target, target, record });
+  const { couple } = cache.summary.getState();
+  if (couple) {
+    const { startDate, coverPhotoKey } = couple;
+    const target = 'couple';
+    states.set(target, { id: target, target, record: { startDate } });
+    states.set(COVER_RECORD_ID, { id: COVER_RECORD_ID, target, record: { coverPhotoKey } });
   }
   return states;
 }

@@ -15,6 +15,8 @@ export interface CollectionDefinition<Item = Record<string, unknown>> {
   photoFields?: readonly (keyof Item & string)[];
   /** The fields that users type, in display order. */
   textFields?: readonly (keyof Item & string)[];
+  /** The server refuses a record in which all of these are empty. */
+  contentFields?: readonly (keyof Item & string)[];
   /** An edit of one field of a group writes the whole group, and conflicts as one. */
   fieldGroups?: readonly (readonly (keyof Item & string)[])[];
   /** An edit of exactly these values applies whatever other phones have changed. */
@@ -31,8 +33,6 @@ export interface CollectionDefinition<Item = Record<string, unknown>> {
   isRedacted?(record: Item): boolean;
   /** The values with which only its author sees a record. A resent record always has them. */
   privateValues?: Partial<Item>;
-  /** Defaults to every field except the ids, author, `createdAt` and `buildServerFields`. */
-  writableFields?: readonly (keyof Item & string)[];
   /**
    * Replaces what screens cannot show: a value from a newer server, or a field that a cache from an
    * older app lacks. Returns `record` itself if nothing is replaced, so that lists do not rerender.
@@ -77,6 +77,7 @@ export const COLLECTION_DEFINITIONS = {
     parentField: 'questionId',
     photoFields: ['photoKey'],
     textFields: ['text'],
+    contentFields: ['text', 'photoKey', 'choiceIndex'],
     buildServerFields: (createdAt) => ({
       answeredOn: createdAt.slice(0, 10),
       revealedAt: null,
@@ -100,6 +101,7 @@ export const COLLECTION_DEFINITIONS = {
     schemaName: 'Comment',
     authorField: 'authorId',
     parentField: 'targetId',
+    isDeletedWithParent: true,
     textFields: ['text'],
   },
   contributions: {
@@ -175,6 +177,7 @@ export const COLLECTION_DEFINITIONS = {
     schemaName: 'Reaction',
     authorField: 'authorId',
     parentField: 'targetId',
+    isDeletedWithParent: true,
   },
   reflections: {
     route: 'reflections',
@@ -208,6 +211,7 @@ export const COLLECTION_DEFINITIONS = {
     authorField: 'authorId',
     photoFields: ['imageKey'],
     textFields: ['caption'],
+    contentFields: ['caption', 'imageKey'],
   },
   wishItems: {
     route: 'wish-items',
@@ -220,7 +224,7 @@ export const COLLECTION_DEFINITIONS = {
 
 /** A couple has at most one of each, so its route has no record id. */
 export const SINGLETON_DEFINITIONS = {
-  couple: { route: '', photoFields: ['coverPhotoKey'], writableFields: ['startDate'] },
+  couple: { route: '', photoFields: ['coverPhotoKey'] },
 } as const satisfies {
   [Name in keyof SyncPage]?: CollectionDefinition<NonNullable<SyncPage[Name]>>;
 };

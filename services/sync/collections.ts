@@ -13,7 +13,6 @@ type Definitions = typeof DEFINITIONS;
 export type Collection = keyof typeof COLLECTION_DEFINITIONS;
 export type Singleton = keyof typeof SINGLETON_DEFINITIONS;
 export const COLLECTIONS = Object.keys(COLLECTION_DEFINITIONS) as Collection[];
-export const SINGLETONS = Object.keys(SINGLETON_DEFINITIONS) as Singleton[];
 export type SyncedRecord<Name extends Collection> = SyncPage[Name][number];
 
 export function getDefinition(name: Collection | Singleton): CollectionDefinition {
@@ -37,13 +36,11 @@ export function pickWritableFields(
   name: Collection | Singleton,
   record: Record<string, unknown>,
 ): Record<string, unknown> {
-  const { authorField, buildServerFields, writableFields } = getDefinition(name);
+  const { authorField, buildServerFields } = getDefinition(name);
   const addedFields = Object.keys(buildServerFields?.(String(record.createdAt)) ?? {});
   const serverFields = ['id', 'coupleId', 'createdAt', authorField, ...addedFields];
   return Object.fromEntries(
-    Object.entries(record).filter(
-      ([field]) => writableFields?.includes(field) ?? !serverFields.includes(field),
-    ),
+    Object.entries(record).filter(([field]) => !serverFields.includes(field)),
   );
 }
 
