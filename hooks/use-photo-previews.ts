@@ -1,4 +1,5 @@
 import type { CachedItem } from '@/services/sync/record-cache';
+import { memoizeWeakly } from '@/utils/memoize-weakly';
 
 import { useCachedItems } from './use-records';
 
@@ -6,7 +7,9 @@ import { useCachedItems } from './use-records';
 export type PhotoPreview = CachedItem<'photoPreviews'>;
 
 // Every photo on screen shares one index.
-const indexesByList = new WeakMap<PhotoPreview[], Map<string, PhotoPreview>>();
+const getIndex = memoizeWeakly(
+  (previews: PhotoPreview[]) => new Map(previews.map((preview) => [preview.id, preview])),
+);
 
 /** Returns the previews by photo key, or undefined while they are read from storage. */
 export function usePhotoPreviews(): ReadonlyMap<string, PhotoPreview> | undefined {
@@ -17,11 +20,4 @@ export function usePhotoPreviews(): ReadonlyMap<string, PhotoPreview> | undefine
 /** Returns undefined for a photo that has not been synced yet. */
 export function usePhotoPreview(photoKey: string): PhotoPreview | undefined {
   return usePhotoPreviews()?.get(photoKey);
-}
-
-function getIndex(previews: PhotoPreview[]): Map<string, PhotoPreview> {
-  const index =
-    indexesByList.get(previews) ?? new Map(previews.map((preview) => [preview.id, preview]));
-  indexesByList.set(previews, index);
-  return index;
 }

@@ -6,7 +6,6 @@ import { Caption } from '@/components/app-text';
 import { FieldFrame } from '@/components/fields/field-frame';
 import type { FormFieldProps } from '@/components/fields/text-field';
 import { Column, WrappingRow } from '@/components/layout';
-import { PillButton } from '@/components/pill-button';
 import { ProgressBar } from '@/components/progress-bar';
 import { useTapBlocker } from '@/components/tap-blocker';
 import { useCoupleSession } from '@/hooks/use-couple-session';
@@ -15,6 +14,7 @@ import type { PhotoMetadata } from '@/services/platform/exif';
 import type { ConversionProgress } from '@/services/platform/photo-picker';
 
 import { PhotoPermissionBanner } from './photo-permission-banner';
+import { PhotoSourceButtons } from './photo-source-buttons';
 import { PhotoStrip } from './photo-strip';
 import { usePhotoPicker } from './use-photo-picker';
 
@@ -103,19 +103,9 @@ export function FormPhotosField<Values extends FieldValues, Output>({
       {photoKeys.length > 0 && <PhotoStrip photoKeys={photoKeys} onChange={handleStripChange} />}
       {picker.isPending && <ImportProgress progress={picker.progress} />}
       <WrappingRow $gap="sm">
-        <PillButton
-          icon="images-outline"
-          label={isSingle ? t`Choose a photo` : t`Add photos`}
-          color="primary"
-          disabled={picker.isPending}
-          onPress={() => picker.pickPhotos('library')}
-        />
-        <PillButton
-          icon="camera-outline"
-          label={t`Camera`}
-          color="primary"
-          disabled={picker.isPending}
-          onPress={() => picker.pickPhotos('camera')}
+        <PhotoSourceButtons
+          picker={picker}
+          libraryLabel={isSingle ? t`Choose a photo` : t`Add photos`}
         />
         {keptCount > 0 && (
           <Caption>

@@ -5,27 +5,14 @@ import { ErrorText } from '@/components/app-text';
 import { Spinner } from '@/components/empty-state';
 import { Column, WrappingRow } from '@/components/layout';
 import { PhotoPermissionBanner } from '@/components/photos/photo-permission-banner';
+import { PhotoSourceButtons } from '@/components/photos/photo-source-buttons';
 import type { PhotoPickerState } from '@/components/photos/use-photo-picker';
-import { PillButton } from '@/components/pill-button';
 
 export function PhotoButtons({ picker }: { picker: PhotoPickerState }): ReactElement {
   return (
     <Column $gap="xs">
       <WrappingRow $gap="sm">
-        <PillButton
-          icon="image-outline"
-          label={t`Add a photo`}
-          color="primary"
-          disabled={picker.isPending}
-          onPress={() => picker.pickPhotos('library')}
-        />
-        <PillButton
-          icon="camera-outline"
-          label={t`Camera`}
-          color="primary"
-          disabled={picker.isPending}
-          onPress={() => picker.pickPhotos('camera')}
-        />
+        <PhotoSourceButtons picker={picker} libraryLabel={t`Add a photo`} />
         {picker.isPending && <Spinner />}
       </WrappingRow>
       <ErrorText message={picker.errorMessage} />
