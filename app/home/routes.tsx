@@ -1,6 +1,4 @@
 import { Stack } from '@/app/navigation/stack';
-import { GratitudeScreen } from '@/app/together/gratitude/gratitude-screen';
-import { ReflectionScreen } from '@/app/together/reflections/reflection-screen';
 import { WidgetHelpScreen } from '@/app/widgets/widget-help-screen';
 
 import { ActivityScreen } from './activity/activity-screen';
@@ -19,7 +17,5 @@ export const homeRoutes = (
     <Stack.Screen name="CheckIns" component={CheckInsScreen} />
     <Stack.Screen name="CheckIn" component={CheckInScreen} />
     <Stack.Screen name="Activity" component={ActivityScreen} />
-    <Stack.Screen name="Gratitude" component={GratitudeScreen} />
-    <Stack.Screen name="Reflection" component={ReflectionScreen} />
   </>
 );

@@ -59,7 +59,10 @@ export function TodaysQuestionCard(): ReactElement | null {
   const isDone = round.ownAnswer !== undefined && !isRevealUnseen;
   const nextQuestionTime = <NextQuestionTime startsAt={question.endsAt} />;
   const openQuestion = (): void =>
-    navigation.navigate('Tabs', { screen: 'Together', params: { segment: 'question' } });
+    navigation.navigate('Tabs', {
+      screen: 'Together',
+      params: { segment: 'question', shouldFocusAnswer: !round.ownAnswer },
+    });
 
   if (isDone && round.status === 'revealed' && round.partnerAnswer) {
     return (

@@ -58,3 +58,8 @@ export function getRecordRoute(reference: RecordReference): AppRoute {
       return { name: 'Wish', params: { wishId: id } };
   }
 }
+
+/** Returns `route`, which must show a record with replies, opened at one of them. */
+export function addCommentId({ name, params }: AppRoute, commentId: string | undefined): AppRoute {
+  return { name, params: { ...params, commentId } } as AppRoute;
+}

@@ -35,7 +35,7 @@ type StackParamList = {
   WidgetHelp: undefined;
   Signal: { signalId: string };
   RecentSignals: undefined;
-  CheckIn: { checkInId: string };
+  CheckIn: { checkInId: string; commentId?: string };
   CheckIns: undefined;
   Activity: undefined;
 
@@ -49,8 +49,8 @@ type StackParamList = {
   Question: { questionId: string; questionDate: string; journal?: JournalCriteria } & QuestionFocus;
   QuestionHistory: undefined;
   QuestionPack: { packId: string };
-  Gratitude: { gratitudeId: string };
-  Reflection: { reflectionId: string };
+  Gratitude: { gratitudeId: string; commentId?: string };
+  Reflection: { reflectionId: string; commentId?: string };
 
   Goal: { fundId: string };
   Plan: { planId: string };

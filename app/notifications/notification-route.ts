@@ -1,7 +1,12 @@
 import isString from 'lodash/isString';
 import pickBy from 'lodash/pickBy';
 
-import { type AppRoute, getRecordRoute, type RecordReference } from '@/app/navigation/record-route';
+import {
+  addCommentId,
+  type AppRoute,
+  getRecordRoute,
+  type RecordReference,
+} from '@/app/navigation/record-route';
 import type { NotificationData } from '@/services/platform/notifications';
 
 type NotificationFields = Partial<Record<string, string>>;
@@ -32,8 +37,7 @@ function getReplyTargetRoute(fields: NotificationFields): AppRoute | null {
 
 function getReplyRoute(fields: NotificationFields): AppRoute | null {
   const route = getReplyTargetRoute(fields);
-  const params = { ...route?.params, commentId: fields.commentId };
-  return route && ({ name: route.name, params } as AppRoute);
+  return route && addCommentId(route, fields.commentId);
 }
 
 /** Returns the screen that a tap opens, or null for another couple or an unknown shape. */

@@ -1,7 +1,7 @@
-import { type AppRoute, getRecordRoute } from '@/app/navigation/record-route';
+import { addCommentId, type AppRoute, getRecordRoute } from '@/app/navigation/record-route';
 import type { SeenCollection } from '@/services/api/types';
 
-import type { Activity } from './activities';
+import type { Activity, TaggedRecord } from './activities';
 
 /** A group of any other collection opens its newest record. */
 const LIST_ROUTES: Partial<Record<SeenCollection, AppRoute>> = {
@@ -16,11 +16,7 @@ const LIST_ROUTES: Partial<Record<SeenCollection, AppRoute>> = {
   'wish-items': { name: 'Tabs', params: { screen: 'Plans', params: { segment: 'wishlist' } } },
 };
 
-export function getActivityRoute(activity: Activity): AppRoute {
-  const listRoute = LIST_ROUTES[activity.collection];
-  if (listRoute && activity.unseenIds.length > 1) return listRoute;
-
-  const { collection, record } = activity.target ?? activity;
+function getTaggedRecordRoute({ collection, record }: TaggedRecord): AppRoute {
   switch (collection) {
     case 'answers':
       return getRecordRoute({ collection, ...record });
@@ -28,8 +24,16 @@ export function getActivityRoute(activity: Activity): AppRoute {
       return getRecordRoute({ collection: 'funds', id: record.fundId });
     case 'comments':
     case 'reactions':
-      throw new Error(`activity id=${activity.id} has no target`);
+      throw new Error(`response id=${record.id} has no target`);
     default:
       return getRecordRoute({ collection, id: record.id });
   }
+}
+
+export function getActivityRoute(activity: Activity): AppRoute {
+  const { collection, unseenIds, target } = activity;
+  const listRoute = LIST_ROUTES[collection];
+  if (listRoute && unseenIds.length > 1) return listRoute;
+  const route = getTaggedRecordRoute(target ?? activity);
+  return collection === 'comments' ? addCommentId(route, unseenIds.at(-1)) : route;
 }

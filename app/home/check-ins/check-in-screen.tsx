@@ -54,6 +54,7 @@ export function CheckInScreen({ route, navigation }: ScreenProps<'CheckIn'>): Re
         {checkIn && (
           <ConversationBody
             target={target}
+            commentId={route.params.commentId}
 
             footer={isViewer ? undefined : <SignalButtons />}
           >

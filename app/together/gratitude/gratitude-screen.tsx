@@ -45,7 +45,7 @@ export function GratitudeScreen({ route }: ScreenProps<'Gratitude'>): ReactEleme
         responseTarget={target}
       >
         {note && (
-          <ConversationBody target={target}>
+          <ConversationBody target={target} commentId={route.params.commentId}>
             <Card $tone={author.tone}>
               <Row $gap="sm">
                 <Avatar person={author} />

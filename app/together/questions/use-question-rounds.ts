@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue } from 'react';
 
 import { useUser } from '@/hooks/use-account';
 import { type FindAnswers, useAnswerIndex } from '@/hooks/use-answers';
@@ -6,16 +6,10 @@ import { useCouple } from '@/hooks/use-couple';
 import { useCurrentQuestionDate } from '@/hooks/use-daily-questions';
 import { useCustomQuestions } from '@/hooks/use-question-packs';
 import { useCachedItems } from '@/hooks/use-records';
-import { useUnseenIds } from '@/hooks/use-unseen';
 import type { DailyQuestion } from '@/services/api/types';
 import { memoizeWeakly } from '@/utils/memoize-weakly';
 
-import {
-  buildRounds,
-  type CustomQuestion,
-  hasUnseenReveal,
-  type QuestionRound,
-} from './question-rounds';
+import { buildRounds, type CustomQuestion, type QuestionRound } from './question-rounds';
 
 const NO_ROUNDS: QuestionRound[] = [];
 
@@ -45,16 +39,4 @@ export function useQuestionRounds(): { rounds: QuestionRound[]; isLoading: boole
   if (isLoading) return { rounds: NO_ROUNDS, isLoading };
   const rounds = getSharedRounds(findAnswers, schedule, customQuestions, viewerId, currentDate);
   return { rounds, isLoading };
-}
-
-export type QuestionNotice = 'newAnswer' | 'yourTurn';
-
-/** Returns the reason for the dot on the Together tab. */
-export function useQuestionNotice(): QuestionNotice | null {
-  const { rounds } = useQuestionRounds();
-  const unseenIds = useUnseenIds('answers');
-  return useMemo(() => {
-    if (rounds.some((round) => hasUnseenReveal(round, unseenIds))) return 'newAnswer';
-    return rounds.some(({ status }) => status === 'yourTurn') ? 'yourTurn' : null;
-  }, [rounds, unseenIds]);
 }

@@ -35,7 +35,11 @@ export function ReflectionScreen({ route }: ScreenProps<'Reflection'>): ReactEle
       responseTarget={target}
     >
       {reflection && (
-        <ConversationBody target={target} isReadOnly={!reflection.shared}>
+        <ConversationBody
+          target={target}
+          commentId={route.params.commentId}
+          isReadOnly={!reflection.shared}
+        >
           <Card>
             <VisibilityBadge reflection={reflection} />
             {promptText ? <AppText color="textMuted">{promptText}</AppText> : null}
