@@ -58,8 +58,8 @@ function CountdownChip({
   );
 }
 
-/** The next anniversary, unless the cover celebrates it today, and the nearest dated plan. */
-export function Countdowns({ anniversary }: { anniversary: Countdown }): ReactElement {
+/** The next anniversary and the nearest dated plan. An anniversary today has the cover alone. */
+export function Countdowns({ anniversary }: { anniversary: Countdown }): ReactElement | null {
   const navigation = useNavigation();
   const today = useToday();
   const upcomingPlans = useAcceptedRecords('plans').records.flatMap((plan) => {
@@ -67,15 +67,14 @@ export function Countdowns({ anniversary }: { anniversary: Countdown }): ReactEl
     return daysLeft === undefined ? [] : { ...plan, daysLeft };
   });
   const nearestPlan = minBy(upcomingPlans, 'daysLeft');
+  if (anniversary.daysLeft === 0) return null;
   return (
     <Row $gap="sm">
-      {anniversary.daysLeft > 0 && (
-        <CountdownChip
-          countdown={anniversary}
-          icon="gift"
-          onPress={() => navigation.navigate('Dates')}
-        />
-      )}
+      <CountdownChip
+        countdown={anniversary}
+        icon="gift"
+        onPress={() => navigation.navigate('Dates')}
+      />
       {nearestPlan && (
         <CountdownChip
           countdown={nearestPlan}
