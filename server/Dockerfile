@@ -15,6 +15,8 @@ COPY twinleaf twinleaf
 ENV PATH=/app/.venv/bin:$PATH MEDIA_DIRECTORY=/var/lib/twinleaf/media
 # Makes glibc return the memory of a decoded photo to the system.
 ENV MALLOC_MMAP_THRESHOLD_=1048576
+# That setting fixes this one at 128 KB, which would shrink the heap after every sync page.
+ENV MALLOC_TRIM_THRESHOLD_=8388608
 USER twinleaf
 EXPOSE 8000
 # A socket carries only a token and short events, so it needs neither large frames nor compression.

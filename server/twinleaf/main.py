@@ -14,3 +14,5 @@ settings = Settings()
 app = create_app(settings, SmtpMailer(settings), RelayPushGateway(settings), SystemClock())
 # Excludes the objects created at import from garbage collection, which large responses trigger.
 gc.freeze()
+# At the default of 700 allocations, one sync page causes several collections that free nothing.
+gc.set_threshold(50_000)

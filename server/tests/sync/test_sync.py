@@ -1,7 +1,8 @@
 import asyncio
 
 import pytest
-from sqlalchemy import Engine, event, text, update
+from psycopg import AsyncCursor
+from sqlalchemy import text, update
 
 from tests.support.assertions import assert_error
 from tests.support.locks import wait_until_blocked
@@ -32,20 +33,26 @@ async def test_unchanged_sync_is_empty(ann):
 
     page = await ann.get_sync_page(cursor)
 
-    assert {key for key, value in page.items() if value} == {"cursor", "coupleId", "progress"}
+    assert {key for key, value in page.items() if value} == {
+        "cursor",
+        "coupleId",
+        "progress",
+        "questionsDigest",
+    }
 
 
-async def test_unchanged_sync_runs_one_statement(ann):
+async def test_unchanged_sync_runs_one_statement(ann, monkeypatch):
     await ann.create_record("reflections", promptText="Why?", text="Rest")
     cursor = (await ann.get_sync_page())["cursor"]
     statements = []
+    execute_statement = AsyncCursor.execute
 
-    def record_statement(connection, database_cursor, statement, *details):
+    def record_statement(database_cursor, statement, *arguments, **options):
         statements.append(statement)
+        return execute_statement(database_cursor, statement, *arguments, **options)
 
-    event.listen(Engine, "before_cursor_execute", record_statement)
+    monkeypatch.setattr(AsyncCursor, "execute", record_statement)
     await ann.get_sync_page(cursor)
-    event.remove(Engine, "before_cursor_execute", record_statement)
 
     assert len(statements) == 1
 

@@ -14,11 +14,15 @@ from twinleaf.core.errors import ApiError
 CredentialsDep = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
 ]
+CoupleIdPath = Annotated[UUID, Path(alias="coupleId")]
+
+
+def get_token(credentials: HTTPAuthorizationCredentials | None) -> str:
+    return credentials.credentials if credentials else ""
 
 
 async def require_principal(credentials: CredentialsDep, request: Request) -> Principal:
-    token = credentials.credentials if credentials else ""
-    return await authenticate_token(await get_context(request), token)
+    return await authenticate_token(await get_context(request), get_token(credentials))
 
 
 def require_couple(principal: Principal) -> Member | SuspendedMember:
@@ -35,21 +39,23 @@ def require_active_couple(principal: Principal) -> Member:
     return member
 
 
+def require_membership(principal: Principal, couple_id: UUID) -> Member:
+    """Compare the path with the session, so a write queued for one couple reaches no other."""
+    member = require_active_couple(principal)
+    if couple_id != member.couple_id:
+        raise ApiError(403, "not_member", f"coupleId={couple_id} is not the caller's couple")
+    return member
+
+
 # These dependencies call each other, because FastAPI resolves each nested one on every request.
 async def require_paired_user(credentials: CredentialsDep, request: Request) -> Member:
     return require_active_couple(await require_principal(credentials, request))
 
 
 async def require_couple_member(
-    couple_id: Annotated[UUID, Path(alias="coupleId")],
-    credentials: CredentialsDep,
-    request: Request,
+    couple_id: CoupleIdPath, credentials: CredentialsDep, request: Request
 ) -> Member:
-    """Compare the path with the session, so a write queued for one couple reaches no other."""
-    member = await require_paired_user(credentials, request)
-    if couple_id != member.couple_id:
-        raise ApiError(403, "not_member", f"coupleId={couple_id} is not the caller's couple")
-    return member
+    return require_membership(await require_principal(credentials, request), couple_id)
 
 
 PrincipalDep = Annotated[Principal, Depends(require_principal)]

@@ -1,8 +1,9 @@
 """Session rows and the tokens that name them."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from functools import lru_cache
+from typing import Any
 from uuid import UUID
 
 import jwt
@@ -12,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from twinleaf.auth.models import RevokedSession, UserSession
 from twinleaf.core.context import AppContext
+from twinleaf.core.driver_queries import DriverQuery
 from twinleaf.core.errors import ApiError
 from twinleaf.core.events import publish_event
 from twinleaf.core.logs import user_id_var
@@ -25,7 +27,7 @@ SESSION_IDLE_TIMEOUT = timedelta(days=90)
 # last_used_at is written at most this often, which keeps most requests read-only.
 LAST_USED_RESOLUTION = timedelta(hours=1)
 
-SELECT_PRINCIPAL = (
+PRINCIPAL_STATEMENT = (
     select(
         UserSession.user_id,
         UserSession.last_used_at,
@@ -41,6 +43,7 @@ SELECT_PRINCIPAL = (
     .outerjoin(Couple, Couple.id == User.couple_id)
     .where(UserSession.id == bindparam("session_id"))
 )
+SELECT_PRINCIPAL = DriverQuery(PRINCIPAL_STATEMENT)
 
 
 @dataclass(frozen=True)
@@ -92,17 +95,29 @@ def decode_token(secret: SecretStr, token: str) -> tuple[UUID, UUID]:
 
 async def authenticate_token(context: AppContext, token: str) -> Principal:
     session_id, user_id = decode_token(context.settings.JWT_SECRET, token)
-    now = context.clock.get_now()
     async with context.database.autocommit_engine.connect() as connection:
-        row = (await connection.execute(SELECT_PRINCIPAL, {"session_id": session_id})).first()
-        if row is None:
-            raise await build_missing_session_error(connection, session_id, user_id)
-        if now - row.last_used_at >= SESSION_IDLE_TIMEOUT:
-            raise ApiError(401, "invalid_session", "Session is expired")
-        if now - row.last_used_at >= LAST_USED_RESOLUTION:
-            await connection.execute(
-                update(UserSession).where(UserSession.id == session_id).values(last_used_at=now)
-            )
+        row = await SELECT_PRINCIPAL.fetch_first_row(connection, {"session_id": session_id})
+        return await authenticate_row(connection, row, session_id, user_id, context.clock.get_now())
+
+
+async def authenticate_row(
+    connection: AsyncConnection, row: Any, session_id: UUID, user_id: UUID, now: datetime
+) -> Principal:
+    """`row` is the result of PRINCIPAL_STATEMENT for the ids in a token."""
+    if row is None:
+        raise await build_missing_session_error(connection, session_id, user_id)
+    if now - row.last_used_at >= SESSION_IDLE_TIMEOUT:
+        raise ApiError(401, "invalid_session", "Session is expired")
+    if now - row.last_used_at >= LAST_USED_RESOLUTION:
+        # A write holds its couple's lock, so waiting for this row could cause a deadlock.
+        unlocked_id = (
+            select(UserSession.id)
+            .filter_by(id=session_id)
+            .with_for_update(skip_locked=True, key_share=True)
+        )
+        await connection.execute(
+            update(UserSession).where(UserSession.id.in_(unlocked_id)).values(last_used_at=now)
+        )
     user_id_var.set(str(row.user_id))
     identity = (session_id, row.user_id, row.display_name, row.time_zone)
     if row.couple_id is None:

@@ -2,6 +2,7 @@
 
 import logging
 
+import psycopg
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -42,6 +43,7 @@ def register_error_handlers(app: FastAPI) -> None:
         return build_error_response(ApiError(422, "invalid_request", message))
 
     @app.exception_handler(OperationalError)
+    @app.exception_handler(psycopg.OperationalError)
     @app.exception_handler(PoolTimeoutError)
     async def handle_database_outage(request: Request, error: Exception) -> JSONResponse:
         logger.error("Database is unavailable", exc_info=error)

@@ -1,15 +1,13 @@
 """Publishes an event to every worker, through PostgreSQL's NOTIFY."""
 
-from typing import Literal
+from typing import Any, Literal
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Text, Uuid, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 EVENT_CHANNEL = "twinleaf_events"
-
-NOTIFY_WORKERS = select(func.pg_notify(EVENT_CHANNEL, bindparam("payload")))
 
 ClientEventType = Literal["records_changed", "couple_paired", "couple_dissolved"]
 EventType = Literal[ClientEventType, "sessions_revoked"]
@@ -22,11 +20,17 @@ class WorkerEvent(BaseModel):
     user_ids: list[UUID]
 
 
-def encode_event(event_type: EventType, user_ids: list[UUID]) -> str:
-    return WorkerEvent(type=event_type, user_ids=user_ids).model_dump_json()
+def build_notify_call(
+    event_type: EventType, user_ids: SQLColumnExpression[Any]
+) -> ColumnElement[None]:
+    """Return the SQL that queues a WorkerEvent. `user_ids` is an array."""
+    payload = func.json_build_object("type", event_type, "user_ids", user_ids)
+    return func.pg_notify(EVENT_CHANNEL, payload.cast(Text))
 
 
 async def publish_event(session: AsyncSession, event_type: EventType, user_ids: list[UUID]) -> None:
     """Queue an event for the sockets of `user_ids`. PostgreSQL delivers it only on commit."""
     connection = await session.connection()
-    await connection.execute(NOTIFY_WORKERS, {"payload": encode_event(event_type, user_ids)})
+    await connection.execute(
+        select(build_notify_call(event_type, literal(user_ids, ARRAY(Uuid()))))
+    )

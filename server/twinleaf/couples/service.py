@@ -1,7 +1,9 @@
 from datetime import date, datetime, timedelta
+from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import (
+    ColumnElement,
     Label,
     Select,
     SQLColumnExpression,
@@ -23,42 +25,38 @@ from twinleaf.couples.models import Checkpoint, Couple
 DISSOLVED_COUPLE_RETENTION = timedelta(days=30)
 
 
-def build_lock_statement() -> Select[int, UUID]:
+def build_lock_statement(*conditions: ColumnElement[bool]) -> Select[Any]:
     """Lock the couple, store `checkpoint_id` as its members' latest, and select its version.
 
-    A private write names the partner in `excluded_id`. It changes neither that member's
+    A private write names its writer in `private_writer_id`. It changes neither the partner's
     checkpoint nor the version.
     """
     checkpoint_id = bindparam("checkpoint_id", type_=Uuid())
-    excluded_id = bindparam("excluded_id", type_=Uuid())
+    writer_id = bindparam("private_writer_id", type_=Uuid())
     couple = (
         update(Couple)
-        .where(Couple.id == bindparam("couple_id"), Couple.status != "dissolved")
+        .where(Couple.id == bindparam("couple_id"), Couple.status != "dissolved", *conditions)
         .values(
-            version=case((excluded_id.is_(None), Couple.version + 1), else_=Couple.version),
+            version=case((writer_id.is_(None), Couple.version + 1), else_=Couple.version),
             creator_checkpoint_id=case(
-                (Couple.creator_id == excluded_id, Couple.creator_checkpoint_id),
+                (Couple.invitee_id == writer_id, Couple.creator_checkpoint_id),
                 else_=checkpoint_id,
             ),
             invitee_checkpoint_id=case(
-                (Couple.invitee_id == excluded_id, Couple.invitee_checkpoint_id),
+                (Couple.creator_id == writer_id, Couple.invitee_checkpoint_id),
                 else_=checkpoint_id,
             ),
         )
-        .returning(Couple.version, Couple.id)
+        .returning(Couple.version, Couple.id, Couple.creator_id, Couple.invitee_id)
         .cte("locked_couple")
     )
     checkpoint = insert(Checkpoint).from_select(
         ["couple_id", "id"], select(couple.c.id, checkpoint_id)
     )
-    return select(couple.c.version, couple.c.id).add_cte(checkpoint.cte("new_checkpoint"))
+    return select(couple).add_cte(checkpoint.cte("new_checkpoint"))
 
 
 LOCK_COUPLE = build_lock_statement()
-
-
-def build_lock_parameters(couple_id: UUID, excluded_id: UUID | None = None) -> dict[str, object]:
-    return {"couple_id": couple_id, "excluded_id": excluded_id, "checkpoint_id": uuid4()}
 
 
 async def increment_couple_version(session: AsyncSession, couple_id: UUID) -> int:
@@ -67,7 +65,8 @@ async def increment_couple_version(session: AsyncSession, couple_id: UUID) -> in
     The row lock makes version order equal commit order.
     """
     connection = await session.connection()
-    version: int | None = await connection.scalar(LOCK_COUPLE, build_lock_parameters(couple_id))
+    parameters = {"couple_id": couple_id, "private_writer_id": None, "checkpoint_id": uuid4()}
+    version: int | None = await connection.scalar(LOCK_COUPLE, parameters)
     if version is None:
         raise build_dissolved_error(couple_id)
     return version

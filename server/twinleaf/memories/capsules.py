@@ -10,9 +10,8 @@ from twinleaf.couples.models import Couple
 from twinleaf.couples.service import increment_couple_version
 from twinleaf.memories.models import Memory
 from twinleaf.notifications.messages import build_capsule_notification
-from twinleaf.notifications.service import build_push, enqueue_pushes
+from twinleaf.notifications.service import enqueue_push
 from twinleaf.records.unseen_items import UnseenItems
-from twinleaf.users.service import load_locale
 
 # Each of their couples stays locked until the transaction commits.
 CAPSULES_PER_TRANSACTION = 10
@@ -36,23 +35,22 @@ async def open_next_capsules(context: AppContext) -> bool:
     is_due = and_(Memory.opens_at <= now, Memory.opened_at.is_(None))
     async with context.database.sessions.begin() as session:
         # Locking the memory makes PostgreSQL recheck is_due if another worker just opened it.
-        rows = await session.execute(
+        result = await session.execute(
             select(Couple, Memory)
             .join(Memory, Memory.couple_id == Couple.id)
             .where(Couple.status == "active", is_due)
             .limit(CAPSULES_PER_TRANSACTION)
             .with_for_update(skip_locked=True)
         )
-        pushes = []
-        for couple, capsule in rows.all():
+        connection = await session.connection()
+        rows = result.all()
+        for couple, capsule in rows:
             capsule.version = await increment_couple_version(session, couple.id)
             capsule.opened_at = now
             await publish_event(session, "records_changed", couple.member_ids)
             notification = build_capsule_notification(capsule.id)
             for user_id in couple.member_ids:
-                items = UnseenItems(await session.connection(), couple.id, user_id, "memories")
+                items = UnseenItems(connection, couple.id, user_id, "memories")
                 await items.add_item(capsule.id, now)
-                locale = await load_locale(session, user_id)
-                pushes.append(build_push(notification, couple.id, user_id, locale, now))
-        await enqueue_pushes(session, pushes, now)
-    return bool(pushes)
+                await enqueue_push(connection, notification, couple.id, user_id, now)
+    return bool(rows)

@@ -24,7 +24,8 @@ def redact_memory(row: RecordRow, viewer: Viewer) -> RecordRow:
     is_sealed = row["is_capsule"] and row["opened_at"] is None and viewer.now < row["opens_at"]
     if is_sealed:
         return {**keep_columns(row, SEALED_CAPSULE_COLUMNS), "photo_keys": [], "is_sealed": True}
-    return {**row, "is_sealed": False}
+    row["is_sealed"] = False
+    return row
 
 
 MEMORY_RECORD_TYPE = RecordType(Memory, redact_memory, hidden_photo_error_code="capsule_sealed")

@@ -12,7 +12,7 @@ from twinleaf.core.events import publish_event
 from twinleaf.couples.models import Couple
 from twinleaf.couples.service import DISSOLVED_COUPLE_RETENTION, increment_couple_version
 from twinleaf.notifications.messages import build_join_notification
-from twinleaf.notifications.service import build_push, enqueue_pushes
+from twinleaf.notifications.service import enqueue_push
 from twinleaf.pairing.models import Invite
 from twinleaf.users.models import User
 from twinleaf.users.service import lock_user, lock_users, require_unpaired
@@ -75,8 +75,8 @@ async def redeem_invite(
         user.couple_id = couple.id
         user.pairing_count += 1
     if await is_join_push_requested(session, creator.id):
-        push = build_push(build_join_notification(), couple.id, creator.id, creator.locale, now)
-        await enqueue_pushes(session, [push], now)
+        connection = await session.connection()
+        await enqueue_push(connection, build_join_notification(), couple.id, creator.id, now)
     await delete_invites(session, creator.id, invitee.id)
     await publish_event(session, "couple_paired", couple.member_ids)
     return couple

@@ -11,15 +11,13 @@ from twinleaf.records.schemas import RecordRow
 from twinleaf.records.writes import CoupleWrite
 
 
-def list_photo_keys(model: type[CoupleRecord], row: RecordRow) -> list[UUID]:
-    """Return the keys in the `photo_columns` of `row`. A redacted column contributes none."""
+def list_photo_keys(model: type[CoupleRecord], *rows: RecordRow) -> list[UUID]:
+    """Return the keys in the `photo_columns` of `rows`. A redacted column contributes none."""
     keys: list[UUID] = []
     for column_name in model.photo_columns:
-        value = row[column_name]
-        if isinstance(value, list):
-            keys.extend(value)
-        elif value is not None:
-            keys.append(value)
+        for row in rows:
+            if value := row[column_name]:
+                keys += value if isinstance(value, list) else [value]
     return keys
 
 

@@ -1,4 +1,5 @@
 import hashlib
+from uuid import UUID
 
 from fastapi import Request, Response
 from fastapi.exceptions import RequestValidationError
@@ -15,8 +16,8 @@ class ReplayedRequest(Exception):
     """Rolls back a write whose Idempotency-Key has already been committed."""
 
 
-def calculate_request_digest(member: Member, method: str, path: str, idempotency_key: str) -> bytes:
-    identity = f"{member.user_id} {method} {path} {idempotency_key}"
+def calculate_request_digest(user_id: UUID, method: str, path: str, idempotency_key: str) -> bytes:
+    identity = f"{user_id} {method} {path} {idempotency_key}"
     return hashlib.sha256(identity.encode()).digest()
 
 
@@ -27,7 +28,7 @@ async def cancel_pending_create(context: AppContext, member: Member, record_path
     stays stored when the delete finds no record and rolls back.
     """
     collection_path, _, record_id = record_path.rpartition("/")
-    digest = calculate_request_digest(member, "POST", collection_path, record_id)
+    digest = calculate_request_digest(member.user_id, "POST", collection_path, record_id)
     statement = insert(IdempotencyKey).values(couple_id=member.couple_id, request_digest=digest)
     async with context.database.autocommit_engine.connect() as connection:
         await connection.execute(statement.on_conflict_do_nothing())

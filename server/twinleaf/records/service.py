@@ -5,16 +5,21 @@ from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import Executable
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 
+from twinleaf.core.driver_queries import DriverQuery
 from twinleaf.core.errors import ApiError
 from twinleaf.core.updates import RecordUpdate
 from twinleaf.records.attachments import list_photo_keys, set_parent_photos
 from twinleaf.records.models import UNSHARED_VERSION, CoupleRecord, Tombstone, get_collection_name
 from twinleaf.records.private_changes import store_private_change
-from twinleaf.records.schemas import RecordCreate, RecordCreated
-from twinleaf.records.unseen_items import announce_created_record, retract_record
+from twinleaf.records.schemas import RecordCreate, RecordCreated, RecordRow
+from twinleaf.records.unseen_items import (
+    build_created_item_parameters,
+    build_item_insert,
+    retract_record,
+)
 from twinleaf.records.writes import CoupleWrite
 
 RecordT = TypeVar("RecordT", bound=CoupleRecord)
@@ -25,9 +30,27 @@ def get_created_at(write: CoupleWrite, body: RecordCreate) -> datetime:
 
 
 @cache
-def build_insert_statement(model: type[CoupleRecord]) -> Executable:
-    statement = insert(model).on_conflict_do_nothing(index_elements=["couple_id", "id"])
-    return statement.returning(model.id)
+def build_insert_query(
+    model: type[CoupleRecord], column_names: tuple[str, ...], has_unseen_item: bool
+) -> DriverQuery:
+    statement = (
+        insert(model)
+        .values({name: bindparam(f"new_{name}") for name in column_names})
+        .on_conflict_do_nothing(index_elements=["couple_id", "id"])
+        .returning(model.id)
+    )
+    if has_unseen_item:
+        statement = statement.add_cte(build_item_insert().cte("item_changes"))
+    return DriverQuery(statement)
+
+
+async def insert_row(write: CoupleWrite, model: type[CoupleRecord], row: RecordRow) -> None:
+    """Insert `row` and any unseen item of the partner, in one round trip."""
+    item_parameters = build_created_item_parameters(write, model, row)
+    query = build_insert_query(model, tuple(row), bool(item_parameters))
+    parameters = {f"new_{name}": value for name, value in row.items()}
+    if not await query.fetch_rows(write.connection, {**parameters, **item_parameters}):
+        raise build_duplicate_error(model, row["id"])
 
 
 async def create_record(
@@ -42,13 +65,11 @@ async def create_record(
         "version": UNSHARED_VERSION if write.is_private else write.version,
         "created_at": get_created_at(write, body),
     }
-    if await write.connection.scalar(build_insert_statement(model), values) is None:
-        raise build_duplicate_error(model, body.id)
+    await insert_row(write, model, values)
     if write.is_private:
         await store_private_change(write, model, body.id)
     if photo_keys := list_photo_keys(model, values):
         await set_parent_photos(write, model.__tablename__, body.id, photo_keys)
-    await announce_created_record(write, model, values)
     return RecordCreated(id=body.id)
 
 

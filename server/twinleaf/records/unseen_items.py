@@ -6,18 +6,36 @@ from datetime import datetime
 from typing import Literal, get_args
 from uuid import UUID, uuid4
 
-from sqlalchemy import Text, UniqueConstraint, delete, select
+from sqlalchemy import (
+    Text,
+    UniqueConstraint,
+    Uuid,
+    bindparam,
+    delete,
+    exists,
+    false,
+    select,
+    true,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.sql.dml import ReturningInsert
 
+from twinleaf.core.driver_queries import DriverQuery, Parameters
 from twinleaf.records.models import (
     UNSHARED_VERSION,
     CoupleRecord,
     build_record_table_args,
     get_collection_name,
 )
-from twinleaf.records.private_changes import store_private_changes
+from twinleaf.records.private_changes import (
+    COUPLE_ID,
+    VIEWER_ID,
+    build_changes_upsert,
+    store_private_changes,
+)
 from twinleaf.records.schemas import RecordRow
 from twinleaf.records.writes import CoupleWrite
 
@@ -60,28 +78,69 @@ class UnseenItem(CoupleRecord):
     target_id: Mapped[UUID | None]
 
 
-async def announce_created_record(
+def build_item_insert() -> ReturningInsert[int]:
+    """Insert an item, delete those past the limit and store both changes, in one statement."""
+    column_names = ("id", "record_id", "target_collection", "target_id", "created_at")
+    values = {
+        name: bindparam(f"item_{name}").cast(UnseenItem.__table__.c[name].type)
+        for name in column_names
+    }
+    scope = {
+        "couple_id": COUPLE_ID.cast(Uuid),
+        "author_id": VIEWER_ID.cast(Uuid),
+        "collection": bindparam("item_collection").cast(Text),
+    }
+    new_item = (
+        insert(UnseenItem)
+        .values(**scope, **values, version=UNSHARED_VERSION)
+        .on_conflict_do_nothing()
+        .returning(UnseenItem.id)
+        .cte("new_item")
+    )
+    # This reads the table as it was before the statement, without the new item.
+    excess_ids = (
+        select(UnseenItem.id)
+        .filter_by(**scope)
+        .order_by(UnseenItem.created_at.desc())
+        .offset(bindparam("kept_item_count"))
+    )
+    deleted_items = (
+        delete(UnseenItem)
+        .where(exists(new_item), UnseenItem.couple_id == COUPLE_ID, UnseenItem.id.in_(excess_ids))
+        .returning(UnseenItem.id)
+        .cte("deleted_items")
+    )
+    changed_items = union_all(
+        select(new_item.c.id, false().label("is_record_shared")), select(deleted_items.c.id, true())
+    )
+    return build_changes_upsert(changed_items.subquery())
+
+
+INSERT_ITEM = DriverQuery(build_item_insert())
+
+
+def build_created_item_parameters(
     write: CoupleWrite, model: type[CoupleRecord], row: RecordRow
-) -> None:
-    """Add the partner's item, except for a record whose content becomes visible only later."""
+) -> Parameters:
+    """Describe the partner's item. A record whose content becomes visible only later has none."""
     collection = get_collection_name(model)
     is_hidden = write.is_private or collection == "answers" or row.get("is_capsule")
-    if collection in get_args(SeenCollection) and not is_hidden:
-        target = {name: row.get(name) for name in ("target_collection", "target_id")}
-        await announce_record(write, write.member.partner_id, model, row["id"], **target)
+    if is_hidden or collection not in get_args(SeenCollection):
+        return {}
+    member = write.member
+    items = UnseenItems(write.connection, member.couple_id, member.partner_id, collection)
+    return items.build_item_parameters(
+        row["id"], write.now, row.get("target_collection"), row.get("target_id")
+    )
 
 
 async def announce_record(
-    write: CoupleWrite,
-    viewer_id: UUID,
-    model: type[CoupleRecord],
-    record_id: UUID,
-    **target: object,
+    write: CoupleWrite, viewer_id: UUID, model: type[CoupleRecord], record_id: UUID
 ) -> None:
     items = UnseenItems(
         write.connection, write.member.couple_id, viewer_id, get_collection_name(model)
     )
-    await items.add_item(record_id, write.now, **target)
+    await items.add_item(record_id, write.now)
 
 
 async def retract_record(write: CoupleWrite, viewer_id: UUID, record: CoupleRecord) -> None:
@@ -109,27 +168,29 @@ class UnseenItems:
             "collection": self.collection,
         }
 
-    async def add_item(self, record_id: UUID, now: datetime, **target: object) -> None:
-        item_id = uuid4()
-        values = {
-            "id": item_id,
-            "record_id": record_id,
-            "version": UNSHARED_VERSION,
-            "created_at": now,
+    def build_item_parameters(
+        self,
+        record_id: UUID,
+        now: datetime,
+        target_collection: str | None = None,
+        target_id: UUID | None = None,
+    ) -> Parameters:
+        """Return the parameters of `build_item_insert`."""
+        return {
+            "couple_id": self.couple_id,
+            "viewer_id": self.viewer_id,
+            "table_name": UnseenItem.__tablename__,
+            "kept_item_count": MAX_UNSEEN_ITEMS - 1,
+            "item_id": uuid4(),
+            "item_collection": self.collection,
+            "item_record_id": record_id,
+            "item_target_collection": target_collection,
+            "item_target_id": target_id,
+            "item_created_at": now,
         }
-        await self.connection.execute(
-            insert(UnseenItem).on_conflict_do_nothing(), self.scope | values | target
-        )
-        await store_private_changes(
-            self.connection, self.couple_id, self.viewer_id, UnseenItem, [item_id]
-        )
-        excess_ids = await self.connection.scalars(
-            select(UnseenItem.record_id)
-            .filter_by(**self.scope)
-            .order_by(UnseenItem.created_at.desc())
-            .offset(MAX_UNSEEN_ITEMS)
-        )
-        await self.remove_items(excess_ids.all())
+
+    async def add_item(self, record_id: UUID, now: datetime) -> None:
+        await INSERT_ITEM.fetch_rows(self.connection, self.build_item_parameters(record_id, now))
 
     async def remove_items(self, record_ids: Sequence[UUID]) -> None:
         if not record_ids:

@@ -1,6 +1,6 @@
 """Reads records as one viewer may see them."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 from datetime import timedelta
 from functools import cached_property
@@ -10,6 +10,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, bindparam, column, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from twinleaf.core.driver_queries import DriverQuery, Parameters
 from twinleaf.core.errors import ErrorCode
 from twinleaf.records.models import CoupleRecord
 from twinleaf.records.schemas import RecordRow, Viewer
@@ -46,6 +47,24 @@ class RecordType:
             .order_by(self.model.version, self.model.created_at, self.model.id)
         )
 
+    def redact_rows(self, rows: Iterable[RecordRow], viewer: Viewer) -> list[RecordRow]:
+        """Every read goes through here."""
+        return [visible for row in rows if (visible := self.redact_row(row, viewer)) is not None]
+
+
+class VisibleRowsQuery:
+    """`load_visible_rows` for a frequent read, with conditions that are compiled once."""
+
+    def __init__(self, record_type: RecordType, *conditions: ColumnElement[bool]) -> None:
+        self.record_type = record_type
+        self.query = DriverQuery(record_type.rows_query.where(*conditions))
+
+    async def load_rows(
+        self, connection: AsyncConnection, viewer: Viewer, parameters: Parameters
+    ) -> list[RecordRow]:
+        rows = await self.query.fetch_dicts(connection, parameters)
+        return self.record_type.redact_rows(rows, viewer)
+
 
 async def load_visible_rows(
     connection: AsyncConnection,
@@ -54,13 +73,12 @@ async def load_visible_rows(
     viewer: Viewer,
     *conditions: ColumnElement[bool],
 ) -> list[RecordRow]:
-    """Return the matching records as `viewer` may see them. Every read goes through here."""
+    """Return the matching records as `viewer` may see them."""
     query = record_type.rows_query.where(*conditions)
     result = await connection.execute(query, {"couple_id": couple_id})
     column_names = list(result.keys())
     rows = (dict(zip(column_names, values, strict=True)) for values in result.all())
-    redacted_rows = (record_type.redact_row(row, viewer) for row in rows)
-    return [row for row in redacted_rows if row is not None]
+    return record_type.redact_rows(rows, viewer)
 
 
 async def find_visible_row(

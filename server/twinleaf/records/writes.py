@@ -5,20 +5,28 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated, Any
+from uuid import UUID, uuid4
 
 from fastapi import BackgroundTasks, Depends, Header, Request
-from sqlalchemy import LargeBinary, Select, bindparam, exists, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import LargeBinary, Select, Uuid, bindparam, case, exists, select, true
+from sqlalchemy.dialects.postgresql import array, insert
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
-from twinleaf.auth.dependencies import CoupleMemberDep
-from twinleaf.auth.sessions import Member
+from twinleaf.auth.dependencies import (
+    CoupleIdPath,
+    CredentialsDep,
+    get_token,
+    require_couple_member,
+    require_membership,
+)
+from twinleaf.auth.sessions import PRINCIPAL_STATEMENT, Member, authenticate_row, decode_token
 from twinleaf.core.context import AppContext, get_context
-from twinleaf.core.events import NOTIFY_WORKERS, encode_event, publish_event
+from twinleaf.core.driver_queries import DriverQuery
+from twinleaf.core.events import build_notify_call, publish_event
+from twinleaf.couples.models import Couple
 from twinleaf.couples.service import (
-    LOCK_COUPLE,
     build_dissolved_error,
-    build_lock_parameters,
+    build_lock_statement,
     increment_couple_version,
 )
 from twinleaf.records.idempotency import (
@@ -29,13 +37,20 @@ from twinleaf.records.idempotency import (
 from twinleaf.records.models import IdempotencyKey
 
 
+@dataclass(frozen=True)
+class Caller:
+    """The ids in a request's token and path, before the session is checked."""
+
+    session_id: UUID
+    user_id: UUID
+    couple_id: UUID
+
+
 @dataclass
 class CoupleWrite:
     """An open transaction that holds the couple's row lock."""
 
     context: AppContext
-    session: AsyncSession
-    # The connection of `session`, for statements that need no ORM objects.
     connection: AsyncConnection
     member: Member
     # None in a private write, which takes no version of the couple.
@@ -43,6 +58,14 @@ class CoupleWrite:
     now: datetime
     # Runs after the commit and the response, and not at all if the write fails.
     background_tasks: BackgroundTasks
+    open_session: AsyncSession | None = None
+
+    @property
+    def session(self) -> AsyncSession:
+        """The ORM session on `connection`. A plain create needs none, so it opens on first use."""
+        if self.open_session is None:
+            self.open_session = AsyncSession(self.connection)
+        return self.open_session
 
     @property
     def is_private(self) -> bool:
@@ -57,9 +80,12 @@ class CoupleWrite:
 
 
 def build_begin_statement() -> Select[Any]:
-    """Lock the couple, store any `request_digest` and queue the event, in one round trip."""
+    """Read the session, lock its couple, store any `request_digest` and queue the event."""
+    principal = PRINCIPAL_STATEMENT.cte("principal")
+    is_own_couple = Couple.id == select(principal.c.couple_id).scalar_subquery()
+    couple = build_lock_statement(is_own_couple).subquery()
     digest = bindparam("request_digest").cast(LargeBinary)
-    key_values = select(LOCK_COUPLE.selected_columns.id, digest).where(digest.is_not(None))
+    key_values = select(couple.c.id, digest).where(digest.is_not(None))
     new_key = (
         insert(IdempotencyKey)
         .from_select(["couple_id", "request_digest"], key_values)
@@ -67,40 +93,54 @@ def build_begin_statement() -> Select[Any]:
         .returning(IdempotencyKey.couple_id)
         .cte("new_key")
     )
-    return LOCK_COUPLE.add_columns(
-        *NOTIFY_WORKERS.selected_columns, exists(new_key).label("is_key_new")
+    private_writer_id = bindparam("private_writer_id", type_=Uuid())
+    viewer_ids = case(
+        (private_writer_id.is_(None), array([couple.c.creator_id, couple.c.invitee_id])),
+        else_=array([private_writer_id]),
     )
+    return select(
+        principal,
+        couple.c.version,
+        exists(new_key).label("is_key_new"),
+        build_notify_call("records_changed", viewer_ids),
+    ).outerjoin_from(principal, couple, true())
 
 
-BEGIN_WRITE = build_begin_statement()
+BEGIN_WRITE = DriverQuery(build_begin_statement())
 
 
 @asynccontextmanager
 async def begin_couple_write(
     context: AppContext,
-    member: Member,
+    caller: Caller | Member,
     background_tasks: BackgroundTasks,
     is_private: bool = False,
     request_digest: bytes | None = None,
 ) -> AsyncIterator[CoupleWrite]:
     """With `is_private`, the partner gets no event, and nothing in their sync changes."""
-    viewer_ids = [member.user_id] if is_private else [member.user_id, member.partner_id]
     parameters = {
-        **build_lock_parameters(member.couple_id, member.partner_id if is_private else None),
+        "session_id": caller.session_id,
+        "couple_id": caller.couple_id,
+        "private_writer_id": caller.user_id if is_private else None,
+        "checkpoint_id": uuid4(),
         "request_digest": request_digest,
-        "payload": encode_event("records_changed", viewer_ids),
     }
     async with context.database.engine.begin() as connection:
-        row = (await connection.execute(BEGIN_WRITE, parameters)).first()
-        if row is None:
-            raise build_dissolved_error(member.couple_id)
+        # Round trips are most of the cost of a write. Each refusal below rolls this one back.
+        row = await BEGIN_WRITE.fetch_first_row(connection, parameters)
+        now = context.clock.get_now()
+        principal = await authenticate_row(connection, row, caller.session_id, caller.user_id, now)
+        member = require_membership(principal, caller.couple_id)
+        if row.version is None:
+            raise build_dissolved_error(caller.couple_id)
         if request_digest is not None and not row.is_key_new:
             raise ReplayedRequest
-        session = AsyncSession(connection)
-        now = context.clock.get_now()
+        writer = caller if isinstance(caller, Member) else member
         version = None if is_private else row.version
-        yield CoupleWrite(context, session, connection, member, version, now, background_tasks)
-        await session.flush()
+        write = CoupleWrite(context, connection, writer, version, now, background_tasks)
+        yield write
+        if write.open_session is not None:
+            await write.open_session.flush()
 
 
 async def share_private_write(write: CoupleWrite) -> None:
@@ -119,17 +159,21 @@ class IdempotentWriteDependency:
     async def __call__(
         self,
         request: Request,
-        member: CoupleMemberDep,
+        couple_id: CoupleIdPath,
+        credentials: CredentialsDep,
         background_tasks: BackgroundTasks,
         key: IdempotencyKeyHeader = None,
     ) -> AsyncIterator[CoupleWrite]:
         method, path = request.method, request.scope["path"]
-        digest = calculate_request_digest(member, method, path, key) if key else None
         context = await get_context(request)
+        session_id, user_id = decode_token(context.settings.JWT_SECRET, get_token(credentials))
+        caller = Caller(session_id, user_id, couple_id)
+        digest = calculate_request_digest(user_id, method, path, key) if key else None
         if method == "DELETE":
+            member = await require_couple_member(couple_id, credentials, request)
             await cancel_pending_create(context, member, path)
         async with begin_couple_write(
-            context, member, background_tasks, self.is_private, digest
+            context, caller, background_tasks, self.is_private, digest
         ) as write:
             yield write
 

@@ -21,7 +21,7 @@ async def send_signal(
     background_tasks: BackgroundTasks,
     key: IdempotencyKeyHeader = None,
 ) -> SignalRead:
-    digest = calculate_request_digest(member, "POST", router.prefix, key) if key else None
+    digest = calculate_request_digest(member.user_id, "POST", router.prefix, key) if key else None
     # The body has no id, so a replay finds the first signal by one that follows from the key.
     signal_id = UUID(bytes=digest[:16], version=4) if digest else uuid4()
     try:

@@ -18,7 +18,5 @@ def list_record_photo_keys(rows_by_table: dict[str, list[RecordRow]]) -> list[UU
     """The rows must be redacted, so that a sealed capsule contributes no key."""
     keys = []
     for table_name, rows in rows_by_table.items():
-        model = RECORD_TYPES[table_name].model
-        if model.photo_columns:
-            keys += [key for row in rows for key in list_photo_keys(model, row)]
+        keys += list_photo_keys(RECORD_TYPES[table_name].model, *rows)
     return keys

@@ -8,11 +8,12 @@ from sqlalchemy import bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from twinleaf.auth.sessions import Member
+from twinleaf.core.driver_queries import DriverQuery
 from twinleaf.couples.cursor import SyncCursor
 from twinleaf.records.models import PrivateChange
 from twinleaf.sync.shared_stream import PAGE_LIMIT, PAGE_SIZE
 
-SELECT_CHANGES = (
+SELECT_CHANGES = DriverQuery(
     select(PrivateChange.table_name, PrivateChange.record_id, PrivateChange.version)
     .where(
         PrivateChange.couple_id == bindparam("couple_id"),
@@ -43,7 +44,7 @@ async def find_private_changes(
         "since": cursor.private_version,
         "initial_version": cursor.initial_private_version,
     }
-    changes = (await connection.execute(SELECT_CHANGES, parameters)).all()
+    changes = await SELECT_CHANGES.fetch_rows(connection, parameters)
     ids_by_table = defaultdict(list)
     for change in changes:
         ids_by_table[change.table_name].append(change.record_id)

@@ -70,6 +70,16 @@ class SyncPage(RecordCollections):
     is_rolled_back: bool = Field(
         default=False, description="The server has lost writes that `since` includes."
     )
+    history_cursor: str | None = Field(
+        default=None,
+        description="Set if this page holds only the newest records. `cursor` then leads to later "
+        "changes, and this one to every record.",
+    )
+    partial_collections: list[str] = Field(
+        default_factory=list,
+        description="The collections that have older records behind `historyCursor`. Each record "
+        "of this page comes with all its comments and reactions.",
+    )
     couple_id: UUID
     couple: CoupleRead | None = None
     members: list[MemberRead] = Field(default_factory=list)

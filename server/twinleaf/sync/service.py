@@ -1,41 +1,53 @@
 from datetime import datetime
 from typing import Any
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, exists, func, or_, select
+from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from twinleaf.auth.sessions import Member
+from twinleaf.core.driver_queries import DriverQuery
 from twinleaf.couples.cursor import SyncCursor, encode_cursor
 from twinleaf.couples.models import Checkpoint, Couple
 from twinleaf.couples.service import build_dissolved_error, select_checkpoint_id
 from twinleaf.photos.previews import load_previews
-from twinleaf.records.models import PrivateChange, Tombstone, get_collection_name
+from twinleaf.records.models import PrivateChange
 from twinleaf.records.schemas import RecordRow, Viewer
-from twinleaf.records.visibility import load_visible_rows
-from twinleaf.registry import RECORD_TYPES
+from twinleaf.sync.changed_rows import load_changed_rows, load_stored_tombstones, load_tombstones
 from twinleaf.sync.photo_keys import list_couple_photo_keys, list_record_photo_keys
-from twinleaf.sync.private_stream import PrivateChanges, find_private_changes
-from twinleaf.sync.schemas import SyncPage, TombstoneRead
-from twinleaf.sync.shared_stream import CREATED_AT, VERSION, SharedChanges, find_shared_changes
+from twinleaf.sync.private_stream import find_private_changes
+from twinleaf.sync.recent_rows import load_recent_rows
+from twinleaf.sync.schemas import SyncPage
+from twinleaf.sync.shared_stream import PAGE_SIZE, find_shared_changes
 from twinleaf.users.models import User
 
-SELECT_COUPLE = select(
-    Couple,
-    select_checkpoint_id(bindparam("viewer_id")),
-    exists()
-    .where(Checkpoint.couple_id == Couple.id, Checkpoint.id == bindparam("cursor_checkpoint_id"))
-    .label("has_cursor_checkpoint"),
-    select(func.coalesce(func.max(PrivateChange.version), 0))
-    .where(PrivateChange.couple_id == Couple.id, PrivateChange.viewer_id == bindparam("viewer_id"))
-    .label("private_version"),
-).where(Couple.id == bindparam("couple_id"))
+SELECT_COUPLE = DriverQuery(
+    select(
+        Couple,
+        select_checkpoint_id(bindparam("viewer_id")),
+        exists()
+        .where(
+            Checkpoint.couple_id == Couple.id, Checkpoint.id == bindparam("cursor_checkpoint_id")
+        )
+        .label("has_cursor_checkpoint"),
+        select(func.coalesce(func.max(PrivateChange.version), 0))
+        .where(
+            PrivateChange.couple_id == Couple.id, PrivateChange.viewer_id == bindparam("viewer_id")
+        )
+        .label("private_version"),
+    ).where(Couple.id == bindparam("couple_id"))
+)
 # Every list of a page is ordered, because an update changes a row's physical position.
-SELECT_MEMBERS = select(User).where(User.couple_id == bindparam("couple_id")).order_by(User.id)
+SELECT_MEMBERS = DriverQuery(
+    select(User).where(User.couple_id == bindparam("couple_id")).order_by(User.id)
+)
 
 
 async def load_sync_page(
-    connection: AsyncConnection, member: Member, cursor: SyncCursor | None, now: datetime
+    connection: AsyncConnection,
+    member: Member,
+    cursor: SyncCursor | None,
+    now: datetime,
+    is_recent_first: bool,
 ) -> SyncPage:
     """Return the changes after `cursor`. `connection` must read from one snapshot."""
     checkpoint_id = cursor.checkpoint_id if cursor else None
@@ -44,7 +56,7 @@ async def load_sync_page(
         "viewer_id": member.user_id,
         "cursor_checkpoint_id": checkpoint_id,
     }
-    couple = (await connection.execute(SELECT_COUPLE, parameters)).one()
+    couple = await SELECT_COUPLE.fetch_first_row(connection, parameters)
     if couple.status != "active":
         raise build_dissolved_error(couple.id)
 
@@ -67,26 +79,59 @@ async def load_sync_page(
     )
 
     viewer = Viewer(member.user_id, now)
-    rows_by_table = await load_changed_rows(connection, couple.id, viewer, shared, private)
     page: dict[str, Any] = {
         "couple_id": couple.id,
-        "cursor": encode_cursor(next_cursor),
-        "has_more": next_cursor.has_more,
         "is_full_sync": is_full_sync,
         "is_rolled_back": is_rolled_back,
-        "progress": delivered_count / total_count,
-        "tombstones": await load_tombstones(connection, member, shared, private, rows_by_table),
     }
     if couple.details_version >= shared.first_version:
         page["couple"] = {**couple._asdict(), "member_ids": [couple.creator_id, couple.invitee_id]}
-        members = await connection.execute(SELECT_MEMBERS, {"couple_id": couple.id})
-        page["members"] = members.all()
-    sync_page = SyncPage.model_validate(page).attach_records(rows_by_table)
+        page["members"] = await SELECT_MEMBERS.fetch_dicts(connection, {"couple_id": couple.id})
+
+    if is_recent_first and is_full_sync and next_cursor.has_more:
+        recent = await load_recent_rows(connection, couple.id, viewer)
+        page |= {
+            "cursor": encode_cursor(build_latest_cursor(couple)),
+            "history_cursor": encode_cursor(cursor),
+            "partial_collections": recent.partial_collections,
+            "progress": 0,
+            # An upgraded phone shows its earlier records until the history has arrived.
+            "tombstones": await load_stored_tombstones(
+                connection, member, couple.version - PAGE_SIZE, couple.version
+            ),
+        }
+        return await build_page(connection, page, recent.rows_by_table)
+
+    rows_by_table = await load_changed_rows(connection, couple.id, viewer, shared, private)
+    page |= {
+        "cursor": encode_cursor(next_cursor),
+        "has_more": next_cursor.has_more,
+        "progress": delivered_count / total_count,
+        "tombstones": await load_tombstones(connection, member, shared, private, rows_by_table),
+    }
+    return await build_page(connection, page, rows_by_table)
+
+
+async def build_page(
+    connection: AsyncConnection, fields: dict[str, Any], rows_by_table: dict[str, list[RecordRow]]
+) -> SyncPage:
+    sync_page = SyncPage.model_validate(fields).attach_records(rows_by_table)
     photo_keys = list_record_photo_keys(rows_by_table)
     if sync_page.couple:
         photo_keys += list_couple_photo_keys(sync_page.couple)
     sync_page.photo_previews = await load_previews(connection, photo_keys)
     return sync_page
+
+
+def build_latest_cursor(couple: Any) -> SyncCursor:
+    """`couple` is a row of SELECT_COUPLE."""
+    return SyncCursor(
+        checkpoint_id=couple.checkpoint_id,
+        has_more=False,
+        shared_version=couple.version,
+        private_version=couple.private_version,
+        initial_private_version=couple.private_version,
+    )
 
 
 def build_initial_cursor(latest_private_version: int) -> SyncCursor:
@@ -97,50 +142,3 @@ def build_initial_cursor(latest_private_version: int) -> SyncCursor:
         private_version=0,
         initial_private_version=latest_private_version,
     )
-
-
-async def load_changed_rows(
-    connection: AsyncConnection,
-    couple_id: UUID,
-    viewer: Viewer,
-    shared: SharedChanges,
-    private: PrivateChanges,
-) -> dict[str, list[RecordRow]]:
-    rows_by_table = {}
-    for table_name in RECORD_TYPES.keys() & {*shared.table_names, *private.ids_by_table}:
-        record_type = RECORD_TYPES[table_name]
-        is_changed: ColumnElement[bool] = VERSION.between(shared.first_version, shared.last_version)
-        if record_ids := private.ids_by_table.get(table_name):
-            is_changed = or_(is_changed, record_type.model.id.in_(record_ids))
-        conditions = [is_changed]
-        if record_type.max_sync_age:
-            conditions.append(viewer.now - record_type.max_sync_age < CREATED_AT)
-        rows_by_table[table_name] = await load_visible_rows(
-            connection, record_type, couple_id, viewer, *conditions
-        )
-    return rows_by_table
-
-
-async def load_tombstones(
-    connection: AsyncConnection,
-    member: Member,
-    shared: SharedChanges,
-    private: PrivateChanges,
-    rows_by_table: dict[str, list[RecordRow]],
-) -> list[TombstoneRead]:
-    """Return the stored tombstones, and one for each private change that has no row."""
-    keys: set[tuple[str, UUID]] = set()
-    if Tombstone.__tablename__ in shared.table_names:
-        tombstones = await connection.execute(
-            select(Tombstone.collection, Tombstone.id).where(
-                Tombstone.couple_id == member.couple_id,
-                Tombstone.viewer_id == member.user_id,
-                Tombstone.version.between(shared.first_version, shared.last_version),
-            )
-        )
-        keys.update((tombstone.collection, tombstone.id) for tombstone in tombstones)
-    for table_name, record_ids in private.ids_by_table.items():
-        collection = get_collection_name(RECORD_TYPES[table_name].model)
-        deleted_ids = set(record_ids) - {row["id"] for row in rows_by_table[table_name]}
-        keys.update((collection, record_id) for record_id in deleted_ids)
-    return [TombstoneRead(collection=collection, id=id) for collection, id in sorted(keys)]

@@ -6,6 +6,7 @@ from typing import Any
 
 from sqlalchemy import (
     BigInteger,
+    ColumnElement,
     DateTime,
     Integer,
     Select,
@@ -20,6 +21,7 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from twinleaf.auth.sessions import Member
+from twinleaf.core.driver_queries import DriverQuery
 from twinleaf.records.models import Tombstone
 from twinleaf.registry import RECORD_TYPES
 
@@ -36,19 +38,23 @@ class SharedChanges:
     last_version: int
 
 
+def list_age_conditions(table_name: str) -> list[ColumnElement[bool]]:
+    """Exclude the rows that are past their type's `max_sync_age` at the parameter `now`."""
+    record_type = RECORD_TYPES.get(table_name)
+    max_age = record_type.max_sync_age if record_type else None
+    return [CREATED_AT + max_age > bindparam("now")] if max_age else []
+
+
 def build_changes_query() -> Select[str, int, int]:
     """Select each table of the next page, with its row count and last version."""
     queries = []
     for table_name in [*RECORD_TYPES, Tombstone.__tablename__]:
-        # Unqualified columns keep the statement within the 4 KB whose parsing psycopg caches.
         query: Any = (
             select(literal_column(f"'{table_name}'").label("table_name"), VERSION)
             .select_from(table(table_name))
             .where(column("couple_id") == bindparam("couple_id"), bindparam("since") < VERSION)
+            .where(*list_age_conditions(table_name))
         )
-        record_type = RECORD_TYPES.get(table_name)
-        if record_type and record_type.max_sync_age:
-            query = query.where(CREATED_AT + record_type.max_sync_age > bindparam("now"))
         if table_name == Tombstone.__tablename__:
             query = query.where(column("viewer_id") == bindparam("viewer_id"))
         queries.append(query.order_by(VERSION).fetch(PAGE_LIMIT, with_ties=True))
@@ -61,17 +67,16 @@ def build_changes_query() -> Select[str, int, int]:
     ).group_by(changes.c.table_name)
 
 
-SELECT_CHANGES = build_changes_query()
+SELECT_CHANGES = DriverQuery(build_changes_query())
 
 
 async def find_shared_changes(
     connection: AsyncConnection, member: Member, since: int, latest_version: int, now: datetime
 ) -> SharedChanges:
-    result = await connection.execute(
-        SELECT_CHANGES,
+    changes = await SELECT_CHANGES.fetch_rows(
+        connection,
         {"couple_id": member.couple_id, "viewer_id": member.user_id, "since": since, "now": now},
     )
-    changes = result.all()
     is_page_full = sum(change.row_count for change in changes) >= PAGE_SIZE
     last_version = (
         max(change.last_version for change in changes) if is_page_full else latest_version
