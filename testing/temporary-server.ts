@@ -9,9 +9,10 @@ const SERVER_DIRECTORY = path.resolve(__dirname, '../server');
 export async function startTemporaryServer(
   serverArguments: string[] = [],
   moduleName = 'dev.temporary_server',
+  serverDirectory = SERVER_DIRECTORY,
 ) {
   const serverProcess = spawn('.venv/bin/python', ['-m', moduleName, ...serverArguments], {
-    cwd: SERVER_DIRECTORY,
+    cwd: serverDirectory,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(serverProcess, 'exit');

@@ -55,6 +55,7 @@ def build_environment(settings: Settings) -> dict[str, str]:
         "SMTP_HOST": "127.0.0.1",
         # As in the Dockerfile.
         "MALLOC_MMAP_THRESHOLD_": "1048576",
+        "MALLOC_TRIM_THRESHOLD_": "8388608",
     }
 
 
@@ -62,7 +63,6 @@ def build_environment(settings: Settings) -> dict[str, str]:
 def start_server_process(
     settings: Settings,
     worker_count: int = 1,
-    app_name: str = "twinleaf.main:app",
     relay_url: str | None = None,
 ) -> Iterator[ServerProcess]:
     """The SMTP server is a closed loopback port, as is the push relay without `relay_url`."""
@@ -73,7 +73,7 @@ def start_server_process(
         "PUSH_RELAY_URL": relay_url or f"http://127.0.0.1:{closed_port}",
         "WEB_CONCURRENCY": str(worker_count),
     }
-    command = [sys.executable, "-m", "uvicorn", app_name, "--port", str(port)]
+    command = [sys.executable, "-m", "uvicorn", "twinleaf.main:app", "--port", str(port)]
     command += ["--ws-per-message-deflate", "false", "--timeout-graceful-shutdown", "5"]
     with subprocess.Popen(
         command,
