@@ -8,6 +8,7 @@ import { getColor, getSize, getSpacing } from '@/constants/theme';
 
 import { AppText, Caption } from './app-text';
 import { FailedWritesBanner } from './failed-writes-banner';
+import { HistoryBanner } from './history-banner';
 import { IconButton, type IconButtonProps } from './icon-button';
 import { Column, FlexColumn, Row } from './layout';
 import { RecoveryBanner } from './recovery-banner';
@@ -54,6 +55,7 @@ export function TabScreen({ header, children }: ScreenProps): ReactElement {
           <FailedWritesBanner />
           <RecoveryBanner />
           <UploadBanner />
+          <HistoryBanner />
         </>
       }
     >

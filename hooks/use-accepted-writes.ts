@@ -6,7 +6,7 @@ import { applyPendingEntries, getSyncStatus } from '@/services/outbox/pending-re
 import type { Collection, SyncedRecord } from '@/services/sync/collections';
 
 import { useCoupleSession, useOutboxEntries } from './use-couple-session';
-import { useCachedItems } from './use-records';
+import { useAvailableItems } from './use-records';
 
 /** Returns the record without its unsent writes, or undefined if the server does not have it. */
 export function useAcceptedRecord<Name extends Collection>(
@@ -14,7 +14,7 @@ export function useAcceptedRecord<Name extends Collection>(
   recordId: string,
 ): SyncedRecord<Name> | undefined {
   const { scope } = useCoupleSession();
-  const syncedRecords = useCachedItems(name) as SyncedRecord<Name>[] | undefined;
+  const syncedRecords = useAvailableItems(name) as SyncedRecord<Name>[] | undefined;
   const entries = useOutboxEntries(
     (entry) => entry.recordId === recordId && entry.status === 'acknowledged',
   );

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
 
 import type { OutboxEntry } from '@/services/outbox/outbox-entry';
 import {
@@ -22,8 +23,10 @@ import { memoizeWeakly } from '@/utils/memoize-weakly';
 
 import { useCoupleSession, useOutboxEntries } from './use-couple-session';
 
-/** Returns a cached collection, newest first, or undefined while it is read from storage. */
-export function useCachedItems<Name extends CacheName>(name: Name): CachedItem<Name>[] | undefined {
+/** Like `useCachedItems`, but on a new phone it returns the newest items before the others. */
+export function useAvailableItems<Name extends CacheName>(
+  name: Name,
+): CachedItem<Name>[] | undefined {
   const { cache } = useCoupleSession();
   return useQuery({
     queryKey: cache.getQueryKey(name),
@@ -34,6 +37,14 @@ export function useCachedItems<Name extends CacheName>(name: Name): CachedItem<N
     // Unchanged records already keep their identity, and a deep comparison is linear in size.
     structuralSharing: false,
   }).data;
+}
+
+/** Returns a whole collection, newest first, or undefined until it has arrived and been read. */
+export function useCachedItems<Name extends CacheName>(name: Name): CachedItem<Name>[] | undefined {
+  const { cache } = useCoupleSession();
+  const isPartial = useStore(cache.summary, ({ partialNames }) => partialNames.includes(name));
+  const items = useAvailableItems(name);
+  return isPartial ? undefined : items;
 }
 
 interface LocalRecords<Name extends Collection> {

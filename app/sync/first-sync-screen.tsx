@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/button';
+import { Spinner } from '@/components/empty-state';
 import { Intro } from '@/components/intro';
 import { Spacer } from '@/components/layout';
 import { Logo } from '@/components/logo';
-import { ProgressBar } from '@/components/progress-bar';
 import { Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
 import { useCoupleSession } from '@/hooks/use-couple-session';
@@ -16,7 +16,7 @@ import { describeError } from '@/services/api/error-messages';
 export function FirstSyncScreen(): ReactElement {
   const { session } = useServices();
   const { sync } = useCoupleSession();
-  const { progress, error } = useStore(sync.status);
+  const { error } = useStore(sync.status);
   return (
     <Screen>
       <ScrollBody>
@@ -24,10 +24,11 @@ export function FirstSyncScreen(): ReactElement {
         <Intro
           artwork={<Logo size={72} />}
           title={t`Opening your space`}
-          message={error ? describeError(error) : t`Bringing everything to this phone.`}
+          message={error ? describeError(error) : t`Bringing the latest to this phone.`}
         />
-        <ProgressBar label={t`Sync progress`} progress={progress} />
-        {error !== null && (
+        {error === null ? (
+          <Spinner />
+        ) : (
           <>
             <Button label={t`Try again`} onPress={() => sync.requestSync()} />
             <Button label={t`Sign out`} variant="text" onPress={() => session.signOut()} />

@@ -86,6 +86,6 @@ export async function openCoupleSession({
 }
 
 export async function closeCoupleSession({ cache, sender, sync }: CoupleSession): Promise<void> {
-  cache.selectionStore.stopStoring();
+  cache.stopStoringSelections();
   await Promise.all([sender.stopSending(), sync.stopSyncing()]);
 }

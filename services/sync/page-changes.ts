@@ -1,6 +1,7 @@
-/** What a sync page removes from the cache. */
+/** What a sync page removes from the cache, and what it leaves out. */
 import type { Couple, SyncPage } from '@/services/api/types';
 
+import type { CacheName } from './cached-items';
 import { type Collection, COLLECTIONS, getDefinition } from './collections';
 
 type CachedFields = Record<string, unknown>;
@@ -8,10 +9,30 @@ type OpenCollection = (
   name: Collection,
 ) => Promise<{ findItem(id: string): CachedFields | undefined } | null>;
 
+/** Home and today's question read these in full. */
+const EARLY_COLLECTIONS: Collection[] = [
+  'anniversaries',
+  'signals',
+  'unseenItems',
+  'comments',
+  'reactions',
+];
+
 export function listDeletedIds(page: SyncPage, name: Collection): string[] {
   return page.tombstones
     .filter(({ collection }) => collection === getDefinition(name).route)
     .map(({ id }) => id);
+}
+
+/**
+ * All collections beyond Home's count as partial together. Otherwise a gift idea, for example,
+ * could take its wish for deleted.
+ */
+export function listPartialNames({ historyCursor, partialCollections }: SyncPage): CacheName[] {
+  if (!historyCursor) return [];
+  const isPartial = (name: Collection): boolean =>
+    !EARLY_COLLECTIONS.includes(name) || partialCollections.includes(getDefinition(name).route);
+  return [...COLLECTIONS.filter(isPartial), 'schedule'];
 }
 
 /** Returns the photo keys of the cached records that `page` replaces or deletes. */

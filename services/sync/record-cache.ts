@@ -3,34 +3,16 @@ import { createStore } from 'zustand';
 
 import { API_VERSION } from '@/services/api/api-version';
 import type { Couple, DailyQuestion, Member, SyncPage } from '@/services/api/types';
-import {
-  type KeyValueStore,
-  parseStoredJson,
-  removeItemsByPrefix,
-} from '@/services/platform/storage';
+import { type KeyValueStore, parseStoredJson } from '@/services/platform/storage';
 import { buildScopePrefix, type StorageScope } from '@/services/storage-keys';
 
-import { ChunkedCollection } from './chunked-collection';
-import {
-  type Collection,
-  COLLECTIONS,
-  getDefinition,
-  hasDefinition,
-  type ScheduledQuestion,
-  type SyncedRecord,
-} from './collections';
-import { listDeletedIds, listReplacedPhotoKeys } from './page-changes';
-import { applySelection, type Selection, SelectionStore } from './selections';
+import { CacheCopy } from './cache-copy';
+import type { CachedItem, CacheName } from './cached-items';
+import { COLLECTIONS } from './collections';
+import { listPartialNames } from './page-changes';
+import type { Selection } from './selections';
 
-type CachedItems = { [Name in Collection]: SyncedRecord<Name> } & {
-  schedule: ScheduledQuestion;
-  /** `id` is the photo's key. */
-  photoPreviews: Omit<SyncPage['photoPreviews'][number], 'key'> & { id: string };
-  /** Kept so that recovery from a restore never brings a deleted record back. */
-  tombstones: SyncPage['tombstones'][number];
-};
-export type CacheName = keyof CachedItems;
-export type CachedItem<Name extends CacheName = CacheName> = CachedItems[Name];
+export type { CachedItem, CacheName };
 
 /**
  * An app skips the collections that it does not know, so its cursor is valid for no other set of
@@ -38,10 +20,18 @@ export type CachedItem<Name extends CacheName = CacheName> = CachedItems[Name];
  */
 const CACHE_VERSION = [API_VERSION, ...COLLECTIONS].join();
 
+const PAGE_NAMES: CacheName[] = ['photoPreviews', ...COLLECTIONS];
+
 /** The synced values that are not collections, and the position of the sync. */
 interface CacheSummary {
   version: string;
   cursor: string | null;
+  /** The position of the history, while a full sync is filling the inactive copy. */
+  historyCursor: string | null;
+  /** The copy that screens read. */
+  activeCopy: 'first' | 'second';
+  /** These hold only their newest items, until the history has arrived. */
+  partialNames: CacheName[];
   couple: Couple | null;
   members: Member[];
   /** The time zone of the cached schedule. It is null until a first sync completes. */
@@ -54,33 +44,18 @@ interface CacheSummary {
 const EMPTY_SUMMARY: CacheSummary = {
   version: CACHE_VERSION,
   cursor: null,
+  historyCursor: null,
+  activeCopy: 'first',
+  partialNames: [],
   couple: null,
   members: [],
   scheduleTimeZone: null,
 };
 
-function normalizeItems(name: CacheName, items: CachedItem[]): CachedItem[] {
-  const normalizeRecord = hasDefinition(name) && getDefinition(name).normalizeRecord;
-  return normalizeRecord ? (items.map(normalizeRecord) as CachedItem[]) : items;
-}
-
-function sortNewestFirst(items: CachedItem[]): CachedItem[] {
-  const getSortKey = (item: CachedItem): string => ('createdAt' in item ? item.createdAt : item.id);
-  return items.sort((first, second) => {
-    const [firstKey, secondKey] = [getSortKey(first), getSortKey(second)];
-    if (firstKey === secondKey) return first.id < second.id ? 1 : -1;
-    return firstKey < secondKey ? 1 : -1;
-  });
-}
-
 /** The phone's copy of a couple's records. Only the sync engine writes to it. */
 export class RecordCache {
   readonly summary = createStore<CacheSummary>(() => EMPTY_SUMMARY);
-  readonly selectionStore: SelectionStore;
-  private readonly collections = new Map<
-    CacheName,
-    Promise<ChunkedCollection<CachedItem> | null>
-  >();
+  private readonly copies: Record<CacheSummary['activeCopy'], CacheCopy>;
   private readonly keyPrefix: string;
   private isUnreadable = false;
 
@@ -88,10 +63,17 @@ export class RecordCache {
     private readonly store: KeyValueStore,
     private readonly queryClient: QueryClient,
     scope: StorageScope,
-    private readonly onUnreadable: () => void,
+    onUnreadable: () => void,
   ) {
     this.keyPrefix = buildScopePrefix('cache', scope);
-    this.selectionStore = new SelectionStore(store, `${this.keyPrefix}selections/`);
+    const markUnreadable = (): void => {
+      this.isUnreadable = true;
+      onUnreadable();
+    };
+    this.copies = {
+      first: new CacheCopy(store, this.keyPrefix, markUnreadable),
+      second: new CacheCopy(store, `${this.keyPrefix}second/`, markUnreadable),
+    };
   }
 
   /** A cache of another version loses its cursor, and stays readable until the full sync. */
@@ -107,6 +89,10 @@ export class RecordCache {
     return this.isUnreadable ? null : this.summary.getState().cursor;
   }
 
+  stopStoringSelections(): void {
+    for (const copy of Object.values(this.copies)) copy.selectionStore.stopStoring();
+  }
+
   getQueryKey(name: CacheName): string[] {
     return [this.keyPrefix, name];
   }
@@ -117,48 +103,56 @@ export class RecordCache {
 
   /** Returns a collection, newest first. The first call reads it from storage. */
   async listItems<Name extends CacheName>(name: Name): Promise<CachedItem<Name>[]> {
-    const collection = await this.openCollection(name);
-    return sortNewestFirst(
-      normalizeItems(name, collection?.listItems() ?? []),
-    ) as CachedItem<Name>[];
+    return (await this.getCopy(name).listItems(name)) as CachedItem<Name>[];
   }
 
-  /** Reads a collection only if the selection has no stored result. */
   async selectItems<Name extends CacheName>(
     selections: Selection<Name>[],
   ): Promise<CachedItem<Name>[]> {
-    const results = selections.map(async (selection) => {
-      const items = await this.selectionStore.readResult(selection);
-      return items ? normalizeItems(selection.name, items) : this.computeSelection(selection);
-    });
+    const results = selections.map((selection) =>
+      this.getCopy(selection.name).selectItems(selection),
+    );
     return (await Promise.all(results)).flat() as CachedItem<Name>[];
   }
 
   /** Stores the records of `page` before its cursor, and returns the changed collections. */
   async storePage(page: SyncPage): Promise<CacheName[]> {
-    if (page.isFullSync) await this.clearCollections();
-    const changedNames: CacheName[] = [];
-    if (await this.storePhotoPreviews(page)) changedNames.push('photoPreviews');
-    for (const name of COLLECTIONS) {
-      const deletedIds = listDeletedIds(page, name);
-      // A server of another version can lack a collection.
-      const records = page[name] ?? [];
-      if (records.length === 0 && deletedIds.length === 0) continue;
-      await this.storeChanges(name, records, deletedIds);
-      changedNames.push(name);
-    }
-    if (page.tombstones.length > 0) await this.storeChanges('tombstones', page.tombstones, []);
-    const summary = this.summary.getState();
-    await this.updateSummary({
-      cursor: page.cursor,
-      couple: page.couple ?? summary.couple,
-      members: page.members.length > 0 ? page.members : summary.members,
+    if (!page.isFullSync) return this.applyPage(page, {});
+
+    const keepsRecords = this.isComplete() && !page.isRolledBack && !page.hasMore;
+    await this.updateSummary({ cursor: null, historyCursor: null, scheduleLocale: undefined });
+    await this.inactiveCopy.clearCollections({ keepsSchedule: true });
+    if (!keepsRecords) await this.clearRecords();
+    if (keepsRecords && !page.historyCursor) return this.storeHistoryPage(page);
+    await this.applyPage(page, {
+      historyCursor: page.historyCursor ?? null,
+      partialNames: keepsRecords ? [] : listPartialNames(page),
     });
-    return page.isFullSync ? ['photoPreviews', ...COLLECTIONS] : changedNames;
+    return PAGE_NAMES;
+  }
+
+  /** Fills the inactive copy. The last page activates it, and returns the changed collections. */
+  async storeHistoryPage(page: SyncPage): Promise<CacheName[]> {
+    const { couple, activeCopy } = this.summary.getState();
+    await this.inactiveCopy.storeRecords(page, couple);
+    if (this.isUnreadable) return [];
+    if (page.hasMore) {
+      await this.updateSummary({ ...this.readDetails(page), historyCursor: page.cursor });
+      return [];
+    }
+    await this.updateSummary({
+      ...this.readDetails(page),
+      cursor: page.cursor,
+      historyCursor: null,
+      activeCopy: activeCopy === 'first' ? 'second' : 'first',
+    });
+    // The new copy must be published in any case. The next full sync removes what remains.
+    await this.inactiveCopy.clearCollections({ keepsSchedule: true }).catch(() => undefined);
+    return PAGE_NAMES;
   }
 
   async storeSchedule(questions: DailyQuestion[]): Promise<void> {
-    await this.storeChanges(
+    await this.getCopy('schedule').storeChanges(
       'schedule',
       questions.map((question) => ({ ...question, id: question.questionDate })),
       [],
@@ -185,70 +179,43 @@ export class RecordCache {
     }
   }
 
-  private async computeSelection(selection: Selection): Promise<CachedItem[]> {
-    const collection = await this.openCollection(selection.name);
-    if (!collection) return [];
-    // No await lies between the read and the write, so a later change always removes the result.
-    const items = applySelection(selection, sortNewestFirst(collection.listItems()));
-    await this.selectionStore.storeResult(selection, items);
-    return normalizeItems(selection.name, items);
+  private get activeCopy(): CacheCopy {
+    return this.copies[this.summary.getState().activeCopy];
   }
 
-  /** Must precede storing the records of `page`. Returns whether anything changed. */
-  private async storePhotoPreviews(page: SyncPage): Promise<boolean> {
-    const previews = (page.photoPreviews ?? []).map(({ key, ...rest }) => ({ id: key, ...rest }));
-    const replacedKeys = await listReplacedPhotoKeys(page, this.summary.getState().couple, (name) =>
-      this.openCollection(name),
-    );
-    if (previews.length === 0 && replacedKeys.length === 0) return false;
-    await this.storeChanges('photoPreviews', previews, replacedKeys);
-    return true;
+  private get inactiveCopy(): CacheCopy {
+    return this.activeCopy === this.copies.first ? this.copies.second : this.copies.first;
   }
 
-  private async storeChanges(
-    name: CacheName,
-    items: CachedItem[],
-    deletedIds: string[],
-  ): Promise<void> {
-    const collection = await this.openCollection(name);
-    try {
-      await collection?.applyChanges(items, deletedIds);
-    } catch (error) {
-      // Memory is now ahead of storage, so the next use reads storage again.
-      this.collections.delete(name);
-      throw error;
+  /** The schedule is in no sync page, so it stays in the first copy. */
+  private getCopy(name: CacheName): CacheCopy {
+    return name === 'schedule' ? this.copies.first : this.activeCopy;
+  }
+
+  private isComplete(): boolean {
+    const { scheduleTimeZone, partialNames } = this.summary.getState();
+    return scheduleTimeZone !== null && partialNames.length === 0 && !this.isUnreadable;
+  }
+
+  private readDetails(page: SyncPage): Pick<CacheSummary, 'couple' | 'members'> {
+    const { couple, members } = this.summary.getState();
+    return {
+      couple: page.couple ?? couple,
+      members: page.members.length > 0 ? page.members : members,
+    };
+  }
+
+  private async applyPage(page: SyncPage, changes: Partial<CacheSummary>): Promise<CacheName[]> {
+    const changedNames = await this.activeCopy.storeRecords(page, this.summary.getState().couple);
+    await this.updateSummary({ ...this.readDetails(page), cursor: page.cursor, ...changes });
+    return changedNames;
+  }
+
+  private async clearRecords(): Promise<void> {
+    await this.updateSummary({ scheduleTimeZone: null });
+    for (const copy of Object.values(this.copies)) {
+      await copy.clearCollections({ keepsSchedule: false });
     }
-    // An interruption before this line leaves the cursor behind, so the next sync repeats it.
-    await this.selectionStore.removeResults(name);
-  }
-
-  private async clearCollections(): Promise<void> {
-    await this.updateSummary({ cursor: null, scheduleTimeZone: null });
-    await removeItemsByPrefix(this.store, `${this.keyPrefix}chunks/`);
-    this.collections.clear();
-    await removeItemsByPrefix(this.store, `${this.keyPrefix}selections/`);
     this.isUnreadable = false;
-  }
-
-  private openCollection(name: CacheName): Promise<ChunkedCollection<CachedItem> | null> {
-    const collection = this.collections.get(name) ?? this.readCollection(name);
-    this.collections.set(name, collection);
-    return collection;
-  }
-
-  /** Resolves to null for unreadable chunks, which stay in place until a full sync clears them. */
-  private async readCollection(name: CacheName): Promise<ChunkedCollection<CachedItem> | null> {
-    const collection = new ChunkedCollection<CachedItem>(
-      this.store,
-      `${this.keyPrefix}chunks/${name}/`,
-    );
-    try {
-      await collection.loadChunks();
-      return collection;
-    } catch {
-      this.isUnreadable = true;
-      this.onUnreadable();
-      return null;
-    }
   }
 }

@@ -3,11 +3,15 @@ import { type ApiClient, unwrapResponse } from '@/services/api/client';
 import { addDays, getLocalDate } from '@/utils/dates';
 
 import type { RecordCache } from './record-cache';
+import { NEWEST_ITEM_COUNT } from './selections';
 
 const HORIZON_DAYS = 14;
 const DAYS_PER_REQUEST = 500;
 
-/** Caches the question of every day from the couple's first to 14 days ahead. */
+/**
+ * Caches the question of every day from the couple's first to 14 days ahead. A partial cache gets
+ * only the newest days until its history has arrived, and is complete once it has the others.
+ */
 export async function syncSchedule(
   api: ApiClient,
   cache: RecordCache,
@@ -15,19 +19,33 @@ export async function syncSchedule(
   { locale, digest }: { locale: Language; digest: string | undefined },
   signal: AbortSignal,
 ): Promise<void> {
-  const { couple, members, scheduleTimeZone, scheduleLocale, questionsDigest } =
-    cache.summary.getState();
+  const {
+    couple,
+    members,
+    scheduleTimeZone,
+    scheduleLocale,
+    questionsDigest,
+    historyCursor,
+    partialNames,
+  } = cache.summary.getState();
   const timeZone = members.find((member) => member.id === couple?.memberIds[0])?.timeZone;
   if (!couple || !timeZone) return;
 
+  const isPartial = partialNames.length > 0;
+  const completesCache = isPartial && historyCursor === null;
   // The creating partner's time zone sets the start and end of every day.
   const isCacheValid =
-    timeZone === scheduleTimeZone && locale === scheduleLocale && digest === questionsDigest;
+    !completesCache &&
+    timeZone === scheduleTimeZone &&
+    locale === scheduleLocale &&
+    digest === questionsDigest;
   const [lastQuestion] = isCacheValid
     ? await cache.selectItems([{ name: 'schedule', kind: 'newest' }])
     : [];
   const lastDate = addDays(getLocalDate(now, timeZone), HORIZON_DAYS);
-  let fromDate = lastQuestion ? addDays(lastQuestion.questionDate, 1) : couple.createdOn;
+  const firstDate =
+    isPartial && !completesCache ? addDays(lastDate, -NEWEST_ITEM_COUNT) : couple.createdOn;
+  let fromDate = lastQuestion ? addDays(lastQuestion.questionDate, 1) : firstDate;
   if (isCacheValid && fromDate > lastDate) return;
 
   // An interrupted fetch leaves a mix of wordings, which must not count as valid for any locale.
@@ -45,5 +63,6 @@ export async function syncSchedule(
     scheduleTimeZone: timeZone,
     scheduleLocale: locale,
     questionsDigest: digest,
+    partialNames: completesCache ? [] : partialNames,
   });
 }

@@ -2,7 +2,7 @@
 import { type KeyValueStore, parseStoredJson } from '@/services/platform/storage';
 import { isAnniversaryOf } from '@/utils/relationship-dates';
 
-import type { CachedItem, CacheName } from './record-cache';
+import type { CachedItem, CacheName } from './cached-items';
 
 export const NEWEST_ITEM_COUNT = 60;
 

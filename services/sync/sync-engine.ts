@@ -27,7 +27,7 @@ interface SyncEngineOptions {
 }
 
 interface SyncStatus {
-  /** From 0 to 1. */
+  /** The share of the history that has arrived, from 0 to 1. */
   progress: number;
   /** Why the last sync failed, or null. */
   error: unknown;
@@ -39,6 +39,7 @@ export class SyncEngine {
   private readonly mutex = new Mutex();
   private readonly abortController = new AbortController();
   private queuedSync: Promise<void> | null = null;
+  private hasNewRequest = false;
   private failureCount = 0;
   private retryTimer?: ReturnType<typeof setTimeout>;
 
@@ -46,6 +47,7 @@ export class SyncEngine {
 
   /** Resolves when a sync that started after this call has ended. Failures go to `status`. */
   requestSync(): Promise<void> {
+    this.hasNewRequest = true;
     this.queuedSync ??= this.mutex.runExclusive(() => {
       this.queuedSync = null;
       return this.runSync();
@@ -61,17 +63,20 @@ export class SyncEngine {
   }
 
   private async runSync(): Promise<void> {
-    const { api, cache, outbox, recovery, clock, onCoupleChanged } = this.options;
+    const { outbox, recovery, onCoupleChanged } = this.options;
     const { signal } = this.abortController;
     if (signal.aborted) return;
     clearTimeout(this.retryTimer);
     try {
       // Only a write that succeeded before this sync started is certain to be in its pages.
       const acknowledgedIds = outbox.listAcknowledgedIds();
-      const { questionsDigest } = await this.syncRecords();
+      let lastPage = await this.syncRecords();
+      if (this.getHistoryCursor()) {
+        await this.syncSchedule(lastPage);
+        lastPage = await this.syncHistory();
+      }
       await outbox.removeEntries(acknowledgedIds);
-      const wording = { locale: this.options.getLocale(), digest: questionsDigest };
-      await syncSchedule(api, cache, clock.getNow(), wording, signal);
+      await this.syncSchedule(lastPage);
       await recovery.compareWithServer();
       this.failureCount = 0;
       this.status.setState({ error: null });
@@ -89,26 +94,54 @@ export class SyncEngine {
 
   /** Returns the last page. */
   private async syncRecords(): Promise<SyncPage> {
-    const { cache, recovery } = this.options;
+    const { cache } = this.options;
     const changedNames = new Set<CacheName>();
+    this.hasNewRequest = false;
     try {
       let page: SyncPage;
       do {
-        page = await this.fetchPage();
-        if (page.isRolledBack) await recovery.takeSnapshot();
-        for (const name of await cache.storePage(page)) changedNames.add(name);
-        this.status.setState({ progress: page.progress });
+        page = await this.fetchPage(cache.getCursor());
+        for (const name of await this.storePage(page)) changedNames.add(name);
       } while (page.hasMore);
       return page;
     } finally {
-      // Publishing once per sync instead of per page avoids re-sorting during a long first sync.
+      // Publishing once instead of per page avoids re-sorting after a long time offline.
       await cache.publishCollections(changedNames);
     }
   }
 
-  private async fetchPage(): Promise<SyncPage> {
-    const { api, cache, coupleId } = this.options;
-    const query = { since: cache.getCursor() };
+  /** Returns the last page. New changes are synced between the pages, so that they never wait. */
+  private async syncHistory(): Promise<SyncPage> {
+    const { cache } = this.options;
+    let page: SyncPage;
+    do {
+      page = await this.fetchPage(this.getHistoryCursor());
+      const changedNames = page.isFullSync ? this.storePage(page) : cache.storeHistoryPage(page);
+      await cache.publishCollections(await changedNames);
+      this.status.setState({ progress: page.progress, error: null });
+      if (this.hasNewRequest) page = await this.syncRecords();
+    } while (this.getHistoryCursor());
+    return page;
+  }
+
+  private syncSchedule({ questionsDigest }: SyncPage): Promise<void> {
+    const { api, cache, clock, getLocale } = this.options;
+    const wording = { locale: getLocale(), digest: questionsDigest };
+    return syncSchedule(api, cache, clock.getNow(), wording, this.abortController.signal);
+  }
+
+  private getHistoryCursor(): string | null {
+    return this.options.cache.summary.getState().historyCursor;
+  }
+
+  private async storePage(page: SyncPage): Promise<CacheName[]> {
+    if (page.isRolledBack) await this.options.recovery.takeSnapshot();
+    return this.options.cache.storePage(page);
+  }
+
+  private async fetchPage(cursor: string | null): Promise<SyncPage> {
+    const { api, coupleId } = this.options;
+    const query = { since: cursor, recentFirst: true };
     const page = await unwrapResponse(
       api.GET('/sync', { params: { query }, signal: this.abortController.signal }),
     );

@@ -7,7 +7,8 @@ import { Banner } from '@/components/banner';
 import { EmptyState, LoadingState } from '@/components/empty-state';
 import { Header, TabScreen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
-import { getQuestionKey } from '@/hooks/use-answers';
+import { useNewestAnswerIndex } from '@/hooks/use-answers';
+import { useTodaysQuestion } from '@/hooks/use-daily-questions';
 import { useToday } from '@/hooks/use-now';
 
 import { AnniversaryOffer } from './asking/anniversary-offer';
@@ -15,7 +16,7 @@ import { NextQuestionTime } from './next-question-time';
 import { OtherQuestions } from './other-questions';
 import { QuestionFlow } from './question-flow';
 import { formatQuestionDate, getCategoryLabel } from './question-labels';
-import { formatAnsweredCount, type QuestionRound } from './question-rounds';
+import { buildRound, formatAnsweredCount, type QuestionRound } from './question-rounds';
 import { useDisplayedQuestion } from './use-displayed-question';
 import { useQuestionRounds } from './use-question-rounds';
 import { useRoundDate } from './use-round-date';
@@ -43,10 +44,14 @@ function DailyQuestion({
   );
 }
 
-function SegmentBody({ rounds }: { rounds: QuestionRound[] }): ReactElement {
+/** Today's question needs only the newest answers, so it does not wait for `rounds`. */
+function SegmentBody({ rounds }: { rounds: QuestionRound[] | undefined }): ReactElement {
   const { question, isOutdated, showTodaysQuestion } = useDisplayedQuestion();
-  const questionKey = question && getQuestionKey(question);
-  const round = rounds.find(({ id }) => id === questionKey);
+  const isScheduleLoading = useTodaysQuestion().isLoading;
+  const { findAnswers, isLoading: areAnswersLoading } = useNewestAnswerIndex();
+  if (isScheduleLoading || areAnswersLoading) return <LoadingState />;
+
+  const round = question && buildRound(question, findAnswers);
   const footer = (
     <>
       {isOutdated ? (
@@ -59,11 +64,11 @@ function SegmentBody({ rounds }: { rounds: QuestionRound[] }): ReactElement {
       ) : (
         question && <NextQuestionTime startsAt={question.endsAt} />
       )}
-      <OtherQuestions rounds={rounds} displayedKey={questionKey} />
+      {rounds && <OtherQuestions rounds={rounds} displayedKey={round?.id} />}
     </>
   );
 
-  if (round) return <DailyQuestion key={questionKey} round={round} footer={footer} />;
+  if (round) return <DailyQuestion key={round.id} round={round} footer={footer} />;
   return (
     <ScrollBody>
       <EmptyState icon="cloud-offline-outline" message={t`Connect to get today's question.`} />
@@ -103,7 +108,7 @@ export function DailyQuestionSegment({
         </>
       }
     >
-      {isLoading ? <LoadingState /> : <SegmentBody rounds={rounds} />}
+      <SegmentBody rounds={isLoading ? undefined : rounds} />
     </TabScreen>
   );
 }

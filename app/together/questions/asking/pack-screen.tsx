@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { useConfirm } from '@/components/dialog';
+import { LoadingState } from '@/components/empty-state';
 import { RecordList } from '@/components/record-list';
 import { BackHeader, Screen } from '@/components/screen';
 import { useToast } from '@/components/toast';
@@ -23,9 +24,8 @@ export function PackScreen({ route, navigation }: ScreenProps<'QuestionPack'>): 
   const confirmAction = useConfirm();
   const askQuestion = useAskQuestion();
   const pack = useQuestionPacks().packs?.find(({ id }) => id === route.params.packId);
-  const askedRounds = useQuestionRounds().rounds.filter(
-    ({ customQuestion }) => customQuestion?.packQuestionId,
-  );
+  const { rounds, isLoading } = useQuestionRounds();
+  const askedRounds = rounds.filter(({ customQuestion }) => customQuestion?.packQuestionId);
 
   const askAction = useAsyncAction(async ({ id, text, choices }: PackQuestion) => {
     const isConfirmed = await confirmAction({
@@ -51,7 +51,7 @@ export function PackScreen({ route, navigation }: ScreenProps<'QuestionPack'>): 
     >
       <RecordList
         key={route.params.packId}
-        items={pack?.questions ?? []}
+        items={pack && !isLoading ? pack.questions : []}
         renderItem={(question) => (
           <PackQuestionCard
             question={question}
@@ -61,7 +61,7 @@ export function PackScreen({ route, navigation }: ScreenProps<'QuestionPack'>): 
             onAsk={() => void askAction.runAction(question)}
           />
         )}
-        emptyState={<MissingPacks />}
+        emptyState={isLoading ? <LoadingState /> : <MissingPacks />}
       />
     </Screen>
   );

@@ -1,0 +1,34 @@
+/** What the record cache holds, by name. */
+import type { SyncPage } from '@/services/api/types';
+
+import {
+  type Collection,
+  getDefinition,
+  hasDefinition,
+  type ScheduledQuestion,
+  type SyncedRecord,
+} from './collections';
+
+type CachedItems = { [Name in Collection]: SyncedRecord<Name> } & {
+  schedule: ScheduledQuestion;
+  /** `id` is the photo's key. */
+  photoPreviews: Omit<SyncPage['photoPreviews'][number], 'key'> & { id: string };
+  /** Kept so that recovery from a restore never brings a deleted record back. */
+  tombstones: SyncPage['tombstones'][number];
+};
+export type CacheName = keyof CachedItems;
+export type CachedItem<Name extends CacheName = CacheName> = CachedItems[Name];
+
+export function normalizeItems(name: CacheName, items: CachedItem[]): CachedItem[] {
+  const normalizeRecord = hasDefinition(name) && getDefinition(name).normalizeRecord;
+  return normalizeRecord ? (items.map(normalizeRecord) as CachedItem[]) : items;
+}
+
+export function sortNewestFirst(items: CachedItem[]): CachedItem[] {
+  const getSortKey = (item: CachedItem): string => ('createdAt' in item ? item.createdAt : item.id);
+  return items.sort((first, second) => {
+    const [firstKey, secondKey] = [getSortKey(first), getSortKey(second)];
+    if (firstKey === secondKey) return first.id < second.id ? 1 : -1;
+    return firstKey < secondKey ? 1 : -1;
+  });
+}
