@@ -116,6 +116,26 @@ async def test_private_record_does_not_change_the_partners_html(ann, ben, collec
     assert "A secret" in await download_html(ann)
 
 
+async def test_private_record_within_a_batch_does_not_change_the_html(ann, ben, monkeypatch):
+    monkeypatch.setattr(snapshot, "BATCH_SIZE", 2)
+    for title in ("A scarf", "A teapot"):
+        await ben.create_record("gift-ideas", title=title)
+    expected_html = await download_html(ben)
+
+    await ann.create_record("gift-ideas", title="A secret", createdAt="2027-01-01T00:00:00Z")
+
+    assert await download_html(ben) == expected_html
+
+
+async def test_pack_question_is_in_the_viewers_language(ann, ben):
+    await ben.call_api("PATCH", "/me", json={"locale": "es"})
+    question = (await ben.call_api("GET", "/question-packs"))[0]["questions"][0]
+
+    await ann.create_record("custom-questions", text="In English", packQuestionId=question["id"])
+
+    assert question["text"] in unescape(await download_html(ben))
+
+
 async def test_memories_of_several_batches_are_in_date_order_under_one_heading(ann, monkeypatch):
     monkeypatch.setattr(snapshot, "BATCH_SIZE", 2)
     for year in (2024, 2026, 2022, 2025, 2023):

@@ -1,6 +1,7 @@
 """Writes the archive's index.html, one batch of records at a time."""
 
 from base64 import b64encode
+from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
@@ -20,6 +21,7 @@ from twinleaf.export.download import SpooledFile, finish_file
 from twinleaf.export.html_sections import list_sections
 from twinleaf.export.snapshot import Snapshot
 from twinleaf.pages import rendering
+from twinleaf.records.schemas import RecordRow
 from twinleaf.users.service import load_locale
 
 ASSET_DIRECTORY = Path(rendering.__file__).parent / "assets"
@@ -63,6 +65,11 @@ async def load_template_variables(snapshot: Snapshot, locale: Locale) -> dict[st
     }
 
 
+def render_rows(render_row: Callable[[RecordRow], str], rows: list[RecordRow]) -> str:
+    """Add nothing around a batch: its boundaries depend on the partner's private records."""
+    return "".join(map(render_row, rows))
+
+
 async def write_html_document(snapshot: Snapshot, file: AsyncFile[bytes]) -> SpooledFile:
     locale = await load_locale(snapshot.session, snapshot.member.user_id)
     environment = load_environment(TEMPLATE_DIRECTORY, locale)
@@ -78,7 +85,9 @@ async def write_html_document(snapshot: Snapshot, file: AsyncFile[bytes]) -> Spo
             if section not in written_sections:
                 written_sections.append(section)
                 await file.write(layout.render_heading(section).encode())
-            html = await to_thread.run_sync(getattr(entries, f"render_{section}"), rows)
+            html = await to_thread.run_sync(
+                render_rows, getattr(entries, f"render_{section}"), rows
+            )
             await file.write(html.encode())
     await file.write(layout.render_end(written_sections).encode())
     return await finish_file(file)

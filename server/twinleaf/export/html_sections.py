@@ -10,10 +10,13 @@ from uuid import UUID
 from sqlalchemy import select, union
 
 from twinleaf.answers.models import Answer
+from twinleaf.core.locales import Locale
 from twinleaf.export.snapshot import Snapshot, split_dates
 from twinleaf.questions.models import CustomQuestion
+from twinleaf.questions.packs import find_pack_question
 from twinleaf.records.schemas import RecordRow
 from twinleaf.registry import RECORD_TYPES
+from twinleaf.users.service import load_locale
 
 
 class ChildTable(NamedTuple):
@@ -97,8 +100,16 @@ async def load_question_entries(snapshot: Snapshot, dates: list[date]) -> list[R
         if (question.question_date, question.question_id) in answers_by_question
     ]
     is_in_dates = CustomQuestion.question_date.in_(dates)
-    questions += await snapshot.load_records("custom_questions", is_in_dates)
+    locale = await load_locale(snapshot.session, snapshot.member.user_id)
+    for row in await snapshot.load_records("custom_questions", is_in_dates):
+        questions.append(translate_pack_question(row, locale))
     return [
         {**question, "answers": answers_by_question[question["question_date"], question["id"]]}
         for question in sorted(questions, key=itemgetter("question_date"))
     ]
+
+
+def translate_pack_question(row: RecordRow, locale: Locale) -> RecordRow:
+    """Return a question that a partner typed unchanged."""
+    wording = row["pack_question_id"] and find_pack_question(row["pack_question_id"], locale)
+    return {**row, "text": wording.text, "choices": wording.choices} if wording else row

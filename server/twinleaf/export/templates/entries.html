@@ -1,9 +1,8 @@
-{# One macro per section of html_sections.py. Each renders one batch of its entries. #}
+{# One macro per section of html_sections.py. Each renders one of its entries. #}
 {% from "parts.html" import get_tone, render_byline, render_comments, render_photos,
   render_reactions, render_responses, render_text with context %}
 
-{% macro render_memories(rows) %}
-{% for row in rows %}
+{% macro render_memories(row) %}
 <article>
   {{ render_photos(row.photo_keys) }}
   <h3>{{ row.title }}</h3>
@@ -14,11 +13,9 @@
   {% endif %}
   {{ render_text(row.note) }}{{ render_responses(row) }}
 </article>
-{% endfor %}
 {% endmacro %}
 
-{% macro render_questions(rows) %}
-{% for row in rows %}
+{% macro render_questions(row) %}
 <article>
   <p class="details">
     {{ format_date(row.question_date) }}
@@ -38,28 +35,23 @@
   {% endfor %}
   {{ render_comments(row.answers | sum(attribute="comments", start=[]) | sort(attribute="created_at")) }}
 </article>
-{% endfor %}
 {% endmacro %}
 
-{% macro render_gratitudes(rows) %}
-{% for row in rows %}
+{% macro render_gratitudes(row) %}
 <article>
   {{ render_text(row.text) }}{{ render_byline(row, format_date(row.created_at)) }}{{ render_responses(row) }}
 </article>
-{% endfor %}
 {% endmacro %}
 
-{% macro render_reflections(rows) %}
-{% for row in rows %}
+{% macro render_reflections(row) %}
 <article>
   <h3>{{ row.prompt_text }}</h3>
   {{ render_byline(row, format_date(row.created_at), not row.shared and _("Private")) }}
   {{ render_text(row.text) }}{{ render_responses(row) }}
 </article>
-{% endfor %}
 {% endmacro %}
 
-{% macro render_check_ins(rows) %}
+{% macro render_check_ins(row) %}
 {% set moods = {
   1: pgettext("mood", "Rough"),
   2: pgettext("mood", "Low"),
@@ -67,31 +59,26 @@
   4: pgettext("mood", "Good"),
   5: pgettext("mood", "Great"),
 } %}
-{% for row in rows %}
 <article>
   <h3>{{ moods[row.mood] }}</h3>
   {{ render_byline(row, format_date(row.created_at), format_time(row.created_at)) }}
   {{ render_text(row.note) }}{{ render_photos([row.photo_key]) }}{{ render_responses(row) }}
 </article>
-{% endfor %}
 {% endmacro %}
 
-{% macro render_anniversaries(rows) %}
-{% for row in rows %}
+{% macro render_anniversaries(row) %}
 <article>
   <h3>{{ row.title }}</h3>
   {{ render_byline(row, format_date(row.date), row.recurs_yearly and _("Every year")) }}
 </article>
-{% endfor %}
 {% endmacro %}
 
-{% macro render_plans(rows) %}
+{% macro render_plans(row) %}
 {% set statuses = {
   "idea": pgettext("status of one plan", "Idea"),
   "planned": pgettext("status of one plan", "Planned"),
   "done": pgettext("status of one plan", "Done"),
 } %}
-{% for row in rows %}
 <article>
   <h3>{{ row.title }}</h3>
   {{ render_byline(row, statuses[row.status], row.target_date and format_date(row.target_date)) }}
@@ -100,21 +87,17 @@
   <label><input type="checkbox" disabled{{ " checked" if step.is_done }}> {{ step.text }}</label>
   {% endfor %}
 </article>
-{% endfor %}
 {% endmacro %}
 
-{% macro render_vision_cards(rows) %}
-{% for row in rows %}
+{% macro render_vision_cards(row) %}
 <article>
   {{ render_photos([row.image_key]) }}
   <h3>{{ row.caption }}</h3>
   {{ render_byline(row, format_date(row.created_at)) }}
 </article>
-{% endfor %}
 {% endmacro %}
 
-{% macro render_funds(rows) %}
-{% for row in rows %}
+{% macro render_funds(row) %}
 <article>
   <h3>{{ row.goal_name }}</h3>
   {% set saved_amount = format_amount(row.contributions | sum(attribute="amount"), row.currency) %}
@@ -129,42 +112,33 @@
   </div>
   {% endfor %}
 </article>
-{% endfor %}
 {% endmacro %}
 
-{% macro render_wish_items(rows) %}
-{% for row in rows %}
+{% macro render_wish_items(row) %}
 <article>
   <h3>{{ row.title }}</h3>
   {{ render_byline(row, row.price and format_amount(row.price, row.currency or ""), row.got and pgettext("wish", "Got it")) }}
   {{ render_text(row.link_text) }}
 </article>
-{% endfor %}
 {% endmacro %}
 
-{% macro render_gift_ideas(rows) %}
-{% for row in rows %}
+{% macro render_gift_ideas(row) %}
 <article>
   <h3>{{ row.title }}</h3>
   {{ render_byline(row, row.price and format_amount(row.price, row.currency), _("Private")) }}
   {{ render_text(row.note) }}{{ render_text(row.link_text) }}
 </article>
-{% endfor %}
 {% endmacro %}
 
-{% macro render_songs(rows) %}
-{% for row in rows %}
+{% macro render_songs(row) %}
 <article>
   <h3>{{ row.title }}</h3>
   {{ render_text(row.artist) }}{{ render_byline(row, format_date(row.created_at)) }}
   {{ render_text(row.note) }}{{ render_text(row.link) }}
 </article>
-{% endfor %}
 {% endmacro %}
 
-{% macro render_signals(rows) %}
+{% macro render_signals(row) %}
 {% set kinds = {"thinking": _("Thinking of you"), "heartbeat": _("Heartbeat")} %}
-{% for row in rows %}
 {{ render_byline(row, kinds[row.kind], format_date(row.created_at), format_time(row.created_at)) }}
-{% endfor %}
 {% endmacro %}
