@@ -5,7 +5,12 @@ from dataclasses import dataclass
 from pathlib import Path
 from uuid import uuid4
 
-from dev.populated_couple import FIELDS_BY_COLLECTION, build_small_jpeg, populate_couple
+from dev.populated_couple import (
+    FIELDS_BY_COLLECTION,
+    AuthoredData,
+    build_small_jpeg,
+    populate_couple,
+)
 
 OPENAPI = json.loads((Path(__file__).parents[2] / "openapi.json").read_text())
 OPENAPI_ROUTES = [
@@ -81,6 +86,8 @@ class Target:
     """The ids of one couple. Its owner can send every request that is built from them."""
 
     couple_id: str
+    # The owner's, then the partner's.
+    authored_data: tuple[AuthoredData, AuthoredData]
     # Keyed by the path segment before `{id}`.
     ids: dict[str, str]
     photo_keys: dict[str, str]
@@ -101,6 +108,7 @@ async def create_target(owner, partner):
     [session] = await owner.call_api("GET", "/me/sessions")
     return Target(
         couple_id=owner.couple_id,
+        authored_data=(owner_data, partner_data),
         ids={
             **owner_data.record_ids,
             # Only an unrevealed answer can change, and only its receiver marks a signal as seen.

@@ -16,12 +16,16 @@ from tests.support.stored_data import (
 from twinleaf.unpairing.purge import purge_dissolved_couples
 
 
+@pytest.fixture
+def couple(populated_couple):
+    return populated_couple
+
+
 @pytest.fixture(autouse=True)
-async def authored_data(ann, ben):
+async def authored_data(ann, target):
     """Every test starts with a populated couple that has just been dissolved."""
-    authored_data = await populate_couple(ann, ben)
     await unpair_user(ann)
-    return authored_data
+    return target.authored_data
 
 
 async def run_purge(context, delay=timedelta(days=30)):

@@ -4,7 +4,7 @@ from datetime import date, timedelta
 import pytest
 
 from dev.api_client import pair_users
-from dev.populated_couple import populate_couple, unpair_user
+from dev.populated_couple import unpair_user
 from tests.support.assertions import assert_error
 from tests.support.locks import block_table_writes, wait_until_blocked
 from tests.support.stored_data import (
@@ -17,9 +17,14 @@ from twinleaf.unpairing.purge import purge_dissolved_couples
 
 
 @pytest.fixture
-async def ann_data(ann, ben):
+def couple(populated_couple):
+    return populated_couple
+
+
+@pytest.fixture
+async def ann_data(ann, target):
     """What Ann authored in a couple that is now dissolved. She also has an open invite."""
-    ann_data, _ = await populate_couple(ann, ben)
+    ann_data, _ = target.authored_data
     await unpair_user(ann)
     await ann.call_api("POST", "/pair/invite")
     return ann_data
