@@ -18,7 +18,7 @@ async def test_sign_in_logs_no_address_code_or_token(create_user, mailer, log_ou
 async def test_unhandled_exception_is_logged_without_its_message(
     client, mailer, monkeypatch, log_output
 ):
-    async def raise_error(email, code):
+    async def raise_error(email, code, locale):
         raise RuntimeError(email)
 
     monkeypatch.setattr(mailer, "send_code", raise_error)

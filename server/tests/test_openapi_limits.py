@@ -3,8 +3,8 @@
 LIMIT_KEYWORDS_BY_TYPE = {
     "string": {"maxLength", "format", "enum", "const"},
     "array": {"maxItems"},
-    "integer": {"maximum"},
-    "number": {"maximum"},
+    "integer": {"maximum", "exclusiveMaximum"},
+    "number": {"maximum", "exclusiveMaximum"},
 }
 
 

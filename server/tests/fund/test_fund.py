@@ -7,6 +7,7 @@ from hypothesis import strategies as st
 from pydantic import TypeAdapter
 
 from tests.support.assertions import assert_error
+from tests.support.sync import list_record_tombstones
 from twinleaf.core.money import Amount
 
 GOAL = {"goalName": "Japan", "goalAmount": "1000", "currency": "EUR"}
@@ -136,7 +137,7 @@ async def test_deleting_a_goal_deletes_only_its_contributions(ann, ben, fund_id)
 
     await ben.delete_record("funds", fund_id)
 
-    tombstones = (await ann.get_sync_page(cursor))["tombstones"]
+    tombstones = list_record_tombstones(await ann.get_sync_page(cursor))
     assert {tombstone["id"] for tombstone in tombstones} == {fund_id, contribution_id}
 
 

@@ -23,7 +23,7 @@ AUTHOR_ONLY_EDITS = {
     "wish-items": {"got": True},
 }
 SHARED_EDITS = {
-    "plans": {"status": "done"},
+    "plans": {"status": "planned"},
     "songs": {"artist": "Edited"},
     "vision-cards": {"caption": "Edited"},
 }
