@@ -85,7 +85,7 @@ for (const [collection, fields] of Object.entries({
   });
 }
 
-test("a tap on a reply's push opens at that reply", async ({ server, openApp }) => {
+test('a push about a reply to a thank-you opens at that reply', async ({ server, openApp }) => {
   const { ann, ben } = await server.createPairedUsers();
   const targetId = await ben.createRecord('gratitudes', { text: 'For the tea' });
   const target = { targetCollection: 'gratitudes', targetId };

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { NotificationBanner } from '@/app/notifications/notification-banner';
+import { WelcomeCard } from '@/app/onboarding/welcome-card';
 import { TabScreen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
 
@@ -24,6 +25,7 @@ export function HomeScreen(): ReactElement {
         <ActivityCard />
         <TodaysQuestionCard />
         <SignalButtons />
+        <WelcomeCard />
         <NotificationBanner />
         <OwnCheckIn />
         <OnThisDay />

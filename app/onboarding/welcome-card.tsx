@@ -10,6 +10,7 @@ import { ListRow, RowGroup } from '@/components/list-row';
 import { PillButton } from '@/components/pill-button';
 import { useTapBlocker } from '@/components/tap-blocker';
 import { type Person, useCouple, usePeople } from '@/hooks/use-couple';
+import { useCurrentQuestionDate } from '@/hooks/use-daily-questions';
 import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';
 import { useNewestItems } from '@/hooks/use-selections';
@@ -24,7 +25,8 @@ function WelcomeRows({ onDismiss }: { onDismiss: () => void }): ReactElement {
   const navigation = useNavigation();
   const { viewer, partner } = usePeople();
   const { createdOn } = useCouple();
-  // It is no longer today's question if the inviter returns on a later day.
+  // On the first day, the card of today's question leads to the draft.
+  const isFirstDay = useCurrentQuestionDate() === createdOn;
   const firstQuestion = useNewestItems('schedule')?.find(
     ({ questionDate }) => questionDate === createdOn,
   );
@@ -42,7 +44,7 @@ function WelcomeRows({ onDismiss }: { onDismiss: () => void }): ReactElement {
           title={t`Make yourselves at home`}
           trailing={<PillButton aria-label={t`Dismiss welcome`} icon="close" onPress={onDismiss} />}
         />
-        {firstQuestion && hasFirstDraft && (
+        {firstQuestion && hasFirstDraft && !isFirstDay && (
           <ListRow
             icon="create-outline"
             title={t`Your first answer`}
