@@ -1,10 +1,12 @@
 import omit from 'lodash/omit';
 import omitBy from 'lodash/omitBy';
+import pick from 'lodash/pick';
 import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { FORM_DRAFT_PREFIX, type FormDraftKey } from '@/services/outbox/draft-store';
-import type { Fields } from '@/services/outbox/outbox-entry';
+import { getFieldGroup } from '@/services/outbox/edit-merging';
+import type { Fields, Mutation } from '@/services/outbox/outbox-entry';
 import { isLocalPhotoKey } from '@/services/outbox/photo-keys';
 import { parseStoredJson } from '@/services/platform/storage';
 import { pickChangedFields } from '@/utils/changed-fields';
@@ -22,6 +24,16 @@ interface FormDraft<Item> {
   resetForm: () => void;
   /** For a form that is closing. Later changes start no draft. */
   deleteDraft: () => Promise<void>;
+}
+
+/** Includes the rest of each changed field's group, so that a price keeps its currency. */
+function pickChangedGroups(draftKey: FormDraftKey, initialValues: Fields, values: Fields): Fields {
+  const target = draftKey.split('/')[0] as Mutation['target'];
+  const changedNames = Object.keys(pickChangedFields(initialValues, values));
+  return pick(
+    values,
+    changedNames.flatMap((name) => getFieldGroup({ target }, name)),
+  );
 }
 
 /**
@@ -57,9 +69,10 @@ export function useFormDraft<Values extends FieldValues, Output, Item extends ob
   const isDeletedRef = useRef(false);
 
   const serializeDraft = useEffectEvent((initialValues: Values, values: Values): string => {
-    const changedValues = pickChangedFields(initialValues, values);
+    if (!draftKey) return '';
+    const changedValues = pickChangedGroups(draftKey, initialValues, values);
     if (Object.keys(changedValues).length === 0) return '';
-    if (draftKey?.split('/').includes('new')) return JSON.stringify(values);
+    if (draftKey.split('/').includes('new')) return JSON.stringify(values);
     const originalValues = pickOriginalValues(original ?? {}, values, changedValues);
     return JSON.stringify({ ...changedValues, originalValues });
   });

@@ -17,7 +17,10 @@ interface RebasedEdit {
   conflictingFields: Fields;
 }
 
-function getFieldGroup({ target }: Mutation, name: string): readonly string[] {
+export function getFieldGroup(
+  { target }: Pick<Mutation, 'target'>,
+  name: string,
+): readonly string[] {
   return getDefinition(target).fieldGroups?.find((group) => group.includes(name)) ?? [name];
 }
 

@@ -10,3 +10,9 @@ test.each([
     expectedText,
   );
 });
+
+test('the text of an unsent question includes its choices', () => {
+  const fields = { text: 'Dinner?', choices: ['Ramen', 'Udon'] };
+
+  expect(getEntryText({ target: 'customQuestions', fields })).toBe('Dinner?\nRamen\nUdon');
+});

@@ -93,9 +93,17 @@ export function listTextFields({ target, fields }: TargetFields): [TextFieldName
   });
 }
 
+/** A form holds each item as `{ text }`, because react-hook-form has no lists of strings. */
+export function listTextItems({ target, fields }: TargetFields): string[] {
+  const { textListField = '' } = getDefinition(target);
+  const items = (fields[textListField] ?? []) as (string | { text: string })[];
+  return items.map((item) => (typeof item === 'string' ? item : item.text));
+}
+
 export function joinTextFields(targetFields: TargetFields): string {
   return listTextFields(targetFields)
     .map(([, text]) => text)
+    .concat(listTextItems(targetFields))
     .join('\n');
 }
 

@@ -25,3 +25,9 @@ test("the draft of a shared note has only the user's text", () => {
 
   expect(getDraftText('form/songs/song-id', draft)).toBe('shoes');
 });
+
+test('the draft of a question includes its choices', () => {
+  const draft = JSON.stringify({ text: 'Dinner?', choices: [{ text: 'Ramen' }, { text: '' }] });
+
+  expect(getDraftText('form/customQuestions/new', draft)).toBe('Dinner?\nRamen');
+});

@@ -1,6 +1,6 @@
 import { type Collection, getDefinition, type Singleton } from '@/services/sync/collections';
 
-import { type Fields, listTextFields } from './outbox-entry';
+import { type Fields, listTextFields, listTextItems } from './outbox-entry';
 
 const SENTENCE_PATTERN = /\S.*?(?:[.!?]+(?=\s)|[。！？]+|$)/gm;
 
@@ -31,6 +31,7 @@ export function getOwnText(
         ? removeOriginalSentences(text, originalText)
         : text;
     })
+    .concat(listTextItems({ target, fields }))
     .filter((text) => text !== '')
     .join('\n');
 }

@@ -15,6 +15,8 @@ export interface CollectionDefinition<Item = Record<string, unknown>> {
   photoFields?: readonly (keyof Item & string)[];
   /** The fields that users type, in display order. */
   textFields?: readonly (keyof Item & string)[];
+  /** A list that users type. It can be copied like `textFields`, but not edited after a refusal. */
+  textListField?: keyof Item & string;
   /** The server refuses a record in which all of these are empty. */
   contentFields?: readonly (keyof Item & string)[];
   /** An edit of one field of a group writes the whole group, and conflicts as one. */
@@ -117,6 +119,7 @@ export const COLLECTION_DEFINITIONS = {
     schemaName: 'CustomQuestion',
     authorField: 'authorId',
     textFields: ['text'],
+    textListField: 'choices',
     normalizeRecord: addMissingFields('choices', 'packQuestionId'),
   },
   funds: {
