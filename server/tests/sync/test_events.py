@@ -1,6 +1,8 @@
 import json
 from datetime import date
+from unittest.mock import AsyncMock
 
+import psycopg
 import pytest
 from sqlalchemy import text
 from websockets import ConnectionClosed
@@ -8,6 +10,7 @@ from websockets.asyncio.client import connect
 
 from dev.api_client import pair_users, sign_in_user
 from tests.support.workers import receive_event
+from twinleaf.auth.sessions import SELECT_PRINCIPAL
 
 TERMINATE_LISTENERS = """
     SELECT pg_terminate_backend(pid) FROM pg_stat_activity
@@ -76,3 +79,13 @@ async def test_socket_is_told_to_sync_after_the_listener_reconnects(ann, context
             await connection.execute(text(TERMINATE_LISTENERS))
 
         assert await receive_event(websocket) == {"type": "records_changed"}
+
+
+async def test_socket_is_told_to_retry_during_a_database_outage(ann, second_worker, monkeypatch):
+    failing_query = AsyncMock(side_effect=psycopg.OperationalError)
+    monkeypatch.setattr(SELECT_PRINCIPAL, "execute", failing_query)
+    async with connect(second_worker.events_url) as websocket:
+        await websocket.send(json.dumps({"token": ann.token}))
+
+        with pytest.raises(ConnectionClosed, match="1013"):
+            await receive_event(websocket)

@@ -1,6 +1,7 @@
 import asyncio
 from contextlib import suppress
 
+import psycopg
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
@@ -31,7 +32,7 @@ async def stream_events(websocket: WebSocket, context: ContextDep) -> None:
         pass
     except* (ApiError, ValidationError, TimeoutError):
         await close_socket(websocket, status.WS_1008_POLICY_VIOLATION)
-    except* SQLAlchemyError:
+    except* (SQLAlchemyError, psycopg.OperationalError):
         await close_socket(websocket, status.WS_1013_TRY_AGAIN_LATER)
 
 
