@@ -119,5 +119,5 @@ async def test_database_error_is_reported_without_the_marker(
 
     response = await post_answer(ann, question, MARKER)
 
-    assert "IntegrityError" in log_output.getvalue()
+    assert "UniqueViolation" in log_output.getvalue()
     assert MARKER not in response.text + log_output.getvalue()
