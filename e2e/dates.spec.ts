@@ -34,7 +34,7 @@ test.describe('shortly before midnight', () => {
 
     await app.page.clock.fastForward('10:00');
 
-    await expect(app.getText('Day 12')).toBeVisible();
+    await expect(app.getText('Today · Day 12')).toBeVisible();
     await expect(app.page.getByRole('heading', { name: 'We met' })).toBeVisible();
   });
 });

@@ -21,7 +21,7 @@ test("a private reflection changes nothing on the partner's screen", async ({
   await saveEditor(annApp, { 'Your reflection': TEXT });
   await expect.poll(async () => (await ann.getSyncPage()).reflections).toHaveLength(1);
   // The arrival of a later write proves that Ben has synced past the reflection.
-  await ann.createRecord('plans', { title: 'Later write' });
+  await ben.createRecord('plans', { title: 'Later write' });
   await expect.poll(() => readStoredData(benApp)).toContain('Later write');
 
   expect(await benApp.page.locator('body').ariaSnapshot()).toBe(expectedSnapshot);
