@@ -64,7 +64,11 @@ test.describe('a heartbeat', () => {
     await pauseClock(benApp);
 
     await openLatestPush(benApp, ben);
-    await benApp.getButton('Feel it again').waitFor();
+    // The screen receives its cached signals through a timer, which the paused clock delays.
+    await expect(async () => {
+      await benApp.page.clock.runFor(10);
+      expect(await benApp.getButton('Feel it again').isVisible()).toBe(true);
+    }).toPass();
     await benApp.page.clock.runFor(3000);
 
     const [{ pattern }] = await listSignals(ben);

@@ -65,7 +65,7 @@ test('the partner deletes a plan', async ({ couple: { ann, ben }, openSegment })
 test('the partner deletes a song', async ({ couple: { ann, ben }, openSegment }) => {
   await ann.createRecord('songs', { title: TEXT, artist: 'An artist' });
   const app = await openSegment(ben, 'Plans', 'Vision');
-  await app.pressButton('Our playlist');
+  await app.pressButton(/^Our playlist/);
 
   await deleteRowBySwiping(app);
 
