@@ -57,12 +57,17 @@ export class TestServer {
     return this.callApi('POST', '/dev/jobs');
   }
 
-  async createUser(displayName: string, timeZone = 'UTC') {
-    const email = generateEmail(displayName);
+  async signIn(email: string) {
     await this.callApi('POST', '/auth/request-code', { email });
     const code = await this.getEmailedCode(email);
     const { token, user } = await this.callApi('POST', '/auth/verify', { email, code });
     const apiUser = new ApiUser(this, user.id, email, token);
+    apiUser.coupleId = user.coupleId ?? '';
+    return apiUser;
+  }
+
+  async createUser(displayName: string, timeZone = 'UTC') {
+    const apiUser = await this.signIn(generateEmail(displayName));
     await apiUser.callApi('PATCH', '/me', { displayName, timeZone });
     return apiUser;
   }
