@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { buildUploadResponse } from '@/testing/fake-api';
 import { MEMORY, mockPhotoSelection, waitForRequestBody } from '@/testing/memories';
 import { pressButton, renderApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
@@ -93,6 +94,19 @@ describe('the cover photo', () => {
     expect(await waitForRequestBody(environment, UPDATE_COUPLE)).toEqual({
       coverPhotoKey: expect.any(String),
     });
+  });
+
+  test('says why its upload failed', async () => {
+    environment.adapters.fileStore.uploadFile.mockResolvedValue(
+      buildUploadResponse(507, { code: 'storage_unavailable' }),
+    );
+    await openCoverSheet();
+    mockPhotoSelection(environment, 1);
+    await pressButton('Choose a photo');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/^Your server's storage is full/)).toBeOnTheScreen();
   });
 
   test('can be chosen from a memory', async () => {

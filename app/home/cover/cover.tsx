@@ -12,6 +12,7 @@ import { useCouple } from '@/hooks/use-couple';
 import { useCoverPhoto } from '@/hooks/use-cover-photo';
 import { useToday } from '@/hooks/use-now';
 import { useAcceptedRecords } from '@/hooks/use-records';
+import { COVER_RECORD_ID } from '@/services/outbox/outbox-entry';
 import { formatDate } from '@/utils/date-format';
 import {
   calculateDaysTogether,
@@ -78,7 +79,7 @@ export function Cover(): ReactElement {
           <Countdowns anniversary={findNextAnniversary(startDate, anniversaries, today)} />
         )}
       </CoverFrame>
-      <UploadStatus recordId="couple" />
+      <UploadStatus recordId={COVER_RECORD_ID} />
       {isSheetOpen && <CoverSheet onClose={() => setIsSheetOpen(false)} />}
     </Column>
   );
