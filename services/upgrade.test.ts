@@ -169,6 +169,11 @@ describe('an established couple', () => {
       for (const answer of await session.cache.listItems('answers')) {
         environment.api.addRecord('answers', answer);
       }
+      // The server has what it acknowledged. A missing write would be sent again.
+      for (const { status, target, recordId, fields } of session.outbox.entries) {
+        if (status === 'acknowledged')
+          environment.api.addRecord(target, { ...fields, id: recordId });
+      }
       queuedCount = session.outbox.entries.filter(({ status }) => status === 'queued').length;
       await sendOutbox();
     });

@@ -9,5 +9,5 @@ export async function findSyncedRecord(
   { target, recordId }: Pick<Mutation, 'target' | 'recordId'>,
 ): Promise<Fields | undefined> {
   if (isSingleton(target)) return cache.summary.getState()[target] ?? undefined;
-  return (await cache.listItems(target)).find(({ id }) => id === recordId);
+  return cache.findItem(target, recordId);
 }

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import difference from 'lodash/difference';
 import { createStore } from 'zustand';
 
 import { type ApiClient, unwrapResponse } from '@/services/api/client';
@@ -11,6 +12,7 @@ import { buildPhotoDirectory, buildScopePrefix, type StorageScope } from '@/serv
 import type { RecordCache } from '@/services/sync/record-cache';
 
 import { listLostChanges, type LostChange } from './lost-changes';
+import { listMissingWriteIds } from './missing-writes';
 import {
   applyOpenUpdates,
   listOpenUpdates,
@@ -42,6 +44,7 @@ export class Recovery {
   private readonly mutex = new Mutex();
   /** Undefined until it is read from storage. */
   private snapshots?: Snapshot[];
+  private readonly resentEntryIds = new Set<string>();
 
   constructor(private readonly options: RecoveryOptions) {}
 
@@ -69,13 +72,31 @@ export class Recovery {
 
   /** Call it after each complete sync. Without a snapshot, it does nothing. */
   compareWithServer(): Promise<void> {
-    const { adapters, owner, scope } = this.options;
     return this.mutex.runExclusive(async () => {
-      this.snapshots ??= (await listSnapshots(adapters.keyValueStore, owner)).filter(
-        ({ summary }) => summary.isCoupleMissing || summary.scope.coupleId === scope.coupleId,
-      );
+      await this.loadSnapshots();
       await this.publishChanges();
     });
+  }
+
+  /**
+   * Removes the entries that were acknowledged before a complete sync started. A rollback to a
+   * state after the cursor leaves the cursor valid, so a write that the sync did not bring is sent
+   * once more. A server that has the write ignores the replay.
+   */
+  async settleAcknowledgedEntries(entryIds: string[]): Promise<void> {
+    if (entryIds.length === 0) return;
+    const { cache, outbox } = this.options;
+    const snapshots = await this.mutex.runExclusive(() => this.loadSnapshots());
+    // A snapshot has these writes, and sends them only if the user chooses to.
+    const checkedIds =
+      snapshots.length > 0 ? [] : entryIds.filter((id) => !this.resentEntryIds.has(id));
+    const missingIds = await listMissingWriteIds(cache, outbox.entries, checkedIds);
+    // Oldest first, because a queued entry is sent at once unless an earlier one is queued.
+    for (const entryId of missingIds) {
+      await outbox.updateEntry(entryId, { status: 'queued' });
+      this.resentEntryIds.add(entryId);
+    }
+    await outbox.removeEntries(difference(entryIds, missingIds));
   }
 
   /** A change whose parent is missing is sent after the sync that brings the parent. */
@@ -89,6 +110,14 @@ export class Recovery {
 
   discardChanges(changes: LostChange[]): Promise<void> {
     return this.changeSnapshot((snapshot) => snapshot.removeRecords(changes.map(({ id }) => id)));
+  }
+
+  private async loadSnapshots(): Promise<Snapshot[]> {
+    const { adapters, owner, scope } = this.options;
+    this.snapshots ??= (await listSnapshots(adapters.keyValueStore, owner)).filter(
+      ({ summary }) => summary.isCoupleMissing || summary.scope.coupleId === scope.coupleId,
+    );
+    return this.snapshots;
   }
 
   private changeSnapshot(applyChange: (snapshot: Snapshot) => Promise<void>): Promise<void> {

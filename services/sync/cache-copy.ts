@@ -32,6 +32,11 @@ export class CacheCopy {
     return sortNewestFirst(normalizeItems(name, collection?.listItems() ?? []));
   }
 
+  async findItem(name: CacheName, id: string): Promise<CachedItem | undefined> {
+    const item = (await this.openCollection(name))?.findItem(id);
+    return item && normalizeItems(name, [item])[0];
+  }
+
   /** Reads a collection only if the selection has no stored result. */
   async selectItems(selection: Selection): Promise<CachedItem[]> {
     const items = await this.selectionStore.readResult(selection);

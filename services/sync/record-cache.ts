@@ -106,6 +106,13 @@ export class RecordCache {
     return (await this.getCopy(name).listItems(name)) as CachedItem<Name>[];
   }
 
+  async findItem<Name extends CacheName>(
+    name: Name,
+    id: string,
+  ): Promise<CachedItem<Name> | undefined> {
+    return (await this.getCopy(name).findItem(name, id)) as CachedItem<Name> | undefined;
+  }
+
   async selectItems<Name extends CacheName>(
     selections: Selection<Name>[],
   ): Promise<CachedItem<Name>[]> {

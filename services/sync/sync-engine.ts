@@ -75,7 +75,7 @@ export class SyncEngine {
         await this.syncSchedule(lastPage);
         lastPage = await this.syncHistory();
       }
-      await outbox.removeEntries(acknowledgedIds);
+      await recovery.settleAcknowledgedEntries(acknowledgedIds);
       await this.syncSchedule(lastPage);
       await recovery.compareWithServer();
       this.failureCount = 0;
