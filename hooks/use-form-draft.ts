@@ -1,5 +1,4 @@
 import omit from 'lodash/omit';
-import omitBy from 'lodash/omitBy';
 import pick from 'lodash/pick';
 import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
@@ -7,7 +6,6 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { FORM_DRAFT_PREFIX, type FormDraftKey } from '@/services/outbox/draft-store';
 import { getFieldGroup } from '@/services/outbox/edit-merging';
 import type { Fields, Mutation } from '@/services/outbox/outbox-entry';
-import { isLocalPhotoKey } from '@/services/outbox/photo-keys';
 import { parseStoredJson } from '@/services/platform/storage';
 import { pickChangedFields } from '@/utils/changed-fields';
 
@@ -36,13 +34,10 @@ function pickChangedGroups(draftKey: FormDraftKey, initialValues: Fields, values
   );
 }
 
-/**
- * Leaves out the unchanged form fields, which a reopened form takes from the current record, and
- * any field with a queued photo, whose key changes with its upload.
- */
+/** Leaves out the unchanged form fields, which a reopened form takes from the current record. */
 function pickOriginalValues(original: object, values: Fields, changedValues: Fields): object {
   const unchangedNames = Object.keys(values).filter((name) => !(name in changedValues));
-  return omitBy(omit(original, unchangedNames), (value) => [value].flat().some(isLocalPhotoKey));
+  return omit(original, unchangedNames);
 }
 
 /**

@@ -45,6 +45,8 @@ export class DraftStore {
   private readonly keyPrefix: string;
   /** A draft of an older format stays under its old storage key until it is next saved. */
   private readonly oldStorageKeysByDraftKey = new Map<string, string>();
+  /** An open editor keeps saving the local keys that it opened with. */
+  private readonly serverKeysByLocalKey: Record<string, string> = {};
 
   constructor(
     private readonly store: KeyValueStore,
@@ -75,7 +77,8 @@ export class DraftStore {
     return this.state.getState()[draftKey] ?? '';
   }
 
-  saveDraft(draftKey: string, text: string): Promise<void> {
+  saveDraft(draftKey: string, draft: string): Promise<void> {
+    const text = this.applyServerKeys(draftKey, draft);
     this.state.setState({ [draftKey]: text });
     const storageKey = `${this.keyPrefix}v${FORMAT_VERSION}/${draftKey}`;
     return this.mutex.runExclusive(async () => {
@@ -99,5 +102,26 @@ export class DraftStore {
       .flatMap(([draftKey, draft]) => Object.values(parseFormValues(draftKey, draft) ?? {}))
       .flat()
       .filter(isLocalPhotoKey);
+  }
+
+  /** Keeps the draft of an edit comparable with a record whose queued photos have been uploaded. */
+  async replaceOriginalPhotoKeys(serverKeysByLocalKey: Record<string, string>): Promise<void> {
+    if (Object.keys(serverKeysByLocalKey).length === 0) return;
+    Object.assign(this.serverKeysByLocalKey, serverKeysByLocalKey);
+    for (const draftKey of Object.keys(this.state.getState())) {
+      const draft = this.getDraft(draftKey);
+      if (this.applyServerKeys(draftKey, draft) !== draft) await this.saveDraft(draftKey, draft);
+    }
+  }
+
+  /** Replaces only the keys in `originalValues`, because a photo that `draft` adds needs its file. */
+  private applyServerKeys(draftKey: string, draft: string): string {
+    const originalValues = parseFormValues(draftKey, draft)?.originalValues ?? {};
+    let replacedDraft = draft;
+    for (const localKey of Object.values(originalValues).flat().filter(isLocalPhotoKey)) {
+      const serverKey = this.serverKeysByLocalKey[localKey];
+      if (serverKey) replacedDraft = replacedDraft.replaceAll(localKey, serverKey);
+    }
+    return replacedDraft;
   }
 }

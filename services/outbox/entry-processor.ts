@@ -71,7 +71,7 @@ export class EntryProcessor {
   }
 
   private async sendWrite(entry: OutboxEntry): Promise<StepOutcome> {
-    const { api, outbox, coupleId } = this.options;
+    const { api, outbox, photos, coupleId } = this.options;
     if (isUnconfirmedFirstGoal(entry)) {
       if (!(await this.syncCache())) return 'retry';
       if (await mergeFirstGoal(entry, this.options)) return 'advanced';
@@ -83,6 +83,7 @@ export class EntryProcessor {
       // An operation without content has nothing left to do on a deleted record.
       if (hasContent(entry) || !hasErrorCode(error, 'not_found')) throw error;
     }
+    await photos.settleUploads(entry);
     await outbox.markEntryAcknowledged(entry.id);
     this.errorsByEntryId.delete(entry.id);
     return 'settled';

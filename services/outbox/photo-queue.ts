@@ -2,14 +2,19 @@ import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 
 import type { ApiClient } from '@/services/api/client';
+import { downloadFile } from '@/services/api/download-file';
 import { ApiError } from '@/services/api/errors';
+import { buildPhotoUrl } from '@/services/api/photo-url';
 import { uploadPhoto } from '@/services/api/upload-photo';
 import type { FileStore } from '@/services/platform/file-store';
 import { buildPhotoDirectory, type StorageScope } from '@/services/storage-keys';
 
 import type { DraftStore } from './draft-store';
 import type { Outbox } from './outbox';
-import { listReferencedPhotoKeys } from './photo-keys';
+import type { OutboxEntry } from './outbox-entry';
+import { isLocalPhotoKey, listReferencedPhotoKeys } from './photo-keys';
+
+const DOWNLOAD_TIMEOUT_MS = 15_000;
 
 interface UploadState {
   /** From 0 to 1, and present only during the upload. */
@@ -39,6 +44,24 @@ export class PhotoQueue {
     const localKey = `${buildPhotoDirectory(this.scope)}/${randomUUID()}.jpg`;
     await this.fileStore.moveFile(temporaryUri, localKey);
     return localKey;
+  }
+
+  /** Returns the local key of a file with the photo, downloading it if `photoKey` is the server's. */
+  async resolveLocalKey(photoKey: string): Promise<string> {
+    if (isLocalPhotoKey(photoKey)) return photoKey;
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), DOWNLOAD_TIMEOUT_MS);
+    const temporaryUri = await downloadFile(this.api, this.fileStore, {
+      url: buildPhotoUrl(this.api, photoKey, 'full'),
+      fileName: `${randomUUID()}.jpg`,
+      signal: controller.signal,
+    }).finally(() => clearTimeout(timer));
+    return this.importPhoto(temporaryUri);
+  }
+
+  /** Call it once the server has applied `entry`. A record owns each of its uploads from then on. */
+  settleUploads({ uploadedKeys }: OutboxEntry): Promise<void> {
+    return this.drafts.replaceOriginalPhotoKeys(uploadedKeys);
   }
 
   /** Returns the server's key for `localKey`, uploading the file if it has none yet. */

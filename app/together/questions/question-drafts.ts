@@ -12,6 +12,7 @@ const DRAFT_KEY_PREFIXES = {
   reply: 'reply/',
   // Only the draft of a form keeps a photo's file.
   photo: `${FORM_DRAFT_PREFIX}answers/photo/`,
+  choice: `${FORM_DRAFT_PREFIX}answers/choice/`,
 };
 const DRAFT_KEY_PATTERN = new RegExp(`^(${Object.values(DRAFT_KEY_PREFIXES).join('|')})`);
 
@@ -20,7 +21,7 @@ export function getDraftKey(kind: keyof typeof DRAFT_KEY_PREFIXES, questionKey: 
 }
 
 /**
- * Returns the `getQuestionKey` of each question with an answer, a photo or a reply in draft.
+ * Returns the `getQuestionKey` of each question with a reply or any part of an answer in draft.
  * Typing in the question `excludedKey` causes no render.
  */
 export function useDraftedQuestionKeys(excludedKey?: string): string[] {
@@ -65,4 +66,15 @@ export function usePhotoDraft(
   }
 
   return [draftedKey, savePhotoDraft];
+}
+
+/** Like `useDraft`, for an answer's `choiceIndex`. It is undefined if there is no draft. */
+export function useChoiceDraft(
+  questionKey: string,
+): [number | undefined, (choiceIndex: number | undefined) => void] {
+  const [draft, setDraft] = useDraft(getDraftKey('choice', questionKey));
+  return [
+    parseStoredJson<{ choiceIndex: number }>(draft)?.choiceIndex,
+    (choiceIndex) => setDraft(choiceIndex === undefined ? '' : JSON.stringify({ choiceIndex })),
+  ];
 }

@@ -7,6 +7,7 @@ import { useAnswerIndex, useNewestAnswerIndex } from '@/hooks/use-answers';
 
 import { AnswerComposer } from './answering/answer-composer';
 import { HiddenAnswerCard } from './answering/hidden-answer-card';
+import { useOriginalAnswerStorage } from './answering/original-answer';
 import { PendingReveal } from './answering/pending-reveal';
 import { UnappliedChanges } from './answering/unapplied-changes';
 import { WaitingAnswer } from './answering/waiting-answer';
@@ -58,6 +59,7 @@ export function QuestionFlow({
   const { findAnswers } = allAnswers.isLoading ? newestAnswers : allAnswers;
   const round = buildRound({ questionId, questionDate, text, customQuestion }, findAnswers);
   const { ownAnswer, partnerAnswer } = round;
+  useOriginalAnswerStorage(round);
 
   if (round.status !== 'revealed' || !ownAnswer || !partnerAnswer) {
     return (
@@ -89,7 +91,7 @@ export function QuestionFlow({
       {header}
       <Question round={round} label={label} />
       <RevealedAnswers ownAnswer={ownAnswer} partnerAnswer={partnerAnswer} choices={choices} />
-      <UnappliedChanges ownAnswer={ownAnswer} partnerAnswer={partnerAnswer} />
+      <UnappliedChanges round={round} ownAnswer={ownAnswer} />
     </ConversationBody>
   );
 }

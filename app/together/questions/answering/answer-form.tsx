@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '@/components/button';
 import { TextField, type TextFieldProps } from '@/components/fields/text-field';
@@ -14,7 +14,7 @@ import { useCoupleSession } from '@/hooks/use-couple-session';
 
 import { PhotoButtons } from './photo-buttons';
 import { ChoiceGrid } from '../choice-grid';
-import { getDraftKey, usePhotoDraft } from '../question-drafts';
+import { getDraftKey, useChoiceDraft, usePhotoDraft } from '../question-drafts';
 import type { QuestionRound } from '../question-rounds';
 
 export type AnswerContent = Pick<Answer, 'text' | 'photoKey' | 'choiceIndex'>;
@@ -75,8 +75,8 @@ export function AnswerForm({ onSend, ...composerProps }: AnswerFormProps): React
   const choices = customQuestion?.choices;
   const { viewer } = usePeople();
   const blockTaps = useTapBlocker();
-  const [selectedIndex, setSelectedIndex] = useState<number>();
-  const choiceIndex = selectedIndex ?? ownAnswer?.choiceIndex ?? null;
+  const [choiceDraft, setChoiceDraft] = useChoiceDraft(questionKey);
+  const choiceIndex = choiceDraft ?? ownAnswer?.choiceIndex ?? null;
   const [photoDraft, savePhotoDraft] = usePhotoDraft(questionKey);
   const photoKey = photoDraft === undefined ? (ownAnswer?.photoKey ?? null) : photoDraft;
   const { photos } = useCoupleSession();
@@ -96,6 +96,7 @@ export function AnswerForm({ onSend, ...composerProps }: AnswerFormProps): React
   async function sendAnswer(text: string): Promise<void> {
     blockTaps();
     await onSend({ text: text || null, photoKey, choiceIndex });
+    setChoiceDraft(undefined);
     void savePhotoDraft(undefined);
   }
 
@@ -105,7 +106,7 @@ export function AnswerForm({ onSend, ...composerProps }: AnswerFormProps): React
         <ChoiceGrid
           choices={choices}
           picks={[{ person: viewer, choiceIndex }]}
-          onSelect={setSelectedIndex}
+          onSelect={setChoiceDraft}
         />
       )}
       {/* Below the field, a photo would push its button under the keyboard. */}

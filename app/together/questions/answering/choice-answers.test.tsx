@@ -1,8 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { BEN, NOW, TODAY } from '@/testing/fixtures';
-import { addOwnAnswer, addPartnerAnswer, renderTogetherTab } from '@/testing/questions';
-import { fillField, findButton, pressButton } from '@/testing/render-app';
+import {
+  addOwnAnswer,
+  addPartnerAnswer,
+  emitServerEvent,
+  renderTogetherTab,
+  revealAnswer,
+} from '@/testing/questions';
+import { fillField, findButton, openTab, pressButton, restartApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 
 const QUESTION = {
@@ -65,6 +71,41 @@ test('a choice can be changed until the partner answers', async () => {
   await pressButton('Save changes');
 
   await expectStoredAnswer({ choiceIndex: 1 });
+});
+
+test('a tapped choice survives a restart', async () => {
+  await openQuestion();
+  await selectChoice('The hills');
+
+  await restartApp(environment);
+
+  await openTab('Together');
+  await pressButton(/Where to\?/);
+  expect(await screen.findByRole('radio', { name: 'The hills' })).toBeChecked();
+});
+
+test('a withdrawn answer keeps its choice', async () => {
+  addOwnAnswer(environment, PICK);
+  await openQuestion();
+  await pressButton('Edit');
+
+  await pressButton('Withdraw answer');
+  await pressButton('Withdraw');
+
+  await findButton('Send answer');
+  expect(screen.getByRole('radio', { name: 'The sea' })).toBeChecked();
+});
+
+test('a changed choice is reported as unsaved when the partner answers first', async () => {
+  const ownAnswer = addOwnAnswer(environment, PICK);
+  await openQuestion();
+  await pressButton('Edit');
+  await selectChoice('The hills');
+  revealAnswer(environment, ownAnswer);
+
+  await emitServerEvent(environment);
+
+  expect(await screen.findByText('Ben answered before this edit was saved.')).toBeOnTheScreen();
 });
 
 test.each([

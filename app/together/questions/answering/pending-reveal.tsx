@@ -28,7 +28,7 @@ export function PendingReveal({
       <AnswerCard author={viewer}>
         <OwnAnswerContent answer={ownAnswer} choice={getChoiceText(round, ownAnswer)} />
       </AnswerCard>
-      <UnappliedChanges ownAnswer={ownAnswer} partnerAnswer={round.partnerAnswer} />
+      <UnappliedChanges round={round} ownAnswer={ownAnswer} />
     </>
   );
 }

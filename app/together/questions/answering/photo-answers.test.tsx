@@ -91,6 +91,31 @@ test("the reveal shows the partner's photo", async () => {
   expect(await findButton('View photo')).toBeOnTheScreen();
 });
 
+describe('withdrawing an answer with a photo', () => {
+  beforeEach(async () => {
+    addOwnAnswer(environment, { photoKey: 'photo-key' });
+    await renderTogetherTab(environment);
+    await pressButton('Edit');
+  });
+
+  test('keeps a copy of the photo for the next answer', async () => {
+    await pressButton('Withdraw answer');
+    await pressButton('Withdraw');
+
+    await pressButton('Send answer');
+
+    await expectStoredAnswer({ photoKey: expect.stringMatching(/^[\da-f-]{36}$/) });
+  });
+
+  test('warns if the photo cannot be downloaded', async () => {
+    environment.adapters.fileStore.downloadFile.mockRejectedValue(new Error('No connection'));
+
+    await pressButton('Withdraw answer');
+
+    expect(await screen.findByText(/^Its photo couldn't be saved/)).toBeOnTheScreen();
+  });
+});
+
 describe('when the partner answers while a photo is being added', () => {
   let ownAnswer;
 

@@ -6,7 +6,7 @@ import { type ReactElement, useEffect } from 'react';
 import { Banner } from '@/components/banner';
 import { type UnsentTextAction, UnsentTextCard } from '@/components/unsent-text-card';
 import { TEXT_LIMITS } from '@/constants/limits';
-import { type Answer, getQuestionKey } from '@/hooks/use-answers';
+import type { Answer } from '@/hooks/use-answers';
 import { usePeople } from '@/hooks/use-couple';
 import { useCoupleSession, useOutboxEntries } from '@/hooks/use-couple-session';
 import { useDraft } from '@/hooks/use-draft';
@@ -15,20 +15,22 @@ import { cleanText } from '@/utils/text';
 
 import { listRefusedChanges, type RefusedChange } from './refused-changes';
 import { splitText } from './split-text';
+import { UnsentChoiceCard } from './unsent-choice-card';
 import { UnsentPhotoCard } from './unsent-photo-card';
 import { getDraftKey, usePhotoDraft } from '../question-drafts';
+import type { QuestionRound } from '../question-rounds';
 
 interface UnappliedChangesProps {
+  round: QuestionRound;
   ownAnswer: Answer;
-  partnerAnswer?: Answer;
   /** Opens the editor on the draft. It is absent once the answer is locked. */
   onResumeEditing?: () => void;
 }
 
 /** Shows each draft or refused write that differs from `ownAnswer`, with a way to still use it. */
 export function UnappliedChanges({
+  round,
   ownAnswer,
-  partnerAnswer,
   onResumeEditing,
 }: UnappliedChangesProps): ReactElement {
   const partnerName = usePeople().partner.displayName;
@@ -36,7 +38,7 @@ export function UnappliedChanges({
   const answerWriter = useRecordWriter('answers');
   const replyWriter = useRecordWriter('comments');
   const answerEntries = useOutboxEntries(({ target }) => target === 'answers');
-  const questionKey = getQuestionKey(ownAnswer);
+  const { id: questionKey, partnerAnswer } = round;
   const [draft, setDraft] = useDraft(getDraftKey('answer', questionKey));
   const [, savePhotoDraft] = usePhotoDraft(questionKey);
   const draftText = cleanText(draft);
@@ -138,6 +140,7 @@ export function UnappliedChanges({
   return (
     <>
       {refusedChanges.map(renderRefusedChange)}
+      <UnsentChoiceCard round={round} reason={draftReason} action={resumeAction} />
       {draftText !== '' && !isDraftRedundant && (
         <UnsentTextCard
           reason={draftReason}

@@ -41,7 +41,9 @@ export function WaitingAnswer({
           <OwnAnswerContent answer={ownAnswer} choice={getChoiceText(round, ownAnswer)} />
         )}
       </AnswerCard>
-      {!isEditing && <UnappliedChanges ownAnswer={ownAnswer} onResumeEditing={startEditing} />}
+      {!isEditing && (
+        <UnappliedChanges round={round} ownAnswer={ownAnswer} onResumeEditing={startEditing} />
+      )}
       <WaitingCard ownAnswer={ownAnswer} />
     </>
   );
