@@ -1,6 +1,7 @@
 import { test as baseTest } from '@playwright/test';
 
 import { AppDriver, WEB_EXPORT_DIRECTORY } from './app-driver';
+import { createSignedInState } from './stored-session';
 import { type ApiUser, TestServer } from './test-server';
 import { startTemporaryServer } from '../../testing/temporary-server';
 
@@ -41,13 +42,15 @@ export const test = baseTest.extend<TestFixtures, { serverUrl: string }>({
     const apps: AppDriver[] = [];
     const uncaughtErrors: Error[] = [];
     await provide(async (user, options) => {
-      const page = await browser.newPage(options);
+      const storageState = user && (await createSignedInState(user));
+      const page = await browser.newPage({ ...options, storageState });
       const app = new AppDriver(page, server);
       apps.push(app);
       page.on('pageerror', (error) => uncaughtErrors.push(error));
       await page.clock.install({ time: new Date(startTime) });
       await page.goto(server.url);
-      if (user) await app.signIn(user.email);
+      // A signed-in app has no button until its first sync is complete.
+      await page.getByRole('button').first().waitFor();
       return app;
     });
     await Promise.all(apps.map(({ page }) => page.close()));

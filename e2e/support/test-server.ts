@@ -57,10 +57,10 @@ export class TestServer {
     return this.callApi('POST', '/dev/jobs');
   }
 
-  async signIn(email: string) {
+  async signIn(email: string, deviceName?: string) {
     await this.callApi('POST', '/auth/request-code', { email });
     const code = await this.getEmailedCode(email);
-    const { token, user } = await this.callApi('POST', '/auth/verify', { email, code });
+    const { token, user } = await this.callApi('POST', '/auth/verify', { email, code, deviceName });
     const apiUser = new ApiUser(this, user.id, email, token);
     apiUser.coupleId = user.coupleId ?? '';
     return apiUser;
