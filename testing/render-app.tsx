@@ -23,8 +23,9 @@ export async function restartApp(environment: TestEnvironment) {
 /** On iOS a tab has the role of a button, so only its parent tells the two apart. */
 function findControl(name: string | RegExp, { isTab }: { isTab: boolean }) {
   return waitFor(() => {
+    // `getAllByRole` would format the whole element tree for its error on every failed poll.
     const controls = screen
-      .getAllByRole(isTab ? TAB_ROLE : 'button', { name })
+      .queryAllByRole(isTab ? TAB_ROLE : 'button', { name })
       .filter(({ parent }) => (parent?.props.role === 'tablist') === isTab);
     if (controls.length !== 1)
       throw new Error(`Found ${controls.length} controls with name=${name}`);
