@@ -28,3 +28,7 @@ configure({ asyncUtilTimeout: 15_000 });
 
 // React captures a stack trace for each element, and Jest raises Node's limit of 10 frames to 100.
 Error.stackTraceLimit = 10;
+
+// React times every component that it renders. The preset's `jest.fn(Date.now)` would record each
+// of those calls, and keep them in memory until the end of the file.
+performance.now = Date.now;
