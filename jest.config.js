@@ -44,6 +44,8 @@ module.exports = {
   // The first render of a file includes transforming React Native on a cold cache.
   testTimeout: 120_000,
   maxWorkers: '100%',
+  // A worker keeps memory from each file that it has run, which slows its garbage collection.
+  workerIdleMemoryLimit: '1GB',
   // Each project has its own transform cache, so another project transforms React Native again.
   projects: [
     defineProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
