@@ -32,7 +32,7 @@ test.describe('shortly before midnight', () => {
     await expect(app.getText('Day 11')).toBeVisible();
     await expect(app.getButton('We met · tomorrow')).toBeVisible();
 
-    await app.page.clock.fastForward('10:00');
+    await app.advanceClocks('2027-01-09T00:00:00Z');
 
     await expect(app.getText('Today · Day 12')).toBeVisible();
     await expect(app.page.getByRole('heading', { name: 'We met' })).toBeVisible();

@@ -28,13 +28,6 @@ async function listTexts(user: ApiUser, collection: string) {
   return (await user.getSyncPage())[collection].map(({ text }) => text).sort();
 }
 
-/** Moves both clocks to `time`, and fires the app's timer that follows the clock. */
-async function advanceClocks(app: AppDriver, time: string) {
-  await app.server.setClock(new Date(time));
-  await app.page.clock.setSystemTime(new Date(time));
-  await app.page.clock.fastForward('01:00');
-}
-
 test.beforeEach(async ({ server, openApp }) => {
   ({ ann, ben } = await server.createPairedUsers());
   [question] = await ann.callApi('GET', '/daily-questions');
@@ -124,7 +117,7 @@ test('a missed day is answered offline and revealed after reconnecting', async (
   await createAnswer(ben, 'The candle');
   await expect(annApp.getText('Ben has answered')).toBeVisible();
   await annApp.setOffline(true);
-  await advanceClocks(annApp, '2027-01-11T12:00:00Z');
+  await annApp.advanceClocks('2027-01-11T12:00:00Z');
   await annApp.pressButton('Our answers');
   await annApp.pressButton(/^Fri 8 Jan/);
   await expect(annApp.page.getByRole('heading', { name: 'Fri 8 Jan' })).toBeVisible();
@@ -154,7 +147,7 @@ test('a custom question has hidden answers too', async ({ openApp }) => {
 
 test('the question stays while its answer is typed across midnight', async () => {
   await annApp.getField('Your answer').fill('Typed before');
-  await advanceClocks(annApp, '2027-01-09T00:05:00Z');
+  await annApp.advanceClocks('2027-01-09T00:05:00Z');
   await expect(annApp.getText(/^A new question is ready/)).toBeVisible();
 
   await annApp.page.keyboard.type(' and after');

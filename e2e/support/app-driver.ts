@@ -67,6 +67,14 @@ export class AppDriver {
     await this.page.context().setOffline(isOffline);
   }
 
+  /** Moves the page's clock to `time`, and the server's too, because the app follows the server. */
+  async advanceClocks(time: string) {
+    await this.server.setClock(new Date(time));
+    await this.page.clock.setSystemTime(new Date(time));
+    // The app reads its clock once a minute.
+    await this.page.clock.fastForward('01:00');
+  }
+
   async restartApp() {
     await this.page.reload();
   }
