@@ -14,6 +14,9 @@ UPDATE users SET restore_status = 'unconfirmed';
 -- A closed couple gets no pushes.
 DELETE FROM pushes;
 
+-- A dissolved couple may have paired again, so its retention period restarts.
+UPDATE couples SET dissolved_at = greatest(dissolved_at, now()) WHERE status = 'dissolved';
+
 -- The dump contains the backup's own hold, which would postpone the deletion of photos.
 DELETE FROM deletion_holds;
 

@@ -1,10 +1,11 @@
 """What `deploy/after-restore.sql` closes, and how users open it again."""
 
 import asyncio
-from datetime import date, timedelta
+from datetime import UTC, date, datetime, timedelta
 from unittest.mock import patch
 
 import pytest
+from sqlalchemy import select
 
 from dev.api_client import pair_users, request_code, sign_in_user
 from dev.populated_couple import unpair_user
@@ -13,7 +14,9 @@ from tests.support.assertions import assert_error
 from tests.support.photos import JPEG, list_photo_files
 from tests.support.workers import receive_event
 from twinleaf.backup.photos import begin_backup
+from twinleaf.couples.models import Couple
 from twinleaf.notifications.delivery import send_due_pushes
+from twinleaf.unpairing.purge import purge_dissolved_couples
 
 REFLECTION = {"promptText": "What do I need?", "text": "Rest"}
 PASSWORD = "a long enough password"
@@ -226,3 +229,15 @@ async def test_hold_from_the_backup_keeps_no_deleted_photo(ann, ben, context, re
     await ann.delete_record("vision-cards", card_id)
 
     assert list_photo_files(context.settings, key) == []
+
+
+async def test_retention_of_a_dissolved_couple_restarts(ann, clock, context):
+    clock.set_time(datetime(2020, 1, 1, tzinfo=UTC))
+    await unpair_user(ann)
+    await run_after_restore_script(context)
+    clock.set_time(datetime(2020, 3, 1, tzinfo=UTC))
+
+    await purge_dissolved_couples(context)
+
+    async with context.database.sessions() as session:
+        assert await session.scalar(select(Couple.status)) == "dissolved"
