@@ -16,10 +16,10 @@ function listSentTitles() {
 
 beforeEach(async () => {
   environment = new TestEnvironment();
-  environment.api.setHandler(
-    CREATE_PLAN,
-    jest.fn().mockReturnValueOnce(buildErrorResponse(422, 'invalid_request')),
-  );
+  environment.api.setHandler(CREATE_PLAN, () => {
+    environment.api.setHandler(CREATE_PLAN, undefined);
+    return buildErrorResponse(422, 'invalid_request');
+  });
   const outbox = new Outbox(environment.adapters.keyValueStore, SCOPE, environment.adapters.clock);
   await outbox.enqueueMutation({
     target: 'plans',
