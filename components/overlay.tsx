@@ -6,7 +6,6 @@ import {
   useContext,
   useEffect,
   useId,
-  useMemo,
 } from 'react';
 import { Keyboard } from 'react-native';
 import Modal from 'react-native-modal';
@@ -37,23 +36,26 @@ export function hasOverlay(hostName: string): boolean {
   return getTopOverlayId(hostName) !== undefined;
 }
 
-interface OverlayHostState {
+interface OverlayHostProps {
   hostName: string;
   /** False while another screen is above the host. */
   isFocused: boolean;
+  children: ReactNode;
 }
 
-const OverlayHostContext = createContext<OverlayHostState | null>(null);
+// These are separate, so that a change of focus does not render the callers of `useIsCovered`.
+const HostNameContext = createContext<string | null>(null);
+const HostFocusContext = createContext(true);
 
-function useOverlayHost(): OverlayHostState {
-  const host = useContext(OverlayHostContext);
-  if (!host) throw new Error('useOverlayHost requires an OverlayHost');
-  return host;
+function useHostName(): string {
+  const hostName = useContext(HostNameContext);
+  if (!hostName) throw new Error('useHostName requires an OverlayHost');
+  return hostName;
 }
 
 /** Returns whether a sheet or viewer is open on the caller's screen. */
 export function useIsCovered(): boolean {
-  const { hostName } = useOverlayHost();
+  const hostName = useHostName();
   return useStore(overlayStore, () => hasOverlay(hostName));
 }
 
@@ -61,20 +63,17 @@ export function useIsCovered(): boolean {
  * Draws the overlays of `children` above them. Unlike native modals, these stack in any order on
  * iOS and stay beneath later screens, toasts and the app lock.
  */
-export function OverlayHost({
-  hostName,
-  isFocused,
-  children,
-}: OverlayHostState & { children: ReactNode }): ReactElement {
-  const host = useMemo(() => ({ hostName, isFocused }), [hostName, isFocused]);
+export function OverlayHost({ hostName, isFocused, children }: OverlayHostProps): ReactElement {
   const isCovered = useStore(overlayStore, () => hasOverlay(hostName));
   return (
-    <OverlayHostContext value={host}>
-      <FlexColumn $gap="none" collapsable={false} aria-hidden={isCovered}>
-        {children}
-      </FlexColumn>
-      <PortalHost name={hostName} />
-    </OverlayHostContext>
+    <HostNameContext value={hostName}>
+      <HostFocusContext value={isFocused}>
+        <FlexColumn $gap="none" collapsable={false} aria-hidden={isCovered}>
+          {children}
+        </FlexColumn>
+        <PortalHost name={hostName} />
+      </HostFocusContext>
+    </HostNameContext>
   );
 }
 
@@ -97,7 +96,8 @@ export function Overlay({
   onHidden,
   children,
 }: OverlayProps): ReactElement {
-  const { hostName, isFocused } = useOverlayHost();
+  const hostName = useHostName();
+  const isFocused = useContext(HostFocusContext);
   const overlayId = useId();
   const isOnTop = useStore(overlayStore, () => getTopOverlayId(hostName) === overlayId);
   const blockTaps = useTapBlocker();

@@ -19,6 +19,8 @@ interface RecordListProps<Item> {
   /** Scrolls with the rows. */
   header?: ReactElement;
   columnCount?: number;
+  /** How many rows fill the screen. Set it for tall rows. */
+  initialRowCount?: number;
   /** False for rows that join up, such as a timeline. */
   hasRowGaps?: boolean;
 }
@@ -31,6 +33,7 @@ export function RecordList<Item extends { id: string }>({
   isLoading,
   header,
   columnCount = 1,
+  initialRowCount = VIRTUALIZATION_PROPS.initialNumToRender,
   hasRowGaps = true,
 }: RecordListProps<Item>): ReactElement {
   const { spacing } = useTheme();
@@ -38,6 +41,7 @@ export function RecordList<Item extends { id: string }>({
     <FlatList
       {...useScrollProps()}
       {...VIRTUALIZATION_PROPS}
+      initialNumToRender={initialRowCount}
       data={items}
       renderItem={({ item, index }) => renderItem(item, index)}
       numColumns={columnCount}

@@ -10,8 +10,15 @@ import { CoupleSessionContext } from '@/hooks/use-couple-session';
 /** The space kept between the caret and the keyboard, for the field's hint and its buttons. */
 const KEYBOARD_CLEARANCE = 210;
 
-/** One screen of rows renders first. The default window of 21 screens would mount about 150. */
-export const VIRTUALIZATION_PROPS = { initialNumToRender: 6, windowSize: 5 };
+/**
+ * One screen of rows renders first, and the others in batches that are short enough not to delay a
+ * tap. The default window of 21 screens would mount about 150 rows.
+ */
+export const VIRTUALIZATION_PROPS = {
+  initialNumToRender: 6,
+  maxToRenderPerBatch: 4,
+  windowSize: 5,
+};
 
 type SharedScrollProps = Pick<
   ScrollViewProps,

@@ -37,7 +37,7 @@ function Cell({ heading, isDeletable, cellStyle, ...swipeProps }: CellProps): Re
 
 interface SwipeListProps<Item extends { id: string }> extends Pick<
   ComponentProps<typeof RecordList<Item>>,
-  'items' | 'renderItem' | 'isLoading' | 'header' | 'columnCount' | 'hasRowGaps'
+  'items' | 'renderItem' | 'isLoading' | 'header' | 'columnCount' | 'initialRowCount' | 'hasRowGaps'
 > {
   collection: WritableCollection;
   messages: DeletionMessages;
@@ -63,6 +63,7 @@ export function SwipeList<Item extends { id: string }>({
   header,
   footer,
   columnCount = 1,
+  initialRowCount = VIRTUALIZATION_PROPS.initialNumToRender,
   hasRowGaps = true,
 }: SwipeListProps<Item>): ReactElement {
   const { spacing, sizes } = useTheme();
@@ -84,6 +85,7 @@ export function SwipeList<Item extends { id: string }>({
     <SwipeListView
       {...useScrollProps()}
       {...VIRTUALIZATION_PROPS}
+      initialNumToRender={initialRowCount}
       data={items}
       extraData={renderItem}
       keyExtractor={(item) => item.id}

@@ -13,9 +13,14 @@ function subscribeToAppState(onChange: () => void): () => void {
 }
 
 /** A screen stays focused in the background, and beneath a sheet or the app lock. */
-export function useIsScreenVisible(): boolean {
+export function useIsScreenObscured(): boolean {
   const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
   const isUnlocked = useStore(useAppLock().state, ({ status }) => status === 'unlocked');
   const isCovered = useIsCovered();
-  return useIsFocused() && !isCovered && isUnlocked && appState !== 'background';
+  return isCovered || !isUnlocked || appState === 'background';
+}
+
+export function useIsScreenVisible(): boolean {
+  const isObscured = useIsScreenObscured();
+  return useIsFocused() && !isObscured;
 }

@@ -1,6 +1,7 @@
 /** Matches text as people type it: without case, accents, punctuation or emoji variants. */
 import deburr from 'lodash/deburr';
 import escapeRegExp from 'lodash/escapeRegExp';
+import memoize from 'lodash/memoize';
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
 
 /** UTF-16 offsets, as `String.slice` takes them. */
@@ -61,16 +62,21 @@ export function createSearchMatcher(query: string): (normalizedText: string) => 
   return (normalizedText) => terms.every((term) => normalizedText.includes(term));
 }
 
+const foldGrapheme = memoize(foldSearchedText);
+const foldExpandedGrapheme = memoize((grapheme: string) =>
+  foldSearchedText(expandUmlauts(grapheme)),
+);
+
 function findTermRanges(
   text: string,
   terms: string[],
-  foldGrapheme: (grapheme: string) => string,
+  foldSegment: (grapheme: string) => string,
 ): TextRange[] {
   let foldedText = '';
   // The range in `text` of each UTF-16 unit of `foldedText`.
   const sourceRanges: TextRange[] = [];
   for (const { segment, index } of graphemeSegments(text)) {
-    foldedText += foldGrapheme(segment);
+    foldedText += foldSegment(segment);
     while (sourceRanges.length < foldedText.length) {
       sourceRanges.push({ start: index, end: index + segment.length });
     }
@@ -93,8 +99,8 @@ export function findMatchRanges(text: string, query: string): TextRange[] {
   const terms = parseSearchTerms(query);
   if (terms.length === 0) return [];
   const ranges = [
-    ...findTermRanges(text, terms, foldSearchedText),
-    ...findTermRanges(text, terms, (grapheme) => foldSearchedText(expandUmlauts(grapheme))),
+    ...findTermRanges(text, terms, foldGrapheme),
+    ...(expandUmlauts(text) === text ? [] : findTermRanges(text, terms, foldExpandedGrapheme)),
   ].sort((first, second) => first.start - second.start);
 
   const mergedRanges: TextRange[] = [];

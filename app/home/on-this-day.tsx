@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { AppText, SectionLabel } from '@/components/app-text';
 import { Avatar } from '@/components/avatar';
@@ -55,7 +55,11 @@ function PastAnswers({ today }: { today: string }): ReactElement | null {
   );
 }
 
-function PastMemoryOrAnswers({ today }: { today: string }): ReactElement | null {
+const PastMemoryOrAnswers = memo(function PastMemoryOrAnswers({
+  today,
+}: {
+  today: string;
+}): ReactElement | null {
   const navigation = useNavigation();
   const memories = useSelectedItems({
     name: 'memories',
@@ -77,7 +81,7 @@ function PastMemoryOrAnswers({ today }: { today: string }): ReactElement | null 
       />
     </RowGroup>
   );
-}
+});
 
 /** A memory of today's date in an earlier year, or else a pair of answers. */
 export function OnThisDay(): ReactElement | null {

@@ -1,7 +1,7 @@
 import { i18n, type MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 
@@ -67,50 +67,71 @@ const RaisedCircle = styled.View`
   background-color: ${getColor('primary')};
 `;
 
+interface TabItemProps {
+  route: BottomTabBarProps['state']['routes'][number];
+  navigation: BottomTabBarProps['navigation'];
+  isSelected: boolean;
+  hasUnseen: boolean;
+  questionNotice: QuestionNotice | null;
+}
+
+const TabItem = memo(function TabItem({
+  route,
+  navigation,
+  isSelected,
+  hasUnseen,
+  questionNotice,
+}: TabItemProps): ReactElement {
+  const name = route.name as keyof TabParamList;
+  const label = i18n._(TAB_LABELS[name]);
+  const color = isSelected ? 'primary' : 'textMuted';
+  const noticeDot = (questionNotice || hasUnseen) && <NoticeDot />;
+  return (
+    <TabButton
+      role={TAB_ROLE}
+      aria-label={
+        questionNotice ? i18n._(NOTICE_LABELS[questionNotice]) : formatNoticeLabel(label, hasUnseen)
+      }
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(name, route.params)}
+    >
+      {name === 'Together' ? (
+        <RaisedCircle>
+          <Icon name="chatbubbles" size={24} color="onPrimary" />
+          {noticeDot}
+        </RaisedCircle>
+      ) : (
+        <View>
+          <Icon
+            name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+            size={24}
+            color={color}
+          />
+          {noticeDot}
+        </View>
+      )}
+      <AppText variant="tab" color={color} numberOfLines={1}>
+        {label}
+      </AppText>
+    </TabButton>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const questionNotice = useQuestionNotice();
   const hasUnseen = useHasUnseen();
   return (
     <Bar role="tablist" style={{ paddingBottom: insets.bottom }}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParamList;
-        const label = i18n._(TAB_LABELS[name]);
-        const isSelected = index === state.index;
-        const color = isSelected ? 'primary' : 'textMuted';
-        const hasNotice = hasUnseen(...TAB_COLLECTIONS[name]);
-        return (
-          <TabButton
-            key={route.key}
-            role={TAB_ROLE}
-            aria-label={
-              name === 'Together' && questionNotice
-                ? i18n._(NOTICE_LABELS[questionNotice])
-                : formatNoticeLabel(label, hasNotice)
-            }
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name, route.params)}
-          >
-            {name === 'Together' ? (
-              <RaisedCircle>
-                <Icon name="chatbubbles" size={24} color="onPrimary" />
-                {(questionNotice || hasNotice) && <NoticeDot />}
-              </RaisedCircle>
-            ) : (
-              <View>
-                <Icon
-                  name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
-                  size={24}
-                  color={color}
-                />
-                {hasNotice && <NoticeDot />}
-              </View>
-            )}
-            <AppText variant="tab" color={color} numberOfLines={1}>
-              {label}
-            </AppText>
-          </TabButton>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <TabItem
+          key={route.key}
+          route={route}
+          navigation={navigation}
+          isSelected={index === state.index}
+          hasUnseen={hasUnseen(...TAB_COLLECTIONS[route.name as keyof TabParamList])}
+          questionNotice={route.name === 'Together' ? questionNotice : null}
+        />
+      ))}
     </Bar>
   );
 }

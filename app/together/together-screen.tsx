@@ -3,7 +3,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import type { TabParamList } from '@/app/navigation/stack';
-import { SegmentedControl } from '@/components/segmented-control';
+import { type ChoiceProps, SegmentedControl } from '@/components/segmented-control';
 import { useHasUnseen } from '@/hooks/use-has-unseen';
 
 import { GratitudeSegment } from './gratitude/gratitude-segment';
@@ -17,12 +17,10 @@ const SEGMENT_COMPONENTS = {
   reflection: ReflectionSegment,
 };
 
-/** Each segment renders its own header, with `segmentControl` beneath it. */
-export function TogetherScreen({
-  route,
-  navigation,
-}: BottomTabScreenProps<TabParamList, 'Together'>): ReactElement {
-  const selectedSegment = route.params?.segment ?? 'question';
+type SegmentName = keyof typeof SEGMENT_COMPONENTS;
+
+/** Reads the notices, so that a new answer does not render the selected segment. */
+function SegmentControl(props: Omit<ChoiceProps<SegmentName>, 'options'>): ReactElement {
   const hasUnseen = useHasUnseen();
   const hasQuestionNotice = useQuestionNotice() !== null || hasUnseen('answers');
   const segmentOptions = [
@@ -34,12 +32,20 @@ export function TogetherScreen({
       hasNotice: hasUnseen('reflections'),
     },
   ] as const;
+  return <SegmentedControl options={segmentOptions} {...props} />;
+}
+
+/** Each segment renders its own header, with `segmentControl` beneath it. */
+export function TogetherScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParamList, 'Together'>): ReactElement {
+  const selectedSegment = route.params?.segment ?? 'question';
   const Segment = SEGMENT_COMPONENTS[selectedSegment];
   return (
     <Segment
       segmentControl={
-        <SegmentedControl
-          options={segmentOptions}
+        <SegmentControl
           value={selectedSegment}
           onChange={(segment) => navigation.setParams({ segment })}
         />

@@ -83,11 +83,16 @@ export function applyPendingEntries<Name extends Collection>(
     return record ? [{ ...record, syncStatus: getSyncStatus(recordEntries) }] : [];
   };
 
-  const syncedRecords = records.flatMap((record): Fields[] => {
+  const syncedRecords: Fields[] = [];
+  for (const record of records) {
     const recordEntries = entriesByRecordId.get(record.id);
-    entriesByRecordId.delete(record.id);
-    return recordEntries ? applyEntries(recordEntries, record) : [record];
-  });
+    if (recordEntries) {
+      syncedRecords.push(...applyEntries(recordEntries, record));
+      entriesByRecordId.delete(record.id);
+    } else {
+      syncedRecords.push(record);
+    }
+  }
   const unsyncedRecords = Array.from(entriesByRecordId.values())
     .flatMap((recordEntries) => applyEntries(recordEntries))
     .reverse();

@@ -27,7 +27,8 @@ export function normalizeItems(name: CacheName, items: CachedItem[]): CachedItem
 export function sortNewestFirst(items: CachedItem[]): CachedItem[] {
   const getSortKey = (item: CachedItem): string => ('createdAt' in item ? item.createdAt : item.id);
   return items.sort((first, second) => {
-    const [firstKey, secondKey] = [getSortKey(first), getSortKey(second)];
+    const firstKey = getSortKey(first);
+    const secondKey = getSortKey(second);
     if (firstKey === secondKey) return first.id < second.id ? 1 : -1;
     return firstKey < secondKey ? 1 : -1;
   });

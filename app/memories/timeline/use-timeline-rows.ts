@@ -19,8 +19,8 @@ interface TimelineRows {
 export function useTimelineRows(memories: Memory[], isGrid: boolean): TimelineRows {
   const theme = useTheme();
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const [listWidth, setListWidth] = useState(0);
-  const contentWidth = (listWidth || windowWidth) - 2 * theme.spacing.lg;
+  const [listWidth, setListWidth] = useState(windowWidth);
+  const contentWidth = listWidth - 2 * theme.spacing.lg;
   const previews = usePhotoPreviews();
   const currentYear = getYear(useToday());
   const rows = useMemo(() => {
@@ -30,5 +30,8 @@ export function useTimelineRows(memories: Memory[], isGrid: boolean): TimelineRo
       ? buildGridRows(memories, metrics)
       : buildCoverRows(memories, currentYear, metrics);
   }, [memories, isGrid, currentYear, theme, contentWidth, fontScale, previews]);
-  return { rows, measureList: ({ nativeEvent }) => setListWidth(nativeEvent.layout.width) };
+  return {
+    rows,
+    measureList: ({ nativeEvent }) => setListWidth(nativeEvent.layout.width || windowWidth),
+  };
 }

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 
 import { SectionLabel } from '@/components/app-text';
 import { ListRow, RowGroup } from '@/components/list-row';
@@ -28,7 +28,9 @@ function EarlierGoalRow({ goal: { fund, total } }: { goal: Goal }): ReactElement
 }
 
 export function EarlierGoals({ goals }: { goals: Goal[] }): ReactElement | null {
-  if (goals.length === 0) return null;
+  // These rows are not virtualized, so they render after the open goals are on screen.
+  const isDeferred = useDeferredValue(false, true);
+  if (isDeferred || goals.length === 0) return null;
   return (
     <>
       <SectionLabel>{t`Earlier goals`}</SectionLabel>

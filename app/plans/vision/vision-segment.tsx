@@ -55,6 +55,7 @@ export function VisionSegment({ segmentControl }: SegmentProps): ReactElement {
         messages={VISION_CARD_MESSAGES}
         items={cards}
         isLoading={isLoading}
+        initialRowCount={3}
         columnCount={2}
         renderItem={(card) => <VisionTile card={card} onPress={viewCard} />}
         emptyState={

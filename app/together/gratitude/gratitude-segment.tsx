@@ -71,6 +71,7 @@ export function GratitudeSegment({
         messages={GRATITUDE_MESSAGES}
         items={notes}
         isLoading={isLoading}
+        initialRowCount={4}
         header={<GratitudeComposer />}
         canDelete={(note) => note.authorId === user.id}
         renderHeading={renderDayHeading}

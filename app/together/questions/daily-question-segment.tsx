@@ -44,8 +44,8 @@ function DailyQuestion({
   );
 }
 
-/** Today's question needs only the newest answers, so it does not wait for `rounds`. */
-function SegmentBody({ rounds }: { rounds: QuestionRound[] | undefined }): ReactElement {
+/** Today's question needs only the newest answers, so it does not wait for the other rounds. */
+function SegmentBody(): ReactElement {
   const { question, isOutdated, showTodaysQuestion } = useDisplayedQuestion();
   const isScheduleLoading = useTodaysQuestion().isLoading;
   const { findAnswers, isLoading: areAnswersLoading } = useNewestAnswerIndex();
@@ -64,7 +64,7 @@ function SegmentBody({ rounds }: { rounds: QuestionRound[] | undefined }): React
       ) : (
         question && <NextQuestionTime startsAt={question.endsAt} />
       )}
-      {rounds && <OtherQuestions rounds={rounds} displayedKey={round?.id} />}
+      <OtherQuestions displayedKey={round?.id} />
     </>
   );
 
@@ -77,38 +77,44 @@ function SegmentBody({ rounds }: { rounds: QuestionRound[] | undefined }): React
   );
 }
 
+function SegmentHeader(): ReactElement {
+  const navigation = useNavigation();
+  const { rounds } = useQuestionRounds();
+  const subtitle = useMemo(() => formatAnsweredCount(rounds), [rounds]);
+  return (
+    <Header
+      title={t`Together`}
+      subtitle={subtitle}
+      leftAction={{
+        icon: 'book-outline',
+        label: t`Our answers`,
+        onPress: () => navigation.navigate('QuestionHistory'),
+      }}
+      rightAction={{
+        icon: 'add',
+        label: t`Ask a question`,
+        isFilled: true,
+        onPress: () => navigation.navigate('AskQuestion'),
+      }}
+    />
+  );
+}
+
 export function DailyQuestionSegment({
   segmentControl,
 }: {
   segmentControl: ReactElement;
 }): ReactElement {
-  const navigation = useNavigation();
-  const { rounds, isLoading } = useQuestionRounds();
-  const subtitle = useMemo(() => formatAnsweredCount(rounds), [rounds]);
   return (
     <TabScreen
       header={
         <>
-          <Header
-            title={t`Together`}
-            subtitle={subtitle}
-            leftAction={{
-              icon: 'book-outline',
-              label: t`Our answers`,
-              onPress: () => navigation.navigate('QuestionHistory'),
-            }}
-            rightAction={{
-              icon: 'add',
-              label: t`Ask a question`,
-              isFilled: true,
-              onPress: () => navigation.navigate('AskQuestion'),
-            }}
-          />
+          <SegmentHeader />
           {segmentControl}
         </>
       }
     >
-      <SegmentBody rounds={isLoading ? undefined : rounds} />
+      <SegmentBody />
     </TabScreen>
   );
 }

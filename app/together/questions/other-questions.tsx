@@ -10,20 +10,19 @@ import { useUnseenItems } from '@/hooks/use-unseen';
 import { listActiveRounds } from './active-rounds';
 import { OrphanedDraft } from './orphaned-draft';
 import { useDraftedQuestionKeys } from './question-drafts';
-import type { QuestionRound } from './question-rounds';
 import { QuestionRow } from './question-row';
+import { useQuestionRounds } from './use-question-rounds';
 
 const INITIAL_ROW_COUNT = 3;
 const ROW_COUNT_STEP = 10;
 
 /** The questions, besides the displayed one, that are still open or have something to read. */
 export function OtherQuestions({
-  rounds,
   displayedKey,
 }: {
-  rounds: QuestionRound[];
   displayedKey: string | undefined;
-}): ReactElement {
+}): ReactElement | null {
+  const { rounds, isLoading } = useQuestionRounds();
   const blockTaps = useTapBlocker();
   const currentDate = useCurrentQuestionDate();
   const draftedKeys = useDraftedQuestionKeys(displayedKey);
@@ -43,6 +42,7 @@ export function OtherQuestions({
     setRowCount(rowCount + ROW_COUNT_STEP);
   }
 
+  if (isLoading) return null;
   return (
     <>
       {orphanedKeys.map((questionKey) => (

@@ -76,6 +76,7 @@ export function ReflectionSegment({
         messages={REFLECTION_MESSAGES}
         items={reflections}
         isLoading={isLoading}
+        initialRowCount={3}
         header={isLoading ? undefined : promptCard}
         canDelete={(reflection) => reflection.authorId === userId}
         renderItem={(reflection) => <ReflectionCard reflection={reflection} onEdit={editRecord} />}

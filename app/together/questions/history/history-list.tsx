@@ -45,6 +45,7 @@ export const HistoryList = memo(function HistoryList({
       key={`${filter}/${query}`}
       items={journalRounds}
       isLoading={isLoading}
+      initialRowCount={4}
       renderItem={(round) => <JournalEntry round={round} criteria={criteria} />}
       emptyState={<EmptyState icon={icon} message={i18n._(message)} />}
     />

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
@@ -26,8 +26,32 @@ function buildFilterOptions(rounds: QuestionRound[]): { value: JournalFilter; la
   ];
 }
 
-export function HistoryScreen(): ReactElement {
+interface FilterBarProps {
+  rounds: QuestionRound[];
+  filter: JournalFilter;
+  onChange: (filter: JournalFilter) => void;
+}
+
+const FilterBar = memo(function FilterBar({
+  rounds,
+  filter,
+  onChange,
+}: FilterBarProps): ReactElement {
   const { spacing } = useTheme();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ marginHorizontal: -spacing.lg }}
+      contentContainerStyle={{ paddingHorizontal: spacing.lg }}
+    >
+      <FilterChips options={buildFilterOptions(rounds)} value={filter} onChange={onChange} />
+    </ScrollView>
+  );
+});
+
+export function HistoryScreen(): ReactElement {
   const { rounds, isLoading } = useQuestionRounds();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<JournalFilter>('all');
@@ -35,7 +59,6 @@ export function HistoryScreen(): ReactElement {
   const deferredQuery = useDeferredValue(query.trim());
   const criteria = useMemo(() => ({ filter, query: deferredQuery }), [filter, deferredQuery]);
   const subtitle = useMemo(() => formatAnsweredCount(rounds), [rounds]);
-  const filterOptions = useMemo(() => buildFilterOptions(rounds), [rounds]);
 
   return (
     <Screen
@@ -48,15 +71,7 @@ export function HistoryScreen(): ReactElement {
               value={query}
               onChangeText={setQuery}
             />
-            <ScrollView
-              horizontal
-              showsHorizontalScrollIndicator={false}
-              keyboardShouldPersistTaps="handled"
-              style={{ marginHorizontal: -spacing.lg }}
-              contentContainerStyle={{ paddingHorizontal: spacing.lg }}
-            >
-              <FilterChips options={filterOptions} value={filter} onChange={setFilter} />
-            </ScrollView>
+            <FilterBar rounds={rounds} filter={filter} onChange={setFilter} />
           </Column>
         </>
       }
