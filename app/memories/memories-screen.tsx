@@ -165,6 +165,7 @@ export function MemoriesScreen({
         <TimelineList
           key={String(isGrid)}
           rows={rows ?? []}
+          initialRowCount={isGrid ? 6 : 4}
           renderRow={(row) => <RowContent row={row} getCapsuleState={getCapsuleState} />}
           leadingPills={
             query === null && (

@@ -13,6 +13,8 @@ import { YearPills } from './year-pills';
 
 interface TimelineListProps {
   rows: TimelineRow[];
+  /** How many rows fill the screen. */
+  initialRowCount: number;
   renderRow: (row: TimelineRow) => ReactElement;
   /** The pills before the years. */
   leadingPills: ReactNode;
@@ -24,6 +26,7 @@ interface TimelineListProps {
 /** A virtualized list beneath a pill for each year, which jumps to it and follows the scrolling. */
 export function TimelineList({
   rows,
+  initialRowCount,
   renderRow,
   leadingPills,
   header,
@@ -77,6 +80,7 @@ export function TimelineList({
       <FlatList
         {...useScrollProps()}
         {...VIRTUALIZATION_PROPS}
+        initialNumToRender={initialRowCount}
         ref={listRef}
         data={rows}
         renderItem={({ item }) => <View style={{ height: item.height }}>{renderRow(item)}</View>}
