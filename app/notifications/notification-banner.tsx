@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/banner';
+import { useUser } from '@/hooks/use-account';
 import { usePeople } from '@/hooks/use-couple';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useAdapters } from '@/hooks/use-services';
@@ -12,6 +13,7 @@ import type { NotificationPermission } from '@/services/platform/notifications';
 export function PermissionBanner({ onDismiss }: { onDismiss?: () => void }): ReactElement | null {
   const { system } = useAdapters();
   const partnerName = usePeople().partner.displayName;
+  const { isPushDisabled } = useUser();
   const { permission, requestPermission } = useNotificationPermission();
 
   if (permission === 'undetermined') {
@@ -19,7 +21,11 @@ export function PermissionBanner({ onDismiss }: { onDismiss?: () => void }): Rea
       <Banner
         icon="notifications-outline"
         tone="primary"
-        message={t`Know when ${partnerName} thinks of you`}
+        message={
+          isPushDisabled
+            ? t`Allow notifications to get your reminders`
+            : t`Know when ${partnerName} thinks of you`
+        }
         action={{ label: t`Turn on`, onPress: requestPermission }}
         onDismiss={onDismiss}
       />

@@ -9,6 +9,7 @@ import { Column } from '@/components/layout';
 import { RowGroup } from '@/components/list-row';
 import { SwitchRow } from '@/components/switch-row';
 import { useToast } from '@/components/toast';
+import { useUser } from '@/hooks/use-account';
 import { usePeople } from '@/hooks/use-couple';
 import { type PushSettings, usePushSettings } from '@/hooks/use-push-settings';
 import { useIsOnline } from '@/hooks/use-services';
@@ -59,6 +60,7 @@ function buildSwitches(partnerName: string): PushSwitch[] {
 /** The settings belong to the account, so changing one needs a connection. */
 export function PushSwitches(): ReactElement {
   const partnerName = usePeople().partner.displayName;
+  const { isPushDisabled } = useUser();
   const isOnline = useIsOnline();
   const showToast = useToast();
   const { settings, loadError, reloadSettings, changeSettings } = usePushSettings((error) => {
@@ -66,6 +68,14 @@ export function PushSwitches(): ReactElement {
     showToast(t`Not saved. ${errorMessage}`);
   });
 
+  if (isPushDisabled) {
+    return (
+      <Banner
+        icon="notifications-off-outline"
+        message={t`Your server doesn't send notifications. You'll see what ${partnerName} leaves when you open Twinleaf.`}
+      />
+    );
+  }
   if (!settings && !isOnline) {
     return (
       <EmptyState

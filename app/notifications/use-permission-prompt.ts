@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useConfirm } from '@/components/dialog';
+import { useUser } from '@/hooks/use-account';
 import { usePeople } from '@/hooks/use-couple';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useUserSetting } from '@/hooks/use-stored-value';
@@ -9,6 +10,7 @@ import { useUserSetting } from '@/hooks/use-stored-value';
 /** Gives the reason once after pairing, before the system's prompt, which iOS never repeats. */
 export function usePermissionPrompt(): void {
   const partnerName = usePeople().partner.displayName;
+  const { isPushDisabled } = useUser();
   const confirmAction = useConfirm();
   const { permission, requestPermission } = useNotificationPermission();
   const [wasShown, storeWasShown] = useUserSetting<true>('notification-prompt-shown');
@@ -25,7 +27,7 @@ export function usePermissionPrompt(): void {
     if (isConfirmed) await requestPermission();
   });
 
-  const isDue = permission === 'undetermined' && wasShown === null;
+  const isDue = permission === 'undetermined' && wasShown === null && !isPushDisabled;
   useEffect(() => {
     if (isDue) void showPrompt();
   }, [isDue]);

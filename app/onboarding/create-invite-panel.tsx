@@ -9,6 +9,7 @@ import { CodeCells } from '@/components/fields/code-field';
 import { Column, WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
 import { useToast } from '@/components/toast';
+import { useUser } from '@/hooks/use-account';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import type { InviteState } from '@/hooks/use-invite';
 import { useAdapters } from '@/hooks/use-services';
@@ -52,6 +53,7 @@ export function CreateInvitePanel({
   onEnterCode,
 }: CreateInvitePanelProps): ReactElement {
   const { invite, isLoading, cancelInvite, setNotifyOnJoin } = inviteState;
+  const { isPushDisabled } = useUser();
   const { sharing } = useAdapters();
   const showToast = useToast();
   const cancellation = useAsyncAction(cancelInvite, showToast);
@@ -68,7 +70,9 @@ export function CreateInvitePanel({
       <FirstAnswerCard hasInvite={invite !== null} />
       {invite && (
         <>
-          <JoinNotificationRow isRequested={invite.notifyOnJoin} onChange={setNotifyOnJoin} />
+          {!isPushDisabled && (
+            <JoinNotificationRow isRequested={invite.notifyOnJoin} onChange={setNotifyOnJoin} />
+          )}
           <WrappingRow $gap="sm" style={{ justifyContent: 'center' }}>
             <PillButton
               label={t`Copy code`}

@@ -30,6 +30,7 @@ class SentPush:
 
 class FakePushGateway:
     def __init__(self) -> None:
+        self.is_disabled = False
         self.sent_pushes: list[SentPush] = []
 
     async def register(self, token: str, platform: Platform) -> str:

@@ -161,3 +161,15 @@ async def test_partial_failure_is_logged_without_its_token(relay, create_gateway
 
     assert "Push to platform=ios of userId=user-id failed" in log_output.getvalue()
     assert "apns-token" not in log_output.getvalue()
+
+
+@pytest.mark.parametrize(("url", "expected"), [(None, True), ("http://127.0.0.1", False)])
+def test_gateway_is_disabled_only_without_a_relay_url(create_gateway, url, expected):
+    assert create_gateway(url).is_disabled is expected
+
+
+@pytest.mark.parametrize("is_disabled", [True, False])
+async def test_profile_reports_a_disabled_gateway(ann, push_gateway, monkeypatch, is_disabled):
+    monkeypatch.setattr(push_gateway, "is_disabled", is_disabled)
+
+    assert (await ann.call_api("GET", "/me"))["isPushDisabled"] is is_disabled

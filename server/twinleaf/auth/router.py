@@ -9,7 +9,7 @@ from twinleaf.auth.service import create_session_token, get_or_create_user
 from twinleaf.auth.sessions import revoke_sessions
 from twinleaf.core.context import ContextDep, SessionDep
 from twinleaf.rate_limits.dependencies import ClientAddressDep, limit_client_address
-from twinleaf.users.schemas import UserRead
+from twinleaf.users.schemas import build_user_read
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -31,7 +31,7 @@ async def verify_credentials(
     else:
         user = await verify_password(context, body.email, body.password, client_address)
     token = await create_session_token(context, user, body.device_name)
-    return SignInResult(token=token, user=UserRead.model_validate(user))
+    return SignInResult(token=token, user=build_user_read(user, context.push_gateway))
 
 
 @router.post("/logout", status_code=204)

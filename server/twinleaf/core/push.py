@@ -16,6 +16,9 @@ class PushPayload:
 
 
 class PushGateway(Protocol):
+    is_disabled: bool
+    """True if `send` discards every push."""
+
     async def register(self, token: str, platform: Platform) -> str:
         """Return the endpoint id by which `send` addresses the device."""
 

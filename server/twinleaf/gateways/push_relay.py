@@ -24,6 +24,7 @@ class PushDeliveryError(Exception):
 class RelayPushGateway:
     def __init__(self, settings: Settings) -> None:
         self.settings = settings
+        self.is_disabled = settings.PUSH_RELAY_URL is None
         self.client = httpx.AsyncClient(
             base_url=str(settings.PUSH_RELAY_URL or ""),
             # httpx scans its idle connections for each request, which costs more than connecting.
@@ -35,7 +36,7 @@ class RelayPushGateway:
         return f"{platform}:{token}"
 
     async def send(self, user_id: UUID, payload: PushPayload) -> None:
-        if self.settings.PUSH_RELAY_URL is None:
+        if self.is_disabled:
             return
         notifications = [
             self.build_notification(endpoint_id, payload) for endpoint_id in payload.endpoint_ids

@@ -8,15 +8,17 @@ from twinleaf.couples.service import keep_current_question_open, record_member_c
 from twinleaf.photos.attachments import set_profile_photo
 from twinleaf.photos.cleanup import delete_released_photos
 from twinleaf.users.models import User
-from twinleaf.users.schemas import MemberRead, UserRead, UserUpdate
+from twinleaf.users.schemas import MemberRead, UserRead, UserUpdate, build_user_read
 from twinleaf.users.service import delete_user, lock_user, require_unpaired
 
 router = APIRouter(tags=["account"])
 
 
 @router.get("/me")
-async def get_profile(principal: PrincipalDep, session: SessionDep) -> UserRead:
-    return UserRead.model_validate(await session.get_one(User, principal.user_id))
+async def get_profile(
+    principal: PrincipalDep, session: SessionDep, context: ContextDep
+) -> UserRead:
+    return build_user_read(await session.get_one(User, principal.user_id), context.push_gateway)
 
 
 @router.patch("/me")
@@ -39,7 +41,7 @@ async def update_profile(
     # Any other change, such as `locale`, would only tell the partner that the user is in the app.
     if user.couple_id is not None and MemberRead.model_validate(user) != previous_member:
         await record_member_change(session, user.couple_id)
-    return UserRead.model_validate(user)
+    return build_user_read(user, context.push_gateway)
 
 
 @router.delete("/me", status_code=204)

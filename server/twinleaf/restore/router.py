@@ -4,11 +4,11 @@ from fastapi import APIRouter
 
 from twinleaf.auth.dependencies import PrincipalDep
 from twinleaf.auth.sessions import SuspendedMember
-from twinleaf.core.context import SessionDep
+from twinleaf.core.context import ContextDep, SessionDep
 from twinleaf.restore.schemas import RestoreNoticeRead
 from twinleaf.restore.service import confirm_restore
 from twinleaf.users.models import User
-from twinleaf.users.schemas import UserRead
+from twinleaf.users.schemas import UserRead, build_user_read
 
 router = APIRouter(prefix="/me/restore", tags=["restore"])
 
@@ -25,6 +25,8 @@ async def get_restore_notice(principal: PrincipalDep, session: SessionDep) -> Re
 
 
 @router.post("/continue")
-async def continue_after_restore(principal: PrincipalDep, session: SessionDep) -> UserRead:
+async def continue_after_restore(
+    principal: PrincipalDep, session: SessionDep, context: ContextDep
+) -> UserRead:
     """A suspended couple becomes active when both partners have called this."""
-    return UserRead.model_validate(await confirm_restore(session, principal))
+    return build_user_read(await confirm_restore(session, principal), context.push_gateway)

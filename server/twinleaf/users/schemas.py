@@ -5,8 +5,9 @@ from uuid import UUID
 from pydantic import MISSING
 
 from twinleaf.core.locales import Locale
+from twinleaf.core.push import PushGateway
 from twinleaf.core.schemas import RequestModel, ResponseModel, TimeZoneName, constrain_text
-from twinleaf.users.models import RestoreStatus
+from twinleaf.users.models import RestoreStatus, User
 
 DisplayName = Annotated[str, constrain_text(40)]
 
@@ -28,6 +29,12 @@ class UserRead(MemberRead):
     has_password: bool
     created_at: datetime
     restore_status: RestoreStatus | None
+    is_push_disabled: bool = False
+
+
+def build_user_read(user: User, push_gateway: PushGateway) -> UserRead:
+    user_read = UserRead.model_validate(user)
+    return user_read.model_copy(update={"is_push_disabled": push_gateway.is_disabled})
 
 
 class UserUpdate(RequestModel):

@@ -9,6 +9,7 @@ import { PillButton } from '@/components/pill-button';
 import { useToast } from '@/components/toast';
 import { getColor, getRadius, getSpacing } from '@/constants/theme';
 import { useAcceptedRecord } from '@/hooks/use-accepted-writes';
+import { useUser } from '@/hooks/use-account';
 import { type Answer, useAnswerActions } from '@/hooks/use-answers';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { usePeople } from '@/hooks/use-couple';
@@ -31,6 +32,7 @@ function getReminderAppearance(
 
 export function WaitingCard({ ownAnswer }: { ownAnswer: Answer }): ReactElement {
   const partnerName = usePeople().partner.displayName;
+  const { isPushDisabled } = useUser();
   const { haptics } = useAdapters();
   const showToast = useToast();
   const { sendReminder } = useAnswerActions(ownAnswer);
@@ -49,12 +51,14 @@ export function WaitingCard({ ownAnswer }: { ownAnswer: Answer }): ReactElement 
           {t`Waiting for ${partnerName}`}
         </AppText>
         <Caption isCentered>{t`No rush. This question stays open.`}</Caption>
-        <PillButton
-          {...getReminderAppearance(hasReminded, isReminderAccepted)}
-          color={hasReminded ? 'text' : 'primary'}
-          disabled={hasReminded}
-          onPress={reminderAction.runAction}
-        />
+        {!isPushDisabled && (
+          <PillButton
+            {...getReminderAppearance(hasReminded, isReminderAccepted)}
+            color={hasReminded ? 'text' : 'primary'}
+            disabled={hasReminded}
+            onPress={reminderAction.runAction}
+          />
+        )}
       </CenteredColumn>
     </DashedCard>
   );
