@@ -10,11 +10,16 @@ export type QuestionFocus = { commentId?: string; shouldFocusAnswer?: boolean };
 export type JournalFilter = 'all' | 'yourTurn' | 'unanswered' | 'loved';
 export type JournalCriteria = { filter: JournalFilter; query: string };
 
+export type PairingMode = 'create' | 'enter';
+
 export type TabParamList = {
   Home: undefined;
   /** `newMemory` opens the editor with these values. */
   Memories: { newMemory: { title: string; happenedOn: string } } | undefined;
-  Together: ({ segment: 'question' | 'gratitude' | 'reflection' } & QuestionFocus) | undefined;
+  /** `questionDate` is that of the latest tap on a notification or the widget. */
+  Together:
+    | ({ segment: 'question' | 'gratitude' | 'reflection'; questionDate?: string } & QuestionFocus)
+    | undefined;
   /** `visionCardId` opens that card in the viewer. */
   Plans: { segment: 'vision' | 'wishlist' | 'fund' | 'future'; visionCardId?: string } | undefined;
   Me: undefined;
@@ -29,7 +34,8 @@ type StackParamList = {
   CodeEntry: { email: string };
   PasswordSignIn: { email: string };
   ProfileSetup: undefined;
-  Pairing: undefined;
+  /** The params hold the form, because a change of language remounts the screen. */
+  Pairing: { mode?: PairingMode; code?: string; startDate?: string | null } | undefined;
 
   Dates: undefined;
   WidgetHelp: undefined;

@@ -56,7 +56,9 @@ export function useRouteOpener(): RouteOpener | null {
       openRoute(route) {
         cancelDialogs();
         if (isRouteVisible(route)) {
-          navigation.dispatch(CommonActions.setParams(pick(route.params, 'commentId')));
+          navigation.dispatch(
+            CommonActions.setParams(pick(route.params, 'commentId', 'questionDate')),
+          );
           return;
         }
         Keyboard.dismiss();

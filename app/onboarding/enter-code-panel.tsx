@@ -1,9 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { t } from '@lingui/core/macro';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { type InferType, object, string } from 'yup';
 
+import type { ScreenProps } from '@/app/navigation/stack';
 import { Caption } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -28,7 +29,7 @@ const schema = object({
   startDate: string().nullable().defined(),
 });
 
-export function EnterCodePanel(): ReactElement {
+export function EnterCodePanel({ navigation, route }: ScreenProps<'Pairing'>): ReactElement {
   const account = useAccount();
   const { acceptInvite } = usePairingActions();
   const confirmAction = useConfirm();
@@ -37,8 +38,17 @@ export function EnterCodePanel(): ReactElement {
   const [isCodeRefused, setIsCodeRefused] = useState(false);
   const form = useForm({
     resolver: yupResolver(schema),
-    defaultValues: { code: '', startDate: null },
+    defaultValues: { code: route.params?.code ?? '', startDate: route.params?.startDate ?? null },
   });
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => navigation.setParams(values),
+      }),
+    [subscribe, navigation],
+  );
 
   /** A restored couple keeps its start date unless the user prefers the one just entered. */
   async function offerStartDate(restoredDate: string, enteredDate: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildErrorResponse } from '@/testing/fake-api';
 import { COUPLE_ID, TODAY } from '@/testing/fixtures';
@@ -199,4 +199,18 @@ describe('entering a code within 30 days of unpairing', () => {
 
     expect(await screen.findByText(MISSING_DATE_MESSAGE)).toBeOnTheScreen();
   });
+});
+
+test('a half-typed code survives a change of language', async () => {
+  await openTab('Enter code');
+  await fillField("Your partner's code", 'B2N');
+  await pressButton('My account');
+  await pressButton(/^Language/);
+
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Español' }));
+
+  await screen.findByRole('radio', { name: 'Español', checked: true });
+  await pressButton('Back');
+  await pressButton('Back');
+  expect(await screen.findByLabelText("Your partner's code")).toHaveDisplayValue('B2N');
 });

@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { DissolvedCoupleNotice } from '@/app/me/unpairing/dissolved-couple-notice';
 import { UnsentTextLink } from '@/app/me/unpairing/unsent-text-link';
-import type { ScreenProps } from '@/app/navigation/stack';
+import type { PairingMode, ScreenProps } from '@/app/navigation/stack';
 import { MissingCoupleNotice } from '@/app/restore/missing-couple-notice';
 import { Intro } from '@/components/intro';
 import { Logo } from '@/components/logo';
@@ -16,8 +16,6 @@ import { CreateInvitePanel } from './create-invite-panel';
 import { EnterCodePanel } from './enter-code-panel';
 import { useWelcomePreparation } from './use-welcome';
 
-type PairingMode = 'create' | 'enter';
-
 function buildModeOptions(): { value: PairingMode; label: string }[] {
   return [
     { value: 'create', label: t`Create invite` },
@@ -25,8 +23,9 @@ function buildModeOptions(): { value: PairingMode; label: string }[] {
   ];
 }
 
-export function PairingScreen({ navigation }: ScreenProps<'Pairing'>): ReactElement {
-  const [mode, setMode] = useState<PairingMode>('create');
+export function PairingScreen({ navigation, route }: ScreenProps<'Pairing'>): ReactElement {
+  const mode = route.params?.mode ?? 'create';
+  const setMode = (newMode: PairingMode): void => navigation.setParams({ mode: newMode });
   const inviteState = useInvite();
   const isWaiting = mode === 'create' && inviteState.invite !== null;
   useWelcomePreparation();
@@ -61,7 +60,7 @@ export function PairingScreen({ navigation }: ScreenProps<'Pairing'>): ReactElem
         {mode === 'create' ? (
           <CreateInvitePanel inviteState={inviteState} onEnterCode={() => setMode('enter')} />
         ) : (
-          <EnterCodePanel />
+          <EnterCodePanel navigation={navigation} route={route} />
         )}
       </ScrollBody>
     </Screen>

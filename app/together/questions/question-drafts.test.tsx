@@ -86,6 +86,12 @@ describe('with a draft at midnight', () => {
     expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('');
   });
 
+  test('a tap on the widget opens the new question', async () => {
+    await act(() => environment.adapters.widgets.tapQuestionWidget());
+
+    expect(await screen.findByRole('heading', { name: NEXT_QUESTION })).toBeOnTheScreen();
+  });
+
   test('the new question shows after a visit to another tab', async () => {
     await openTab('Home');
 

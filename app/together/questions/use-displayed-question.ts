@@ -1,7 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { type RouteProp, useFocusEffect, useRoute } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import type { TabParamList } from '@/app/navigation/stack';
 import { useIsCovered } from '@/components/overlay';
 import { useTodaysQuestion } from '@/hooks/use-daily-questions';
 import type { ScheduledQuestion } from '@/services/sync/collections';
@@ -17,12 +18,17 @@ interface DisplayedQuestion {
 
 /**
  * Follows today's question, unless the day changes while the user is typing. The earlier question
- * then stays, also after its answer is sent, until `showTodaysQuestion` or a loss of focus.
+ * then stays, also after its answer is sent, until `showTodaysQuestion`, a loss of focus, or a
+ * `questionDate` param of today.
  */
 export function useDisplayedQuestion(): DisplayedQuestion {
   const todaysQuestion = useTodaysQuestion().question;
   const [pinnedQuestion, setPinnedQuestion] = useState<ScheduledQuestion>();
-  const isOutdated = pinnedQuestion !== undefined && pinnedQuestion.id !== todaysQuestion?.id;
+  const requestedDate = useRoute<RouteProp<TabParamList, 'Together'>>().params?.questionDate;
+  const isTodayRequested =
+    requestedDate !== undefined && requestedDate === todaysQuestion?.questionDate;
+  const isOutdated =
+    !isTodayRequested && pinnedQuestion !== undefined && pinnedQuestion.id !== todaysQuestion?.id;
   const question = isOutdated ? pinnedQuestion : todaysQuestion;
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isEditorOpen = useIsCovered();
