@@ -1,14 +1,11 @@
-import { useEffect } from 'react';
-
 import type { Schemas } from '@/services/api/types';
 import type { LocalRecord } from '@/services/outbox/pending-records';
 import { memoizeWeakly } from '@/utils/memoize-weakly';
 
 import { useRecords } from './use-records';
-import { useMarkSeen, useUnseenItems } from './use-unseen';
+import { useUnseenItems } from './use-unseen';
 
-const RESPONSE_COLLECTIONS = ['comments', 'reactions'] as const;
-type ResponseCollection = (typeof RESPONSE_COLLECTIONS)[number];
+type ResponseCollection = 'comments' | 'reactions';
 
 export type Reply = LocalRecord<'comments'>;
 export type Reaction = LocalRecord<'reactions'>;
@@ -58,19 +55,4 @@ export function useFirstUnseenReplyId(targetIds: string[]): string | undefined {
   return useUnseenItems().items.findLast(
     ({ collection, targetId }) => collection === 'comments' && targetIds.includes(targetId ?? ''),
   )?.recordId;
-}
-
-/** Marks the responses on `targetIds` as seen while `isVisible`. A failure leaves them new. */
-export function useMarkResponsesSeen(targetIds: string[], isVisible: boolean): void {
-  const markSeen = useMarkSeen();
-  const { items } = useUnseenItems();
-  useEffect(() => {
-    if (!isVisible) return;
-    for (const collection of RESPONSE_COLLECTIONS) {
-      const recordIds = items
-        .filter((item) => item.collection === collection && targetIds.includes(item.targetId ?? ''))
-        .map(({ recordId }) => recordId);
-      if (recordIds.length > 0) markSeen(collection, recordIds).catch(() => undefined);
-    }
-  }, [markSeen, items, targetIds, isVisible]);
 }

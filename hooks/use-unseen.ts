@@ -1,6 +1,6 @@
 /** What the viewer has not seen. It is the same on all of their phones, and private to them. */
 import chunk from 'lodash/chunk';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { MAX_SEEN_RECORD_COUNT } from '@/constants/limits';
 import type { Schemas, SeenCollection, UnseenItem } from '@/services/api/types';
@@ -62,17 +62,4 @@ export function useMarkSeen(): (collection: SeenCollection, recordIds: string[])
     },
     [cache, outbox],
   );
-}
-
-/** Marks a record as seen while `isVisible`. If that cannot be stored, the record stays new. */
-export function useMarkSeenOnView(
-  collection: SeenCollection,
-  recordId: string,
-  isVisible = true,
-): void {
-  const markSeen = useMarkSeen();
-  const isUnseen = useUnseenIds(collection).has(recordId);
-  useEffect(() => {
-    if (isUnseen && isVisible) markSeen(collection, [recordId]).catch(() => undefined);
-  }, [markSeen, collection, recordId, isUnseen, isVisible]);
 }

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactElement, type ReactNode, useContext, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { ScrollView } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,12 +9,12 @@ import styled, { useTheme } from 'styled-components/native';
 import { FlexColumn } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
 import { useScrollProps } from '@/components/scrolling';
-import { useIsScreenVisible } from '@/components/use-is-screen-visible';
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import { getSpacing } from '@/constants/theme';
 import {
   type ResponseTarget,
   useFirstUnseenReplyId,
-  useMarkResponsesSeen,
+  useResponseIndex,
 } from '@/hooks/use-responses';
 
 import { ReplyComposer } from './reply-composer';
@@ -55,7 +55,8 @@ interface ConversationBodyProps {
 
 /**
  * The body of a screen that shows a record with its replies, and a composer above the keyboard.
- * It must be a direct child of `Screen`. It marks the replies and reactions as seen.
+ * It must be a direct child of `Screen`. It marks the reactions as seen, and each reply once it has
+ * been scrolled into view.
  */
 export function ConversationBody({
   target,
@@ -71,13 +72,22 @@ export function ConversationBody({
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const { contentContainerStyle, ...scrollProps } = useScrollProps();
-  const targetIds = useMemo(
-    () => (relatedTargetId ? [target.targetId, relatedTargetId] : [target.targetId]),
-    [target.targetId, relatedTargetId],
+  const targetIds = relatedTargetId ? [target.targetId, relatedTargetId] : [target.targetId];
+  const { scrollViewProps, replyPositions, measureFooter, measureReply, followThread } =
+    useConversationScroll(commentId);
+  const unseenReplyId = useFirstUnseenReplyId(targetIds);
+  const hasNewReplyBelow = replyPositions.some(
+    ({ id, isBelow }) => id === unseenReplyId && isBelow,
   );
-  const { scrollViewProps, hasNewReplyBelow, measureFooter, followThread, scrollToReply } =
-    useConversationScroll(useFirstUnseenReplyId(targetIds));
-  useMarkResponsesSeen(targetIds, useIsScreenVisible());
+  const reactionIndex = useResponseIndex('reactions');
+  useMarkViewed(
+    'comments',
+    replyPositions.filter(({ isBelow }) => !isBelow),
+  );
+  useMarkViewed(
+    'reactions',
+    targetIds.flatMap((targetId) => reactionIndex.get(targetId) ?? []),
+  );
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, marginBottom: bottomInset }}>
@@ -94,7 +104,7 @@ export function ConversationBody({
           <ReplyThread
             targetIds={targetIds}
             highlightedId={commentId}
-            onHighlightLayout={scrollToReply}
+            onReplyLayout={measureReply}
           />
           <FooterArea onLayout={measureFooter}>{footer}</FooterArea>
         </ScrollView>

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import type { ViewProps } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
 
 import { Caption } from '@/components/app-text';
 import { Column } from '@/components/layout';
@@ -15,14 +15,14 @@ import { ReplyEditor } from './reply-editor';
 interface ReplyThreadProps {
   targetIds: string[];
   highlightedId: string | undefined;
-  onHighlightLayout: ViewProps['onLayout'];
+  onReplyLayout: (replyId: string, event: LayoutChangeEvent) => void;
 }
 
 /** The replies on `targetIds`, oldest first. A thread that began today needs no day heading. */
 export function ReplyThread({
   targetIds,
   highlightedId,
-  onHighlightLayout,
+  onReplyLayout,
 }: ReplyThreadProps): ReactElement {
   const { timeZone } = useUser();
   const today = useToday();
@@ -39,7 +39,7 @@ export function ReplyThread({
           // A row that becomes highlighted remounts, so that it reports its layout.
           <Column
             key={`${reply.id}/${isHighlighted}`}
-            onLayout={isHighlighted ? onHighlightLayout : undefined}
+            onLayout={(event) => onReplyLayout(reply.id, event)}
           >
             {date !== (dates[index - 1] ?? today) && (
               <Caption isCentered>{formatRelativeDate(date, today)}</Caption>

@@ -56,6 +56,13 @@ test('a group opens its list', () => {
   expect(getActivityRoute(row)).toEqual({ name: 'Tabs', params: { screen: 'Memories' } });
 });
 
+test('a group of reveals opens the newest, however old its question is', () => {
+  const question = { questionId: 'question-id', questionDate: '2025-03-01' };
+  const [row] = buildRows('answers', [{ id: 'newest-id', ...question }, { id: 'older-id' }]);
+
+  expect(getActivityRoute(row)).toEqual({ name: 'Question', params: question });
+});
+
 test('a reply opens its target', () => {
   const [row] = buildRows('comments', [REPLY], [MEMORY]);
 

@@ -5,7 +5,6 @@ import type { Activity, TaggedRecord } from './activities';
 
 /** A group of any other collection opens its newest record. */
 const LIST_ROUTES: Partial<Record<SeenCollection, AppRoute>> = {
-  answers: { name: 'QuestionHistory', params: undefined },
   'check-ins': { name: 'CheckIns', params: undefined },
   gratitudes: { name: 'Tabs', params: { screen: 'Together', params: { segment: 'gratitude' } } },
   memories: { name: 'Tabs', params: { screen: 'Memories' } },

@@ -120,3 +120,15 @@ test.each([
   const tiles = await screen.findAllByRole('listitem');
   expect(tiles.map(({ props }) => props['aria-label'])).toEqual(expectedLabels);
 });
+
+test('a choice without words takes a reaction', async () => {
+  addOwnAnswer(environment, { ...PICK, revealedAt: NOW });
+  const { id: targetId } = addPartnerAnswer(environment, { ...PICK, revealedAt: NOW });
+  await openQuestion();
+
+  await fireEvent.press(await screen.findByRole('checkbox', { name: 'Loved' }));
+
+  await waitFor(() =>
+    expect(environment.api.listRecords('reactions')).toMatchObject([{ targetId }]),
+  );
+});

@@ -16,17 +16,17 @@ import { useFirstRevealView } from './use-first-reveal-view';
 import { AnswerCard, OwnAnswerContent } from '../answer-card';
 import { ChoiceGrid } from '../choice-grid';
 
-/** An answer that is only a choice has no card. */
-function RevealedCard({
-  answer,
-  children,
-}: {
-  answer: Answer;
-  children: ReactNode;
-}): ReactElement | null {
+/** An answer that is only a choice has its reactions and no card. */
+function RevealedCard({ answer, children }: { answer: Answer; children: ReactNode }): ReactElement {
   const { viewer, getPerson } = usePeople();
   const today = useToday();
-  if (!answer.text && !answer.photoKey) return null;
+  const reactions = (
+    <Reactions
+      target={{ targetCollection: 'answers', targetId: answer.id }}
+      authorId={answer.userId}
+    />
+  );
+  if (!answer.text && !answer.photoKey) return reactions;
 
   const date = getLocalDate(answer.createdAt, viewer.timeZone);
   const timeLabel =
@@ -36,10 +36,7 @@ function RevealedCard({
   return (
     <AnswerCard author={getPerson(answer.userId)} trailing={<Caption>{timeLabel}</Caption>}>
       {children}
-      <Reactions
-        target={{ targetCollection: 'answers', targetId: answer.id }}
-        authorId={answer.userId}
-      />
+      {reactions}
     </AnswerCard>
   );
 }

@@ -3,9 +3,10 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useIsScreenVisible } from '@/components/use-is-screen-visible';
+import { useMarkViewed } from '@/components/use-mark-viewed';
 import type { Answer } from '@/hooks/use-answers';
 import { useAdapters } from '@/hooks/use-services';
-import { useMarkSeenOnView, useUnseenIds } from '@/hooks/use-unseen';
+import { useUnseenIds } from '@/hooks/use-unseen';
 
 /**
  * Becomes true when an unseen reveal is first on screen. At that moment it plays the haptic and
@@ -17,7 +18,7 @@ export function useFirstRevealView(ownAnswer: Answer): boolean {
   const isScreenVisible = useIsScreenVisible();
   const [isFirstView, setIsFirstView] = useState(false);
   if (!isFirstView && isScreenVisible && isUnseen) setIsFirstView(true);
-  useMarkSeenOnView('answers', ownAnswer.id, isFirstView);
+  useMarkViewed('answers', [ownAnswer]);
 
   useEffect(() => {
     if (!isFirstView) return;
