@@ -35,8 +35,9 @@
   <dt>{{ _("What you have opened") }}</dt>
   <dd>
     {% trans %}
-    Which answers and signals you have opened, so that the app can show you what is new. Your
-    partner isn't shown this.
+    What you haven't seen yet, and when you opened an answer or a signal, so that the app can show
+    you what is new. Your partner isn't shown this. The kind and time of your notifications are kept
+    for up to a year, so that you aren't told twice.
     {% endtrans %}
   </dd>
   <dt>{{ _("Sign-in protection") }}</dt>
