@@ -1,5 +1,6 @@
 import { expect } from './support/fixtures';
 import { saveEditor, swipeRowLeft, test } from './support/lists';
+import { chooseFiles, drawPhoto, listImageWidths } from './support/photos';
 
 test('offline edits of different fields of one plan are both kept', async ({
   couple: { ann, ben },
@@ -133,19 +134,17 @@ test('a vision card with a photo, added offline, reaches the partner', async ({
 }) => {
   const annApp = await openSegment(ann, 'Plans', 'Vision');
   const benApp = await openSegment(ben, 'Plans', 'Vision');
-  const buffer = await annApp.page.screenshot();
   await annApp.setOffline(true);
   await annApp.pressButton('Add a card');
-  const fileChooser = annApp.page.waitForEvent('filechooser');
-  await annApp.pressButton('Choose a photo');
-  await (await fileChooser).setFiles({ name: 'porch.png', mimeType: 'image/png', buffer });
+  await chooseFiles(annApp, 'Choose a photo', [await drawPhoto(annApp)]);
   await annApp.page.getByTestId('local-image').waitFor();
   await saveEditor(annApp, { Caption: 'A porch' });
   await expect(annApp.getText('Waiting to sync')).toBeVisible();
 
   await annApp.setOffline(false);
 
-  await expect(benApp.getButton('A porch').locator('img')).toBeVisible();
+  await expect(benApp.getButton('A porch')).toBeVisible();
+  await expect.poll(() => listImageWidths(benApp)).toContain(480);
 });
 
 test("swiping deletes the partner's vision card on both phones", async ({
