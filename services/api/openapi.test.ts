@@ -77,12 +77,12 @@ test.each([
 });
 
 test('every collection of a sync page has a definition', () => {
-  const arrayNames = Object.entries(API_SCHEMAS.SyncPage.properties)
-    .filter(([, { type }]) => type === 'array')
+  const recordArrayNames = Object.entries(API_SCHEMAS.SyncPage.properties)
+    .filter(([, { type, items }]) => type === 'array' && items.type !== 'string')
     .map(([name]) => name);
 
   expect([...COLLECTIONS, 'members', 'photoPreviews', 'tombstones'].sort()).toEqual(
-    arrayNames.sort(),
+    recordArrayNames.sort(),
   );
 });
 
