@@ -15,16 +15,22 @@ interface TestFixtures {
   openApp: (user?: ApiUser, options?: { locale: string }) => Promise<AppDriver>;
 }
 
-export const test = baseTest.extend<TestFixtures, { serverUrl: string }>({
+interface WorkerFixtures {
+  serverArguments: string[];
+  serverUrl: string;
+}
+
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   startTime: ['2027-01-08T12:00:00Z', { option: true }],
+  serverArguments: [[], { scope: 'worker' }],
 
   // Each worker has its own server, because tests set the server's clock.
   serverUrl: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured argument.
-    async ({}, provide) => {
+    async ({ serverArguments }, provide) => {
       const { url, stopServer } = await startTemporaryServer([
         '--web-directory',
         WEB_EXPORT_DIRECTORY,
+        ...serverArguments,
       ]);
       await provide(url);
       await stopServer();
@@ -56,4 +62,11 @@ export const test = baseTest.extend<TestFixtures, { serverUrl: string }>({
     await Promise.all(apps.map(({ page }) => page.close()));
     baseTest.expect(uncaughtErrors).toEqual([]);
   },
+});
+
+/** Its server has the demo couple, whose records are dated from the real time. */
+export const demoTest = test.extend({
+  serverArguments: [['--demo'], { scope: 'worker' }],
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured argument.
+  startTime: ({}, provide) => provide(new Date().toISOString()),
 });

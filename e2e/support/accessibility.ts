@@ -1,0 +1,22 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+/** These concern a web page and its keyboard, and have no equivalent on a phone. */
+const BROWSER_RULES = ['document-title', 'scrollable-region-focusable'];
+
+/** Resolves to one line for each element that fails a rule of axe. */
+export async function listViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    // The default mode opens a page for each run, in order to support frames.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .withTags(WCAG_TAGS)
+    .disableRules(BROWSER_RULES)
+    // Inactive screens stay mounted, hidden from screen readers.
+    .exclude('[aria-hidden=true]')
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
+  );
+}
