@@ -18,6 +18,7 @@ export function CheckboxMark({ isChecked }: { isChecked: boolean }): ReactElemen
     <Outline $isChecked={isChecked} aria-hidden pointerEvents="none">
       <Checkbox
         value={isChecked}
+        focusable={false}
         color={fillColor}
         style={{ width: 19, height: 19, borderRadius: 0, opacity: isChecked ? 1 : 0 }}
       />

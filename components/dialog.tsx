@@ -25,6 +25,7 @@ const DialogCard = styled(Column)`
   max-height: 85%;
   margin: ${getSpacing('xl')};
   padding: ${getSpacing('xl')} ${getSpacing('xl')} ${getSpacing('md')};
+  border: 1px solid ${getColor('border')};
   border-radius: ${getRadius('sheet')};
   background-color: ${getColor('surface')};
 `;

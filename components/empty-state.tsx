@@ -11,6 +11,9 @@ import type { IconName } from './icon';
 import { IconHalo } from './icon-halo';
 import { CenteredColumn } from './layout';
 
+/** Breaks a message into lines of similar length, rather than before its last word. */
+const MAX_MESSAGE_WIDTH = 240;
+
 const Container = styled(CenteredColumn)`
   flex-grow: 1;
   justify-content: center;
@@ -36,7 +39,7 @@ export function EmptyState({
   return (
     <Container $gap="lg">
       <IconHalo icon={icon} tone={tone} />
-      <AppText color="textMuted" isCentered>
+      <AppText color="textMuted" isCentered style={{ maxWidth: MAX_MESSAGE_WIDTH }}>
         {message}
       </AppText>
       {action && <Button {...action} variant="tinted" />}

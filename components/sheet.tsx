@@ -16,6 +16,8 @@ import { Touchable } from './touchable';
 const Panel = styled.View<{ $isCompact: boolean }>`
   flex-grow: ${({ $isCompact }) => ($isCompact ? 0 : 1)};
   flex-shrink: 1;
+  border: 1px solid ${getColor('border')};
+  border-bottom-width: 0;
   border-top-left-radius: ${getRadius('sheet')};
   border-top-right-radius: ${getRadius('sheet')};
   background-color: ${getColor('background')};

@@ -16,6 +16,11 @@ textarea {
   field-sizing: content;
 }
 
+/* expo-checkbox ignores `focusable` on the web, and adds an input inside the real control. */
+[role='checkbox'] input {
+  display: none;
+}
+
 /* react-native-web ignores thumbColor while a switch is on. */
 div:has(+ input[role='switch']:checked) {
   background-color: white !important;

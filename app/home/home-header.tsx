@@ -46,7 +46,11 @@ function PartnerTime(): ReactElement | null {
   return (
     <Row $gap="xs">
       <Icon name={isDaytime ? 'sunny' : 'moon'} size={12} color="textMuted" />
-      <Caption maxFontSizeMultiplier={1.4}>{t`${time} for ${partnerName}`}</Caption>
+      <Caption
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        maxFontSizeMultiplier={1.4}
+      >{t`${time} for ${partnerName}`}</Caption>
     </Row>
   );
 }

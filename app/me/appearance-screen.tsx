@@ -84,6 +84,7 @@ export function AppearanceScreen(): ReactElement {
       <ScrollBody>
         <SectionLabel>{t`Light or dark`}</SectionLabel>
         <SegmentedControl
+          radioGroupLabel={t`Light or dark`}
           options={buildColorSchemeOptions()}
           value={selectedScheme}
           onChange={(colorScheme) => preferences.updatePreferences({ colorScheme })}

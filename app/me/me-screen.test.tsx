@@ -50,7 +50,7 @@ describe('on the Me tab', () => {
 
   test('the chosen appearance survives a restart', async () => {
     await pressButton('Appearance');
-    await openTab('Dark');
+    await fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
     await fireEvent.press(screen.getByRole('radio', { name: 'Meadow' }));
 
     await restartApp(environment);

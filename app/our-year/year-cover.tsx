@@ -12,7 +12,7 @@ import { useCoupleNames } from '@/hooks/use-couple-names';
 import { formatYearTitle } from './relationship-years';
 import type { YearReview } from './year-review';
 
-const SCRIM_FADE_HEIGHT = 72;
+const SCRIM_FADE_HEIGHT = 128;
 
 const Frame = styled.View`
   min-height: 220px;

@@ -1,14 +1,7 @@
 import styled from 'styled-components/native';
 
-import { Card } from '@/components/card';
 import { Row } from '@/components/layout';
 import { getColor, getSpacing } from '@/constants/theme';
-
-export const UnpaddedCard = styled(Card)`
-  padding: 0;
-  gap: 0;
-  overflow: hidden;
-`;
 
 /** The heading above a group of cards. */
 export const GroupHeading = styled(Row)`

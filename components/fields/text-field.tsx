@@ -9,7 +9,7 @@ import { countCharacters } from '@/utils/text';
 
 import { FieldBox, FieldFrame, type FieldFrameProps, getBorderColor } from './field-frame';
 
-/** A short field shows its counter from this share of its limit. */
+/** A field shows its counter from this share of its limit. */
 const COUNTER_THRESHOLD = 0.8;
 
 export interface TextFieldProps
@@ -48,9 +48,8 @@ export function TextField({
     maxHeight: lineHeight * maxLineCount + 2 * spacing.md,
   };
   const characterCount = countCharacters(inputProps.value);
-  const isTall = inputProps.multiline && lineCount > 1;
   const counter = characterLimit !== undefined &&
-    (isTall || characterCount >= characterLimit * COUNTER_THRESHOLD) && (
+    characterCount >= characterLimit * COUNTER_THRESHOLD && (
       <Caption color={characterCount > characterLimit ? 'danger' : 'textMuted'}>
         {characterCount} / {characterLimit}
       </Caption>

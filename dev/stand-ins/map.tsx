@@ -36,6 +36,7 @@ export function FakeMapView({ pin, pinColor, colorScheme, onPinChange }: MapProp
 
   return (
     <View
+      role="img"
       aria-label="Map"
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.land }]}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}

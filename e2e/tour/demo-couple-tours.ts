@@ -30,7 +30,10 @@ async function visitMemories(tour: Tour) {
   await tour.pressButton('Back');
   await tour.openRecord('For a grey day');
   await tour.inspectScreen('Ready capsule');
-  await tour.visitScreen('Open capsule');
+  await tour.pressButton('Open capsule');
+  await tour.app.getText(/the chocolate in your boot/).waitFor();
+  await tour.inspectScreen('Opened capsule');
+  await tour.pressButton('Back');
   await tour.pressButton('Our year');
   await tour.inspectScreen('Our year');
   await tour.visitSheet('Choose a year');
@@ -137,7 +140,7 @@ async function visitAccount(tour: Tour) {
     await tour.visitScreen(message);
   await tour.visitScreen('Sign out', 'Cancel');
   await tour.visitScreen('Delete account', 'Cancel');
-  await tour.app.getText(tour.translate('At once')).click();
+  await tour.getControl('radio', 'At once').click();
   await tour.app.page.evaluate(() => {
     const { appLock } = window.standIns;
     appLock.isAuthenticationAccepted = false;

@@ -4,16 +4,17 @@ import { generateEmail } from '../support/test-server';
 
 const LONG_NAME = 'Maximiliane-Josephine';
 const PARTNER = { partnerName: LONG_NAME };
-const LONG_TITLE = 'The weekend we drove to the coast and forgot the tent, the map and the dog';
+const LONG_TITLE = 'The weekend we drove to the coast and forgot the tent and the map';
 const LONG_TEXT = 'I keep thinking about the station, and how you ran beside the train. '.repeat(3);
 
-/** Pairs two users in different time zones today, and signs in as the first. */
+/** Signs in, and pairs today with a partner in another time zone. */
 async function signInAsNewCouple({ app, translate }: Tour) {
   const viewer = await app.server.createUser('Alexandria');
   const partner = await app.server.createUser(LONG_NAME, 'Australia/Sydney');
-  await app.server.pairUsers(viewer, partner, '2027-01-08');
   await app.signIn(viewer.email, translate);
-  await app.getButton(translate('Add a cover photo')).waitFor();
+  await app.getButton(translate('Create invite')).waitFor();
+  await app.server.pairUsers(viewer, partner, '2027-01-08');
+  await app.getButton(translate('Dismiss welcome')).waitFor();
   return { viewer, partner };
 }
 
@@ -64,6 +65,7 @@ async function visitMemoryEditors(tour: Tour) {
   await signInAsNewCouple(tour);
   await tour.openTab('Memories');
   await tour.inspectScreen('Memories');
+  await tour.visitScreen('Our year');
   await tour.pressButton('New memory');
   await tour.inspectScreen('Memory editor');
   await tour.visitSheet('Pick on map');

@@ -64,6 +64,7 @@ export function AppLockSettings(): ReactElement {
           )}
           <SectionLabel>{t`Lock after leaving the app`}</SectionLabel>
           <SegmentedControl
+            radioGroupLabel={t`Lock after leaving the app`}
             options={buildTimeoutOptions()}
             value={String(appLockTimeoutMs)}
             onChange={(value) => preferences.updatePreferences({ appLockTimeoutMs: Number(value) })}

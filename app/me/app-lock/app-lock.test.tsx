@@ -70,7 +70,7 @@ describe('with the lock enabled', () => {
   });
 
   test('"At once" locks after any absence', async () => {
-    await openTab('At once');
+    await fireEvent.press(await screen.findByRole('radio', { name: 'At once' }));
 
     await backgroundAndResumeApp(1);
 

@@ -8,6 +8,7 @@ import { formatAttribution } from '@/components/attribution';
 import { TintGradient } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { CenteredColumn, Column } from '@/components/layout';
+import { QuoteText } from '@/components/quote-text';
 import { getSpacing } from '@/constants/theme';
 import { type Person, usePeople } from '@/hooks/use-couple';
 
@@ -15,9 +16,6 @@ import { formatDateCaption, getMemoryPin, type Memory } from '../memory';
 import { MapPreview, MapSheet } from '../place-map';
 import { Hero } from './hero-layout';
 import { MemoryGallery } from './memory-gallery';
-
-/** A longer note is set at body size. */
-const MAX_SERIF_NOTE_LENGTH = 240;
 
 const TitleArea = styled(CenteredColumn)`
   min-height: 280px;
@@ -43,19 +41,12 @@ function MemoryMap({ memory }: { memory: Memory }): ReactElement | null {
   );
 }
 
-/** In a memory without photos, the note is the main content. */
+/** In a capsule, and in a memory without photos, the note is the main content. */
 function MemoryNote({ memory }: { memory: Memory }): ReactElement | null {
-  const { note, photoKeys } = memory;
+  const { note, photoKeys, isCapsule } = memory;
   if (!note) return null;
-  const isMainContent = photoKeys.length === 0;
-  return (
-    <AppText
-      variant={isMainContent && note.length <= MAX_SERIF_NOTE_LENGTH ? 'serif' : 'body'}
-      selectable
-    >
-      {note}
-    </AppText>
-  );
+  const isMainContent = isCapsule || photoKeys.length === 0;
+  return isMainContent ? <QuoteText text={note} /> : <AppText selectable>{note}</AppText>;
 }
 
 function formatCapsuleAuthor({ isViewer, displayName: partnerName }: Person): string {

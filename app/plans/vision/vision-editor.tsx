@@ -42,7 +42,6 @@ export function VisionEditor({ record, onClose }: EditorProps<VisionCard>): Reac
       {...{ form, record, onClose }}
       collection="visionCards"
       messages={VISION_CARD_MESSAGES}
-      layout="full"
       buildFields={({ photoKeys, caption }) => ({ imageKey: photoKeys[0] ?? null, caption })}
     >
       <FormPhotosField control={form.control} name="photoKeys" maxCount={1} />

@@ -8,6 +8,7 @@ import { Avatar } from '@/components/avatar';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Row, Spacer } from '@/components/layout';
+import { QuoteText } from '@/components/quote-text';
 import { SyncBadge } from '@/components/sync-badge';
 import { Touchable } from '@/components/touchable';
 import { getSize, getSpacing } from '@/constants/theme';
@@ -64,7 +65,7 @@ export const GratitudeNote = memo(function GratitudeNote({
           <Icon name="pencil" size={16} color="primary" />
         </EditButton>
       ) : (
-        <AppText variant="serifSmall">{note.text}</AppText>
+        <QuoteText text={note.text} serifVariant="serifSmall" />
       )}
       <Row $gap="sm">
         <Avatar person={author} size={24} />

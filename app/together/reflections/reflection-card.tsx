@@ -3,10 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, useState } from 'react';
 import styled from 'styled-components/native';
 
-import { AppText, Caption } from '@/components/app-text';
+import { Caption } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Column, SpacedRow, WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
+import { QuoteText } from '@/components/quote-text';
 import { SyncBadge } from '@/components/sync-badge';
 import { getSpacing, type Tone } from '@/constants/theme';
 import { usePeople } from '@/hooks/use-couple';
@@ -59,11 +60,13 @@ export const ReflectionCard = memo(function ReflectionCard({
         <VisibilityBadge reflection={reflection} />
         <Caption>{formatRelativeDate(getLocalDate(createdAt, viewer.timeZone), today)}</Caption>
       </SpacedRow>
-      {promptText !== '' && <AppText variant="bodyStrong">{promptText}</AppText>}
+      {promptText !== '' && <Caption>{promptText}</Caption>}
       <Quotation $tone={author.tone}>
-        <AppText numberOfLines={isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}>
-          {text}
-        </AppText>
+        <QuoteText
+          text={text}
+          serifVariant="serifSmall"
+          numberOfLines={isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
+        />
       </Quotation>
       <SyncBadge status={reflection.syncStatus} />
       <WrappingRow $gap="sm">

@@ -24,14 +24,15 @@ RELATIONSHIP_DURATION = timedelta(days=1329)
 async def seed_demo_couple(settings: Settings) -> None:
     """Does nothing if the database already has a user."""
     mailer, clock = FakeMailer(), AdjustableClock()
+    now = clock.get_now()
+    # Precedes the startup jobs, which would otherwise delete backdated codes as expired.
+    clock.advance_time(-PAIRED_DURATION)
     app = create_app(settings, mailer, FakePushGateway(), clock)
     client = AsyncClient(transport=ASGITransport(app), base_url="http://localhost")
     async with lifespan(app), client:
         async with app.state.context.database.sessions() as session:
             if await session.scalar(select(User.id).limit(1)):
                 return
-        now = clock.get_now()
-        clock.advance_time(-PAIRED_DURATION)
         noor = await create_demo_user(client, mailer, "Noor")
         sam = await create_demo_user(client, mailer, "Sam")
         await pair_users(noor, sam, (now - RELATIONSHIP_DURATION).date())
