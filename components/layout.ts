@@ -29,8 +29,10 @@ export const SpacedRow = styled(Row)`
   justify-content: space-between;
 `;
 
-export const WrappingRow = styled(Row)`
+/** `$rowGap` defaults to `none`, because the touch targets of pills already separate their rows. */
+export const WrappingRow = styled(Row)<{ $rowGap?: SpacingName }>`
   flex-wrap: wrap;
+  row-gap: ${({ theme, $rowGap = 'none' }) => theme.spacing[$rowGap]}px;
 `;
 
 export const Spacer = styled.View`

@@ -33,7 +33,7 @@ const ActionSlot = styled.View`
 
 const ActionPill = styled(Touchable)`
   min-height: ${getSize('touchTarget')};
-  padding: 0 ${getSpacing('lg')};
+  padding: 0 ${getSpacing('md')};
   justify-content: center;
   border-radius: ${getRadius('pill')};
   background-color: ${getColor('primary')};

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
@@ -18,6 +19,8 @@ import { getLocalDate, getZonedInstant } from '@/utils/dates';
 
 const DAY_START_TIME = '06:00';
 const NIGHT_START_TIME = '20:00';
+/** In a narrower window, the label of the check-in button leaves no room for the names. */
+const MIN_LABELLED_WIDTH = 360;
 
 const AvatarPair = styled(Touchable)`
   min-height: ${getSize('touchTarget')};
@@ -59,6 +62,7 @@ export function HomeHeader({ onCheckIn }: { onCheckIn: () => void }): ReactEleme
   const navigation = useNavigation();
   const { viewer, partner } = usePeople();
   const names = useCoupleNames();
+  const { width, fontScale } = useWindowDimensions();
   const partnerName = partner.displayName;
   return (
     <Row $gap="sm">
@@ -77,7 +81,12 @@ export function HomeHeader({ onCheckIn }: { onCheckIn: () => void }): ReactEleme
         </AppText>
         <PartnerTime />
       </FlexColumn>
-      <PillButton label={t`Check in`} icon="partly-sunny-outline" onPress={onCheckIn} />
+      <PillButton
+        aria-label={t`Check in`}
+        label={width / fontScale >= MIN_LABELLED_WIDTH ? t`Check in` : undefined}
+        icon="partly-sunny-outline"
+        onPress={onCheckIn}
+      />
     </Row>
   );
 }

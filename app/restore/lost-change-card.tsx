@@ -43,7 +43,7 @@ export function LostChangeCard({ change, onDiscard }: LostChangeCardProps): Reac
 
   return (
     <Card>
-      <WrappingRow $gap="sm">
+      <WrappingRow $gap="sm" $rowGap="xs">
         <SectionLabel>{getEntryTitle(mutation)}</SectionLabel>
         {isPrivate && <Badge label={t`Only you can see this`} tone="primary" />}
         {lostPhotoCount > 0 && (

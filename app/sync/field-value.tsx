@@ -20,6 +20,7 @@ function Thumbnails({ photoKeys }: { photoKeys: string[] }): ReactElement {
   return (
     <WrappingRow
       $gap="sm"
+      $rowGap="sm"
       accessible
       role="img"
       aria-label={plural(photoCount, { one: '# photo', other: '# photos' })}

@@ -74,7 +74,7 @@ export function HomeScreenPreview({
         <AppText {...FIXED_TEXT} variant="display" color="primary" adjustsFontSizeToFit>
           {content.dayCount}
         </AppText>
-        <AppText {...FIXED_TEXT} variant="label" color="textMuted">
+        <AppText {...FIXED_TEXT} variant="label" color="textMuted" numberOfLines={2}>
           {content.dayCountLabel}
         </AppText>
       </DayCountColumn>
@@ -83,7 +83,7 @@ export function HomeScreenPreview({
           <AppText {...FIXED_TEXT} variant="label" numberOfLines={2}>
             {content.anniversaryTitle}
           </AppText>
-          <AppText {...FIXED_TEXT} variant="title" color="accent" adjustsFontSizeToFit>
+          <AppText {...FIXED_TEXT} variant="title" color="accent" numberOfLines={2}>
             {content.anniversaryCountdown}
           </AppText>
           <AppText {...FIXED_TEXT} variant="label" color="textMuted">

@@ -117,7 +117,7 @@ export function SignalButtons(): ReactElement {
   }
 
   return (
-    <ButtonRow $gap="sm">
+    <ButtonRow $gap="sm" $rowGap="sm">
       <SignalButton kind="thinking" sender={thinkingSender} />
       <SignalButton
         kind="heartbeat"

@@ -53,8 +53,6 @@ function DeviceRow({ session, onRevoke }: DeviceRowProps): ReactElement {
   ];
   return (
     <ListRow
-      icon="phone-portrait-outline"
-      tone={session.isCurrent ? 'primary' : 'accent'}
       title={deviceName}
       subtitle={subtitleLines.join('\n')}
       trailing={

@@ -7,7 +7,7 @@ import { AppText, Caption } from '@/components/app-text';
 import { Avatar } from '@/components/avatar';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
-import { Row, Spacer } from '@/components/layout';
+import { Row } from '@/components/layout';
 import { QuoteText } from '@/components/quote-text';
 import { SyncBadge } from '@/components/sync-badge';
 import { Touchable } from '@/components/touchable';
@@ -72,8 +72,9 @@ export const GratitudeNote = memo(function GratitudeNote({
         <AppText variant="label" color={author.tone} numberOfLines={1}>
           {author.label}
         </AppText>
-        <Caption>{formatTime(note.createdAt, viewer.timeZone)}</Caption>
-        <Spacer />
+        <Caption style={{ flexGrow: 1, flexShrink: 0 }}>
+          {formatTime(note.createdAt, viewer.timeZone)}
+        </Caption>
         <ThreadButton
           target={{ targetCollection: 'gratitudes', targetId: note.id }}
           onPress={() => navigation.navigate('Gratitude', { gratitudeId: note.id })}

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 
+import { Caption } from '@/components/app-text';
 import { PillButton } from '@/components/pill-button';
 import type { Answer } from '@/hooks/use-answers';
 import { usePeople } from '@/hooks/use-couple';
@@ -28,7 +29,6 @@ export function WaitingAnswer({
     <>
       <AnswerCard
         author={viewer}
-        caption={t`You can edit until ${partnerName} answers`}
         trailing={
           !isEditing && (
             <PillButton label={t`Edit`} icon="pencil" color="primary" onPress={startEditing} />
@@ -40,6 +40,7 @@ export function WaitingAnswer({
         ) : (
           <OwnAnswerContent answer={ownAnswer} choice={getChoiceText(round, ownAnswer)} />
         )}
+        <Caption>{t`You can edit until ${partnerName} answers`}</Caption>
       </AnswerCard>
       {!isEditing && (
         <UnappliedChanges round={round} ownAnswer={ownAnswer} onResumeEditing={startEditing} />
