@@ -142,7 +142,7 @@ const config: ExpoConfig = {
   name: 'Twinleaf',
   slug: 'twinleaf',
   scheme: 'twinleaf',
-  version: '0.1.0',
+  version: '0.2.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
