@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
 
 import type { TabParamList } from '@/app/navigation/stack';
 import { Banner } from '@/components/banner';
@@ -17,7 +17,7 @@ import { OtherQuestions } from './other-questions';
 import { QuestionFlow } from './question-flow';
 import { formatQuestionDate, getCategoryLabel } from './question-labels';
 import { buildRound, formatAnsweredCount, type QuestionRound } from './question-rounds';
-import { useDisplayedQuestion } from './use-displayed-question';
+import { type DisplayedQuestion, useDisplayedQuestion } from './use-displayed-question';
 import { useQuestionRounds } from './use-question-rounds';
 import { useRoundDate } from './use-round-date';
 
@@ -45,8 +45,11 @@ function DailyQuestion({
 }
 
 /** Today's question needs only the newest answers, so it does not wait for the other rounds. */
-function SegmentBody(): ReactElement {
-  const { question, isOutdated, showTodaysQuestion } = useDisplayedQuestion();
+const QuestionBody = memo(function QuestionBody({
+  question,
+  isOutdated,
+  showTodaysQuestion,
+}: DisplayedQuestion): ReactElement {
   const isScheduleLoading = useTodaysQuestion().isLoading;
   const { findAnswers, isLoading: areAnswersLoading } = useNewestAnswerIndex();
   if (isScheduleLoading || areAnswersLoading) return <LoadingState />;
@@ -75,6 +78,11 @@ function SegmentBody(): ReactElement {
       {footer}
     </ScrollBody>
   );
+});
+
+/** The keyboard and the start of a draft render only this component. */
+function SegmentBody(): ReactElement {
+  return <QuestionBody {...useDisplayedQuestion()} />;
 }
 
 function SegmentHeader(): ReactElement {

@@ -9,7 +9,7 @@ import type { ScheduledQuestion } from '@/services/sync/collections';
 
 import { useHasDraft } from './question-drafts';
 
-interface DisplayedQuestion {
+export interface DisplayedQuestion {
   question: ScheduledQuestion | undefined;
   /** True while `question` is no longer today's. */
   isOutdated: boolean;
@@ -48,5 +48,6 @@ export function useDisplayedQuestion(): DisplayedQuestion {
     }, []),
   );
 
-  return { question, isOutdated, showTodaysQuestion: () => setPinnedQuestion(undefined) };
+  const showTodaysQuestion = useCallback(() => setPinnedQuestion(undefined), []);
+  return { question, isOutdated, showTodaysQuestion };
 }
