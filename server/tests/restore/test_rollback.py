@@ -50,6 +50,16 @@ async def test_rollback_between_two_pages_is_noticed(ann, context):
     assert (await ann.get_sync_page(first_page["cursor"]))["isRolledBack"]
 
 
+async def test_rollback_between_the_recent_page_and_the_history_is_noticed(ann, context):
+    await insert_gratitudes(context, ann, range(2, 600))
+    await take_snapshot(context)
+    await ann.create_record("gratitudes", text="Lost")
+    recent_page = await ann.call_api("GET", "/sync", params={"recentFirst": True})
+    await roll_back_to_snapshot(context)
+
+    assert (await ann.get_sync_page(recent_page["historyCursor"]))["isRolledBack"]
+
+
 async def test_cursor_from_before_the_snapshot_stays_valid(ann, context):
     await ann.create_record("gratitudes", text="First")
     cursor = (await ann.get_sync_page())["cursor"]

@@ -63,7 +63,7 @@ async def load_sync_page(
     is_rolled_back = checkpoint_id is not None and not couple.has_cursor_checkpoint
     is_full_sync = cursor is None or is_rolled_back
     if cursor is None or is_rolled_back:
-        cursor = build_initial_cursor(couple.private_version)
+        cursor = build_initial_cursor(couple)
     shared = await find_shared_changes(
         connection, member, cursor.shared_version, couple.version, now
     )
@@ -134,11 +134,12 @@ def build_latest_cursor(couple: Any) -> SyncCursor:
     )
 
 
-def build_initial_cursor(latest_private_version: int) -> SyncCursor:
+def build_initial_cursor(couple: Any) -> SyncCursor:
+    """The checkpoint lets the history's first page detect a rollback since the recent page."""
     return SyncCursor(
-        checkpoint_id=None,
+        checkpoint_id=couple.checkpoint_id,
         has_more=True,
         shared_version=0,
         private_version=0,
-        initial_private_version=latest_private_version,
+        initial_private_version=couple.private_version,
     )
