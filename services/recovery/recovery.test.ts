@@ -3,6 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { deleteWorkOfPurgedCouples } from '@/services/session/unsent-work';
 import { API_HEADERS, FakeApi } from '@/testing/fake-api';
 import { BEN, COUPLE_ID, NOW } from '@/testing/fixtures';
+import { LongHistory } from '@/testing/long-history';
 import { TestEnvironment } from '@/testing/test-environment';
 
 const NOTE = { id: 'note-id', text: 'Thanks for the tea', createdAt: '2027-01-06T09:00:00Z' };
@@ -70,6 +71,20 @@ beforeEach(async () => {
     if (page instanceof Response) return page;
     return { ...page, cursor, isFullSync: since !== cursor, isRolledBack: since === 'cursor' };
   });
+});
+
+test('an offer is suspended until a later full sync has its history', async () => {
+  await restoreAndSignIn();
+  const history = new LongHistory(restoredApi, 'gratitudes', []);
+  history.failLastPage();
+  await session.cache.updateSummary({ cursor: null });
+
+  await session.sync.requestSync();
+  expect(listLostIds()).toEqual([]);
+
+  history.serveLastPage();
+  await session.sync.requestSync();
+  expect(listLostIds()).toEqual([NOTE.id]);
 });
 
 test('nothing is sent before the user chooses to', async () => {

@@ -70,6 +70,14 @@ export class Recovery {
     });
   }
 
+  /** Offers nothing until `compareWithServer`: in a partial cache, older records would look lost. */
+  suspendOffer(): Promise<void> {
+    return this.mutex.runExclusive(() => {
+      this.snapshots = undefined;
+      return this.publishChanges();
+    });
+  }
+
   /** Call it after each complete sync. Without a snapshot, it does nothing. */
   compareWithServer(): Promise<void> {
     return this.mutex.runExclusive(async () => {

@@ -7,7 +7,7 @@ import {
 
 import { type CachedItem, type CacheName, normalizeItems, sortNewestFirst } from './cached-items';
 import { ChunkedCollection } from './chunked-collection';
-import { COLLECTIONS } from './collections';
+import { COLLECTIONS, getDefinition } from './collections';
 import { listDeletedIds, listReplacedPhotoKeys } from './page-changes';
 import { applySelection, type Selection, SelectionStore } from './selections';
 
@@ -55,8 +55,12 @@ export class CacheCopy {
       await this.storeChanges(name, records, deletedIds);
       changedNames.push(name);
     }
-    if (page.tombstones.length > 0) await this.storeChanges('tombstones', page.tombstones, []);
-    return changedNames;
+    // Each record that the user sees deletes an unseen item, which no phone can create again.
+    const { route } = getDefinition('unseenItems');
+    const tombstones = page.tombstones.filter(({ collection }) => collection !== route);
+    if (tombstones.length === 0) return changedNames;
+    await this.storeChanges('tombstones', tombstones, []);
+    return [...changedNames, 'tombstones'];
   }
 
   async storeChanges(name: CacheName, items: CachedItem[], deletedIds: string[]): Promise<void> {

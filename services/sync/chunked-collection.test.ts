@@ -35,6 +35,20 @@ test('a change rewrites only its own chunk', async () => {
   expect(setItem).toHaveBeenCalledTimes(1);
 });
 
+test('an interrupted addition leaves the stored items readable', async () => {
+  const store = new MemoryStore();
+  const collection = await loadCollection(store);
+  await collection.applyChanges(buildItems(70, 1000));
+  jest
+    .spyOn(store, 'setItem')
+    .mockImplementationOnce(async (key, value) => void store.items.set(key, value))
+    .mockRejectedValue(new Error('Interrupted'));
+
+  await expect(collection.applyChanges(buildItems(500, 1000))).rejects.toThrow();
+
+  expect((await loadCollection(store)).listItems().slice(0, 70)).toEqual(buildItems(70, 1000));
+});
+
 test('any sequence of changes and restarts matches a plain map', async () => {
   const changeArbitrary = fc.record({
     id: fc.nat(9).map(String),

@@ -2,11 +2,14 @@ import { type KeyValueStore, readItemsByPrefix } from '@/services/platform/stora
 
 /** A UTF-16 unit takes at most 3 bytes, so a chunk stays far below Android's 2 MB per value. */
 export const MAX_CHUNK_LENGTH = 100_000;
+/** New items fill a chunk up to this length, so that edits seldom split it. */
+const FILL_LENGTH = 75_000;
 
 /** One collection, stored as numbered chunks so that a change rewrites only its own chunk. */
 export class ChunkedCollection<Item extends { id: string }> {
   private readonly chunkIndexesById = new Map<string, number>();
   private readonly chunks: Map<string, Item>[] = [];
+  private lastChunkLength = 0;
 
   constructor(
     private readonly store: KeyValueStore,
@@ -17,9 +20,10 @@ export class ChunkedCollection<Item extends { id: string }> {
   async loadChunks(): Promise<void> {
     const storedChunks = await readItemsByPrefix(this.store, this.keyPrefix);
     for (let chunkIndex = 0; chunkIndex < storedChunks.size; chunkIndex++) {
-      const items = JSON.parse(storedChunks.get(String(chunkIndex)) ?? '') as Item[];
+      const json = storedChunks.get(String(chunkIndex)) ?? '';
       this.chunks.push(new Map());
-      for (const item of items) {
+      this.lastChunkLength = json.length;
+      for (const item of JSON.parse(json) as Item[]) {
         if (this.chunkIndexesById.has(item.id)) throw new Error(`id=${item.id} is in two chunks`);
         this.setItem(chunkIndex, item);
       }
@@ -46,11 +50,21 @@ export class ChunkedCollection<Item extends { id: string }> {
       changedIndexes.add(chunkIndex);
     }
     for (const item of upsertedItems) {
-      const chunkIndex = this.chunkIndexesById.get(item.id) ?? Math.max(0, this.chunks.length - 1);
+      const chunkIndex = this.chunkIndexesById.get(item.id) ?? this.allocateChunk(item);
       this.setItem(chunkIndex, item);
       changedIndexes.add(chunkIndex);
     }
     for (const chunkIndex of changedIndexes) await this.writeChunk(chunkIndex);
+  }
+
+  /** Returns the index for a new item. It moves no stored item, so an interruption is harmless. */
+  private allocateChunk(item: Item): number {
+    if (this.chunks.length === 0 || this.lastChunkLength >= FILL_LENGTH) {
+      this.chunks.push(new Map());
+      this.lastChunkLength = 0;
+    }
+    this.lastChunkLength += JSON.stringify(item).length;
+    return this.chunks.length - 1;
   }
 
   private async writeChunk(chunkIndex: number): Promise<void> {
@@ -58,6 +72,7 @@ export class ChunkedCollection<Item extends { id: string }> {
     const items = Array.from(chunk.values());
     const json = JSON.stringify(items);
     if (json.length <= MAX_CHUNK_LENGTH || items.length === 1) {
+      if (chunkIndex === this.chunks.length - 1) this.lastChunkLength = json.length;
       return this.store.setItem(`${this.keyPrefix}${chunkIndex}`, json);
     }
     const newChunkIndex = this.chunks.length;

@@ -1,3 +1,7 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { listKeysByPrefix } from '@/services/platform/storage';
+import { buildErrorResponse } from '@/testing/fake-api';
 import { TODAY } from '@/testing/fixtures';
 import { LongHistory } from '@/testing/long-history';
 import { TestEnvironment } from '@/testing/test-environment';
@@ -107,6 +111,80 @@ describe('a new phone', () => {
     await session.sync.requestSync();
 
     expect(listRequestedCursors().join()).toContain('history-1,cursor,history-2');
+  });
+
+  test('stores consecutive pages together', async () => {
+    const { cache, sync } = await environment.startCoupleSession();
+    await cache.updateSummary({ historyCursor: 'history-1' });
+    const storeHistoryPage = jest.spyOn(cache, 'storeHistoryPage');
+    history.serveLastPage();
+
+    await sync.requestSync();
+
+    expect(storeHistoryPage).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps the identity of a couple that a page repeats', async () => {
+    const { cache, sync } = await environment.startCoupleSession();
+    const { couple } = cache.summary.getState();
+    history.serveLastPage();
+
+    await sync.requestSync();
+
+    expect(cache.summary.getState().couple).toBe(couple);
+  });
+
+  test('drops a record that is deleted between two pages', async () => {
+    history.interceptLastPage = () => void environment.api.removeRecord('plans', 'old-id');
+
+    expect(await listPlanTitles(await environment.startCoupleSession())).toEqual(['Recent']);
+  });
+
+  test("fetches today's question again after a rollback between two pages", async () => {
+    const session = await environment.startCoupleSession();
+    history.rollBackAtLastPage();
+
+    await session.sync.requestSync();
+
+    expect(await listScheduledDates(session)).toContain(TODAY);
+  });
+
+  test('sends a write that it makes meanwhile only once', async () => {
+    const { outbox, sender, sync } = await environment.startCoupleSession();
+    const mutation = { target: 'gratitudes', operation: 'create', recordId: 'note-id' };
+    await outbox.enqueueMutation({ ...mutation, fields: { text: 'Thanks' } });
+    await sender.retryImmediately();
+    await sync.requestSync();
+    history.serveLastPage();
+
+    await sync.requestSync();
+
+    expect(outbox.entries).toEqual([]);
+    expect(environment.api.listRequestBodies('POST /couples/couple-id/gratitudes')).toHaveLength(1);
+  });
+
+  test('keeps no selection result of the partial collection', async () => {
+    const selections = [{ name: 'plans', kind: 'ids', ids: ['old-id'] }];
+    const { cache, sync } = await environment.startCoupleSession();
+    await cache.selectItems(selections);
+    history.serveLastPage();
+
+    await sync.requestSync();
+
+    expect(await cache.selectItems(selections)).toMatchObject([{ title: 'Old' }]);
+  });
+
+  test('keeps no records after an unpairing between two pages', async () => {
+    const { sync } = await environment.startCoupleSession();
+    history.interceptLastPage = () => {
+      environment.api.user.coupleId = null;
+      return buildErrorResponse(403, 'not_paired');
+    };
+
+    await sync.requestSync();
+
+    const store = environment.adapters.keyValueStore;
+    await waitFor(async () => expect(await listKeysByPrefix(store, CACHE_PREFIX)).toEqual([]));
   });
 
   test('looks for no lost records in a partial cache', async () => {

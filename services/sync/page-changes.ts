@@ -1,4 +1,6 @@
-/** What a sync page removes from the cache, and what it leaves out. */
+/** What a sync page replaces or removes, and what it leaves out. */
+import partition from 'lodash/partition';
+
 import type { Couple, SyncPage } from '@/services/api/types';
 
 import type { CacheName } from './cached-items';
@@ -24,6 +26,32 @@ export function listDeletedIds(page: SyncPage, name: Collection): string[] {
     .map(({ id }) => id);
 }
 
+function listChangedIds(page: SyncPage, name: Collection): string[] {
+  return [...(page[name] ?? []).map(({ id }) => id), ...listDeletedIds(page, name)];
+}
+
+/** Returns one page that has the effect of two consecutive ones. */
+export function mergePages(earlier: SyncPage, later: SyncPage): SyncPage {
+  const replacedKeys = later.couple ? listPhotoKeys('couple', earlier.couple) : [];
+  const collections = COLLECTIONS.map((name) => {
+    const changedIds = new Set(listChangedIds(later, name));
+    const earlierRecords: { id: string }[] = earlier[name] ?? [];
+    const [replaced, unchanged] = partition(earlierRecords, ({ id }) => changedIds.has(id));
+    replacedKeys.push(...replaced.flatMap((record) => listPhotoKeys(name, record)));
+    return [name, [...unchanged, ...(later[name] ?? [])]] as const;
+  });
+  const previews = (earlier.photoPreviews ?? []).filter(({ key }) => !replacedKeys.includes(key));
+  const { couple, members } = later.couple ? later : earlier;
+  return {
+    ...later,
+    ...Object.fromEntries(collections),
+    couple,
+    members,
+    tombstones: [...earlier.tombstones, ...later.tombstones],
+    photoPreviews: [...previews, ...(later.photoPreviews ?? [])],
+  };
+}
+
 /**
  * All collections beyond Home's count as partial together. Otherwise a gift idea, for example,
  * could take its wish for deleted.
@@ -43,7 +71,7 @@ export async function listReplacedPhotoKeys(
 ): Promise<string[]> {
   const photoKeys = page.couple ? listPhotoKeys('couple', cachedCouple) : [];
   for (const name of COLLECTIONS.filter((candidate) => getDefinition(candidate).photoFields)) {
-    const ids = [...(page[name] ?? []).map(({ id }) => id), ...listDeletedIds(page, name)];
+    const ids = listChangedIds(page, name);
     if (ids.length === 0) continue;
     const collection = await openCollection(name);
     photoKeys.push(...ids.flatMap((id) => listPhotoKeys(name, collection?.findItem(id))));

@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { type QueryClient, replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 
 import { API_VERSION } from '@/services/api/api-version';
@@ -20,7 +20,7 @@ export type { CachedItem, CacheName };
  */
 const CACHE_VERSION = [API_VERSION, ...COLLECTIONS].join();
 
-const PAGE_NAMES: CacheName[] = ['photoPreviews', ...COLLECTIONS];
+const PAGE_NAMES: CacheName[] = ['photoPreviews', 'tombstones', ...COLLECTIONS];
 
 /** The synced values that are not collections, and the position of the sync. */
 interface CacheSummary {
@@ -204,11 +204,12 @@ export class RecordCache {
     return scheduleTimeZone !== null && partialNames.length === 0 && !this.isUnreadable;
   }
 
+  /** Pages of the history repeat these. A new identity would render every mounted screen. */
   private readDetails(page: SyncPage): Pick<CacheSummary, 'couple' | 'members'> {
     const { couple, members } = this.summary.getState();
     return {
-      couple: page.couple ?? couple,
-      members: page.members.length > 0 ? page.members : members,
+      couple: replaceEqualDeep(couple, page.couple ?? couple),
+      members: replaceEqualDeep(members, page.members.length > 0 ? page.members : members),
     };
   }
 

@@ -10,8 +10,12 @@ import type { Clock } from '@/services/platform/clock';
 import type { Recovery } from '@/services/recovery/recovery';
 
 import { calculateRetryDelayMs } from './backoff';
+import { mergePages } from './page-changes';
 import type { CacheName, RecordCache } from './record-cache';
 import { syncSchedule } from './schedule-sync';
+
+/** Each store rewrites the last chunk of every collection, which is more data than one page. */
+const HISTORY_BATCH_PAGE_COUNT = 10;
 
 interface SyncEngineOptions {
   api: ApiClient;
@@ -71,9 +75,10 @@ export class SyncEngine {
       // Only a write that succeeded before this sync started is certain to be in its pages.
       const acknowledgedIds = outbox.listAcknowledgedIds();
       let lastPage = await this.syncRecords();
-      if (this.getHistoryCursor()) {
+      while (this.getHistoryCursor()) {
         await this.syncSchedule(lastPage);
-        lastPage = await this.syncHistory();
+        lastPage = await this.syncHistoryBatch();
+        if (this.hasNewRequest) lastPage = await this.syncRecords();
       }
       await recovery.settleAcknowledgedEntries(acknowledgedIds);
       await this.syncSchedule(lastPage);
@@ -110,17 +115,23 @@ export class SyncEngine {
     }
   }
 
-  /** Returns the last page. New changes are synced between the pages, so that they never wait. */
-  private async syncHistory(): Promise<SyncPage> {
+  /** Returns the last page. A new request ends the batch, so that new changes never wait. */
+  private async syncHistoryBatch(): Promise<SyncPage> {
     const { cache } = this.options;
+    const pages: SyncPage[] = [];
     let page: SyncPage;
-    do {
-      page = await this.fetchPage(this.getHistoryCursor());
-      const changedNames = page.isFullSync ? this.storePage(page) : cache.storeHistoryPage(page);
-      await cache.publishCollections(await changedNames);
-      this.status.setState({ progress: page.progress, error: null });
-      if (this.hasNewRequest) page = await this.syncRecords();
-    } while (this.getHistoryCursor());
+    try {
+      do {
+        page = await this.fetchPage(pages.at(-1)?.cursor ?? this.getHistoryCursor());
+        this.status.setState({ progress: page.progress, error: null });
+        if (page.isFullSync) break;
+        pages.push(page);
+      } while (page.hasMore && pages.length < HISTORY_BATCH_PAGE_COUNT && !this.hasNewRequest);
+    } finally {
+      if (pages.length > 0)
+        await cache.publishCollections(await cache.storeHistoryPage(pages.reduce(mergePages)));
+    }
+    if (page.isFullSync) await cache.publishCollections(await this.storePage(page));
     return page;
   }
 
@@ -135,8 +146,13 @@ export class SyncEngine {
   }
 
   private async storePage(page: SyncPage): Promise<CacheName[]> {
-    if (page.isRolledBack) await this.options.recovery.takeSnapshot();
-    return this.options.cache.storePage(page);
+    const { cache, recovery } = this.options;
+    if (page.isRolledBack) await recovery.takeSnapshot();
+    if (page.isFullSync) {
+      await recovery.suspendOffer();
+      this.status.setState({ progress: 0 });
+    }
+    return cache.storePage(page);
   }
 
   private async fetchPage(cursor: string | null): Promise<SyncPage> {
