@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { EmptyState, LoadingState } from '@/components/empty-state';
 import { FailedWritesBanner } from '@/components/failed-writes-banner';
+import { HistoryBanner } from '@/components/history-banner';
 import type { IconButtonProps } from '@/components/icon-button';
 import { MissingRecordState } from '@/components/missing-record-state';
 import { OrphanedReply } from '@/components/responses/orphaned-reply';
@@ -44,6 +45,7 @@ export function RecordScreen({
         <>
           <BackHeader {...headerProps} />
           <FailedWritesBanner />
+          <HistoryBanner />
         </>
       }
     >

@@ -53,7 +53,7 @@ export function useQuestionPacks(): QuestionPacks {
   };
 }
 
-const translateQuestions = memoizeWeakly(
+export const translateQuestions = memoizeWeakly(
   (records: LocalRecord<'customQuestions'>[], packs: QuestionPack[] | undefined) => {
     const wordings = new Map(
       packs

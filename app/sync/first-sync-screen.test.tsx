@@ -1,11 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildErrorResponse } from '@/testing/fake-api';
+import { BEN } from '@/testing/fixtures';
 import { LongHistory } from '@/testing/long-history';
 import {
+  addOwnAnswer,
   addSeenReveal,
   buildQuestionReference,
   listStoredTexts,
+  revealAnswer,
   YESTERDAY,
 } from '@/testing/questions';
 import { fillField, findTab, openTab, pressButton, renderApp } from '@/testing/render-app';
@@ -69,6 +72,27 @@ test("today's reveal is readable without the history, and nothing is counted", a
 
   expect(await screen.findByText('The candle')).toBeOnTheScreen();
   expect(screen.queryByText(/answered together/)).not.toBeOnTheScreen();
+});
+
+test('a record opens from Home without the history', async () => {
+  const { api } = environment;
+  api.addUnseenItem('plans', api.addRecord('plans', { title: 'Lisbon', status: 'idea' }, BEN));
+  addOldAnswers().failLastPage();
+  await renderApp(environment);
+
+  await pressButton(/Lisbon/);
+
+  expect(await screen.findByLabelText('Edit plan')).toBeOnTheScreen();
+});
+
+test('a reveal opens from Home without the history', async () => {
+  revealAnswer(environment, addOwnAnswer(environment, buildQuestionReference(YESTERDAY)));
+  new LongHistory(environment.api, 'answers', []).failLastPage();
+  await renderApp(environment);
+
+  await pressButton(/An answer to read/);
+
+  expect(await screen.findByText('The candle')).toBeOnTheScreen();
 });
 
 test('a partial list loads until a retry completes it', async () => {

@@ -17,7 +17,7 @@ import { SyncBadge } from '@/components/sync-badge';
 import { useMarkViewed } from '@/components/use-mark-viewed';
 import { usePeople } from '@/hooks/use-couple';
 import { useEditor } from '@/hooks/use-editor';
-import { useRecords } from '@/hooks/use-records';
+import { useRecord } from '@/hooks/use-record';
 
 import type { CheckIn } from './check-in-card';
 import { CheckInSheet } from './check-in-sheet';
@@ -27,8 +27,7 @@ import { useFormatTimestamp } from '../timestamp';
 
 export function CheckInScreen({ route, navigation }: ScreenProps<'CheckIn'>): ReactElement {
   const { checkInId } = route.params;
-  const { records, isLoading } = useRecords('checkIns');
-  const checkIn = records.find(({ id }) => id === checkInId);
+  const { record: checkIn, isLoading } = useRecord('checkIns', checkInId);
   const { partner, getPerson } = usePeople();
   const { isViewer, tone } = checkIn ? getPerson(checkIn.authorId) : partner;
   const partnerName = partner.displayName;

@@ -3,11 +3,12 @@ import { type ReactElement, useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { EmptyState, LoadingState } from '@/components/empty-state';
+import { HistoryBanner } from '@/components/history-banner';
 import { MissingRecordState } from '@/components/missing-record-state';
 import { OrphanedReply } from '@/components/responses/orphaned-reply';
 import { BackHeader, Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
-import { useRecords } from '@/hooks/use-records';
+import { useRecord } from '@/hooks/use-record';
 
 import { CapsuleEditor } from '../editors/capsule-editor';
 import { MemoryEditor } from '../editors/memory-editor';
@@ -17,10 +18,9 @@ import { MemoryDetail } from './memory-detail';
 
 export function MemoryScreen({ navigation, route }: ScreenProps<'Memory'>): ReactElement {
   const { memoryId, photoIndex = 0, commentId } = route.params;
-  const { records, isLoading } = useRecords('memories');
+  const { record: memory, isLoading } = useRecord('memories', memoryId);
   const capsuleStates = useCapsuleStates();
   const [editedMemory, setEditedMemory] = useState<Memory | null>(null);
-  const memory = records.find(({ id }) => id === memoryId);
   const isReadingStorage = isLoading || capsuleStates.isLoading;
 
   return (
@@ -35,7 +35,14 @@ export function MemoryScreen({ navigation, route }: ScreenProps<'Memory'>): Reac
           onEdit={() => setEditedMemory(memory)}
         />
       ) : (
-        <Screen header={<BackHeader title={t`Memory`} />}>
+        <Screen
+          header={
+            <>
+              <BackHeader title={t`Memory`} />
+              <HistoryBanner />
+            </>
+          }
+        >
           {isReadingStorage ? (
             <LoadingState />
           ) : (

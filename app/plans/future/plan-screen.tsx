@@ -3,12 +3,13 @@ import { type ReactElement, useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { SectionLabel } from '@/components/app-text';
+import { LoadingState } from '@/components/empty-state';
 import { RecordScreen } from '@/components/record-screen';
 import { SwipeList } from '@/components/swipe-list';
 import { useMarkViewed } from '@/components/use-mark-viewed';
 import { useEditor } from '@/hooks/use-editor';
 import { type PlanStep, usePlanSteps } from '@/hooks/use-plan-steps';
-import { useRecords } from '@/hooks/use-records';
+import { useRecord } from '@/hooks/use-record';
 
 import { STEP_MESSAGES } from '../record-messages';
 import { PlanEditor } from './plan-editor';
@@ -20,11 +21,10 @@ import { StepRow } from './step-row';
 
 export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>): ReactElement {
   const { planId } = route.params;
-  const plans = useRecords('plans');
+  const { record: plan, isLoading } = useRecord('plans', planId);
   const { stepsByPlanId, isLoading: areStepsLoading } = usePlanSteps();
   const { editorProps, editRecord } = useEditor<Plan>();
   const [editedStep, setEditedStep] = useState<PlanStep>();
-  const plan = plans.records.find(({ id }) => id === planId);
   useMarkViewed('plans', [plan]);
   const steps = stepsByPlanId.get(planId) ?? [];
 
@@ -32,7 +32,7 @@ export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>): ReactEle
     <>
       <RecordScreen
         title={t({ message: 'Plan', comment: 'Noun' })}
-        isLoading={plans.isLoading || areStepsLoading}
+        isLoading={isLoading}
         rightAction={
           plan && { icon: 'pencil', label: t`Edit plan`, onPress: () => editRecord(plan) }
         }
@@ -49,7 +49,13 @@ export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>): ReactEle
                 <SectionLabel>{t`To do`}</SectionLabel>
               </>
             }
-            footer={<StepComposer planId={planId} isFirst={steps.length === 0} />}
+            footer={
+              areStepsLoading ? (
+                <LoadingState />
+              ) : (
+                <StepComposer planId={planId} isFirst={steps.length === 0} />
+              )
+            }
             renderItem={(step, index) => (
               <StepRow step={step} isFirst={index === 0} onEdit={setEditedStep} />
             )}

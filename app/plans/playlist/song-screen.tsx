@@ -7,15 +7,14 @@ import { RecordScreen } from '@/components/record-screen';
 import { ScrollBody } from '@/components/scrolling';
 import { useMarkViewed } from '@/components/use-mark-viewed';
 import { useEditor } from '@/hooks/use-editor';
-import { useRecords } from '@/hooks/use-records';
+import { useRecord } from '@/hooks/use-record';
 
 import { type Song, SongCard } from './song-card';
 import { SongEditor } from './song-editor';
 
 export function SongScreen({ navigation, route }: ScreenProps<'Song'>): ReactElement {
-  const { records, isLoading } = useRecords('songs');
+  const { record: song, isLoading } = useRecord('songs', route.params.songId);
   const { editorProps, editRecord } = useEditor<Song>();
-  const song = records.find(({ id }) => id === route.params.songId);
   useMarkViewed('songs', [song]);
   return (
     <>

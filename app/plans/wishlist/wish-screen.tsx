@@ -7,16 +7,15 @@ import { RecordScreen } from '@/components/record-screen';
 import { ScrollBody } from '@/components/scrolling';
 import { useMarkViewed } from '@/components/use-mark-viewed';
 import { useEditor } from '@/hooks/use-editor';
-import { useRecords } from '@/hooks/use-records';
+import { useRecord } from '@/hooks/use-record';
 
 import type { Wish } from './wish';
 import { WishCard } from './wish-card';
 import { WishEditor } from './wish-editor';
 
 export function WishScreen({ navigation, route }: ScreenProps<'Wish'>): ReactElement {
-  const { records, isLoading } = useRecords('wishItems');
+  const { record: wish, isLoading } = useRecord('wishItems', route.params.wishId);
   const { editorProps, editRecord } = useEditor<Wish>();
-  const wish = records.find(({ id }) => id === route.params.wishId);
   useMarkViewed('wish-items', [wish]);
   return (
     <>

@@ -15,15 +15,14 @@ import { SyncBadge } from '@/components/sync-badge';
 import { useMarkViewed } from '@/components/use-mark-viewed';
 import { usePeople } from '@/hooks/use-couple';
 import { useEditor } from '@/hooks/use-editor';
-import { useRecords } from '@/hooks/use-records';
+import { useRecord } from '@/hooks/use-record';
 
 import { GratitudeEditor } from './gratitude-editor';
 import type { Gratitude } from './gratitude-note';
 
 export function GratitudeScreen({ route }: ScreenProps<'Gratitude'>): ReactElement {
   const { gratitudeId } = route.params;
-  const { records, isLoading } = useRecords('gratitudes');
-  const note = records.find(({ id }) => id === gratitudeId);
+  const { record: note, isLoading } = useRecord('gratitudes', gratitudeId);
   const { partner, getPerson } = usePeople();
   const author = note ? getPerson(note.authorId) : partner;
   const formatTimestamp = useFormatTimestamp();

@@ -5,6 +5,7 @@ import type { ScreenProps } from '@/app/navigation/stack';
 import { Button } from '@/components/button';
 import { EmptyState, LoadingState } from '@/components/empty-state';
 import { FailedWritesBanner } from '@/components/failed-writes-banner';
+import { HistoryBanner } from '@/components/history-banner';
 import { Column } from '@/components/layout';
 import { MissingRecordState } from '@/components/missing-record-state';
 import { BackHeader, Screen } from '@/components/screen';
@@ -17,6 +18,7 @@ import { OrphanedDraft } from './orphaned-draft';
 import { QuestionFlow } from './question-flow';
 import { QuestionHeader } from './question-header';
 import { useQuestionRounds } from './use-question-rounds';
+import { useRecentRound } from './use-recent-round';
 
 function MissingQuestion({ questionKey }: { questionKey: string }): ReactElement {
   return (
@@ -37,11 +39,22 @@ export function QuestionScreen({ route, navigation }: ScreenProps<'Question'>): 
   const { rounds, isLoading } = useQuestionRounds();
   const { packs } = useQuestionPacks();
   const questionKey = getQuestionKey(route.params);
-  const round = useMemo(() => rounds.find(({ id }) => id === questionKey), [rounds, questionKey]);
+  const recentRound = useRecentRound(questionKey);
+  const round = useMemo(
+    () => (isLoading ? recentRound : rounds.find(({ id }) => id === questionKey)),
+    [isLoading, recentRound, rounds, questionKey],
+  );
 
   if (!round) {
     return (
-      <Screen header={<BackHeader title={t`Question`} />}>
+      <Screen
+        header={
+          <>
+            <BackHeader title={t`Question`} />
+            <HistoryBanner />
+          </>
+        }
+      >
         {isLoading ? <LoadingState /> : <MissingQuestion questionKey={questionKey} />}
       </Screen>
     );
@@ -62,7 +75,9 @@ export function QuestionScreen({ route, navigation }: ScreenProps<'Question'>): 
       header={
         <Column $gap="none">
           <QuestionHeader round={round} pack={pack} />
-          {journal && <JournalPager rounds={rounds} round={round} criteria={journal} />}
+          {journal && !isLoading && (
+            <JournalPager rounds={rounds} round={round} criteria={journal} />
+          )}
         </Column>
       }
     >

@@ -11,7 +11,7 @@ import { ConversationBody } from '@/components/responses/conversation-body';
 import { Reactions } from '@/components/responses/reactions';
 import { SyncBadge } from '@/components/sync-badge';
 import { useMarkViewed } from '@/components/use-mark-viewed';
-import { useRecords } from '@/hooks/use-records';
+import { useRecord } from '@/hooks/use-record';
 
 import { getPromptText } from './prompts';
 import { VisibilityBadge } from './visibility-badge';
@@ -19,8 +19,7 @@ import { VisibilityBadge } from './visibility-badge';
 /** A reflection that is private again keeps its replies for its author, and takes no new ones. */
 export function ReflectionScreen({ route }: ScreenProps<'Reflection'>): ReactElement {
   const { reflectionId } = route.params;
-  const { records, isLoading } = useRecords('reflections');
-  const reflection = records.find(({ id }) => id === reflectionId);
+  const { record: reflection, isLoading } = useRecord('reflections', reflectionId);
   const promptText = reflection && getPromptText(reflection);
   const formatTimestamp = useFormatTimestamp();
   const target = { targetCollection: 'reflections', targetId: reflectionId } as const;
