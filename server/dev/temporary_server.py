@@ -20,6 +20,7 @@ from dev.app import build_dev_settings, create_dev_app
 from dev.databases import create_temporary_database
 from dev.demo.seed import seed_demo_couple
 from dev.fakes import FakeMailer
+from dev.long_history import router as long_history_router
 from dev.snapshots import router as snapshots_router
 from twinleaf.core.settings import Settings
 
@@ -40,6 +41,7 @@ def serve_temporary_app(
             asyncio.run(seed_database(settings))
         app = create_dev_app(settings, FakeMailer())
         app.include_router(snapshots_router)
+        app.include_router(long_history_router)
         if web_directory:
             app.mount("/", StaticFiles(directory=web_directory, html=True))
         listener = socket.create_server(("127.0.0.1", 0))

@@ -1,6 +1,7 @@
 /**
  * Drives three real sync clients, two of them one user's, against the real server through random
- * writes, lost messages, restarts and offline periods. SEED_COUNT and FIRST_SEED select the seeds.
+ * writes, lost messages, restarts, full syncs and offline periods. SEED_COUNT and FIRST_SEED select
+ * the seeds.
  */
 import fc from 'fast-check';
 
@@ -43,6 +44,10 @@ test.each(SEEDS)(
     const model = new SyncModel();
     // Records that every phone has from the start make conflicting edits frequent.
     for (const target of TARGETS) await model.applyStep(phones[0], { action: 'create', target });
+    await phones[0].waitUntilSynced();
+    // The history's first page then holds those records, and its last page their later changes.
+    const { user } = phones[0];
+    await user.callApi('POST', `/dev/couples/${user.coupleId}/long-history`);
     for (const phone of phones) await phone.waitUntilSynced();
 
     for (const step of fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT, unbiased: true })) {

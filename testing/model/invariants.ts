@@ -15,8 +15,10 @@ export async function readPhoneRecords(phone) {
 }
 
 export async function readServerRecords(user) {
-  const page = await user.getSyncPage();
-  return indexRecords(COLLECTIONS.flatMap((name) => page[name]));
+  const pages = [await user.getSyncPage()];
+  while (pages.at(-1).hasMore)
+    pages.push(await user.callApi('GET', `/sync?since=${pages.at(-1).cursor}`));
+  return indexRecords(pages.flatMap((page) => COLLECTIONS.flatMap((name) => page[name])));
 }
 
 function isDeleted(model: SyncModel, recordId: string) {

@@ -6,6 +6,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { createApiClient } from '@/services/api/client';
 import { applyPendingEntries, listAcceptedEntries } from '@/services/outbox/pending-records';
 import { closeCoupleSession, openCoupleSession } from '@/services/session/couple-session';
+import { buildScopePrefix } from '@/services/storage-keys';
 
 import { MemoryFileStore } from '../memory-file-store';
 import { MemoryStore } from '../memory-store';
@@ -16,11 +17,19 @@ const PHOTO = new Blob([readFileSync(path.join(__dirname, 'photo.jpg'))]);
 /** Shared by all phones, to recognize a photo under each of its keys. */
 const localKeysByServerKey = new Map<string, string>();
 
+/** The model writes no check-ins, so only the pages of a full sync hold any. */
+function isLastHistoryPage(body: string) {
+  const { checkIns, hasMore, isFullSync } = JSON.parse(body || '{}');
+  return checkIns?.length > 0 && !hasMore && !isFullSync;
+}
+
 /** The real cache, outbox and sync of one user, on a network that the test controls. */
 export class SimulatedPhone {
   session;
   /** Every response body that has reached this phone. */
   readonly receivedBodies: string[] = [];
+  /** Keeps a full sync incomplete, while other changes still sync. */
+  losesLastHistoryPage = false;
   private networkState: (typeof NETWORK_STATES)[number] = 'online';
   private store = new MemoryStore();
   private fileStore = new MemoryFileStore();
@@ -67,6 +76,18 @@ export class SimulatedPhone {
     await closeCoupleSession(this.session);
   }
 
+  /** Continues as an upgraded phone if `keepsRecords`, and otherwise as a new one. */
+  async startFullSync({ keepsRecords }) {
+    await this.killApp();
+    const key = `${buildScopePrefix('cache', this.session.scope)}summary`;
+    const summary = { ...JSON.parse(this.store.items.get(key)), version: 'older' };
+    if (!keepsRecords) summary.scheduleTimeZone = null;
+    this.store.items.set(key, JSON.stringify(summary));
+    this.losesLastHistoryPage = true;
+    await this.launchApp();
+    await this.session.sync.requestSync();
+  }
+
   setNetworkState(networkState) {
     this.networkState = networkState;
     void this.session.sender.retryImmediately();
@@ -76,6 +97,7 @@ export class SimulatedPhone {
     // The first call ends any attempt that started on a failing network.
     await this.session.sender.retryImmediately();
     this.networkState = 'online';
+    this.losesLastHistoryPage = false;
     // After a launch, the outbox waits for the API's first response.
     await this.session.sync.requestSync();
     await this.session.sender.retryImmediately();
@@ -119,8 +141,10 @@ export class SimulatedPhone {
   private async sendRequest(request: Request) {
     if (['offline', 'losing-requests'].includes(this.networkState)) throw new Error('Request lost');
     const response = await fetch(request);
-    this.receivedBodies.push(await response.clone().text());
-    if (this.networkState !== 'online') throw new Error('Response lost');
+    const body = await response.clone().text();
+    this.receivedBodies.push(body);
+    const isPageLost = this.losesLastHistoryPage && isLastHistoryPage(body);
+    if (this.networkState !== 'online' || isPageLost) throw new Error('Response lost');
     return response;
   }
 }

@@ -29,6 +29,7 @@ const ACTION_WEIGHTS = {
   resolveConflict: 1,
   network: 3,
   restart: 1,
+  fullSync: 2,
   sync: 3,
 };
 
@@ -79,7 +80,10 @@ export class SyncModel {
       case 'restart':
         await phone.killApp();
         return phone.launchApp();
+      case 'fullSync':
+        return phone.startFullSync({ keepsRecords: step.choice % 2 === 0 });
       case 'sync':
+        if (step.choice % 2 === 0) phone.losesLastHistoryPage = false;
         return phone.session.sync.requestSync();
     }
   }
@@ -106,6 +110,8 @@ export class SyncModel {
   private async createAnswer(phone, { choice }) {
     const customQuestions = await phone.listRecords('customQuestions');
     const dailyQuestion = (await phone.session.cache.listItems('schedule')).at(-1);
+    // A full sync has cleared the schedule.
+    if (!dailyQuestion) return;
     const questionIds = [dailyQuestion.questionId, ...customQuestions.map(({ id }) => id)];
     const questionId = selectItem(questionIds, choice);
     const isAnswered = (await phone.listRecords('answers')).some(
