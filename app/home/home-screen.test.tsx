@@ -156,6 +156,15 @@ describe('"On this day"', () => {
     expect(await screen.findByText('The candle')).toBeOnTheScreen();
   });
 
+  test('skips a reveal that the viewer has not seen', async () => {
+    revealAnswer(environment, addOwnAnswer(environment, buildQuestionReference(LAST_YEAR)));
+    addSeenReveal(environment, buildQuestionReference('2025-01-08'));
+
+    await renderApp(environment);
+
+    expect(await screen.findByText('On this day · 2 years ago')).toBeOnTheScreen();
+  });
+
   test('skips a question that only the partner answered', async () => {
     addPartnerAnswer(environment, buildQuestionReference(LAST_YEAR));
     addSeenReveal(environment, buildQuestionReference('2025-01-08'));

@@ -12,6 +12,7 @@ import { indexAnswers, isAnswerHidden, useNewestAnswerIndex } from '@/hooks/use-
 import { usePeople } from '@/hooks/use-couple';
 import { useToday } from '@/hooks/use-now';
 import { useSelectedItems } from '@/hooks/use-selections';
+import { useUnseenIds } from '@/hooks/use-unseen';
 import { getYear } from '@/utils/relationship-dates';
 
 import { PreviewRow } from './preview-row';
@@ -28,9 +29,12 @@ function PastAnswers({ today }: { today: string }): ReactElement | null {
   const questions = useSelectedItems({ name: 'schedule', ...selection }) ?? [];
   const answers = useSelectedItems({ name: 'answers', ...selection }) ?? [];
   const findAnswers = indexAnswers(answers, viewer.id);
+  const unseenIds = useUnseenIds('answers');
   const [round] = questions.flatMap((question) => {
     const { ownAnswer, partnerAnswer } = findAnswers(question);
     if (!ownAnswer || !partnerAnswer || isAnswerHidden(partnerAnswer)) return [];
+    // An answer that the viewer has not seen yet is kept for the reveal.
+    if (unseenIds.has(ownAnswer.id)) return [];
     return { ...question, answers: [partnerAnswer, ownAnswer] };
   });
   if (!round) return null;

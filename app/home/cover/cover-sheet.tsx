@@ -57,11 +57,13 @@ export function CoverSheet({ onClose }: { onClose: () => void }): ReactElement {
   const [selectedKey] = useWatch({ control: form.control, name: 'photoKeys' });
   const [query, setQuery] = useState('');
   const memoryPhotos = useMemoryPhotos(query);
+  const memories = useRecords('memories').records;
 
   async function saveCover({ photoKeys }: { photoKeys: string[] }): Promise<void> {
     const photoKey = photoKeys[0] ?? null;
     if (photoKey === initialKey) return;
-    await setCoverPhoto(photoKey, memoryPhotos.find(({ key }) => key === photoKey)?.memoryId);
+    const sourceMemory = memories.find((memory) => photoKey && memory.photoKeys.includes(photoKey));
+    await setCoverPhoto(photoKey, sourceMemory?.id);
   }
 
   function renderOption({ key, title, photoNumber }: MemoryPhoto): ReactElement {

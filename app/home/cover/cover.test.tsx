@@ -1,8 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { readOutboxEntries } from '@/services/outbox/outbox';
 import { buildUploadResponse } from '@/testing/fake-api';
+import { SCOPE } from '@/testing/fixtures';
 import { MEMORY, mockPhotoSelection, waitForRequestBody } from '@/testing/memories';
-import { pressButton, renderApp } from '@/testing/render-app';
+import { fillField, pressButton, renderApp } from '@/testing/render-app';
 import { TestEnvironment } from '@/testing/test-environment';
 
 const UPDATE_COUPLE = 'PATCH /couples/couple-id';
@@ -118,6 +120,21 @@ describe('the cover photo', () => {
     expect(await waitForRequestBody(environment, UPDATE_COUPLE)).toEqual({
       coverPhotoKey: 'snow-key',
     });
+  });
+
+  test("is queued ahead of its memory's delete, also after the search has changed", async () => {
+    await openCoverSheet();
+    await fireEvent.press(await screen.findByRole('radio', { name: 'Snow, photo 1' }));
+    await fillField('Search your memories', 'Beach');
+    await act(async () => environment.network.setOnline(false));
+
+    await pressButton('Save');
+
+    await waitFor(async () =>
+      expect(await readOutboxEntries(environment.adapters.keyValueStore, SCOPE)).toMatchObject([
+        { parentId: environment.api.listRecords('memories')[0].id },
+      ]),
+    );
   });
 
   test('can be removed', async () => {

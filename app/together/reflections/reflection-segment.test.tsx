@@ -152,3 +152,23 @@ test('a long reflection expands', async () => {
 
   expect(screen.getByText(text).props.numberOfLines).toBeUndefined();
 });
+
+test('an old reflection that the partner has just shared is listed first', async () => {
+  const { api } = environment;
+  const oldFields = {
+    createdAt: '2025-03-01T12:00:00Z',
+    shared: true,
+    sharedAt: '2027-01-08T11:00:00Z',
+  };
+  api.addRecord('reflections', { promptText: '', text: 'Entry by Ben', ...oldFields }, BEN);
+  api.addRecord('reflections', {
+    promptText: '',
+    text: 'Entry by Ann',
+    createdAt: '2027-01-07T12:00:00Z',
+  });
+
+  await renderReflections();
+
+  const [firstEntry] = await screen.findAllByText(/^Entry by/);
+  expect(firstEntry).toHaveTextContent('Entry by Ben');
+});

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
+import orderBy from 'lodash/orderBy';
+import { type ReactElement, useMemo } from 'react';
 
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
@@ -18,6 +19,16 @@ import { type Reflection, ReflectionCard } from './reflection-card';
 import { ReflectionEditor } from './reflection-editor';
 import { useReflectionPrompt } from './use-reflection-prompt';
 import { REFLECTION_MESSAGES } from '../record-messages';
+
+/** Sorts by when each became visible to the viewer, so that a newly shared old one is at the top. */
+function sortReflections(reflections: Reflection[], viewerId: string): Reflection[] {
+  return orderBy(
+    reflections,
+    ({ authorId, createdAt, sharedAt }) =>
+      Date.parse(authorId === viewerId ? createdAt : (sharedAt ?? createdAt)),
+    'desc',
+  );
+}
 
 interface PromptCardProps {
   promptText: string;
@@ -54,7 +65,8 @@ export function ReflectionSegment({
   segmentControl: ReactElement;
 }): ReactElement {
   const userId = useUser().id;
-  const { records: reflections, isLoading } = useRecords('reflections');
+  const { records, isLoading } = useRecords('reflections');
+  const reflections = useMemo(() => sortReflections(records, userId), [records, userId]);
   const { prompt, showNextPrompt } = useReflectionPrompt(reflections);
   const { editorProps, addRecord, editRecord } = useEditor<Reflection>();
   useMarkViewed('reflections', reflections);
