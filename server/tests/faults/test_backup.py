@@ -1,4 +1,4 @@
-"""Runs the backup and restore commands of docs/deployment.md."""
+"""Runs the backup and restore commands of docs/backup-and-restore.md."""
 
 import asyncio
 import subprocess

@@ -1,4 +1,4 @@
-"""Restores a real dump as docs/deployment.md describes, under the production entry point."""
+"""Restores a real dump as in docs/backup-and-restore.md, under the production entry point."""
 
 import subprocess
 from contextlib import asynccontextmanager

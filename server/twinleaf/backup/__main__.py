@@ -1,4 +1,4 @@
-"""Backs up and restores photos while the API runs. See docs/deployment.md."""
+"""Backs up and restores photos while the API runs. See docs/backup-and-restore.md."""
 
 import argparse
 import asyncio
