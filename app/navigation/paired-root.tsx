@@ -6,8 +6,8 @@ import { accountRoutes, coupleSettingsRoutes, publicRoutes } from '@/app/me/rout
 import { memoriesRoutes } from '@/app/memories/routes';
 import { NotificationEffects } from '@/app/notifications/notification-effects';
 import { notificationsRoutes } from '@/app/notifications/routes';
-import { OurYearScreen } from '@/app/our-year/our-year-screen';
 import { FirstAnswerTransfer } from '@/app/onboarding/use-first-answer';
+import { OurYearScreen } from '@/app/our-year/our-year-screen';
 import { plansRoutes } from '@/app/plans/routes';
 import { LostChangesScreen } from '@/app/restore/lost-changes-screen';
 import { FirstSyncScreen } from '@/app/sync/first-sync-screen';
