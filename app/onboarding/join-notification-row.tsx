@@ -26,7 +26,7 @@ export function JoinNotificationRow({
   const isEnabled = isRequested && permission === 'granted';
   const isBlocked = isRequested && permission === 'denied';
 
-  const toggle = useAsyncAction(async () => {
+  const toggleAction = useAsyncAction(async () => {
     blockTaps();
     await onChange(!isEnabled);
     if (permission === 'undetermined') await requestPermission();
@@ -51,8 +51,8 @@ export function JoinNotificationRow({
             <PillButton
               label={isEnabled ? t`Turn off` : t`Turn on`}
               color="primary"
-              disabled={toggle.isPending}
-              onPress={toggle.runAction}
+              disabled={toggleAction.isPending}
+              onPress={toggleAction.runAction}
             />
           )
         }
