@@ -12,6 +12,13 @@ const MAX_SCALES: Partial<Record<TextVariant, number>> = {
   serif: 1.6,
 };
 
+/** A longer title takes more than two lines in the display size. */
+const MAX_DISPLAY_LENGTH = 28;
+
+export function getTitleVariant(title: string): TextVariant {
+  return title.length > MAX_DISPLAY_LENGTH ? 'serif' : 'display';
+}
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;

@@ -12,7 +12,9 @@ import { useCoupleNames } from '@/hooks/use-couple-names';
 import { formatYearTitle } from './relationship-years';
 import type { YearReview } from './year-review';
 
-const SCRIM_FADE_HEIGHT = 128;
+const SCRIM_FADE_HEIGHT = 88;
+/** The part of the photo that the scrim leaves clear. */
+const CLEAR_PHOTO_HEIGHT = 120;
 
 const Frame = styled.View`
   min-height: 220px;
@@ -43,7 +45,7 @@ export function YearCover({ review }: { review: YearReview }): ReactElement {
           <Photo photoKey={coverPhotoKey} size="medium" />
           <LinearGradient
             colors={['transparent', photoScrim]}
-            style={{ height: SCRIM_FADE_HEIGHT }}
+            style={{ height: SCRIM_FADE_HEIGHT, marginTop: CLEAR_PHOTO_HEIGHT }}
           />
         </>
       ) : (

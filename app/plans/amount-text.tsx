@@ -4,7 +4,10 @@ import { AppText } from '@/components/app-text';
 import { useMoneyFormat } from '@/hooks/use-money-format';
 import { formatMoney } from '@/utils/money';
 
-/** The amount at the end of a row. */
+/** A longer amount is set smaller, to leave room for the row's title. */
+const MAX_BODY_SIZE_LENGTH = 10;
+
+/** The amount at the end of a row. It never breaks inside the number. */
 export function AmountText({
   amount,
   currency,
@@ -14,9 +17,15 @@ export function AmountText({
 }): ReactElement | null {
   const format = useMoneyFormat(currency);
   if (!amount) return null;
+  const amountText = formatMoney(amount, format);
   return (
-    <AppText variant="bodyStrong" style={{ maxWidth: '45%' }}>
-      {formatMoney(amount, format)}
+    <AppText
+      variant={amountText.length > MAX_BODY_SIZE_LENGTH ? 'label' : 'bodyStrong'}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={{ maxWidth: '58%' }}
+    >
+      {amountText}
     </AppText>
   );
 }

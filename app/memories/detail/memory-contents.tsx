@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 
-import { AppText, Caption } from '@/components/app-text';
+import { AppText, Caption, getTitleVariant } from '@/components/app-text';
 import { formatAttribution } from '@/components/attribution';
 import { TintGradient } from '@/components/card';
 import { Icon } from '@/components/icon';
@@ -60,7 +60,7 @@ function MemoryHeading({ memory, isLarge }: { memory: Memory; isLarge?: boolean 
   return (
     <Column $gap="xs">
       <AppText
-        variant={isLarge ? 'display' : 'serif'}
+        variant={isLarge ? getTitleVariant(memory.title) : 'serif'}
         role="heading"
         isCentered={isLarge}
         selectable

@@ -3,7 +3,7 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
 
-import { AppText } from '@/components/app-text';
+import { AppText, getTitleVariant } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { GradientCard } from '@/components/card';
 import { SegmentedControl } from '@/components/segmented-control';
@@ -16,9 +16,6 @@ import { useToggleAction } from '../use-toggle-action';
 import { countDaysLeft, formatTargetDate } from './plan-dates';
 import { type Plan, PLAN_STATUSES, type PlanStatus, STATUS_STYLES } from './plan-status';
 import { useStartMemory } from './use-start-memory';
-
-/** A longer title takes more than two lines in the display size. */
-const MAX_DISPLAY_LENGTH = 28;
 
 function describeTargetDate(plan: Plan, today: string): string {
   if (!plan.targetDate) return plan.status === 'done' ? t`You did it` : t`No date yet`;
@@ -40,10 +37,7 @@ export function PlanOverview({ plan }: { plan: Plan }): ReactElement {
         <AppText variant="label" color="accent">
           {describeTargetDate(plan, today)}
         </AppText>
-        <AppText
-          variant={plan.title.length > MAX_DISPLAY_LENGTH ? 'serif' : 'display'}
-          role="heading"
-        >
+        <AppText variant={getTitleVariant(plan.title)} role="heading">
           {plan.title}
         </AppText>
         {plan.note ? <AppText selectable>{plan.note}</AppText> : null}
