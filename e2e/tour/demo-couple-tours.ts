@@ -4,7 +4,8 @@ const SAM = { partnerName: 'Sam' };
 
 async function visitHome(tour: Tour) {
   await tour.inspectScreen('Time zone offer');
-  await tour.pressButton('Use {phoneCity} time', { phoneCity: 'UTC' });
+  const keepPattern = tour.translate('Keep {profileCity} time', { profileCity: '.+' });
+  await tour.app.pressButton(new RegExp(keepPattern));
   await tour.inspectScreen('Home');
   await tour.visitSheet('Change the cover photo');
   await tour.visitSheet('Check in');

@@ -56,7 +56,7 @@ function UnlockPrompt(): ReactElement {
 /** Shows only the logo while `isLocked` is false. */
 export function LockScreen({ isLocked }: { isLocked: boolean }): ReactElement {
   return (
-    <Cover $gap="lg" aria-modal>
+    <Cover $gap="lg" role="dialog" aria-label={t`Twinleaf`} aria-modal>
       <TintGradient />
       {isLocked ? <UnlockPrompt /> : <Logo size={96} />}
     </Cover>
