@@ -7,6 +7,8 @@ import { startTemporaryServer } from '../../testing/temporary-server';
 
 export { expect } from '@playwright/test';
 
+const DEFAULT_START_TIME = '2027-01-08T12:00:00Z';
+
 interface TestFixtures {
   /** Where the server's and every browser's clock start. Set it with `test.use`. */
   startTime: string;
@@ -21,7 +23,7 @@ interface WorkerFixtures {
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
-  startTime: ['2027-01-08T12:00:00Z', { option: true }],
+  startTime: [DEFAULT_START_TIME, { option: true }],
   serverArguments: [[], { scope: 'worker' }],
 
   // Each worker has its own server, because tests set the server's clock.
@@ -64,9 +66,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   },
 });
 
-/** Its server has the demo couple, whose records are dated from the real time. */
+/** Its server has the demo couple. */
 export const demoTest = test.extend({
-  serverArguments: [['--demo'], { scope: 'worker' }],
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured argument.
-  startTime: ({}, provide) => provide(new Date().toISOString()),
+  serverArguments: [['--demo-time', DEFAULT_START_TIME], { scope: 'worker' }],
 });

@@ -1,5 +1,6 @@
 """The application with stand-ins, plus `/dev/*` routes that inspect and control them."""
 
+from datetime import datetime
 from ipaddress import ip_address
 from pathlib import Path
 from typing import Annotated
@@ -39,9 +40,13 @@ async def require_loopback_client(request: Request) -> None:
         raise ApiError(404, "not_found", "/dev/* answers only on a loopback address")
 
 
-def create_dev_app(settings: Settings, mailer: FakeMailer) -> FastAPI:
+def create_dev_app(
+    settings: Settings, mailer: FakeMailer, start_time: datetime | None = None
+) -> FastAPI:
     push_gateway = FakePushGateway()
     clock = AdjustableClock()
+    if start_time:
+        clock.set_time(start_time)
     router = APIRouter(
         prefix="/dev", include_in_schema=False, dependencies=[Depends(require_loopback_client)]
     )

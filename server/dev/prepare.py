@@ -1,6 +1,7 @@
 """Creates, migrates and seeds the development database, then prints the demo logins."""
 
 import asyncio
+from datetime import UTC, datetime
 
 from dev.app import build_dev_settings
 from dev.databases import (
@@ -16,5 +17,5 @@ settings = build_dev_settings(DATABASE_URL, SERVER_DIRECTORY / ".media")
 if __name__ == "__main__":
     create_database_if_missing(DATABASE_URL)
     migrate_database(DATABASE_URL)
-    asyncio.run(seed_demo_couple(settings))
+    asyncio.run(seed_demo_couple(settings, datetime.now(UTC)))
     print(f"Demo logins: {' and '.join(DEMO_EMAILS_BY_NAME.values())}, password {DEMO_PASSWORD}")

@@ -9,6 +9,8 @@ import signal
 import socket
 from collections.abc import Callable, Coroutine
 from contextlib import suppress
+from datetime import datetime
+from functools import partial
 from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import Any
@@ -28,6 +30,7 @@ from twinleaf.core.settings import Settings
 def serve_temporary_app(
     web_directory: Path | None,
     seed_database: Callable[[Settings], Coroutine[Any, Any, object]] | None,
+    start_time: datetime | None = None,
 ) -> None:
     # Raising KeyboardInterrupt on SIGTERM runs the cleanup of the temporary database.
     signal.signal(signal.SIGTERM, signal.default_int_handler)
@@ -39,7 +42,7 @@ def serve_temporary_app(
         settings = build_dev_settings(database_url, Path(media_directory))
         if seed_database:
             asyncio.run(seed_database(settings))
-        app = create_dev_app(settings, FakeMailer())
+        app = create_dev_app(settings, FakeMailer(), start_time)
         app.include_router(snapshots_router)
         app.include_router(long_history_router)
         if web_directory:
@@ -53,6 +56,9 @@ def serve_temporary_app(
 if __name__ == "__main__":
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--web-directory", type=Path, help="the web export to serve at /")
-    parser.add_argument("--demo", action="store_true", help="seed the demo couple")
+    parser.add_argument(
+        "--demo-time", type=datetime.fromisoformat, help="start at this time, with the demo couple"
+    )
     arguments = parser.parse_args()
-    serve_temporary_app(arguments.web_directory, seed_demo_couple if arguments.demo else None)
+    seed_demo = partial(seed_demo_couple, now=arguments.demo_time) if arguments.demo_time else None
+    serve_temporary_app(arguments.web_directory, seed_demo, arguments.demo_time)

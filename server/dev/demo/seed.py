@@ -1,6 +1,6 @@
 """Creates the demo couple through the API, so that it obeys every rule."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from httpx import ASGITransport, AsyncClient
 from sqlalchemy import select
@@ -21,12 +21,11 @@ PAIRED_DURATION = timedelta(days=9)
 RELATIONSHIP_DURATION = timedelta(days=1329)
 
 
-async def seed_demo_couple(settings: Settings) -> None:
-    """Does nothing if the database already has a user."""
+async def seed_demo_couple(settings: Settings, now: datetime) -> None:
+    """Dates the records from `now`. Does nothing if the database already has a user."""
     mailer, clock = FakeMailer(), AdjustableClock()
-    now = clock.get_now()
     # Precedes the startup jobs, which would otherwise delete backdated codes as expired.
-    clock.advance_time(-PAIRED_DURATION)
+    clock.set_time(now - PAIRED_DURATION)
     app = create_app(settings, mailer, FakePushGateway(), clock)
     client = AsyncClient(transport=ASGITransport(app), base_url="http://localhost")
     async with lifespan(app), client:
