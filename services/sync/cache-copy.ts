@@ -29,7 +29,7 @@ export class CacheCopy {
 
   async listItems(name: CacheName): Promise<CachedItem[]> {
     const collection = await this.openCollection(name);
-    return sortNewestFirst(normalizeItems(name, collection?.listItems() ?? []));
+    return normalizeItems(name, sortNewestFirst(collection?.listItems() ?? []));
   }
 
   async findItem(name: CacheName, id: string): Promise<CachedItem | undefined> {

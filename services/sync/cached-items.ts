@@ -1,5 +1,6 @@
 /** What the record cache holds, by name. */
 import type { SyncPage } from '@/services/api/types';
+import { memoizeWeakly } from '@/utils/memoize-weakly';
 
 import {
   type Collection,
@@ -24,12 +25,13 @@ export function normalizeItems(name: CacheName, items: CachedItem[]): CachedItem
   return normalizeRecord ? (items.map(normalizeRecord) as CachedItem[]) : items;
 }
 
-export function sortNewestFirst(items: CachedItem[]): CachedItem[] {
+/** The list and every selection of a changed collection share one sort. */
+export const sortNewestFirst = memoizeWeakly((items: readonly CachedItem[]): CachedItem[] => {
   const getSortKey = (item: CachedItem): string => ('createdAt' in item ? item.createdAt : item.id);
-  return items.sort((first, second) => {
+  return [...items].sort((first, second) => {
     const firstKey = getSortKey(first);
     const secondKey = getSortKey(second);
     if (firstKey === secondKey) return first.id < second.id ? 1 : -1;
     return firstKey < secondKey ? 1 : -1;
   });
-}
+});

@@ -10,6 +10,7 @@ export class ChunkedCollection<Item extends { id: string }> {
   private readonly chunkIndexesById = new Map<string, number>();
   private readonly chunks: Map<string, Item>[] = [];
   private lastChunkLength = 0;
+  private items: readonly Item[] | null = null;
 
   constructor(
     private readonly store: KeyValueStore,
@@ -30,8 +31,9 @@ export class ChunkedCollection<Item extends { id: string }> {
     }
   }
 
-  listItems(): Item[] {
-    return this.chunks.flatMap((chunk) => Array.from(chunk.values()));
+  /** Returns the same array until the next change. */
+  listItems(): readonly Item[] {
+    return (this.items ??= this.chunks.flatMap((chunk) => Array.from(chunk.values())));
   }
 
   findItem(id: string): Item | undefined {
@@ -41,6 +43,7 @@ export class ChunkedCollection<Item extends { id: string }> {
 
   /** Calls must not overlap. */
   async applyChanges(upsertedItems: Item[], deletedIds: string[] = []): Promise<void> {
+    this.items = null;
     const changedIndexes = new Set<number>();
     for (const id of deletedIds) {
       const chunkIndex = this.chunkIndexesById.get(id);
