@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { FlatList, Keyboard } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
 import { getSpacing } from '@/constants/theme';
@@ -12,7 +12,10 @@ const RowSeparator = styled.View`
 `;
 
 interface RecordListProps<Item> {
+  ref?: Ref<FlatList<Item>>;
   items: readonly Item[];
+  /** By default, a row's key is the item's id. */
+  keyExtractor?: (item: Item, index: number) => string;
   renderItem: (item: Item, index: number) => ReactElement | null;
   emptyState: ReactElement;
   isLoading?: boolean;
@@ -27,7 +30,9 @@ interface RecordListProps<Item> {
 
 /** A virtualized list with pull to refresh. */
 export function RecordList<Item extends { id: string }>({
+  ref,
   items,
+  keyExtractor,
   renderItem,
   emptyState,
   isLoading,
@@ -42,7 +47,9 @@ export function RecordList<Item extends { id: string }>({
       {...useScrollProps()}
       {...VIRTUALIZATION_PROPS}
       initialNumToRender={initialRowCount}
+      ref={ref}
       data={items}
+      keyExtractor={keyExtractor}
       renderItem={({ item, index }) => renderItem(item, index)}
       numColumns={columnCount}
       columnWrapperStyle={columnCount > 1 ? { gap: spacing.md } : undefined}
@@ -50,7 +57,8 @@ export function RecordList<Item extends { id: string }>({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={{ gap: spacing.md, marginBottom: spacing.md }}
       ListEmptyComponent={isLoading ? <LoadingState /> : emptyState}
-      keyboardDismissMode="on-drag"
+      // In a browser, keyboardDismissMode="on-drag" would also end typing at a scroll through `ref`.
+      onScrollBeginDrag={() => Keyboard.dismiss()}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { i18n } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
-import { memo, type ReactElement, useEffect } from 'react';
+import { memo, type ReactElement, useDeferredValue, useEffect, useRef } from 'react';
+import type { FlatList } from 'react-native';
 
 import type { JournalCriteria } from '@/app/navigation/stack';
 import { EmptyState } from '@/components/empty-state';
@@ -11,6 +12,8 @@ import { JournalEntry } from './journal-entry';
 import { prepareSearch } from './search-rounds';
 import { useJournalRounds } from './use-journal-rounds';
 import type { QuestionRound } from '../question-rounds';
+
+const INITIAL_ROW_COUNT = 4;
 
 const EMPTY_STATES = {
   all: { icon: 'book-outline', message: msg`Your answers will gather here.` },
@@ -37,15 +40,22 @@ export const HistoryList = memo(function HistoryList({
   const { filter, query } = criteria;
   const replyIndex = useResponseIndex('comments');
   useEffect(() => prepareSearch(rounds, replyIndex), [rounds, replyIndex]);
-  const journalRounds = useJournalRounds(rounds, criteria);
+  const listRef = useRef<FlatList<QuestionRound>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [criteria]);
+  // New criteria render the first screen of matches at once, and the rest when there is time.
+  const maxCount = useDeferredValue(criteria) === criteria ? Infinity : INITIAL_ROW_COUNT;
+  const journalRounds = useJournalRounds(rounds, criteria, maxCount);
   const { icon, message } = EMPTY_STATES[query === '' ? filter : 'search'];
   return (
     <RecordList
-      // Remounting scrolls to the top, and renders only the first screen of matches.
-      key={`${filter}/${query}`}
+      ref={listRef}
+      // With the index as the key, new matches update the mounted rows instead of replacing them.
+      keyExtractor={(_round, index) => String(index)}
       items={journalRounds}
       isLoading={isLoading}
-      initialRowCount={4}
+      initialRowCount={INITIAL_ROW_COUNT}
       renderItem={(round) => <JournalEntry round={round} criteria={criteria} />}
       emptyState={<EmptyState icon={icon} message={i18n._(message)} />}
     />

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
@@ -55,9 +55,8 @@ export function HistoryScreen(): ReactElement {
   const { rounds, isLoading } = useQuestionRounds();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<JournalFilter>('all');
-  // A keystroke renders the field first, and the results when there is time.
-  const deferredQuery = useDeferredValue(query.trim());
-  const criteria = useMemo(() => ({ filter, query: deferredQuery }), [filter, deferredQuery]);
+  const trimmedQuery = query.trim();
+  const criteria = useMemo(() => ({ filter, query: trimmedQuery }), [filter, trimmedQuery]);
   const subtitle = useMemo(() => formatAnsweredCount(rounds), [rounds]);
 
   return (

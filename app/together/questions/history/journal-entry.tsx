@@ -78,7 +78,7 @@ function AnswerLine({ round, answer, query }: AnswerLineProps): ReactElement {
       {answer.text ? <Excerpt text={answer.text} query={query} /> : null}
       {answer.photoKey ? (
         <PhotoFrame $size={THUMBNAIL_SIZE} role="img" aria-label={t`Photo`}>
-          <Photo photoKey={answer.photoKey} size="thumbnail" />
+          <Photo key={answer.photoKey} photoKey={answer.photoKey} size="thumbnail" />
         </PhotoFrame>
       ) : null}
     </EntryLine>

@@ -23,6 +23,10 @@ test.each(['null', 'undefined', '.*', 'garden song', 'boat'])('"%s" matches noth
   expect(searchRounds(ROUNDS, REPLY_INDEX, query)).toEqual([]);
 });
 
+test('a search stops after maxCount matches', () => {
+  expect(searchRounds(ROUNDS, REPLY_INDEX, 'wh', 1)).toEqual([REVEALED_ROUND]);
+});
+
 test('a second search of ten years normalizes only the query', () => {
   const rounds = Array.from({ length: 3650 }, () => ({ ...REVEALED_ROUND }));
   searchRounds(rounds, REPLY_INDEX, 'g');

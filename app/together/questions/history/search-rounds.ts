@@ -42,13 +42,22 @@ export function prepareSearch(
   return () => clearTimeout(timer);
 }
 
-/** Returns the rounds whose question, visible answers and replies hold every word of `query`. */
+/**
+ * Returns the first `maxCount` rounds whose question, visible answers and replies hold every word
+ * of `query`.
+ */
 export function searchRounds(
   rounds: QuestionRound[],
   replyIndex: ResponseIndex<Reply>,
   query: string,
+  maxCount = Infinity,
 ): QuestionRound[] {
-  if (query.trim() === '') return rounds;
+  if (query.trim() === '') return rounds.slice(0, maxCount);
   const matchesQuery = createSearchMatcher(query);
-  return rounds.filter((round) => matchesQuery(getSearchText(round, replyIndex)));
+  const matches: QuestionRound[] = [];
+  for (const round of rounds) {
+    if (matches.length === maxCount) break;
+    if (matchesQuery(getSearchText(round, replyIndex))) matches.push(round);
+  }
+  return matches;
 }

@@ -31,15 +31,16 @@ function filterRounds(
   }
 }
 
-/** Returns those of `rounds` that the journal lists for `criteria`. */
+/** Returns the first `maxCount` of the `rounds` that the journal lists for `criteria`. */
 export function useJournalRounds(
   rounds: QuestionRound[],
   { filter, query }: JournalCriteria,
+  maxCount = Infinity,
 ): QuestionRound[] {
   const reactionIndex = useResponseIndex('reactions');
   const replyIndex = useResponseIndex('comments');
   return useMemo(
-    () => searchRounds(filterRounds(rounds, reactionIndex, filter), replyIndex, query),
-    [rounds, reactionIndex, replyIndex, filter, query],
+    () => searchRounds(filterRounds(rounds, reactionIndex, filter), replyIndex, query, maxCount),
+    [rounds, reactionIndex, replyIndex, filter, query, maxCount],
   );
 }
