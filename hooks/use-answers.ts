@@ -1,11 +1,11 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import type { LocalRecord } from '@/services/outbox/pending-records';
 import { memoizeWeakly } from '@/utils/memoize-weakly';
 
 import { useUser } from './use-account';
-import { useCoupleSession } from './use-couple-session';
-import { useRecords } from './use-records';
+import { useCoupleSession, useOutboxEntries } from './use-couple-session';
+import { type LocalRecords, useCachedItems, useRecordsWithEntries } from './use-records';
 import { useNewestRecords } from './use-selections';
 
 export type Answer = LocalRecord<'answers'>;
@@ -59,8 +59,26 @@ interface AnswerIndex {
   isLoading: boolean;
 }
 
-export function useAnswerIndex(): AnswerIndex {
-  return useIndexOf(useRecords('answers'));
+/** Returns every answer. A change arrives one render late, so that a save does not wait for it. */
+export function useDeferredAnswers(): LocalRecords<'answers'> {
+  const syncedAnswers = useDeferredValue(useCachedItems('answers'));
+  const entries = useDeferredValue(useOutboxEntries(({ target }) => target === 'answers'));
+  return useRecordsWithEntries<'answers'>(syncedAnswers, entries);
+}
+
+export function useDeferredAnswerIndex(): AnswerIndex {
+  return useIndexOf(useDeferredAnswers());
+}
+
+/** Covers the questions of `questionDate`. A save costs the same however many answers exist. */
+export function useDateAnswerIndex(questionDate: string): AnswerIndex {
+  const syncedAnswers = useCachedItems('answers');
+  const dateAnswers = useMemo(
+    () => syncedAnswers?.filter((answer) => answer.questionDate === questionDate),
+    [syncedAnswers, questionDate],
+  );
+  const entries = useOutboxEntries(({ target }) => target === 'answers');
+  return useIndexOf(useRecordsWithEntries<'answers'>(dateAnswers, entries));
 }
 
 /** Covers today's question without reading every answer. */
@@ -68,13 +86,7 @@ export function useNewestAnswerIndex(): AnswerIndex {
   return useIndexOf(useNewestRecords('answers'));
 }
 
-function useIndexOf({
-  records,
-  isLoading,
-}: {
-  records: Answer[];
-  isLoading: boolean;
-}): AnswerIndex {
+function useIndexOf({ records, isLoading }: LocalRecords<'answers'>): AnswerIndex {
   const viewerId = useUser().id;
   return useMemo(
     () => ({ findAnswers: getSharedIndex(records, viewerId), isLoading }),

@@ -47,7 +47,7 @@ export function useCachedItems<Name extends CacheName>(name: Name): CachedItem<N
   return isPartial ? undefined : items;
 }
 
-interface LocalRecords<Name extends Collection> {
+export interface LocalRecords<Name extends Collection> {
   /** Newest first. */
   records: LocalRecord<Name>[];
   isLoading: boolean;
@@ -56,14 +56,14 @@ interface LocalRecords<Name extends Collection> {
 /** Returns the synced records with the outbox applied on top. */
 export function useRecords<Name extends Collection>(name: Name): LocalRecords<Name> {
   const entries = useOutboxEntries(({ target }) => target === name);
-  return useRecordsWithEntries(name, entries);
+  return useRecordsWithEntries<Name>(useCachedItems(name), entries);
 }
 
 /** Leaves out what the server refused. It is for countdowns and totals, which show no badge. */
 export function useAcceptedRecords<Name extends Collection>(name: Name): LocalRecords<Name> {
   const entries = useOutboxEntries(({ target }) => target === name);
   const acceptedEntries = useMemo(() => listAcceptedEntries(entries), [entries]);
-  return useRecordsWithEntries(name, acceptedEntries);
+  return useRecordsWithEntries<Name>(useCachedItems(name), acceptedEntries);
 }
 
 /** Returns the records as the server has them, except those that the viewer is deleting. */
@@ -72,7 +72,7 @@ export function useDeliveredRecords<Name extends Collection>(name: Name): LocalR
     ({ target, status, operation }) =>
       target === name && (status === 'acknowledged' || operation === 'delete'),
   );
-  return useRecordsWithEntries(name, entries);
+  return useRecordsWithEntries<Name>(useCachedItems(name), entries);
 }
 
 /** Callers with equal entries get the same array, so that they can share an index of it. */
@@ -84,12 +84,13 @@ const getLocalRecords = memoizeWeakly(
   ) => applyPendingEntries<Name>(records, entries, scope),
 );
 
-function useRecordsWithEntries<Name extends Collection>(
-  name: Name,
+/** Applies `entries` on top of `cachedItems`, which are undefined while they load. */
+export function useRecordsWithEntries<Name extends Collection>(
+  cachedItems: CachedItem<Name>[] | undefined,
   entries: OutboxEntry[],
 ): LocalRecords<Name> {
   const { scope } = useCoupleSession();
-  const syncedRecords = useCachedItems(name) as SyncedRecord<Name>[] | undefined;
+  const syncedRecords = cachedItems as SyncedRecord<Name>[] | undefined;
   return useMemo(
     () => ({
       records: syncedRecords ? getLocalRecords<Name>(syncedRecords, scope, ...entries) : [],

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { ConversationBody } from '@/components/responses/conversation-body';
 import { ScrollBody } from '@/components/scrolling';
-import { useAnswerIndex, useNewestAnswerIndex } from '@/hooks/use-answers';
+import { useDateAnswerIndex, useNewestAnswerIndex } from '@/hooks/use-answers';
 
 import { AnswerComposer } from './answering/answer-composer';
 import { HiddenAnswerCard } from './answering/hidden-answer-card';
@@ -54,9 +54,9 @@ export function QuestionFlow({
 }: QuestionFlowProps): ReactElement {
   // Reading the answers here shows a sent one before the list of all rounds is rebuilt.
   const { questionId, questionDate, text, customQuestion } = listedRound;
-  const allAnswers = useAnswerIndex();
+  const dateAnswers = useDateAnswerIndex(questionDate);
   const newestAnswers = useNewestAnswerIndex();
-  const { findAnswers } = allAnswers.isLoading ? newestAnswers : allAnswers;
+  const { findAnswers } = dateAnswers.isLoading ? newestAnswers : dateAnswers;
   const round = buildRound({ questionId, questionDate, text, customQuestion }, findAnswers);
   const { ownAnswer, partnerAnswer } = round;
   useOriginalAnswerStorage(round);

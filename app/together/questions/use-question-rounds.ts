@@ -1,7 +1,5 @@
-import { useDeferredValue } from 'react';
-
 import { useUser } from '@/hooks/use-account';
-import { type FindAnswers, useAnswerIndex } from '@/hooks/use-answers';
+import { type FindAnswers, useDeferredAnswerIndex } from '@/hooks/use-answers';
 import { useCouple } from '@/hooks/use-couple';
 import { useCurrentQuestionDate } from '@/hooks/use-daily-questions';
 import { useCustomQuestions } from '@/hooks/use-question-packs';
@@ -33,7 +31,7 @@ export function useQuestionRounds(): { rounds: QuestionRound[]; isLoading: boole
   const currentDate = shownUntil && shownUntil > questionDate ? shownUntil : questionDate;
   const schedule = useCachedItems('schedule');
   const { records: customQuestions, isLoading: areQuestionsLoading } = useCustomQuestions();
-  const { findAnswers, isLoading: areAnswersLoading } = useDeferredValue(useAnswerIndex());
+  const { findAnswers, isLoading: areAnswersLoading } = useDeferredAnswerIndex();
   const isLoading = !schedule || areQuestionsLoading || areAnswersLoading;
 
   if (isLoading) return { rounds: NO_ROUNDS, isLoading };

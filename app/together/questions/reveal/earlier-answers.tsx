@@ -4,14 +4,13 @@ import { type ReactElement, useMemo } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { ListRow, RowGroup } from '@/components/list-row';
-import type { Answer } from '@/hooks/use-answers';
-import { useRecords } from '@/hooks/use-records';
+import { type Answer, useDeferredAnswers } from '@/hooks/use-answers';
 import { formatDate } from '@/utils/date-format';
 
 /** Links to each earlier date on which both partners answered the same question. */
 export function EarlierAnswers({ ownAnswer }: { ownAnswer: Answer }): ReactElement | null {
   const navigation = useNavigation<ScreenProps<'Question'>['navigation']>();
-  const { records } = useRecords('answers');
+  const { records } = useDeferredAnswers();
   const earlierAnswers = useMemo(
     () =>
       records.filter(
