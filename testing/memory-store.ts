@@ -27,6 +27,10 @@ export class MemoryStore implements KeyValueStore {
     return keys.map((key) => [key, this.items.get(key) ?? null] as const);
   }
 
+  async multiSet(items: [string, string][]) {
+    for (const [key, value] of items) await this.setItem(key, value);
+  }
+
   async multiRemove(keys: readonly string[]) {
     for (const key of keys) this.items.delete(key);
   }

@@ -1,4 +1,14 @@
-import { createStore, del, delMany, get, getMany, keys, set, type UseStore } from 'idb-keyval';
+import {
+  createStore,
+  del,
+  delMany,
+  get,
+  getMany,
+  keys,
+  set,
+  setMany,
+  type UseStore,
+} from 'idb-keyval';
 
 import type { KeyValueStore } from '@/services/platform/storage';
 
@@ -29,6 +39,10 @@ export class IndexedDbStore implements KeyValueStore {
   async multiGet(itemKeys: readonly string[]): Promise<[string, string | null][]> {
     const values = await getMany<string | undefined>([...itemKeys], this.store);
     return itemKeys.map((key, index) => [key, values[index] ?? null]);
+  }
+
+  multiSet(items: [string, string][]): Promise<void> {
+    return setMany(items, this.store);
   }
 
   multiRemove(itemKeys: readonly string[]): Promise<void> {

@@ -50,8 +50,15 @@ export class EntryStore {
   }
 
   async saveEntry(entry: OutboxEntry): Promise<void> {
-    await this.store.setItem(this.keyPrefix + entry.id, JSON.stringify(entry));
+    await this.store.setItem(...this.buildItem(entry));
     this.indexEntry(entry);
+  }
+
+  /** Makes one storage write. A crash can keep any subset, so `entries` must be independent. */
+  async saveEntries(entries: OutboxEntry[]): Promise<void> {
+    if (entries.length === 0) return;
+    await this.store.multiSet(entries.map((entry) => this.buildItem(entry)));
+    for (const entry of entries) this.indexEntry(entry);
   }
 
   async removeEntries(entryIds: string[]): Promise<void> {
@@ -61,6 +68,10 @@ export class EntryStore {
       this.entriesById.delete(id);
       this.entriesByRecordId.get(recordId)?.delete(id);
     }
+  }
+
+  private buildItem(entry: OutboxEntry): [key: string, value: string] {
+    return [this.keyPrefix + entry.id, JSON.stringify(entry)];
   }
 
   private indexEntry(entry: OutboxEntry): void {

@@ -113,3 +113,43 @@ test.each(['comments', 'reactions'])('deleting a record cancels its unsent %s', 
 
   expect(outbox.entries.map((entry) => entry.target)).not.toContain(target);
 });
+
+describe('entries that are sent concurrently', () => {
+  const markAllSent = () => outbox.entries.map((entry) => outbox.markEntrySent(entry));
+
+  beforeEach(() =>
+    outbox.enqueueMutation({
+      target: 'plans',
+      recordId: 'other-id',
+      operation: 'create',
+      fields: {},
+    }),
+  );
+
+  test('are stored in one write', async () => {
+    const multiSet = jest.spyOn(store, 'multiSet');
+
+    await Promise.all(markAllSent());
+
+    expect(multiSet).toHaveBeenCalledTimes(1);
+    expect(await readOutboxEntries(store, SCOPE)).toMatchObject([
+      { mayBeApplied: true },
+      { mayBeApplied: true },
+    ]);
+  });
+
+  test('all fail if that write fails', async () => {
+    jest.spyOn(store, 'multiSet').mockRejectedValueOnce(new Error('Disk is full'));
+
+    const results = await Promise.allSettled(markAllSent());
+
+    expect(results).toMatchObject([{ status: 'rejected' }, { status: 'rejected' }]);
+  });
+
+  test('can be sent after a failed write', async () => {
+    jest.spyOn(store, 'multiSet').mockRejectedValueOnce(new Error('Disk is full'));
+    await Promise.allSettled(markAllSent());
+
+    expect(await Promise.all(markAllSent())).toEqual([true, true]);
+  });
+});

@@ -8,6 +8,7 @@ import type { Clock } from '@/services/platform/clock';
 import type { KeyValueStore } from '@/services/platform/storage';
 import type { StorageScope } from '@/services/storage-keys';
 
+import { BatchWriter } from './batch-writer';
 import { mergeLaterEdit, rebaseEdit } from './edit-merging';
 import { EntryStore } from './entry-store';
 import { FORMAT_VERSION } from './migrations';
@@ -37,6 +38,7 @@ export class Outbox {
   hasNewerEntries = false;
   private readonly store: EntryStore;
   private readonly mutex = new Mutex();
+  private readonly batchWriter: BatchWriter;
   /** Outlives the entries, because an open editor can still hold their local keys. */
   private readonly uploadedKeys: Record<string, string> = {};
   private lastSequence = 0;
@@ -47,6 +49,7 @@ export class Outbox {
     private readonly clock: Clock,
   ) {
     this.store = new EntryStore(store, scope);
+    this.batchWriter = new BatchWriter(this.store, this.mutex);
   }
 
   get entries(): OutboxEntry[] {
@@ -87,18 +90,19 @@ export class Outbox {
   }
 
   /** Resolves to false if `entry` was edited or cancelled since it was read. */
-  markEntrySent(entry: OutboxEntry): Promise<boolean> {
-    return this.mutex.runExclusive(async () => {
-      if (this.store.findEntry(entry.id) !== entry) return false;
-      if (!entry.mayBeApplied) await this.store.saveEntry({ ...entry, mayBeApplied: true });
-      return true;
+  async markEntrySent(entry: OutboxEntry): Promise<boolean> {
+    let isUnchanged = false;
+    await this.batchWriter.saveEntry(() => {
+      isUnchanged = this.store.findEntry(entry.id) === entry;
+      return isUnchanged && !entry.mayBeApplied ? { ...entry, mayBeApplied: true } : undefined;
     });
+    return isUnchanged;
   }
 
   markEntryAcknowledged(entryId: string): Promise<void> {
-    return this.mutex.runExclusive(async () => {
+    return this.batchWriter.saveEntry(() => {
       const entry = this.store.findEntry(entryId);
-      if (entry) await this.store.saveEntry({ ...entry, status: 'acknowledged' });
+      return entry && { ...entry, status: 'acknowledged' };
     });
   }
 
