@@ -115,6 +115,12 @@ async def test_photo_over_12_megapixels_is_refused_from_its_header(ann, size):
     assert_error(await post_photo(ann, set_declared_size(JPEG, *size)), 413, "photo_too_large")
 
 
+async def test_progressive_jpeg_over_10_megapixels_is_refused_from_its_header(ann):
+    content = encode_image((4000, 2501), mode="L", progressive=True)
+
+    assert_error(await post_photo(ann, content), 413, "photo_too_large")
+
+
 @given(st.integers(0, len(JPEG) - 10))
 def test_jpeg_truncated_at_any_length_is_refused(length):
     with pytest.raises(ApiError, match="not a complete JPEG"):

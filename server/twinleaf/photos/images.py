@@ -12,8 +12,10 @@ from twinleaf.photos.schemas import PhotoSize
 
 register_heif_opener()
 
-# A phone camera's 12 megapixels. A progressive JPEG or a HEIC takes about 10 bytes each to decode.
+# A phone camera's 12 megapixels.
 MAX_PIXEL_COUNT = 4096 * 3072
+# A progressive JPEG takes the most memory to decode: about 10 bytes per pixel.
+MAX_PROGRESSIVE_PIXEL_COUNT = 10_000_000
 FULL_EDGE_PIXELS = 2048
 MEDIUM_EDGE_PIXELS = 1080
 THUMBNAIL_EDGE_PIXELS = 480
@@ -35,7 +37,10 @@ def convert_photo(content: bytes, max_pixel_count: int = MAX_PIXEL_COUNT) -> Con
     try:
         image = decode_photo(content, max_pixel_count)
     except Image.DecompressionBombError as error:
-        message = f"file exceeds the limit of {max_pixel_count} pixels"
+        message = (
+            f"file exceeds the limit of {max_pixel_count} pixels, "
+            f"or {MAX_PROGRESSIVE_PIXEL_COUNT} for a progressive JPEG"
+        )
         raise ApiError(413, "photo_too_large", message) from error
     # pillow-heif reports corrupt input with each of these types.
     except (OSError, ValueError, EOFError, SyntaxError, RuntimeError) as error:
@@ -59,6 +64,8 @@ def calculate_scaled_size(image: Image.Image, max_edge_pixels: int) -> tuple[int
 
 def decode_photo(content: bytes, max_pixel_count: int) -> Image.Image:
     with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as original:
+        if original.info.get("progressive"):
+            max_pixel_count = min(max_pixel_count, MAX_PROGRESSIVE_PIXEL_COUNT)
         if original.width * original.height > max_pixel_count:
             raise Image.DecompressionBombError
         full_size = calculate_scaled_size(original, FULL_EDGE_PIXELS)
