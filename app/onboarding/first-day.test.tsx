@@ -205,15 +205,18 @@ describe('the welcome card of a new couple', () => {
     );
   });
 
-  test('stops offering a birthday that the partner has added', async () => {
-    await findButton(/^Your birthday/);
-    const birthday = { title: "Ann's birthday", date: '1994-02-20', recursYearly: true };
-    environment.api.addRecord('anniversaries', birthday);
+  test.each(["Ann's birthday", 'Ann的生日'])(
+    'stops offering "%s" once it is added',
+    async (title) => {
+      await findButton(/^Your birthday/);
+      const birthday = { title, date: '1994-02-20', recursYearly: true };
+      environment.api.addRecord('anniversaries', birthday);
 
-    await act(() => environment.network.emitEvent());
+      await act(() => environment.network.emitEvent());
 
-    await waitFor(() => expect(screen.queryByText('Your birthday')).toBeNull());
-  });
+      await waitFor(() => expect(screen.queryByText('Your birthday')).toBeNull());
+    },
+  );
 
   test('turns on the daily reminder', async () => {
     await fireEvent(

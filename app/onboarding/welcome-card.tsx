@@ -15,6 +15,7 @@ import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';
 import { useNewestItems } from '@/hooks/use-selections';
 
+import { buildBirthdayTitles } from './birthday-titles';
 import { useWelcome } from './use-welcome';
 
 function formatBirthdayTitle({ displayName: partnerName }: Person): string {
@@ -33,8 +34,10 @@ function WelcomeRows({ onDismiss }: { onDismiss: () => void }): ReactElement {
   const hasFirstDraft = useHasDraft(firstQuestion);
   const anniversaryTitles = useRecords('anniversaries').records.map(({ title }) => title);
   const { editorProps, prefillRecord } = useEditor<Anniversary>();
-  const peopleWithoutBirthday = [partner, viewer].filter(
-    (person) => !anniversaryTitles.includes(formatBirthdayTitle(person)),
+  const peopleWithoutBirthday = [partner, viewer].filter(({ displayName }) =>
+    Object.values(buildBirthdayTitles(displayName)).every(
+      (title) => !anniversaryTitles.includes(title),
+    ),
   );
 
   return (
