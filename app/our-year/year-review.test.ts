@@ -5,8 +5,8 @@ import { buildYearReview } from './year-review';
 
 const YEAR = getRelationshipYear('2023-05-20', 4);
 
-function buildReview(sources) {
-  return buildYearReview(YEAR, {
+function buildReview(sources, year = YEAR) {
+  return buildYearReview(year, {
     ...{ rounds: [], memories: [], gratitudes: [], songs: [], plans: [], reactions: [] },
     ...{ unseenMemoryIds: new Set(), timeZone: 'UTC', today: '2027-01-08' },
     ...sources,
@@ -37,6 +37,31 @@ test.each([
   const { months } = buildReview({ timeZone, gratitudes: [{ createdAt }] });
 
   expect(months[0].gratitudes[0].date).toBe(expectedDate);
+});
+
+describe('a question of the day before a year', () => {
+  function listQuestionDates(year, questionDates) {
+    const answer = { revealedAt: '2026-05-21T12:00:00Z' };
+    const rounds = questionDates.map((questionDate) => ({
+      questionDate,
+      ownAnswer: answer,
+      partnerAnswer: answer,
+    }));
+    const { months } = buildReview({ rounds }, year);
+    return months.flatMap(({ questions }) => questions.map(({ questionDate }) => questionDate));
+  }
+
+  test('opens the first year', () => {
+    const firstYear = getRelationshipYear('2026-05-20', 1);
+
+    const dates = listQuestionDates(firstYear, ['2026-05-20', '2026-05-19', '2026-05-18']);
+
+    expect(dates).toEqual(['2026-05-19', '2026-05-20']);
+  });
+
+  test('is left out of a later year', () => {
+    expect(listQuestionDates(YEAR, ['2026-05-20', '2026-05-19'])).toEqual(['2026-05-20']);
+  });
 });
 
 test('of the capsules, only one that the viewer has opened is included', () => {

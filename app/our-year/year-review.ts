@@ -79,6 +79,18 @@ function buildQuestion(round: QuestionRound, lovedIds: ReadonlySet<string>): Yea
   return { id, questionId, questionDate, date: questionDate, text, answers };
 }
 
+/**
+ * A question's date follows the creating partner's time zone. If a couple pairs on its start date,
+ * that can be the day before, which no year contains, so the question moves to the start date.
+ */
+function clampQuestionDates(questions: YearQuestion[], year: RelationshipYear): YearQuestion[] {
+  if (year.yearNumber > 1) return questions;
+  const dayBeforeStart = addDays(year.firstDate, -1);
+  return questions.map((question) =>
+    question.date === dayBeforeStart ? { ...question, date: year.firstDate } : question,
+  );
+}
+
 /** A plan came true on its target date, unless it was marked as done before that or has none. */
 function getPlanDate(plan: SyncedRecord<'plans'>, { timeZone, today }: YearSources): string {
   // `doneAt` is null for a plan that was marked as done before version 0.2.0.
@@ -120,7 +132,10 @@ function groupByMonth<Item extends { date: string }>(
   { firstDate, lastDate }: RelationshipYear,
 ): Record<string, Item[]> {
   const yearItems = items.filter(({ date }) => date >= firstDate && date <= lastDate);
-  return groupBy(sortBy(yearItems, 'date', 'createdAt'), ({ date }) => `${date.slice(0, 7)}-01`);
+  return groupBy(
+    sortBy(yearItems, 'date', 'questionDate', 'createdAt'),
+    ({ date }) => `${date.slice(0, 7)}-01`,
+  );
 }
 
 export function buildYearReview(year: RelationshipYear, sources: YearSources): YearReview {
@@ -137,7 +152,7 @@ export function buildYearReview(year: RelationshipYear, sources: YearSources): Y
     .map((plan) => ({ ...plan, date: getPlanDate(plan, sources) }));
 
   const memories = groupByMonth(openMemories, year);
-  const questions = groupByMonth(revealedQuestions, year);
+  const questions = groupByMonth(clampQuestionDates(revealedQuestions, year), year);
   const gratitudes = groupByMonth(addCreationDates(sources.gratitudes, year, timeZone), year);
   const songs = groupByMonth(addCreationDates(sources.songs, year, timeZone), year);
   const plans = groupByMonth(donePlans, year);
