@@ -1,8 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createDeferred } from '@/testing/deferred';
+import { buildErrorResponse } from '@/testing/fake-api';
 import { NOW, TODAY } from '@/testing/fixtures';
-import { MEMORY, openMemories } from '@/testing/memories';
+import {
+  addPhotos,
+  CREATE_MEMORY,
+  MEMORY,
+  openMemories,
+  waitForRequestBody,
+} from '@/testing/memories';
 import { addRevealedAnswers } from '@/testing/our-year';
 import { addOwnAnswer } from '@/testing/questions';
 import { findButton, pressButton } from '@/testing/render-app';
@@ -60,6 +67,22 @@ test('a phone whose share sheet cannot save offers a folder', async () => {
   await pressButton('Save to a folder');
 
   expect(environment.adapters.sharing.saveFile).toHaveBeenCalledWith('file:///book.pdf');
+});
+
+test('a photo that is sent but not yet synced is fetched by its server key', async () => {
+  await openMemories(environment, 'New memory');
+  await addPhotos(environment, 1);
+  api.setHandler('GET /sync', () => buildErrorResponse(503, 'service_unavailable'));
+  await pressButton('Save');
+  const { photoKeys } = await waitForRequestBody(environment, CREATE_MEMORY);
+
+  await pressButton(/^Our year/);
+  await pressButton('Save as a book');
+  await waitForHtml();
+
+  expect(downloadFile).toHaveBeenCalledWith(
+    expect.objectContaining({ url: expect.stringContaining(`/media/${photoKeys[0]}?`) }),
+  );
 });
 
 test('a revealed question has both answers', async () => {

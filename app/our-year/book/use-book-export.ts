@@ -4,6 +4,7 @@ import { type DialogOptions, useConfirm } from '@/components/dialog';
 import { PALETTES } from '@/constants/palettes';
 import { usePeople } from '@/hooks/use-couple';
 import { useCoupleNames } from '@/hooks/use-couple-names';
+import { useOutboxEntries } from '@/hooks/use-couple-session';
 import { type FileExport, useFileExport } from '@/hooks/use-file-export';
 import { useToday } from '@/hooks/use-now';
 import { usePhotoPreviews } from '@/hooks/use-photo-previews';
@@ -39,6 +40,13 @@ export function useBookExport(review: YearReview): FileExport {
   const previews = usePhotoPreviews();
   const loadDataUri = usePhotoDataUriLoader();
   const confirmAction = useConfirm();
+  const acknowledgedEntries = useOutboxEntries(({ status }) => status === 'acknowledged');
+
+  /** A record that the server has accepted keeps its local photo keys until the next sync. */
+  function getServerKey(photoKey: string): string {
+    const entry = acknowledgedEntries.find(({ uploadedKeys }) => photoKey in uploadedKeys);
+    return entry?.uploadedKeys[photoKey] ?? photoKey;
+  }
 
   return useFileExport(async (task) => {
     async function loadPhoto({ photoKey, size }: PhotoRequest): Promise<BookPhoto> {
@@ -48,7 +56,7 @@ export function useBookExport(review: YearReview): FileExport {
         photoKey,
         size,
         aspectRatio,
-        dataUri: await loadDataUri(photoKey, size, task.signal),
+        dataUri: await loadDataUri(getServerKey(photoKey), size, task.signal),
       };
     }
 
