@@ -7,6 +7,10 @@ const chromiumPath =
   which.sync('chromium-headless-shell', { nothrow: true }) ??
   which.sync('chromium');
 
+// Pages reload the same bundle for each test. V8 keeps its bytecode instead of parsing it again,
+// and skips the optimizing compilers, whose output a reload discards.
+const V8_FLAGS = '--no-flush-bytecode --no-script-streaming --no-maglev --no-turbofan';
+
 export default defineConfig({
   testDir: 'e2e',
   timeout: 90_000,
@@ -21,6 +25,9 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 20_000,
     permissions: ['clipboard-read', 'clipboard-write'],
-    launchOptions: { executablePath: chromiumPath },
+    launchOptions: {
+      executablePath: chromiumPath,
+      args: ['--disable-gpu', `--js-flags=${V8_FLAGS}`],
+    },
   },
 });

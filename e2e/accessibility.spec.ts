@@ -13,13 +13,18 @@ function createAccessibilityTour(app: AppDriver) {
 
 test.slow();
 
-for (const [areaName, visitArea] of Object.entries(DEMO_COUPLE_TOURS)) {
-  demoTest(`${areaName}: axe finds no violation`, async ({ openApp }) => {
-    const tour = createAccessibilityTour(await openApp());
-    await signInAsNoor(tour);
-    await visitArea(tour);
-  });
-}
+demoTest.describe('the demo couple', () => {
+  // One worker runs these, so that only one server seeds the couple.
+  demoTest.describe.configure({ mode: 'default' });
+
+  for (const [areaName, visitArea] of Object.entries(DEMO_COUPLE_TOURS)) {
+    demoTest(`${areaName}: axe finds no violation`, async ({ openApp }) => {
+      const tour = createAccessibilityTour(await openApp());
+      await signInAsNoor(tour);
+      await visitArea(tour);
+    });
+  }
+});
 
 for (const [areaName, visitArea] of Object.entries(NEW_COUPLE_TOURS)) {
   test(`${areaName}: axe finds no violation`, async ({ openApp }) => {

@@ -1,6 +1,6 @@
 import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
-import { drawPhoto, listImageWidths, pickFiles } from './support/photos';
+import { CAMERA_DIMENSIONS, drawPhoto, listImageWidths, pickFiles } from './support/photos';
 
 async function fillMemoryEditor(app: AppDriver) {
   await app.openTab('Memories');
@@ -12,7 +12,7 @@ async function saveMemoryOffline(app: AppDriver) {
   await app.openTab('Memories');
   await app.setOffline(true);
   await fillMemoryEditor(app);
-  await pickFiles(app, [await drawPhoto(app)]);
+  await pickFiles(app, [await drawPhoto(app, 'image/png', CAMERA_DIMENSIONS)]);
   await app.pressButton('Save');
   await expect(app.getText('Waiting to sync')).toBeVisible();
 }

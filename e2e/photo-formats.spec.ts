@@ -1,6 +1,6 @@
 import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
-import { drawPhoto, listImageWidths, pickFiles } from './support/photos';
+import { CAMERA_DIMENSIONS, drawPhoto, listImageWidths, pickFiles } from './support/photos';
 
 let app: AppDriver;
 
@@ -11,7 +11,7 @@ test.beforeEach(async ({ server, openApp }) => {
 });
 
 test('a 17 MB JPEG is resized and added', async () => {
-  const photo = await drawPhoto(app, 'image/jpeg');
+  const photo = await drawPhoto(app, 'image/jpeg', CAMERA_DIMENSIONS);
 
   await pickFiles(app, [{ ...photo, buffer: Buffer.concat([photo.buffer], 17_000_000) }]);
 

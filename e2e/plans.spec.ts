@@ -168,9 +168,11 @@ test("the partner opens a new song's link outside the app", async ({
 }) => {
   const annApp = await openSegment(ann, 'Plans', 'Vision');
   const benApp = await openSegment(ben, 'Plans', 'Vision');
-  const openedUrls: string[] = [];
-  await benApp.page.exposeFunction('recordUrl', (url: string) => openedUrls.push(url));
-  await benApp.page.evaluate('void (window.open = window.recordUrl)');
+  const openedUrls = await benApp.page.evaluateHandle(() => {
+    const urls: unknown[] = [];
+    window.open = (url) => void urls.push(url);
+    return urls;
+  });
   await annApp.pressButton('Our playlist');
   await benApp.pressButton('Our playlist');
   await annApp.pressButton('Add a song');
@@ -179,5 +181,5 @@ test("the partner opens a new song's link outside the app", async ({
 
   await benApp.page.getByRole('link', { name: 'Listen' }).click();
 
-  await expect.poll(() => openedUrls).toEqual(['https://example.com/t/1']);
+  await expect.poll(() => openedUrls.jsonValue()).toEqual(['https://example.com/t/1']);
 });

@@ -23,8 +23,10 @@ export class AppDriver {
 
   /** Ignores text on inactive tabs and beneath sheets. */
   getText(text: string | RegExp) {
-    const activeElements = this.page.locator(':not([aria-hidden=true] *):visible');
-    return this.page.getByText(text, { exact: true }).and(activeElements);
+    return this.page.getByText(text, { exact: true }).filter({
+      visible: true,
+      hasNot: this.page.locator('xpath=ancestor::*[@aria-hidden="true"]'),
+    });
   }
 
   getButton(name: string | RegExp) {

@@ -1,7 +1,8 @@
 import { test as baseTest } from '@playwright/test';
 
 import { AppDriver, WEB_EXPORT_DIRECTORY } from './app-driver';
-import { createSignedInState } from './stored-session';
+import { PagePool } from './page-pool';
+import { storeSession } from './stored-session';
 import { type ApiUser, TestServer } from './test-server';
 import { startTemporaryServer } from '../../testing/temporary-server';
 
@@ -13,13 +14,14 @@ interface TestFixtures {
   /** Where the server's and every browser's clock start. Set it with `test.use`. */
   startTime: string;
   server: TestServer;
-  /** Opens the app in a browser context of its own, signed in as `user` if one is given. */
+  /** Opens the app with empty storage of its own, signed in as `user` if one is given. */
   openApp: (user?: ApiUser, options?: { locale: string }) => Promise<AppDriver>;
 }
 
 interface WorkerFixtures {
   serverArguments: string[];
   serverUrl: string;
+  pagePool: PagePool;
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
@@ -40,28 +42,32 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
+  pagePool: [
+    ({ browser, serverUrl }, provide) =>
+      provide(new PagePool(browser, `${serverUrl}/metadata.json`)),
+    { scope: 'worker' },
+  ],
+
   server: async ({ serverUrl, startTime }, provide) => {
     const server = new TestServer(serverUrl);
     await server.setClock(new Date(startTime));
     await provide(server);
   },
 
-  openApp: async ({ browser, server, startTime }, provide) => {
-    const apps: AppDriver[] = [];
+  openApp: async ({ pagePool, server, startTime, locale, viewport }, provide, testInfo) => {
     const uncaughtErrors: Error[] = [];
     await provide(async (user, options) => {
-      const storageState = user && (await createSignedInState(user));
-      const page = await browser.newPage({ ...options, storageState });
-      const app = new AppDriver(page, server);
-      apps.push(app);
+      const page = await pagePool.acquirePage(options?.locale ?? locale, viewport);
+      if (user) await storeSession(page, user);
       page.on('pageerror', (error) => uncaughtErrors.push(error));
       await page.clock.install({ time: new Date(startTime) });
       await page.goto(server.url);
       // A signed-in app has no button until its first sync is complete.
       await page.getByRole('button').first().waitFor();
-      return app;
+      return new AppDriver(page, server);
     });
-    await Promise.all(apps.map(({ page }) => page.close()));
+    // After a failure, Playwright records the pages and replaces the worker.
+    if (testInfo.status === testInfo.expectedStatus) await pagePool.releasePages();
     baseTest.expect(uncaughtErrors).toEqual([]);
   },
 });

@@ -9,11 +9,14 @@ interface PhotoFile {
   buffer: Buffer;
 }
 
-/** Resolves to a gradient. */
+/** Larger than the 2,048 px to which the app resizes. */
+export const CAMERA_DIMENSIONS = { width: 3000, height: 2000 };
+
+/** Resolves to a gradient, by default larger than the server's 1,080 px copy. */
 export async function drawPhoto(
   app: AppDriver,
   mimeType = 'image/png',
-  dimensions = { width: 3000, height: 2000 },
+  dimensions = { width: 1200, height: 800 },
 ): Promise<PhotoFile> {
   const dataUrl = await app.page.evaluate(
     ({ type, ...size }) => {

@@ -30,7 +30,7 @@ export async function openLatestPush(app: AppDriver, user: ApiUser) {
 /** Launches `app` with the tap reported before its first render, as on a cold start. */
 export async function launchFromLatestPush(app: AppDriver, user: ApiUser) {
   const push = await waitForLatestPush(user);
-  await app.page.addInitScript((data) => {
+  const initScript = await app.page.addInitScript((data) => {
     Object.defineProperty(window, 'standIns', {
       configurable: true,
       set(standIns) {
@@ -40,4 +40,5 @@ export async function launchFromLatestPush(app: AppDriver, user: ApiUser) {
     });
   }, push.data);
   await app.page.goto(app.server.url);
+  await initScript.dispose();
 }

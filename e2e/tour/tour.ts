@@ -9,6 +9,13 @@ type MessageValues = Record<string, string>;
 /** Longer than any transition. */
 const TRANSITION_TIMEOUT_MS = 500;
 
+/** Runs in the page. CSS animations ignore its clock, and a spinner's never ends. */
+function finishCssAnimations() {
+  for (const animation of document.getAnimations()) {
+    if (animation.effect.getComputedTiming().endTime !== Infinity) animation.finish();
+  }
+}
+
 /** Navigates the app in any language. Each `message` is the English text in the catalogues. */
 export class Tour {
   readonly translate: ReturnType<typeof createTranslator>;
@@ -23,6 +30,7 @@ export class Tour {
 
   async inspectScreen(screenName: string) {
     await this.app.page.clock.runFor(TRANSITION_TIMEOUT_MS);
+    await this.app.page.evaluate(finishCssAnimations);
     await this.onScreen(screenName);
   }
 
