@@ -24,7 +24,7 @@ from twinleaf.core.settings import Settings
 from twinleaf.core.subscriptions import SubscriptionRegistry
 from twinleaf.events.listener import listen_for_events
 from twinleaf.gateways.blob_store import create_blob_store
-from twinleaf.jobs import create_scheduler
+from twinleaf.jobs import run_scheduler
 from twinleaf.questions.bank import read_bank_file, store_bank
 from twinleaf.rate_limits.write_limiter import WriteLimiter
 from twinleaf.records.idempotency import ReplayedRequest, handle_replayed_request
@@ -46,10 +46,9 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
         is_listening = asyncio.Event()
         listener = task_group.create_task(listen_for_events(context, is_listening))
         await is_listening.wait()
-        app.state.scheduler = create_scheduler(context)
-        app.state.scheduler.start()
-        yield
-        app.state.scheduler.shutdown()
+        async with run_scheduler(context) as scheduler:
+            app.state.scheduler = scheduler
+            yield
         listener.cancel()
     await context.database.close_pools()
 

@@ -1,6 +1,9 @@
 """Scheduled work. Every worker runs every job, so each job must tolerate concurrent runs."""
 
+import asyncio
 import logging
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager, suppress
 from datetime import UTC, datetime
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
@@ -41,14 +44,39 @@ INTERVAL_SECONDS_BY_JOB = {
 }
 
 
-def create_scheduler(context: AppContext) -> AsyncIOScheduler:
+@asynccontextmanager
+async def run_scheduler(context: AppContext) -> AsyncIterator[AsyncIOScheduler]:
+    """On exit, cancel the running jobs and wait until they have released their connections."""
+    running_tasks: set[asyncio.Task[object]] = set()
+
+    async def run_job(job: Callable[[AppContext], Awaitable[None]]) -> None:
+        task = asyncio.current_task()
+        assert task is not None
+        running_tasks.add(task)
+        task.add_done_callback(running_tasks.remove)
+        # APScheduler cancels this task at shutdown, and would log that as a failure of the job.
+        with suppress(asyncio.CancelledError):
+            await job(context)
+
     # A backlog makes a job outlast its interval, and APScheduler would warn of each skipped run.
     logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
     # Without a misfire_grace_time of None, a run that starts over 1 s late is dropped.
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for job, interval_seconds in INTERVAL_SECONDS_BY_JOB.items():
-        # The first run is immediate, to do the work that became due while the server was down.
         scheduler.add_job(
-            job, "interval", [context], seconds=interval_seconds, next_run_time=datetime.now(UTC)
+            run_job,
+            "interval",
+            [job],
+            name=job.__name__,
+            seconds=interval_seconds,
+            # The first run is immediate, to do the work that became due while the server was down.
+            next_run_time=datetime.now(UTC),
         )
-    return scheduler
+    scheduler.start()
+    try:
+        yield scheduler
+    finally:
+        # shutdown() takes effect in a later iteration of the event loop, and pause() at once.
+        scheduler.pause()
+        scheduler.shutdown()
+        await asyncio.gather(*running_tasks)

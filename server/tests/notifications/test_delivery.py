@@ -7,8 +7,10 @@ from uuid import UUID, uuid4
 import pytest
 from sqlalchemy import delete, select
 
+from dev.fakes import FakePushGateway
 from dev.populated_couple import unpair_user
 from tests.support.stored_data import find_rows_containing
+from twinleaf.app import create_app, lifespan
 from twinleaf.jobs import delete_expired_rows
 from twinleaf.notifications import delivery
 from twinleaf.notifications.delivery import CLAIM_DURATION, claim_due_pushes, send_due_pushes
@@ -43,6 +45,20 @@ async def failed_push(ann, push_gateway, monkeypatch):
     with monkeypatch.context() as patch:
         patch.setattr(push_gateway, "send", raise_connection_error)
         await ann.create_record("check-ins", mood=4)
+
+
+async def stop_worker_during_attempt(context):
+    """Start another worker, and shut it down while its gateway is sending a due push."""
+    is_sending = asyncio.Event()
+
+    class StalledPushGateway(FakePushGateway):
+        async def send(self, user_id, payload):
+            is_sending.set()
+            await asyncio.Future()
+
+    app = create_app(context.settings, context.mailer, StalledPushGateway(), context.clock)
+    async with lifespan(app):
+        await asyncio.wait_for(is_sending.wait(), timeout=10)
 
 
 async def test_failed_push_is_retried(context, failed_push, push_gateway):
@@ -116,6 +132,23 @@ async def test_claimed_push_is_hidden_from_other_workers(context, ben, push_gate
 async def test_push_of_a_stopped_worker_is_sent_after_its_claim(context, ben, push_gateway):
     await store_capsule_pushes(context, ben, 1)
     await claim_due_pushes(context)
+
+    await run_job_after(context, CLAIM_DURATION)
+
+    assert len(push_gateway.sent_pushes) == 1
+
+
+async def test_shutdown_during_an_attempt_logs_nothing(context, ben, log_output):
+    await store_capsule_pushes(context, ben, 1)
+
+    await stop_worker_during_attempt(context)
+
+    assert log_output.getvalue() == ""
+
+
+async def test_push_interrupted_by_shutdown_is_sent_after_its_claim(context, ben, push_gateway):
+    await store_capsule_pushes(context, ben, 1)
+    await stop_worker_during_attempt(context)
 
     await run_job_after(context, CLAIM_DURATION)
 
