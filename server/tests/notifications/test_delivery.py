@@ -16,14 +16,15 @@ from twinleaf.notifications import delivery
 from twinleaf.notifications.delivery import CLAIM_DURATION, claim_due_pushes, send_due_pushes
 from twinleaf.notifications.messages import Notification, build_capsule_notification
 from twinleaf.notifications.models import Push
-from twinleaf.notifications.service import PUSH_LIFETIME, build_push
+from twinleaf.notifications.service import PUSH_LIFETIME, enqueue_push
 
 
 async def store_pushes(context, user, notifications):
     couple_id, user_id = UUID(user.couple_id), UUID(user.id)
-    async with context.database.sessions.begin() as session:
+    async with context.database.engine.begin() as connection:
         for notification in notifications:
-            session.add(build_push(notification, couple_id, user_id, "en", context.clock.get_now()))
+            now = context.clock.get_now()
+            await enqueue_push(connection, notification, couple_id, user_id, now)
 
 
 async def store_capsule_pushes(context, user, push_count):

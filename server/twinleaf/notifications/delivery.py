@@ -2,13 +2,14 @@
 
 import asyncio
 import logging
-from collections.abc import Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import Row, all_, case, func, select, update
+from sqlalchemy import all_, bindparam, case, func, select, update
 
 from twinleaf.core.context import AppContext
+from twinleaf.core.driver_queries import DriverQuery
 from twinleaf.core.push import PushPayload
 from twinleaf.notifications.models import Device, Push
 from twinleaf.notifications.schemas import SETTING_NAMES_BY_KIND
@@ -36,58 +37,78 @@ SELECT_ENDPOINT_IDS = (
     )
     .scalar_subquery()
 )
+# PostgreSQL evaluates a CTE that locks rows only once, which keeps the limit exact.
+DUE_PUSHES = (
+    select(Push.id, Push.next_attempt_at, SELECT_ENDPOINT_IDS.label("endpoint_ids"))
+    .where(Push.next_attempt_at <= bindparam("now"))
+    .order_by(Push.priority, Push.next_attempt_at)
+    .limit(MAX_CONCURRENT_PUSHES)
+    .with_for_update(of=Push, skip_locked=True)
+    .cte("due_pushes")
+)
+CLAIMED_PUSHES = (
+    update(Push)
+    .where(Push.id == DUE_PUSHES.c.id)
+    .values(attempt_count=Push.attempt_count + 1, next_attempt_at=bindparam("claimed_until"))
+    .returning(Push, DUE_PUSHES.c.next_attempt_at.label("due_at"), DUE_PUSHES.c.endpoint_ids)
+    .cte("claimed_pushes")
+)
+CLAIM_PUSHES = DriverQuery(
+    select(CLAIMED_PUSHES).order_by(CLAIMED_PUSHES.c.priority, CLAIMED_PUSHES.c.due_at)
+)
 
 
 async def send_due_pushes(context: AppContext) -> None:
-    while rows := await claim_due_pushes(context):
-        await asyncio.gather(*(attempt_push(context, *row) for row in rows))
-        async with context.database.sessions.begin() as session:
-            # Unlike a flush, this tolerates a row that was deleted with its account meanwhile.
-            await session.execute(
-                update(Push).where(Push.next_attempt_at.is_not(None)),
-                [
-                    {
-                        "id": push.id,
-                        "next_attempt_at": push.next_attempt_at,
-                        "content": push.content,
-                    }
-                    for push, _ in rows
-                ],
-                execution_options={"synchronize_session": None},
-            )
+    while pushes := await claim_due_pushes(context):
+        results = await asyncio.gather(*(attempt_push(context, push) for push in pushes))
+        retry_times_by_id = {
+            push.id: retry_at for push, retry_at in zip(pushes, results, strict=True)
+        }
+        await store_attempt_results(context, retry_times_by_id)
 
 
-async def claim_due_pushes(context: AppContext) -> Sequence[Row[Push, Any]]:
-    """Return the most urgent pushes with their endpoint ids, and hide them from other workers."""
+async def claim_due_pushes(context: AppContext) -> list[Any]:
+    """Return the most urgent pushes with their `endpoint_ids`, and hide them from other workers."""
     now = context.clock.get_now()
-    async with context.database.sessions.begin() as session:
-        result = await session.execute(
-            select(Push, SELECT_ENDPOINT_IDS)
-            .where(Push.next_attempt_at <= now)
-            .order_by(Push.priority, Push.next_attempt_at)
-            .limit(MAX_CONCURRENT_PUSHES)
-            .with_for_update(of=Push, skip_locked=True)
-        )
-        rows = result.all()
-        for push, _ in rows:
-            push.attempt_count += 1
-            push.next_attempt_at = now + CLAIM_DURATION
-    return rows
+    parameters = {"now": now, "claimed_until": now + CLAIM_DURATION}
+    async with context.database.autocommit_engine.connect() as connection:
+        return await CLAIM_PUSHES.fetch_rows(connection, parameters)
 
 
-async def attempt_push(context: AppContext, push: Push, endpoint_ids: list[str] | None) -> None:
-    """Mark `push` as finished, or schedule its retry if the gateway fails."""
+async def attempt_push(context: AppContext, push: Any) -> datetime | None:
+    """Send a row of CLAIM_PUSHES. Return the time of its retry if the gateway fails."""
     try:
-        if endpoint_ids and push.content and context.clock.get_now() < push.expires_at:
-            payload = PushPayload(endpoint_ids, **push.content)
+        if push.endpoint_ids and push.content and context.clock.get_now() < push.expires_at:
+            payload = PushPayload(push.endpoint_ids, **push.content)
             async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
                 await context.push_gateway.send(push.user_id, payload)
     except Exception as error:
         message = "Push of kind=%s to userId=%s failed with %s in attempt=%d"
         logger.warning(message, push.kind, push.user_id, type(error).__name__, push.attempt_count)
-        push.next_attempt_at = context.clock.get_now() + calculate_retry_delay(push.attempt_count)
-    else:
-        push.next_attempt_at = push.content = None
+        return context.clock.get_now() + calculate_retry_delay(push.attempt_count)
+    return None
+
+
+async def store_attempt_results(
+    context: AppContext, retry_times_by_id: dict[UUID, datetime | None]
+) -> None:
+    """Finish each push that has no retry time, and reschedule the others."""
+    finished_ids = [id for id, retry_at in retry_times_by_id.items() if retry_at is None]
+    # Another worker can have finished a push whose claim expired.
+    update_pending = update(Push).where(Push.next_attempt_at.is_not(None))
+    async with context.database.engine.begin() as connection:
+        await connection.execute(
+            update_pending.where(Push.id.in_(finished_ids)).values(
+                next_attempt_at=None, content=None
+            )
+        )
+        retries = [
+            {"push_id": id, "next_attempt_at": retry_at}
+            for id, retry_at in retry_times_by_id.items()
+            if retry_at
+        ]
+        if retries:
+            await connection.execute(update_pending.where(Push.id == bindparam("push_id")), retries)
 
 
 def calculate_retry_delay(attempt_count: int) -> timedelta:

@@ -1,15 +1,33 @@
 """Stores each push in the transaction that causes it. `delivery.py` sends it."""
 
 from datetime import datetime, timedelta
-from uuid import UUID, uuid4
+from typing import Any
+from uuid import UUID
 
 from psycopg.types.json import Jsonb
-from sqlalchemy import bindparam, exists, func, insert, select, update
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Integer,
+    LargeBinary,
+    Text,
+    Uuid,
+    bindparam,
+    exists,
+    func,
+    insert,
+    literal,
+    or_,
+    select,
+    update,
+)
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy.sql.dml import ReturningInsert
 
 from twinleaf.core.driver_queries import DriverQuery
 from twinleaf.core.hashing import compute_keyed_hash
-from twinleaf.core.locales import Locale
+from twinleaf.core.locales import LOCALES
 from twinleaf.notifications.messages import Notification, NotificationKind
 from twinleaf.notifications.models import Push
 from twinleaf.rate_limits.service import HOUR
@@ -23,29 +41,49 @@ MAX_PUSHES_PER_HOUR = 120
 PRIORITIES_BY_KIND: dict[NotificationKind, int] = {"signal": 0, "capsule": 2}
 DEFAULT_PRIORITY = 1
 
-EXTEND_OPEN_BURST = (
-    update(Push)
-    .where(
-        Push.user_id == bindparam("recipient_id"),
-        Push.burst_key_hash == bindparam("key_hash"),
-        Push.burst_ends_at > bindparam("now"),
+
+def build_push_insert() -> ReturningInsert[UUID]:
+    """Extend the open burst, or else insert a push if the recipient is within the hourly limit."""
+    now = bindparam("now", type_=DateTime(timezone=True))
+    recipient_id = bindparam("recipient_id", type_=Uuid())
+    key_hash = bindparam("key_hash").cast(LargeBinary)
+    ends_at = bindparam("ends_at", type_=DateTime(timezone=True))
+    kind = bindparam("kind", type_=Text())
+    extended_burst = (
+        update(Push)
+        .where(
+            Push.user_id == recipient_id, Push.burst_key_hash == key_hash, Push.burst_ends_at > now
+        )
+        .values(burst_ends_at=ends_at)
+        .returning(Push.id)
+        .cte("extended_burst")
     )
-    .values(burst_ends_at=bindparam("ends_at"))
-    .returning(Push.id)
-)
-PREPARE_PUSH = DriverQuery(
-    select(
-        User.locale,
-        exists(EXTEND_OPEN_BURST.cte("extended_burst")).label("is_burst_open"),
-        select(func.count())
-        .where(Push.user_id == User.id, Push.created_at > bindparam("since"), Push.kind != "signal")
-        .label("recent_push_count"),
-    ).where(User.id == bindparam("recipient_id"))
-)
-COLUMN_NAMES = Push.__table__.c.keys()
-INSERT_PUSH = DriverQuery(
-    insert(Push).values({name: bindparam(name) for name in COLUMN_NAMES}).returning(Push.id)
-)
+    recent_push_count = select(func.count()).where(
+        Push.user_id == recipient_id, Push.created_at > now - HOUR, Push.kind != "signal"
+    )
+    values: dict[str, ColumnElement[Any]] = {
+        "id": func.gen_random_uuid(),
+        "couple_id": bindparam("couple_id", type_=Uuid()),
+        "user_id": recipient_id,
+        "kind": kind,
+        "content": bindparam("contents_by_locale", type_=JSONB()).op("->")(User.locale),
+        "priority": bindparam("priority", type_=Integer()),
+        "attempt_count": literal(0),
+        "created_at": now,
+        "next_attempt_at": now,
+        "expires_at": now + PUSH_LIFETIME,
+        "burst_key_hash": key_hash,
+        "burst_ends_at": ends_at,
+    }
+    push = select(*(value.label(name) for name, value in values.items())).where(
+        User.id == recipient_id,
+        ~exists(extended_burst),
+        or_(kind == "signal", recent_push_count.scalar_subquery() < bindparam("max_push_count")),
+    )
+    return insert(Push).from_select(list(values), push).returning(Push.id)
+
+
+INSERT_PUSH = DriverQuery(build_push_insert())
 
 
 async def notify_partner(write: CoupleWrite, notification: Notification) -> None:
@@ -69,40 +107,20 @@ async def enqueue_push(
 
     `connection` must hold the couple's lock.
     """
-    burst_ends_at = now + notification.burst.idle_timeout if notification.burst else None
-    parameters = {
-        "recipient_id": user_id,
-        "key_hash": burst_key_hash,
-        "ends_at": burst_ends_at,
-        "now": now,
-        "since": now - HOUR,
-    }
-    recipient = await PREPARE_PUSH.fetch_first_row(connection, parameters)
-    is_limited = (
-        notification.kind != "signal" and recipient.recent_push_count >= MAX_PUSHES_PER_HOUR
-    )
-    if recipient.is_burst_open or is_limited:
-        return
-
-    push = build_push(notification, couple_id, user_id, recipient.locale, now)
-    push.burst_key_hash, push.burst_ends_at = burst_key_hash, burst_ends_at
-    values = {name: getattr(push, name) for name in COLUMN_NAMES}
-    await INSERT_PUSH.fetch_rows(connection, {**values, "content": Jsonb(push.content)})
-
-
-def build_push(
-    notification: Notification, couple_id: UUID, user_id: UUID, locale: Locale, now: datetime
-) -> Push:
     data = {"kind": notification.kind, "coupleId": str(couple_id), **notification.target}
-    return Push(
-        id=uuid4(),
-        couple_id=couple_id,
-        user_id=user_id,
-        kind=notification.kind,
-        content={**notification.render_text(locale), "data": data},
-        priority=PRIORITIES_BY_KIND.get(notification.kind, DEFAULT_PRIORITY),
-        attempt_count=0,
-        created_at=now,
-        next_attempt_at=now,
-        expires_at=now + PUSH_LIFETIME,
-    )
+    # Rendering every locale is cheaper than a round trip that reads the recipient's.
+    contents_by_locale = {
+        locale: {**notification.render_text(locale), "data": data} for locale in LOCALES
+    }
+    parameters = {
+        "couple_id": couple_id,
+        "recipient_id": user_id,
+        "kind": notification.kind,
+        "contents_by_locale": Jsonb(contents_by_locale),
+        "priority": PRIORITIES_BY_KIND.get(notification.kind, DEFAULT_PRIORITY),
+        "key_hash": burst_key_hash,
+        "ends_at": now + notification.burst.idle_timeout if notification.burst else None,
+        "max_push_count": MAX_PUSHES_PER_HOUR,
+        "now": now,
+    }
+    await INSERT_PUSH.fetch_first_row(connection, parameters)
