@@ -64,6 +64,8 @@ def create_api() -> FastAPI:
         # The interactive pages load scripts from a CDN.
         docs_url=None,
         redoc_url=None,
+        # Otherwise FastAPI looks for an OpenTelemetry provider on every request.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": ERROR_RESPONSE, "5XX": ERROR_RESPONSE},
         exception_handlers={ReplayedRequest: handle_replayed_request},

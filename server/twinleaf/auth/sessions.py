@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from functools import lru_cache
+from functools import cache, lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -74,6 +74,7 @@ class SuspendedMember(Principal):
     partner_id: UUID
 
 
+@cache
 def load_signing_key(secret: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret.get_secret_value(), TOKEN_ALGORITHM)
 

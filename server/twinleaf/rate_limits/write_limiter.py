@@ -3,7 +3,7 @@
 import asyncio
 from collections import Counter
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, nullcontext
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -24,18 +24,15 @@ class WriteQueue:
         self.slots = asyncio.Semaphore(MAX_CONCURRENT_WRITES)
         self.pending_count = 0
 
-    @asynccontextmanager
-    async def hold_slot(self) -> AsyncIterator[None]:
+    async def acquire_slot(self) -> None:
+        # A free slot needs no timer.
+        timeout = asyncio.timeout(QUEUE_TIMEOUT_SECONDS) if self.slots.locked() else nullcontext()
         try:
-            async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
+            async with timeout:
                 await self.slots.acquire()
         except TimeoutError as error:
             message = f"The caller's earlier writes did not end within {QUEUE_TIMEOUT_SECONDS} s"
             raise ApiError(503, "service_unavailable", message) from error
-        try:
-            yield
-        finally:
-            self.slots.release()
 
 
 class WriteLimiter:
@@ -66,8 +63,11 @@ class WriteLimiter:
             raise build_rate_limit_error("pending_writes", MAX_PENDING_WRITES, timedelta(seconds=1))
         queue.pending_count += 1
         try:
-            async with queue.hold_slot():
+            await queue.acquire_slot()
+            try:
                 yield
+            finally:
+                queue.slots.release()
         finally:
             queue.pending_count -= 1
             if queue.pending_count == 0:

@@ -49,7 +49,7 @@ async def insert_row(write: CoupleWrite, model: type[CoupleRecord], row: RecordR
     item_parameters = build_created_item_parameters(write, model, row)
     query = build_insert_query(model, tuple(row), bool(item_parameters))
     parameters = {f"new_{name}": value for name, value in row.items()}
-    if not await query.fetch_rows(write.connection, {**parameters, **item_parameters}):
+    if not await query.fetch_first_row(write.connection, {**parameters, **item_parameters}):
         raise build_duplicate_error(model, row["id"])
 
 

@@ -190,7 +190,9 @@ class UnseenItems:
         }
 
     async def add_item(self, record_id: UUID, now: datetime) -> None:
-        await INSERT_ITEM.fetch_rows(self.connection, self.build_item_parameters(record_id, now))
+        await INSERT_ITEM.fetch_first_row(
+            self.connection, self.build_item_parameters(record_id, now)
+        )
 
     async def remove_items(self, record_ids: Sequence[UUID]) -> None:
         if not record_ids:

@@ -21,7 +21,7 @@ from twinleaf.auth.dependencies import (
 )
 from twinleaf.auth.sessions import PRINCIPAL_STATEMENT, Member, authenticate_row, decode_token
 from twinleaf.core.context import AppContext, get_context
-from twinleaf.core.driver_queries import DriverQuery
+from twinleaf.core.driver_queries import DriverQuery, begin_driver_transaction
 from twinleaf.core.events import build_notify_call, publish_event
 from twinleaf.couples.models import Couple
 from twinleaf.couples.service import (
@@ -125,7 +125,7 @@ async def begin_couple_write(
         "checkpoint_id": uuid4(),
         "request_digest": request_digest,
     }
-    async with context.database.engine.begin() as connection:
+    async with begin_driver_transaction(context.database.engine) as connection:
         # Round trips are most of the cost of a write. Each refusal below rolls this one back.
         row = await BEGIN_WRITE.fetch_first_row(connection, parameters)
         now = context.clock.get_now()
