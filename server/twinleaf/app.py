@@ -2,9 +2,9 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-from fastapi import Depends, FastAPI
+from fastapi import FastAPI
 
-from twinleaf.auth.write_limits import limit_user_writes
+from twinleaf.auth.write_limits import list_limit_dependencies
 from twinleaf.core.api_version import (
     API_VERSION,
     API_VERSION_HEADER,
@@ -60,7 +60,6 @@ def create_api() -> FastAPI:
         version=str(API_VERSION),
         description=f"`info.version` is the value of the `{API_VERSION_HEADER}` header.",
         lifespan=lifespan,
-        dependencies=[Depends(limit_user_writes, scope="function")],
         # The interactive pages load scripts from a CDN.
         docs_url=None,
         redoc_url=None,
@@ -77,7 +76,7 @@ def create_api() -> FastAPI:
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(VersionHeaderMiddleware)
     for router in ROUTERS:
-        app.include_router(router)
+        app.include_router(router, dependencies=list_limit_dependencies(router))
     return app
 
 

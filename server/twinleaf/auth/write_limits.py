@@ -1,6 +1,8 @@
 from collections.abc import AsyncIterator
 
+from fastapi import APIRouter, Depends, params
 from fastapi.requests import HTTPConnection
+from fastapi.routing import iter_route_contexts
 from fastapi.security.utils import get_authorization_scheme_param
 
 from twinleaf.auth.sessions import decode_token
@@ -40,3 +42,10 @@ async def limit_user_writes(connection: HTTPConnection) -> AsyncIterator[None]:
         if error.status_code == 401:
             limiter.refund_write(user_id)
         raise
+
+
+def list_limit_dependencies(router: APIRouter) -> list[params.Depends]:
+    """A router that only reads has none, because FastAPI resolves them on every request."""
+    routes = iter_route_contexts(router.routes)
+    has_writes = any(WRITE_METHODS.intersection(route.methods or ()) for route in routes)
+    return [Depends(limit_user_writes, scope="function")] if has_writes else []

@@ -28,6 +28,8 @@ def format_stack(error: BaseException | None) -> str:
 
 
 def configure_logging() -> None:
+    # The format has none of these fields, which logging otherwise looks up for every request.
+    logging.logThreads = logging.logProcesses = logging.logMultiprocessing = False
     handler = logging.StreamHandler()
     handler.setFormatter(RedactingFormatter())
     logging.basicConfig(level=logging.WARNING, handlers=[handler])

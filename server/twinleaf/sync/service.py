@@ -38,7 +38,9 @@ SELECT_COUPLE = DriverQuery(
 )
 # Every list of a page is ordered, because an update changes a row's physical position.
 SELECT_MEMBERS = DriverQuery(
-    select(User).where(User.couple_id == bindparam("couple_id")).order_by(User.id)
+    select(User.id, User.display_name, User.photo_key, User.time_zone)
+    .where(User.couple_id == bindparam("couple_id"))
+    .order_by(User.id)
 )
 
 
