@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from twinleaf.gratitudes.models import Gratitude
 from twinleaf.gratitudes.schemas import GratitudeCreate, GratitudeUpdate
 from twinleaf.notifications.messages import build_record_notification
-from twinleaf.notifications.service import notify_partner
+from twinleaf.notifications.service import build_partner_push
 from twinleaf.records.schemas import RecordCreated
 from twinleaf.records.service import create_record, get_own_record, update_record
 from twinleaf.records.writes import CoupleWriteDep
@@ -16,8 +16,8 @@ router = APIRouter(prefix="/couples/{coupleId}/gratitudes", tags=["gratitudes"])
 
 @router.post("", status_code=201)
 async def create_gratitude(body: GratitudeCreate, write: CoupleWriteDep) -> RecordCreated:
-    await notify_partner(write, build_record_notification("gratitude", write.member, body.id))
-    return await create_record(write, Gratitude, body)
+    push = build_partner_push(write, build_record_notification("gratitude", write.member, body.id))
+    return await create_record(write, Gratitude, body, push)
 
 
 @router.patch("/{id}", status_code=204)

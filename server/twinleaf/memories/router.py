@@ -11,7 +11,7 @@ from twinleaf.memories.models import Memory
 from twinleaf.memories.schemas import MemoryCreate, MemoryRead, MemoryUpdate
 from twinleaf.memories.visibility import MEMORY_RECORD_TYPE
 from twinleaf.notifications.messages import build_record_notification
-from twinleaf.notifications.service import notify_partner
+from twinleaf.notifications.service import build_partner_push
 from twinleaf.records.schemas import RecordCreated, Viewer
 from twinleaf.records.service import (
     build_not_found_error,
@@ -38,9 +38,9 @@ async def create_memory(body: MemoryCreate, write: CoupleWriteDep) -> RecordCrea
     created_at = get_created_at(write, body)
     if body.opens_at is not None:
         validate_open_date(body.opens_at, created_at, write.member.time_zone)
-    if not body.is_capsule:
-        await notify_partner(write, build_record_notification("memory", write.member, body.id))
-    return await create_record(write, Memory, body, updated_at=created_at)
+    notification = build_record_notification("memory", write.member, body.id)
+    push = None if body.is_capsule else build_partner_push(write, notification)
+    return await create_record(write, Memory, body, push, updated_at=created_at)
 
 
 @router.get("/{id}")

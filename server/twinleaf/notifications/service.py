@@ -25,12 +25,13 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.sql.dml import ReturningInsert
 
-from twinleaf.core.driver_queries import DriverQuery
+from twinleaf.core.driver_queries import DriverQuery, Parameters
 from twinleaf.core.hashing import compute_keyed_hash
 from twinleaf.core.locales import LOCALES
 from twinleaf.notifications.messages import Notification, NotificationKind
 from twinleaf.notifications.models import Push
 from twinleaf.rate_limits.service import HOUR
+from twinleaf.records.side_effects import SideEffect
 from twinleaf.records.writes import CoupleWrite
 from twinleaf.users.models import User
 
@@ -83,16 +84,24 @@ def build_push_insert() -> ReturningInsert[UUID]:
     return insert(Push).from_select(list(values), push).returning(Push.id)
 
 
-INSERT_PUSH = DriverQuery(build_push_insert())
+PUSH_STATEMENT = build_push_insert()
+INSERT_PUSH = DriverQuery(PUSH_STATEMENT)
 
 
-async def notify_partner(write: CoupleWrite, notification: Notification) -> None:
+def build_partner_push(write: CoupleWrite, notification: Notification) -> SideEffect:
+    """Return a push for `create_record` to store."""
     couple_id, partner_id = write.member.couple_id, write.member.partner_id
     key_hash = None
     if notification.burst:
         burst_key = f"{couple_id}:{notification.kind}:{notification.burst.key}"
         key_hash = compute_keyed_hash(write.context.settings, burst_key)
-    await enqueue_push(write.connection, notification, couple_id, partner_id, write.now, key_hash)
+    parameters = build_push_parameters(notification, couple_id, partner_id, write.now, key_hash)
+    return SideEffect(PUSH_STATEMENT, parameters)
+
+
+async def notify_partner(write: CoupleWrite, notification: Notification) -> None:
+    push = build_partner_push(write, notification)
+    await INSERT_PUSH.fetch_first_row(write.connection, push.parameters)
 
 
 async def enqueue_push(
@@ -101,18 +110,25 @@ async def enqueue_push(
     couple_id: UUID,
     user_id: UUID,
     now: datetime,
-    burst_key_hash: bytes | None = None,
 ) -> None:
-    """Store a push, unless it continues a burst or exceeds the hourly limit.
+    """Store a push outside a `CoupleWrite`. `connection` must hold the couple's lock."""
+    parameters = build_push_parameters(notification, couple_id, user_id, now)
+    await INSERT_PUSH.fetch_first_row(connection, parameters)
 
-    `connection` must hold the couple's lock.
-    """
+
+def build_push_parameters(
+    notification: Notification,
+    couple_id: UUID,
+    user_id: UUID,
+    now: datetime,
+    burst_key_hash: bytes | None = None,
+) -> Parameters:
     data = {"kind": notification.kind, "coupleId": str(couple_id), **notification.target}
     # Rendering every locale is cheaper than a round trip that reads the recipient's.
     contents_by_locale = {
         locale: {**notification.render_text(locale), "data": data} for locale in LOCALES
     }
-    parameters = {
+    return {
         "couple_id": couple_id,
         "recipient_id": user_id,
         "kind": notification.kind,
@@ -123,4 +139,3 @@ async def enqueue_push(
         "max_push_count": MAX_PUSHES_PER_HOUR,
         "now": now,
     }
-    await INSERT_PUSH.fetch_first_row(connection, parameters)

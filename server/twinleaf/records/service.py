@@ -2,11 +2,12 @@
 
 from datetime import datetime
 from functools import cache
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID
 
 from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.sql.dml import ReturningInsert
 
 from twinleaf.core.driver_queries import DriverQuery
 from twinleaf.core.errors import ApiError
@@ -15,11 +16,8 @@ from twinleaf.records.attachments import list_photo_keys, set_parent_photos
 from twinleaf.records.models import UNSHARED_VERSION, CoupleRecord, Tombstone, get_collection_name
 from twinleaf.records.private_changes import store_private_change
 from twinleaf.records.schemas import RecordCreate, RecordCreated, RecordRow
-from twinleaf.records.unseen_items import (
-    build_created_item_parameters,
-    build_item_insert,
-    retract_record,
-)
+from twinleaf.records.side_effects import SideEffect
+from twinleaf.records.unseen_items import build_created_item, retract_record
 from twinleaf.records.writes import CoupleWrite
 
 RecordT = TypeVar("RecordT", bound=CoupleRecord)
@@ -31,7 +29,9 @@ def get_created_at(write: CoupleWrite, body: RecordCreate) -> datetime:
 
 @cache
 def build_insert_query(
-    model: type[CoupleRecord], column_names: tuple[str, ...], has_unseen_item: bool
+    model: type[CoupleRecord],
+    column_names: tuple[str, ...],
+    side_statements: tuple[ReturningInsert[Any], ...],
 ) -> DriverQuery:
     statement = (
         insert(model)
@@ -39,22 +39,30 @@ def build_insert_query(
         .on_conflict_do_nothing(index_elements=["couple_id", "id"])
         .returning(model.id)
     )
-    if has_unseen_item:
-        statement = statement.add_cte(build_item_insert().cte("item_changes"))
-    return DriverQuery(statement)
+    return DriverQuery(statement.add_cte(*(side.cte() for side in side_statements)))
 
 
-async def insert_row(write: CoupleWrite, model: type[CoupleRecord], row: RecordRow) -> None:
-    """Insert `row` and any unseen item of the partner, in one round trip."""
-    item_parameters = build_created_item_parameters(write, model, row)
-    query = build_insert_query(model, tuple(row), bool(item_parameters))
+async def insert_row(
+    write: CoupleWrite, model: type[CoupleRecord], row: RecordRow, push: SideEffect | None = None
+) -> None:
+    """Insert `row` with any unseen item of the partner and any `push`, in one round trip."""
+    side_effects = [effect for effect in (build_created_item(write, model, row), push) if effect]
+    statements = tuple(effect.statement for effect in side_effects)
     parameters = {f"new_{name}": value for name, value in row.items()}
-    if not await query.fetch_first_row(write.connection, {**parameters, **item_parameters}):
+    for effect in side_effects:
+        parameters.update(effect.parameters)
+    query = build_insert_query(model, tuple(row), statements)
+    if not await query.fetch_first_row(write.connection, parameters):
         raise build_duplicate_error(model, row["id"])
 
 
 async def create_record(
-    write: CoupleWrite, model: type[CoupleRecord], body: RecordCreate, **extra_values: object
+    write: CoupleWrite,
+    model: type[CoupleRecord],
+    body: RecordCreate,
+    push: SideEffect | None = None,
+    /,
+    **extra_values: object,
 ) -> RecordCreated:
     """Insert the fields of `body`, plus the server-computed columns in `extra_values`."""
     values = {
@@ -65,7 +73,7 @@ async def create_record(
         "version": UNSHARED_VERSION if write.is_private else write.version,
         "created_at": get_created_at(write, body),
     }
-    await insert_row(write, model, values)
+    await insert_row(write, model, values, push)
     if write.is_private:
         await store_private_change(write, model, body.id)
     if photo_keys := list_photo_keys(model, values):

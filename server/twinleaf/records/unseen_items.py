@@ -37,6 +37,7 @@ from twinleaf.records.private_changes import (
     store_private_changes,
 )
 from twinleaf.records.schemas import RecordRow
+from twinleaf.records.side_effects import SideEffect
 from twinleaf.records.writes import CoupleWrite
 
 SeenCollection = Literal[
@@ -116,22 +117,24 @@ def build_item_insert() -> ReturningInsert[int]:
     return build_changes_upsert(changed_items.subquery())
 
 
-INSERT_ITEM = DriverQuery(build_item_insert())
+ITEM_STATEMENT = build_item_insert()
+INSERT_ITEM = DriverQuery(ITEM_STATEMENT)
 
 
-def build_created_item_parameters(
+def build_created_item(
     write: CoupleWrite, model: type[CoupleRecord], row: RecordRow
-) -> Parameters:
+) -> SideEffect | None:
     """Describe the partner's item. A record whose content becomes visible only later has none."""
     collection = get_collection_name(model)
     is_hidden = write.is_private or collection == "answers" or row.get("is_capsule")
     if is_hidden or collection not in get_args(SeenCollection):
-        return {}
+        return None
     member = write.member
     items = UnseenItems(write.connection, member.couple_id, member.partner_id, collection)
-    return items.build_item_parameters(
+    parameters = items.build_item_parameters(
         row["id"], write.now, row.get("target_collection"), row.get("target_id")
     )
+    return SideEffect(ITEM_STATEMENT, parameters)
 
 
 async def announce_record(
