@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -22,21 +21,14 @@ import { pickChangedFields } from '@/utils/changed-fields';
 import { memoizeWeakly } from '@/utils/memoize-weakly';
 
 import { useCoupleSession, useOutboxEntries } from './use-couple-session';
+import { useSharedQuery } from './use-shared-query';
 
 /** Like `useCachedItems`, but on a new phone it returns the newest items before the others. */
 export function useAvailableItems<Name extends CacheName>(
   name: Name,
 ): CachedItem<Name>[] | undefined {
-  const { cache } = useCoupleSession();
-  return useQuery({
-    queryKey: cache.getQueryKey(name),
-    queryFn: () => cache.listItems(name),
-    // Sync updates the data, so it never expires.
-    staleTime: Infinity,
-    gcTime: Infinity,
-    // Unchanged records already keep their identity, and a deep comparison is linear in size.
-    structuralSharing: false,
-  }).data;
+  const { queries } = useCoupleSession();
+  return useSharedQuery(queries.getCollectionQuery(name)) as CachedItem<Name>[] | undefined;
 }
 
 /** Returns a whole collection, newest first, or undefined until it has arrived and been read. */

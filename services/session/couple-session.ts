@@ -13,6 +13,7 @@ import { Recovery } from '@/services/recovery/recovery';
 import type { SnapshotOwner } from '@/services/recovery/snapshot';
 import type { StorageScope } from '@/services/storage-keys';
 import { migrateCache, migrateOpenedCapsules } from '@/services/sync/cache-migration';
+import { CacheQueries } from '@/services/sync/cache-queries';
 import { RecordCache } from '@/services/sync/record-cache';
 import { SyncEngine } from '@/services/sync/sync-engine';
 
@@ -20,6 +21,7 @@ import { SyncEngine } from '@/services/sync/sync-engine';
 export interface CoupleSession {
   scope: StorageScope;
   cache: RecordCache;
+  queries: CacheQueries;
   outbox: Outbox;
   drafts: DraftStore;
   photos: PhotoQueue;
@@ -82,7 +84,8 @@ export async function openCoupleSession({
     onCoupleChanged,
   });
   const sender = new OutboxSender({ api, cache, outbox, photos, sync, coupleId, isOnline });
-  return { scope, cache, outbox, drafts, photos, sender, sync, recovery };
+  const queries = new CacheQueries(cache);
+  return { scope, cache, queries, outbox, drafts, photos, sender, sync, recovery };
 }
 
 export async function closeCoupleSession({ cache, sender, sync }: CoupleSession): Promise<void> {

@@ -1,0 +1,26 @@
+import {
+  notifyManager,
+  type QueryClient,
+  QueryObserver,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useCallback, useSyncExternalStore } from 'react';
+
+import type { CacheQuery } from '@/services/sync/cache-queries';
+import type { CachedItem } from '@/services/sync/record-cache';
+import { memoizeWeakly } from '@/utils/memoize-weakly';
+
+const getObserver = memoizeWeakly(
+  (query: CacheQuery, queryClient: QueryClient) => new QueryObserver(queryClient, query),
+);
+
+/** Like `useQuery(query).data`, with one observer for all callers instead of several for each row. */
+export function useSharedQuery(query: CacheQuery): CachedItem[] | undefined {
+  const observer = getObserver(query, useQueryClient());
+  const subscribe = useCallback(
+    // With `batchCalls`, the collections that one sync changes arrive in one render.
+    (onChange: () => void) => observer.subscribe(notifyManager.batchCalls(onChange)),
+    [observer],
+  );
+  return useSyncExternalStore(subscribe, () => observer.getCurrentQuery().state.data);
+}
