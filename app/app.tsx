@@ -8,7 +8,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { TapBlockerProvider } from '@/components/tap-blocker';
 import { ToastProvider } from '@/components/toast';
@@ -18,6 +18,7 @@ import type { PlatformAdapters } from '@/services/platform/adapters';
 
 import { AppThemeProvider } from './app-theme-provider';
 import { ErrorBoundary } from './error-boundary';
+import { prefetchHome } from './home/prefetch-home';
 import { SessionRoot } from './navigation/session-root';
 
 const FONTS = { Fraunces_600SemiBold, Nunito_600SemiBold, Nunito_800ExtraBold, ...Ionicons.font };
@@ -35,14 +36,17 @@ export function App({ adapters, serverConfig }: AppProps): ReactElement | null {
 
   useEffect(() => {
     const newServices = new AppServices(adapters, serverConfig);
-    void newServices.startServices().finally(() => setServices(newServices));
+    void newServices
+      .startServices()
+      .then(() => prefetchHome(newServices))
+      .finally(() => setServices(newServices));
     return () => void newServices.stopServices();
   }, [adapters, serverConfig]);
 
   if (!services || !(areFontsLoaded || fontError)) return null;
   return (
     <GestureHandlerRootView style={{ flex: 1 }} onLayout={SplashScreen.hide}>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ServicesContext value={services}>
             <QueryClientProvider client={services.queryClient}>

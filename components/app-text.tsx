@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, Platform, Text, type TextProps } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import type { ColorName, TextVariant } from '@/constants/theme';
+import { type ColorName, getTextColorStyles, type TextVariant } from '@/constants/theme';
 
 /** Text that is already large, or has a fixed slot, grows less with the system's text size. */
 const MAX_SCALES: Partial<Record<TextVariant, number>> = {
@@ -11,6 +11,8 @@ const MAX_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.3,
   serif: 1.6,
 };
+
+const styles = StyleSheet.create({ text: { flexShrink: 1 }, centered: { textAlign: 'center' } });
 
 /** A longer title takes more than two lines in the display size. */
 const MAX_DISPLAY_LENGTH = 28;
@@ -38,8 +40,9 @@ export function AppText({
       maxFontSizeMultiplier={MAX_SCALES[variant] ?? 2}
       style={[
         theme.textVariants[variant],
-        { color: theme.colors[color], flexShrink: 1 },
-        isCentered && { textAlign: 'center' },
+        getTextColorStyles(theme.colors)[color],
+        styles.text,
+        isCentered && styles.centered,
         style,
       ]}
       {...textProps}

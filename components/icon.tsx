@@ -1,8 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import memoize from 'lodash/memoize';
 import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
-import { type ColorName, getRadius, type Tone } from '@/constants/theme';
+import { type ColorName, getRadius, getTextColorStyles, type Tone } from '@/constants/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -15,7 +17,15 @@ const Tile = styled.View<{ $tone: Tone }>`
   background-color: ${({ theme, $tone }) => theme.colors[`${$tone}Tint`]};
 `;
 
-/** Icons are decorative: the control around one carries the label. */
+const getGlyphStyle = memoize(
+  (fontSize: number) =>
+    StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily(), fontSize } }).glyph,
+);
+
+/**
+ * Icons are decorative: the control around one carries the label. `App` has loaded the font, so
+ * this omits the two components with which `<Ionicons>` waits for it.
+ */
 export function Icon({
   name,
   size = 20,
@@ -25,7 +35,16 @@ export function Icon({
   size?: number;
   color?: ColorName;
 }): ReactElement {
-  return <Ionicons name={name} size={size} color={useTheme().colors[color]} aria-hidden />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={[getGlyphStyle(size), getTextColorStyles(useTheme().colors)[color]]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
 
 export function IconTile({

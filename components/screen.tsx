@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
@@ -44,6 +44,18 @@ export function Screen({ header, children }: ScreenProps): ReactElement {
   );
 }
 
+const SyncBanners = memo(function SyncBanners(): ReactElement {
+  return (
+    <>
+      <VersionBanner />
+      <FailedWritesBanner />
+      <RecoveryBanner />
+      <UploadBanner />
+      <HistoryBanner />
+    </>
+  );
+});
+
 /** The root screen of a tab, which also reports uploads and what cannot be synced. */
 export function TabScreen({ header, children }: ScreenProps): ReactElement {
   return (
@@ -51,11 +63,7 @@ export function TabScreen({ header, children }: ScreenProps): ReactElement {
       header={
         <>
           {header}
-          <VersionBanner />
-          <FailedWritesBanner />
-          <RecoveryBanner />
-          <UploadBanner />
-          <HistoryBanner />
+          <SyncBanners />
         </>
       }
     >

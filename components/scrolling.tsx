@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, useContext, useState } from 'react';
-import { RefreshControl, type ScrollViewProps } from 'react-native';
+import { RefreshControl, ScrollView, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
@@ -61,16 +61,17 @@ export function useScrollProps(): SharedScrollProps {
   };
 }
 
+interface ScrollBodyProps {
+  /** False omits the keyboard handling, which is slow to mount and runs on every keystroke. */
+  hasFields?: boolean;
+  children: ReactNode;
+}
+
 /** The body of a screen that is not a long list. It keeps the focused field above the keyboard. */
-export function ScrollBody({ children }: { children: ReactNode }): ReactElement {
-  const { contentContainerStyle, ...scrollProps } = useScrollProps();
-  return (
-    <KeyboardAwareScrollView
-      {...scrollProps}
-      bottomOffset={KEYBOARD_CLEARANCE}
-      contentContainerStyle={[contentContainerStyle, { gap: useTheme().spacing.md }]}
-    >
-      {children}
-    </KeyboardAwareScrollView>
-  );
+export function ScrollBody({ hasFields = true, children }: ScrollBodyProps): ReactElement {
+  const sharedProps = useScrollProps();
+  const contentContainerStyle = [sharedProps.contentContainerStyle, { gap: useTheme().spacing.md }];
+  const scrollProps = { ...sharedProps, contentContainerStyle, children };
+  if (!hasFields) return <ScrollView {...scrollProps} />;
+  return <KeyboardAwareScrollView {...scrollProps} bottomOffset={KEYBOARD_CLEARANCE} />;
 }

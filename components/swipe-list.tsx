@@ -44,6 +44,8 @@ interface SwipeListProps<Item extends { id: string }> extends Pick<
   emptyState?: ReactElement;
   /** Scrolls with the rows. */
   footer?: ReactElement;
+  /** Keeps a focused field in `header` or `footer` above the keyboard. */
+  hasFields?: boolean;
   /** By default, either partner may delete any item. */
   canDelete?: (item: Item) => boolean;
   /** Returns the heading above `item` if it starts a group. It runs for visible rows only. */
@@ -62,6 +64,7 @@ export function SwipeList<Item extends { id: string }>({
   isLoading,
   header,
   footer,
+  hasFields = false,
   columnCount = 1,
   initialRowCount = VIRTUALIZATION_PROPS.initialNumToRender,
   hasRowGaps = true,
@@ -109,10 +112,11 @@ export function SwipeList<Item extends { id: string }>({
       ListHeaderComponentStyle={{ gap, marginBottom: gap }}
       ListFooterComponent={footer}
       ListEmptyComponent={isLoading ? <LoadingState /> : emptyState}
-      // Keeps a field in `header` or `footer` above the keyboard.
-      renderScrollComponent={(props) => (
-        <KeyboardAwareScrollView {...props} bottomOffset={sizes.control} />
-      )}
+      renderScrollComponent={
+        hasFields
+          ? (props) => <KeyboardAwareScrollView {...props} bottomOffset={sizes.control} />
+          : undefined
+      }
     />
   );
 }

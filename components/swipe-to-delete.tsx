@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
+import noop from 'lodash/noop';
 import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
 import styled from 'styled-components/native';
 
@@ -38,6 +39,40 @@ export type SwipeToDeleteProps = ComponentProps<typeof SwipeRow> & {
   onDelete: () => void;
 };
 
+interface LayerProps {
+  isRevealed: boolean;
+  onPress: () => void;
+}
+
+function HiddenLayer({
+  isRevealed,
+  label,
+  onPress,
+}: LayerProps & { label: string }): ReactElement | null {
+  if (!isRevealed) return null;
+  return (
+    <DeleteButton aria-label={label} onPress={() => void onPress()}>
+      <Icon name="trash-outline" color="onPrimary" />
+      <AppText variant="tab" color="onPrimary">{t`Delete`}</AppText>
+    </DeleteButton>
+  );
+}
+
+function VisibleLayer({
+  isRevealed,
+  onPress,
+  children,
+}: LayerProps & { children: ReactNode }): ReactElement {
+  return (
+    <>
+      {children}
+      {isRevealed && (
+        <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={onPress} />
+      )}
+    </>
+  );
+}
+
 /** Reveals a delete button when `children` are swiped to the left. */
 export function SwipeToDelete({
   deleteLabel,
@@ -55,16 +90,11 @@ export function SwipeToDelete({
       directionalDistanceChangeThreshold={SWIPE_THRESHOLD}
       onSwipeValueChange={({ value }) => setIsRevealed(value < -SWIPE_THRESHOLD)}
     >
-      <View style={{ flex: 1 }}>
-        {isRevealed && (
-          <DeleteButton aria-label={deleteLabel} onPress={() => void onDelete()}>
-            <Icon name="trash-outline" color="onPrimary" />
-            <AppText variant="tab" color="onPrimary">{t`Delete`}</AppText>
-          </DeleteButton>
-        )}
-      </View>
-      {/* A tap on an open row passes through to SwipeRow, which closes it. */}
-      <View pointerEvents={isRevealed ? 'box-only' : 'auto'}>{children}</View>
+      <HiddenLayer isRevealed={isRevealed} label={deleteLabel} onPress={onDelete} />
+      {/* SwipeRow makes `onPress` close the row. Without it, it adds a touchable to every row. */}
+      <VisibleLayer isRevealed={isRevealed} onPress={noop}>
+        {children}
+      </VisibleLayer>
     </SwipeRow>
   );
 }

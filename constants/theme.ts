@@ -1,4 +1,8 @@
+import mapValues from 'lodash/mapValues';
+import { StyleSheet } from 'react-native';
+
 import { getActiveLanguage } from '@/utils/active-language';
+import { memoizeWeakly } from '@/utils/memoize-weakly';
 
 import { type ColorScheme, type Colors, type PaletteId, PALETTES } from './palettes';
 
@@ -43,7 +47,7 @@ export type TextVariant =
 type TextVariants = Record<TextVariant, Font & { fontSize: number; lineHeight: number }>;
 
 function buildTextVariants(fonts: Fonts): TextVariants {
-  return {
+  return StyleSheet.create({
     tab: { ...fonts.bold, fontSize: 12, lineHeight: 16 },
     caption: { ...fonts.regular, fontSize: 13, lineHeight: 18 },
     label: { ...fonts.bold, fontSize: 13, lineHeight: 18 },
@@ -54,7 +58,7 @@ function buildTextVariants(fonts: Fonts): TextVariants {
     serif: { ...fonts.serif, fontSize: 22, lineHeight: 29 },
     display: { ...fonts.serif, fontSize: 34, lineHeight: 42 },
     hero: { ...fonts.serif, fontSize: 60, lineHeight: 68 },
-  };
+  });
 }
 
 export type Theme = typeof tokens & {
@@ -80,6 +84,11 @@ export function buildTheme(
   const textVariants = buildTextVariants(language === 'zh-Hans' ? SYSTEM_FONTS : LATIN_FONTS);
   return { ...tokens, textVariants, colorScheme, colors: PALETTES[paletteId][colorScheme] };
 }
+
+/** Returns the text style of each of a theme's `colors`. */
+export const getTextColorStyles = memoizeWeakly((colors: Colors) =>
+  StyleSheet.create(mapValues(colors, (color) => ({ color }))),
+);
 
 type ThemeInterpolation = (props: { theme: Theme }) => string;
 

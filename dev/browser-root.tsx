@@ -12,6 +12,8 @@ const serverConfig = { defaultUrl: `http://${location.hostname}:${apiPort}`, isH
 const adapters = createStandInAdapters();
 // Tests and the browser console inspect and control the stand-ins through this global.
 Object.assign(window, { standIns: adapters });
+// Safari lacks this global, which React Native has.
+window.requestIdleCallback ??= (callback) => window.setTimeout(callback);
 
 export default function BrowserRoot(): ReactElement {
   return <App adapters={adapters} serverConfig={serverConfig} />;

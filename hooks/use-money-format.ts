@@ -1,4 +1,5 @@
 import { useLocales } from 'expo-localization';
+import memoize from 'lodash/memoize';
 import { useMemo } from 'react';
 
 import { type MoneyFormat, NO_CURRENCY } from '@/utils/money';
@@ -9,6 +10,10 @@ import { useFormatLocale } from './use-services';
 /** For a phone whose region has no currency. */
 const FALLBACK_CURRENCY = 'USD';
 
+const getDecimalSeparator = memoize((locale: string): MoneyFormat['decimalSeparator'] =>
+  new Intl.NumberFormat(locale).format(0.5).includes(',') ? ',' : '.',
+);
+
 /** Returns how the app's locale writes amounts in `currency`. Without one, they are bare numbers. */
 export function useMoneyFormat(currency: string | null | undefined): MoneyFormat {
   const locale = useFormatLocale();
@@ -16,7 +21,7 @@ export function useMoneyFormat(currency: string | null | undefined): MoneyFormat
     () => ({
       currency: currency ?? NO_CURRENCY,
       locale,
-      decimalSeparator: new Intl.NumberFormat(locale).format(0.5).includes(',') ? ',' : '.',
+      decimalSeparator: getDecimalSeparator(locale),
     }),
     [currency, locale],
   );

@@ -24,6 +24,9 @@ jest.mock('@/constants/locales/de.po', () => ({ messages: {} }));
 jest.mock('@/constants/locales/zh-Hans.po', () => ({ messages: {} }));
 i18n.loadAndActivate({ locale: 'en', messages: {} });
 
+// The preset lacks this global. A test that needs an idle period calls the callback itself.
+global.requestIdleCallback = jest.fn();
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // React captures a stack trace for each element, and Jest raises Node's limit of 10 frames to 100.

@@ -1,6 +1,4 @@
 /** Calendar dates are `YYYY-MM-DD` strings, which have no time zone and sort as text. */
-import moment from 'moment';
-
 import { getFormatLocale } from './active-language';
 import { findSupportedTimeZone } from './time-zones';
 
@@ -70,7 +68,7 @@ export function getZonedInstant(date: string, time: string, timeZone: string): D
 }
 
 export function addDays(date: string, dayCount: number): string {
-  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
 export function countDaysBetween(fromDate: string, toDate: string): number {

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 /** U+2800 is the empty Braille cell. */
@@ -13,10 +14,10 @@ export function cleanText(text: string): string {
 }
 
 /** Returns the first visible grapheme of `name`, in upper case. */
-export function getInitial(name: string): string | undefined {
+export const getInitial = memoize((name: string): string | undefined => {
   const graphemes = Array.from(splitGraphemes(name.toUpperCase()));
   return graphemes.find((grapheme) => VISIBLE_CHARACTER.test(grapheme));
-}
+});
 
 /** Returns the length that limits apply to: code points, not UTF-16 units. */
 export function countCharacters(text: string): number {

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { NotificationBanner } from '@/app/notifications/notification-banner';
 import { WelcomeCard } from '@/app/onboarding/welcome-card';
+import { Deferred } from '@/components/deferred';
 import { TabScreen } from '@/components/screen';
 import { ScrollBody } from '@/components/scrolling';
 
@@ -19,16 +20,18 @@ export function HomeScreen(): ReactElement {
   const [isCheckingIn, setIsCheckingIn] = useState(false);
   return (
     <TabScreen header={<HomeHeader onCheckIn={() => setIsCheckingIn(true)} />}>
-      <ScrollBody>
+      <ScrollBody hasFields={false}>
         <TimeZoneOffer />
         <Cover />
         <ActivityCard />
         <TodaysQuestionCard />
         <SignalButtons />
-        <WelcomeCard />
-        <NotificationBanner />
-        <OwnCheckIn />
-        <OnThisDay />
+        <Deferred>
+          <WelcomeCard />
+          <NotificationBanner />
+          <OwnCheckIn />
+          <OnThisDay />
+        </Deferred>
       </ScrollBody>
       {isCheckingIn && <CheckInSheet onClose={() => setIsCheckingIn(false)} />}
     </TabScreen>

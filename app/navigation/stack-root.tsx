@@ -5,7 +5,14 @@ import {
   useNavigation,
   useRoute,
 } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  startTransition,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { useTheme } from 'styled-components/native';
 
 import { LanguageBoundary } from '@/components/language-boundary';
@@ -50,13 +57,18 @@ interface StackRootProps {
 export function StackRoot({ children, effects }: StackRootProps): ReactElement {
   const [isReady, setIsReady] = useState(false);
   const { colors, colorScheme } = useTheme();
-  const navigationTheme = {
-    ...DefaultTheme,
-    dark: colorScheme === 'dark',
-    colors: { ...colors, card: colors.surface, notification: colors.accent },
-  };
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: colorScheme === 'dark',
+      colors: { ...colors, card: colors.surface, notification: colors.accent },
+    }),
+    [colors, colorScheme],
+  );
+  // As a transition, `effects` do not delay the first frame.
+  const mountEffects = (): void => startTransition(() => setIsReady(true));
   return (
-    <NavigationContainer theme={navigationTheme} onReady={() => setIsReady(true)}>
+    <NavigationContainer theme={navigationTheme} onReady={mountEffects}>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={(screen) => <ScreenLayout>{screen.children}</ScreenLayout>}

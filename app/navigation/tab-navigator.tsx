@@ -7,18 +7,27 @@ import { MemoriesScreen } from '@/app/memories/memories-screen';
 import { PlansScreen } from '@/app/plans/plans-screen';
 import { TogetherScreen } from '@/app/together/together-screen';
 import { WidgetUpdater } from '@/app/widgets/widget-updater';
+import { Deferred } from '@/components/deferred';
 import { LanguageBoundary } from '@/components/language-boundary';
+import { useIdlePrefetch } from '@/hooks/use-idle-prefetch';
+import type { CacheName } from '@/services/sync/record-cache';
 
 import type { TabParamList } from './stack';
 import { TabBar } from './tab-bar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+/** The lists with which Memories and Plans open. */
+const PREFETCHED_COLLECTIONS: CacheName[] = ['memories', 'photoPreviews', 'visionCards'];
+
 export function TabNavigator(): ReactElement {
+  useIdlePrefetch(PREFETCHED_COLLECTIONS);
   return (
     <>
       <LanguageBoundary>
-        <WidgetUpdater />
+        <Deferred>
+          <WidgetUpdater />
+        </Deferred>
       </LanguageBoundary>
       <Tab.Navigator
         screenOptions={{ headerShown: false }}

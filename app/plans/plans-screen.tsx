@@ -5,6 +5,8 @@ import type { ReactElement } from 'react';
 import type { TabParamList } from '@/app/navigation/stack';
 import { SegmentedControl } from '@/components/segmented-control';
 import { useHasUnseen } from '@/hooks/use-has-unseen';
+import { useIdlePrefetch } from '@/hooks/use-idle-prefetch';
+import type { CacheName } from '@/services/sync/record-cache';
 
 import { FundSegment } from './fund/fund-segment';
 import { FutureSegment } from './future/future-segment';
@@ -18,10 +20,20 @@ const SEGMENT_COMPONENTS = {
   future: FutureSegment,
 };
 
+const PREFETCHED_COLLECTIONS: CacheName[] = [
+  'wishItems',
+  'giftIdeas',
+  'funds',
+  'contributions',
+  'planSteps',
+  'songs',
+];
+
 export function PlansScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabParamList, 'Plans'>): ReactElement {
+  useIdlePrefetch(PREFETCHED_COLLECTIONS);
   const selectedSegment = route.params?.segment ?? 'vision';
   const hasUnseen = useHasUnseen();
   const segmentOptions = [

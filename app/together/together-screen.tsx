@@ -5,6 +5,8 @@ import type { ReactElement } from 'react';
 import type { TabParamList } from '@/app/navigation/stack';
 import { type ChoiceProps, SegmentedControl } from '@/components/segmented-control';
 import { useHasUnseen } from '@/hooks/use-has-unseen';
+import { useIdlePrefetch } from '@/hooks/use-idle-prefetch';
+import type { CacheName } from '@/services/sync/record-cache';
 
 import { GratitudeSegment } from './gratitude/gratitude-segment';
 import { DailyQuestionSegment } from './questions/daily-question-segment';
@@ -18,6 +20,8 @@ const SEGMENT_COMPONENTS = {
 };
 
 type SegmentName = keyof typeof SEGMENT_COMPONENTS;
+
+const PREFETCHED_COLLECTIONS: CacheName[] = ['comments', 'reactions', 'gratitudes', 'reflections'];
 
 /** Reads the notices, so that a new answer does not render the selected segment. */
 function SegmentControl(props: Omit<ChoiceProps<SegmentName>, 'options'>): ReactElement {
@@ -40,6 +44,7 @@ export function TogetherScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabParamList, 'Together'>): ReactElement {
+  useIdlePrefetch(PREFETCHED_COLLECTIONS);
   const selectedSegment = route.params?.segment ?? 'question';
   const Segment = SEGMENT_COMPONENTS[selectedSegment];
   return (

@@ -11,11 +11,15 @@ import { BackHeader, Screen } from '@/components/screen';
 import { useToast } from '@/components/toast';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { usePeople } from '@/hooks/use-couple';
+import { useIdlePrefetch } from '@/hooks/use-idle-prefetch';
 import { useMarkSeen } from '@/hooks/use-unseen';
+import type { CacheName } from '@/services/sync/record-cache';
 
 import type { Activity } from './activities';
 import { ActivityRow } from './activity-row';
 import { useActivities } from './use-activities';
+
+const PREFETCHED_COLLECTIONS: CacheName[] = ['signals', 'checkIns'];
 
 /** A reveal and a capsule stay new until they are opened, because each opens only once. */
 function isDismissible({ collection, record, unseenIds }: Activity): boolean {
@@ -24,6 +28,7 @@ function isDismissible({ collection, record, unseenIds }: Activity): boolean {
 }
 
 export function ActivityScreen({ navigation }: ScreenProps<'Activity'>): ReactElement {
+  useIdlePrefetch(PREFETCHED_COLLECTIONS);
   const partnerName = usePeople().partner.displayName;
   const { activities, unseenCount, isLoading } = useActivities();
   const markSeen = useMarkSeen();

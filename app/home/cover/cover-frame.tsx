@@ -6,6 +6,7 @@ import styled, { ThemeProvider, useTheme } from 'styled-components/native';
 import { TintGradient } from '@/components/card';
 import { Photo } from '@/components/photos/photo';
 import { getRadius, getSpacing, type Theme } from '@/constants/theme';
+import { memoizeWeakly } from '@/utils/memoize-weakly';
 
 import { Confetti } from './confetti';
 
@@ -38,14 +39,14 @@ const Corner = styled.View`
 `;
 
 /** Makes any text or pill readable over a photo. */
-function buildPhotoTheme(theme: Theme): Theme {
+const getPhotoTheme = memoizeWeakly((theme: Theme): Theme => {
   const { onPhoto, photoScrim } = theme.colors;
   const foregrounds = { text: onPhoto, textMuted: onPhoto, primary: onPhoto, accent: onPhoto };
   return {
     ...theme,
     colors: { ...theme.colors, ...foregrounds, surface: photoScrim, border: 'transparent' },
   };
-}
+});
 
 interface CoverFrameProps {
   /** Without a photo, the cover is the gradient of both partners' tints. */
@@ -66,7 +67,7 @@ export function CoverFrame({
     <Frame $isCelebrating={isCelebrating}>
       <TintGradient />
       {photoKey ? <Photo photoKey={photoKey} size="medium" hasPlaceholder={false} /> : null}
-      <ThemeProvider theme={photoKey ? buildPhotoTheme(theme) : theme}>
+      <ThemeProvider theme={photoKey ? getPhotoTheme(theme) : theme}>
         {isCelebrating && <Confetti />}
         <Content>
           {photoKey ? (

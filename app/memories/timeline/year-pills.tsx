@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
@@ -7,6 +7,8 @@ import { PillButton } from '@/components/pill-button';
 
 /** The space kept before the selected pill, in which later years stay visible. */
 const SELECTED_PILL_MARGIN = 160;
+/** More years do not fit beside the leading pills, so they mount in a later render. */
+const INITIAL_YEAR_COUNT = 4;
 
 interface YearPillsProps {
   years: number[];
@@ -28,6 +30,7 @@ export function YearPills({
   const scrollViewRef = useRef<ScrollView>(null);
   const offsetsByYearRef = useRef(new Map<number, number>());
   const isFirstSelected = selectedYear === years[0];
+  const yearCount = useDeferredValue(Infinity, INITIAL_YEAR_COUNT);
 
   useEffect(() => {
     if (selectedYear === undefined) return;
@@ -49,7 +52,7 @@ export function YearPills({
         }}
       >
         {leadingPills}
-        {years.map((year) => (
+        {years.slice(0, yearCount).map((year) => (
           <View
             key={year}
             onLayout={({ nativeEvent }) => offsetsByYearRef.current.set(year, nativeEvent.layout.x)}

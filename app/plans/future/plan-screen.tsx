@@ -43,6 +43,7 @@ export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>): ReactEle
             messages={STEP_MESSAGES}
             items={steps}
             hasRowGaps={false}
+            hasFields
             header={
               <>
                 <PlanOverview plan={plan} />

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 
 import { AppText } from '@/components/app-text';
@@ -18,7 +18,8 @@ const ButtonSlot = styled.View`
   justify-content: center;
 `;
 
-export function GratitudeComposer(): ReactElement {
+/** Holds the text, so that typing does not render the card. */
+function NoteField(): ReactElement {
   const { createRecord } = useRecordWriter('gratitudes');
   const { fieldProps, canSend, sendDraft } = useComposer(
     'gratitude',
@@ -27,27 +28,33 @@ export function GratitudeComposer(): ReactElement {
   );
 
   return (
-    <GradientCard>
-      <AppText variant="serif">{t`What are you thankful for?`}</AppText>
-      <Row $gap="sm">
-        <FlexColumn>
-          <TextField
-            {...fieldProps}
-            label={t`Your thanks`}
-            lineCount={1}
-            placeholder={t`Thank you for…`}
-          />
-        </FlexColumn>
-        <ButtonSlot>
-          <IconButton
-            icon="arrow-up"
-            label={t`Add note`}
-            isFilled
-            isDisabled={!canSend}
-            onPress={sendDraft}
-          />
-        </ButtonSlot>
-      </Row>
-    </GradientCard>
+    <Row $gap="sm">
+      <FlexColumn>
+        <TextField
+          {...fieldProps}
+          label={t`Your thanks`}
+          lineCount={1}
+          placeholder={t`Thank you for…`}
+        />
+      </FlexColumn>
+      <ButtonSlot>
+        <IconButton
+          icon="arrow-up"
+          label={t`Add note`}
+          isFilled
+          isDisabled={!canSend}
+          onPress={sendDraft}
+        />
+      </ButtonSlot>
+    </Row>
   );
 }
+
+export const GratitudeComposer = memo(function GratitudeComposer(): ReactElement {
+  return (
+    <GradientCard>
+      <AppText variant="serif">{t`What are you thankful for?`}</AppText>
+      <NoteField />
+    </GradientCard>
+  );
+});

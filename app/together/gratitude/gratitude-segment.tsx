@@ -73,6 +73,7 @@ export function GratitudeSegment({
         isLoading={isLoading}
         initialRowCount={4}
         header={<GratitudeComposer />}
+        hasFields
         canDelete={(note) => note.authorId === user.id}
         renderHeading={renderDayHeading}
         renderItem={(note) => <GratitudeNote note={note} onEdit={editRecord} />}
