@@ -1,13 +1,14 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { useTheme } from 'styled-components/native';
+import styled from 'styled-components/native';
 
 import { AppText, getTitleVariant } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { GradientCard } from '@/components/card';
 import { SegmentedControl } from '@/components/segmented-control';
 import { SyncBadge } from '@/components/sync-badge';
+import { getSpacing } from '@/constants/theme';
 import { useToday } from '@/hooks/use-now';
 import { useRecordWriter } from '@/hooks/use-records';
 import { formatDaysLeft } from '@/utils/relationship-dates';
@@ -16,6 +17,11 @@ import { useToggleAction } from '../use-toggle-action';
 import { countDaysLeft, formatTargetDate } from './plan-dates';
 import { type Plan, PLAN_STATUSES, type PlanStatus, STATUS_STYLES } from './plan-status';
 import { useStartMemory } from './use-start-memory';
+
+const TitleCard = styled(GradientCard)`
+  padding: ${({ theme }) => theme.spacing.lg + theme.spacing.xs}px;
+  gap: ${getSpacing('xs')};
+`;
 
 function describeTargetDate(plan: Plan, today: string): string {
   if (!plan.targetDate) return plan.status === 'done' ? t`You did it` : t`No date yet`;
@@ -26,14 +32,13 @@ function describeTargetDate(plan: Plan, today: string): string {
 
 /** The date, title, note and status at the top of a plan's screen. */
 export function PlanOverview({ plan }: { plan: Plan }): ReactElement {
-  const { spacing } = useTheme();
   const today = useToday();
   const startMemory = useStartMemory(plan);
   const { updateRecord } = useRecordWriter('plans');
   const changeStatus = useToggleAction((status: PlanStatus) => updateRecord(plan, { status }));
   return (
     <>
-      <GradientCard style={{ padding: spacing.lg + spacing.xs, gap: spacing.xs }}>
+      <TitleCard>
         <AppText variant="label" color="accent">
           {describeTargetDate(plan, today)}
         </AppText>
@@ -42,7 +47,7 @@ export function PlanOverview({ plan }: { plan: Plan }): ReactElement {
         </AppText>
         {plan.note ? <AppText selectable>{plan.note}</AppText> : null}
         <SyncBadge status={plan.syncStatus} />
-      </GradientCard>
+      </TitleCard>
       <SegmentedControl
         radioGroupLabel={t`Status`}
         options={PLAN_STATUSES.map((value) => ({
