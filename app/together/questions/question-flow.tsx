@@ -7,7 +7,7 @@ import { useDateAnswerIndex, useNewestAnswerIndex } from '@/hooks/use-answers';
 
 import { AnswerComposer } from './answering/answer-composer';
 import { HiddenAnswerCard } from './answering/hidden-answer-card';
-import { useOriginalAnswerStorage } from './answering/original-answer';
+import { OriginalAnswerStorage } from './answering/original-answer';
 import { PendingReveal } from './answering/pending-reveal';
 import { UnappliedChanges } from './answering/unapplied-changes';
 import { WaitingAnswer } from './answering/waiting-answer';
@@ -59,7 +59,6 @@ export function QuestionFlow({
   const { findAnswers } = dateAnswers.isLoading ? newestAnswers : dateAnswers;
   const round = buildRound({ questionId, questionDate, text, customQuestion }, findAnswers);
   const { ownAnswer, partnerAnswer } = round;
-  useOriginalAnswerStorage(round);
 
   if (round.status !== 'revealed' || !ownAnswer || !partnerAnswer) {
     return (
@@ -67,6 +66,7 @@ export function QuestionFlow({
         {header}
         <QuestionCard round={round} label={label} />
         <UnrevealedAnswers round={round} />
+        <OriginalAnswerStorage round={round} />
         {footer}
       </ScrollBody>
     );
@@ -92,6 +92,7 @@ export function QuestionFlow({
       <Question round={round} label={label} />
       <RevealedAnswers ownAnswer={ownAnswer} partnerAnswer={partnerAnswer} choices={choices} />
       <UnappliedChanges round={round} ownAnswer={ownAnswer} />
+      <OriginalAnswerStorage round={round} />
     </ConversationBody>
   );
 }

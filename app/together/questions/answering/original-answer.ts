@@ -14,8 +14,12 @@ import type { QuestionRound } from '../question-rounds';
 const KEY_PREFIX = `${FORM_DRAFT_PREFIX}answers/original/`;
 const ANSWER_DRAFT_KINDS = ['answer', 'photo', 'choice'] as const;
 
-/** Stores the content of `ownAnswer` when an edit's draft begins, and deletes it with the draft. */
-export function useOriginalAnswerStorage({ id: questionKey, ownAnswer }: QuestionRound): void {
+/**
+ * Stores the content of `ownAnswer` when an edit's draft begins, and deletes it with the draft. As
+ * a component, it keeps those changes from re-rendering the question.
+ */
+export function OriginalAnswerStorage({ round }: { round: QuestionRound }): null {
+  const { id: questionKey, ownAnswer } = round;
   const { drafts } = useCoupleSession();
   const editedAnswer = useStore(drafts.state, (state) =>
     ANSWER_DRAFT_KINDS.some((kind) => state[getDraftKey(kind, questionKey)])
@@ -31,6 +35,7 @@ export function useOriginalAnswerStorage({ id: questionKey, ownAnswer }: Questio
     }
     if (!editedAnswer && isStored) void drafts.saveDraft(draftKey, '');
   }, [drafts, questionKey, editedAnswer]);
+  return null;
 }
 
 /** Returns `answer` with the content that its draft began from. */
