@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
+import { Card } from '@/components/card';
 import { buildDiscardUnsentDialog, useConfirm } from '@/components/dialog';
 import { EmptyState } from '@/components/empty-state';
 import { RecordList } from '@/components/record-list';
@@ -30,9 +31,11 @@ function SendOffer(): ReactElement | null {
   const formerPartnerName = summary?.partner?.id !== partnerId && summary?.partner?.displayName;
   return (
     <>
-      <AppText color="textMuted" isCentered>
-        {t`Your server went back to an earlier backup. This phone kept what you wrote since, but not the photos you had already sent.`}
-      </AppText>
+      <Card $tone="primary">
+        <AppText>
+          {t`Your server went back to an earlier backup. This phone kept what you wrote since, but not the photos you had already sent.`}
+        </AppText>
+      </Card>
       {formerPartnerName ? (
         <Banner
           icon="people-outline"

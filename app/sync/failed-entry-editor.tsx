@@ -17,6 +17,8 @@ import { buildAmountSchema, formatAmountInput } from '@/utils/amount-input';
 import { FIELD_DISPLAYS } from './field-displays';
 
 const AMOUNT_FIELD_NAMES: TextFieldName[] = ['amount', 'goalAmount', 'price'];
+/** More fields than this need a sheet that scrolls the focused one above the keyboard. */
+const MAX_COMPACT_FIELD_COUNT = 2;
 
 /** Edits the text of a refused write of any kind, and sends it again. */
 export function FailedEntryEditor({
@@ -47,7 +49,7 @@ export function FailedEntryEditor({
   return (
     <EditorSheet
       title={t`Edit and retry`}
-      layout="full"
+      layout={textFields.length > MAX_COMPACT_FIELD_COUNT ? 'full' : 'compact'}
       form={form}
       onSave={(fields) =>
         outbox.enqueueMutation({ target, recordId, baseRecord, operation: 'update', fields })
