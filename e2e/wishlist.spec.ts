@@ -1,34 +1,34 @@
+import type { AppDriver } from './support/app-driver';
 import { expect } from './support/fixtures';
 import { saveEditor, test } from './support/lists';
 import { selectCurrency } from './support/money';
 
-test('the partner sees a new wish, and that its owner got it', async ({
-  couple: { ann, ben },
-  openSegment,
-}) => {
-  const annApp = await openSegment(ann, 'Plans', 'Wishlist');
-  const benApp = await openSegment(ben, 'Plans', 'Wishlist');
-  await annApp.pressButton('Add a wish');
-  await saveEditor(annApp, { Title: 'Wool socks', Price: '15,38' });
-  await expect(benApp.getText('US$15.38')).toBeVisible();
+test.describe('a new wish', () => {
+  let annApp: AppDriver;
+  let benApp: AppDriver;
 
-  await annApp.page.getByRole('checkbox', { name: 'Got it: Wool socks' }).click();
+  test.beforeEach(async ({ couple: { ann, ben }, openSegment }) => {
+    annApp = await openSegment(ann, 'Plans', 'Wishlist');
+    benApp = await openSegment(ben, 'Plans', 'Wishlist');
+    await annApp.pressButton('Add a wish');
+  });
 
-  await expect(benApp.getText("Ann's wish · Got it")).toBeVisible();
-});
+  test('the partner sees it, and that its owner got it', async () => {
+    await saveEditor(annApp, { Title: 'Wool socks', Price: '15,38' });
+    await expect(benApp.getText('US$15.38')).toBeVisible();
 
-test("without a fund, a price in yen is in yen on the partner's phone", async ({
-  couple: { ann, ben },
-  openSegment,
-}) => {
-  const annApp = await openSegment(ann, 'Plans', 'Wishlist');
-  const benApp = await openSegment(ben, 'Plans', 'Wishlist');
-  await annApp.pressButton('Add a wish');
-  await selectCurrency(annApp, 'Japanese Yen');
+    await annApp.page.getByRole('checkbox', { name: 'Got it: Wool socks' }).click();
 
-  await saveEditor(annApp, { Title: 'Teapot', Price: '12,000' });
+    await expect(benApp.getText("Ann's wish · Got it")).toBeVisible();
+  });
 
-  await expect(benApp.getText('JP¥12,000')).toBeVisible();
+  test("without a fund, a price in yen is in yen on the partner's phone", async () => {
+    await selectCurrency(annApp, 'Japanese Yen');
+
+    await saveEditor(annApp, { Title: 'Teapot', Price: '12,000' });
+
+    await expect(benApp.getText('JP¥12,000')).toBeVisible();
+  });
 });
 
 test("the partner's first goal in yen leaves a price in dollars", async ({
