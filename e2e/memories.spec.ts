@@ -55,6 +55,28 @@ test('acceptance 10: the memory and its photo survive a restart while offline', 
   await expectMemoryWithPhoto(await openApp(ben));
 });
 
+test('an upload that times out while the app is suspended starts again', async ({
+  server,
+  openApp,
+}) => {
+  const { ann } = await server.createPairedUsers();
+  const app = await openApp(ann);
+  await fillMemoryEditor(app);
+  await pickFiles(app, [await drawPhoto(app, 'image/jpeg')]);
+  let uploadCount = 0;
+  await app.page.route('**/media', async (route) => {
+    if (++uploadCount > 1) await route.continue();
+  });
+  await app.pressButton('Save');
+  await expect.poll(() => uploadCount).toBe(1);
+
+  await app.page.clock.fastForward('01:00');
+
+  await expect
+    .poll(async () => (await ann.getSyncPage()).memories)
+    .toMatchObject([{ title: 'First snow', photoKeys: [expect.any(String)] }]);
+});
+
 test('bad files are refused one by one, and the good one is kept', async ({ server, openApp }) => {
   const app = await openApp((await server.createPairedUsers()).ann);
   await fillMemoryEditor(app);
