@@ -2,6 +2,7 @@ import { listViolations } from './support/accessibility';
 import type { AppDriver } from './support/app-driver';
 import { demoTest, expect, test } from './support/fixtures';
 import { DEMO_COUPLE_TOURS, signInAsNoor } from './tour/demo-couple-tours';
+import { FAILURE_TOURS } from './tour/failure-tours';
 import { NEW_COUPLE_TOURS } from './tour/new-couple-tours';
 import { Tour } from './tour/tour';
 
@@ -26,7 +27,7 @@ demoTest.describe('the demo couple', () => {
   }
 });
 
-for (const [areaName, visitArea] of Object.entries(NEW_COUPLE_TOURS)) {
+for (const [areaName, visitArea] of Object.entries({ ...NEW_COUPLE_TOURS, ...FAILURE_TOURS })) {
   test(`${areaName}: axe finds no violation`, async ({ openApp }) => {
     await visitArea(createAccessibilityTour(await openApp()));
   });

@@ -117,6 +117,19 @@ async function visitFund(tour: Tour) {
   await tour.visitSheet('Currency');
 }
 
+async function visitExport(tour: Tour) {
+  await tour.pressButton('Export my data');
+  await tour.inspectScreen('Export my data');
+  // Only a phone that can save to a directory, as Android does, shows the finished export.
+  await tour.app.page.evaluate(() => {
+    window.standIns.sharing.saveFile = () => Promise.resolve(true);
+  });
+  await tour.openRecord(tour.translate('Export text only'));
+  await tour.getControl('button', 'Save to a folder').waitFor();
+  await tour.inspectScreen('Finished export');
+  await tour.pressButton('Back');
+}
+
 async function visitSettings(tour: Tour) {
   await tour.openTab('Me');
   await tour.inspectScreen('Me');
@@ -125,8 +138,9 @@ async function visitSettings(tour: Tour) {
   await tour.visitSheet('Edit start date');
   await tour.visitSheet('Add an anniversary');
   await tour.pressButton('Back');
-  for (const message of ['Notifications', 'Appearance', 'Language', 'Widgets', 'Export my data'])
+  for (const message of ['Notifications', 'Appearance', 'Language', 'Widgets'])
     await tour.visitScreen(message);
+  await visitExport(tour);
   await tour.openRecord('Noor');
   await tour.inspectScreen('Edit profile');
   await tour.visitSheet('Time zone');

@@ -4,11 +4,12 @@ import { generateEmail } from '../support/test-server';
 
 const LONG_NAME = 'Maximiliane-Josephine';
 const PARTNER = { partnerName: LONG_NAME };
-const LONG_TITLE = 'The weekend we drove to the coast and forgot the tent and the map';
-const LONG_TEXT = 'I keep thinking about the station, and how you ran beside the train. '.repeat(3);
+export const LONG_TITLE = 'The weekend we drove to the coast and forgot the tent and the map';
+export const LONG_TEXT =
+  'I keep thinking about the station, and how you ran beside the train. '.repeat(3);
 
 /** Signs in, and pairs today with a partner in another time zone. */
-async function signInAsNewCouple({ app, translate }: Tour) {
+export async function signInAsNewCouple({ app, translate }: Tour) {
   const viewer = await app.server.createUser('Alexandria');
   const partner = await app.server.createUser(LONG_NAME, 'Australia/Sydney');
   await app.signIn(viewer.email, translate);
@@ -105,51 +106,10 @@ async function visitLongRecords(tour: Tour) {
   await tour.visitRecord(capsule.title);
 }
 
-async function visitUnsentChanges(tour: Tour) {
-  const { viewer, partner } = await signInAsNewCouple(tour);
-  const planId = await viewer.createRecord('plans', { title: 'See Kyoto' });
-  await tour.openTab('Plans');
-  await tour.openSegment('Future');
-  await tour.openRecord('See Kyoto');
-  await tour.app.setOffline(true);
-  await tour.pressButton('Edit plan');
-  await tour.fillField('Title', 'See Kyoto in autumn');
-  await tour.visitScreen('Save');
-  await tour.openTab('Together');
-  await tour.fillField('Your answer', LONG_TEXT);
-  await tour.pressButton('Send answer');
-  await tour.inspectScreen('Pending answer');
-  await tour.visitScreen('Edit', 'Cancel editing');
-  await tour.openTab('Home');
-  await tour.pressButton('Thinking of you');
-  await tour.inspectScreen('Offline Home');
-
-  await partner.callApi('DELETE', `/couples/${partner.coupleId}/plans/${planId}`);
-  await tour.app.setOffline(false);
-  await tour.getControl('button', 'Review').waitFor();
-  await tour.inspectScreen('Failed change');
-  await tour.pressButton('Review');
-  await tour.inspectScreen('Unsent changes');
-}
-
-async function visitRestore(tour: Tour) {
-  const { app, translate } = tour;
-  const { ann } = await app.server.createPairedUsers();
-  await app.server.callApi('POST', '/dev/after-restore');
-  await app.signIn(ann.email, translate);
-  await tour.getControl('button', 'Unpair instead').waitFor();
-  await tour.inspectScreen('Restored server');
-  await tour.visitScreen('Unpair instead', 'Unpair now');
-  await app.getText(translate('Your shared space is closed')).waitFor();
-  await tour.inspectScreen('Closed space');
-}
-
 /** Each starts on Welcome, and creates its own accounts. */
 export const NEW_COUPLE_TOURS = {
   Onboarding: visitOnboarding,
   'Empty screens': visitEmptyScreens,
   'Memory editors': visitMemoryEditors,
   'Long text': visitLongRecords,
-  'Unsent changes': visitUnsentChanges,
-  Restore: visitRestore,
 };
