@@ -1,6 +1,6 @@
 """Reads records as one viewer may see them."""
 
-from collections.abc import Callable, Iterable
+from collections.abc import AsyncIterator, Callable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 from functools import cached_property
@@ -66,6 +66,10 @@ class VisibleRowsQuery:
         return self.record_type.redact_rows(rows, viewer)
 
 
+def build_rows(column_names: list[str], tuples: Iterable[Sequence[Any]]) -> list[RecordRow]:
+    return [dict(zip(column_names, values, strict=True)) for values in tuples]
+
+
 async def load_visible_rows(
     connection: AsyncConnection,
     record_type: RecordType,
@@ -76,9 +80,27 @@ async def load_visible_rows(
     """Return the matching records as `viewer` may see them."""
     query = record_type.rows_query.where(*conditions)
     result = await connection.execute(query, {"couple_id": couple_id})
-    column_names = list(result.keys())
-    rows = (dict(zip(column_names, values, strict=True)) for values in result.all())
-    return record_type.redact_rows(rows, viewer)
+    return record_type.redact_rows(build_rows(list(result.keys()), result.all()), viewer)
+
+
+async def stream_visible_rows(
+    connection: AsyncConnection,
+    record_type: RecordType,
+    couple_id: UUID,
+    viewer: Viewer,
+    sort_columns: Sequence[str],
+    batch_size: int,
+) -> AsyncIterator[list[RecordRow]]:
+    """Yield all records as `viewer` may see them: in version order without `sort_columns`."""
+    query = record_type.rows_query.execution_options(yield_per=batch_size)
+    if sort_columns:
+        query = query.order_by(None).order_by(*sort_columns, record_type.model.id)
+    async with connection.stream(query, {"couple_id": couple_id}) as result:
+        column_names = list(result.keys())
+        async for batch in result.partitions():
+            # An empty batch would disclose that the partner has private records.
+            if rows := record_type.redact_rows(build_rows(column_names, batch), viewer):
+                yield rows
 
 
 async def find_visible_row(
