@@ -5,7 +5,7 @@ from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import bindparam
+from sqlalchemy import ARRAY, BigInteger, Text, Uuid, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.sql.dml import ReturningInsert
 
@@ -21,6 +21,23 @@ from twinleaf.records.unseen_items import build_created_item, retract_record
 from twinleaf.records.writes import CoupleWrite
 
 RecordT = TypeVar("RecordT", bound=CoupleRecord)
+
+
+def build_tombstones_upsert() -> ReturningInsert[UUID]:
+    tombstones = select(
+        bindparam("couple_id", type_=Uuid()).label("couple_id"),
+        bindparam("collection", type_=Text()).label("collection"),
+        bindparam("id", type_=Uuid()).label("id"),
+        func.unnest(bindparam("viewer_ids", type_=ARRAY(Uuid()))).label("viewer_id"),
+        bindparam("version", type_=BigInteger()).label("version"),
+    )
+    statement = insert(Tombstone).from_select(tombstones.selected_columns.keys(), tombstones)
+    return statement.on_conflict_do_update(
+        constraint="pk_tombstones", set_={"version": statement.excluded.version}
+    ).returning(Tombstone.id)
+
+
+UPSERT_TOMBSTONES = DriverQuery(build_tombstones_upsert())
 
 
 def get_created_at(write: CoupleWrite, body: RecordCreate) -> datetime:
@@ -97,13 +114,16 @@ async def get_own_record(write: CoupleWrite, model: type[RecordT], record_id: UU
     return record
 
 
+def list_attached_keys(record: CoupleRecord) -> list[UUID]:
+    photo_values = {name: getattr(record, name) for name in record.photo_columns}
+    return list_photo_keys(type(record), photo_values)
+
+
 async def update_record(write: CoupleWrite, record: CoupleRecord, body: RecordUpdate) -> None:
     body.apply_changes(record)
     await mark_record_changed(write, record)
     if body.model_fields_set.intersection(record.photo_columns):
-        photo_values = {name: getattr(record, name) for name in record.photo_columns}
-        photo_keys = list_photo_keys(type(record), photo_values)
-        await set_parent_photos(write, record.__tablename__, record.id, photo_keys)
+        await set_parent_photos(write, record.__tablename__, record.id, list_attached_keys(record))
 
 
 async def mark_record_changed(write: CoupleWrite, record: CoupleRecord) -> None:
@@ -120,7 +140,7 @@ async def delete_record(write: CoupleWrite, record: CoupleRecord) -> None:
         await store_private_change(write, type(record), record.id)
     else:
         await create_tombstones(write, record, [write.member.user_id, write.member.partner_id])
-    if record.photo_columns:
+    if list_attached_keys(record):
         await set_parent_photos(write, record.__tablename__, record.id, [])
     for viewer_id in (write.member.user_id, write.member.partner_id):
         await retract_record(write, viewer_id, record)
@@ -131,17 +151,14 @@ async def delete_record(write: CoupleWrite, record: CoupleRecord) -> None:
 async def create_tombstones(
     write: CoupleWrite, record: CoupleRecord, viewer_ids: list[UUID]
 ) -> None:
-    values = {
+    parameters = {
         "couple_id": record.couple_id,
         "collection": get_collection_name(type(record)),
         "id": record.id,
+        "viewer_ids": viewer_ids,
         "version": write.version,
     }
-    await write.session.execute(
-        insert(Tombstone)
-        .values([{**values, "viewer_id": viewer_id} for viewer_id in viewer_ids])
-        .on_conflict_do_update(constraint="pk_tombstones", set_={"version": write.version})
-    )
+    await UPSERT_TOMBSTONES.fetch_first_row(write.connection, parameters)
 
 
 def build_not_found_error(model: type[CoupleRecord], record_id: UUID) -> ApiError:

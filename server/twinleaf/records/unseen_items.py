@@ -10,6 +10,7 @@ from sqlalchemy import (
     Text,
     UniqueConstraint,
     Uuid,
+    any_,
     bindparam,
     delete,
     exists,
@@ -119,6 +120,16 @@ def build_item_insert() -> ReturningInsert[int]:
 
 ITEM_STATEMENT = build_item_insert()
 INSERT_ITEM = DriverQuery(ITEM_STATEMENT)
+DELETE_ITEMS = DriverQuery(
+    delete(UnseenItem)
+    .where(
+        UnseenItem.couple_id == COUPLE_ID,
+        UnseenItem.author_id == bindparam("author_id"),
+        UnseenItem.collection == bindparam("collection"),
+        UnseenItem.record_id == any_(bindparam("record_ids")),
+    )
+    .returning(UnseenItem.id)
+)
 
 
 def build_created_item(
@@ -200,18 +211,14 @@ class UnseenItems:
     async def remove_items(self, record_ids: Sequence[UUID]) -> None:
         if not record_ids:
             return
-        item_ids = await self.connection.scalars(
-            delete(UnseenItem)
-            .filter_by(**self.scope)
-            .where(UnseenItem.record_id.in_(record_ids))
-            .returning(UnseenItem.id)
-        )
+        parameters = {**self.scope, "record_ids": list(record_ids)}
+        items = await DELETE_ITEMS.fetch_rows(self.connection, parameters)
         # With is_record_shared, a full sync omits these changes: a new phone needs no tombstones.
         await store_private_changes(
             self.connection,
             self.couple_id,
             self.viewer_id,
             UnseenItem,
-            item_ids.all(),
+            [item.id for item in items],
             is_record_shared=True,
         )
