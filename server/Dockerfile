@@ -2,7 +2,8 @@ FROM python:3.11-slim AS packages
 RUN pip install --no-cache-dir 'poetry>=2.2,<3'
 WORKDIR /app
 COPY pyproject.toml poetry.lock poetry.toml ./
-RUN poetry install --only main --no-interaction
+# The server's user cannot write bytecode, so without --compile every start compiles the packages.
+RUN poetry install --only main --compile --no-interaction
 
 FROM python:3.11-slim
 RUN useradd --system --uid 10001 --user-group twinleaf \
