@@ -1,5 +1,7 @@
 """Rolls a database back without PostgreSQL's client programs, for the tests of a restore."""
 
+from collections.abc import Collection
+
 from fastapi import APIRouter
 
 from dev.databases import SERVER_DIRECTORY
@@ -30,10 +32,14 @@ async def copy_tables(context: AppContext, schema: str) -> None:
     )
 
 
-async def restore_tables(context: AppContext, schema: str) -> None:
+async def restore_tables(
+    context: AppContext, schema: str, skipped_tables: Collection[str] = ()
+) -> None:
     """Replace every row with those that `copy_tables` stored in `schema`."""
     deletes, inserts = [], []
     for name, table in Base.metadata.tables.items():
+        if name in skipped_tables:
+            continue
         columns = ", ".join(f'"{column.name}"' for column in table.c if not column.computed)
         deletes.append(f"DELETE FROM {name}")
         inserts.append(f"INSERT INTO {name} ({columns}) SELECT {columns} FROM {schema}.{name}")

@@ -23,7 +23,9 @@ from dev.databases import create_temporary_database
 from dev.demo.seed import seed_demo_couple
 from dev.fakes import FakeMailer
 from dev.long_history import router as long_history_router
+from dev.passwords import minimize_password_cost
 from dev.snapshots import router as snapshots_router
+from twinleaf.core.garbage_collection import configure_garbage_collection
 from twinleaf.core.settings import Settings
 
 
@@ -60,5 +62,7 @@ if __name__ == "__main__":
         "--demo-time", type=datetime.fromisoformat, help="start at this time, with the demo couple"
     )
     arguments = parser.parse_args()
+    minimize_password_cost()
+    configure_garbage_collection()
     seed_demo = partial(seed_demo_couple, now=arguments.demo_time) if arguments.demo_time else None
     serve_temporary_app(arguments.web_directory, seed_demo, arguments.demo_time)

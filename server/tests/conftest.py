@@ -1,6 +1,6 @@
 """Fixtures: one application on a temporary, migrated database that is emptied after each test."""
 
-import gc
+import asyncio
 import logging
 from contextlib import asynccontextmanager
 from dataclasses import replace
@@ -10,6 +10,7 @@ from io import StringIO
 from types import SimpleNamespace
 
 import pytest
+import uvloop
 from httpx import ASGITransport, AsyncClient
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import text
@@ -18,20 +19,23 @@ from dev.api_client import sign_in_user
 from dev.app import build_dev_settings
 from dev.databases import create_temporary_database
 from dev.fakes import AdjustableClock, FakeMailer, FakePushGateway
+from dev.passwords import minimize_password_cost
 from dev.snapshots import copy_tables, restore_tables
 from tests.isolation.routes import create_target
 from tests.support.couples import insert_couple
 from tests.support.workers import start_worker
 from twinleaf.app import create_app, lifespan
-from twinleaf.auth.passwords import crypt_context
 from twinleaf.backup.photos import list_database_blob_names
+from twinleaf.core.garbage_collection import configure_garbage_collection
 from twinleaf.core.logs import RedactingFormatter
 from twinleaf.notifications.delivery import send_due_pushes
 
 hypothesis_settings.register_profile("seeded", derandomize=True, max_examples=50, deadline=None)
 hypothesis_settings.load_profile("seeded")
-# The minimum cost makes a hash 256 times cheaper than the default of 12.
-crypt_context.update(bcrypt_sha256__default_rounds=4)
+minimize_password_cost()
+# As in production. pytest-asyncio's loop factory hook would restart the session's fixtures for
+# each synchronous test that uses one.
+asyncio.set_event_loop_policy(uvloop.EventLoopPolicy())
 
 TEST_START_TIME = datetime(2027, 1, 8, 12, tzinfo=UTC)
 DELETE_TEST_ROWS = """
@@ -47,8 +51,7 @@ DELETE_TEST_ROWS = """
 
 
 def pytest_collection_finish():
-    # Otherwise each full garbage collection scans every imported module and collected test.
-    gc.freeze()
+    configure_garbage_collection()
 
 
 @pytest.fixture(scope="session")
@@ -187,7 +190,8 @@ async def populated_snapshot(app):
 @pytest.fixture
 async def populated_couple(populated_snapshot, context, client):
     """Ann and Ben with a row in every table. A module that uses it overrides `couple` with it."""
-    await restore_tables(context, "populated")
+    # The question bank outlives each test, and has more rows than the other tables together.
+    await restore_tables(context, "populated", skipped_tables=["questions"])
     for name, content in populated_snapshot.files.items():
         (context.settings.MEDIA_DIRECTORY / name).write_bytes(content)
     return [replace(user, client=client) for user in populated_snapshot.users]

@@ -4,11 +4,13 @@ import math
 from io import BytesIO
 
 from PIL import Image, ImageDraw, ImageFilter, ImageOps
+from PIL.Image import Resampling
 
 Size = tuple[int, int]
 
-LANDSCAPE_SIZE = (1280, 720)
-PORTRAIT_SIZE = (900, 1200)
+# Within the medium size's edge, which spares the server one resize of each upload.
+LANDSCAPE_SIZE = (1072, 603)
+PORTRAIT_SIZE = (804, 1072)
 # The colours of the upper sky, the horizon, the far hills and the near hills.
 COLORS_BY_SCENE = {
     "sunset": ("#FBCBA4", "#E98F8C", "#C9798A", "#8B4F76"),
@@ -40,7 +42,8 @@ def draw_landscape(
     """Return a JPEG. `phase` shifts the hills, the sun and the couple."""
     sky_color, horizon_color, far_color, near_color = COLORS_BY_SCENE[scene]
     width, height = size
-    image = ImageOps.colorize(Image.linear_gradient("L").resize(size), sky_color, horizon_color)
+    gradient = Image.linear_gradient("L").resize((1, height))
+    image = ImageOps.colorize(gradient, sky_color, horizon_color).resize(size, Resampling.NEAREST)
     draw = ImageDraw.Draw(image, "RGBA")
     draw.circle((width * (0.5 + 0.24 * math.cos(phase)), height * 0.32), min(size) * 0.13, "#FFFC")
     for color, is_near in [(far_color, False), (near_color, True)]:
