@@ -18,7 +18,6 @@ const getObserver = memoizeWeakly(
 export function useSharedQuery(query: CacheQuery): CachedItem[] | undefined {
   const observer = getObserver(query, useQueryClient());
   const subscribe = useCallback(
-    // With `batchCalls`, the collections that one sync changes arrive in one render.
     (onChange: () => void) => observer.subscribe(notifyManager.batchCalls(onChange)),
     [observer],
   );

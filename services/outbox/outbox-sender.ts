@@ -108,7 +108,7 @@ export class OutboxSender {
     const isQueueCurrent = queue.entries.length > 0 && outcome !== 'advanced' && this.canSend();
     if (isQueueCurrent) this.startAttempts(queue);
     else this.flushOutbox();
-    if (this.progressTimer && !this.hasBacklog()) this.reportProgress();
+    if (this.progressTimer && !this.hasBacklog()) void this.reportCompletion();
   }
 
   private scheduleProgressReport(): void {
@@ -117,10 +117,20 @@ export class OutboxSender {
 
   /** Rendering and syncing read the whole outbox, so a backlog causes them once per interval. */
   private reportProgress(): void {
+    this.publishProgress();
+    void this.options.sync.requestSync();
+  }
+
+  /** Screens render an acknowledgement together with its sync, or by the timer if that is slow. */
+  private async reportCompletion(): Promise<void> {
+    await this.options.sync.requestSync();
+    if (!this.hasBacklog()) this.publishProgress();
+  }
+
+  private publishProgress(): void {
     clearTimeout(this.progressTimer);
     this.progressTimer = undefined;
     this.options.outbox.publishEntries();
-    void this.options.sync.requestSync();
   }
 
   private scheduleRetry(entryId: string): void {

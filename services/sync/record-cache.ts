@@ -1,4 +1,4 @@
-import { type QueryClient, replaceEqualDeep } from '@tanstack/react-query';
+import { notifyManager, type QueryClient, replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 
 import { API_VERSION } from '@/services/api/api-version';
@@ -172,18 +172,30 @@ export class RecordCache {
     this.summary.setState(summary);
   }
 
-  /** Makes the stored state of `names` visible to screens. */
+  /** Makes the stored state of `names` visible to screens, in one render. */
   async publishCollections(names: Iterable<CacheName>): Promise<void> {
     const changedNames = new Set(names);
-    for (const name of changedNames) {
-      this.queryClient.setQueryData(this.getQueryKey(name), await this.listItems(name));
-    }
+    const collectionReads = Array.from(changedNames, async (name) => ({
+      queryKey: this.getQueryKey(name),
+      items: await this.listItems(name),
+    }));
+    const selectionReads = this.listQueriedSelections()
+      .filter((selections) => selections.some(({ name }) => changedNames.has(name)))
+      .map(async (selections) => ({
+        queryKey: this.getSelectionQueryKey(selections),
+        items: await this.selectItems(selections),
+      }));
+    const results = await Promise.all([...collectionReads, ...selectionReads]);
+    notifyManager.batch(() => {
+      for (const { queryKey, items } of results) this.queryClient.setQueryData(queryKey, items);
+    });
+  }
+
+  private listQueriedSelections(): Selection[][] {
     const queryKeyPrefix = this.getSelectionQueryKey([]);
-    for (const [queryKey] of this.queryClient.getQueriesData({ queryKey: queryKeyPrefix })) {
-      const selections = queryKey.slice(queryKeyPrefix.length) as Selection[];
-      if (!selections.some(({ name }) => changedNames.has(name))) continue;
-      this.queryClient.setQueryData(queryKey, await this.selectItems(selections));
-    }
+    return this.queryClient
+      .getQueriesData({ queryKey: queryKeyPrefix })
+      .map(([queryKey]) => queryKey.slice(queryKeyPrefix.length) as Selection[]);
   }
 
   private get activeCopy(): CacheCopy {

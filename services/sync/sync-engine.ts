@@ -80,6 +80,8 @@ export class SyncEngine {
         lastPage = await this.syncHistoryBatch();
         if (this.hasNewRequest) lastPage = await this.syncRecords();
       }
+      // Screens must see each acknowledgement before its entry is removed.
+      if (acknowledgedIds.length > 0) outbox.publishEntries();
       await recovery.settleAcknowledgedEntries(acknowledgedIds);
       await this.syncSchedule(lastPage);
       await recovery.compareWithServer();

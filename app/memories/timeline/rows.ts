@@ -64,12 +64,13 @@ function buildHeadingRow(text: string, year: number, metrics: RowMetrics): Sized
   return { type: 'heading', key: text, text, year, height };
 }
 
+/** Adds `offset` in place, because copying thousands of rows would delay the first frame. */
 function addOffsets(rows: SizedRow[]): TimelineRow[] {
   let nextOffset = 0;
   return rows.map((row) => {
     const offset = nextOffset;
     nextOffset += row.height;
-    return { ...row, offset };
+    return Object.assign(row, { offset });
   });
 }
 

@@ -1,6 +1,6 @@
 import type { UnseenItem } from '@/services/api/types';
 
-import { listAnswerIds, type QuestionRound } from './question-rounds';
+import type { QuestionRound } from './question-rounds';
 
 interface ViewerState {
   draftedKeys: string[];
@@ -16,12 +16,13 @@ export function listActiveRounds(
   rounds: QuestionRound[],
   { draftedKeys, currentDate, unseenItems }: ViewerState,
 ): QuestionRound[] {
-  const unseenAnswerIds = new Set(
+  const unseenAnswerIds = new Set<string | null | undefined>(
     unseenItems.map((item) => (item.collection === 'comments' ? item.targetId : item.recordId)),
   );
   const predicates: ((round: QuestionRound) => boolean)[] = [
     ({ id, ownAnswer }) => draftedKeys.includes(id) || ownAnswer?.syncStatus === 'failed',
-    (round) => listAnswerIds(round).some((answerId) => unseenAnswerIds.has(answerId)),
+    ({ ownAnswer, partnerAnswer }) =>
+      unseenAnswerIds.has(ownAnswer?.id) || unseenAnswerIds.has(partnerAnswer?.id),
     ({ customQuestion, questionDate }) => Boolean(customQuestion) && questionDate >= currentDate,
     ({ status }) => status === 'yourTurn',
     ({ customQuestion, status }) => Boolean(customQuestion) && status !== 'revealed',
