@@ -18,6 +18,7 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from twinleaf.core.clock import get_local_date
+from twinleaf.core.driver_queries import DriverQuery
 from twinleaf.core.errors import ApiError
 from twinleaf.core.events import publish_event
 from twinleaf.couples.models import Checkpoint, Couple
@@ -56,7 +57,7 @@ def build_lock_statement(*conditions: ColumnElement[bool]) -> Select[Any]:
     return select(couple).add_cte(checkpoint.cte("new_checkpoint"))
 
 
-LOCK_COUPLE = build_lock_statement()
+LOCK_COUPLE = DriverQuery(build_lock_statement())
 
 
 async def increment_couple_version(session: AsyncSession, couple_id: UUID) -> int:
@@ -66,10 +67,10 @@ async def increment_couple_version(session: AsyncSession, couple_id: UUID) -> in
     """
     connection = await session.connection()
     parameters = {"couple_id": couple_id, "private_writer_id": None, "checkpoint_id": uuid4()}
-    version: int | None = await connection.scalar(LOCK_COUPLE, parameters)
-    if version is None:
+    couple = await LOCK_COUPLE.fetch_first_row(connection, parameters)
+    if couple is None:
         raise build_dissolved_error(couple_id)
-    return version
+    return int(couple.version)
 
 
 def select_checkpoint_id(member_id: SQLColumnExpression[UUID]) -> Label[UUID | None]:

@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from twinleaf.notifications.messages import build_record_notification
-from twinleaf.notifications.service import notify_partner
+from twinleaf.notifications.service import build_partner_push, notify_partner
 from twinleaf.records.schemas import RecordCreated
 from twinleaf.records.service import create_record, update_record
 from twinleaf.records.sharing import require_unused_id
@@ -19,12 +19,11 @@ router = APIRouter(prefix="/couples/{coupleId}/reflections", tags=["reflections"
 @router.post("", status_code=201)
 async def create_reflection(body: ReflectionCreate, write: PrivateWriteDep) -> RecordCreated:
     await require_unused_id(write, Reflection, body.id)
-    if body.shared:
-        await share_private_write(write)
-        await notify_partner(write, build_record_notification("reflection", write.member, body.id))
-    return await create_record(
-        write, Reflection, body, shared_at=write.now if body.shared else None
-    )
+    if not body.shared:
+        return await create_record(write, Reflection, body, shared_at=None)
+    await share_private_write(write)
+    push = build_partner_push(write, build_record_notification("reflection", write.member, body.id))
+    return await create_record(write, Reflection, body, push, shared_at=write.now)
 
 
 @router.patch("/{id}", status_code=204)
