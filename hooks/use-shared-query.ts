@@ -14,7 +14,10 @@ const getObserver = memoizeWeakly(
   (query: CacheQuery, queryClient: QueryClient) => new QueryObserver(queryClient, query),
 );
 
-/** Like `useQuery(query).data`, with one observer for all callers instead of several for each row. */
+/**
+ * Like `useQuery(query).data`, with one observer for all callers instead of several for each row.
+ * The query needs an infinite `gcTime`, because its observer would not follow a replacement.
+ */
 export function useSharedQuery(query: CacheQuery): CachedItem[] | undefined {
   const observer = getObserver(query, useQueryClient());
   const subscribe = useCallback(

@@ -15,9 +15,6 @@ export class CacheQueries {
     queryKey: this.cache.getQueryKey(name),
     queryFn: () => this.cache.listItems(name),
     staleTime: Infinity,
-    gcTime: Infinity,
-    // Unchanged records already keep their identity, and a deep comparison is linear in size.
-    structuralSharing: false,
   }));
 
   readonly getNewestItemsQuery = memoize((name: CacheName): CacheQuery => ({

@@ -66,6 +66,12 @@ export class RecordCache {
     onUnreadable: () => void,
   ) {
     this.keyPrefix = buildScopePrefix('cache', scope);
+    // These are defaults so that they also apply to a query that `publishCollections` creates.
+    queryClient.setQueryDefaults([this.keyPrefix, 'collections'], {
+      gcTime: Infinity,
+      // Unchanged records already keep their identity, and a deep comparison is linear in size.
+      structuralSharing: false,
+    });
     const markUnreadable = (): void => {
       this.isUnreadable = true;
       onUnreadable();
@@ -94,7 +100,7 @@ export class RecordCache {
   }
 
   getQueryKey(name: CacheName): string[] {
-    return [this.keyPrefix, name];
+    return [this.keyPrefix, 'collections', name];
   }
 
   getSelectionQueryKey(selections: Selection[]): unknown[] {
