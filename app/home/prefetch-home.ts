@@ -21,8 +21,12 @@ export async function prefetchHome({ session, queryClient }: AppServices): Promi
   if (!queries) return;
 
   const prefetchActivities = async (): Promise<void> => {
-    const items = await queryClient.fetchQuery(queries.getCollectionQuery('unseenItems'));
-    const query = queries.buildSelectionQuery(buildSelections(items as UnseenItem[]));
+    const itemsQuery = queries.getCollectionQuery('unseenItems');
+    await queryClient.prefetchQuery(itemsQuery);
+    const items = queryClient.getQueryData<UnseenItem[]>(itemsQuery.queryKey);
+    // A revocation or an unpairing can clear the queries during a launch.
+    if (!items) return;
+    const query = queries.buildSelectionQuery(buildSelections(items));
     await queryClient.prefetchQuery({ ...query, gcTime: ACTIVITY_GC_TIME_MS });
   };
   const homeQueries = [
