@@ -121,6 +121,33 @@ test('an acknowledged entry stays until a later sync succeeds', async () => {
   expect(session.outbox.entries).toMatchObject([{ status: 'acknowledged' }]);
 });
 
+test('an acknowledgement is published before its entry is removed', async () => {
+  await enqueueOffline({});
+  const publishedStatuses = [];
+  session.outbox.state.subscribe(({ entries }) => publishedStatuses.push(entries[0]?.status));
+
+  await attemptSending();
+
+  await waitFor(() => expect(session.outbox.entries).toEqual([]));
+  expect(publishedStatuses).toContain('acknowledged');
+});
+
+test('an acknowledgement is published while its sync is stalled', async () => {
+  const syncPage = createDeferred();
+  environment.api.setHandler('GET /sync', () => syncPage.promise);
+  await enqueueOffline({});
+
+  await attemptSending();
+
+  await waitFor(
+    () =>
+      expect(session.outbox.state.getState().entries).toMatchObject([{ status: 'acknowledged' }]),
+    // Shorter than the request timeout, which would end the sync.
+    { timeout: 5000 },
+  );
+  syncPage.resolve(environment.api.buildSyncPage('cursor'));
+});
+
 test('a slow photo delays no other record', async () => {
   environment.adapters.fileStore.uploadFile.mockImplementation(
     ({ signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),

@@ -37,6 +37,20 @@ test('a tombstone removes its record', async () => {
   expect(await listPlanTitles(session)).toEqual([]);
 });
 
+test('a sync publishes a collection and its selection together', async () => {
+  const { queries, services, sync } = await environment.startCoupleSession();
+  const { queryClient } = services;
+  const planQueries = [queries.getCollectionQuery('plans'), queries.getNewestItemsQuery('plans')];
+  await Promise.all(planQueries.map((query) => queryClient.prefetchQuery(query)));
+  environment.api.addRecord('plans', { title: 'Udon' });
+
+  void sync.requestSync();
+  await new Promise((onFirstChange) => queryClient.getQueryCache().subscribe(onFirstChange));
+
+  const planCounts = planQueries.map(({ queryKey }) => queryClient.getQueryData(queryKey).length);
+  expect(planCounts).toEqual([2, 2]);
+});
+
 test('every page of a sync is stored', async () => {
   environment.api.setHandler('GET /sync', (_body, query) => {
     const page = environment.api.buildSyncPage(query.get('since'));
