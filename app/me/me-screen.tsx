@@ -15,7 +15,7 @@ export function MeScreen(): ReactElement {
   const partnerName = usePeople().partner.displayName;
   return (
     <TabScreen header={<Header title={t`Me`} />}>
-      <ScrollBody>
+      <ScrollBody hasFields={false}>
         <ProfileCard pairingStatus={t`Paired with ${partnerName}`} />
         <RowGroup>
           <NavigationRow route="Dates" />

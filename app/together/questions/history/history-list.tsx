@@ -14,6 +14,8 @@ import { useJournalRounds } from './use-journal-rounds';
 import type { QuestionRound } from '../question-rounds';
 
 const INITIAL_ROW_COUNT = 4;
+/** Matches usually have both answers, so fewer of them fill the screen. */
+const INITIAL_MATCH_COUNT = 3;
 
 const EMPTY_STATES = {
   all: { icon: 'book-outline', message: msg`Your answers will gather here.` },
@@ -45,7 +47,7 @@ export const HistoryList = memo(function HistoryList({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [criteria]);
   // New criteria render the first screen of matches at once, and the rest when there is time.
-  const maxCount = useDeferredValue(criteria) === criteria ? Infinity : INITIAL_ROW_COUNT;
+  const maxCount = useDeferredValue(criteria) === criteria ? Infinity : INITIAL_MATCH_COUNT;
   const journalRounds = useJournalRounds(rounds, criteria, maxCount);
   const { icon, message } = EMPTY_STATES[query === '' ? filter : 'search'];
   return (
