@@ -26,7 +26,8 @@ const WrappingLine = styled.View`
   flex-wrap: wrap;
   align-items: center;
   justify-content: flex-end;
-  gap: ${getSpacing('xs')} ${getSpacing('sm')};
+  row-gap: ${getSpacing('xs')};
+  column-gap: ${getSpacing('sm')};
 `;
 
 const SummarySlot = styled.View`
