@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { AppText, Caption } from '@/components/app-text';
 import { Avatar } from '@/components/avatar';
 import { Icon } from '@/components/icon';
-import { Divider, FlexColumn, Row } from '@/components/layout';
+import { Divider, Row } from '@/components/layout';
 import { SyncBadge } from '@/components/sync-badge';
 import { Touchable } from '@/components/touchable';
 import { usePeople } from '@/hooks/use-couple';
@@ -13,7 +13,7 @@ import { useToday } from '@/hooks/use-now';
 import { formatRelativeDate } from '@/utils/date-format';
 import { getLocalDate } from '@/utils/dates';
 
-import { AmountText } from '../amount-text';
+import { AmountRow } from '../amount-row';
 import { CardSection, SectionRow } from '../card-parts';
 
 interface ContributionRowProps {
@@ -38,7 +38,7 @@ export const ContributionRow = memo(function ContributionRow({
   const content = (
     <SectionRow>
       <Avatar person={author} />
-      <FlexColumn $gap="none">
+      <AmountRow amount={contribution.amount} currency={fund.currency}>
         <AppText variant="bodyStrong">
           {contribution.note ||
             t({ message: 'Put aside', comment: 'Title of a contribution without a note' })}
@@ -50,8 +50,7 @@ export const ContributionRow = memo(function ContributionRow({
           {author.isViewer && <Icon name="pencil" size={12} color="textMuted" />}
         </Row>
         <SyncBadge status={contribution.syncStatus} />
-      </FlexColumn>
-      <AmountText amount={contribution.amount} currency={fund.currency} />
+      </AmountRow>
     </SectionRow>
   );
 

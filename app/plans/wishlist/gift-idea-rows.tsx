@@ -4,16 +4,16 @@ import styled from 'styled-components/native';
 
 import { AppText, Caption } from '@/components/app-text';
 import { IconTile } from '@/components/icon';
-import { Divider, FlexColumn } from '@/components/layout';
+import { Divider } from '@/components/layout';
 import { SyncBadge } from '@/components/sync-badge';
 import { Touchable } from '@/components/touchable';
 import { getSpacing } from '@/constants/theme';
 import { useAdapters } from '@/hooks/use-services';
 
-import { AmountText } from '../amount-text';
+import { AmountRow } from '../amount-row';
 import { CardActions, CardSection, SectionRow } from '../card-parts';
 import { LinkButton } from '../link-button';
-import type { GiftIdea } from './wish';
+import { getShopName, type GiftIdea } from './wish';
 
 const LinkRow = styled(CardActions)`
   padding-bottom: ${getSpacing('md')};
@@ -31,20 +31,21 @@ export const GiftIdeaRow = memo(function GiftIdeaRow({
   onEdit,
 }: GiftIdeaRowProps): ReactElement {
   const { system } = useAdapters();
+  const shopName = getShopName(giftIdea);
   return (
     <CardSection $isFirst={isFirst} $isLast={false}>
       <Touchable accessibilityHint={t`Edits this gift idea`} onPress={() => onEdit(giftIdea)}>
         <SectionRow>
           <IconTile icon="bulb-outline" />
-          <FlexColumn $gap="none">
+          <AmountRow amount={giftIdea.price} currency={giftIdea.currency}>
             <AppText variant="bodyStrong">{giftIdea.title}</AppText>
             {giftIdea.note ? <Caption>{giftIdea.note}</Caption> : null}
+            {shopName ? <Caption>{shopName}</Caption> : null}
             <SyncBadge status={giftIdea.syncStatus} />
-          </FlexColumn>
-          <AmountText amount={giftIdea.price} currency={giftIdea.currency} />
+          </AmountRow>
         </SectionRow>
       </Touchable>
-      {giftIdea.linkText ? (
+      {giftIdea.linkText && !shopName ? (
         <LinkRow>
           <LinkButton text={giftIdea.linkText} onOpen={(url) => system.openBrowser(url)} />
         </LinkRow>

@@ -6,7 +6,7 @@ import { AppText, Caption } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { CheckboxMark } from '@/components/checkbox-mark';
 import { IconTile } from '@/components/icon';
-import { FlexColumn, Row } from '@/components/layout';
+import { Row } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
 import { SyncBadge } from '@/components/sync-badge';
 import { Touchable } from '@/components/touchable';
@@ -16,12 +16,12 @@ import { useRecordWriter } from '@/hooks/use-records';
 import { useAdapters } from '@/hooks/use-services';
 import { NO_CURRENCY } from '@/utils/money';
 
-import { AmountText } from '../amount-text';
+import { AmountRow } from '../amount-row';
 import { CardActions } from '../card-parts';
 import { LinkButton } from '../link-button';
 import { useToggleAction } from '../use-toggle-action';
 import { GiftButton } from './gift-button';
-import type { Wish } from './wish';
+import { getShopName, type Wish } from './wish';
 
 const CheckboxTarget = styled(Touchable)`
   width: ${getSize('touchTarget')};
@@ -30,8 +30,11 @@ const CheckboxTarget = styled(Touchable)`
   justify-content: center;
 `;
 
-const DetailsRow = styled(Row)`
+const EditButton = styled(Touchable)`
+  flex: 1;
   min-height: ${getSize('touchTarget')};
+  flex-direction: row;
+  align-items: center;
 `;
 
 function GotCheckbox({ wish }: { wish: Wish }): ReactElement {
@@ -64,20 +67,20 @@ export const WishCard = memo(function WishCard({ wish, onEdit }: WishCardProps):
   const canGive = !owner.isViewer && !wish.got;
   const needsCurrency =
     owner.isViewer && Boolean(wish.price) && (wish.currency ?? NO_CURRENCY) === NO_CURRENCY;
+  const shopName = getShopName(wish);
+  const linkText = shopName ? null : wish.linkText;
   const details = (
-    <DetailsRow>
-      <FlexColumn $gap="none">
-        <AppText
-          variant="bodyStrong"
-          color={wish.got ? 'textMuted' : 'text'}
-          style={wish.got && { textDecorationLine: 'line-through' }}
-        >
-          {wish.title}
-        </AppText>
-        <Caption>{wish.got ? `${ownerLabel} · ${gotLabel}` : ownerLabel}</Caption>
-      </FlexColumn>
-      <AmountText amount={wish.price} currency={wish.currency} />
-    </DetailsRow>
+    <AmountRow amount={wish.price} currency={wish.currency}>
+      <AppText
+        variant="bodyStrong"
+        color={wish.got ? 'textMuted' : 'text'}
+        style={wish.got && { textDecorationLine: 'line-through' }}
+      >
+        {wish.title}
+      </AppText>
+      <Caption>{wish.got ? `${ownerLabel} · ${gotLabel}` : ownerLabel}</Caption>
+      {shopName ? <Caption>{shopName}</Caption> : null}
+    </AmountRow>
   );
 
   return (
@@ -85,19 +88,17 @@ export const WishCard = memo(function WishCard({ wish, onEdit }: WishCardProps):
       {owner.isViewer ? (
         <Row>
           <GotCheckbox wish={wish} />
-          <FlexColumn>
-            <Touchable accessibilityHint={t`Edits this wish`} onPress={() => onEdit(wish)}>
-              {details}
-            </Touchable>
-          </FlexColumn>
+          <EditButton accessibilityHint={t`Edits this wish`} onPress={() => onEdit(wish)}>
+            {details}
+          </EditButton>
         </Row>
       ) : (
         <Row>
           <IconTile icon={wish.got ? 'checkmark' : 'gift-outline'} tone={owner.tone} />
-          <FlexColumn>{details}</FlexColumn>
+          {details}
         </Row>
       )}
-      {(canGive || needsCurrency || Boolean(wish.linkText)) && (
+      {(canGive || needsCurrency || Boolean(linkText)) && (
         <CardActions>
           {canGive && <GiftButton wish={wish} />}
           {needsCurrency && (
@@ -108,8 +109,8 @@ export const WishCard = memo(function WishCard({ wish, onEdit }: WishCardProps):
               onPress={() => onEdit(wish)}
             />
           )}
-          {wish.linkText ? (
-            <LinkButton text={wish.linkText} onOpen={(url) => system.openBrowser(url)} />
+          {linkText ? (
+            <LinkButton text={linkText} onOpen={(url) => system.openBrowser(url)} />
           ) : null}
         </CardActions>
       )}

@@ -1,4 +1,5 @@
 import type { LocalRecord } from '@/services/outbox/pending-records';
+import { findWebUrl } from '@/utils/links';
 
 export type Wish = LocalRecord<'wishItems'>;
 export type GiftIdea = LocalRecord<'giftIdeas'>;
@@ -11,6 +12,11 @@ export type WishlistRow =
   | { id: string; kind: 'wish'; wish: Wish }
   | { id: string; kind: 'giftIdea'; giftIdea: GiftIdea }
   | { id: string; kind: 'newGiftIdea' };
+
+/** Returns `linkText`, or null if it has a web address. */
+export function getShopName({ linkText }: Wish | GiftIdea): string | null {
+  return linkText && !findWebUrl(linkText) ? linkText : null;
+}
 
 export function getWishChange({ wishItemId }: GiftIdea, wishes: Wish[]): WishChange | undefined {
   if (!wishItemId) return undefined;

@@ -108,6 +108,14 @@ test("a link is a button with the site's name", async () => {
   );
 });
 
+test("a shop's name is shown once, with the wish's title", async () => {
+  await renderWishlist({ linkText: 'the corner shop' });
+
+  expect(screen.getByRole('button', { name: /Knife/ })).toContainElement(
+    screen.getByText('the corner shop'),
+  );
+});
+
 test('the checkbox marks a wish as got', async () => {
   await renderWishlist();
 
