@@ -2,7 +2,7 @@ import type { Locator } from '@playwright/test';
 
 import type { AppDriver } from './support/app-driver';
 import { expect } from './support/fixtures';
-import { test } from './support/lists';
+import { saveEditor, test } from './support/lists';
 
 /** Taps the same point twice, 150 ms apart on the page's clock, and after `firstResult` renders. */
 async function doubleTap({ page }: AppDriver, control: Locator, firstResult: Locator) {
@@ -57,6 +57,15 @@ test.describe('in a plan with two steps', () => {
     await expect(checkedSteps).toHaveAccessibleName('Broth');
   });
 
+  test('a double tap on "Add step" does not open the new step', async () => {
+    await app.pressButton('Add a step');
+    await app.getField('New step').fill('Eggs');
+
+    await doubleTap(app, app.getButton('Add step'), app.getButton('Edit step: Eggs'));
+
+    await expect(app.getButton('Delete step')).toBeHidden();
+  });
+
   test('a double tap on "Done" changes the status only', async () => {
     const doneOption = app.page.getByRole('radio', { name: 'Done' });
 
@@ -85,4 +94,46 @@ test('a double tap on "Make private" does not offer to share', async ({
   await doubleTap(app, app.getButton('Make private'), app.getButton('Share'));
 
   await expect(app.getText('Share with Ben?')).toBeHidden();
+});
+
+test('a double tap on "Use mine" resolves one of two conflicts', async ({
+  couple: { ann, ben },
+  openSegment,
+}) => {
+  const app = await openSegment(ann, 'Plans', 'Future');
+  for (const title of ['Ramen', 'Udon']) {
+    const planId = await ann.createRecord('plans', { title });
+    await app.pressButton(new RegExp(`^${title}`));
+    await app.pressButton('Edit plan');
+    await ben.callApi('PATCH', `/couples/${ben.coupleId}/plans/${planId}`, { note: 'By Ben' });
+    await saveEditor(app, { Note: 'By Ann' });
+    await app.pressButton('Back');
+  }
+  await app.pressButton('Review');
+  await expect(app.getButton('Use mine')).toHaveCount(2);
+  const firstCardTitle = app.getText(/^(Ramen|Udon)$/).first();
+
+  await doubleTap(app, app.getButton('Use mine').first(), firstCardTitle.getByText('Udon'));
+  await app.pressButton('Keep current');
+  await app.pressButton('Discard');
+
+  await expect
+    .poll(async () => (await ben.getSyncPage()).plans.map(({ note }) => note).sort())
+    .toEqual(['By Ann', 'By Ben']);
+});
+
+test('a double tap that keeps the time zone stays on Home', async ({
+  couple: { ann },
+  openApp,
+}) => {
+  await ann.callApi('PATCH', '/me', { timeZone: 'Europe/Berlin' });
+  await ann.createRecord('plans', { title: 'Ramen', status: 'planned', targetDate: '2027-01-18' });
+  const app = await openApp(ann);
+  // At this width a countdown takes the button's position.
+  await app.page.setViewportSize({ width: 320, height: 640 });
+  const homeWithoutOffer = app.page.locator('body', { hasNotText: 'Berlin' });
+
+  await doubleTap(app, app.getButton('Keep Berlin time'), homeWithoutOffer);
+
+  await expect(app.getButton('Back')).toBeHidden();
 });
