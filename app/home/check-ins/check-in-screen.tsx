@@ -54,7 +54,6 @@ export function CheckInScreen({ route, navigation }: ScreenProps<'CheckIn'>): Re
           <ConversationBody
             target={target}
             commentId={route.params.commentId}
-
             footer={isViewer ? undefined : <SignalButtons />}
           >
             <Card $tone={tone}>
@@ -80,7 +79,7 @@ export function CheckInScreen({ route, navigation }: ScreenProps<'CheckIn'>): Re
           </ConversationBody>
         )}
       </RecordScreen>
-      {editorProps && <CheckInSheet {...editorProps} />}
+      {editorProps && <CheckInSheet {...editorProps} onDeleted={navigation.goBack} />}
     </>
   );
 }

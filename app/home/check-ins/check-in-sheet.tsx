@@ -35,7 +35,11 @@ const schema = object({
 });
 type CheckInValues = InferType<typeof schema>;
 
-export function CheckInSheet({ record: checkIn, onClose }: EditorProps<CheckIn>): ReactElement {
+export function CheckInSheet({
+  record: checkIn,
+  onClose,
+  onDeleted,
+}: EditorProps<CheckIn>): ReactElement {
   const partnerName = usePeople().partner.displayName;
   const waitForAcceptance = useWaitForAcceptance();
   const showToast = useToast();
@@ -63,6 +67,11 @@ export function CheckInSheet({ record: checkIn, onClose }: EditorProps<CheckIn>)
     void confirmDelivery(await createRecord(fields));
   }
 
+  async function deleteCheckIn(checkInId: string): Promise<void> {
+    await deleteRecord(checkInId);
+    onDeleted?.();
+  }
+
   return (
     <EditorSheet
       title={checkIn ? t`Edit check-in` : t`How's your day?`}
@@ -71,7 +80,7 @@ export function CheckInSheet({ record: checkIn, onClose }: EditorProps<CheckIn>)
       record={checkIn}
       draftKey={`checkIns/${checkIn?.id ?? 'new'}`}
       deletion={
-        checkIn && { messages: CHECK_IN_MESSAGES, onDelete: () => deleteRecord(checkIn.id) }
+        checkIn && { messages: CHECK_IN_MESSAGES, onDelete: () => deleteCheckIn(checkIn.id) }
       }
       onSave={saveCheckIn}
       onClose={onClose}

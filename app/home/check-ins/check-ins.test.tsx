@@ -190,6 +190,16 @@ describe('an opened check-in', () => {
     await waitForCheckIns([]);
   });
 
+  test('closes when the author deletes the check-in', async () => {
+    await openCheckIn(ANN);
+    await pressButton('Edit check-in');
+    await pressButton('Delete check-in');
+
+    await pressButton('Delete');
+
+    expect(await screen.findByRole('button', { name: 'Check in' })).toBeOnTheScreen();
+  });
+
   test("has no edit button on the partner's check-in", async () => {
     await openCheckIn(BEN);
 
