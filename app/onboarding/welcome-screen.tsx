@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 import { object } from 'yup';
 import { useStore } from 'zustand';
 
@@ -24,6 +25,9 @@ import { emailSchema, getInvalidEmailMessage } from '@/utils/validation';
 import { FormEmailField } from './email-field';
 import { ServerAddressSheet } from './server-address-sheet';
 
+/** In a shorter window, the large logo pushes the main button off the screen. */
+const MIN_LARGE_LOGO_HEIGHT = 700;
+
 const schema = object({ email: emailSchema });
 
 export function WelcomeScreen({ navigation, route }: ScreenProps<'Welcome'>): ReactElement {
@@ -31,6 +35,7 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<'Welcome'>): Re
   const { serverUrl, wasRevoked } = useStore(session.state);
   const [isEditingServer, setIsEditingServer] = useState(false);
   const openPrivacyPolicy = usePrivacyPolicy(serverUrl);
+  const logoSize = useWindowDimensions().height >= MIN_LARGE_LOGO_HEIGHT ? 96 : 48;
   const form = useForm({
     resolver: yupResolver(schema),
     defaultValues: { email: route.params?.email ?? '' },
@@ -79,7 +84,7 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<'Welcome'>): Re
         </Row>
         <Column $gap="xl">
           <CenteredColumn $gap="xs">
-            <Logo size={96} />
+            <Logo size={logoSize} />
             <AppText variant="display" role="heading">{t`Twinleaf`}</AppText>
             <AppText color="textMuted" isCentered>
               {t`A private space for two people\nwho are already together.`}

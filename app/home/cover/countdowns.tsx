@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import minBy from 'lodash/minBy';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import { countDaysLeft } from '@/app/plans/future/plan-dates';
@@ -13,6 +14,9 @@ import { useToday } from '@/hooks/use-now';
 import { useAcceptedRecords } from '@/hooks/use-records';
 import { formatDaysLeft } from '@/utils/relationship-dates';
 
+/** In a narrower window, an icon leaves a chip too little room for a long word. */
+const MIN_WIDTH_FOR_ICONS = 360;
+
 const Chip = styled(Touchable)`
   min-height: ${getSize('touchTarget')};
   min-width: 118px;
@@ -21,7 +25,7 @@ const Chip = styled(Touchable)`
   flex-direction: row;
   align-items: center;
   gap: ${getSpacing('sm')};
-  padding: ${getSpacing('xs')} ${getSpacing('md')} ${getSpacing('xs')} ${getSpacing('sm')};
+  padding: ${getSpacing('xs')} 10px;
   border-radius: ${getRadius('control')};
   background-color: ${getColor('surface')};
 `;
@@ -44,10 +48,11 @@ function CountdownChip({
   icon: IconName;
   onPress: () => void;
 }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
   const daysLeftText = formatDaysLeft(daysLeft);
   return (
     <Chip aria-label={`${title} · ${daysLeftText}`} onPress={onPress}>
-      <Icon name={icon} size={18} color="accent" />
+      {width / fontScale >= MIN_WIDTH_FOR_ICONS && <Icon name={icon} size={18} color="accent" />}
       <ChipText>
         <AppText variant="label" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {title}

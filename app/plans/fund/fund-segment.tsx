@@ -74,7 +74,7 @@ export function FundSegment({ segmentControl }: SegmentProps): ReactElement {
   }
 
   return (
-    <SegmentScreen {...{ segmentControl, addAction }} subtitle={t`Tracks savings. No money moves.`}>
+    <SegmentScreen {...{ segmentControl, addAction }} subtitle={t`No money moves here.`}>
       {renderGoals()}
       {editors.sheet}
     </SegmentScreen>
