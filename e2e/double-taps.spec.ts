@@ -137,3 +137,19 @@ test('a double tap that keeps the time zone stays on Home', async ({
 
   await expect(app.getButton('Back')).toBeHidden();
 });
+
+test('a double tap on "Cancel editing" sends no reminder', async ({
+  couple: { ann },
+  openSegment,
+}) => {
+  const app = await openSegment(ann, 'Together', 'Daily question');
+  // At this width the reminder takes the button's position.
+  await app.page.setViewportSize({ width: 320, height: 844 });
+  await app.getField('Your answer').fill('The ferry');
+  await app.pressButton('Send answer');
+  await app.pressButton('Edit');
+
+  await doubleTap(app, app.getButton('Cancel editing'), app.getButton('Edit'));
+
+  await expect(app.getButton('Send a gentle reminder')).toBeEnabled();
+});
