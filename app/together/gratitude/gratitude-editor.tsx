@@ -17,14 +17,18 @@ const gratitudeSchema = object({
   text: buildRequiredTextSchema(TEXT_LIMITS.gratitude, () => t`Write a few words of thanks.`),
 });
 
-export function GratitudeEditor({ record, onClose }: EditorProps<Gratitude>): ReactElement {
+export function GratitudeEditor({
+  record,
+  onClose,
+  onDeleted,
+}: EditorProps<Gratitude>): ReactElement {
   const form = useForm({
     resolver: yupResolver(gratitudeSchema),
     defaultValues: { text: record?.text ?? '' },
   });
   return (
     <RecordEditorSheet
-      {...{ form, record, onClose }}
+      {...{ form, record, onClose, onDeleted }}
       collection="gratitudes"
       messages={GRATITUDE_MESSAGES}
       buildFields={(values) => values}

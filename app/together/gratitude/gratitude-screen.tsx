@@ -20,7 +20,7 @@ import { useRecord } from '@/hooks/use-record';
 import { GratitudeEditor } from './gratitude-editor';
 import type { Gratitude } from './gratitude-note';
 
-export function GratitudeScreen({ route }: ScreenProps<'Gratitude'>): ReactElement {
+export function GratitudeScreen({ route, navigation }: ScreenProps<'Gratitude'>): ReactElement {
   const { gratitudeId } = route.params;
   const { record: note, isLoading } = useRecord('gratitudes', gratitudeId);
   const { partner, getPerson } = usePeople();
@@ -59,7 +59,7 @@ export function GratitudeScreen({ route }: ScreenProps<'Gratitude'>): ReactEleme
           </ConversationBody>
         )}
       </RecordScreen>
-      {editorProps && <GratitudeEditor {...editorProps} />}
+      {editorProps && <GratitudeEditor {...editorProps} onDeleted={navigation.goBack} />}
     </>
   );
 }

@@ -65,3 +65,13 @@ test("the partner's note cannot be edited", async () => {
   await screen.findByText('Tea');
   expect(screen.queryByRole('button', { name: /Tea/ })).toBeNull();
 });
+
+test('deleting a note on its own screen returns to the list', async () => {
+  environment.api.addRecord('gratitudes', { text: 'Tea' });
+  await renderGratitude();
+  await pressButton('Reply');
+
+  for (const name of ['Edit note', 'Delete note', 'Delete']) await pressButton(name);
+
+  expect(await screen.findByText('What are you thankful for?')).toBeOnTheScreen();
+});
