@@ -1,5 +1,4 @@
-import type { ReactElement } from 'react';
-import type { PressableProps } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
 import styled from 'styled-components/native';
 
 import { type ColorName, getRadius, getSize, getSpacing } from '@/constants/theme';
@@ -29,8 +28,8 @@ const Pill = styled.View<{ $fillColor?: ColorName }>`
 `;
 
 interface PillButtonProps extends Pick<
-  PressableProps,
-  'role' | 'aria-checked' | 'aria-label' | 'disabled'
+  ComponentProps<typeof Touchable>,
+  'role' | 'aria-checked' | 'aria-label' | 'disabled' | 'isRepeatable'
 > {
   /** Without a `label`, pass `aria-label`. */
   label?: string;

@@ -5,6 +5,11 @@
   overflow: clip;
 }
 
+/* A tap's position is relative to the page, in which #root is centred. */
+[data-testid='tap-blocker'] {
+  position: fixed !important;
+}
+
 /* Fields draw their own focus border, as on a phone. */
 input:focus,
 textarea:focus {

@@ -153,3 +153,38 @@ test('a double tap on "Cancel editing" sends no reminder', async ({
 
   await expect(app.getButton('Send a gentle reminder')).toBeEnabled();
 });
+
+test('a double tap on "Back" closes one screen', async ({ couple: { ann }, openApp }) => {
+  const app = await openApp(ann);
+  await app.pressButton('Everything from Ben');
+  await app.pressButton('Recent check-ins');
+
+  await doubleTap(app, app.getButton('Back'), app.getButton('Recent check-ins'));
+
+  await expect(app.getButton('Recent check-ins')).toBeVisible();
+});
+
+test('a quick tap on the neighbouring tab opens it', async ({ couple: { ann }, openApp }) => {
+  const app = await openApp(ann);
+  await app.page.clock.pauseAt('2027-01-08T12:10:00Z');
+
+  await app.openTab('Plans');
+  await app.openTab('Me');
+
+  await expect(app.getButton('Appearance')).toBeVisible();
+});
+
+test('two quick taps on "Another prompt" skip two prompts', async ({
+  couple: { ann },
+  openSegment,
+}) => {
+  const app = await openSegment(ann, 'Together', 'Reflection');
+  const prompt = app.page.locator('[aria-live=polite]:visible');
+  await app.page.clock.pauseAt('2027-01-08T12:10:00Z');
+  await app.pressButton('Another prompt');
+  const secondPrompt = await prompt.innerText();
+
+  await app.pressButton('Another prompt');
+
+  await expect(prompt).not.toHaveText(secondPrompt);
+});

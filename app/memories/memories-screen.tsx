@@ -11,7 +11,6 @@ import { SearchField } from '@/components/fields/search-field';
 import { Column, FlexColumn, Row } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
 import { Header, TabScreen } from '@/components/screen';
-import { useTapBlocker } from '@/components/tap-blocker';
 import { useMarkViewed } from '@/components/use-mark-viewed';
 import { useCoupleSession } from '@/hooks/use-couple-session';
 import { useRecords } from '@/hooks/use-records';
@@ -37,7 +36,6 @@ export function MemoriesScreen({
   const { getCapsuleState, isLoading: isLoadingCapsules } = useCapsuleStates();
   const stackNavigation = useNavigation();
   const { drafts } = useCoupleSession();
-  const blockTaps = useTapBlocker();
   const [openEditor, setOpenEditor] = useState<'memory' | 'capsule' | null>(null);
   const [isGrid, setIsGrid] = useState(false);
   // Null while the search field is closed.
@@ -71,20 +69,13 @@ export function MemoriesScreen({
   }
 
   function openCapsuleEditor(): void {
-    blockTaps();
     closeEditor();
     setOpenEditor('capsule');
   }
 
   function openImport(): void {
-    blockTaps();
     closeEditor();
     stackNavigation.navigate('PhotoImport');
-  }
-
-  function toggleGrid(): void {
-    blockTaps();
-    setIsGrid(!isGrid);
   }
 
   const creationOptions = (
@@ -117,7 +108,7 @@ export function MemoriesScreen({
   const layoutAction = {
     icon: isGrid ? 'albums-outline' : 'grid-outline',
     label: isGrid ? t`Show memories` : t`Show all photos`,
-    onPress: toggleGrid,
+    onPress: () => setIsGrid(!isGrid),
   } as const;
   const header = (
     <>

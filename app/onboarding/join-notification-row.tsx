@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 
 import { ListRow, RowGroup } from '@/components/list-row';
 import { PillButton } from '@/components/pill-button';
-import { useTapBlocker } from '@/components/tap-blocker';
 import { useToast } from '@/components/toast';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
@@ -21,13 +20,11 @@ export function JoinNotificationRow({
 }: JoinNotificationRowProps): ReactElement {
   const { system } = useAdapters();
   const { permission, requestPermission } = useNotificationPermission();
-  const blockTaps = useTapBlocker();
   usePushRegistration();
   const isEnabled = isRequested && permission === 'granted';
   const isBlocked = isRequested && permission === 'denied';
 
   const toggleAction = useAsyncAction(async () => {
-    blockTaps();
     await onChange(!isEnabled);
     if (permission === 'undetermined') await requestPermission();
   }, useToast());

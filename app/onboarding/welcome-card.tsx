@@ -8,7 +8,6 @@ import { DailyReminderSwitch } from '@/app/notifications/reminder-switches';
 import { useHasDraft } from '@/app/together/questions/question-drafts';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { PillButton } from '@/components/pill-button';
-import { useTapBlocker } from '@/components/tap-blocker';
 import { type Person, useCouple, usePeople } from '@/hooks/use-couple';
 import { useCurrentQuestionDate } from '@/hooks/use-daily-questions';
 import { useEditor } from '@/hooks/use-editor';
@@ -80,12 +79,5 @@ function WelcomeRows({ onDismiss }: { onDismiss: () => void }): ReactElement {
 /** Offers a new couple their birthdays and the daily reminder, until it is dismissed. */
 export function WelcomeCard(): ReactElement | null {
   const { isWelcomeDue, dismissWelcome } = useWelcome();
-  const blockTaps = useTapBlocker();
-
-  function dismissCard(): void {
-    blockTaps();
-    void dismissWelcome();
-  }
-
-  return isWelcomeDue ? <WelcomeRows onDismiss={dismissCard} /> : null;
+  return isWelcomeDue ? <WelcomeRows onDismiss={dismissWelcome} /> : null;
 }

@@ -5,7 +5,6 @@ import type { ScreenProps } from '@/app/navigation/stack';
 import { EmptyState, LoadingState } from '@/components/empty-state';
 import { RecordList } from '@/components/record-list';
 import { BackHeader, Screen } from '@/components/screen';
-import { useTapBlocker } from '@/components/tap-blocker';
 import { useCouple } from '@/hooks/use-couple';
 import { useToday } from '@/hooks/use-now';
 
@@ -25,7 +24,6 @@ function YearBody({
   review: YearReview;
   emptyState: ReactElement;
 }): ReactElement {
-  const blockTaps = useTapBlocker();
   const [expandedMonthDates, setExpandedMonthDates] = useState<string[]>([]);
   const rows = useMemo(
     () =>
@@ -36,7 +34,6 @@ function YearBody({
   );
 
   function expandMonth(monthDate: string): void {
-    blockTaps();
     setExpandedMonthDates([...expandedMonthDates, monthDate]);
   }
 
@@ -55,7 +52,6 @@ function YearBody({
 
 export function OurYearScreen({ navigation, route }: ScreenProps<'OurYear'>): ReactElement {
   const { startDate } = useCouple();
-  const blockTaps = useTapBlocker();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const yearCount = getCurrentYearNumber(startDate, useToday());
   // The partner can move the start date while this screen is open.
@@ -64,7 +60,6 @@ export function OurYearScreen({ navigation, route }: ScreenProps<'OurYear'>): Re
   const review = useYearReview(year);
 
   function selectYear(selectedYearNumber: number): void {
-    blockTaps();
     setIsPickerOpen(false);
     navigation.setParams({ yearNumber: selectedYearNumber });
   }

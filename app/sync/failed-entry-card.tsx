@@ -7,7 +7,6 @@ import { Badge } from '@/components/badge';
 import { Card } from '@/components/card';
 import { SpacedRow, WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
-import { useTapBlocker } from '@/components/tap-blocker';
 import { useCopyText } from '@/components/use-copy-text';
 import { useCoupleSession } from '@/hooks/use-couple-session';
 import { useCachedItems } from '@/hooks/use-records';
@@ -39,19 +38,13 @@ const FINAL_ERROR_CODES: (ErrorCode | null)[] = [
 function RetryButtons({ entry }: { entry: OutboxEntry }): ReactElement {
   const navigation = useNavigation();
   const { outbox } = useCoupleSession();
-  const blockTaps = useTapBlocker();
   const [isEditing, setIsEditing] = useState(false);
   // Only a memory's own editor can change its photos and dates.
   const isMemory = entry.target === 'memories';
 
-  function retryEntry(): void {
-    blockTaps();
-    void outbox.retryEntry(entry.id);
-  }
-
   return (
     <>
-      <PillButton label={t`Retry`} isFilled onPress={retryEntry} />
+      <PillButton label={t`Retry`} isFilled onPress={() => outbox.retryEntry(entry.id)} />
       {isMemory && (
         <PillButton
           label={t`Open`}

@@ -1,7 +1,6 @@
 import { t } from '@lingui/core/macro';
 
 import { buildDiscardUnsentDialog, useConfirm } from '@/components/dialog';
-import { useTapBlocker } from '@/components/tap-blocker';
 import { useToast } from '@/components/toast';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useCoupleSession } from '@/hooks/use-couple-session';
@@ -18,10 +17,8 @@ export function useEntryActions(entry: OutboxEntry): EntryActions {
   const { outbox } = useCoupleSession();
   const confirmAction = useConfirm();
   const showToast = useToast();
-  const blockTaps = useTapBlocker();
 
   const replacement = useAsyncAction(async (mutation: Mutation) => {
-    blockTaps();
     // In this order, an interruption loses no text.
     await outbox.enqueueMutation(mutation);
     await outbox.discardEntry(entry);

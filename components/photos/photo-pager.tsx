@@ -85,6 +85,7 @@ export function PhotoPager({
         <Controls pointerEvents="box-none">
           <PillButton
             icon="chevron-back"
+            isRepeatable
             aria-label={t`Previous photo`}
             disabled={currentIndex === 0}
             onPress={() => listRef.current?.scrollToIndex({ index: currentIndex - 1 })}
@@ -94,6 +95,7 @@ export function PhotoPager({
           </Column>
           <PillButton
             icon="chevron-forward"
+            isRepeatable
             aria-label={t`Next photo`}
             disabled={currentIndex === lastIndex}
             onPress={() => listRef.current?.scrollToIndex({ index: currentIndex + 1 })}

@@ -7,7 +7,6 @@ import { FieldFrame } from '@/components/fields/field-frame';
 import type { FormFieldProps } from '@/components/fields/text-field';
 import { Column, WrappingRow } from '@/components/layout';
 import { ProgressBar } from '@/components/progress-bar';
-import { useTapBlocker } from '@/components/tap-blocker';
 import { useCoupleSession } from '@/hooks/use-couple-session';
 import { isLocalPhotoKey } from '@/services/outbox/photo-keys';
 import type { PhotoMetadata } from '@/services/platform/exif';
@@ -69,7 +68,6 @@ export function FormPhotosField<Values extends FieldValues, Output>({
   const importPhoto = usePhotoImport(photoKeys);
   const isSingle = maxCount === 1;
   const keptCount = isSingle ? 0 : photoKeys.length;
-  const blockTaps = useTapBlocker();
   // The user can remove or reorder photos while others are being converted.
   const latestKeysRef = useRef(photoKeys);
   useEffect(() => {
@@ -90,7 +88,6 @@ export function FormPhotosField<Values extends FieldValues, Output>({
   });
 
   function handleStripChange(newPhotoKeys: string[]): void {
-    blockTaps();
     picker.clearRejections();
     field.onChange(newPhotoKeys);
   }

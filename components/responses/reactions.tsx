@@ -6,7 +6,6 @@ import { Badge } from '@/components/badge';
 import { WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
 import { SyncBadge } from '@/components/sync-badge';
-import { useTapBlocker } from '@/components/tap-blocker';
 import { useToast } from '@/components/toast';
 import { useUser } from '@/hooks/use-account';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -25,11 +24,9 @@ function ReactionPicker({
   reaction: Reaction | undefined;
 }): ReactElement {
   const { haptics } = useAdapters();
-  const blockTaps = useTapBlocker();
   const showToast = useToast();
   const { createRecord, updateRecord, deleteRecord } = useRecordWriter('reactions');
   const toggleAction = useAsyncAction(async (kind: Reaction['kind']) => {
-    blockTaps();
     haptics.playHaptic('light');
     if (!reaction) await createRecord({ ...target, kind });
     else if (reaction.kind === kind) await deleteRecord(reaction.id);

@@ -2,7 +2,6 @@ import { t } from '@lingui/core/macro';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useTapBlocker } from '@/components/tap-blocker';
 import { usePeople } from '@/hooks/use-couple';
 
 import type { Activity } from './activities';
@@ -18,14 +17,12 @@ import { useFormatTimestamp } from '../timestamp';
 
 export function ActivityRow({ activity }: { activity: Activity }): ReactElement {
   const navigation = useNavigation();
-  const blockTaps = useTapBlocker();
   const formatTimestamp = useFormatTimestamp();
   const description = describeActivity(activity, usePeople().partner);
   const quote = getActivityQuote(activity);
   const isHeartbeat = activity.collection === 'signals' && activity.record.kind === 'heartbeat';
 
   function openActivity(): void {
-    blockTaps();
     const { name, params } = getActivityRoute(activity);
     // `pop` returns to the tabs instead of opening a second set of them.
     navigation.dispatch(CommonActions.navigate(name, params, { pop: true }));

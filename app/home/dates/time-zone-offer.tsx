@@ -7,7 +7,6 @@ import { Card } from '@/components/card';
 import { IconTile } from '@/components/icon';
 import { FlexColumn, Row, WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
-import { useTapBlocker } from '@/components/tap-blocker';
 import { useToast } from '@/components/toast';
 import { useAccount, useUser } from '@/hooks/use-account';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -22,7 +21,6 @@ export function TimeZoneOffer(): ReactElement | null {
   const account = useAccount();
   const { clock } = useAdapters();
   const showToast = useToast();
-  const blockTaps = useTapBlocker();
   const profileZone = useUser().timeZone;
   // The device state changes every minute and on foreground, and each change rereads the zone.
   const phoneZone = useStore(useServices().device, () => clock.getTimeZone());
@@ -33,14 +31,14 @@ export function TimeZoneOffer(): ReactElement | null {
     [phoneZone, profileZone, clock],
   );
   const [dismissedZones, storeDismissedZones] = useUserSetting<string[]>('dismissed-time-zones');
-  const timeZoneUpdate = useAsyncAction(() => {
-    blockTaps();
-    return account.updateProfile({ timeZone: phoneZone });
-  }, showToast);
-  const dismissal = useAsyncAction(() => {
-    blockTaps();
-    return storeDismissedZones([...(dismissedZones ?? []), phoneZone]);
-  }, showToast);
+  const timeZoneUpdate = useAsyncAction(
+    () => account.updateProfile({ timeZone: phoneZone }),
+    showToast,
+  );
+  const dismissal = useAsyncAction(
+    () => storeDismissedZones([...(dismissedZones ?? []), phoneZone]),
+    showToast,
+  );
 
   if (!isDifferent || dismissedZones === undefined || dismissedZones?.includes(phoneZone))
     return null;

@@ -1,7 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { AccessibilityInfo } from 'react-native';
 
-import { useTapBlocker } from '@/components/tap-blocker';
 import { useToast } from '@/components/toast';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { usePeople } from '@/hooks/use-couple';
@@ -29,7 +28,6 @@ export function useSignalSender(kind: SignalKind): SignalSender {
   const partnerName = usePeople().partner.displayName;
   const isOnline = useIsOnline();
   const showToast = useToast();
-  const blockTaps = useTapBlocker();
   const [isConfirmed, setIsConfirmed] = useTemporaryValue<boolean>(CONFIRMATION_DURATION_MS);
   const confirmation = t`Sent to ${partnerName}`;
 
@@ -43,7 +41,6 @@ export function useSignalSender(kind: SignalKind): SignalSender {
   }
 
   const { runAction, isPending } = useAsyncAction(async (pattern: number[]) => {
-    blockTaps();
     setIsConfirmed(false);
     try {
       await createSignal(kind, pattern);

@@ -10,7 +10,6 @@ import { PhotoPermissionBanner } from '@/components/photos/photo-permission-bann
 import { describeRejections } from '@/components/photos/use-photo-picker';
 import { RecordList } from '@/components/record-list';
 import { Header, Screen } from '@/components/screen';
-import { useTapBlocker } from '@/components/tap-blocker';
 import { useToast } from '@/components/toast';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useToday } from '@/hooks/use-now';
@@ -68,7 +67,6 @@ export function ImportScreen({ navigation }: ScreenProps<'PhotoImport'>): ReactE
   const today = useToday();
   const confirmAction = useConfirm();
   const showToast = useToast();
-  const blockTaps = useTapBlocker();
   const importer = usePhotoImporter();
   const draft = useImportDraft();
   const { trackGroups } = useImportUpload();
@@ -86,7 +84,6 @@ export function ImportScreen({ navigation }: ScreenProps<'PhotoImport'>): ReactE
 
   const cancelAction = useAsyncAction(async () => {
     if (photoCount > 0 && !(await confirmAction(buildDiscardDialog()))) return;
-    blockTaps();
     navigation.goBack();
     await importer.discardDraft();
   }, showToast);
@@ -98,7 +95,6 @@ export function ImportScreen({ navigation }: ScreenProps<'PhotoImport'>): ReactE
       setEditedGroupId(undatedGroups[0]?.id);
       return;
     }
-    blockTaps();
     await trackGroups(listIncludedGroups(draft.groups));
     await importer.submitGroups();
     haptics.playHaptic('light');
@@ -106,7 +102,6 @@ export function ImportScreen({ navigation }: ScreenProps<'PhotoImport'>): ReactE
   }, showToast);
 
   const toggleAction = useAsyncAction(async ({ id, isIncluded }: PhotoGroup) => {
-    blockTaps();
     await importer.updateDraft(({ groups }) => ({
       groups: updateGroup(groups, id, { isIncluded: !isIncluded }),
     }));

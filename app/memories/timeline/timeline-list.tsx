@@ -6,7 +6,6 @@ import { useTheme } from 'styled-components/native';
 import { OurYearPill } from '@/app/our-year/our-year-pill';
 import { Column } from '@/components/layout';
 import { useScrollProps, VIRTUALIZATION_PROPS } from '@/components/scrolling';
-import { useTapBlocker } from '@/components/tap-blocker';
 
 import type { TimelineRow } from './rows';
 import { YearPills } from './year-pills';
@@ -33,7 +32,6 @@ export function TimelineList({
   emptyState,
 }: TimelineListProps): ReactElement {
   const { spacing } = useTheme();
-  const blockTaps = useTapBlocker();
   const listRef = useRef<FlatList<TimelineRow>>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [visibleYear, setVisibleYear] = useState(Infinity);
@@ -43,7 +41,6 @@ export function TimelineList({
   const firstRowOffset = spacing.xs + headerHeight + headerGap;
 
   function scrollToYear(year: number): void {
-    blockTaps();
     const rowOffset = rows.find((row) => row.year === year)?.offset;
     listRef.current?.scrollToOffset({
       offset: rowOffset ? firstRowOffset + rowOffset : 0,

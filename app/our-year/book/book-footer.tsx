@@ -9,7 +9,6 @@ import { Button } from '@/components/button';
 import { Column, FlexColumn, Row } from '@/components/layout';
 import { ProgressBar } from '@/components/progress-bar';
 import { Sheet } from '@/components/sheet';
-import { useTapBlocker } from '@/components/tap-blocker';
 import { getSpacing } from '@/constants/theme';
 import { useUnsentChangeCount } from '@/hooks/use-unsent-work';
 
@@ -24,14 +23,6 @@ export function BookFooter({ review }: { review: YearReview }): ReactElement {
   const { progress, errorMessage, finishedFile, startExport, cancelExport, clearFinishedFile } =
     useBookExport(review);
   const hasUnsentChanges = useUnsentChangeCount() > 0;
-  const blockTaps = useTapBlocker();
-
-  /** Each of the two buttons replaces the other, so a double tap would undo itself. */
-  function toggleExport(): void {
-    blockTaps();
-    if (progress === null) startExport();
-    else cancelExport();
-  }
 
   return (
     <Footer $gap="sm" style={{ marginBottom: useSafeAreaInsets().bottom }}>
@@ -40,7 +31,7 @@ export function BookFooter({ review }: { review: YearReview }): ReactElement {
         <Caption isCentered>{t`Changes that haven't synced aren't included.`}</Caption>
       )}
       {progress === null ? (
-        <Button label={t`Save as a book`} icon="book-outline" onPress={toggleExport} />
+        <Button label={t`Save as a book`} icon="book-outline" onPress={startExport} />
       ) : (
         <Row>
           <FlexColumn $gap="xs">
@@ -50,7 +41,7 @@ export function BookFooter({ review }: { review: YearReview }): ReactElement {
             >{t`Making your book`}</AppText>
             <ProgressBar label={t`Book progress`} progress={progress} />
           </FlexColumn>
-          <Button label={t`Cancel`} variant="tinted" onPress={toggleExport} />
+          <Button label={t`Cancel`} variant="tinted" onPress={cancelExport} />
         </Row>
       )}
       {finishedFile && (

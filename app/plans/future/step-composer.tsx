@@ -6,7 +6,6 @@ import { TextField } from '@/components/fields/text-field';
 import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { FlexColumn, Row } from '@/components/layout';
-import { useTapBlocker } from '@/components/tap-blocker';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { useComposer } from '@/hooks/use-composer';
 import { useRecordWriter } from '@/hooks/use-records';
@@ -23,18 +22,12 @@ export function StepComposer({
   isFirst: boolean;
 }): ReactElement {
   const { createRecord } = useRecordWriter('planSteps');
-  const blockTaps = useTapBlocker();
   const [isOpen, setIsOpen] = useState(false);
   const { fieldProps, canSend, sendDraft } = useComposer(
     `plan-step/${planId}`,
     TEXT_LIMITS.title,
     (text) => createRecord({ planId, text, isDone: false }),
   );
-
-  function addStep(): void {
-    blockTaps();
-    void sendDraft();
-  }
 
   return (
     <CardSection $isFirst={isFirst} $isLast>
@@ -58,7 +51,7 @@ export function StepComposer({
             label={t`Add step`}
             isFilled
             isDisabled={!canSend}
-            onPress={addStep}
+            onPress={sendDraft}
           />
         </SectionRow>
       ) : (

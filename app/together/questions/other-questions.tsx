@@ -3,7 +3,6 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { SectionLabel } from '@/components/app-text';
 import { Button } from '@/components/button';
-import { useTapBlocker } from '@/components/tap-blocker';
 import { useCurrentQuestionDate } from '@/hooks/use-daily-questions';
 import { useUnseenItems } from '@/hooks/use-unseen';
 
@@ -23,7 +22,6 @@ export function OtherQuestions({
   displayedKey: string | undefined;
 }): ReactElement | null {
   const { rounds, isLoading } = useQuestionRounds();
-  const blockTaps = useTapBlocker();
   const currentDate = useCurrentQuestionDate();
   const draftedKeys = useDraftedQuestionKeys(displayedKey);
   const unseenItems = useUnseenItems().items;
@@ -38,7 +36,6 @@ export function OtherQuestions({
   const orphanedKeys = draftedKeys.filter((key) => !otherRounds.some(({ id }) => id === key));
 
   function showMoreRows(): void {
-    blockTaps();
     setRowCount(rowCount + ROW_COUNT_STEP);
   }
 

@@ -53,7 +53,13 @@ function PromptCard({ promptText, onWrite, onSkip }: PromptCardProps): ReactElem
           isFilled
           onPress={onWrite}
         />
-        <PillButton label={t`Another prompt`} icon="shuffle" color="primary" onPress={onSkip} />
+        <PillButton
+          label={t`Another prompt`}
+          icon="shuffle"
+          color="primary"
+          isRepeatable
+          onPress={onSkip}
+        />
       </WrappingRow>
     </Card>
   );

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 
 import { useConfirm } from '@/components/dialog';
 import { PillButton } from '@/components/pill-button';
-import { useTapBlocker } from '@/components/tap-blocker';
 import { useToast } from '@/components/toast';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { usePeople } from '@/hooks/use-couple';
@@ -19,7 +18,6 @@ export function SharingButton({
   const partnerName = usePeople().partner.displayName;
   const { updateRecord } = useRecordWriter('reflections');
   const confirmAction = useConfirm();
-  const blockTaps = useTapBlocker();
   const showToast = useToast();
 
   async function shareReflection(): Promise<void> {
@@ -34,7 +32,6 @@ export function SharingButton({
   }
 
   async function unshareReflection(): Promise<void> {
-    blockTaps();
     await updateRecord(reflection, { shared: false });
     showToast(t`It leaves ${partnerName}'s phone once you've both been online.`);
   }

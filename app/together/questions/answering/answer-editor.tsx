@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useConfirmDiscard } from '@/components/dialog';
 import { Spacer, WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
-import { useTapBlocker } from '@/components/tap-blocker';
 import type { Answer } from '@/hooks/use-answers';
 import { useCoupleSession } from '@/hooks/use-couple-session';
 import { useRecordWriter } from '@/hooks/use-records';
@@ -24,7 +23,6 @@ interface AnswerEditorProps {
 
 export function AnswerEditor({ round, answer, onClose }: AnswerEditorProps): ReactElement {
   const confirmDiscard = useConfirmDiscard();
-  const blockTaps = useTapBlocker();
   const { updateRecord } = useRecordWriter('answers');
   const [choiceDraft, setChoiceDraft] = useChoiceDraft(round.id);
   const [photoDraft, savePhotoDraft] = usePhotoDraft(round.id);
@@ -38,7 +36,6 @@ export function AnswerEditor({ round, answer, onClose }: AnswerEditorProps): Rea
   }
 
   async function cancelEditing(): Promise<void> {
-    blockTaps();
     const draftText = cleanText(drafts.getDraft(draftKey));
     const hasNewText = draftText !== '' && draftText !== answer.text;
     const hasNewChoice = choiceDraft !== undefined && choiceDraft !== answer.choiceIndex;

@@ -5,7 +5,6 @@ import { Button } from '@/components/button';
 import { TextField, type TextFieldProps } from '@/components/fields/text-field';
 import { PhotoStrip } from '@/components/photos/photo-strip';
 import { usePhotoPicker } from '@/components/photos/use-photo-picker';
-import { useTapBlocker } from '@/components/tap-blocker';
 import { TEXT_LIMITS } from '@/constants/limits';
 import type { Answer } from '@/hooks/use-answers';
 import { useComposer } from '@/hooks/use-composer';
@@ -74,7 +73,6 @@ export function AnswerForm({ onSend, ...composerProps }: AnswerFormProps): React
   const { id: questionKey, ownAnswer, customQuestion } = composerProps.round;
   const choices = customQuestion?.choices;
   const { viewer } = usePeople();
-  const blockTaps = useTapBlocker();
   const [choiceDraft, setChoiceDraft] = useChoiceDraft(questionKey);
   const choiceIndex = choiceDraft ?? ownAnswer?.choiceIndex ?? null;
   const [photoDraft, savePhotoDraft] = usePhotoDraft(questionKey);
@@ -89,12 +87,10 @@ export function AnswerForm({ onSend, ...composerProps }: AnswerFormProps): React
   });
 
   function removePhoto(): void {
-    blockTaps();
     void savePhotoDraft(ownAnswer?.photoKey ? null : undefined);
   }
 
   async function sendAnswer(text: string): Promise<void> {
-    blockTaps();
     await onSend({ text: text || null, photoKey, choiceIndex });
     setChoiceDraft(undefined);
     void savePhotoDraft(undefined);

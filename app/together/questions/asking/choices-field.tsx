@@ -7,7 +7,6 @@ import { FieldButton } from '@/components/fields/field-button';
 import { FormTextField } from '@/components/fields/text-field';
 import { Column, WrappingRow } from '@/components/layout';
 import { PillButton } from '@/components/pill-button';
-import { useTapBlocker } from '@/components/tap-blocker';
 import { MAX_CHOICE_COUNT, MIN_CHOICE_COUNT, TEXT_LIMITS } from '@/constants/limits';
 
 import type { QuestionValues } from './question-schema';
@@ -15,26 +14,18 @@ import type { QuestionValues } from './question-schema';
 /** Holds no choices, or from `MIN_CHOICE_COUNT` to `MAX_CHOICE_COUNT`. */
 export function ChoicesField({ form }: { form: UseFormReturn<QuestionValues> }): ReactElement {
   const { control, getValues } = form;
-  const blockTaps = useTapBlocker();
   const confirmDiscard = useConfirmDiscard();
   const { fields, append, remove } = useFieldArray({ control, name: 'choices' });
   const hasChoices = fields.length > 0;
 
   function addChoices(): void {
-    blockTaps();
     append(
       Array.from({ length: hasChoices ? 1 : MIN_CHOICE_COUNT }, () => ({ text: '' })),
       { focusIndex: fields.length },
     );
   }
 
-  function removeChoice(index: number): void {
-    blockTaps();
-    remove(index);
-  }
-
   async function removeAllChoices(): Promise<void> {
-    blockTaps();
     if (await confirmDiscard(getValues('choices').some(({ text }) => text !== ''))) remove();
   }
 
@@ -57,7 +48,7 @@ export function ChoicesField({ form }: { form: UseFormReturn<QuestionValues> }):
                 <FieldButton
                   icon="close-circle"
                   label={t`Remove choice ${choiceNumber}`}
-                  onPress={() => removeChoice(index)}
+                  onPress={() => remove(index)}
                 />
               )
             }

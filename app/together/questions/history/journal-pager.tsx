@@ -46,7 +46,11 @@ export function JournalPager({ rounds, round, criteria }: JournalPagerProps): Re
   return (
     <Row>
       {previousRound && (
-        <PagerButton aria-label={t`Previous question`} onPress={() => openRound(previousRound)}>
+        <PagerButton
+          isRepeatable
+          aria-label={t`Previous question`}
+          onPress={() => openRound(previousRound)}
+        >
           <Icon name="arrow-back" size={16} color="primary" />
           <AppText variant="label" color="primary">
             {t({ message: 'Previous', context: 'question' })}
@@ -55,7 +59,11 @@ export function JournalPager({ rounds, round, criteria }: JournalPagerProps): Re
       )}
       <Spacer />
       {nextRound && (
-        <PagerButton aria-label={t`Next question`} onPress={() => openRound(nextRound)}>
+        <PagerButton
+          isRepeatable
+          aria-label={t`Next question`}
+          onPress={() => openRound(nextRound)}
+        >
           <AppText variant="label" color="primary">
             {t({ message: 'Next', context: 'question' })}
           </AppText>
