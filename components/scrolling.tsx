@@ -12,12 +12,12 @@ const KEYBOARD_CLEARANCE = 210;
 
 /**
  * One screen of rows renders first, and the others in batches that are short enough not to delay a
- * tap. The default window of 21 screens would mount about 150 rows.
+ * tap. One screen stays mounted on either side. The default would mount about 150 rows.
  */
 export const VIRTUALIZATION_PROPS = {
   initialNumToRender: 6,
   maxToRenderPerBatch: 4,
-  windowSize: 5,
+  windowSize: 3,
 };
 
 type SharedScrollProps = Pick<

@@ -4,6 +4,7 @@ import { type ComponentProps, type ReactElement, type ReactNode, useState } from
 import { Pressable, StyleSheet } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
 import styled from 'styled-components/native';
+import { shallow } from 'zustand/shallow';
 
 import { getColor, getRadius } from '@/constants/theme';
 
@@ -37,6 +38,7 @@ const DeleteButton = styled(Touchable)`
 export type SwipeToDeleteProps = ComponentProps<typeof SwipeRow> & {
   deleteLabel: string;
   onDelete: () => void;
+  children: ReactElement | null;
 };
 
 interface LayerProps {
@@ -84,6 +86,9 @@ export function SwipeToDelete({
   return (
     <SwipeRow
       {...rowProps}
+      // The list passes new callbacks on each render, which would render every mounted row.
+      item={{ ...(children?.props as object), isRevealed }}
+      shouldItemUpdate={(item, nextItem) => !shallow(item, nextItem)}
       disableRightSwipe
       disableHiddenLayoutCalculation
       rightOpenValue={OPEN_OFFSET}
